@@ -1,0 +1,28 @@
+/** `undetermined` means that a request can show the system prompt; `denied`, that it cannot. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  /** The deep link that a tap opens, such as firnline://gear. */
+  url: string;
+}
+
+export interface ScheduledNotification extends LocalNotification {
+  id: string;
+  triggerAt: Date;
+}
+
+/** Local notifications. Without permission, nothing is shown or scheduled. */
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Replaces the whole schedule with the earliest 64 future entries, which is iOS's limit. */
+  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  /**
+   * Calls `listener` with the URL of each tapped notification, including the one that launched
+   * the app. Returns the function that unsubscribes.
+   */
+  onTap(listener: (url: string) => void): () => void;
+}
