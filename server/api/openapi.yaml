@@ -1,0 +1,585 @@
+openapi: 3.0.3
+info:
+  title: Firnline API
+  version: 1.0.0
+  description: >-
+    Instants are RFC 3339 and calendar dates are YYYY-MM-DD. Text limits count Unicode code points. The client generates
+    the id of what it creates, so repeating a create returns the stored resource. A resource that the caller may not see
+    answers 404.
+security: [ { bearerAuth: [] } ]
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Answers 200 while PostgreSQL is reachable, with or without Redis.
+      security: []
+      responses:
+        '200':
+          {
+            description: The server can serve.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/signup:
+    post:
+      operationId: signUp
+      security: []
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SignUpRequest' } } } }
+      responses:
+        '201': { description: The new session., content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/login:
+    post:
+      operationId: logIn
+      summary: Wrong credentials answer 401 invalid_credentials, and repeated failures 429.
+      security: []
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/LogInRequest' } } } }
+      responses:
+        '200': { description: The new session., content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/logout:
+    post:
+      operationId: logOut
+      responses:
+        '204': { description: The token is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /me:
+    get:
+      operationId: getMe
+      responses:
+        '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateMe
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/UserPatch' } } } }
+      responses:
+        '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /summits:
+    get:
+      operationId: listSummits
+      summary: Summits by name. With q, those with a word that starts with it, ignoring case, accents and punctuation.
+      parameters:
+        - { name: q, in: query, allowEmptyValue: true, schema: { type: string, maxLength: 100 } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          {
+            description: A page of summits.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/SummitPage' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+  /summits/{id}:
+    get:
+      operationId: getSummit
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The summit., content: { application/json: { schema: { $ref: '#/components/schemas/Summit' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /gear:
+    get:
+      operationId: listGearItems
+      summary: The caller's inventory in id order, 500 items a page by default.
+      parameters: [ { $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' } ]
+      responses:
+        '200':
+          {
+            description: A page of items.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/GearItemPage' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createGearItem
+      summary: An inventory holds up to 5,000 items. The id of a deleted item answers 404.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearItemCreate' } } } }
+      responses:
+        '201': { description: The stored item., content: { application/json: { schema: { $ref: '#/components/schemas/GearItem' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /gear/batch:
+    post:
+      operationId: createGearItems
+      summary: Creates all items or none. Stored items stay unchanged, and deleted ones are left out of the response.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearItemBatchCreate' } } } }
+      responses:
+        '201':
+          {
+            description: The stored items.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/GearItemPage' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+  /gear/{id}:
+    get:
+      operationId: getGearItem
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The item., content: { application/json: { schema: { $ref: '#/components/schemas/GearItem' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateGearItem
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearItemPatch' } } } }
+      responses:
+        '200': { description: The item., content: { application/json: { schema: { $ref: '#/components/schemas/GearItem' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteGearItem
+      summary: Also removes the item from the checklists of planned outings.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '204': { description: The item is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /outings:
+    get:
+      operationId: listOutings
+      summary: >-
+        Outings in which the caller is an accepted participant. Upcoming ones are planned and not past their last day,
+        soonest first. All others are past, latest first.
+      parameters:
+        - { name: scope, in: query, description: Defaults to upcoming., schema: { $ref: '#/components/schemas/OutingScope' } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          {
+            description: A page of outings.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/OutingPage' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createOuting
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/OutingCreate' } } } }
+      responses:
+        '201': { description: The stored outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}:
+    get:
+      operationId: getOuting
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateOuting
+      summary: Organizer only, while the outing is planned.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/OutingPatch' } } } }
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/cancel:
+    post:
+      operationId: cancelOuting
+      summary: Organizer only. Final, and safe to repeat.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/complete:
+    post:
+      operationId: completeOuting
+      summary: Organizer only, after startAt. Final, and safe to repeat.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/gear:
+    get:
+      operationId: getChecklist
+      summary: The caller's entries, up to 1,000, in one page. Accepted participants only.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The checklist., content: { application/json: { schema: { $ref: '#/components/schemas/Checklist' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: addChecklistEntries
+      summary: Adds the items that are not listed yet. Listed items stay unchanged, and deleted items are skipped.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistAddition' } } } }
+      responses:
+        '200':
+          {
+            description: The whole checklist.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/Checklist' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateChecklist
+      summary: Sets packed on all of the caller's entries.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistPatch' } } } }
+      responses:
+        '200':
+          {
+            description: The whole checklist.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/Checklist' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/gear/{gearItemId}:
+    put:
+      operationId: putChecklistEntry
+      summary: Adds or replaces an entry.
+      parameters: [ { $ref: '#/components/parameters/Id' }, { $ref: '#/components/parameters/GearItemId' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistEntryPut' } } } }
+      responses:
+        '200': { description: The entry., content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistEntry' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateChecklistEntry
+      parameters: [ { $ref: '#/components/parameters/Id' }, { $ref: '#/components/parameters/GearItemId' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistEntryPatch' } } } }
+      responses:
+        '200': { description: The entry., content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistEntry' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteChecklistEntry
+      parameters: [ { $ref: '#/components/parameters/Id' }, { $ref: '#/components/parameters/GearItemId' } ]
+      responses:
+        '204': { description: The entry is removed. }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    Cursor:
+      {
+        name: cursor,
+        in: query,
+        description: The nextCursor of the previous page.,
+        schema: { type: string, maxLength: 1000 }
+      }
+    Limit: { name: limit, in: query, description: The page size., schema: { type: integer, minimum: 1, maximum: 500 } }
+    GearItemId: { name: gearItemId, in: path, required: true, schema: { type: string, format: uuid } }
+  responses:
+    Error:
+      {
+        description: A refusal or failure.,
+        content: { application/json: { schema: { $ref: '#/components/schemas/ErrorBody' } } }
+      }
+  schemas:
+    ErrorBody:
+      type: object
+      required: [ code, message ]
+      properties:
+        code: { type: string, description: 'A stable snake_case identifier, such as not_found.' }
+        message: { type: string, description: Shown to the user as is. }
+        fields: { type: object, description: A message for each invalid field., additionalProperties: { type: string } }
+    Health:
+      type: object
+      required: [ status ]
+      properties:
+        status: { type: string, example: ok }
+    Level: { type: string, enum: [ beginner, intermediate, advanced, expert ] }
+    Role: { type: string, enum: [ climber, guide, moderator ] }
+    SignUpRequest:
+      type: object
+      additionalProperties: false
+      required: [ email, password, displayName, level ]
+      properties:
+        email: { type: string, minLength: 1, maxLength: 254 }
+        password: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes of UTF-8. }
+        displayName: { type: string, minLength: 1, maxLength: 60, pattern: '\S' }
+        level: { $ref: '#/components/schemas/Level' }
+    LogInRequest:
+      type: object
+      additionalProperties: false
+      required: [ email, password ]
+      properties:
+        email: { type: string, minLength: 1, maxLength: 254 }
+        password: { type: string, minLength: 1, maxLength: 200 }
+    Session:
+      type: object
+      required: [ token, user ]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    User:
+      type: object
+      description: The caller's own account. Other people see a PublicUser.
+      required: [ id, email, displayName, level, role, photoUrl, homeLat, homeLng, homeName, createdAt ]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        displayName: { type: string }
+        level: { $ref: '#/components/schemas/Level' }
+        role: { $ref: '#/components/schemas/Role' }
+        photoUrl: { type: string, nullable: true }
+        homeLat: { type: number, format: double, nullable: true }
+        homeLng: { type: number, format: double, nullable: true }
+        homeName: { type: string, nullable: true }
+        createdAt: { type: string, format: date-time }
+    UserPatch:
+      type: object
+      description: homeLat and homeLng are set or cleared together, and stored to 2 decimals.
+      additionalProperties: false
+      properties:
+        displayName: { type: string, minLength: 1, maxLength: 60, pattern: '\S' }
+        level: { $ref: '#/components/schemas/Level' }
+        homeLat: { type: number, format: double, nullable: true, minimum: -90, maximum: 90 }
+        homeLng: { type: number, format: double, nullable: true, minimum: -180, maximum: 180 }
+        homeName: { type: string, nullable: true, maxLength: 200 }
+    PublicUser:
+      type: object
+      required: [ id, displayName, level, photoUrl ]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        level: { $ref: '#/components/schemas/Level' }
+        photoUrl: { type: string, nullable: true }
+    Difficulty: { type: string, enum: [ F, PD, AD, D, TD, ED ] }
+    RouteType: { type: string, enum: [ hiking, mountaineering ] }
+    Summit:
+      type: object
+      required: [ id, name, altitudeM, difficulty, lat, lng, region, description, timeZone, routeType ]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        altitudeM: { type: integer }
+        difficulty: { $ref: '#/components/schemas/Difficulty' }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        region: { type: string }
+        description: { type: string }
+        timeZone: { type: string, description: An IANA time zone name. }
+        routeType: { $ref: '#/components/schemas/RouteType' }
+    SummitPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Summit' } }
+        nextCursor: { type: string, nullable: true }
+    GearCategory: { type: string, enum: [ protection, rope, clothing, camping, navigation, other ] }
+    GearCondition: { type: string, enum: [ new, good, worn, retire ] }
+    GearItem:
+      type: object
+      required:
+        [
+          id,
+          name,
+          category,
+          weightG,
+          quantity,
+          condition,
+          expiresOn,
+          gearType,
+          isConsumable,
+          isWeightEstimated,
+          notes,
+          completedOutingCount
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        category: { $ref: '#/components/schemas/GearCategory' }
+        weightG: { type: integer }
+        quantity: { type: integer }
+        condition: { $ref: '#/components/schemas/GearCondition' }
+        expiresOn: { type: string, format: date, nullable: true }
+        gearType: { type: string, nullable: true, description: An id from the app's gear catalog. }
+        isConsumable: { type: boolean }
+        isWeightEstimated: { type: boolean }
+        notes: { type: string }
+        completedOutingCount: { type: integer, description: Completed outings with the item on the checklist. Read only. }
+    GearItemCreate:
+      type: object
+      additionalProperties: false
+      required: [ name, category, weightG, quantity, condition ]
+      properties:
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: 'Generated by the server if absent, in which case a repeat creates a second item.'
+          }
+        name: { type: string, minLength: 1, maxLength: 120, pattern: '\S' }
+        category: { $ref: '#/components/schemas/GearCategory' }
+        weightG: { type: integer, minimum: 0, maximum: 50000 }
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        condition: { $ref: '#/components/schemas/GearCondition' }
+        expiresOn: { type: string, format: date, nullable: true }
+        gearType: { type: string, nullable: true, minLength: 1, maxLength: 60 }
+        isConsumable: { type: boolean }
+        isWeightEstimated: { type: boolean }
+        notes: { type: string, maxLength: 1000 }
+    GearItemBatchCreate:
+      type: object
+      additionalProperties: false
+      required: [ items ]
+      properties:
+        items: { type: array, minItems: 1, maxItems: 1000, items: { $ref: '#/components/schemas/GearItemCreate' } }
+    GearItemPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { type: string, minLength: 1, maxLength: 120, pattern: '\S' }
+        category: { $ref: '#/components/schemas/GearCategory' }
+        weightG: { type: integer, minimum: 0, maximum: 50000 }
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        condition: { $ref: '#/components/schemas/GearCondition' }
+        expiresOn: { type: string, format: date, nullable: true }
+        gearType: { type: string, nullable: true, minLength: 1, maxLength: 60 }
+        isConsumable: { type: boolean }
+        isWeightEstimated: { type: boolean }
+        notes: { type: string, maxLength: 1000 }
+    GearItemPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GearItem' } }
+        nextCursor: { type: string, nullable: true }
+    ActivityType: { type: string, enum: [ alpinism, rock, ice, ski-touring, hiking ] }
+    OutingScope: { type: string, enum: [ upcoming, past ] }
+    OutingStatus: { type: string, enum: [ planned, completed, cancelled ] }
+    OutingVisibility: { type: string, enum: [ private, open ] }
+    ParticipationStatus: { type: string, enum: [ requested, accepted, declined, left ] }
+    Outing:
+      type: object
+      description: organizer is absent once that account is deleted. participationStatus is the caller's own, and absent if
+        they never asked to join.
+      required:
+        [
+          id,
+          summitId,
+          summit,
+          startAt,
+          endsOn,
+          activityType,
+          meetingPoint,
+          maxParticipants,
+          participantCount,
+          visibility,
+          status,
+          notes
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        summitId: { type: string, format: uuid }
+        summit: { $ref: '#/components/schemas/Summit' }
+        organizer: { $ref: '#/components/schemas/PublicUser' }
+        startAt: { type: string, format: date-time }
+        endsOn:
+          {
+            type: string,
+            format: date,
+            nullable: true,
+            description: The last day in the summit's time zone. Null means the day of startAt.
+          }
+        activityType: { $ref: '#/components/schemas/ActivityType' }
+        meetingPoint: { type: string, description: Empty unless the caller is an accepted participant. }
+        maxParticipants: { type: integer }
+        participantCount: { type: integer, description: 'Accepted participants, including the organizer.' }
+        participationStatus: { $ref: '#/components/schemas/ParticipationStatus' }
+        visibility: { $ref: '#/components/schemas/OutingVisibility' }
+        status: { $ref: '#/components/schemas/OutingStatus' }
+        notes: { type: string, description: Empty unless the caller is an accepted participant. }
+    OutingCreate:
+      type: object
+      description: activityType defaults to hiking or alpinism, from the summit's routeType. endsOn is at most 120 days after
+        startAt.
+      additionalProperties: false
+      required: [ id, summitId, startAt, meetingPoint, maxParticipants, visibility ]
+      properties:
+        id: { type: string, format: uuid }
+        summitId: { type: string, format: uuid }
+        startAt: { type: string, format: date-time }
+        endsOn: { type: string, format: date, nullable: true }
+        activityType: { $ref: '#/components/schemas/ActivityType' }
+        meetingPoint: { type: string, maxLength: 200 }
+        maxParticipants: { type: integer, minimum: 1, maximum: 20 }
+        visibility: { $ref: '#/components/schemas/OutingVisibility' }
+        notes: { type: string, maxLength: 2000 }
+    OutingPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        summitId: { type: string, format: uuid }
+        startAt: { type: string, format: date-time }
+        endsOn: { type: string, format: date, nullable: true }
+        activityType: { $ref: '#/components/schemas/ActivityType' }
+        meetingPoint: { type: string, maxLength: 200 }
+        maxParticipants: { type: integer, minimum: 1, maximum: 20 }
+        visibility: { $ref: '#/components/schemas/OutingVisibility' }
+        notes: { type: string, maxLength: 2000 }
+    OutingPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Outing' } }
+        nextCursor: { type: string, nullable: true }
+    ChecklistItem:
+      type: object
+      description: The item as it is now while the outing is planned, and as it was once the outing is completed or cancelled.
+      required: [ name, category, weightG, gearType, isConsumable, condition, expiresOn ]
+      properties:
+        name: { type: string }
+        category: { $ref: '#/components/schemas/GearCategory' }
+        weightG: { type: integer }
+        gearType: { type: string, nullable: true }
+        isConsumable: { type: boolean }
+        condition: { $ref: '#/components/schemas/GearCondition' }
+        expiresOn: { type: string, format: date, nullable: true }
+    ChecklistEntry:
+      type: object
+      description: Entries change only while the outing is planned. A write after that answers 409.
+      required: [ gearItemId, quantity, packed, wornQuantity, isTeam, carrierId, item ]
+      properties:
+        gearItemId: { type: string, format: uuid }
+        quantity: { type: integer }
+        packed: { type: boolean }
+        wornQuantity: { type: integer, description: Capped at quantity. }
+        isTeam: { type: boolean }
+        carrierId:
+          {
+            type: string,
+            format: uuid,
+            nullable: true,
+            description: The accepted participant who carries a team item. Null means its owner.
+          }
+        item: { $ref: '#/components/schemas/ChecklistItem' }
+    Checklist:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ChecklistEntry' } }
+        nextCursor: { type: string, nullable: true }
+    ChecklistEntryCreate:
+      type: object
+      additionalProperties: false
+      required: [ gearItemId, quantity ]
+      properties:
+        gearItemId: { type: string, format: uuid }
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        wornQuantity: { type: integer, minimum: 0, maximum: 999 }
+        isTeam: { type: boolean }
+    ChecklistAddition:
+      type: object
+      additionalProperties: false
+      required: [ entries ]
+      properties:
+        entries: { type: array, minItems: 1, maxItems: 1000, items: { $ref: '#/components/schemas/ChecklistEntryCreate' } }
+    ChecklistPatch:
+      type: object
+      additionalProperties: false
+      required: [ packed ]
+      properties:
+        packed: { type: boolean }
+    ChecklistEntryPut:
+      type: object
+      additionalProperties: false
+      required: [ quantity, packed ]
+      properties:
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        packed: { type: boolean }
+        wornQuantity: { type: integer, minimum: 0, maximum: 999 }
+        isTeam: { type: boolean }
+        carrierId: { type: string, format: uuid, nullable: true }
+    ChecklistEntryPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        packed: { type: boolean }
+        wornQuantity: { type: integer, minimum: 0, maximum: 999 }
+        isTeam: { type: boolean }
+        carrierId: { type: string, format: uuid, nullable: true }
