@@ -20,7 +20,7 @@ paths:
 components:
   schemas:
     Difficulty: { type: string, enum: [F, PD, AD, D, TD, ED] }
-    RouteType: { type: string, enum: [hiking, mountaineering] }
+    RouteType: { type: string, enum: [hike, exposed_hike, high_altitude_hike, mountaineering] }
     Summit:
       type: object
       required: [id, name, altitudeM, difficulty, lat, lng, region, description, timeZone, routeType]
