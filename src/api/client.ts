@@ -1,0 +1,106 @@
+import { AxiosError, create as createAxios, type AxiosResponse } from 'axios';
+
+import {
+  getAuthorizationHeaders,
+  REQUEST_TIMEOUT_MS,
+  useApiConnection,
+  type ApiConnection,
+} from './connection';
+import { ApiError, createResponseError, NetworkError } from './errors';
+import type { ApiInput, ApiOperation, ApiOutput, ApiPath, HttpMethod } from './types';
+
+interface TransportOptions {
+  signal?: AbortSignal;
+  timeoutMs?: number;
+  /** Receives the sent fraction of the body, from 0 to 1. */
+  onUploadProgress?: (fraction: number) => void;
+}
+
+interface UntypedInput extends TransportOptions {
+  path?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+}
+
+type InputArguments<Input> = object extends Input
+  ? [input?: Input & TransportOptions]
+  : [input: Input & TransportOptions];
+
+type ApiMethod<Method extends HttpMethod> = <Path extends ApiPath<Method>>(
+  pathTemplate: Path,
+  ...input: InputArguments<ApiInput<ApiOperation<Method, Path>>>
+) => Promise<ApiOutput<ApiOperation<Method, Path>>>;
+
+/** The HTTP API, typed by the contract. Every method rejects with ApiError or NetworkError. */
+export type ApiClient = { [Method in HttpMethod]: ApiMethod<Method> };
+
+export const httpTransport = createAxios({
+  validateStatus: () => true,
+  paramsSerializer: { indexes: null },
+  transitional: { clarifyTimeoutError: true },
+});
+
+export function createApiClient(getConnection: () => ApiConnection): ApiClient {
+  function bindMethod<Method extends HttpMethod>(method: Method): ApiMethod<Method> {
+    const send = (pathTemplate: string, input: UntypedInput = {}): Promise<unknown> =>
+      sendRequest(getConnection(), method, pathTemplate, input);
+    return send as ApiMethod<Method>;
+  }
+  return {
+    get: bindMethod('get'),
+    post: bindMethod('post'),
+    put: bindMethod('put'),
+    patch: bindMethod('patch'),
+    delete: bindMethod('delete'),
+  };
+}
+
+/** The client of the current session. */
+export const apiClient = createApiClient(useApiConnection.getState);
+
+async function sendRequest(
+  connection: ApiConnection,
+  method: HttpMethod,
+  pathTemplate: string,
+  input: UntypedInput,
+): Promise<unknown> {
+  const { onUploadProgress } = input;
+  const response = await httpTransport
+    .request<unknown>({
+      method,
+      baseURL: connection.baseUrl,
+      url: fillPathTemplate(pathTemplate, input.path ?? {}),
+      params: input.query,
+      data: input.body,
+      headers: getAuthorizationHeaders(connection.token),
+      signal: input.signal,
+      timeout: input.timeoutMs ?? REQUEST_TIMEOUT_MS,
+      onUploadProgress:
+        onUploadProgress &&
+        ((event): void => {
+          onUploadProgress(event.progress ?? 0);
+        }),
+    })
+    .catch((error: unknown) => {
+      const isTimeout = error instanceof AxiosError && error.code === AxiosError.ETIMEDOUT;
+      throw new NetworkError({ isTimeout });
+    });
+  if (response.status < 300) return readSuccessBody(response);
+
+  const error = createResponseError(response.status, response.data);
+  if (error instanceof ApiError && error.status === 401) connection.onUnauthorized();
+  throw error;
+}
+
+function fillPathTemplate(template: string, values: Record<string, string | number>): string {
+  return template.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
+    encodeURIComponent(String(values[name])),
+  );
+}
+
+function readSuccessBody(response: AxiosResponse<unknown>): unknown {
+  if (response.status === 204) return undefined;
+  // A captive portal answers 200 with its own page, which must not count as an acknowledgement.
+  if (typeof response.data !== 'object' || response.data === null) throw new NetworkError();
+  return response.data;
+}

@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Where requests go and on whose behalf. */
+export interface ApiConnection {
+  baseUrl: string;
+  token: string | null;
+  /** Called when the server rejects `token` with a 401. */
+  onUnauthorized: () => void;
+}
+
+/** The current connection. The session store sets it at start, sign-in and sign-out. */
+export const useApiConnection = create<ApiConnection>(() => ({
+  baseUrl: '',
+  token: null,
+  onUnauthorized: () => undefined,
+}));
+
+export function getAuthorizationHeaders(token: string | null): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { createStore } from 'zustand';
+
+import type { RecordStore } from './RecordStore';
+import type { QueuedWrite } from './writeDefinition';
+
+/** Omits `holdUntil`: Undo does not outlive the process. */
+const storedWriteSchema = z.object({
+  id: z.string(),
+  sequence: z.number(),
+  type: z.string(),
+  payload: z.unknown(),
+  createdAt: z.number(),
+  serverErrorCount: z.number(),
+  failure: z.object({ message: z.string(), blockedBy: z.string().optional() }).optional(),
+});
+
+/** The queue's entries in order. A change is visible in `state` at once and stored afterwards. */
+export class WriteLog {
+  readonly state = createStore<{ writes: QueuedWrite[] }>(() => ({ writes: [] }));
+  private readonly unstoredIds = new Set<string>();
+  private nextSequence = 0;
+
+  constructor(private readonly store: RecordStore) {}
+
+  get writes(): QueuedWrite[] {
+    return this.state.getState().writes;
+  }
+
+  async load(): Promise<void> {
+    const writes = [...(await this.store.readAll()).values()]
+      .flatMap((record) => storedWriteSchema.safeParse(record).data ?? [])
+      .sort((first, second) => first.sequence - second.sequence);
+    this.nextSequence = (writes.at(-1)?.sequence ?? -1) + 1;
+    this.state.setState({ writes });
+  }
+
+  findWrite(id: string): QueuedWrite | undefined {
+    return this.writes.find((write) => write.id === id);
+  }
+
+  isStored(id: string): boolean {
+    return !this.unstoredIds.has(id);
+  }
+
+  /** Rejects with StorageError, after taking the entry back out. */
+  async append(entry: Omit<QueuedWrite, 'sequence'>): Promise<void> {
+    const write = { ...entry, sequence: this.nextSequence++ };
+    this.unstoredIds.add(write.id);
+    this.state.setState({ writes: [...this.writes, write] });
+    try {
+      await this.store.write(write.id, write);
+    } catch (error) {
+      this.removeFromState(write.id);
+      throw error;
+    } finally {
+      this.unstoredIds.delete(write.id);
+    }
+  }
+
+  /** Does nothing when the entry is gone. */
+  async update(id: string, changes: Partial<QueuedWrite>): Promise<void> {
+    const current = this.findWrite(id);
+    if (!current) return;
+    const updated = { ...current, ...changes };
+    this.state.setState({ writes: this.writes.map((write) => (write === current ? updated : write)) });
+    await this.store.write(id, updated);
+  }
+
+  async remove(id: string): Promise<void> {
+    this.removeFromState(id);
+    await this.store.remove(id);
+  }
+
+  close(): Promise<void> {
+    return this.store.close();
+  }
+
+  private removeFromState(id: string): void {
+    this.state.setState({ writes: this.writes.filter((write) => write.id !== id) });
+  }
+}

@@ -1,0 +1,272 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/api/client';
+import { getErrorMessage, StorageError } from '@/api/errors';
+
+import { LaneRunner, type StepResult } from './LaneRunner';
+import { classifyFailure, MAX_SERVER_ERROR_COUNT } from './retryPolicy';
+import {
+  WRITE_LANES,
+  type QueuedWrite,
+  type WriteDefinition,
+  type WriteLane,
+} from './writeDefinition';
+import type { WriteLog } from './WriteLog';
+
+/** How long `submit` keeps a user waiting for the server before it leaves the write queued. */
+export const SUBMIT_TIMEOUT_MS = 5_000;
+
+export interface WriteQueueDependencies {
+  log: WriteLog;
+  definitions: readonly WriteDefinition[];
+  /** Bound to the token of the queue's owner. */
+  client: ApiClient;
+  queryClient: QueryClient;
+  flushCache: () => Promise<void>;
+  isOnline: () => boolean;
+  createId: () => string;
+  /** Reports a write that moved to "Not saved", or a storage failure, in words for users. */
+  onProblem: (message: string) => void;
+}
+
+export type SubmitOutcome = 'saved' | 'queued';
+
+interface Submission {
+  resolve: (outcome: SubmitOutcome) => void;
+  reject: (error: unknown) => void;
+}
+
+/** One user's unsent writes. docs/offline.md states the rules. */
+export class WriteQueue {
+  readonly state: WriteLog['state'];
+  private readonly log: WriteLog;
+  private readonly runners: LaneRunner[];
+  private readonly submissions = new Map<string, Submission>();
+  private readonly sendingIds = new Set<string>();
+  private holdTimer: ReturnType<typeof setTimeout> | undefined;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: WriteQueueDependencies) {
+    this.log = dependencies.log;
+    this.state = this.log.state;
+    this.runners = WRITE_LANES.map((lane) => new LaneRunner(() => this.sendNextWrite(lane)));
+  }
+
+  /**
+   * Shows the write at once and resolves with its id when it is stored. Rejects with StorageError.
+   * A write with `holdMs` can be discarded until then, and later writes pass it.
+   */
+  async enqueue<Payload>(
+    definition: WriteDefinition<Payload>,
+    payload: NoInfer<Payload>,
+    { holdMs }: { holdMs?: number } = {},
+  ): Promise<string> {
+    const id = await this.appendWrite(definition, payload, holdMs);
+    void this.runLanes();
+    return id;
+  }
+
+  /**
+   * Queues the write and, when online, waits for the server. A refusal rejects with ApiError and
+   * leaves nothing queued, so that the caller can show it where the user acted.
+   */
+  async submit<Payload>(
+    definition: WriteDefinition<Payload>,
+    payload: NoInfer<Payload>,
+  ): Promise<SubmitOutcome> {
+    const id = await this.appendWrite(definition, payload);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    try {
+      return await new Promise<SubmitOutcome>((resolve, reject) => {
+        const leaveQueued = (): void => {
+          resolve('queued');
+        };
+        this.submissions.set(id, { resolve, reject });
+        timer = setTimeout(leaveQueued, SUBMIT_TIMEOUT_MS);
+        void this.flush().then(leaveQueued);
+      });
+    } finally {
+      clearTimeout(timer);
+      this.submissions.delete(id);
+    }
+  }
+
+  /** Sends now, cutting any backoff short. Resolves when every lane is idle or backing off. */
+  flush(): Promise<void> {
+    for (const runner of this.runners) runner.cancelBackoff();
+    return this.runLanes();
+  }
+
+  /** Puts a failed write and its dependents back in their original positions. */
+  async retry(id: string): Promise<void> {
+    await Promise.all(
+      [id, ...this.getDependentIds(id)].map((writeId) =>
+        this.log.update(writeId, { failure: undefined, serverErrorCount: 0 }),
+      ),
+    );
+    void this.flush();
+  }
+
+  /** Replaces the payload of a failed write and retries it. */
+  async revise(id: string, payload: unknown): Promise<void> {
+    await this.log.update(id, { payload });
+    await this.retry(id);
+  }
+
+  /** Drops a write and its failed dependents. Resolves false when it is in flight or already sent. */
+  async discard(id: string): Promise<boolean> {
+    if (!this.log.findWrite(id) || this.sendingIds.has(id)) return false;
+    const ids = new Set([id, ...this.getDependentIds(id)]);
+    const writes = this.log.writes.filter((write) => ids.has(write.id));
+    await Promise.all(writes.map((write) => this.removeWrite(write)));
+    void this.runLanes();
+    return true;
+  }
+
+  /** Returns the ids of the writes that failed, directly or not, because write `id` did. */
+  getDependentIds(id: string): string[] {
+    return this.log.writes
+      .filter((write) => write.failure?.blockedBy === id)
+      .flatMap((write) => [write.id, ...this.getDependentIds(write.id)]);
+  }
+
+  getDefinition(write: QueuedWrite): WriteDefinition {
+    const definition = this.dependencies.definitions.find(({ type }) => type === write.type);
+    return definition ?? unknownWriteDefinition;
+  }
+
+  /** Stops sending. Stored entries stay for the next start. */
+  async close(): Promise<void> {
+    this.isStopped = true;
+    clearTimeout(this.holdTimer);
+    for (const runner of this.runners) runner.cancelBackoff();
+    await this.log.close();
+  }
+
+  private async appendWrite(
+    { type }: WriteDefinition,
+    payload: unknown,
+    holdMs?: number,
+  ): Promise<string> {
+    if (!this.dependencies.definitions.some((definition) => definition.type === type)) {
+      throw new Error(`write type "${type}" is not listed in writeDefinitions`);
+    }
+    const id = this.dependencies.createId();
+    const createdAt = Date.now();
+    const holdUntil = holdMs === undefined ? undefined : createdAt + holdMs;
+    await this.log.append({ id, type, payload, createdAt, holdUntil, serverErrorCount: 0 });
+    return id;
+  }
+
+  private async runLanes(): Promise<void> {
+    this.scheduleHoldExpiry();
+    await Promise.all(this.runners.map((runner) => runner.run()));
+  }
+
+  private scheduleHoldExpiry(): void {
+    clearTimeout(this.holdTimer);
+    const expiryTimes = this.log.writes.filter(isHeld).map((write) => write.holdUntil ?? 0);
+    if (expiryTimes.length === 0 || this.isStopped) return;
+    this.holdTimer = setTimeout(() => void this.runLanes(), Math.min(...expiryTimes) - Date.now());
+  }
+
+  private async sendNextWrite(lane: WriteLane): Promise<StepResult> {
+    const write = this.log.writes.find(
+      (entry) => !entry.failure && !isHeld(entry) && (this.getDefinition(entry).lane ?? 'data') === lane,
+    );
+    if (!write || this.isStopped || !this.log.isStored(write.id)) return 'idle';
+    this.sendingIds.add(write.id);
+    try {
+      const prerequisite = this.findPrerequisite(write);
+      if (prerequisite?.failure) return await this.blockWrite(write, prerequisite);
+      if (prerequisite || !this.dependencies.isOnline()) return 'idle';
+      return await this.sendWrite(write);
+    } catch (error) {
+      return this.handleStorageError(error);
+    } finally {
+      this.sendingIds.delete(write.id);
+    }
+  }
+
+  private findPrerequisite(write: QueuedWrite): QueuedWrite | undefined {
+    const requiredKeys = new Set(this.getDefinition(write).requires?.(write.payload));
+    return this.log.writes.find(
+      (entry) =>
+        entry.sequence < write.sequence &&
+        this.getDefinition(entry).creates?.(entry.payload).some((key) => requiredKeys.has(key)),
+    );
+  }
+
+  private async blockWrite(write: QueuedWrite, prerequisite: QueuedWrite): Promise<StepResult> {
+    const description = this.getDefinition(prerequisite).describe(prerequisite.payload);
+    const message = `Depends on “${description}”, which was not saved.`;
+    await this.log.update(write.id, { failure: { message, blockedBy: prerequisite.id } });
+    return 'continue';
+  }
+
+  private async sendWrite(write: QueuedWrite): Promise<StepResult> {
+    const { client, queryClient, flushCache } = this.dependencies;
+    const definition = this.getDefinition(write);
+    try {
+      const result = await definition.send(client, write.payload, {
+        saveProgress: (payload) => this.log.update(write.id, { payload }),
+      });
+      if (this.isStopped) return 'idle';
+      definition.acknowledge(queryClient, write.payload, result);
+    } catch (error) {
+      return this.handleSendError(write, error);
+    }
+    await flushCache();
+    await this.removeWrite(write);
+    this.submissions.get(write.id)?.resolve('saved');
+    void this.runLanes();
+    return 'continue';
+  }
+
+  private async handleSendError(write: QueuedWrite, error: unknown): Promise<StepResult> {
+    const kind = classifyFailure(error);
+    if (kind === 'unauthorized') this.isStopped = true;
+    if (this.isStopped) return 'idle';
+    if (kind === 'transient') return 'retry';
+
+    const serverErrorCount = write.serverErrorCount + 1;
+    if (kind === 'serverError' && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
+      await this.log.update(write.id, { serverErrorCount });
+      return 'retry';
+    }
+    const submission = this.submissions.get(write.id);
+    if (submission) {
+      submission.reject(error);
+      await this.log.remove(write.id);
+    } else {
+      const message = getErrorMessage(error);
+      await this.log.update(write.id, { failure: { message } });
+      this.dependencies.onProblem(`Not saved: ${message}`);
+    }
+    void this.runLanes();
+    return 'continue';
+  }
+
+  private handleStorageError(error: unknown): StepResult {
+    if (this.isStopped) return 'idle';
+    if (error instanceof StorageError) this.dependencies.onProblem(error.message);
+    return 'retry';
+  }
+
+  private async removeWrite(write: QueuedWrite): Promise<void> {
+    await this.log.remove(write.id);
+    this.getDefinition(write).dispose?.(write.payload);
+  }
+}
+
+function isHeld(write: QueuedWrite): boolean {
+  return write.holdUntil !== undefined && write.holdUntil > Date.now();
+}
+
+/** Stands for an entry stored by a newer release, so that it is listed as not saved, not dropped. */
+const unknownWriteDefinition: WriteDefinition = {
+  type: 'unknown',
+  describe: () => 'A change from another version of Firnline',
+  send: () => Promise.reject(new Error('write type is not listed in writeDefinitions')),
+  acknowledge: () => undefined,
+};

@@ -1,0 +1,70 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/api/client';
+
+/** Each lane is its own first-in, first-out queue, so that an upload never delays a tick. */
+export const WRITE_LANES = ['data', 'media', 'chat'] as const;
+export type WriteLane = (typeof WRITE_LANES)[number];
+
+export interface WriteFailure {
+  /** The reason, written for users. */
+  message: string;
+  /** The id of the failed write that this one depends on, if that is the cause. */
+  blockedBy?: string;
+}
+
+/** One queue entry, as stored on the phone. */
+export interface QueuedWrite<Payload = unknown> {
+  id: string;
+  sequence: number;
+  type: string;
+  payload: Payload;
+  createdAt: number;
+  serverErrorCount: number;
+  /** Epoch milliseconds before which the write is not sent, so that it can be undone. */
+  holdUntil?: number;
+  failure?: WriteFailure;
+}
+
+export type RootNavigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+
+export interface SendContext<Payload> {
+  /** Stores partial progress, such as an uploaded photo's id, so that a retry resumes from it. */
+  saveProgress: (payload: Payload) => Promise<void>;
+}
+
+/** One kind of queued write. `type` and `Payload` are part of the stored format. */
+export interface WriteDefinition<Payload = unknown, Result = unknown> {
+  type: string;
+  /** Defaults to `data`. */
+  lane?: WriteLane;
+  /** Names the change for users, for example "Add Harness". */
+  describe(payload: Payload): string;
+  /** Must be idempotent: it runs again when a response is lost. */
+  send(client: ApiClient, payload: Payload, context: SendContext<Payload>): Promise<Result>;
+  /** Puts the server's `result` in the cache, with `updateCachedData`. Must be idempotent. */
+  acknowledge(queryClient: QueryClient, payload: Payload, result: Result): void;
+  /** Keys of the resources that exist only after this write, for example `gear:<id>`. */
+  creates?(payload: Payload): string[];
+  /** Keys of the resources that this write refers to. It fails with the write that creates one. */
+  requires?(payload: Payload): string[];
+  /** Opens the form of a refused write, which saves through `WriteQueue.revise`. */
+  openEditor?(navigation: RootNavigation, write: QueuedWrite<Payload>): void;
+  /** Releases what the payload owns, such as files, once the write is acknowledged or discarded. */
+  dispose?(payload: Payload): void;
+}
+
+/** Infers `Result` from `send`. Annotate the payload parameter of `describe`. */
+export function defineWrite<Payload, Result>(
+  definition: WriteDefinition<Payload, Result>,
+): WriteDefinition<Payload, Result> {
+  return definition;
+}
+
+export function isWriteOf<Payload>(
+  write: QueuedWrite,
+  definition: WriteDefinition<Payload>,
+): write is QueuedWrite<Payload> {
+  return write.type === definition.type;
+}
