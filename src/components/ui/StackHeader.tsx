@@ -1,0 +1,68 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface StackHeaderProps {
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Defaults to going back in the navigator. */
+  onBack?: () => void;
+  /** Shows a close button in place of the back button. */
+  isModal?: boolean;
+}
+
+export function StackHeader({ title, subtitle, actions, onBack, isModal = false }: StackHeaderProps): ReactElement {
+  const navigation = useContext(NavigationContext);
+  const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
+  return (
+    <View style={styles.header}>
+      <View style={{ width: actionsWidth }}>
+        <IconButton
+          icon={isModal ? 'close' : 'chevron-back'}
+          label={isModal ? 'Close' : 'Back'}
+          onPress={onBack ?? ((): void => navigation?.goBack())}
+        />
+      </View>
+      <View style={styles.titles}>
+        {title ? (
+          <Text variant="button" role="heading" align="center" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="secondary" align="center" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View
+        style={styles.actions}
+        onLayout={(event) => {
+          // A covered screen can measure 0.
+          setActionsWidth(Math.max(event.nativeEvent.layout.width, sizes.touchTarget));
+        }}
+      >
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 64,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.margin - 2,
+  },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: sizes.touchTarget },
+});
