@@ -17,9 +17,7 @@ export interface PhotoSelection {
 }
 
 export type CameraResult =
-  | { status: 'taken'; photo: Photo }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'taken'; photo: Photo } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface Photos {
   /** Opens the photo library. `limit` is at least 1. */

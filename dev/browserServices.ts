@@ -1,0 +1,25 @@
+import { location } from '@/adapters/location';
+import { createPhotos } from '@/adapters/photos';
+import type { Services } from '@/services';
+
+import { datePicker } from './standIns/datePicker';
+import { files, getFileSize } from './standIns/files';
+import { notifications } from './standIns/notifications';
+import { createFakePush } from './standIns/push';
+import { secureStorage } from './standIns/secureStorage';
+import { sharing } from './standIns/sharing';
+
+/** The localStorage key "dev.apiUrl" overrides `apiUrl`, so one export can serve many servers. */
+export function createServices(apiUrl: string): Services {
+  return {
+    apiUrl: localStorage.getItem('dev.apiUrl') ?? apiUrl,
+    datePicker,
+    files,
+    location,
+    notifications,
+    photos: createPhotos(getFileSize),
+    push: createFakePush(),
+    secureStorage,
+    sharing,
+  };
+}

@@ -1,0 +1,7 @@
+/** Saves `blob` through the browser's download manager. */
+export function downloadBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+}

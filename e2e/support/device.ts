@@ -1,0 +1,113 @@
+import type { BrowserContext, Page, Route } from '@playwright/test';
+
+import { getPreviewUrl, resolvePreviewFile } from './preview';
+import type { TestUser } from './users';
+
+const SESSION_KEY = 'firnline.session';
+const BLANK_PATH = '/blank';
+const NETWORK_ERROR = /^Failed to load resource|^WebSocket connection to .* failed/;
+
+function fulfillFromDisk(route: Route): Promise<void> {
+  return route.fulfill({ path: resolvePreviewFile(route.request().url()) });
+}
+
+/** One phone: a browser context with its own storage and connectivity. */
+export class Device {
+  /** Uncaught exceptions and console errors, without failed network requests. */
+  readonly errors: string[] = [];
+  private readonly context: BrowserContext;
+
+  constructor(
+    readonly page: Page,
+    private readonly apiUrl: string,
+  ) {
+    this.context = page.context();
+    page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !NETWORK_ERROR.test(message.text())) {
+        this.errors.push(message.text());
+      }
+    });
+  }
+
+  /** Cold-starts the app at `path`. With `user`, first stores that user's session. */
+  async open(path = '/', user?: TestUser): Promise<void> {
+    const entries = [['dev.apiUrl', this.apiUrl]];
+    if (user) {
+      entries.push([SESSION_KEY, JSON.stringify({ token: user.token, user: user.user })]);
+    }
+    // An empty page of the same origin writes the storage once, and not again on reload.
+    await this.page.route(BLANK_PATH, (route) => route.fulfill({ contentType: 'text/html' }), {
+      times: 1,
+    });
+    await this.page.goto(BLANK_PATH);
+    await this.page.evaluate(
+      (values) => {
+        Object.assign(localStorage, values);
+      },
+      Object.fromEntries(entries) as Record<string, string>,
+    );
+    await this.page.evaluate((url) => {
+      history.replaceState(null, '', url);
+    }, path);
+    await this.page.reload();
+  }
+
+  /** Cuts the network. The app's own files still load, as they do on a phone. */
+  async goOffline(): Promise<void> {
+    await this.context.route(`${getPreviewUrl()}/**`, fulfillFromDisk);
+    await this.context.setOffline(true);
+  }
+
+  async goOnline(): Promise<void> {
+    await this.context.setOffline(false);
+    await this.context.unroute(`${getPreviewUrl()}/**`, fulfillFromDisk);
+  }
+
+  /** Holds the API requests whose path matches, until the returned function is called. */
+  async holdRequests(pathPattern: string | RegExp): Promise<() => void> {
+    let release = (): void => undefined;
+    const released = new Promise<void>((resolve) => (release = resolve));
+    await this.context.route(this.matchApiPath(pathPattern), async (route) => {
+      await released;
+      await route.fallback();
+    });
+    return release;
+  }
+
+  /** Answers the API requests whose path matches with an error, until the function is called. */
+  async failRequests(
+    pathPattern: string | RegExp,
+    { status = 500, code = 'internal', message = 'Something went wrong on our side.' } = {},
+  ): Promise<() => Promise<void>> {
+    const matcher = this.matchApiPath(pathPattern);
+    await this.context.route(matcher, (route) =>
+      route.fulfill({ status, json: { code, message } }),
+    );
+    return () => this.context.unroute(matcher);
+  }
+
+  /** Answers the open date picker with YYYY-MM-DD, or the open time picker with HH:mm. */
+  async answerPicker(value: string): Promise<void> {
+    await this.page.locator('dialog input').fill(value);
+    await this.closeStandInDialog();
+  }
+
+  /** Returns the text in the open share dialog, and closes the dialog. */
+  async readSharedText(): Promise<string> {
+    const text = await this.page.locator('dialog textarea').inputValue();
+    await this.closeStandInDialog();
+    return text;
+  }
+
+  private async closeStandInDialog(): Promise<void> {
+    await this.page.locator('dialog button[value=done]').click();
+    await this.page.locator('dialog').waitFor({ state: 'detached' });
+  }
+
+  private matchApiPath(pathPattern: string | RegExp): (url: URL) => boolean {
+    return ({ origin, pathname }) =>
+      origin === this.apiUrl &&
+      (typeof pathPattern === 'string' ? pathname === pathPattern : pathPattern.test(pathname));
+  }
+}

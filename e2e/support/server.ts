@@ -1,0 +1,71 @@
+import { execFile } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import {
+  ROOT_DIRECTORY,
+  SERVER_BINARY,
+  spawnDevServer,
+  waitUntilHealthy,
+} from '../../scripts/devServer';
+
+const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable';
+
+/** A dev server with a seeded database of its own. */
+export interface TestServer {
+  url: string;
+  /** Returns everything that the server has logged. */
+  getLog(): string;
+  /** Stops the server, then deletes its database and media files. */
+  stop(): Promise<void>;
+}
+
+async function findFreePort(): Promise<number> {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}
+
+export async function startServer(): Promise<TestServer> {
+  const databaseName = `firnline_e2e_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  databaseUrl.pathname = databaseName;
+  const environment = {
+    DATABASE_URL: databaseUrl.href,
+    HOST: '127.0.0.1',
+    PORT: String(await findFreePort()),
+    MEDIA_DIRECTORY: path.join(ROOT_DIRECTORY, '.cache', databaseName),
+  };
+  const url = `http://${environment.HOST}:${environment.PORT}`;
+
+  const server = spawnDevServer(environment);
+  const exit = once(server, 'exit');
+  const logChunks: Buffer[] = [];
+  server.stdout?.on('data', (chunk: Buffer) => logChunks.push(chunk));
+  server.stderr?.on('data', (chunk: Buffer) => logChunks.push(chunk));
+  const getLog = (): string => Buffer.concat(logChunks).toString();
+
+  async function stop(): Promise<void> {
+    // The database is dropped next, so a graceful shutdown would only cost time.
+    server.kill('SIGKILL');
+    await exit;
+    await promisify(execFile)(SERVER_BINARY, ['-drop-database'], {
+      env: { ...process.env, ...environment },
+    });
+    await rm(environment.MEDIA_DIRECTORY, { recursive: true, force: true });
+  }
+
+  try {
+    await waitUntilHealthy(server, url);
+  } catch (cause) {
+    await stop();
+    throw new Error(`The dev server did not start:\n${getLog()}`, { cause });
+  }
+  return { url, getLog, stop };
+}
