@@ -47,6 +47,7 @@ export class Device {
       },
       Object.fromEntries(entries) as Record<string, string>,
     );
+    // Replacing the entry keeps the empty page out of the back history.
     await this.page.evaluate((url) => {
       history.replaceState(null, '', url);
     }, path);

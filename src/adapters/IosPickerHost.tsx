@@ -34,7 +34,7 @@ export function openIosPicker(request: PickerRequest): Promise<Date | null> {
 
 // A native sheet stacks on an open one, whereas a Modal would fail to present.
 function PickerSheet({ title, pickerProps, resolve }: PendingRequest): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors, isDark } = useTheme();
   const sheet = useRef<TrueSheet>(null);
   const confirmedDate = useRef<Date | null>(null);
   const [date, setDate] = useState(pickerProps.value);
@@ -66,7 +66,7 @@ function PickerSheet({ title, pickerProps, resolve }: PendingRequest): ReactElem
           value={date}
           display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
           accentColor={colors.accent}
-          themeVariant={scheme}
+          themeVariant={isDark ? 'dark' : 'light'}
           onValueChange={(_event, value) => setDate(value)}
           style={styles.picker}
           testID="ios-picker"
