@@ -56,6 +56,8 @@ export class Device {
 
   /** Cuts the network. The app's own files still load, as they do on a phone. */
   async goOffline(): Promise<void> {
+    // Chromium treats a page that is served from disk as public, which needs this to call the API.
+    await this.context.grantPermissions(['local-network-access']);
     await this.context.route(`${getPreviewUrl()}/**`, fulfillFromDisk);
     await this.context.setOffline(true);
   }
