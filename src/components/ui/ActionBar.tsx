@@ -12,7 +12,11 @@ interface ActionBarProps {
 /** The footer of a screen or sheet. Children stack; put two buttons in a `ButtonRow`. */
 export function ActionBar({ children, bottomInset }: ActionBarProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.bar, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -47,7 +47,9 @@ export function Button({
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
   const isSmall = size === 'small';
-  const filledTextVariant = ({ large: 'button', medium: 'bodyStrong', small: 'secondaryStrong' } as const)[size];
+  const filledTextVariant = (
+    { large: 'button', medium: 'bodyStrong', small: 'secondaryStrong' } as const
+  )[size];
   const plainTextVariant = isSmall ? 'secondaryMedium' : 'bodyMedium';
   return (
     <Touchable

@@ -38,7 +38,11 @@ export function Card({
 
 const useStyles = createStyles(({ colors }) => ({
   card: { borderRadius: radius.card, overflow: 'hidden' },
-  surface: { backgroundColor: colors.surface, borderWidth: sizes.border, borderColor: colors.border },
+  surface: {
+    backgroundColor: colors.surface,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
   summary: { backgroundColor: colors.summary },
   padded: { padding: spacing.lg },
 }));

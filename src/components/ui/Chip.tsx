@@ -37,7 +37,14 @@ export function Chip({
   const styles = useStyles();
   const textColor = isSelected ? 'onAccent' : 'text';
   const pill = (
-    <View style={[styles.pill, isFloating && styles.floating, isSelected && styles.selected, disabled && styles.disabled]}>
+    <View
+      style={[
+        styles.pill,
+        isFloating && styles.floating,
+        isSelected && styles.selected,
+        disabled && styles.disabled,
+      ]}
+    >
       {icon && <Icon name={icon} size={14} color={isSelected ? textColor : iconColor} />}
       <Text variant="secondaryMedium" color={textColor} numberOfLines={1} style={styles.label}>
         {label}

@@ -30,7 +30,11 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): R
 
   return (
     <Field label={label} error={error} hint={hint} style={style}>
-      <View role={props.isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
+      <View
+        role={props.isMultiple ? 'group' : 'radiogroup'}
+        aria-label={label}
+        style={styles.chips}
+      >
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -50,5 +54,10 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): R
 
 const styles = StyleSheet.create({
   // The negative margin offsets the part of the touch target around each pill.
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -11,7 +11,11 @@ interface ChipScrollerProps {
 }
 
 /** One horizontally scrolling line of chips, with the screen margin at both ends. */
-export function ChipScroller({ children, isInsideMargin = false, style }: ChipScrollerProps): ReactElement {
+export function ChipScroller({
+  children,
+  isInsideMargin = false,
+  style,
+}: ChipScrollerProps): ReactElement {
   return (
     <ScrollView
       horizontal

@@ -16,7 +16,11 @@ export function CountBadge({ count, tone = 'accent' }: CountBadgeProps): ReactEl
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
-      <Text variant="caption" color={tone === 'accent' ? 'onAccent' : 'onDanger'} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        color={tone === 'accent' ? 'onAccent' : 'onDanger'}
+        maxFontSizeMultiplier={1.3}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>

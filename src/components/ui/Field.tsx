@@ -19,7 +19,14 @@ interface FieldLayoutProps extends FieldProps {
 }
 
 /** A label above any control, and its error or hint under it. */
-export function Field({ label, error, hint, counter, style, children }: FieldLayoutProps): ReactElement {
+export function Field({
+  label,
+  error,
+  hint,
+  counter,
+  style,
+  children,
+}: FieldLayoutProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
       <Text variant="secondaryMedium" color="textSecondary" style={styles.label}>

@@ -13,7 +13,12 @@ interface FormScreenProps extends ScreenProps {
 }
 
 /** A scrolling screen with margins that keeps the focused field and `footer` above the keyboard. */
-export function FormScreen({ children, footer, contentStyle, ...screenProps }: FormScreenProps): ReactElement {
+export function FormScreen({
+  children,
+  footer,
+  contentStyle,
+  ...screenProps
+}: FormScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (

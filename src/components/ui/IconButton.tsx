@@ -62,7 +62,11 @@ export function IconButton({
 const useStyles = createStyles(({ colors }) => ({
   target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 2 },
   circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  surface: { backgroundColor: colors.surface, borderWidth: sizes.border, borderColor: colors.border },
+  surface: {
+    backgroundColor: colors.surface,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.accentTint },
   plain: {},

@@ -15,7 +15,12 @@ interface IconTileProps {
 }
 
 /** An icon on a tinted square, for the leading edge of a row. */
-export function IconTile({ icon, category, tone = 'accent', size = 38 }: IconTileProps): ReactElement {
+export function IconTile({
+  icon,
+  category,
+  tone = 'accent',
+  size = 38,
+}: IconTileProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
   const iconColors = isDark ? categoryColors : categoryIconColors;
@@ -27,7 +32,9 @@ export function IconTile({ icon, category, tone = 'accent', size = 38 }: IconTil
         borderRadius: size * 0.29,
         alignItems: 'center',
         justifyContent: 'center',
-        backgroundColor: category ? applyOpacity(categoryColors[category], 0.15) : colors[background],
+        backgroundColor: category
+          ? applyOpacity(categoryColors[category], 0.15)
+          : colors[background],
       }}
     >
       <Icon

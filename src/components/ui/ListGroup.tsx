@@ -16,19 +16,16 @@ export function ListGroup({ children, style }: ListGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card isPadded={false} style={style}>
-      <View style={styles.rows}>
-        {rows.map((row) => (
-          <View key={row.key} style={styles.row}>
-            {row}
-          </View>
-        ))}
-      </View>
+      {rows.map((row) => (
+        <View key={row.key} style={styles.row}>
+          {row}
+        </View>
+      ))}
     </Card>
   );
 }
 
 // Negative margins hide the first separator, and collapse a child that renders nothing.
 const useStyles = createStyles(({ colors }) => ({
-  rows: { paddingBottom: 0 },
   row: { marginTop: -sizes.border, borderTopWidth: sizes.border, borderTopColor: colors.border },
 }));

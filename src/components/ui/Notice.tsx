@@ -71,7 +71,12 @@ export function Notice({
     );
   }
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={noticeStyle} testID={testID}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={noticeStyle}
+      testID={testID}
+    >
       {content}
       {actionLabel && onAction ? (
         <Touchable label={actionLabel} onPress={() => onAction()} style={styles.action}>

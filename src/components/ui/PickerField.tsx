@@ -37,7 +37,13 @@ export function PickerField({
   const clearValue = value && !disabled ? onClear : undefined;
   return (
     <Field {...fieldProps}>
-      <View style={[fieldStyles.box, Boolean(fieldProps.error) && fieldStyles.invalid, disabled && fieldStyles.disabled]}>
+      <View
+        style={[
+          fieldStyles.box,
+          Boolean(fieldProps.error) && fieldStyles.invalid,
+          disabled && fieldStyles.disabled,
+        ]}
+      >
         <Touchable
           label={`${fieldProps.label}, ${value ?? placeholder}`}
           feedback="opacity"

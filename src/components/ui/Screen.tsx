@@ -18,7 +18,13 @@ export interface ScreenProps {
 }
 
 /** The root of a screen: background, safe areas and action bar. It adds no margin or scrolling. */
-export function Screen({ children, header, footer, isFullBleed = false, testID }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  header,
+  footer,
+  isFullBleed = false,
+  testID,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;

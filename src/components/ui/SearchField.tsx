@@ -20,7 +20,13 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, isFloating = false, trailing, style, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  isFloating = false,
+  trailing,
+  style,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const fieldStyles = useFieldStyles();

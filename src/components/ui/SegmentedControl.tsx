@@ -30,7 +30,11 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const isTabList = role === 'tab';
   return (
-    <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.control, style]}>
+    <View
+      role={isTabList ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.control, style]}
+    >
       <View style={styles.track} />
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -76,8 +80,19 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.fill,
   },
-  target: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, paddingVertical: 5 },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 5,
+  },
   half: { flexBasis: 0 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radius.field - 2 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radius.field - 2,
+  },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

@@ -11,7 +11,14 @@ interface SpinnerProps {
 
 export function Spinner({ label = 'Loading', size = 'small', style }: SpinnerProps): ReactElement {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} size={size} color={colors.accent} style={[styles.spinner, style]} />;
+  return (
+    <ActivityIndicator
+      aria-label={label}
+      size={size}
+      color={colors.accent}
+      style={[styles.spinner, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ spinner: { padding: spacing.lg } });

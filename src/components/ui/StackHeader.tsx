@@ -17,7 +17,13 @@ export interface StackHeaderProps {
   isModal?: boolean;
 }
 
-export function StackHeader({ title, subtitle, actions, onBack, isModal = false }: StackHeaderProps): ReactElement {
+export function StackHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  isModal = false,
+}: StackHeaderProps): ReactElement {
   const navigation = useContext(NavigationContext);
   const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
   return (
@@ -64,5 +70,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.margin - 2,
   },
   titles: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: sizes.touchTarget },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
+  },
 });

@@ -13,7 +13,12 @@ interface StatColumnProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function StatColumn({ label, value, isOnSummary = false, style }: StatColumnProps): ReactElement {
+export function StatColumn({
+  label,
+  value,
+  isOnSummary = false,
+  style,
+}: StatColumnProps): ReactElement {
   return (
     <View accessible style={[styles.column, style]}>
       <Text variant="label" color={isOnSummary ? 'onSummarySecondary' : 'textSecondary'}>

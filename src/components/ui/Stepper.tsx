@@ -45,7 +45,13 @@ export function Stepper({
   }
 
   const control = (
-    <View style={[fieldStyles.box, Boolean(error) && fieldStyles.invalid, isLabelHidden && [styles.compact, fieldProps.style]]}>
+    <View
+      style={[
+        fieldStyles.box,
+        Boolean(error) && fieldStyles.invalid,
+        isLabelHidden && [styles.compact, fieldProps.style],
+      ]}
+    >
       <IconButton
         icon="remove"
         label={`Decrease ${label.toLowerCase()}`}

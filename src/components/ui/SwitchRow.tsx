@@ -16,7 +16,12 @@ interface SwitchRowProps {
   position?: RowPosition;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  value,
+  onChange,
+  disabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <ListRow

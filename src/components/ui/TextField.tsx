@@ -39,7 +39,10 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const characterCount = countCodePoints(inputProps.value ?? '');
   const counter = characterLimit !== undefined && (
-    <Text variant="figureSmall" color={characterCount > characterLimit ? 'danger' : 'textSecondary'}>
+    <Text
+      variant="figureSmall"
+      color={characterCount > characterLimit ? 'danger' : 'textSecondary'}
+    >
       {`${formatNumber(characterCount)}/${formatNumber(characterLimit)}`}
     </Text>
   );
@@ -68,7 +71,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[fieldStyles.input, isFigure && fieldStyles.figure, inputProps.multiline && styles.multiline]}
+          style={[
+            fieldStyles.input,
+            isFigure && fieldStyles.figure,
+            inputProps.multiline && styles.multiline,
+          ]}
           {...inputProps}
         />
         {secureTextEntry && (
@@ -89,6 +96,16 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 96, maxHeight: 220, paddingVertical: spacing.md, textAlignVertical: 'top' },
-  trailing: { flexDirection: 'row', alignItems: 'center', maxWidth: '55%', paddingRight: spacing.md },
+  multiline: {
+    minHeight: 96,
+    maxHeight: 220,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '55%',
+    paddingRight: spacing.md,
+  },
 });

@@ -18,5 +18,13 @@ export function TimeField({ value, onChange, ...props }: TimeFieldProps): ReactE
     if (time !== null) onChange(time);
   }
 
-  return <PickerField icon="time-outline" placeholder="Choose" value={value} onPress={pickTime} {...props} />;
+  return (
+    <PickerField
+      icon="time-outline"
+      placeholder="Choose"
+      value={value}
+      onPress={pickTime}
+      {...props}
+    />
+  );
 }

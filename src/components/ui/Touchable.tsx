@@ -6,8 +6,10 @@ import { motion } from '@/theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
   /** The accessible name. It replaces the text of `children`, so include all that matters. */
   label: string;
   /** `opacity` suits a row of a grouped card, whose edges must stay aligned. */

@@ -1,0 +1,4 @@
+export * from './AvatarStack';
+export * from './GradeBadge';
+export * from './SummitArtwork';
+export * from './UserAvatar';

@@ -1,0 +1,82 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, BackHandler, Platform, ScrollView, View } from 'react-native';
+
+import { createStyles, radius, spacing } from '@/theme';
+
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Called by Android's back button and by VoiceOver's escape gesture. */
+  onClose: () => void;
+  /** The buttons. */
+  children: ReactNode;
+}
+
+/** A centered dialog above every screen and sheet, shown while it is mounted. */
+export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return (): void => {
+      subscription.remove();
+    };
+  }, [onClose]);
+
+  return (
+    <TrueSheetOverlay>
+      <View style={styles.backdrop}>
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.dialog}
+        >
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <Text variant="section" role="heading" align="center">
+              {title}
+            </Text>
+            {message ? (
+              <Text color="textSecondary" align="center">
+                {message}
+              </Text>
+            ) : null}
+            <View style={styles.actions}>{children}</View>
+          </ScrollView>
+        </View>
+      </View>
+    </TrueSheetOverlay>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    maxHeight: '90%',
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: 20, paddingTop: spacing.xl },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+}));
