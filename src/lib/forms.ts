@@ -1,0 +1,46 @@
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { ApiError, getErrorMessage } from '@/api/errors';
+
+import { formatNumber } from './numbers';
+import { countCodePoints } from './text';
+
+/** Trimmed text of at most `maxLength` code points. With `requiredMessage` it cannot be empty. */
+export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  const schema = z
+    .string()
+    .trim()
+    .refine(
+      (text) => countCodePoints(text) <= maxLength,
+      `Use at most ${formatNumber(maxLength)} characters.`,
+    );
+  return requiredMessage === undefined ? schema : schema.min(1, requiredMessage);
+}
+
+/** Shows a failed save under the fields that the server names, or else as `errors.root`. */
+export function setSubmitError<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  error: unknown,
+): void {
+  const fieldErrors = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
+    ([name]) => name in form.getValues(),
+  );
+  for (const [name, message] of fieldErrors) form.setError(name as FieldPath<Values>, { message });
+  if (fieldErrors.length > 0) return;
+  const isRefusal = error instanceof ApiError && error.status < 500;
+  form.setError('root', {
+    type: isRefusal ? 'refusal' : 'retryable',
+    message: getErrorMessage(error),
+  });
+}
+
+/** Returns the fields of `next` that differ from `previous`, as the body of a PATCH. */
+export function getChangedFields<Values extends object>(
+  previous: NoInfer<Partial<Values>>,
+  next: Values,
+): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(next).filter(([name, value]) => previous[name as keyof Values] !== value),
+  ) as Partial<Values>;
+}

@@ -1,0 +1,29 @@
+import { countCodePoints, formatCount, getInitials, normalizeSearchText } from './text';
+
+test.each([
+  [' Mönch ', 'monch'],
+  ['Großglockner', 'grossglockner'],
+  ['Galdhøpiggen', 'galdhopiggen'],
+  ['Dent  d’Hérens', "dent d'herens"],
+])('normalizes "%s" for search', (text, expected) => {
+  expect(normalizeSearchText(text)).toBe(expected);
+});
+
+test('counts an emoji as one code point', () => {
+  expect(countCodePoints('a🧗')).toBe(2);
+});
+
+test.each([
+  [0, '0 items'],
+  [1, '1 item'],
+  [1200, '1,200 items'],
+])('formats a count of %d as "%s"', (count, expected) => {
+  expect(formatCount(count, 'item')).toBe(expected);
+});
+
+test.each([
+  ['Léa van der Meer', 'LM'],
+  ['aiko', 'A'],
+])('abbreviates %s as %s', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});

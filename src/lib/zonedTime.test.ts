@@ -1,0 +1,27 @@
+import { composeInstant, formatInstant, splitInstant } from './zonedTime';
+
+test.each([
+  ['2027-07-17', '04:30', 'Europe/Zurich', '2027-07-17T02:30:00.000Z'],
+  ['2027-01-17', '04:30', 'Europe/Zurich', '2027-01-17T03:30:00.000Z'],
+  ['2027-07-17', '04:30', 'Asia/Kathmandu', '2027-07-16T22:45:00.000Z'],
+  ['2027-03-28', '03:30', 'Europe/Zurich', '2027-03-28T01:30:00.000Z'],
+])('composes %s %s in %s', (date, time, timeZone, expected) => {
+  expect(composeInstant(date, time, timeZone)).toBe(expected);
+});
+
+test('moves a time that daylight saving skips forward', () => {
+  const instant = composeInstant('2027-03-28', '02:30', 'Europe/Zurich');
+  expect(splitInstant(instant, 'Europe/Zurich')).toEqual({ date: '2027-03-28', time: '03:30' });
+});
+
+test('keeps a time that daylight saving repeats', () => {
+  const instant = composeInstant('2027-10-31', '02:30', 'Europe/Zurich');
+  expect(splitInstant(instant, 'Europe/Zurich')).toEqual({ date: '2027-10-31', time: '02:30' });
+});
+
+test.each([
+  ['Pacific/Honolulu', 'Fri 16 Jul · 16:30'],
+  ['Pacific/Auckland', 'Sat 17 Jul · 14:30'],
+])('formats an instant on the clock of %s', (timeZone, expected) => {
+  expect(formatInstant('2027-07-17T02:30:00Z', timeZone, '2027-01-10')).toBe(expected);
+});
