@@ -59,7 +59,7 @@ const WEB_BRANCH = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '**/.expo', 'dist', 'server', 'test-results', 'src/api/schema.d.ts']),
+  globalIgnores(['.cache', '**/.expo', '**/dist', 'server', 'test-results', 'src/api/schema.d.ts']),
   expoConfig,
   {
     rules: {
