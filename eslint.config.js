@@ -95,7 +95,7 @@ module.exports = defineConfig([
   restrictImports(['src/api/**', 'src/sync/**'], ['httpClient']),
   restrictImports(['src/features/**'], ['features']),
   restrictImports(['src/features/*/api.ts'], ['features', 'httpClient']),
-  restrictImports(['src/*.tsx', 'src/navigation/**'], ['features', 'featureInternals']),
+  restrictImports(['src/*.{ts,tsx}', 'src/navigation/**'], ['features', 'featureInternals']),
   restrictImports(
     ['src/testing/**', 'src/**/*.test.{ts,tsx}'],
     ['features', 'featureInternals', 'httpClient', 'nativeModules', 'testing'],
