@@ -96,7 +96,10 @@ export class CachePersister {
       .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
       .slice(MAX_RECENT_QUERY_COUNT)
       .filter((query) => query.getObserversCount() === 0);
-    for (const query of evictedQueries) queryCache.remove(query);
+    for (const query of evictedQueries) {
+      this.dirtyHashes.add(query.queryHash);
+      queryCache.remove(query);
+    }
   }
 }
 

@@ -121,7 +121,7 @@ function decodeRecord(
 /** Splits between code points, because half of a surrogate pair does not survive UTF-8 storage. */
 function splitText(text: string): string[] {
   const chunks: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const endsInsidePair = (text.codePointAt(start + CHUNK_LENGTH - 1) ?? 0) > 0xffff;
     const end = start + CHUNK_LENGTH + (endsInsidePair ? 1 : 0);
     chunks.push(text.slice(start, end));

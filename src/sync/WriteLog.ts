@@ -63,7 +63,9 @@ export class WriteLog {
     const current = this.findWrite(id);
     if (!current) return;
     const updated = { ...current, ...changes };
-    this.state.setState({ writes: this.writes.map((write) => (write === current ? updated : write)) });
+    this.state.setState({
+      writes: this.writes.map((write) => (write === current ? updated : write)),
+    });
     await this.store.write(id, updated);
   }
 

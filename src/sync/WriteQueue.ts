@@ -172,7 +172,8 @@ export class WriteQueue {
 
   private async sendNextWrite(lane: WriteLane): Promise<StepResult> {
     const write = this.log.writes.find(
-      (entry) => !entry.failure && !isHeld(entry) && (this.getDefinition(entry).lane ?? 'data') === lane,
+      (entry) =>
+        !entry.failure && !isHeld(entry) && (this.getDefinition(entry).lane ?? 'data') === lane,
     );
     if (!write || this.isStopped || !this.log.isStored(write.id)) return 'idle';
     this.sendingIds.add(write.id);
@@ -193,7 +194,9 @@ export class WriteQueue {
     return this.log.writes.find(
       (entry) =>
         entry.sequence < write.sequence &&
-        this.getDefinition(entry).creates?.(entry.payload).some((key) => requiredKeys.has(key)),
+        this.getDefinition(entry)
+          .creates?.(entry.payload)
+          .some((key) => requiredKeys.has(key)),
     );
   }
 
@@ -234,6 +237,8 @@ export class WriteQueue {
       await this.log.update(write.id, { serverErrorCount });
       return 'retry';
     }
+    // A refusal usually means that the cached data is out of date.
+    void this.dependencies.queryClient.invalidateQueries();
     const submission = this.submissions.get(write.id);
     if (submission) {
       submission.reject(error);

@@ -25,6 +25,16 @@ export function usePendingWrites(definitions: readonly WriteDefinition[]): Queue
   );
 }
 
+export function useWriteCounts(): { pendingCount: number; failedCount: number } {
+  return useStore(
+    useWriteQueue().state,
+    useShallow(({ writes }) => {
+      const failedCount = writes.filter((write) => write.failure).length;
+      return { pendingCount: writes.length - failedCount, failedCount };
+    }),
+  );
+}
+
 /**
  * Returns a per-user value that stays on the phone, and its setter, which rejects with
  * StorageError. Setting `undefined` removes it.

@@ -1,8 +1,22 @@
-export { getIsOnline, startConnectivityMonitor, subscribeToResume, useIsOnline } from './connectivity';
-export { useLocalValue, usePendingWrites, useQueuedWrites, useWriteQueue } from './hooks';
+export {
+  getIsOnline,
+  startConnectivityMonitor,
+  subscribeToResume,
+  useIsOnline,
+} from './connectivity';
+export {
+  useLocalValue,
+  usePendingWrites,
+  useQueuedWrites,
+  useWriteCounts,
+  useWriteQueue,
+} from './hooks';
 export { createQueryClient, keepOffline, updateCachedData } from './queryCache';
 export { eraseUserStorage } from './storageKeys';
 export { openUserStore, type UserStore } from './userStore';
 export { UserStoreProvider } from './UserStoreProvider';
 export { defineWrite, isWriteOf, type QueuedWrite, type WriteDefinition } from './writeDefinition';
 export type { WriteQueue } from './WriteQueue';
+export { getRowId, PendingView, upsertRows } from './PendingView';
+export { getResourceKey } from './resourceKeys';
+export { withPendingData, type QueryView } from './queryView';

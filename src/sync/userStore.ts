@@ -21,8 +21,10 @@ export interface UserStore {
   close: () => Promise<void>;
 }
 
-export interface UserStoreOptions
-  extends Pick<WriteQueueDependencies, 'definitions' | 'isOnline' | 'createId' | 'onProblem'> {
+export interface UserStoreOptions extends Pick<
+  WriteQueueDependencies,
+  'definitions' | 'isOnline' | 'createId' | 'onProblem'
+> {
   userId: string;
   /** Fixed for the store's lifetime, so that its writes are never sent with another user's token. */
   connection: ApiConnection;

@@ -1,0 +1,6 @@
+export { PendingBadge } from './PendingBadge';
+export { QueryBoundary } from './QueryBoundary';
+export { showErrorToast } from './showErrorToast';
+export { SyncNotice } from './SyncNotice';
+export { usePullToRefresh } from './usePullToRefresh';
+export { SubmitErrorNotice } from './SubmitErrorNotice';

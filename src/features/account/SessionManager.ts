@@ -1,0 +1,152 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+import { z } from 'zod';
+import { createStore } from 'zustand';
+
+import { useApiConnection } from '@/api/connection';
+import type { Schemas } from '@/api/types';
+import { createId } from '@/lib/id';
+import type { Services } from '@/services';
+import {
+  eraseUserStorage,
+  getIsOnline,
+  openUserStore,
+  updateCachedData,
+  type UserStore,
+  type WriteDefinition,
+} from '@/sync';
+
+import { currentUserQuery, logOut } from './api';
+
+export const SESSION_KEY = 'firnline.session';
+
+type Session = Schemas['Session'];
+
+export type SessionState =
+  | { status: 'loading' }
+  /** `expiredEmail` is set when the server ended the session, not the user. */
+  | { status: 'signedOut'; expiredEmail?: string }
+  | { status: 'signedIn'; session: Session; store: UserStore };
+
+export interface SessionDependencies {
+  services: Services;
+  definitions: readonly WriteDefinition[];
+  onProblem: (message: string) => void;
+}
+
+const storedSessionSchema = z.looseObject({
+  token: z.string(),
+  user: z.looseObject({ id: z.string() }),
+});
+
+/** Holds the signed-in user's token, and opens and closes that user's local data with it. */
+export class SessionManager {
+  readonly state = createStore<SessionState>(() => ({ status: 'loading' }));
+  private lastTeardown: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly dependencies: SessionDependencies) {}
+
+  /** Resumes the stored session, if there is a readable one. It makes no request. */
+  async restoreSession(): Promise<void> {
+    const session = await this.readStoredSession();
+    if (session) await this.activateSession(session);
+    else this.setSignedOut();
+  }
+
+  async startSession(session: Session): Promise<void> {
+    await this.lastTeardown;
+    await this.dependencies.services.secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+    const store = await this.activateSession(session);
+    updateCachedData(store.queryClient, currentUserQuery, () => session.user);
+  }
+
+  /** Revokes the token when the server is reachable, and erases the user's data from the phone. */
+  async signOut(): Promise<void> {
+    const state = this.state.getState();
+    if (state.status !== 'signedIn') return;
+    logOut().catch(() => undefined);
+    await this.endSession(state.store, { erasedUserId: state.session.user.id });
+  }
+
+  /** Drops the cached server data and reopens the store. Unsent changes stay. */
+  async resetCache(): Promise<void> {
+    const state = this.state.getState();
+    if (state.status !== 'signedIn') return;
+    this.state.setState({ status: 'loading' }, true);
+    await state.store.close();
+    await eraseUserStorage(AsyncStorage, state.session.user.id, 'cache');
+    await this.activateSession(state.session);
+  }
+
+  async close(): Promise<void> {
+    const state = this.state.getState();
+    if (state.status === 'signedIn') await state.store.close();
+  }
+
+  private async readStoredSession(): Promise<Session | null> {
+    try {
+      const json = await this.dependencies.services.secureStorage.getItem(SESSION_KEY);
+      return storedSessionSchema.parse(JSON.parse(json ?? '')) as Session;
+    } catch {
+      return null;
+    }
+  }
+
+  private async activateSession(session: Session): Promise<UserStore> {
+    const { services, definitions, onProblem } = this.dependencies;
+    const connection = {
+      baseUrl: services.apiUrl,
+      token: session.token,
+      onUnauthorized: (): void => {
+        this.expireSession(session);
+      },
+    };
+    const store = await openUserStore({
+      userId: session.user.id,
+      connection,
+      storage: AsyncStorage,
+      definitions,
+      isOnline: getIsOnline,
+      createId,
+      onProblem,
+    });
+    useApiConnection.setState(connection);
+    this.state.setState({ status: 'signedIn', session, store }, true);
+    return store;
+  }
+
+  /** Keeps the user's queue and cache for their next sign-in. */
+  private expireSession(session: Session): void {
+    const state = this.state.getState();
+    if (state.status !== 'signedIn' || state.session !== session) return;
+    this.endSession(state.store, { expiredEmail: session.user.email }).catch(() => undefined);
+  }
+
+  private endSession(
+    store: UserStore,
+    { erasedUserId, expiredEmail }: { erasedUserId?: string; expiredEmail?: string },
+  ): Promise<void> {
+    this.setSignedOut(expiredEmail);
+    const teardown = this.releaseLocalData(store, erasedUserId);
+    this.lastTeardown = teardown.catch(() => undefined);
+    return teardown;
+  }
+
+  private async releaseLocalData(store: UserStore, erasedUserId?: string): Promise<void> {
+    const { secureStorage, files, notifications } = this.dependencies.services;
+    await Promise.all([store.close(), secureStorage.removeItem(SESSION_KEY)]);
+    if (erasedUserId === undefined) return;
+    await Promise.all([
+      eraseUserStorage(AsyncStorage, erasedUserId),
+      files.deleteUserFiles(erasedUserId),
+      notifications.replaceScheduled([]),
+      Image.clearDiskCache(),
+    ]);
+  }
+
+  private setSignedOut(expiredEmail?: string): void {
+    const baseUrl = this.dependencies.services.apiUrl;
+    useApiConnection.setState({ baseUrl, token: null, onUnauthorized: () => undefined });
+    this.state.setState({ status: 'signedOut', expiredEmail }, true);
+  }
+}

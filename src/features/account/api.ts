@@ -1,0 +1,23 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { apiClient } from '@/api/client';
+import type { Schemas } from '@/api/types';
+import { keepOffline } from '@/sync';
+
+export const currentUserQuery = queryOptions({
+  queryKey: ['me'],
+  queryFn: ({ signal }) => apiClient.get('/me', { signal }),
+  ...keepOffline('always'),
+});
+
+export function signUp(body: Schemas['SignUpRequest']): Promise<Schemas['Session']> {
+  return apiClient.post('/auth/signup', { body });
+}
+
+export function logIn(body: Schemas['LogInRequest']): Promise<Schemas['Session']> {
+  return apiClient.post('/auth/login', { body });
+}
+
+export function logOut(): Promise<void> {
+  return apiClient.post('/auth/logout');
+}

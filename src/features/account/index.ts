@@ -1,0 +1,6 @@
+export { currentUserQuery } from './api';
+export { AccountButton } from './components/AccountButton';
+export { SessionContext, useSessionManager, useSessionState } from './sessionContext';
+export { SessionManager } from './SessionManager';
+export { useCurrentUser } from './useCurrentUser';
+export { accountWrites, updateCurrentUserWrite } from './writes';

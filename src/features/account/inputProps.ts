@@ -1,0 +1,21 @@
+import type { TextInputProps } from 'react-native';
+
+export const EMAIL_INPUT_PROPS = {
+  placeholder: 'you@example.com',
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoComplete: 'email',
+  autoCorrect: false,
+} as const satisfies TextInputProps;
+
+export const CURRENT_PASSWORD_INPUT_PROPS = {
+  secureTextEntry: true,
+  autoCapitalize: 'none',
+  autoComplete: 'current-password',
+  autoCorrect: false,
+} as const satisfies TextInputProps;
+
+export const NEW_PASSWORD_INPUT_PROPS = {
+  ...CURRENT_PASSWORD_INPUT_PROPS,
+  autoComplete: 'new-password',
+} as const satisfies TextInputProps;

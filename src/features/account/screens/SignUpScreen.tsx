@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { SubmitErrorNotice } from '@/components/query';
+import { Button, FormScreen, FormTextField, StackHeader, Text } from '@/components/ui';
+import { setSubmitError } from '@/lib/forms';
+
+import { signUp } from '../api';
+import { LevelField } from '../components/LevelField';
+import {
+  displayNameSchema,
+  emailSchema,
+  levelSchema,
+  NEW_PASSWORD_HINT,
+  newPasswordSchema,
+} from '../fieldSchemas';
+import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
+import { useSessionManager } from '../sessionContext';
+
+const signUpSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+  level: levelSchema,
+});
+
+export function SignUpScreen(): ReactElement {
+  const sessionManager = useSessionManager();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { displayName: '', email: '', password: '' },
+  });
+
+  const submitForm = form.handleSubmit(async (account) => {
+    try {
+      await sessionManager.startSession(await signUp(account));
+    } catch (error) {
+      setSubmitError(form, error);
+    }
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader />}
+      footer={
+        <Button
+          label="Create account"
+          onPress={submitForm}
+          isLoading={form.formState.isSubmitting}
+        />
+      }
+    >
+      <Text variant="heading" role="heading">
+        Join Firnline
+      </Text>
+      <Text color="textSecondary">Free, for first hikes and north faces alike.</Text>
+      <SubmitErrorNotice control={form.control} onRetry={submitForm} />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        hint="Other climbers see this."
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField control={form.control} name="email" label="Email" {...EMAIL_INPUT_PROPS} />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        hint={NEW_PASSWORD_HINT}
+        {...NEW_PASSWORD_INPUT_PROPS}
+      />
+      <Controller
+        control={form.control}
+        name="level"
+        render={({ field, fieldState }) => (
+          <LevelField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+    </FormScreen>
+  );
+}

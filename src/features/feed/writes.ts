@@ -1,0 +1,3 @@
+import type { WriteDefinition } from '@/sync';
+
+export const feedWrites: WriteDefinition[] = [];

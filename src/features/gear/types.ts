@@ -1,0 +1,7 @@
+import type { Schemas } from '@/api/types';
+
+export type GearItem = Schemas['GearItem'];
+export type GearItemPatch = Schemas['GearItemPatch'];
+
+/** Every field of an item to create, including its client-generated id. */
+export type NewGearItem = Required<Schemas['GearItemCreate']>;

@@ -1,0 +1,69 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { formatCount } from '@/lib/text';
+import { defineWrite, getResourceKey, getRowId, updateCachedData, upsertRows } from '@/sync';
+
+import { deletedItemIdsQuery, inventoryQuery } from './api';
+import type { GearItem, GearItemPatch, NewGearItem } from './types';
+
+const MAX_DELETED_ID_COUNT = 1_000;
+
+function cacheItems(queryClient: QueryClient, items: GearItem[]): void {
+  updateCachedData(
+    queryClient,
+    inventoryQuery,
+    (inventory) => inventory && upsertRows(inventory, items, getRowId),
+  );
+}
+
+export const createGearItemWrite = defineWrite({
+  type: 'gear.create',
+  describe: (item: NewGearItem) => `Add ${item.name}`,
+  creates: (item) => [getResourceKey('gear', item.id)],
+  send: (client, item) => client.post('/gear', { body: item }),
+  acknowledge: (queryClient, _item, storedItem) => {
+    cacheItems(queryClient, [storedItem]);
+  },
+});
+
+export const createGearItemsWrite = defineWrite({
+  type: 'gear.createMany',
+  describe: ({ items }: { items: NewGearItem[] }) => `Add ${formatCount(items.length, 'item')}`,
+  creates: ({ items }) => items.map((item) => getResourceKey('gear', item.id)),
+  send: (client, { items }) => client.post('/gear/batch', { body: { items } }),
+  acknowledge: (queryClient, _payload, page) => {
+    cacheItems(queryClient, page.items);
+  },
+});
+
+export const updateGearItemWrite = defineWrite({
+  type: 'gear.update',
+  describe: ({ name }: { id: string; name: string; changes: GearItemPatch }) => `Edit ${name}`,
+  requires: ({ id }) => [getResourceKey('gear', id)],
+  send: (client, { id, changes }) => client.patch('/gear/{id}', { path: { id }, body: changes }),
+  acknowledge: (queryClient, _payload, storedItem) => {
+    cacheItems(queryClient, [storedItem]);
+  },
+});
+
+export const deleteGearItemWrite = defineWrite({
+  type: 'gear.delete',
+  describe: ({ name }: { id: string; name: string }) => `Delete ${name}`,
+  requires: ({ id }) => [getResourceKey('gear', id)],
+  send: (client, { id }) => client.delete('/gear/{id}', { path: { id } }),
+  acknowledge: (queryClient, { id }) => {
+    updateCachedData(queryClient, inventoryQuery, (inventory) =>
+      inventory?.filter((item) => item.id !== id),
+    );
+    updateCachedData(queryClient, deletedItemIdsQuery, (ids = []) =>
+      [...ids, id].slice(-MAX_DELETED_ID_COUNT),
+    );
+  },
+});
+
+export const gearWrites = [
+  createGearItemWrite,
+  createGearItemsWrite,
+  updateGearItemWrite,
+  deleteGearItemWrite,
+];

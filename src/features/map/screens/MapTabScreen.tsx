@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { SyncNotice } from '@/components/query';
+import { Screen, TabHeader } from '@/components/ui';
+import { AccountButton } from '@/features/account';
+
+export function MapTabScreen(): ReactElement {
+  return (
+    <Screen header={<TabHeader title="Map" actions={<AccountButton />} />}>
+      <SyncNotice />
+    </Screen>
+  );
+}

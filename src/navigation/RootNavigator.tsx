@@ -1,0 +1,48 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { BackgroundSync } from '@/BackgroundSync';
+import { useSessionState } from '@/features/account';
+import { useServices } from '@/services';
+import { UserStoreProvider } from '@/sync';
+import { useNavigationTheme } from '@/theme';
+
+import { createLinkings } from './linking';
+import { MainTabs } from './MainTabs';
+import { signedInRoutes } from './routes';
+import { signedOutRoutes } from './routes/account';
+import { Stack } from './stack';
+
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+const DOCUMENT_TITLE = { formatter: (): string => 'Firnline' };
+
+export function RootNavigator(): ReactElement | null {
+  const { notifications } = useServices();
+  const [linkings] = useState(() => createLinkings(notifications));
+  const sessionState = useSessionState();
+  const theme = useNavigationTheme();
+
+  if (sessionState.status === 'loading') return null;
+  if (sessionState.status === 'signedOut') {
+    return (
+      <NavigationContainer
+        theme={theme}
+        linking={linkings.signedOut}
+        documentTitle={DOCUMENT_TITLE}
+      >
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{signedOutRoutes}</Stack.Navigator>
+      </NavigationContainer>
+    );
+  }
+  return (
+    <UserStoreProvider store={sessionState.store}>
+      <BackgroundSync />
+      <NavigationContainer theme={theme} linking={linkings.signedIn} documentTitle={DOCUMENT_TITLE}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          {signedInRoutes}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </UserStoreProvider>
+  );
+}

@@ -1,0 +1,66 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
+
+import { DEEP_LINK_PREFIX } from '@/lib/deepLinks';
+import type { Notifications } from '@/services';
+
+import { signedInPaths } from './routes';
+import { signedOutPaths } from './routes/account';
+import type { RootStackParams } from './types';
+
+interface Linkings {
+  signedIn: LinkingOptions<RootStackParams>;
+  signedOut: LinkingOptions<RootStackParams>;
+}
+
+/** A link that arrives before sign-in, such as an invitation, opens once, right after it. */
+export function createLinkings(notifications: Notifications): Linkings {
+  let deferredUrl: Promise<string | null> = Linking.getInitialURL();
+
+  function subscribeToLinks(listener: (url: string) => void): () => void {
+    const linkSubscription = Linking.addEventListener('url', ({ url }) => {
+      listener(url);
+    });
+    const unsubscribeFromTaps = notifications.onTap(listener);
+    return () => {
+      linkSubscription.remove();
+      unsubscribeFromTaps();
+    };
+  }
+
+  return {
+    signedOut: {
+      prefixes: [DEEP_LINK_PREFIX],
+      config: { initialRouteName: 'SignIn', screens: signedOutPaths },
+      getInitialURL: () => null,
+      subscribe: () =>
+        subscribeToLinks((url) => {
+          deferredUrl = Promise.resolve(url);
+        }),
+    },
+    signedIn: {
+      prefixes: [DEEP_LINK_PREFIX],
+      config: {
+        initialRouteName: 'Tabs',
+        screens: {
+          Tabs: {
+            screens: {
+              Map: '',
+              Outings: 'outings',
+              Gear: 'gear',
+              Feed: 'feed',
+              Messages: 'messages',
+            },
+          },
+          ...signedInPaths,
+        },
+      },
+      getInitialURL: () => {
+        const url = deferredUrl;
+        deferredUrl = Promise.resolve(null);
+        return url;
+      },
+      subscribe: subscribeToLinks,
+    },
+  };
+}

@@ -1,0 +1,7 @@
+export type AssistantParams = {
+  Assistant: { summitId?: string } | undefined;
+};
+
+export const assistantPaths = {};
+
+export const assistantRoutes = <></>;

@@ -1,0 +1,7 @@
+export type ChecklistParams = {
+  Checklist: { outingId: string; view?: 'mine' | 'team' };
+};
+
+export const checklistPaths = {};
+
+export const checklistRoutes = <></>;

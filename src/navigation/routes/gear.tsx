@@ -1,0 +1,7 @@
+export type GearParams = {
+  StarterList: undefined;
+};
+
+export const gearPaths = {};
+
+export const gearRoutes = <></>;

@@ -1,0 +1,7 @@
+export type ModerationParams = {
+  Moderation: undefined;
+};
+
+export const moderationPaths = {};
+
+export const moderationRoutes = <></>;

@@ -1,0 +1,8 @@
+export type OutingParams = {
+  Outing: { outingId: string };
+  OutingEditor: { outingId?: string; summitId?: string } | undefined;
+};
+
+export const outingPaths = {};
+
+export const outingRoutes = <></>;

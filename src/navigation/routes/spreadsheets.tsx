@@ -1,0 +1,7 @@
+export type SpreadsheetParams = {
+  GearImport: undefined;
+};
+
+export const spreadsheetPaths = {};
+
+export const spreadsheetRoutes = <></>;

@@ -1,0 +1,68 @@
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+
+import { httpTransport } from '@/api/client';
+
+export interface FakeRequest {
+  /** For example `PATCH /gear/123`. */
+  route: string;
+  query: Record<string, unknown>;
+  body: unknown;
+  token: string | undefined;
+}
+
+/** A response with a status other than the default 200, or 204 for `undefined`. */
+export class FakeResponse {
+  constructor(
+    readonly status: number,
+    readonly body?: unknown,
+  ) {}
+}
+
+type RouteHandler = (request: FakeRequest) => unknown;
+
+/** A body, a FakeResponse, or a function that returns either. A thrown error drops the response. */
+export type FakeRoutes = Record<string, RouteHandler | object | undefined>;
+
+export interface FakeApi {
+  requests: FakeRequest[];
+  /** Keyed like `GET /gear/*`, where `*` matches one segment. Any other route is unreachable. */
+  routes: FakeRoutes;
+}
+
+export function createErrorResponse(status: number, message: string): FakeResponse {
+  return new FakeResponse(status, { code: 'test_error', message });
+}
+
+export function createPage<Item>(items: Item[]): { items: Item[]; nextCursor: null } {
+  return { items, nextCursor: null };
+}
+
+/** Answers the app's HTTP requests from `routes`, and records them. */
+export function installFakeApi(routes: FakeRoutes = {}): FakeApi {
+  const fakeApi: FakeApi = { requests: [], routes };
+  httpTransport.defaults.adapter = async (config): Promise<AxiosResponse> => {
+    const request = readRequest(config);
+    fakeApi.requests.push(request);
+    const pattern = Object.keys(fakeApi.routes).find((key) =>
+      new RegExp(`^${key.replaceAll('*', '[^/]+')}$`).test(request.route),
+    );
+    if (pattern === undefined) throw new AxiosError(`no fake route for ${request.route}`);
+    const handler = fakeApi.routes[pattern];
+    const result: unknown = typeof handler === 'function' ? await handler(request) : handler;
+    const { status, body } =
+      result instanceof FakeResponse
+        ? result
+        : new FakeResponse(result === undefined ? 204 : 200, result);
+    return { status, statusText: '', data: body, headers: {}, config };
+  };
+  return fakeApi;
+}
+
+function readRequest(config: InternalAxiosRequestConfig): FakeRequest {
+  return {
+    route: `${(config.method ?? 'get').toUpperCase()} ${config.url ?? ''}`,
+    query: config.params ?? {},
+    body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
+  };
+}

@@ -1,0 +1,27 @@
+import { accountWrites } from '@/features/account/writes';
+import { chatWrites } from '@/features/chat/writes';
+import { checklistWrites } from '@/features/checklist/writes';
+import { feedWrites } from '@/features/feed/writes';
+import { gearWrites } from '@/features/gear/writes';
+import { guideWrites } from '@/features/guides/writes';
+import { kitWrites } from '@/features/kits/writes';
+import { notificationWrites } from '@/features/notifications/writes';
+import { outingWrites } from '@/features/outings/writes';
+import { settingsWrites } from '@/features/settings/writes';
+import { teamGearWrites } from '@/features/teamGear/writes';
+import type { WriteDefinition } from '@/sync';
+
+/** Every kind of queued write. The queue needs them at start, before any screen has mounted. */
+export const writeDefinitions: readonly WriteDefinition[] = [
+  ...accountWrites,
+  ...chatWrites,
+  ...checklistWrites,
+  ...feedWrites,
+  ...gearWrites,
+  ...guideWrites,
+  ...kitWrites,
+  ...notificationWrites,
+  ...outingWrites,
+  ...settingsWrites,
+  ...teamGearWrites,
+];
