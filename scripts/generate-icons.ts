@@ -1,6 +1,7 @@
 // Renders the PNG files in assets/. Run: npx tsx scripts/generate-icons.ts
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/chromium';
 import { artworkPalettes } from '../src/theme/artworkPalettes';
 
 const { skyTop, skyBottom, litFace, shadedFace, ridges } = artworkPalettes.dawn;
@@ -10,9 +11,9 @@ const LEFT_FLANK = 'M-8 82 10 61 19 56 26 45 34 42 43 29 53 19';
 const PEAK = `${LEFT_FLANK} 62 31 69 43 77 46 86 58 108 80V101H-8Z`;
 const LIT_FACE = `${LEFT_FLANK} 50 32 55 42 49 53 54 63 48 76V101H-8Z`;
 const RIDGES = [
-  'M-1 70 11 66 23 71 35 68 50 74 64 69 76 71 89 64 101 67V101H-1Z',
-  'M-1 81 14 77 29 82 42 79 58 84 73 78 86 80 101 76V101H-1Z',
-  'M-1 90 17 92 33 87 49 91 66 93 83 88 101 90V101H-1Z',
+  'M-30 76 -1 70 11 66 23 71 35 68 50 74 64 69 76 71 89 64 101 67 130 71V130H-30Z',
+  'M-30 84 -1 81 14 77 29 82 42 79 58 84 73 78 86 80 101 76 130 78V130H-30Z',
+  'M-30 93 -1 90 17 92 33 87 49 91 66 93 83 88 101 90 130 92V130H-30Z',
 ];
 
 const SCENE = `
@@ -33,16 +34,10 @@ const SILHOUETTE = `
   <path d="M2 78 26 45 34 42 43 29 53 19 50 32 55 42 49 53 54 63 48 78Z" fill="white"/>
   <path d="M53 19 62 31 69 43 77 46 98 78H48L54 63 49 53 55 42 50 32Z" fill="white" opacity="0.55"/>`;
 
-// An adaptive icon shows the central two thirds of its canvas, and the rest during animations.
-const ADAPTIVE_SCENE = `<rect x="-30" y="-30" width="160" height="160" fill="${ridges[2]}"/>
-  <rect x="-30" y="-30" width="160" height="40" fill="${skyTop}"/>
-  <svg x="-1" y="0" width="102" height="100" viewBox="-1 0 102 100" id="scene">${SCENE}</svg>
-  <use href="#scene" transform="scale(-1 1)"/>
-  <use href="#scene" transform="translate(200 0) scale(-1 1)"/>`;
-
 const ICONS = [
   { name: 'icon', sizePx: 1024, viewBox: '0 0 100 100', content: SCENE },
-  { name: 'adaptive-icon', sizePx: 1024, viewBox: '-25 -25 150 150', content: ADAPTIVE_SCENE },
+  // Android shows the central two thirds of an adaptive icon.
+  { name: 'adaptive-icon', sizePx: 1024, viewBox: '-25 -25 150 150', content: SCENE },
   {
     name: 'adaptive-icon-monochrome',
     sizePx: 1024,
@@ -55,7 +50,7 @@ const ICONS = [
 
 async function generateIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: findChromium(),
   });
   const page = await browser.newPage();
   for (const { name, sizePx, viewBox, content } of ICONS) {

@@ -32,7 +32,7 @@ export function AvatarStack({ users, maxCount = 3, size = 30 }: AvatarStackProps
   );
 }
 
-const OVERLAP = 6;
+const OVERLAP = 5;
 
 const useStyles = createStyles(({ colors }) => ({
   stack: { flexDirection: 'row', paddingLeft: OVERLAP },

@@ -78,7 +78,7 @@ function createRidge(baseY: number, amplitude: number, getRandom: RandomSource):
   const points: Point[] = [[-20, SCENE_HEIGHT + 10]];
   for (let x = -20; x < SCENE_WIDTH + 40; x += getRandom(9, 19)) {
     const wave = Math.sin(x / 68 + longPhase) + 0.5 * Math.sin(x / 23 + shortPhase);
-    points.push([x, baseY + amplitude * wave + getRandom(-2.6, 2.6)]);
+    points.push([x, baseY + amplitude * wave + getRandom(-3.2, 3.2)]);
   }
   return formatPolygon([...points, [SCENE_WIDTH + 40, SCENE_HEIGHT + 10]]);
 }
@@ -99,9 +99,9 @@ export function createSummitGeometry(
     silhouette: formatPolygon([...leftFlank, apex, ...rightFlank]),
     litFace: formatPolygon([...leftFlank, apex, ...createSpine(apex, getRandom)]),
     ridges: [
-      createRidge(HORIZON_Y + 3, 8, getRandom),
-      createRidge(238, 9, getRandom),
-      createRidge(270, 9, getRandom),
+      createRidge(HORIZON_Y + 3, 9, getRandom),
+      createRidge(238, 11, getRandom),
+      createRidge(271, 11, getRandom),
     ],
   };
 }

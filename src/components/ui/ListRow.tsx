@@ -27,8 +27,8 @@ interface ListRowProps {
   onLongPress?: () => void;
   /** The accessible name. Defaults to the row's string props; set it when others carry meaning. */
   label?: string;
-  role?: 'button' | 'link' | 'checkbox' | 'radio';
-  /** The state of a `checkbox` or `radio` row. */
+  role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch';
+  /** The state of a `checkbox`, `radio` or `switch` row. */
   isChecked?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -30,14 +30,14 @@ export function StackedBar({
       aria-label={label}
       style={[styles.bar, visibleSegments.length === 0 && { backgroundColor: trackColor }, style]}
     >
-      {visibleSegments.map((segment) => (
+      {visibleSegments.map(({ key, value, color }) => (
         <Animated.View
-          key={segment.key}
+          key={key}
           style={{
-            flexGrow: segment.value,
+            flexGrow: value,
             minWidth: 4,
             borderRadius: 3,
-            backgroundColor: segment.color,
+            backgroundColor: color,
             transitionProperty: 'flexGrow',
             transitionDuration: isMotionReduced ? 0 : motion.progressMs,
           }}

@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { useTheme } from '@/theme';
+import { playHaptic } from '@/lib/haptics';
+import { createStyles, motion, radius } from '@/theme';
 
 import { ListRow } from './ListRow';
 import type { RowPosition } from './rowPosition';
+
+const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps {
   title: string;
@@ -16,27 +20,41 @@ interface SwitchRowProps {
   position?: RowPosition;
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  disabled,
-  ...rowProps
-}: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+/** A row that is one switch, so that all of it is the touch target. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const thumbPosition = {
+    transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+    transitionProperty: 'transform',
+    transitionDuration: isMotionReduced ? 0 : motion.pressOutMs,
+  } as const;
   return (
     <ListRow
       {...rowProps}
-      action={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={12}
-          trackColor={{ false: colors.outline, true: colors.accent }}
-          thumbColor={colors.onImage}
-        />
+      role="switch"
+      isChecked={value}
+      onPress={() => {
+        playHaptic('selection');
+        onChange(!value);
+      }}
+      trailing={
+        <View style={[styles.track, value && styles.checkedTrack]}>
+          <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbPosition]} />
+        </View>
       }
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    width: 30 + THUMB_TRAVEL,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  checkedTrack: { backgroundColor: colors.accent },
+  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.onImage },
+  checkedThumb: { backgroundColor: colors.onAccent },
+}));

@@ -1,8 +1,18 @@
 import type { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 
-/** The latest dismissal. A sheet presented over one that is leaving would leave with it. */
-let pendingDismissal: Promise<unknown> = Promise.resolve();
+import { dismissToast } from './toast';
+
+/** Dismissals in progress. A sheet presented over one that is leaving would leave with it. */
+const pendingDismissals = new Set<Promise<unknown>>();
+
+async function dismissSheet(sheet: TrueSheet | null): Promise<void> {
+  // A rejection means that the native view is already gone.
+  const dismissal = Promise.allSettled([sheet?.dismiss()]);
+  pendingDismissals.add(dismissal);
+  await dismissal;
+  pendingDismissals.delete(dismissal);
+}
 
 interface SheetPresentation {
   sheetRef: RefObject<TrueSheet | null>;
@@ -10,7 +20,7 @@ interface SheetPresentation {
   markDismissed: () => void;
 }
 
-/** Presents the sheet on mount, and once `isClosing` is set dismisses it and calls `onDismissed`. */
+/** Presents the sheet on mount. Once `isClosing` is set, dismisses it and calls `onDismissed`. */
 export function useSheetPresentation(
   isClosing: boolean,
   onDismissed: () => void,
@@ -19,28 +29,28 @@ export function useSheetPresentation(
   const isPresented = useRef(false);
   const notifyDismissed = useEffectEvent(onDismissed);
 
+  // A layout effect, so that the dismissal starts before a sheet opened by the same render presents.
+  useLayoutEffect(() => {
+    if (!isClosing) return;
+    void dismissSheet(isPresented.current ? sheetRef.current : null).then(() => {
+      notifyDismissed();
+    });
+  }, [isClosing]);
+
   useEffect(() => {
+    if (isClosing) return undefined;
     let isCancelled = false;
 
     async function presentSheet(): Promise<void> {
-      // Yields first, so that a sheet closed by the same render has started its dismissal.
-      await Promise.resolve();
-      await pendingDismissal;
+      if (pendingDismissals.size > 0) await Promise.all(pendingDismissals);
       if (isCancelled) return;
       isPresented.current = true;
+      // A toast is drawn above sheets, and would cover this one's controls.
+      dismissToast();
       await sheetRef.current?.present();
     }
 
-    async function dismissSheet(): Promise<void> {
-      if (isPresented.current) {
-        // A rejection means that the native view is already gone.
-        pendingDismissal = Promise.allSettled([sheetRef.current?.dismiss()]);
-        await pendingDismissal;
-      }
-      if (!isCancelled) notifyDismissed();
-    }
-
-    void (isClosing ? dismissSheet() : presentSheet());
+    void presentSheet();
     return (): void => {
       isCancelled = true;
     };
