@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/testing/fakeApi';
 import { renderApp, TEST_USER } from '@/testing/renderApp';
 
 import { SESSION_KEY } from './SessionManager';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function submitSignIn() {
   fireEvent.changeText(screen.getByLabelText('Email'), ' anna@example.com ');
@@ -63,7 +63,7 @@ test("sign-out erases the user's stored data", async () => {
   await waitFor(async () => expect(await getUserKeys()).not.toEqual([]));
   await pressButton('Sign out');
   await screen.findByText('Sign out?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 
   await waitFor(async () => expect(await getUserKeys()).toEqual([]));
 });
