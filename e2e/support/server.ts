@@ -13,7 +13,7 @@ import {
   waitUntilHealthy,
 } from '../../scripts/devServer';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable';
+const DEFAULT_DATABASE_URL = 'postgres://localhost:5432?sslmode=disable';
 
 /** A dev server with a seeded database of its own. */
 export interface TestServer {
