@@ -50,7 +50,11 @@ export function SegmentedControl<Value extends string>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            style={[styles.target, options.length === 2 && styles.half]}
+            style={[
+              styles.target,
+              options.length === 2 && styles.half,
+              option.label.includes(' ') && styles.wrapping,
+            ]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -82,12 +86,13 @@ const useStyles = createStyles(({ colors }) => ({
   },
   target: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: 5,
   },
   half: { flexBasis: 0 },
+  // Only a label of several words may shrink, so that large text never breaks inside a word.
+  wrapping: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
