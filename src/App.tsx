@@ -1,10 +1,8 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { showToast, UiProvider } from '@/components/ui';
@@ -13,7 +11,7 @@ import { RecoveryScreen } from '@/features/account/screens/RecoveryScreen';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesProvider, useServices, type Services } from '@/services';
 import { startConnectivityMonitor } from '@/sync';
-import { ThemeProvider, useAppFonts, useTheme } from '@/theme';
+import { ThemeProvider, useAppFonts } from '@/theme';
 
 import { writeDefinitions } from './writeDefinitions';
 
@@ -43,15 +41,13 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <ServicesProvider services={services}>
-            <SessionContext value={sessionManager}>
-              <ThemeProvider>
-                <AppContent />
-              </ThemeProvider>
-            </SessionContext>
-          </ServicesProvider>
-        </KeyboardProvider>
+        <ServicesProvider services={services}>
+          <SessionContext value={sessionManager}>
+            <ThemeProvider>
+              <AppContent />
+            </ThemeProvider>
+          </SessionContext>
+        </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
@@ -59,7 +55,6 @@ export function App({ services }: { services: Services }): ReactElement {
 
 function AppContent(): ReactElement | null {
   const { datePicker } = useServices();
-  const { isDark } = useTheme();
   const areFontsLoaded = useAppFonts();
   const isSessionLoaded = useSessionState().status !== 'loading';
 
@@ -70,7 +65,6 @@ function AppContent(): ReactElement | null {
   if (!areFontsLoaded) return null;
   return (
     <UiProvider>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
       <ErrorBoundary FallbackComponent={RecoveryScreen}>
         <RootNavigator />
       </ErrorBoundary>
