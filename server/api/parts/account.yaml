@@ -45,7 +45,7 @@ components:
       properties:
         email: { type: string, minLength: 1, maxLength: 254 }
         password: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes of UTF-8. }
-        displayName: { type: string, minLength: 1, maxLength: 60, pattern: '\S' }
+        displayName: { type: string, minLength: 1, maxLength: 60, pattern: '[^\s\p{Z}]' }
         level: { $ref: '#/components/schemas/Level' }
     LogInRequest:
       type: object
@@ -80,7 +80,7 @@ components:
       description: homeLat and homeLng are set or cleared together, and stored to 2 decimals.
       additionalProperties: false
       properties:
-        displayName: { type: string, minLength: 1, maxLength: 60, pattern: '\S' }
+        displayName: { type: string, minLength: 1, maxLength: 60, pattern: '[^\s\p{Z}]' }
         level: { $ref: '#/components/schemas/Level' }
         homeLat: { type: number, format: double, nullable: true, minimum: -90, maximum: 90 }
         homeLng: { type: number, format: double, nullable: true, minimum: -180, maximum: 180 }

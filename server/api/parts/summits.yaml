@@ -2,7 +2,7 @@ paths:
   /summits:
     get:
       operationId: listSummits
-      summary: Summits by name. With q, those with a word that starts with it, ignoring case, accents and punctuation.
+      summary: Summits by name. With q, those that contain it, ignoring case, accents and punctuation; names that start with it come first.
       parameters:
         - { name: q, in: query, allowEmptyValue: true, schema: { type: string, maxLength: 100 } }
         - { $ref: '#/components/parameters/Cursor' }

@@ -1,0 +1,78 @@
+package main
+
+import (
+	"context"
+	"crypto/tls"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
+
+	"firnline/internal/app"
+	"firnline/internal/clock"
+	"firnline/internal/database"
+)
+
+const bcryptCost = 12
+
+func serve(ctx context.Context) error {
+	settings, err := parseServeSettings(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+
+	pool, err := database.Connect(ctx, settings.DatabaseURL, settings.DatabasePoolSize)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	db, err := database.NewGORM(pool, clock.System{})
+	if err != nil {
+		return err
+	}
+	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	if err != nil {
+		return fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	redisClient := redis.NewClient(redisOptions)
+	defer redisClient.Close()
+
+	application, err := app.New(app.Config{
+		JWTSecret:      settings.JWTSecret,
+		BcryptCost:     bcryptCost,
+		MediaDirectory: settings.MediaDirectory,
+		RedisNamespace: settings.RedisNamespace,
+		TrustedProxies: settings.TrustedProxies,
+	}, app.Dependencies{
+		DB:     db,
+		Redis:  redisClient,
+		Clock:  clock.System{},
+		Logger: logger,
+	})
+	if err != nil {
+		return err
+	}
+
+	listener, err := listen(ctx, settings)
+	if err != nil {
+		return err
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return application.Serve(ctx, listener)
+}
+
+func listen(ctx context.Context, settings serveSettings) (net.Listener, error) {
+	address := net.JoinHostPort(settings.Host, settings.Port)
+	if settings.TLSCertFile == "" {
+		return new(net.ListenConfig).Listen(ctx, "tcp", address)
+	}
+	certificate, err := tls.LoadX509KeyPair(settings.TLSCertFile, settings.TLSKeyFile)
+	if err != nil {
+		return nil, fmt.Errorf("load TLS_CERT_FILE and TLS_KEY_FILE: %w", err)
+	}
+	return tls.Listen("tcp", address, &tls.Config{Certificates: []tls.Certificate{certificate}, MinVersion: tls.VersionTLS12})
+}

@@ -1,0 +1,47 @@
+package main
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minJWTSecretBytes = 32
+
+// DatabaseSettings are the settings that every command needs.
+type DatabaseSettings struct {
+	DatabaseURL      string `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+}
+
+type serveSettings struct {
+	DatabaseSettings
+	RedisURL       string     `env:"REDIS_URL,notEmpty"`
+	RedisNamespace string     `env:"REDIS_NAMESPACE" envDefault:"firnline"`
+	JWTSecret      string     `env:"JWT_SECRET"`
+	MediaDirectory string     `env:"MEDIA_DIRECTORY,notEmpty"`
+	Host           string     `env:"HOST"`
+	Port           string     `env:"PORT" envDefault:"8443"`
+	TLSCertFile    string     `env:"TLS_CERT_FILE"`
+	TLSKeyFile     string     `env:"TLS_KEY_FILE"`
+	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+}
+
+// parseServeSettings reports every missing or invalid setting in one error.
+func parseServeSettings(environment map[string]string) (serveSettings, error) {
+	var settings serveSettings
+	errs := []error{env.ParseWithOptions(&settings, env.Options{Environment: environment})}
+	if len(settings.JWTSecret) < minJWTSecretBytes {
+		errs = append(errs, fmt.Errorf("JWT_SECRET must have at least %d bytes", minJWTSecretBytes))
+	}
+	if (settings.TLSCertFile == "") != (settings.TLSKeyFile == "") {
+		errs = append(errs, errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together"))
+	}
+	if settings.TLSCertFile == "" && len(settings.TrustedProxies) == 0 {
+		errs = append(errs, errors.New("set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES if a proxy terminates TLS"))
+	}
+	return settings, errors.Join(errs...)
+}

@@ -1,0 +1,21 @@
+package main
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestServeNamesEveryMissingSetting(t *testing.T) {
+	_, err := parseServeSettings(map[string]string{})
+
+	for _, name := range []string{"DATABASE_URL", "REDIS_URL", "JWT_SECRET", "MEDIA_DIRECTORY", "TLS_CERT_FILE", "TRUSTED_PROXIES"} {
+		assert.ErrorContains(t, err, name)
+	}
+}
+
+func TestTrustedProxyReplacesTLS(t *testing.T) {
+	_, err := parseServeSettings(map[string]string{"TRUSTED_PROXIES": "10.0.0.0/8"})
+
+	assert.NotContains(t, err.Error(), "TLS_CERT_FILE")
+}

@@ -1,0 +1,36 @@
+package main
+
+import (
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+
+	"firnline/dev/fakes"
+	"firnline/internal/app"
+	"firnline/internal/apperror"
+)
+
+const maxAdvanceSeconds = 10 * 365 * 24 * 60 * 60
+
+// newDevRouter returns the /dev group, which answers loopback callers only.
+func newDevRouter(application *app.App) fiber.Router {
+	return application.Router.Group("/dev", func(c fiber.Ctx) error {
+		if !c.RequestCtx().RemoteIP().IsLoopback() {
+			return fiber.ErrNotFound
+		}
+		return c.Next()
+	})
+}
+
+func registerClockRoute(router fiber.Router, devClock *fakes.Clock) {
+	router.Post("/clock", func(c fiber.Ctx) error {
+		var body struct {
+			AdvanceSeconds int64 `json:"advanceSeconds"`
+		}
+		if err := c.Bind().JSON(&body); err != nil || body.AdvanceSeconds > maxAdvanceSeconds || body.AdvanceSeconds < -maxAdvanceSeconds {
+			return apperror.InvalidField("advanceSeconds", "advanceSeconds must be an integer of at most ten years.")
+		}
+		devClock.Advance(time.Duration(body.AdvanceSeconds) * time.Second)
+		return c.JSON(fiber.Map{"now": devClock.Now()})
+	})
+}

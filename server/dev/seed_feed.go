@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (s *seeder) seedFeed(context.Context) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (s *seeder) seedGuides(context.Context) error {
+	return nil
+}

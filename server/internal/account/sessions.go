@@ -1,0 +1,99 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/api"
+	"firnline/internal/auth"
+	"firnline/internal/database"
+)
+
+const (
+	// sessionLifetime is long because signing in again needs a network, which an expedition lacks.
+	sessionLifetime = 365 * 24 * time.Hour
+	tokenIssuer     = "firnline"
+	tokenAudience   = "firnline-app"
+)
+
+// LogOutHook runs after caller's session is deleted.
+type LogOutHook func(ctx context.Context, caller auth.Caller)
+
+// OnLogOut registers hook. Call it only while wiring.
+func (s *Service) OnLogOut(hook LogOutHook) {
+	s.logOutHooks = append(s.logOutHooks, hook)
+}
+
+// CreateSession stores a session for user and signs its token.
+func (s *Service) CreateSession(ctx context.Context, user User) (api.Session, error) {
+	session := Session{ID: uuid.New(), UserID: user.ID, ExpiresAt: s.clock.Now().Add(sessionLifetime)}
+	if err := s.db.WithContext(ctx).Create(&session).Error; err != nil {
+		return api.Session{}, fmt.Errorf("insert session: %w", err)
+	}
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
+		ID:        session.ID.String(),
+		Subject:   user.ID.String(),
+		Issuer:    tokenIssuer,
+		Audience:  jwt.ClaimStrings{tokenAudience},
+		ExpiresAt: jwt.NewNumericDate(session.ExpiresAt),
+	}).SignedString([]byte(s.config.JWTSecret))
+	if err != nil {
+		return api.Session{}, fmt.Errorf("sign token: %w", err)
+	}
+	return api.Session{Token: token, User: user.ToAPI()}, nil
+}
+
+const authenticateSQL = `
+	SELECT users.id, users.role
+	FROM sessions JOIN users ON users.id = sessions.user_id
+	WHERE sessions.id = ? AND users.suspended_at IS NULL AND users.deletion_requested_at IS NULL`
+
+// Authenticate resolves token with one query, or returns auth.ErrUnauthenticated.
+// A database failure is a different error, so an outage signs nobody out.
+func (s *Service) Authenticate(ctx context.Context, token string) (auth.Caller, error) {
+	var claims jwt.RegisteredClaims
+	_, err := jwt.ParseWithClaims(token, &claims,
+		func(*jwt.Token) (any, error) { return []byte(s.config.JWTSecret), nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}),
+		jwt.WithExpirationRequired(),
+		jwt.WithIssuer(tokenIssuer),
+		jwt.WithAudience(tokenAudience),
+		jwt.WithTimeFunc(s.clock.Now),
+	)
+	if err != nil {
+		return auth.Caller{}, auth.ErrUnauthenticated
+	}
+	sessionID, err := uuid.Parse(claims.ID)
+	if err != nil {
+		return auth.Caller{}, auth.ErrUnauthenticated
+	}
+	caller := auth.Caller{SessionID: sessionID}
+	err = s.db.WithContext(ctx).Raw(authenticateSQL, sessionID).Row().Scan(&caller.UserID, &caller.Role)
+	return caller, database.MapNotFound(err, auth.ErrUnauthenticated)
+}
+
+// LogOut revokes caller's token.
+func (s *Service) LogOut(ctx context.Context, caller auth.Caller) error {
+	if err := s.db.WithContext(ctx).Delete(&Session{ID: caller.SessionID}).Error; err != nil {
+		return fmt.Errorf("delete session: %w", err)
+	}
+	for _, hook := range s.logOutHooks {
+		hook(ctx, caller)
+	}
+	return nil
+}
+
+// RevokeSessions revokes all tokens of a user.
+func RevokeSessions(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Delete(&Session{}, "user_id = ?", userID).Error
+}
+
+// DeleteExpiredSessions removes the sessions whose tokens have expired.
+func (s *Service) DeleteExpiredSessions(ctx context.Context) error {
+	return s.db.WithContext(ctx).Delete(&Session{}, "expires_at <= ?", s.clock.Now()).Error
+}

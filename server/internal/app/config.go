@@ -1,0 +1,35 @@
+package app
+
+import (
+	"log/slog"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"firnline/internal/clock"
+)
+
+// Config holds the settings that differ between deployments.
+type Config struct {
+	JWTSecret  string
+	BcryptCost int
+	// MediaDirectory holds uploaded files.
+	MediaDirectory string
+	// RedisNamespace prefixes every Redis key, queue and channel, so that servers with
+	// different databases can share one Redis.
+	RedisNamespace string
+	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For is honored.
+	TrustedProxies []string
+}
+
+// Dependencies holds what an entry point provides and closes.
+type Dependencies struct {
+	DB *gorm.DB
+	// Redis may be unreachable at any time, including at start.
+	Redis  *redis.Client
+	Clock  clock.Clock
+	Logger *slog.Logger
+	// Middleware runs before every route.
+	Middleware []fiber.Handler
+}

@@ -1,0 +1,8 @@
+package app
+
+type bookingsFeature struct{}
+
+func (a *App) wireBookings() error {
+	a.bookingsFeature = bookingsFeature{}
+	return nil
+}

@@ -1,0 +1,8 @@
+package app
+
+type deletionFeature struct{}
+
+func (a *App) wireDeletion() error {
+	a.deletionFeature = deletionFeature{}
+	return nil
+}

@@ -1,0 +1,8 @@
+package app
+
+type geocodeFeature struct{}
+
+func (a *App) wireGeocode() error {
+	a.geocodeFeature = geocodeFeature{}
+	return nil
+}

@@ -1,0 +1,8 @@
+package app
+
+type guidesFeature struct{}
+
+func (a *App) wireGuides() error {
+	a.guidesFeature = guidesFeature{}
+	return nil
+}

@@ -1,0 +1,8 @@
+package app
+
+type kitsFeature struct{}
+
+func (a *App) wireKits() error {
+	a.kitsFeature = kitsFeature{}
+	return nil
+}

@@ -1,0 +1,8 @@
+package app
+
+type moderationFeature struct{}
+
+func (a *App) wireModeration() error {
+	a.moderationFeature = moderationFeature{}
+	return nil
+}

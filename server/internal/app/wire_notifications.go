@@ -1,0 +1,8 @@
+package app
+
+type notificationsFeature struct{}
+
+func (a *App) wireNotifications() error {
+	a.notificationsFeature = notificationsFeature{}
+	return nil
+}

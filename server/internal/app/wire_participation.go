@@ -1,0 +1,8 @@
+package app
+
+type participationFeature struct{}
+
+func (a *App) wireParticipation() error {
+	a.participationFeature = participationFeature{}
+	return nil
+}

@@ -1,0 +1,31 @@
+package checklist
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/outings"
+)
+
+const freezeSQL = `
+	UPDATE checklist_entries entry SET
+		is_frozen = true,
+		frozen_name = item.name,
+		frozen_category = item.category,
+		frozen_weight_g = item.weight_g,
+		frozen_gear_type = item.gear_type,
+		frozen_is_consumable = item.is_consumable,
+		frozen_condition = item.condition,
+		frozen_expires_on = item.expires_on
+	FROM gear_items item
+	WHERE entry.outing_id = ? AND item.id = entry.gear_item_id`
+
+// FreezeEntries is the outings.CloseHook that copies each item into its entry.
+func FreezeEntries(tx *gorm.DB, outing outings.Outing) error {
+	return tx.Exec(freezeSQL, outing.ID).Error
+}
+
+// RemoveItem is the gear.DeleteHook that takes an item off the checklists of planned outings.
+func RemoveItem(tx *gorm.DB, itemID uuid.UUID) error {
+	return tx.Delete(&Entry{}, "gear_item_id = ? AND NOT is_frozen", itemID).Error
+}

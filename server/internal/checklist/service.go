@@ -1,0 +1,163 @@
+package checklist
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/gear"
+	"firnline/internal/outings"
+)
+
+const maxEntryCount = 1000
+
+var (
+	errEntryNotFound  = apperror.NotFound("This item is no longer on the checklist.")
+	errChecklistFull  = apperror.Conflict("checklist_full", "A checklist can hold up to 1,000 items.")
+	errInvalidCarrier = apperror.InvalidField("carrierId", "Only someone on this outing can carry team gear.")
+)
+
+// ChangeHook runs after a request that wrote to userID's checklist has committed.
+type ChangeHook func(ctx context.Context, outingID, userID uuid.UUID)
+
+// Service owns checklist entries.
+type Service struct {
+	db          *gorm.DB
+	changeHooks []ChangeHook
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB) *Service {
+	return &Service{db: db}
+}
+
+// OnChange registers hook, which runs on every tick and so must be fast. Call it only while wiring.
+func (s *Service) OnChange(hook ChangeHook) {
+	s.changeHooks = append(s.changeHooks, hook)
+}
+
+func (s *Service) runChangeHooks(ctx context.Context, outingID, userID uuid.UUID) {
+	for _, hook := range s.changeHooks {
+		hook(ctx, outingID, userID)
+	}
+}
+
+const listSQL = `
+	SELECT entry.gear_item_id, quantity, packed, worn_quantity, is_team, carrier_id,
+		name, category, weight_g, gear_type, is_consumable, condition, expires_on
+	FROM checklist_entry_details entry JOIN participations USING (outing_id, user_id)
+	WHERE outing_id = ? AND user_id = ? AND participations.status = 'accepted'
+	ORDER BY entry.created_at, entry.gear_item_id`
+
+// List returns userID's entries, in one query unless there are none. It returns
+// outings.ErrNotFound unless userID is an accepted participant.
+func (s *Service) List(ctx context.Context, userID, outingID uuid.UUID) ([]EntryDetail, error) {
+	db := s.db.WithContext(ctx)
+	var entries []EntryDetail
+	if err := db.Raw(listSQL, outingID, userID).Find(&entries).Error; err != nil {
+		return nil, fmt.Errorf("list entries: %w", err)
+	}
+	if len(entries) > 0 {
+		return entries, nil
+	}
+	_, err := findJoinedOuting(db, userID, outingID)
+	return nil, err
+}
+
+// AddEntries adds the items that are in the inventory and not listed yet, and returns the checklist.
+func (s *Service) AddEntries(ctx context.Context, userID, outingID uuid.UUID, requests []api.ChecklistEntryCreate) ([]EntryDetail, error) {
+	itemIDs := api.MapSlice(requests, func(request api.ChecklistEntryCreate) uuid.UUID { return request.GearItemID })
+	err := s.editChecklist(ctx, userID, outingID, func(tx *gorm.DB) error {
+		isOwned, err := gear.LockItems(tx, userID, itemIDs)
+		if err != nil {
+			return err
+		}
+		var entries []Entry
+		for _, request := range requests {
+			if isOwned[request.GearItemID] {
+				entries = append(entries, Entry{
+					EntryKey:     EntryKey{OutingID: outingID, UserID: userID, GearItemID: request.GearItemID},
+					Quantity:     request.Quantity,
+					WornQuantity: min(api.GetOrDefault(request.WornQuantity, 0), request.Quantity),
+					IsTeam:       api.GetOrDefault(request.IsTeam, false),
+				})
+			}
+		}
+		if len(entries) == 0 {
+			return nil
+		}
+		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&entries).Error; err != nil {
+			return fmt.Errorf("insert entries: %w", err)
+		}
+		return checkEntryCount(tx, userID, outingID)
+	})
+	if err != nil {
+		return nil, err
+	}
+	return s.List(ctx, userID, outingID)
+}
+
+// SetAllPacked ticks or unticks all of userID's entries, and returns the checklist.
+func (s *Service) SetAllPacked(ctx context.Context, userID, outingID uuid.UUID, packed bool) ([]EntryDetail, error) {
+	err := s.editChecklist(ctx, userID, outingID, func(tx *gorm.DB) error {
+		return queryEntries(tx, userID, outingID).Where("packed <> ?", packed).Update("packed", packed).Error
+	})
+	if err != nil {
+		return nil, err
+	}
+	return s.List(ctx, userID, outingID)
+}
+
+// editChecklist runs edit under the outing's row lock, if userID may edit its checklist.
+func (s *Service) editChecklist(ctx context.Context, userID, outingID uuid.UUID, edit func(tx *gorm.DB) error) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := outings.Lock(tx, outingID); err != nil {
+			return err
+		}
+		if err := checkEditable(tx, userID, outingID); err != nil {
+			return err
+		}
+		return edit(tx)
+	})
+	if err != nil {
+		return err
+	}
+	s.runChangeHooks(ctx, outingID, userID)
+	return nil
+}
+
+func findJoinedOuting(db *gorm.DB, userID, outingID uuid.UUID) (outings.Detail, error) {
+	outing, err := outings.FindVisible(db, userID, outingID)
+	if err == nil && !outing.IsViewerAccepted() {
+		return outings.Detail{}, outings.ErrNotFound
+	}
+	return outing, err
+}
+
+func checkEditable(db *gorm.DB, userID, outingID uuid.UUID) error {
+	outing, err := findJoinedOuting(db, userID, outingID)
+	if err == nil && outing.Status != api.OutingStatusPlanned {
+		return outings.ErrClosed
+	}
+	return err
+}
+
+func checkEntryCount(tx *gorm.DB, userID, outingID uuid.UUID) error {
+	var entryCount int64
+	if err := queryEntries(tx, userID, outingID).Count(&entryCount).Error; err != nil {
+		return fmt.Errorf("count entries: %w", err)
+	}
+	if entryCount > maxEntryCount {
+		return errChecklistFull
+	}
+	return nil
+}
+
+func queryEntries(db *gorm.DB, userID, outingID uuid.UUID) *gorm.DB {
+	return db.Model(&Entry{}).Where("outing_id = ? AND user_id = ?", outingID, userID)
+}

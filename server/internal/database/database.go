@@ -1,0 +1,106 @@
+// Package database connects to PostgreSQL and applies the embedded migrations.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"embed"
+	"errors"
+	"fmt"
+	"io/fs"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+	"gorm.io/gorm/logger"
+
+	"firnline/internal/clock"
+)
+
+const (
+	connectTimeout = 5 * time.Second
+	maxIdleTime    = 30 * time.Second
+)
+
+// Migrations holds the SQL files, under migrations/.
+//
+//go:embed migrations/*.sql
+var Migrations embed.FS
+
+// ForUpdate locks the selected rows against other writers without blocking foreign key checks.
+var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}}
+
+// Connect opens a pool of up to poolSize connections and checks that PostgreSQL answers.
+func Connect(ctx context.Context, url string, poolSize int) (*sql.DB, error) {
+	config, err := pgx.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if config.ConnectTimeout == 0 {
+		config.ConnectTimeout = connectTimeout
+	}
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	pool.SetConnMaxIdleTime(maxIdleTime)
+	if err := pool.PingContext(ctx); err != nil {
+		err = fmt.Errorf("cannot connect to PostgreSQL at %s:%d (set by DATABASE_URL): %w", config.Host, config.Port, err)
+		return nil, errors.Join(err, pool.Close())
+	}
+	return pool, nil
+}
+
+func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// NewGORM wraps pool. GORM's logger is off because statements carry personal data;
+// the request log reports errors.
+func NewGORM(pool *sql.DB, clock clock.Clock) (*gorm.DB, error) {
+	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		TranslateError:         true,
+		SkipDefaultTransaction: true,
+		NowFunc:                clock.Now,
+		Logger:                 logger.Discard,
+	})
+}
+
+// Migrate applies pending migrations, under a lock so that instances can start together.
+func Migrate(ctx context.Context, pool *sql.DB) error {
+	files, err := fs.Sub(Migrations, "migrations")
+	if err != nil {
+		return err
+	}
+	locker, err := lock.NewPostgresSessionLocker()
+	if err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, files,
+		goose.WithSessionLocker(locker), goose.WithAllowOutofOrder(true))
+	if err != nil {
+		return fmt.Errorf("load migrations: %w", err)
+	}
+	if _, err := provider.Up(ctx); err != nil {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}
+
+// MapNotFound returns notFoundError if err reports a missing row, and err otherwise.
+func MapNotFound(err, notFoundError error) error {
+	if errors.Is(err, gorm.ErrRecordNotFound) || errors.Is(err, sql.ErrNoRows) {
+		return notFoundError
+	}
+	return err
+}

@@ -1,0 +1,77 @@
+package gear
+
+import (
+	"context"
+
+	"firnline/internal/api"
+	"firnline/internal/auth"
+)
+
+// Handler implements this package's operations of api.StrictServerInterface.
+type Handler struct {
+	service *Service
+}
+
+// NewHandler returns a Handler.
+func NewHandler(service *Service) Handler {
+	return Handler{service: service}
+}
+
+// ListGearItems serves GET /gear.
+func (h Handler) ListGearItems(ctx context.Context, request api.ListGearItemsRequestObject) (api.ListGearItemsResponseObject, error) {
+	page, err := h.service.List(ctx, auth.GetUserID(ctx), request.Params)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListGearItems200JSONResponse{
+		Items:      api.MapSlice(page.Rows, Item.ToAPI),
+		NextCursor: api.ToNullable(page.NextCursor),
+	}, nil
+}
+
+// CreateGearItem serves POST /gear.
+func (h Handler) CreateGearItem(ctx context.Context, request api.CreateGearItemRequestObject) (api.CreateGearItemResponseObject, error) {
+	item, err := h.service.Create(ctx, auth.GetUserID(ctx), *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.CreateGearItem201JSONResponse(item.ToAPI()), nil
+}
+
+// CreateGearItems serves POST /gear/batch.
+func (h Handler) CreateGearItems(ctx context.Context, request api.CreateGearItemsRequestObject) (api.CreateGearItemsResponseObject, error) {
+	items, err := h.service.CreateBatch(ctx, auth.GetUserID(ctx), request.Body.Items)
+	if err != nil {
+		return nil, err
+	}
+	return api.CreateGearItems201JSONResponse{
+		Items:      api.MapSlice(items, Item.ToAPI),
+		NextCursor: api.ToNullable[string](nil),
+	}, nil
+}
+
+// GetGearItem serves GET /gear/{id}.
+func (h Handler) GetGearItem(ctx context.Context, request api.GetGearItemRequestObject) (api.GetGearItemResponseObject, error) {
+	item, err := h.service.Get(ctx, auth.GetUserID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetGearItem200JSONResponse(item.ToAPI()), nil
+}
+
+// UpdateGearItem serves PATCH /gear/{id}.
+func (h Handler) UpdateGearItem(ctx context.Context, request api.UpdateGearItemRequestObject) (api.UpdateGearItemResponseObject, error) {
+	item, err := h.service.Update(ctx, auth.GetUserID(ctx), request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.UpdateGearItem200JSONResponse(item.ToAPI()), nil
+}
+
+// DeleteGearItem serves DELETE /gear/{id}.
+func (h Handler) DeleteGearItem(ctx context.Context, request api.DeleteGearItemRequestObject) (api.DeleteGearItemResponseObject, error) {
+	if err := h.service.Delete(ctx, auth.GetUserID(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	return api.DeleteGearItem204Response{}, nil
+}

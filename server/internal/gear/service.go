@@ -1,0 +1,196 @@
+package gear
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/database"
+	"firnline/internal/paging"
+)
+
+const (
+	maxItemCount    = 5000
+	defaultPageSize = 500
+)
+
+var (
+	// ErrNotFound answers an item that is unknown, deleted or another user's.
+	ErrNotFound = apperror.NotFound("This item is no longer in your gear.")
+
+	errInventoryFull = apperror.Conflict("inventory_full", "Your gear list can hold up to 5,000 items. Delete some to add more.")
+)
+
+// DeleteHook runs in the transaction that deletes an item. An error rolls the deletion back.
+type DeleteHook func(tx *gorm.DB, itemID uuid.UUID) error
+
+// Service owns gear items.
+type Service struct {
+	db          *gorm.DB
+	deleteHooks []DeleteHook
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB) *Service {
+	return &Service{db: db}
+}
+
+// OnDelete registers hook. Call it only while wiring.
+func (s *Service) OnDelete(hook DeleteHook) {
+	s.deleteHooks = append(s.deleteHooks, hook)
+}
+
+const itemColumns = `gear_items.*, (
+	SELECT count(*) FROM checklist_entries JOIN outings ON outings.id = checklist_entries.outing_id
+	WHERE checklist_entries.gear_item_id = gear_items.id AND outings.status = 'completed'
+) AS completed_outing_count`
+
+func (s *Service) queryInventory(ctx context.Context, ownerID uuid.UUID) *gorm.DB {
+	return s.db.WithContext(ctx).Model(&Item{}).Select(itemColumns).Where("owner_id = ?", ownerID)
+}
+
+// List returns a page of the owner's inventory in id order.
+func (s *Service) List(ctx context.Context, ownerID uuid.UUID, params api.ListGearItemsParams) (paging.Page[Item], error) {
+	afterID, err := paging.DecodeCursor[uuid.UUID](params.Cursor)
+	if err != nil {
+		return paging.Page[Item]{}, err
+	}
+	query := s.queryInventory(ctx, ownerID).Order("id")
+	if afterID != nil {
+		query = query.Where("id > ?", *afterID)
+	}
+	return paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(item Item) uuid.UUID { return item.ID })
+}
+
+// Get returns one of the owner's items, or ErrNotFound.
+func (s *Service) Get(ctx context.Context, ownerID, itemID uuid.UUID) (Item, error) {
+	var item Item
+	err := s.queryInventory(ctx, ownerID).Take(&item, "id = ?", itemID).Error
+	return item, database.MapNotFound(err, ErrNotFound)
+}
+
+// Create is CreateBatch for one item. It returns ErrNotFound for the id of a deleted item.
+func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, request api.GearItemCreate) (Item, error) {
+	items, err := s.CreateBatch(ctx, ownerID, []api.GearItemCreate{request})
+	if err != nil {
+		return Item{}, err
+	}
+	if len(items) == 0 {
+		return Item{}, ErrNotFound
+	}
+	return items[0], nil
+}
+
+// CreateBatch inserts the items whose ids are new, all or none, and returns the stored items
+// that are not deleted. It returns ErrNotFound if an id belongs to another user.
+func (s *Service) CreateBatch(ctx context.Context, ownerID uuid.UUID, requests []api.GearItemCreate) ([]Item, error) {
+	items := api.MapSlice(requests, func(request api.GearItemCreate) Item { return newItem(ownerID, request) })
+	itemIDs := api.MapSlice(items, func(item Item) uuid.UUID { return item.ID })
+
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockUser(tx, ownerID); err != nil {
+			return err
+		}
+		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&items).Error; err != nil {
+			return fmt.Errorf("insert items: %w", err)
+		}
+		if err := rejectForeignItems(tx, ownerID, itemIDs); err != nil {
+			return err
+		}
+		var itemCount int64
+		if err := tx.Model(&Item{}).Where("owner_id = ?", ownerID).Count(&itemCount).Error; err != nil {
+			return fmt.Errorf("count items: %w", err)
+		}
+		if itemCount > maxItemCount {
+			return errInventoryFull
+		}
+		return nil
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	var storedItems []Item
+	err = s.queryInventory(ctx, ownerID).Order("id").Find(&storedItems, "id IN ?", itemIDs).Error
+	return storedItems, err
+}
+
+// Update sets only the fields in patch, so that edits of different fields from two devices both survive.
+func (s *Service) Update(ctx context.Context, ownerID, itemID uuid.UUID, patch api.GearItemPatch) (Item, error) {
+	changes := database.Changes{}
+	database.SetTrimmedField(changes, "name", patch.Name)
+	database.SetField(changes, "category", patch.Category)
+	database.SetField(changes, "weight_g", patch.WeightG)
+	database.SetField(changes, "quantity", patch.Quantity)
+	database.SetField(changes, "condition", patch.Condition)
+	database.SetNullableField(changes, "gear_type", patch.GearType)
+	database.SetField(changes, "is_consumable", patch.IsConsumable)
+	database.SetField(changes, "is_weight_estimated", patch.IsWeightEstimated)
+	database.SetField(changes, "notes", patch.Notes)
+	if patch.ExpiresOn.IsSpecified() {
+		changes["expires_on"] = api.FromNullableDate(patch.ExpiresOn)
+	}
+	err := s.db.WithContext(ctx).Model(&Item{}).Where("id = ? AND owner_id = ?", itemID, ownerID).Updates(changes).Error
+	if err != nil {
+		return Item{}, fmt.Errorf("update item: %w", err)
+	}
+	return s.Get(ctx, ownerID, itemID)
+}
+
+// Delete marks an item deleted. It succeeds for a deleted or unknown item, and returns
+// ErrNotFound for another user's.
+func (s *Service) Delete(ctx context.Context, ownerID, itemID uuid.UUID) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		result := tx.Delete(&Item{}, "id = ? AND owner_id = ?", itemID, ownerID)
+		if result.Error != nil {
+			return fmt.Errorf("delete item: %w", result.Error)
+		}
+		if result.RowsAffected == 0 {
+			return rejectForeignItems(tx, ownerID, []uuid.UUID{itemID})
+		}
+		for _, hook := range s.deleteHooks {
+			if err := hook(tx, itemID); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+}
+
+// LockItems returns the set of itemIDs that are in the owner's inventory, and blocks their
+// deletion until tx ends. It returns ErrNotFound if an id belongs to another user.
+func LockItems(tx *gorm.DB, ownerID uuid.UUID, itemIDs []uuid.UUID) (map[uuid.UUID]bool, error) {
+	var lockedIDs []uuid.UUID
+	err := tx.Model(&Item{}).Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
+		Where("owner_id = ? AND id IN ?", ownerID, itemIDs).Pluck("id", &lockedIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock items: %w", err)
+	}
+	isOwned := make(map[uuid.UUID]bool, len(lockedIDs))
+	for _, itemID := range lockedIDs {
+		isOwned[itemID] = true
+	}
+	if slices.ContainsFunc(itemIDs, func(itemID uuid.UUID) bool { return !isOwned[itemID] }) {
+		return isOwned, rejectForeignItems(tx, ownerID, itemIDs)
+	}
+	return isOwned, nil
+}
+
+func rejectForeignItems(tx *gorm.DB, ownerID uuid.UUID, itemIDs []uuid.UUID) error {
+	var foreignCount int64
+	err := tx.Unscoped().Model(&Item{}).Where("id IN ? AND owner_id <> ?", itemIDs, ownerID).Count(&foreignCount).Error
+	if err != nil {
+		return fmt.Errorf("check item owners: %w", err)
+	}
+	if foreignCount > 0 {
+		return ErrNotFound
+	}
+	return nil
+}

@@ -1,0 +1,106 @@
+package httpserver
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/gofiber/fiber/v3"
+
+	contract "firnline/api"
+	"firnline/internal/api"
+	"firnline/internal/auth"
+)
+
+// requestTimeout is below the app's 15 s. Fiber does not cancel a context on disconnect.
+const requestTimeout = 12 * time.Second
+
+// Authenticator resolves a bearer token, or returns auth.ErrUnauthenticated.
+type Authenticator func(ctx context.Context, token string) (auth.Caller, error)
+
+// operation is what the contract declares about one route.
+type operation struct {
+	isPublic   bool
+	isStream   bool
+	parameters openapi3.Parameters
+	// bodySchema is nil unless the operation takes a JSON body.
+	bodySchema *openapi3.Schema
+}
+
+// RegisterOperations serves the contract's operations with handler. A request reaches
+// handler only once it is authenticated and valid.
+func RegisterOperations(router fiber.Router, handler api.StrictServerInterface, authenticate Authenticator) error {
+	document, err := contract.Load()
+	if err != nil {
+		return fmt.Errorf("load openapi.yaml: %w", err)
+	}
+	operations := indexOperations(document)
+
+	guard := func(c fiber.Ctx, next fiber.Handler) error {
+		route := c.Method() + " " + c.Route().Path
+		operation, ok := operations[route]
+		if !ok {
+			return fmt.Errorf("route %s is not in openapi.yaml", route)
+		}
+
+		ctx := auth.WithClientIP(c.Context(), c.IP())
+		// A stream is written after its handler returns, and sets its own deadline.
+		if !operation.isStream {
+			var cancel context.CancelFunc
+			ctx, cancel = context.WithTimeout(ctx, requestTimeout)
+			defer cancel()
+		}
+		if !operation.isPublic {
+			caller, err := authenticate(ctx, getBearerToken(c))
+			if err != nil {
+				return err
+			}
+			ctx = auth.WithCaller(ctx, caller)
+		}
+		c.SetContext(ctx)
+
+		if err := validateParameters(c, operation); err != nil {
+			return err
+		}
+		if err := validateBody(c, operation); err != nil {
+			return err
+		}
+		return next(c)
+	}
+
+	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handler, nil), api.FiberServerOptions{
+		HandlerMiddlewares: []api.HandlerMiddlewareFunc{guard},
+	})
+	return nil
+}
+
+// indexOperations keys operations by method and Fiber route, such as "GET /gear/:id".
+func indexOperations(document *openapi3.T) map[string]operation {
+	toFiberPath := strings.NewReplacer("{", ":", "}", "")
+	operations := map[string]operation{}
+	for path, pathItem := range document.Paths.Map() {
+		for method, definition := range pathItem.Operations() {
+			indexed := operation{isPublic: definition.Security != nil && len(*definition.Security) == 0}
+			indexed.parameters = append(indexed.parameters, pathItem.Parameters...)
+			indexed.parameters = append(indexed.parameters, definition.Parameters...)
+			if body := definition.RequestBody; body != nil && body.Value.Content[fiber.MIMEApplicationJSON] != nil {
+				indexed.bodySchema = body.Value.Content[fiber.MIMEApplicationJSON].Schema.Value
+			}
+			if response := definition.Responses.Status(fiber.StatusOK); response != nil {
+				indexed.isStream = response.Value.Content["text/event-stream"] != nil
+			}
+			operations[method+" "+toFiberPath.Replace(path)] = indexed
+		}
+	}
+	return operations
+}
+
+func getBearerToken(c fiber.Ctx) string {
+	scheme, token, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return token
+}

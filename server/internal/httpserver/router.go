@@ -1,0 +1,130 @@
+// Package httpserver configures Fiber: limits, request logs, error responses,
+// and the authentication and validation that the contract declares.
+package httpserver
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"math"
+	"runtime/debug"
+	"strconv"
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/recover"
+	"github.com/google/uuid"
+
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+)
+
+const (
+	maxBodyBytes = 10 << 20
+	// readTimeout allows for a photo upload over a weak mobile connection.
+	readTimeout  = 2 * time.Minute
+	writeTimeout = 2 * time.Minute
+	idleTimeout  = 2 * time.Minute
+)
+
+var (
+	errMalformedRequest = apperror.New(fiber.StatusBadRequest, "malformed_request", "This request could not be read.")
+	errBodyTooLarge     = apperror.New(fiber.StatusRequestEntityTooLarge, "too_large", "This is too much to send at once.")
+	errUnknownRoute     = apperror.NotFound("This could not be found.")
+	errInternal         = apperror.New(fiber.StatusInternalServerError, "internal", "Something went wrong on our side. Please try again.")
+)
+
+// NewRouter returns a router with no routes. X-Forwarded-For is honored only from trustedProxies.
+func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
+	config := fiber.Config{
+		Immutable:               true,
+		CaseSensitive:           true,
+		DisableHeadAutoRegister: true,
+		BodyLimit:               maxBodyBytes,
+		ReadTimeout:             readTimeout,
+		WriteTimeout:            writeTimeout,
+		IdleTimeout:             idleTimeout,
+		ErrorHandler:            writeError,
+	}
+	if len(trustedProxies) > 0 {
+		config.TrustProxy = true
+		config.TrustProxyConfig = fiber.TrustProxyConfig{Proxies: trustedProxies}
+		config.ProxyHeader = fiber.HeaderXForwardedFor
+		config.EnableIPValidation = true
+	}
+	router := fiber.New(config)
+	router.Use(newRequestLogger(logger), setSecurityHeaders, recover.New(recover.Config{
+		EnableStackTrace: true,
+		StackTraceHandler: func(_ fiber.Ctx, value any) {
+			logger.Error("handler panicked", "panic", fmt.Sprint(value), "stack", string(debug.Stack()))
+		},
+	}))
+	return router
+}
+
+func setSecurityHeaders(c fiber.Ctx) error {
+	c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
+	c.Set(fiber.HeaderCacheControl, "no-store")
+	return c.Next()
+}
+
+// newRequestLogger logs the route pattern and never the URL, whose query can hold coordinates.
+func newRequestLogger(logger *slog.Logger) fiber.Handler {
+	return func(c fiber.Ctx) error {
+		startedAt := time.Now()
+		requestID := uuid.NewString()
+		c.Set(fiber.HeaderXRequestID, requestID)
+
+		handlerError := c.Next()
+		if handlerError != nil {
+			if err := writeError(c, handlerError); err != nil {
+				return err
+			}
+		}
+
+		status := c.Response().StatusCode()
+		level := slog.LevelInfo
+		attributes := []slog.Attr{
+			slog.String("requestId", requestID),
+			slog.String("method", c.Method()),
+			slog.String("route", c.Route().Path),
+			slog.Int("status", status),
+			slog.Float64("durationMs", float64(time.Since(startedAt).Microseconds())/1000),
+		}
+		if status >= fiber.StatusInternalServerError {
+			level = slog.LevelError
+			attributes = append(attributes, slog.Any("error", handlerError))
+		}
+		logger.LogAttrs(c.Context(), level, "request", attributes...)
+		return nil
+	}
+}
+
+func writeError(c fiber.Ctx, err error) error {
+	appError := toAppError(err)
+	body := api.ErrorBody{Code: appError.Code, Message: appError.Message}
+	if len(appError.Fields) > 0 {
+		body.Fields = &appError.Fields
+	}
+	if appError.RetryAfter > 0 {
+		c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
+	}
+	return c.Status(appError.Status).JSON(body)
+}
+
+func toAppError(err error) *apperror.Error {
+	if appError, ok := errors.AsType[*apperror.Error](err); ok {
+		return appError
+	}
+	fiberError, ok := errors.AsType[*fiber.Error](err)
+	switch {
+	case !ok || fiberError.Code >= fiber.StatusInternalServerError:
+		return errInternal
+	case fiberError.Code == fiber.StatusNotFound:
+		return errUnknownRoute
+	case fiberError.Code == fiber.StatusRequestEntityTooLarge:
+		return errBodyTooLarge
+	default:
+		return apperror.New(fiberError.Code, errMalformedRequest.Code, errMalformedRequest.Message)
+	}
+}

@@ -1,0 +1,133 @@
+package httpserver
+
+import (
+	"encoding/json"
+	"fmt"
+	"net/http"
+	"net/url"
+	"strings"
+	"time"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"firnline/internal/apperror"
+)
+
+const (
+	// maxJSONBodyBytes fits a batch of 1,000 gear items with the longest notes.
+	maxJSONBodyBytes       = 5 << 20
+	maxPublicJSONBodyBytes = 16 << 10
+	minYear                = 1900
+	maxYear                = 2200
+	// validatedBodyKey is the Locals key from which the generated handlers bind the body.
+	validatedBodyKey = "x-oapi-codegen-validated-body"
+)
+
+var (
+	errInvalidText = apperror.Invalid("The text contains a character that can't be saved.", nil)
+	errNotJSON     = apperror.New(fiber.StatusUnsupportedMediaType, "unsupported_media_type", "This request must be sent as JSON.")
+)
+
+var schemaOptions = []openapi3.SchemaValidationOption{
+	openapi3.MultiErrors(),
+	openapi3.VisitAsRequest(),
+	openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+		"uuid":      openapi3.NewCallbackValidator(uuid.Validate),
+		"date":      newTimeValidator(time.DateOnly),
+		"date-time": newTimeValidator(time.RFC3339),
+	}),
+}
+
+func newTimeValidator(layout string) openapi3.StringFormatValidator {
+	return openapi3.NewCallbackValidator(func(text string) error {
+		value, err := time.Parse(layout, text)
+		if err != nil {
+			return err
+		}
+		if value.Year() < minYear || value.Year() > maxYear {
+			return fmt.Errorf("year %d is outside %d to %d", value.Year(), minYear, maxYear)
+		}
+		return nil
+	})
+}
+
+func validateParameters(c fiber.Ctx, operation operation) error {
+	input := &openapi3filter.RequestValidationInput{
+		Request:    &http.Request{URL: &url.URL{RawQuery: string(c.Request().URI().QueryString())}},
+		PathParams: map[string]string{},
+		Options:    &openapi3filter.Options{SkipSettingDefaults: true, SchemaValidationOptions: schemaOptions},
+	}
+	for _, values := range input.GetQueryParams() {
+		if !isStorableText(strings.Join(values, " ")) {
+			return errInvalidText
+		}
+	}
+	for _, reference := range operation.parameters {
+		parameter := reference.Value
+		if parameter.In == openapi3.ParameterInPath {
+			value, err := url.PathUnescape(c.Params(parameter.Name))
+			if err != nil || !isStorableText(value) {
+				return errInvalidText
+			}
+			input.PathParams[parameter.Name] = value
+		}
+		if err := openapi3filter.ValidateParameter(c.Context(), input, parameter); err != nil {
+			return newValidationError(parameter.Name, err)
+		}
+	}
+	return nil
+}
+
+func validateBody(c fiber.Ctx, operation operation) error {
+	if operation.bodySchema == nil {
+		return nil
+	}
+	body := c.BodyRaw()
+	if len(body) > maxJSONBodyBytes || (operation.isPublic && len(body) > maxPublicJSONBodyBytes) {
+		return errBodyTooLarge
+	}
+	if !c.Is("json") {
+		return errNotJSON
+	}
+	var value any
+	if !utf8.Valid(body) || json.Unmarshal(body, &value) != nil {
+		return errMalformedRequest
+	}
+	if containsNUL(value) {
+		return errInvalidText
+	}
+	if err := operation.bodySchema.VisitJSON(value, schemaOptions...); err != nil {
+		return newValidationError("", err)
+	}
+	c.Locals(validatedBodyKey, value)
+	return nil
+}
+
+// isStorableText reports whether PostgreSQL accepts text.
+func isStorableText(text string) bool {
+	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
+}
+
+func containsNUL(value any) bool {
+	switch value := value.(type) {
+	case string:
+		return strings.ContainsRune(value, 0)
+	case []any:
+		for _, element := range value {
+			if containsNUL(element) {
+				return true
+			}
+		}
+	case map[string]any:
+		for key, member := range value {
+			if containsNUL(key) || containsNUL(member) {
+				return true
+			}
+		}
+	}
+	return false
+}

@@ -1,0 +1,87 @@
+// Package outings plans outings and decides who may see them.
+package outings
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/summits"
+)
+
+// Outing is a row of outings.
+type Outing struct {
+	ID       uuid.UUID
+	SummitID uuid.UUID
+	// OrganizerID is nil once the organizer's account is purged.
+	OrganizerID *uuid.UUID
+	StartAt     time.Time
+	EndsOn      *time.Time
+	// EndsAt is the midnight that ends the last day, in the summit's time zone.
+	EndsAt          time.Time
+	ActivityType    api.ActivityType
+	MeetingPoint    string
+	MaxParticipants int
+	Visibility      api.OutingVisibility
+	Status          api.OutingStatus
+	Notes           string
+	CreatedAt       time.Time
+}
+
+// IsOrganizer reports whether userID organizes the outing.
+func (o Outing) IsOrganizer(userID uuid.UUID) bool {
+	return o.OrganizerID != nil && *o.OrganizerID == userID
+}
+
+// Participation is a row of participations. The organizer has an accepted one.
+type Participation struct {
+	OutingID  uuid.UUID `gorm:"primaryKey"`
+	UserID    uuid.UUID `gorm:"primaryKey"`
+	Status    api.ParticipationStatus
+	CreatedAt time.Time
+}
+
+// Detail is an outing as one viewer sees it. QueryVisible loads it.
+type Detail struct {
+	Outing
+	Summit           summits.Summit      `gorm:"foreignKey:SummitID"`
+	Organizer        *account.PublicUser `gorm:"foreignKey:OrganizerID"`
+	ParticipantCount int                 `gorm:"->"`
+	// ParticipationStatus is the viewer's, and nil if they never asked to join.
+	ParticipationStatus *api.ParticipationStatus `gorm:"->"`
+}
+
+// TableName implements GORM's schema.Tabler.
+func (Detail) TableName() string {
+	return "outings"
+}
+
+// IsViewerAccepted reports whether the viewer is the organizer or an accepted participant.
+func (d Detail) IsViewerAccepted() bool {
+	return d.ParticipationStatus != nil && *d.ParticipationStatus == api.ParticipationStatusAccepted
+}
+
+// ToAPI returns the outing's response, with the meeting point and notes only for accepted participants.
+func (d Detail) ToAPI() api.Outing {
+	response := api.Outing{
+		ID:                  d.ID,
+		SummitID:            d.SummitID,
+		Summit:              d.Summit.ToAPI(),
+		Organizer:           d.Organizer.ToAPI(),
+		StartAt:             d.StartAt,
+		EndsOn:              api.ToNullableDate(d.EndsOn),
+		ActivityType:        d.ActivityType,
+		MaxParticipants:     d.MaxParticipants,
+		ParticipantCount:    d.ParticipantCount,
+		ParticipationStatus: d.ParticipationStatus,
+		Visibility:          d.Visibility,
+		Status:              d.Status,
+	}
+	if d.IsViewerAccepted() {
+		response.MeetingPoint = d.MeetingPoint
+		response.Notes = d.Notes
+	}
+	return response
+}

@@ -1,0 +1,99 @@
+package outings
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/api"
+	"firnline/internal/database"
+	"firnline/internal/paging"
+)
+
+const defaultPageSize = 50
+
+const participantCountColumn = `(
+	SELECT count(*) FROM participations WHERE outing_id = outings.id AND status = 'accepted'
+) AS participant_count`
+
+// QueryVisible selects the Details that viewerID may see. It is the one visibility rule for
+// lists and details. Further conditions can use "viewer", the viewer's participation row.
+func QueryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return db.Model(&Detail{}).
+		Select([]string{"outings.*", "viewer.status AS participation_status", participantCountColumn}).
+		Joins("LEFT JOIN participations viewer ON viewer.outing_id = outings.id AND viewer.user_id = ?", viewerID).
+		InnerJoins("Summit").
+		Joins("Organizer").
+		Where("outings.visibility = 'open' OR viewer.status IN ('requested', 'accepted')")
+}
+
+// FindVisible returns an outing that viewerID may see, or ErrNotFound.
+func FindVisible(db *gorm.DB, viewerID, outingID uuid.UUID) (Detail, error) {
+	var detail Detail
+	err := QueryVisible(db, viewerID).Take(&detail, "outings.id = ?", outingID).Error
+	return detail, database.MapNotFound(err, ErrNotFound)
+}
+
+// Lock locks an outing's row until tx ends, whoever may see it. Every change to an outing's
+// status, capacity or participants runs under this lock.
+func Lock(tx *gorm.DB, outingID uuid.UUID) (Outing, error) {
+	var outing Outing
+	err := tx.Clauses(database.ForUpdate).Take(&outing, "id = ?", outingID).Error
+	return outing, database.MapNotFound(err, ErrNotFound)
+}
+
+// LockVisible is Lock followed by FindVisible. The second statement takes a new snapshot,
+// so ParticipantCount includes what the previous lock holder committed.
+func LockVisible(tx *gorm.DB, viewerID, outingID uuid.UUID) (Detail, error) {
+	if _, err := Lock(tx, outingID); err != nil {
+		return Detail{}, err
+	}
+	return FindVisible(tx, viewerID, outingID)
+}
+
+// ListAcceptedUserIDs returns the organizer and the accepted participants.
+func ListAcceptedUserIDs(db *gorm.DB, outingID uuid.UUID) ([]uuid.UUID, error) {
+	var userIDs []uuid.UUID
+	err := db.Model(&Participation{}).
+		Where("outing_id = ? AND status = 'accepted'", outingID).Pluck("user_id", &userIDs).Error
+	return userIDs, err
+}
+
+// Get returns an outing that viewerID may see, or ErrNotFound.
+func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (Detail, error) {
+	return FindVisible(s.db.WithContext(ctx), viewerID, outingID)
+}
+
+// List returns a page of the outings in params.Scope.
+func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListOutingsParams) (paging.Page[Detail], error) {
+	after, err := paging.DecodeCursor[paging.TimeKey](params.Cursor)
+	if err != nil {
+		return paging.Page[Detail]{}, err
+	}
+	const isUpcoming = "outings.status = 'planned' AND outings.ends_at > ?"
+	query := QueryVisible(s.db.WithContext(ctx), viewerID).Where("viewer.status = 'accepted'")
+	switch api.GetOrDefault(params.Scope, api.OutingScopeUpcoming) {
+	case api.OutingScopeUpcoming:
+		query = orderSoonestFirst(query.Where(isUpcoming, s.clock.Now()), after)
+	case api.OutingScopePast:
+		query = orderLatestFirst(query.Where("NOT ("+isUpcoming+")", s.clock.Now()), after)
+	}
+	return paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(detail Detail) paging.TimeKey {
+		return paging.TimeKey{Time: detail.StartAt, ID: detail.ID}
+	})
+}
+
+func orderSoonestFirst(query *gorm.DB, after *paging.TimeKey) *gorm.DB {
+	if after != nil {
+		query = query.Where("(outings.start_at, outings.id) > (?, ?)", after.Time, after.ID)
+	}
+	return query.Order("outings.start_at, outings.id")
+}
+
+func orderLatestFirst(query *gorm.DB, after *paging.TimeKey) *gorm.DB {
+	if after != nil {
+		query = query.Where("(outings.start_at, outings.id) < (?, ?)", after.Time, after.ID)
+	}
+	return query.Order("outings.start_at DESC, outings.id DESC")
+}

@@ -1,0 +1,44 @@
+package outings
+
+import (
+	"fmt"
+	"time"
+
+	"firnline/internal/apperror"
+)
+
+const maxDurationDays = 120
+
+var (
+	errStartNotInFuture = apperror.InvalidField("startAt", "Choose a date and time in the future.")
+	errEndsBeforeStart  = apperror.InvalidField("endsOn", "The last day can't be before the first day.")
+	errTooLong          = apperror.InvalidField("endsOn", "An outing can last up to 120 days.")
+)
+
+// computeEndsAt returns the midnight in timeZone that ends endsOn, or the day of startAt
+// if endsOn is nil. It returns a 422 error if endsOn is out of range.
+func computeEndsAt(startAt time.Time, endsOn *time.Time, timeZone string) (time.Time, error) {
+	location, err := time.LoadLocation(timeZone)
+	if err != nil {
+		return time.Time{}, fmt.Errorf("load summit time zone: %w", err)
+	}
+	year, month, day := startAt.In(location).Date()
+	firstDay := time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
+	lastDay := firstDay
+	if endsOn != nil {
+		lastDay = *endsOn
+	}
+	if lastDay.Before(firstDay) {
+		return time.Time{}, errEndsBeforeStart
+	}
+	if lastDay.After(firstDay.AddDate(0, 0, maxDurationDays)) {
+		return time.Time{}, errTooLong
+	}
+
+	endsAt := time.Date(lastDay.Year(), lastDay.Month(), lastDay.Day()+1, 0, 0, 0, 0, location)
+	// Where daylight saving time skips midnight, as in Chile, time.Date can land on the last day.
+	if endsAt.Day() == lastDay.Day() {
+		_, endsAt = endsAt.ZoneBounds()
+	}
+	return endsAt.UTC(), nil
+}
