@@ -1,5 +1,18 @@
 export { inventoryQuery } from './api';
 export type { Inventory } from './applyGearWrites';
-export type { GearItem, NewGearItem } from './types';
+export { createItemFromType } from './catalog/createItemFromType';
+export {
+  findGearType,
+  GEAR_CATEGORIES,
+  getGearType,
+  type GearType,
+  type GearTypeId,
+} from './catalog/gearTypes';
+export { proposeGearType } from './catalog/proposeGearType';
+export { GearIcon } from './components/GearIcon';
+export { GearWarningBadge } from './components/GearWarningBadge';
+export { GEAR_LIMITS } from './limits';
+export type { GearCategory, GearItem, NewGearItem } from './types';
 export { useInventory } from './useInventory';
+export { getGearWarning, type GearWarning } from './warnings';
 export { createGearItemsWrite, createGearItemWrite, gearWrites } from './writes';

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 
+export type GearCategory = Schemas['GearCategory'];
 export type GearItem = Schemas['GearItem'];
 export type GearItemPatch = Schemas['GearItemPatch'];
 

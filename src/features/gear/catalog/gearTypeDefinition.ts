@@ -1,0 +1,21 @@
+import type { IconName } from '@/components/ui';
+
+/** A row of the catalog. docs/gear.md says where its figures come from. */
+export interface GearTypeDefinition {
+  name: string;
+  icon: IconName;
+  /** The typical weight of one. */
+  weightG: number;
+  /** How many a climber typically owns. Defaults to 1. */
+  quantity?: number;
+  /** One serves the whole party. */
+  isTeam?: boolean;
+  isConsumable?: boolean;
+  /** Years from manufacture. Absent for gear with no age limit, such as metal. */
+  maxLifetimeYears?: number;
+  /**
+   * Comma-separated English, German, French, Italian and Spanish names, in lower case without
+   * accents. A leading hyphen also matches the end of a compound: `-helm` matches "Kletterhelm".
+   */
+  terms: string;
+}

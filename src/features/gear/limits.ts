@@ -1,0 +1,8 @@
+/** The API's limits for gear. */
+export const GEAR_LIMITS = {
+  itemCount: 5_000,
+  nameLength: 120,
+  notesLength: 1_000,
+  quantity: 999,
+  weightG: 50_000,
+} as const;
