@@ -1,8 +1,12 @@
 package app
 
-type teamGearFeature struct{}
+import "firnline/internal/teamgear"
+
+type teamGearFeature struct {
+	teamgear.Handler
+}
 
 func (a *App) wireTeamGear() error {
-	a.teamGearFeature = teamGearFeature{}
+	a.teamGearFeature = teamGearFeature{Handler: teamgear.NewHandler(teamgear.NewService(a.DB))}
 	return nil
 }

@@ -1,6 +1,8 @@
 package checklist
 
 import (
+	"fmt"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -20,8 +22,17 @@ const freezeSQL = `
 	FROM gear_items item
 	WHERE entry.outing_id = ? AND item.id = entry.gear_item_id`
 
-// FreezeEntries is the outings.CloseHook that copies each item into its entry.
+const deleteFormerParticipantEntriesSQL = `
+	DELETE FROM checklist_entries entry USING participations participation
+	WHERE entry.outing_id = ? AND participation.outing_id = entry.outing_id
+		AND participation.user_id = entry.user_id AND participation.status <> 'accepted'`
+
+// FreezeEntries is the outings.CloseHook that copies each item into its entry. It deletes the
+// entries of former participants, which are kept only while they could still rejoin.
 func FreezeEntries(tx *gorm.DB, outing outings.Outing) error {
+	if err := tx.Exec(deleteFormerParticipantEntriesSQL, outing.ID).Error; err != nil {
+		return fmt.Errorf("delete entries of former participants: %w", err)
+	}
 	return tx.Exec(freezeSQL, outing.ID).Error
 }
 

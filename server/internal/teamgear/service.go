@@ -1,0 +1,57 @@
+package teamgear
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/api"
+	"firnline/internal/outings"
+)
+
+// Service reads team gear. Entries are written through package checklist.
+type Service struct {
+	db *gorm.DB
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB) *Service {
+	return &Service{db: db}
+}
+
+const listMembersSQL = `
+	SELECT users.id, display_name, level, photo_url, totals.*
+	FROM participations
+	JOIN users ON users.id = participations.user_id
+	CROSS JOIN LATERAL (
+		SELECT count(*) AS entry_count, count(*) FILTER (WHERE packed) AS packed_count,
+			COALESCE(sum(weight_g * quantity), 0) AS total_weight_g
+		FROM checklist_entry_details entry
+		WHERE entry.outing_id = participations.outing_id AND entry.user_id = users.id
+	) totals
+	WHERE participations.outing_id = ? AND participations.status = 'accepted'
+		AND deletion_requested_at IS NULL AND suspended_at IS NULL
+	ORDER BY participations.created_at, users.id`
+
+// Get returns an outing's team. It returns outings.ErrNotFound unless viewerID is a member.
+func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (Team, error) {
+	var team Team
+	// Both queries read one snapshot, so that the totals include exactly the listed entries.
+	options := &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Raw(listMembersSQL, outingID).Find(&team.Members).Error; err != nil {
+			return fmt.Errorf("list members: %w", err)
+		}
+		memberIDs := api.MapSlice(team.Members, func(member Member) uuid.UUID { return member.ID })
+		if !slices.Contains(memberIDs, viewerID) {
+			return outings.ErrNotFound
+		}
+		return tx.Order("created_at, gear_item_id").
+			Find(&team.Entries, "outing_id = ? AND user_id IN ? AND is_team", outingID, memberIDs).Error
+	}, options)
+	return team, err
+}
