@@ -2,10 +2,9 @@ import { useMemo } from 'react';
 
 import { formatNumber } from './numbers';
 import { useUnitSystem, type UnitSystem } from './preferences';
+import { GRAMS_PER_UNIT, type WeightUnit } from './weightUnits';
 
-export const GRAMS_PER_UNIT = { g: 1, kg: 1000, oz: 28.349523125, lb: 453.59237 } as const;
-
-export type WeightUnit = keyof typeof GRAMS_PER_UNIT;
+export { GRAMS_PER_UNIT, type WeightUnit };
 
 export interface WeightParts {
   value: string;
