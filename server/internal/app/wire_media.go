@@ -1,8 +1,14 @@
 package app
 
-type mediaFeature struct{}
+import "firnline/internal/media"
+
+type mediaFeature struct {
+	media.Handler
+	Media *media.Service
+}
 
 func (a *App) wireMedia() error {
-	a.mediaFeature = mediaFeature{}
+	service := media.NewService(a.DB, a.Clock, a.Limiter, media.DiskStorage{Directory: a.Config.MediaDirectory})
+	a.mediaFeature = mediaFeature{Handler: media.NewHandler(service), Media: service}
 	return nil
 }

@@ -1,0 +1,34 @@
+import type { ApiClient } from '@/api/client';
+import { ApiError } from '@/api/errors';
+import type { Schemas } from '@/api/types';
+import type { Files, LocalFile } from '@/services';
+
+/** Allows for 2 MB over a weak mobile connection, and matches the server's read timeout. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+interface UploadOptions {
+  file: LocalFile;
+  purpose: Schemas['MediaPurpose'];
+  /** Receives the sent fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Uploads a picked or stored file. It expires after a week unless a record attaches it. */
+export async function uploadFile(
+  client: ApiClient,
+  files: Files,
+  { file, purpose, onProgress }: UploadOptions,
+): Promise<Schemas['Media']> {
+  return client.post('/media', {
+    query: { purpose },
+    body: await files.createFormData('file', file),
+    timeoutMs: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: onProgress,
+  });
+}
+
+/** Returns the ids of the uploads that `error` reports as expired, which must be sent again. */
+export function getMissingMediaIds(error: unknown): string[] {
+  const isMissingMedia = error instanceof ApiError && error.code === 'media_missing';
+  return isMissingMedia ? Object.keys(error.fields) : [];
+}
