@@ -134,8 +134,9 @@ paths:
     get:
       operationId: listOutings
       summary: >-
-        Outings in which the caller is an accepted participant. Upcoming ones are planned and not past their last day,
-        soonest first. All others are past, latest first.
+        Upcoming: the caller's planned outings through their last day, and those that they asked to join until the
+        start, soonest first. Past: the caller's other outings, latest first. Open: other people's open outings that
+        have not started, soonest first.
       parameters:
         - { name: scope, in: query, description: Defaults to upcoming., schema: { $ref: '#/components/schemas/OutingScope' } }
         - { $ref: '#/components/parameters/Cursor' }
@@ -183,6 +184,66 @@ paths:
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       responses:
         '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/participations:
+    post:
+      operationId: createParticipation
+      summary: Asks to join. Safe to repeat. A full outing answers 409 with the code outing_full.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '201':
+          {
+            description: The caller's participation.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/Participation' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/participations/{userId}:
+    patch:
+      operationId: updateParticipation
+      summary: >-
+        The organizer sets accepted on a request, or declined on a request or a participant. Anyone else sets left on
+        their own. Safe to repeat.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ParticipationPatch' } } } }
+      responses:
+        '200':
+          {
+            description: The participation.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/Participation' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/invitation:
+    put:
+      operationId: createInvitation
+      summary: Organizer only. Gives the outing a random invitationCode, unless it has one.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: revokeInvitation
+      summary: Organizer only. Requests already made with the code remain.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations/redeem:
+    post:
+      operationId: redeemInvitation
+      summary: Asks to join the outing that has this code. Unknown codes are rate limited.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/InvitationRedemption' } } } }
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /summits/{id}/outings:
+    get:
+      operationId: listSummitOutings
+      summary: The summit's next 20 open outings, and its latest 20 that are completed or shared by a post.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: Both lists., content: { application/json: { schema: { $ref: '#/components/schemas/SummitOutings' } } } }
         default: { $ref: '#/components/responses/Error' }
   /outings/{id}/gear:
     get:
@@ -498,7 +559,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/GearItem' } }
         nextCursor: { type: string, nullable: true }
     ActivityType: { type: string, enum: [ alpinism, rock, ice, ski-touring, hiking ] }
-    OutingScope: { type: string, enum: [ upcoming, past ] }
+    OutingScope: { type: string, enum: [ upcoming, past, open ] }
     OutingStatus: { type: string, enum: [ planned, completed, cancelled ] }
     OutingVisibility: { type: string, enum: [ private, open ] }
     ParticipationStatus: { type: string, enum: [ requested, accepted, declined, left ] }
@@ -517,6 +578,8 @@ components:
           meetingPoint,
           maxParticipants,
           participantCount,
+          participants,
+          joinRequests,
           visibility,
           status,
           notes
@@ -538,6 +601,19 @@ components:
         meetingPoint: { type: string, description: Empty unless the caller is an accepted participant. }
         maxParticipants: { type: integer }
         participantCount: { type: integer, description: 'Accepted participants, including the organizer.' }
+        participants:
+          {
+            type: array,
+            description: 'Accepted participants, organizer first, without deleted or suspended accounts.',
+            items: { $ref: '#/components/schemas/PublicUser' }
+          }
+        joinRequests:
+          {
+            type: array,
+            description: 'Oldest first. Empty unless the caller is the organizer and the outing is planned.',
+            items: { $ref: '#/components/schemas/PublicUser' }
+          }
+        invitationCode: { type: string, description: 'Absent unless the caller is the organizer and has created one.' }
         participationStatus: { $ref: '#/components/schemas/ParticipationStatus' }
         visibility: { $ref: '#/components/schemas/OutingVisibility' }
         status: { $ref: '#/components/schemas/OutingStatus' }
@@ -576,6 +652,45 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Outing' } }
         nextCursor: { type: string, nullable: true }
+    RecentOuting:
+      type: object
+      description: >-
+        A caller who may see the outing gets outingId, its organizer as climber, and participantCount. Anyone else gets
+        only postId, the post's author as climber, and date.
+      required: [ date ]
+      properties:
+        date: { type: string, format: date, description: The first day in the summit's time zone. }
+        climber: { $ref: '#/components/schemas/PublicUser' }
+        outingId: { type: string, format: uuid }
+        participantCount: { type: integer }
+        postId: { type: string, format: uuid }
+    SummitOutings:
+      type: object
+      required: [ open, recent ]
+      properties:
+        open: { type: array, items: { $ref: '#/components/schemas/Outing' } }
+        recent: { type: array, items: { $ref: '#/components/schemas/RecentOuting' } }
+    Participation:
+      type: object
+      description: outing is absent once the caller may no longer see it.
+      required: [ outingId, userId, status ]
+      properties:
+        outingId: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/ParticipationStatus' }
+        outing: { $ref: '#/components/schemas/Outing' }
+    ParticipationPatch:
+      type: object
+      additionalProperties: false
+      required: [ status ]
+      properties:
+        status: { $ref: '#/components/schemas/ParticipationStatus' }
+    InvitationRedemption:
+      type: object
+      additionalProperties: false
+      required: [ code ]
+      properties:
+        code: { type: string, maxLength: 40, description: 'Case, spaces and punctuation are ignored.' }
     ChecklistItem:
       type: object
       description: The item as it is now while the outing is planned, and as it was once the outing is completed or cancelled.

@@ -1,8 +1,13 @@
 package app
 
-type participationFeature struct{}
+import "firnline/internal/participation"
+
+type participationFeature struct {
+	participation.Handler
+}
 
 func (a *App) wireParticipation() error {
-	a.participationFeature = participationFeature{}
+	service := participation.NewService(a.DB, a.Clock, a.Limiter, a.Outings)
+	a.participationFeature = participationFeature{Handler: participation.NewHandler(service)}
 	return nil
 }

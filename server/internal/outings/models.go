@@ -27,12 +27,18 @@ type Outing struct {
 	Visibility      api.OutingVisibility
 	Status          api.OutingStatus
 	Notes           string
+	InvitationCode  *string
 	CreatedAt       time.Time
 }
 
 // IsOrganizer reports whether userID organizes the outing.
 func (o Outing) IsOrganizer(userID uuid.UUID) bool {
 	return o.OrganizerID != nil && *o.OrganizerID == userID
+}
+
+// IsRescheduled reports whether an edit changed the outing's summit, start or last day.
+func IsRescheduled(previous, current Outing) bool {
+	return previous.SummitID != current.SummitID || !previous.StartAt.Equal(current.StartAt) || !previous.EndsAt.Equal(current.EndsAt)
 }
 
 // Participation is a row of participations. The organizer has an accepted one.
@@ -61,27 +67,4 @@ func (Detail) TableName() string {
 // IsViewerAccepted reports whether the viewer is the organizer or an accepted participant.
 func (d Detail) IsViewerAccepted() bool {
 	return d.ParticipationStatus != nil && *d.ParticipationStatus == api.ParticipationStatusAccepted
-}
-
-// ToAPI returns the outing's response, with the meeting point and notes only for accepted participants.
-func (d Detail) ToAPI() api.Outing {
-	response := api.Outing{
-		ID:                  d.ID,
-		SummitID:            d.SummitID,
-		Summit:              d.Summit.ToAPI(),
-		Organizer:           d.Organizer.ToAPI(),
-		StartAt:             d.StartAt,
-		EndsOn:              api.ToNullableDate(d.EndsOn),
-		ActivityType:        d.ActivityType,
-		MaxParticipants:     d.MaxParticipants,
-		ParticipantCount:    d.ParticipantCount,
-		ParticipationStatus: d.ParticipationStatus,
-		Visibility:          d.Visibility,
-		Status:              d.Status,
-	}
-	if d.IsViewerAccepted() {
-		response.MeetingPoint = d.MeetingPoint
-		response.Notes = d.Notes
-	}
-	return response
 }

@@ -2,6 +2,7 @@ package outings
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -61,27 +62,56 @@ func ListAcceptedUserIDs(db *gorm.DB, outingID uuid.UUID) ([]uuid.UUID, error) {
 }
 
 // Get returns an outing that viewerID may see, or ErrNotFound.
-func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (Detail, error) {
-	return FindVisible(s.db.WithContext(ctx), viewerID, outingID)
+func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (api.Outing, error) {
+	db := s.db.WithContext(ctx)
+	detail, err := FindVisible(db, viewerID, outingID)
+	if err != nil {
+		return api.Outing{}, err
+	}
+	responses, err := buildResponses(db, viewerID, []Detail{detail})
+	if err != nil {
+		return api.Outing{}, err
+	}
+	return responses[0], nil
 }
 
 // List returns a page of the outings in params.Scope.
-func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListOutingsParams) (paging.Page[Detail], error) {
+func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListOutingsParams) (paging.Page[api.Outing], error) {
 	after, err := paging.DecodeCursor[paging.TimeKey](params.Cursor)
 	if err != nil {
-		return paging.Page[Detail]{}, err
+		return paging.Page[api.Outing]{}, err
 	}
+	db, now := s.db.WithContext(ctx), s.clock.Now()
 	const isUpcoming = "outings.status = 'planned' AND outings.ends_at > ?"
-	query := QueryVisible(s.db.WithContext(ctx), viewerID).Where("viewer.status = 'accepted'")
+	var query *gorm.DB
 	switch api.GetOrDefault(params.Scope, api.OutingScopeUpcoming) {
 	case api.OutingScopeUpcoming:
-		query = orderSoonestFirst(query.Where(isUpcoming, s.clock.Now()), after)
+		query = QueryVisible(db, viewerID).Where(isUpcoming, now).
+			Where("viewer.status IN ('requested', 'accepted')").
+			Where("viewer.status = 'accepted' OR outings.start_at > ?", now)
+		query = orderSoonestFirst(query, after)
 	case api.OutingScopePast:
-		query = orderLatestFirst(query.Where("NOT ("+isUpcoming+")", s.clock.Now()), after)
+		query = QueryVisible(db, viewerID).Where("viewer.status = 'accepted'").Where("NOT ("+isUpcoming+")", now)
+		query = orderLatestFirst(query, after)
+	case api.OutingScopeOpen:
+		query = queryOpen(db, viewerID, now).Where("viewer.status IS NULL OR viewer.status = 'left'")
+		query = orderSoonestFirst(query, after)
 	}
-	return paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(detail Detail) paging.TimeKey {
+	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(detail Detail) paging.TimeKey {
 		return paging.TimeKey{Time: detail.StartAt, ID: detail.ID}
 	})
+	if err != nil {
+		return paging.Page[api.Outing]{}, err
+	}
+	responses, err := buildResponses(db, viewerID, page.Rows)
+	return paging.Page[api.Outing]{Rows: responses, NextCursor: page.NextCursor}, err
+}
+
+// queryOpen selects the open outings that have not started and whose organizer can answer viewerID's request.
+func queryOpen(db *gorm.DB, viewerID uuid.UUID, now time.Time) *gorm.DB {
+	return QueryVisible(db, viewerID).
+		Where("outings.visibility = 'open' AND outings.status = 'planned' AND outings.start_at > ?", now).
+		Where(`"Organizer".id IS NOT NULL AND "Organizer".deletion_requested_at IS NULL AND "Organizer".suspended_at IS NULL`)
 }
 
 func orderSoonestFirst(query *gorm.DB, after *paging.TimeKey) *gorm.DB {

@@ -38,10 +38,11 @@ type CloseHook func(tx *gorm.DB, outing Outing) error
 
 // Service owns outings.
 type Service struct {
-	db          *gorm.DB
-	clock       clock.Clock
-	updateHooks []UpdateHook
-	closeHooks  []CloseHook
+	db                 *gorm.DB
+	clock              clock.Clock
+	updateHooks        []UpdateHook
+	closeHooks         []CloseHook
+	participationHooks []ParticipationHook
 }
 
 // NewService returns a Service.
@@ -61,7 +62,7 @@ func (s *Service) OnClose(hook CloseHook) {
 
 // Create stores an outing with its organizer as an accepted participant. A repeat returns the
 // stored outing, even after its start, and ErrNotFound to anyone but the organizer.
-func (s *Service) Create(ctx context.Context, organizerID uuid.UUID, request api.OutingCreate) (Detail, error) {
+func (s *Service) Create(ctx context.Context, organizerID uuid.UUID, request api.OutingCreate) (api.Outing, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A retry that overlaps the first attempt waits here, and then finds its row.
 		if err := account.LockUser(tx, organizerID); err != nil {
@@ -80,7 +81,7 @@ func (s *Service) Create(ctx context.Context, organizerID uuid.UUID, request api
 		}
 	})
 	if err != nil {
-		return Detail{}, err
+		return api.Outing{}, err
 	}
 	return s.Get(ctx, organizerID, request.ID)
 }
@@ -120,7 +121,7 @@ func (s *Service) insertOuting(tx *gorm.DB, organizerID uuid.UUID, request api.O
 }
 
 // Update sets the fields in patch on a planned outing.
-func (s *Service) Update(ctx context.Context, organizerID, outingID uuid.UUID, patch api.OutingPatch) (Detail, error) {
+func (s *Service) Update(ctx context.Context, organizerID, outingID uuid.UUID, patch api.OutingPatch) (api.Outing, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		previous, err := LockAsOrganizer(tx, organizerID, outingID)
 		if err != nil {
@@ -144,7 +145,7 @@ func (s *Service) Update(ctx context.Context, organizerID, outingID uuid.UUID, p
 		return nil
 	})
 	if err != nil {
-		return Detail{}, err
+		return api.Outing{}, err
 	}
 	return s.Get(ctx, organizerID, outingID)
 }
@@ -181,7 +182,7 @@ func (s *Service) applyPatch(tx *gorm.DB, previous Detail, patch api.OutingPatch
 }
 
 // Close gives an outing its final status, completed or cancelled. A repeat changes nothing.
-func (s *Service) Close(ctx context.Context, organizerID, outingID uuid.UUID, status api.OutingStatus) (Detail, error) {
+func (s *Service) Close(ctx context.Context, organizerID, outingID uuid.UUID, status api.OutingStatus) (api.Outing, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		detail, err := LockAsOrganizer(tx, organizerID, outingID)
 		if err != nil {
@@ -190,7 +191,7 @@ func (s *Service) Close(ctx context.Context, organizerID, outingID uuid.UUID, st
 		return s.CloseLocked(tx, detail.Outing, status)
 	})
 	if err != nil {
-		return Detail{}, err
+		return api.Outing{}, err
 	}
 	return s.Get(ctx, organizerID, outingID)
 }

@@ -1,3 +1,100 @@
-import type { WriteDefinition } from '@/sync';
+import type { QueryClient } from '@tanstack/react-query';
 
-export const outingWrites: WriteDefinition[] = [];
+import type { Schemas } from '@/api/types';
+import { defineWrite, getResourceKey } from '@/sync';
+
+import { cacheOuting, evictOuting } from './cache';
+import type { Outing, OutingFields, PublicUser, Summit } from './types';
+
+interface OutingPayload {
+  id: string;
+  summit: Summit;
+}
+
+interface UpdatePayload extends OutingPayload {
+  changes: Schemas['OutingPatch'];
+}
+
+function getOutingKeys({ id }: { id: string }): string[] {
+  return [getResourceKey('outing', id)];
+}
+
+function acknowledgeOuting(queryClient: QueryClient, _payload: unknown, outing: Outing): void {
+  cacheOuting(queryClient, outing);
+}
+
+function acknowledgeParticipation(
+  queryClient: QueryClient,
+  _payload: unknown,
+  { outing, outingId }: Schemas['Participation'],
+): void {
+  if (outing) cacheOuting(queryClient, outing);
+  else evictOuting(queryClient, outingId);
+}
+
+export const createOutingWrite = defineWrite<OutingPayload & { fields: OutingFields }, Outing>({
+  type: 'outing.create',
+  describe: ({ summit }) => `Plan ${summit.name}`,
+  creates: getOutingKeys,
+  send: (client, { id, fields }) => client.post('/outings', { body: { id, ...fields } }),
+  acknowledge: acknowledgeOuting,
+  openEditor: (navigation, write) => {
+    navigation.navigate('OutingEditor', { writeId: write.id });
+  },
+});
+
+export const updateOutingWrite = defineWrite<UpdatePayload, Outing>({
+  type: 'outing.update',
+  describe: ({ summit }) => `Edit the ${summit.name} outing`,
+  requires: getOutingKeys,
+  send: (client, { id, changes }) => client.patch('/outings/{id}', { path: { id }, body: changes }),
+  acknowledge: acknowledgeOuting,
+  openEditor: (navigation, write) => {
+    navigation.navigate('OutingEditor', { outingId: write.payload.id, writeId: write.id });
+  },
+});
+
+export const completeOutingWrite = defineWrite<OutingPayload, Outing>({
+  type: 'outing.complete',
+  describe: ({ summit }) => `Mark ${summit.name} completed`,
+  requires: getOutingKeys,
+  send: (client, { id }) => client.post('/outings/{id}/complete', { path: { id } }),
+  acknowledge: acknowledgeOuting,
+});
+
+/** Its payload is the whole outing, which "Joined" lists before the server has answered. */
+export const joinOutingWrite = defineWrite<Outing, Schemas['Participation']>({
+  type: 'outing.join',
+  describe: (outing) => `Ask to join ${outing.summit.name}`,
+  send: (client, { id }) => client.post('/outings/{id}/participations', { path: { id } }),
+  acknowledge: acknowledgeParticipation,
+});
+
+export interface ParticipationPayload extends OutingPayload {
+  user: PublicUser;
+  status: 'accepted' | 'declined' | 'left';
+}
+
+export const setParticipationWrite = defineWrite<ParticipationPayload, Schemas['Participation']>({
+  type: 'outing.setParticipation',
+  describe: ({ summit, user, status }) =>
+    ({
+      accepted: `Accept ${user.displayName} for ${summit.name}`,
+      declined: `Decline ${user.displayName} for ${summit.name}`,
+      left: `Leave ${summit.name}`,
+    })[status],
+  send: (client, { id, user, status }) =>
+    client.patch('/outings/{id}/participations/{userId}', {
+      path: { id, userId: user.id },
+      body: { status },
+    }),
+  acknowledge: acknowledgeParticipation,
+});
+
+export const outingWrites = [
+  createOutingWrite,
+  updateOutingWrite,
+  completeOutingWrite,
+  joinOutingWrite,
+  setParticipationWrite,
+];

@@ -1,6 +1,6 @@
 export type OutingParams = {
   Outing: { outingId: string };
-  OutingEditor: { outingId?: string; summitId?: string } | undefined;
+  OutingEditor: { outingId?: string; summitId?: string; writeId?: string } | undefined;
 };
 
 export const outingPaths = {};

@@ -13,9 +13,12 @@ CREATE TABLE outings (
     visibility text NOT NULL CHECK (visibility IN ('private', 'open')),
     status text NOT NULL CHECK (status IN ('planned', 'completed', 'cancelled')),
     notes text NOT NULL,
+    invitation_code text,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX outings_summit_id_idx ON outings (summit_id, status, start_at, id);
+CREATE INDEX outings_summit_id_idx ON outings (summit_id, start_at, id);
+CREATE INDEX outings_open_idx ON outings (start_at, id) WHERE visibility = 'open' AND status = 'planned';
+CREATE UNIQUE INDEX outings_invitation_code_key ON outings (invitation_code) WHERE invitation_code IS NOT NULL;
 CREATE INDEX outings_organizer_id_idx ON outings (organizer_id);
 
 -- The organizer has an accepted row.

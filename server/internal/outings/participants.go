@@ -1,0 +1,111 @@
+package outings
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/api"
+)
+
+// ParticipationChange is one user's move between statuses. Previous is empty on their first request.
+type ParticipationChange struct {
+	UserID   uuid.UUID
+	Previous api.ParticipationStatus
+	Current  api.ParticipationStatus
+}
+
+// ParticipationHook runs in the transaction that stored change, under the outing's row lock.
+type ParticipationHook func(tx *gorm.DB, outing Outing, change ParticipationChange) error
+
+// ParticipantHook is a ParticipationHook for one kind of change.
+type ParticipantHook func(tx *gorm.DB, outing Outing, userID uuid.UUID) error
+
+// OnParticipationChange registers hook. Call it only while wiring.
+func (s *Service) OnParticipationChange(hook ParticipationHook) {
+	s.participationHooks = append(s.participationHooks, hook)
+}
+
+// OnParticipantLeave registers a hook for an accepted participant who leaves, is removed or
+// deletes their account. Call it only while wiring.
+func (s *Service) OnParticipantLeave(hook ParticipantHook) {
+	s.OnParticipationChange(func(tx *gorm.DB, outing Outing, change ParticipationChange) error {
+		if change.Previous != api.ParticipationStatusAccepted {
+			return nil
+		}
+		return hook(tx, outing, change.UserID)
+	})
+}
+
+// OnParticipantAccept registers a hook for an accepted request. Call it only while wiring.
+func (s *Service) OnParticipantAccept(hook ParticipantHook) {
+	s.OnParticipationChange(func(tx *gorm.DB, outing Outing, change ParticipationChange) error {
+		if change.Current != api.ParticipationStatusAccepted {
+			return nil
+		}
+		return hook(tx, outing, change.UserID)
+	})
+}
+
+// FindParticipationStatus returns userID's status, which is empty if they never asked to join.
+func FindParticipationStatus(db *gorm.DB, outingID, userID uuid.UUID) (api.ParticipationStatus, error) {
+	var participation Participation
+	err := db.Limit(1).Find(&participation, "outing_id = ? AND user_id = ?", outingID, userID).Error
+	return participation.Status, err
+}
+
+// ChangeParticipation stores change on an outing that tx has locked, and runs the hooks. It checks no rule.
+func (s *Service) ChangeParticipation(tx *gorm.DB, outing Outing, change ParticipationChange) error {
+	err := tx.Exec(`
+		INSERT INTO participations (outing_id, user_id, status, created_at) VALUES (?, ?, ?, ?)
+		ON CONFLICT (outing_id, user_id) DO UPDATE SET status = excluded.status`,
+		outing.ID, change.UserID, change.Current, s.clock.Now()).Error
+	if err != nil {
+		return fmt.Errorf("set participation status to %s: %w", change.Current, err)
+	}
+	for _, hook := range s.participationHooks {
+		if err := hook(tx, outing, change); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// WithdrawUser cancels the future outings that userID organizes, and gives up their requests and
+// seats in other people's upcoming outings. Account deletion calls it.
+func (s *Service) WithdrawUser(tx *gorm.DB, userID uuid.UUID) error {
+	var outingIDs []uuid.UUID
+	err := tx.Model(&Outing{}).
+		Joins("JOIN participations ON participations.outing_id = outings.id").
+		Where("participations.user_id = ? AND participations.status IN ('requested', 'accepted')", userID).
+		Where("outings.status = 'planned' AND outings.ends_at > ?", s.clock.Now()).
+		Order("outings.id").Pluck("outings.id", &outingIDs).Error
+	if err != nil {
+		return fmt.Errorf("list upcoming outings: %w", err)
+	}
+	for _, outingID := range outingIDs {
+		if err := s.withdrawFromOuting(tx, userID, outingID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *Service) withdrawFromOuting(tx *gorm.DB, userID, outingID uuid.UUID) error {
+	outing, err := Lock(tx, outingID)
+	if err != nil || outing.Status != api.OutingStatusPlanned {
+		return err
+	}
+	if outing.IsOrganizer(userID) {
+		if !outing.StartAt.After(s.clock.Now()) {
+			return nil
+		}
+		return s.CloseLocked(tx, outing, api.OutingStatusCancelled)
+	}
+	status, err := FindParticipationStatus(tx, outingID, userID)
+	if err != nil {
+		return err
+	}
+	return s.ChangeParticipation(tx, outing, ParticipationChange{UserID: userID, Previous: status, Current: api.ParticipationStatusLeft})
+}

@@ -1,0 +1,184 @@
+// Package participation decides who joins and leaves an outing, and notifies the people concerned.
+package participation
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/clock"
+	"firnline/internal/outings"
+	"firnline/internal/ratelimit"
+)
+
+var (
+	errFull            = apperror.Conflict("outing_full", "Outing full")
+	errStarted         = apperror.Conflict("outing_started", "This outing has already started.")
+	errDeclined        = apperror.Conflict("request_declined", "The organizer declined. You can ask again with an invitation code.")
+	errNoRequest       = apperror.Conflict("no_request", "This climber is no longer asking to join.")
+	errOrganizerStays  = apperror.Conflict("organizer_cannot_leave", "The organizer can't leave. Cancel the outing instead.")
+	errUnavailable     = apperror.Forbidden("You can't join this outing.")
+	errOwnOnly         = apperror.Forbidden("Only the climber can leave or withdraw.")
+	errStatusRequested = apperror.InvalidField("status", "Ask to join the outing instead.")
+)
+
+// Service applies the rules of joining and leaving, each under the outing's row lock.
+type Service struct {
+	db      *gorm.DB
+	clock   clock.Clock
+	limiter *ratelimit.Limiter
+	outings *outings.Service
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, outingService *outings.Service) *Service {
+	return &Service{db: db, clock: clock, limiter: limiter, outings: outingService}
+}
+
+// Join asks for a seat in an outing that userID may see. A repeat changes nothing.
+func (s *Service) Join(ctx context.Context, userID, outingID uuid.UUID) (api.Participation, error) {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		detail, err := outings.LockVisible(tx, userID, outingID)
+		if err != nil {
+			return err
+		}
+		status := api.GetOrDefault(detail.ParticipationStatus, "")
+		if status == api.ParticipationStatusDeclined {
+			return errDeclined
+		}
+		return s.addRequest(tx, detail.Outing, userID, status)
+	})
+	if err != nil {
+		return api.Participation{}, err
+	}
+	return s.get(ctx, userID, outingID, userID)
+}
+
+func (s *Service) addRequest(tx *gorm.DB, outing outings.Outing, userID uuid.UUID, status api.ParticipationStatus) error {
+	if isActive(status) {
+		return nil
+	}
+	if outing.OrganizerID == nil {
+		return errUnavailable
+	}
+	if err := s.requireFreeSeat(tx, outing); err != nil {
+		return err
+	}
+	return s.outings.ChangeParticipation(tx, outing, outings.ParticipationChange{UserID: userID, Previous: status, Current: api.ParticipationStatusRequested})
+}
+
+// SetStatus answers userID's request, removes them, or lets them leave. A repeat changes nothing.
+func (s *Service) SetStatus(ctx context.Context, callerID, outingID, userID uuid.UUID, status api.ParticipationStatus) (api.Participation, error) {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		switch {
+		case status == api.ParticipationStatusRequested:
+			return errStatusRequested
+		case status != api.ParticipationStatusLeft:
+			return s.decide(tx, callerID, outingID, userID, status)
+		case callerID != userID:
+			return errOwnOnly
+		default:
+			return s.leave(tx, outingID, userID)
+		}
+	})
+	if err != nil {
+		return api.Participation{}, err
+	}
+	return s.get(ctx, callerID, outingID, userID)
+}
+
+// decide sets accepted or declined on behalf of the organizer.
+func (s *Service) decide(tx *gorm.DB, organizerID, outingID, userID uuid.UUID, status api.ParticipationStatus) error {
+	detail, err := outings.LockAsOrganizer(tx, organizerID, outingID)
+	if err != nil {
+		return err
+	}
+	previous, err := outings.FindParticipationStatus(tx, outingID, userID)
+	switch {
+	case err != nil:
+		return err
+	case previous == status:
+		return nil
+	case userID == organizerID:
+		return errOrganizerStays
+	case previous == api.ParticipationStatusLeft && status == api.ParticipationStatusDeclined:
+		return nil
+	case !isActive(previous):
+		return errNoRequest
+	case detail.Status != api.OutingStatusPlanned:
+		return outings.ErrClosed
+	}
+	if status == api.ParticipationStatusAccepted {
+		if err := s.requireFreeSeat(tx, detail.Outing); err != nil {
+			return err
+		}
+	}
+	return s.outings.ChangeParticipation(tx, detail.Outing, outings.ParticipationChange{UserID: userID, Previous: previous, Current: status})
+}
+
+// leave skips the visibility check, because a repeat comes from someone who may no longer see the outing.
+func (s *Service) leave(tx *gorm.DB, outingID, userID uuid.UUID) error {
+	outing, err := outings.Lock(tx, outingID)
+	if err != nil {
+		return err
+	}
+	previous, err := outings.FindParticipationStatus(tx, outingID, userID)
+	switch {
+	case err != nil:
+		return err
+	case previous == "":
+		return outings.ErrNotFound
+	case !isActive(previous):
+		return nil
+	case outing.IsOrganizer(userID):
+		return errOrganizerStays
+	case previous == api.ParticipationStatusAccepted && outing.Status != api.OutingStatusPlanned:
+		return outings.ErrClosed
+	}
+	return s.outings.ChangeParticipation(tx, outing, outings.ParticipationChange{UserID: userID, Previous: previous, Current: api.ParticipationStatusLeft})
+}
+
+// requireJoinable returns a 409 error unless the outing is planned and has not started.
+func (s *Service) requireJoinable(outing outings.Outing) error {
+	if outing.Status != api.OutingStatusPlanned {
+		return outings.ErrClosed
+	}
+	if !outing.StartAt.After(s.clock.Now()) {
+		return errStarted
+	}
+	return nil
+}
+
+// requireFreeSeat is requireJoinable plus the capacity check, for an outing that tx has locked.
+func (s *Service) requireFreeSeat(tx *gorm.DB, outing outings.Outing) error {
+	if err := s.requireJoinable(outing); err != nil {
+		return err
+	}
+	acceptedUserIDs, err := outings.ListAcceptedUserIDs(tx, outing.ID)
+	if err == nil && len(acceptedUserIDs) >= outing.MaxParticipants {
+		return errFull
+	}
+	return err
+}
+
+func (s *Service) get(ctx context.Context, callerID, outingID, userID uuid.UUID) (api.Participation, error) {
+	status, err := outings.FindParticipationStatus(s.db.WithContext(ctx), outingID, userID)
+	if err != nil {
+		return api.Participation{}, err
+	}
+	response := api.Participation{OutingID: outingID, UserID: userID, Status: status}
+	outing, err := s.outings.Get(ctx, callerID, outingID)
+	if errors.Is(err, outings.ErrNotFound) {
+		return response, nil
+	}
+	response.Outing = &outing
+	return response, err
+}
+
+func isActive(status api.ParticipationStatus) bool {
+	return status == api.ParticipationStatusRequested || status == api.ParticipationStatusAccepted
+}
