@@ -85,12 +85,15 @@ func serve(ctx context.Context, settings settings) error {
 		BcryptCost:     bcrypt.MinCost,
 		MediaDirectory: settings.MediaDirectory,
 		RedisNamespace: settings.databaseConfig.Database,
+		RunsWorker:     true,
 	}
+	mailbox := &fakes.Mailbox{}
 	dependencies := app.Dependencies{
-		DB:     db,
-		Redis:  redisClient,
-		Clock:  devClock,
-		Logger: logger,
+		DB:         db,
+		Redis:      redisClient,
+		Clock:      devClock,
+		Logger:     logger,
+		MailSender: mailbox,
 		// The browser preview is served from another origin.
 		Middleware: []fiber.Handler{cors.New(cors.Config{ExposeHeaders: []string{fiber.HeaderRetryAfter}, MaxAge: 3600})},
 	}
@@ -107,7 +110,9 @@ func serve(ctx context.Context, settings settings) error {
 	if err != nil {
 		return err
 	}
-	registerClockRoute(newDevRouter(application), devClock)
+	devRouter := newDevRouter(application)
+	registerClockRoute(devRouter, devClock, application.Jobs)
+	registerMailRoute(devRouter, mailbox)
 
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(settings.Host, settings.Port))
 	if err != nil {

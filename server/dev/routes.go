@@ -8,6 +8,7 @@ import (
 	"firnline/dev/fakes"
 	"firnline/internal/app"
 	"firnline/internal/apperror"
+	"firnline/internal/jobs"
 )
 
 const maxAdvanceSeconds = 10 * 365 * 24 * 60 * 60
@@ -22,7 +23,8 @@ func newDevRouter(application *app.App) fiber.Router {
 	})
 }
 
-func registerClockRoute(router fiber.Router, devClock *fakes.Clock) {
+// registerClockRoute serves POST /dev/clock, which answers once the work that became due has run.
+func registerClockRoute(router fiber.Router, devClock *fakes.Clock, queue *jobs.Queue) {
 	router.Post("/clock", func(c fiber.Ctx) error {
 		var body struct {
 			AdvanceSeconds int64 `json:"advanceSeconds"`
@@ -31,6 +33,16 @@ func registerClockRoute(router fiber.Router, devClock *fakes.Clock) {
 			return apperror.InvalidField("advanceSeconds", "advanceSeconds must be an integer of at most ten years.")
 		}
 		devClock.Advance(time.Duration(body.AdvanceSeconds) * time.Second)
+		if err := queue.RunAll(c.Context()); err != nil {
+			return err
+		}
 		return c.JSON(fiber.Map{"now": devClock.Now()})
+	})
+}
+
+// registerMailRoute serves GET /dev/mail: the sent mail, oldest first, optionally filtered by ?to=.
+func registerMailRoute(router fiber.Router, mailbox *fakes.Mailbox) {
+	router.Get("/mail", func(c fiber.Ctx) error {
+		return c.JSON(fiber.Map{"items": mailbox.GetMessages(c.Query("to")), "nextCursor": nil})
 	})
 }

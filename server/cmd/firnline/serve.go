@@ -14,6 +14,7 @@ import (
 	"firnline/internal/app"
 	"firnline/internal/clock"
 	"firnline/internal/database"
+	"firnline/internal/mail"
 )
 
 const bcryptCost = 12
@@ -24,6 +25,17 @@ func serve(ctx context.Context) error {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+
+	mailSender, err := mail.NewSMTPSender(mail.SMTPConfig{
+		Host:     settings.SMTPHost,
+		Port:     settings.SMTPPort,
+		Username: settings.SMTPUsername,
+		Password: settings.SMTPPassword,
+		From:     settings.MailFrom,
+	}, clock.System{})
+	if err != nil {
+		return fmt.Errorf("parse MAIL_FROM: %w", err)
+	}
 
 	pool, err := database.Connect(ctx, settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
@@ -47,11 +59,13 @@ func serve(ctx context.Context) error {
 		MediaDirectory: settings.MediaDirectory,
 		RedisNamespace: settings.RedisNamespace,
 		TrustedProxies: settings.TrustedProxies,
+		RunsWorker:     settings.RunsWorker,
 	}, app.Dependencies{
-		DB:     db,
-		Redis:  redisClient,
-		Clock:  clock.System{},
-		Logger: logger,
+		DB:         db,
+		Redis:      redisClient,
+		Clock:      clock.System{},
+		Logger:     logger,
+		MailSender: mailSender,
 	})
 	if err != nil {
 		return err

@@ -27,6 +27,12 @@ type serveSettings struct {
 	TLSCertFile    string     `env:"TLS_CERT_FILE"`
 	TLSKeyFile     string     `env:"TLS_KEY_FILE"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
+	SMTPHost       string     `env:"SMTP_HOST,notEmpty"`
+	SMTPPort       string     `env:"SMTP_PORT" envDefault:"587"`
+	SMTPUsername   string     `env:"SMTP_USERNAME"`
+	SMTPPassword   string     `env:"SMTP_PASSWORD"`
+	MailFrom       string     `env:"MAIL_FROM,notEmpty"`
+	RunsWorker     bool       `env:"RUN_WORKER" envDefault:"true"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 }
 

@@ -9,6 +9,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"sync"
 	"testing"
 	"time"
 
@@ -36,8 +37,12 @@ type Server struct {
 	App   *app.App
 	DB    *gorm.DB
 	Clock *fakes.Clock
+	// Mailbox is nil if an Option replaced the mail sender.
+	Mailbox *fakes.Mailbox
 	// URL is the base address, such as http://127.0.0.1:41234.
 	URL string
+	// ShutDown drains the instance as SIGTERM does.
+	ShutDown func()
 
 	t          testing.TB
 	httpClient *http.Client
@@ -67,10 +72,11 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		RedisNamespace: databaseConfig.Database,
 	}
 	dependencies := app.Dependencies{
-		DB:     db,
-		Redis:  redisClient,
-		Clock:  clock,
-		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		DB:         db,
+		Redis:      redisClient,
+		Clock:      clock,
+		MailSender: &fakes.Mailbox{},
+		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	for _, option := range options {
 		option(&config, &dependencies)
@@ -95,14 +101,18 @@ func startInstance(t testing.TB, config app.Config, dependencies app.Dependencie
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- application.Serve(ctx, listener) }()
 	httpClient := &http.Client{Transport: &http.Transport{}, Timeout: time.Minute}
-	t.Cleanup(func() {
+	shutDown := sync.OnceFunc(func() {
 		httpClient.CloseIdleConnections()
 		stop()
 		assert.NoError(t, <-serveResult)
 	})
+	t.Cleanup(shutDown)
+	mailbox, _ := dependencies.MailSender.(*fakes.Mailbox)
 	return &Server{
 		App:        application,
-		DB:         dependencies.DB,
+		DB:         application.DB,
+		Mailbox:    mailbox,
+		ShutDown:   shutDown,
 		Clock:      clock,
 		URL:        "http://" + listener.Addr().String(),
 		t:          t,

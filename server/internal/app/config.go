@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"firnline/internal/clock"
+	"firnline/internal/mail"
 )
 
 // Config holds the settings that differ between deployments.
@@ -21,15 +22,18 @@ type Config struct {
 	RedisNamespace string
 	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For is honored.
 	TrustedProxies []string
+	// RunsWorker makes this instance run jobs and recurring work. At least one instance must.
+	RunsWorker bool
 }
 
 // Dependencies holds what an entry point provides and closes.
 type Dependencies struct {
 	DB *gorm.DB
 	// Redis may be unreachable at any time, including at start.
-	Redis  *redis.Client
-	Clock  clock.Clock
-	Logger *slog.Logger
+	Redis      *redis.Client
+	Clock      clock.Clock
+	Logger     *slog.Logger
+	MailSender mail.Sender
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
 }

@@ -32,11 +32,11 @@ type features struct {
 func (a *App) wireFeatures() error {
 	for _, wire := range []func() error{
 		a.wireJobs,
+		a.wireAccount,
 		a.wireRealtime,
 		a.wireNotifications,
 		a.wireMedia,
 		a.wireGeocode,
-		a.wireAccount,
 		a.wireSummits,
 		a.wireGear,
 		a.wireKits,
