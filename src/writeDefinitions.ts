@@ -8,7 +8,6 @@ import { kitWrites } from '@/features/kits/writes';
 import { notificationWrites } from '@/features/notifications/writes';
 import { outingWrites } from '@/features/outings/writes';
 import { settingsWrites } from '@/features/settings/writes';
-import { teamGearWrites } from '@/features/teamGear/writes';
 import type { WriteDefinition } from '@/sync';
 
 /** Every kind of queued write. The queue needs them at start, before any screen has mounted. */
@@ -23,5 +22,4 @@ export const writeDefinitions: readonly WriteDefinition[] = [
   ...notificationWrites,
   ...outingWrites,
   ...settingsWrites,
-  ...teamGearWrites,
 ];

@@ -1,3 +1,145 @@
-import type { WriteDefinition } from '@/sync';
+import type { QueryClient } from '@tanstack/react-query';
 
-export const checklistWrites: WriteDefinition[] = [];
+import type { Schemas } from '@/api/types';
+import { formatCount } from '@/lib/text';
+import { defineWrite, getResourceKey, updateCachedData, upsertRows } from '@/sync';
+
+import { getChecklistQuery, toCachedChecklist } from './api';
+import { getEntryId, setIdPacked } from './entries';
+import type { CachedChecklist, Entry, EntryChanges } from './types';
+
+type StoredEntry = Schemas['ChecklistEntry'];
+
+export interface ChecklistPayload {
+  outingId: string;
+}
+
+interface EntryPayload extends ChecklistPayload {
+  gearItemId: string;
+  name: string;
+}
+
+function getEntryPath({ outingId, gearItemId }: EntryPayload): { id: string; gearItemId: string } {
+  return { id: outingId, gearItemId };
+}
+
+function getEntryRequirements({ outingId, gearItemId }: EntryPayload): string[] {
+  return [getResourceKey('outing', outingId), getResourceKey('gear', gearItemId)];
+}
+
+function updateChecklist(
+  queryClient: QueryClient,
+  { outingId }: ChecklistPayload,
+  update: (checklist: CachedChecklist) => CachedChecklist,
+): void {
+  updateCachedData(queryClient, getChecklistQuery(outingId), (cached) => cached && update(cached));
+}
+
+function cacheChecklist(
+  queryClient: QueryClient,
+  { outingId }: ChecklistPayload,
+  checklist: Schemas['Checklist'],
+): void {
+  updateCachedData(queryClient, getChecklistQuery(outingId), () => toCachedChecklist(checklist));
+}
+
+function cacheEntry(
+  queryClient: QueryClient,
+  payload: ChecklistPayload,
+  { packed, ...entry }: StoredEntry,
+): void {
+  updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
+    entries: upsertRows(entries, [entry], getEntryId),
+    packedIds: setIdPacked(packedIds, entry.gearItemId, packed),
+  }));
+}
+
+export const addEntriesWrite = defineWrite<
+  ChecklistPayload & { entries: Entry[] },
+  Schemas['Checklist']
+>({
+  type: 'checklist.add',
+  describe: ({ entries }) => `Add ${formatCount(entries.length, 'item')} to a checklist`,
+  requires: ({ outingId, entries }) => [
+    getResourceKey('outing', outingId),
+    ...entries.map((entry) => getResourceKey('gear', entry.gearItemId)),
+  ],
+  send: (client, { outingId, entries }) =>
+    client.post('/outings/{id}/gear', {
+      path: { id: outingId },
+      body: { entries: entries.map(({ item, carrierId, ...fields }) => fields) },
+    }),
+  acknowledge: cacheChecklist,
+});
+
+/** Adds or replaces one entry, as Undo and Replace do. */
+export const putEntryWrite = defineWrite<EntryPayload & StoredEntry, StoredEntry>({
+  type: 'checklist.put',
+  describe: ({ name }) => `Add ${name} to a checklist`,
+  requires: getEntryRequirements,
+  send: (client, payload) => {
+    const { quantity, packed, wornQuantity, isTeam, carrierId } = payload;
+    return client.put('/outings/{id}/gear/{gearItemId}', {
+      path: getEntryPath(payload),
+      body: { quantity, packed, wornQuantity, isTeam, carrierId },
+    });
+  },
+  acknowledge: cacheEntry,
+});
+
+export const updateEntryWrite = defineWrite<EntryPayload & { changes: EntryChanges }, StoredEntry>({
+  type: 'checklist.update',
+  describe: ({ name }) => `Change ${name} on a checklist`,
+  requires: getEntryRequirements,
+  send: (client, payload) =>
+    client.patch('/outings/{id}/gear/{gearItemId}', {
+      path: getEntryPath(payload),
+      body: payload.changes,
+    }),
+  acknowledge: cacheEntry,
+});
+
+export const removeEntryWrite = defineWrite({
+  type: 'checklist.remove',
+  describe: ({ name }: EntryPayload) => `Remove ${name} from a checklist`,
+  requires: getEntryRequirements,
+  send: (client, payload) =>
+    client.delete('/outings/{id}/gear/{gearItemId}', { path: getEntryPath(payload) }),
+  acknowledge: (queryClient, payload) => {
+    updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
+      entries: entries.filter((entry) => entry.gearItemId !== payload.gearItemId),
+      packedIds: setIdPacked(packedIds, payload.gearItemId, false),
+    }));
+  },
+});
+
+export const setPackedWrite = defineWrite<EntryPayload & { packed: boolean }, StoredEntry>({
+  type: 'checklist.setPacked',
+  describe: ({ name, packed }) => `${packed ? 'Tick' : 'Untick'} ${name}`,
+  requires: getEntryRequirements,
+  send: (client, payload) =>
+    client.patch('/outings/{id}/gear/{gearItemId}', {
+      path: getEntryPath(payload),
+      body: { packed: payload.packed },
+    }),
+  acknowledge: (queryClient, payload, { gearItemId, packed }) => {
+    updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
+      entries,
+      packedIds: setIdPacked(packedIds, gearItemId, packed),
+    }));
+  },
+});
+
+export const unpackAllWrite = defineWrite({
+  type: 'checklist.unpackAll',
+  describe: (_payload: ChecklistPayload) => 'Untick a whole checklist',
+  requires: ({ outingId }) => [getResourceKey('outing', outingId)],
+  send: (client, { outingId }) =>
+    client.patch('/outings/{id}/gear', { path: { id: outingId }, body: { packed: false } }),
+  acknowledge: cacheChecklist,
+});
+
+/** The writes that change `CachedChecklist.entries`. */
+export const entryWrites = [addEntriesWrite, putEntryWrite, updateEntryWrite, removeEntryWrite];
+
+export const checklistWrites = [...entryWrites, setPackedWrite, unpackAllWrite];

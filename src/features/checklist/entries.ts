@@ -1,0 +1,43 @@
+import { findGearType, type NewGearItem } from '@/features/gear';
+
+import type { ChecklistItem, Entry, EntryChanges } from './types';
+
+export const MAX_ENTRY_COUNT = 1_000;
+
+export function getEntryId(entry: Pick<Entry, 'gearItemId'>): string {
+  return entry.gearItemId;
+}
+
+export function toChecklistItem(item: NewGearItem): ChecklistItem {
+  const { name, category, weightG, gearType, isConsumable, condition, expiresOn } = item;
+  return { name, category, weightG, gearType, isConsumable, condition, expiresOn };
+}
+
+/** By default an entry plans all that is owned, and is team gear if its type usually is. */
+export function createEntry(item: NewGearItem, changes: EntryChanges = {}): Entry {
+  const entry: Entry = {
+    gearItemId: item.id,
+    quantity: item.quantity,
+    wornQuantity: 0,
+    isTeam: findGearType(item.gearType)?.isTeam ?? false,
+    carrierId: null,
+    item: toChecklistItem(item),
+  };
+  return applyEntryChanges(entry, changes);
+}
+
+/** Applies `changes` as the server does: it caps `wornQuantity`, and only team gear has a carrier. */
+export function applyEntryChanges(entry: Entry, changes: EntryChanges): Entry {
+  const changed = { ...entry, ...changes };
+  return {
+    ...changed,
+    wornQuantity: Math.min(changed.wornQuantity, changed.quantity),
+    carrierId: changed.isTeam ? changed.carrierId : null,
+  };
+}
+
+/** Returns `packedIds` with `gearItemId` included or not. */
+export function setIdPacked(packedIds: string[], gearItemId: string, packed: boolean): string[] {
+  const otherIds = packedIds.filter((id) => id !== gearItemId);
+  return packed ? [...otherIds, gearItemId] : otherIds;
+}

@@ -1,0 +1,120 @@
+import { getGearWarning, type GearWarning, type Inventory } from '@/features/gear';
+import { getFirstDay, getLastDay, type Outing } from '@/features/outings';
+import {
+  selectPartnerGear,
+  type TeamEntry,
+  type TeamGear,
+  type TeamMember,
+} from '@/features/teamGear';
+import type { CalendarDate } from '@/lib/calendarDate';
+import type { QueuedWrite } from '@/sync';
+
+import { applyEntryWrites } from './applyChecklistWrites';
+import { toChecklistItem } from './entries';
+import type { Entry } from './types';
+import { summarizeWeights, type WeightSummary } from './weights';
+
+export interface PlannedEntry extends Entry {
+  warning: GearWarning | null;
+  /** Undefined when the item is not in the loaded inventory, or the outing is closed. */
+  ownedQuantity: number | undefined;
+  isPending: boolean;
+}
+
+export interface PartnerEntry extends TeamEntry {
+  warning: GearWarning | null;
+}
+
+/** Everything about a user's checklist except its ticks. */
+export interface ChecklistPlan {
+  outing: Outing;
+  userId: string;
+  /** True once the outing is completed or cancelled. */
+  isReadOnly: boolean;
+  warningDates: { today: CalendarDate; lastDay: CalendarDate };
+  entries: PlannedEntry[];
+  weights: WeightSummary;
+  partners: TeamMember[];
+  partnerEntries: PartnerEntry[];
+  /** The warnings of `entries` and `partnerEntries`. */
+  warnings: GearWarning[];
+}
+
+export interface PlanSources {
+  outing: Outing;
+  userId: string;
+  today: CalendarDate;
+  cachedEntries: readonly Entry[];
+  /** The unsent writes of this outing's checklist. */
+  writes: readonly QueuedWrite[];
+  inventory: Inventory | undefined;
+  teamGear: TeamGear | undefined;
+}
+
+const NO_TEAM_GEAR: TeamGear = { members: [], entries: [] };
+
+/** A planned outing shows the live inventory. A closed one shows its items as they were. */
+export function buildPlan(sources: PlanSources): ChecklistPlan {
+  const { outing, userId, today, teamGear = NO_TEAM_GEAR } = sources;
+  const isReadOnly = outing.status !== 'planned';
+  const inventory = isReadOnly ? undefined : sources.inventory;
+  const lastDay = getLastDay(outing);
+  // Gear that was valid on a past outing must not turn expired on that outing's list.
+  const warningDates = { today: today > lastDay ? getFirstDay(outing) : today, lastDay };
+
+  const view = applyEntryWrites(sources.cachedEntries, sources.writes);
+  const entries = view.rows
+    .filter((entry) => !inventory?.deletedIds.has(entry.gearItemId))
+    .map((entry): PlannedEntry => {
+      const liveItem = inventory?.itemsById.get(entry.gearItemId);
+      const item = liveItem ? toChecklistItem(liveItem) : entry.item;
+      return {
+        ...entry,
+        item,
+        warning: getGearWarning(item, warningDates),
+        ownedQuantity: liveItem?.quantity,
+        isPending: view.pendingKeys.has(entry.gearItemId),
+      };
+    });
+
+  const partnerGear = selectPartnerGear(teamGear, userId);
+  const partnerEntries = partnerGear.entries.map((entry) => ({
+    ...entry,
+    warning: getGearWarning(entry.item, warningDates),
+  }));
+  return {
+    outing,
+    userId,
+    isReadOnly,
+    warningDates,
+    entries,
+    weights: summarizeWeights(entries),
+    partners: partnerGear.members,
+    partnerEntries,
+    warnings: [...entries, ...partnerEntries].flatMap((entry) => entry.warning ?? []),
+  };
+}
+
+export function countPacked(entries: readonly Entry[], packedIds: ReadonlySet<string>): number {
+  return entries.filter((entry) => packedIds.has(entry.gearItemId)).length;
+}
+
+/** Returns the display name of a partner, or undefined for anyone else. */
+export function findPartnerName(plan: ChecklistPlan, userId: string | null): string | undefined {
+  return plan.partners.find((partner) => partner.user.id === userId)?.user.displayName;
+}
+
+/** Returns the user's own team entries, then the partners'. A carrier who has left is ignored. */
+export function listTeamEntries(plan: ChecklistPlan): Omit<PartnerEntry, 'packed'>[] {
+  const ownEntries = plan.entries
+    .filter((entry) => entry.isTeam)
+    .map(({ gearItemId, quantity, item, warning, carrierId }) => ({
+      gearItemId,
+      quantity,
+      item,
+      warning,
+      ownerId: plan.userId,
+      carrierId: carrierId !== null && findPartnerName(plan, carrierId) ? carrierId : plan.userId,
+    }));
+  return [...ownEntries, ...plan.partnerEntries];
+}

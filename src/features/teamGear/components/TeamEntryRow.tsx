@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { Badge, ListRow, Text, type RowPosition } from '@/components/ui';
+import { GearIcon, GearWarningBadge, type GearWarning } from '@/features/gear';
+import { useWeightFormatter } from '@/lib/weight';
+
+import type { TeamEntry } from '../team';
+
+interface TeamEntryRowProps {
+  entry: TeamEntry;
+  /** Who brings and who carries it. */
+  description: string;
+  warning: GearWarning | null;
+  position?: RowPosition;
+  onPress?: () => void;
+}
+
+export function TeamEntryRow({
+  entry: { item, quantity, packed },
+  description,
+  warning,
+  position,
+  onPress,
+}: TeamEntryRowProps): ReactElement {
+  const weight = useWeightFormatter().formatWeight(item.weightG * quantity);
+  const label = [item.name, description, packed ? 'packed' : 'not packed', warning?.label, weight];
+  return (
+    <ListRow
+      title={item.name}
+      titleSuffix={quantity > 1 ? `×${quantity}` : undefined}
+      leading={<GearIcon gearType={item.gearType} category={item.category} />}
+      subtitle={
+        <>
+          <Text variant="secondary">{description}</Text>
+          {warning && <GearWarningBadge warning={warning} />}
+          {packed && <Badge label="Packed" tone="success" icon="checkmark" />}
+        </>
+      }
+      trailing={weight}
+      position={position}
+      label={label.filter(Boolean).join(', ')}
+      onPress={onPress}
+    />
+  );
+}
