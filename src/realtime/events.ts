@@ -1,0 +1,10 @@
+import type { Schemas } from '@/api/types';
+
+/** The data of each event that `useRealtimeEvent` can listen for. */
+export interface RealtimeEvents {
+  /** The socket has opened, or the server may have dropped events: reload what they would update. */
+  connected: undefined;
+  notification: Schemas['Notification'];
+}
+
+export type RealtimeEventType = keyof RealtimeEvents;

@@ -1,0 +1,2 @@
+export { useRealtimeConnection, useRealtimeEvent, useSocketStatus } from './hooks';
+export { realtimeSocket } from './RealtimeSocket';
