@@ -1,0 +1,44 @@
+import Papa from 'papaparse';
+
+import type { Schemas } from '@/api/types';
+
+export type GearCsvRow = Schemas['ChecklistItem'] &
+  Pick<Schemas['GearItem'], 'quantity' | 'notes' | 'isWeightEstimated'> &
+  Partial<Pick<Schemas['ChecklistEntry'], 'wornQuantity' | 'isTeam'>>;
+
+/** Also matches text that already starts with apostrophes, so that import can undo the guard. */
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+/** Makes Excel read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** LighterPack's ten columns, then Firnline's. */
+const COLUMNS: Record<string, (row: GearCsvRow) => string | number> = {
+  'Item Name': (row) => row.name,
+  Category: (row) => row.category.charAt(0).toUpperCase() + row.category.slice(1),
+  desc: (row) => row.notes,
+  qty: (row) => row.quantity,
+  weight: (row) => row.weightG,
+  unit: () => 'gram',
+  url: () => '',
+  price: () => 0,
+  worn: (row) => (row.wornQuantity ? 'Worn' : ''),
+  consumable: (row) => (row.isConsumable ? 'Consumable' : ''),
+  condition: (row) => row.condition,
+  expires: (row) => row.expiresOn ?? '',
+  estimated: (row) => (row.isWeightEstimated ? 'Estimated' : ''),
+  'worn qty': (row) => row.wornQuantity ?? 0,
+  team: (row) => (row.isTeam ? 'Team' : ''),
+  'Firnline type': (row) => row.gearType ?? 'none',
+};
+
+/** Writes a file that `parseGearCsv` reads back unchanged, and in which no cell is a formula. */
+export function formatGearCsv(rows: readonly GearCsvRow[]): string {
+  const data = rows.map((row) => Object.values(COLUMNS).map((getValue) => getValue(row)));
+  // Quoting keeps a spreadsheet that splits on semicolons or tabs from starting a cell mid-text.
+  const quotes = (value: unknown): boolean => typeof value === 'string' && /[;\t]/.test(value);
+  const csv = Papa.unparse(
+    { fields: Object.keys(COLUMNS), data },
+    { escapeFormulae: FORMULA_PATTERN, quotes },
+  );
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}
