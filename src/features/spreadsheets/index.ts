@@ -1,0 +1,1 @@
+export { useExportChecklist, useExportInventory } from './useExport';
