@@ -31,10 +31,14 @@ var (
 // DeleteHook runs in the transaction that deletes an item. An error rolls the deletion back.
 type DeleteHook func(tx *gorm.DB, itemID uuid.UUID) error
 
+// ChangeListener runs after an item's update or deletion is committed. It must not block.
+type ChangeListener func(itemID uuid.UUID)
+
 // Service owns gear items.
 type Service struct {
-	db          *gorm.DB
-	deleteHooks []DeleteHook
+	db              *gorm.DB
+	deleteHooks     []DeleteHook
+	changeListeners []ChangeListener
 }
 
 // NewService returns a Service.
@@ -45,6 +49,17 @@ func NewService(db *gorm.DB) *Service {
 // OnDelete registers hook. Call it only while wiring.
 func (s *Service) OnDelete(hook DeleteHook) {
 	s.deleteHooks = append(s.deleteHooks, hook)
+}
+
+// OnChange registers listener. Call it only while wiring.
+func (s *Service) OnChange(listener ChangeListener) {
+	s.changeListeners = append(s.changeListeners, listener)
+}
+
+func (s *Service) notifyChange(itemID uuid.UUID) {
+	for _, listener := range s.changeListeners {
+		listener(itemID)
+	}
 }
 
 const itemColumns = `gear_items.*, (
@@ -141,13 +156,17 @@ func (s *Service) Update(ctx context.Context, ownerID, itemID uuid.UUID, patch a
 	if err != nil {
 		return Item{}, fmt.Errorf("update item: %w", err)
 	}
-	return s.Get(ctx, ownerID, itemID)
+	item, err := s.Get(ctx, ownerID, itemID)
+	if err == nil {
+		s.notifyChange(itemID)
+	}
+	return item, err
 }
 
 // Delete marks an item deleted. It succeeds for a deleted or unknown item, and returns
 // ErrNotFound for another user's.
 func (s *Service) Delete(ctx context.Context, ownerID, itemID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		result := tx.Delete(&Item{}, "id = ? AND owner_id = ?", itemID, ownerID)
 		if result.Error != nil {
 			return fmt.Errorf("delete item: %w", result.Error)
@@ -162,6 +181,10 @@ func (s *Service) Delete(ctx context.Context, ownerID, itemID uuid.UUID) error {
 		}
 		return nil
 	})
+	if err == nil {
+		s.notifyChange(itemID)
+	}
+	return err
 }
 
 // LockItems returns the set of itemIDs that are in the owner's inventory, and blocks their

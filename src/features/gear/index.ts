@@ -16,3 +16,13 @@ export type { GearCategory, GearItem, NewGearItem } from './types';
 export { useInventory } from './useInventory';
 export { getGearWarning, type GearWarning } from './warnings';
 export { createGearItemsWrite, createGearItemWrite, gearWrites } from './writes';
+export { GearPickerSheet } from './components/GearPickerSheet';
+export { GearItemSheet } from './form/GearItemSheet';
+export {
+  getListRowKey,
+  getListRowKind,
+  groupByCategory,
+  searchItems,
+  sumWeight,
+} from './inventoryList';
+export { formatItemWeight, formatQuantitySuffix, getItemRowLabel } from './itemText';

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { formatCount } from '@/lib/text';
 import { defineWrite, getResourceKey, getRowId, updateCachedData, upsertRows } from '@/sync';
+import type { RootNavigation } from '@/sync/writeDefinition';
 
 import { deletedItemIdsQuery, inventoryQuery } from './api';
 import type { GearItem, GearItemPatch, NewGearItem } from './types';
@@ -16,11 +17,16 @@ function cacheItems(queryClient: QueryClient, items: GearItem[]): void {
   );
 }
 
+function openEditor(navigation: RootNavigation, write: { id: string }): void {
+  navigation.navigate('GearRevision', { writeId: write.id });
+}
+
 export const createGearItemWrite = defineWrite({
   type: 'gear.create',
   describe: (item: NewGearItem) => `Add ${item.name}`,
   creates: (item) => [getResourceKey('gear', item.id)],
   send: (client, item) => client.post('/gear', { body: item }),
+  openEditor,
   acknowledge: (queryClient, _item, storedItem) => {
     cacheItems(queryClient, [storedItem]);
   },
@@ -41,6 +47,7 @@ export const updateGearItemWrite = defineWrite({
   describe: ({ name }: { id: string; name: string; changes: GearItemPatch }) => `Edit ${name}`,
   requires: ({ id }) => [getResourceKey('gear', id)],
   send: (client, { id, changes }) => client.patch('/gear/{id}', { path: { id }, body: changes }),
+  openEditor,
   acknowledge: (queryClient, _payload, storedItem) => {
     cacheItems(queryClient, [storedItem]);
   },

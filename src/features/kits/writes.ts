@@ -1,3 +1,57 @@
-import type { WriteDefinition } from '@/sync';
+import type { QueryClient } from '@tanstack/react-query';
 
-export const kitWrites: WriteDefinition[] = [];
+import { defineWrite, getResourceKey, getRowId, updateCachedData, upsertRows } from '@/sync';
+import type { RootNavigation } from '@/sync/writeDefinition';
+
+import { kitsQuery } from './api';
+import type { Kit, KitEntryInput, KitPatch, NewKit } from './types';
+
+function cacheKit(queryClient: QueryClient, kit: Kit): void {
+  updateCachedData(queryClient, kitsQuery, (kits) => kits && upsertRows(kits, [kit], getRowId));
+}
+
+function getItemKeys(entries: KitEntryInput[] = []): string[] {
+  return entries.map((entry) => getResourceKey('gear', entry.gearItemId));
+}
+
+function openEditor(navigation: RootNavigation, write: { id: string }): void {
+  navigation.navigate('KitEditor', { writeId: write.id });
+}
+
+export const createKitWrite = defineWrite({
+  type: 'kit.create',
+  describe: (kit: NewKit) => `Add the kit ${kit.name}`,
+  creates: (kit) => [getResourceKey('kit', kit.id)],
+  requires: (kit) => getItemKeys(kit.entries),
+  send: (client, kit) => client.post('/kits', { body: kit }),
+  acknowledge: (queryClient, _kit, storedKit) => {
+    cacheKit(queryClient, storedKit);
+  },
+  openEditor,
+});
+
+export const updateKitWrite = defineWrite({
+  type: 'kit.update',
+  describe: ({ name }: { id: string; name: string; changes: KitPatch }) => `Edit the kit ${name}`,
+  requires: ({ id, changes }) => [
+    getResourceKey('kit', id),
+    ...getItemKeys(changes.changedEntries),
+  ],
+  send: (client, { id, changes }) => client.patch('/kits/{id}', { path: { id }, body: changes }),
+  acknowledge: (queryClient, _payload, storedKit) => {
+    cacheKit(queryClient, storedKit);
+  },
+  openEditor,
+});
+
+export const deleteKitWrite = defineWrite({
+  type: 'kit.delete',
+  describe: ({ name }: { id: string; name: string }) => `Delete the kit ${name}`,
+  requires: ({ id }) => [getResourceKey('kit', id)],
+  send: (client, { id }) => client.delete('/kits/{id}', { path: { id } }),
+  acknowledge: (queryClient, { id }) => {
+    updateCachedData(queryClient, kitsQuery, (kits) => kits?.filter((kit) => kit.id !== id));
+  },
+});
+
+export const kitWrites = [createKitWrite, updateKitWrite, deleteKitWrite];

@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, ButtonRow, Sheet } from '@/components/ui';
+import { getChangedFields } from '@/lib/forms';
+import { createId } from '@/lib/id';
+import { formatNumber } from '@/lib/numbers';
+import { formatCount } from '@/lib/text';
+import { useOpenCount } from '@/lib/useOpenCount';
+import { useWriteQueue } from '@/sync';
+
+import { getItemFields } from '../itemFields';
+import { GEAR_LIMITS } from '../limits';
+import type { GearItem, GearItemFields, NewGearItem } from '../types';
+import { useInventory } from '../useInventory';
+import { createGearItemWrite, updateGearItemWrite } from '../writes';
+import { GearItemFormFields } from './GearItemFormFields';
+import { BLANK_ITEM_FIELDS } from './gearItemSchema';
+import { useGearItemForm } from './useGearItemForm';
+
+interface GearItemSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onDidClose?: () => void;
+  /** The item to edit. Without it the sheet adds one. */
+  item?: GearItem;
+  /** The starting values of an added item. */
+  template?: GearItemFields;
+  onCreated?: (item: NewGearItem) => void;
+  /** Adds Duplicate, which first saves the edit. */
+  onDuplicate?: (fields: GearItemFields) => void;
+  /** Adds Delete. */
+  onDelete?: () => unknown;
+}
+
+/** Adds or edits an item, and queues the write. */
+export function GearItemSheet(props: GearItemSheetProps): ReactElement {
+  return <GearItemSheetContent key={useOpenCount(props.isOpen)} {...props} />;
+}
+
+function describeUse({ completedOutingCount }: GearItem): string {
+  return completedOutingCount === 0
+    ? 'Not on a completed outing yet'
+    : `Went on ${formatCount(completedOutingCount, 'completed outing')}`;
+}
+
+function GearItemSheetContent({
+  item,
+  template = BLANK_ITEM_FIELDS,
+  onCreated,
+  onDuplicate,
+  onDelete,
+  ...sheetProps
+}: GearItemSheetProps): ReactElement {
+  const queue = useWriteQueue();
+  const itemCount = useInventory().data?.items.length ?? 0;
+  // Changes are measured from the opening values, so that another device's edit is not undone.
+  const [initialFields] = useState(item ? getItemFields(item) : template);
+  const { form, submitForm } = useGearItemForm(initialFields, saveFields);
+
+  async function saveFields(fields: GearItemFields): Promise<void> {
+    if (item) {
+      const changes = getChangedFields(initialFields, fields);
+      if (Object.keys(changes).length > 0) {
+        await queue.enqueue(updateGearItemWrite, { id: item.id, name: fields.name, changes });
+      }
+    } else if (itemCount >= GEAR_LIMITS.itemCount) {
+      const message = `Your gear list can hold up to ${formatNumber(GEAR_LIMITS.itemCount)} items. Delete some to add more.`;
+      form.setError('root', { message });
+      return;
+    } else {
+      const newItem = { id: createId(), ...fields };
+      await queue.enqueue(createGearItemWrite, newItem);
+      onCreated?.(newItem);
+    }
+    sheetProps.onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      size="large"
+      title={item ? 'Edit gear' : 'Add gear'}
+      subtitle={item && describeUse(item)}
+      isDirty={form.formState.isDirty}
+      footer={<Button label="Save" onPress={submitForm} isLoading={form.formState.isSubmitting} />}
+    >
+      <GearItemFormFields form={form} />
+      <ButtonRow>
+        {onDuplicate && (
+          <Button
+            label="Duplicate"
+            icon="copy-outline"
+            variant="neutral"
+            size="medium"
+            onPress={() => submitForm(onDuplicate)}
+          />
+        )}
+        {onDelete && (
+          <Button
+            label="Delete"
+            icon="trash-outline"
+            variant="dangerSecondary"
+            size="medium"
+            onPress={onDelete}
+          />
+        )}
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Chip, ChipScroller, FormTextField, Touchable } from '@/components/ui';
+import { sizes, spacing } from '@/theme';
+
+import { findGearType, type GearType } from '../catalog/gearTypes';
+import { proposeGearType } from '../catalog/proposeGearType';
+import { searchGearTypes } from '../catalog/searchGearTypes';
+import { BLANK_ITEM_FIELDS } from './gearItemSchema';
+import { GearTypeSheet } from './GearTypeSheet';
+import type { GearItemForm } from './useGearItemForm';
+import { formatWeightInput } from './weightInput';
+
+const MAX_COMPLETION_COUNT = 6;
+
+/** The name, its completions from the catalog, and the type. */
+export function NameField({ form }: { form: GearItemForm }): ReactElement {
+  const [name, gearTypeId] = useWatch({ control: form.control, name: ['name', 'gearType'] });
+  // Renaming an existing item changes nothing but its name.
+  const isBlankItem = form.formState.defaultValues?.name === '';
+  const [isTypeChosen, setIsTypeChosen] = useState(!isBlankItem);
+  const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
+  const typeName = findGearType(gearTypeId)?.name;
+  const completions =
+    isTypeChosen || name.trim() === '' ? [] : searchGearTypes(name).slice(0, MAX_COMPLETION_COUNT);
+
+  /** Sets the type, and for a blank item the fields that follow from it unless the user set them. */
+  function applyType(gearType: GearType | undefined): void {
+    form.setValue('gearType', gearType?.id ?? null, { shouldDirty: true });
+    if (!isBlankItem) return;
+    const { category, isConsumable } = gearType ?? BLANK_ITEM_FIELDS;
+    if (!form.getFieldState('category').isTouched) form.setValue('category', category);
+    if (!form.getFieldState('isConsumable').isTouched) form.setValue('isConsumable', isConsumable);
+  }
+
+  function chooseType(gearType: GearType | undefined): void {
+    setIsTypeChosen(true);
+    applyType(gearType);
+  }
+
+  function completeName(gearType: GearType): void {
+    chooseType(gearType);
+    form.setValue('name', gearType.name, { shouldDirty: true, shouldValidate: true });
+    const { weight, isWeightEstimated } = form.getValues();
+    if (weight.text !== '' && !isWeightEstimated) return;
+    form.setValue('weight.text', formatWeightInput(gearType.weightG, weight.unit));
+    form.setValue('isWeightEstimated', true);
+  }
+
+  function handleChangeText(text: string): void {
+    const isRestarted = isBlankItem && text === '';
+    if (isRestarted) setIsTypeChosen(false);
+    if (isRestarted || !isTypeChosen) applyType(proposeGearType(text));
+  }
+
+  return (
+    <View>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Harness, rope, helmet…"
+        autoCapitalize="sentences"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={handleChangeText}
+        trailing={
+          <Touchable
+            label={typeName ? `Type: ${typeName}` : 'Set type'}
+            onPress={() => {
+              setIsTypeSheetOpen(true);
+            }}
+            style={styles.typeButton}
+          >
+            <Badge
+              label={typeName ? `Type: ${typeName}` : 'Set type'}
+              tone={typeName ? 'accent' : 'neutral'}
+            />
+          </Touchable>
+        }
+      />
+      {completions.length > 0 && (
+        <ChipScroller isInsideMargin style={styles.completions}>
+          {completions.map((gearType) => (
+            <Chip
+              key={gearType.id}
+              label={gearType.name}
+              icon={gearType.icon}
+              iconColor="accent"
+              onPress={() => {
+                completeName(gearType);
+              }}
+            />
+          ))}
+        </ChipScroller>
+      )}
+      <GearTypeSheet
+        isOpen={isTypeSheetOpen}
+        selectedId={gearTypeId}
+        onSelect={chooseType}
+        onClose={() => {
+          setIsTypeSheetOpen(false);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  typeButton: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    maxWidth: 132,
+    justifyContent: 'center',
+  },
+  completions: { marginTop: spacing.xs, marginBottom: -spacing.xs },
+});

@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { setSubmitError } from '@/lib/forms';
+import { useUnitSystem } from '@/lib/preferences';
+
+import type { GearItemFields } from '../types';
+import { createFormValues, gearItemSchema, type GearItemFormValues } from './gearItemSchema';
+
+export type GearItemForm = UseFormReturn<GearItemFormValues, unknown, GearItemFields>;
+
+/** Returns the form and its submit handler, which shows a rejection of `saveFields` in the form. */
+export function useGearItemForm(
+  initialFields: GearItemFields,
+  saveFields: (fields: GearItemFields) => Promise<void>,
+): {
+  form: GearItemForm;
+  submitForm: (onSaved?: (fields: GearItemFields) => void) => Promise<void>;
+} {
+  const form = useForm({
+    resolver: zodResolver(gearItemSchema),
+    defaultValues: createFormValues(initialFields, useUnitSystem()),
+  });
+
+  function submitForm(onSaved?: (fields: GearItemFields) => void): Promise<void> {
+    return form.handleSubmit(async (fields) => {
+      try {
+        await saveFields(fields);
+        onSaved?.(fields);
+      } catch (error) {
+        setSubmitError(form, error);
+      }
+    })();
+  }
+
+  return { form, submitForm };
+}

@@ -1,0 +1,73 @@
+import { getRowPosition, type RowPosition } from '@/components/ui/rowPosition';
+import { memoizeByIdentity } from '@/lib/memoize';
+import { normalizeSearchText } from '@/lib/text';
+
+import { findGearType, GEAR_CATEGORIES } from './catalog/gearTypes';
+import type { GearCategory, GearItem } from './types';
+
+type ListedItem = Pick<GearItem, 'id' | 'category' | 'weightG' | 'quantity'>;
+
+export type CategoryListRow<Item> =
+  | { kind: 'header'; key: string; category: GearCategory; weightG: number }
+  | { kind: 'item'; key: string; item: Item; position: RowPosition };
+
+// Keyed by item, so that an edit normalizes one item and not the inventory.
+const getIndexEntry = memoizeByIdentity((item: GearItem) => ({
+  item,
+  // Numbers are padded so that "Sling 60 cm" sorts before "Sling 120 cm".
+  sortKey: normalizeSearchText(item.name).replace(/\d+/g, (digits) => digits.padStart(6, '0')),
+  searchText: normalizeSearchText(
+    `${item.name} ${findGearType(item.gearType)?.name ?? ''} ${item.notes}`,
+  ),
+}));
+
+const getSearchIndex = memoizeByIdentity((items: readonly GearItem[]) =>
+  items
+    .map((item) => getIndexEntry(item))
+    .sort((a, b) => compareText(a.sortKey, b.sortKey) || compareText(a.item.id, b.item.id)),
+);
+
+function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+/** Returns, in name order, the items whose name, type or notes contain every word of `query`. */
+export function searchItems(items: readonly GearItem[], query: string): GearItem[] {
+  const words = normalizeSearchText(query).split(' ');
+  return getSearchIndex(items)
+    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .map(({ item }) => item);
+}
+
+export function sumWeight(items: readonly Pick<GearItem, 'weightG' | 'quantity'>[]): number {
+  return items.reduce((totalG, item) => totalG + item.weightG * item.quantity, 0);
+}
+
+/** Returns the rows of a list grouped by category, each group under a header with its subtotal. */
+export function groupByCategory<Item extends ListedItem>(
+  items: readonly Item[],
+): CategoryListRow<Item>[] {
+  const rows: CategoryListRow<Item>[] = [];
+  for (const category of GEAR_CATEGORIES) {
+    const group = items.filter((item) => item.category === category);
+    if (group.length === 0) continue;
+    rows.push({ kind: 'header', key: category, category, weightG: sumWeight(group) });
+    group.forEach((item, index) => {
+      rows.push({
+        kind: 'item',
+        key: item.id,
+        item,
+        position: getRowPosition(index, group.length),
+      });
+    });
+  }
+  return rows;
+}
+
+export function getListRowKey(row: CategoryListRow<unknown>): string {
+  return row.key;
+}
+
+export function getListRowKind(row: CategoryListRow<unknown>): string {
+  return row.kind;
+}

@@ -1,0 +1,7 @@
+export { KitCard } from './components/KitCard';
+export { KitPickerSheet } from './components/KitPickerSheet';
+export { SaveKitSheet } from './components/SaveKitSheet';
+export type { KitSummary } from './kitSummaries';
+export { KIT_LIMITS } from './limits';
+export { useKits } from './useKits';
+export { createKitWrite } from './writes';
