@@ -6,9 +6,11 @@ import { useOutingSync } from '@/features/outings/useOutingSync';
 import { useReminderSync } from '@/features/reminders/useReminderSync';
 import { useTeamGearSync } from '@/features/teamGear/useTeamGearSync';
 import { useInventory } from '@/features/gear';
+import { useRealtimeConnection } from '@/realtime';
 
 /** Keeps the data that must open offline up to date, whichever screen is showing. */
 export function BackgroundSync(): null {
+  useRealtimeConnection();
   useInventory();
   useChatSync();
   useChecklistSync();
