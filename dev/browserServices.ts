@@ -4,6 +4,7 @@ import type { Services } from '@/services';
 
 import { datePicker } from './standIns/datePicker';
 import { files, getFileSize } from './standIns/files';
+import { PreviewMapView } from './standIns/map/PreviewMapView';
 import { notifications } from './standIns/notifications';
 import { createFakePush } from './standIns/push';
 import { secureStorage } from './standIns/secureStorage';
@@ -16,6 +17,7 @@ export function createServices(apiUrl: string): Services {
     datePicker,
     files,
     location,
+    map: { View: PreviewMapView },
     notifications,
     photos: createPhotos(getFileSize),
     push: createFakePush(),

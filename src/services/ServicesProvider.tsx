@@ -3,6 +3,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import type { DatePicker } from './datePicker';
 import type { Files } from './files';
 import type { Location } from './location';
+import type { MapService } from './map';
 import type { Notifications } from './notifications';
 import type { Photos } from './photos';
 import type { PushService } from './push';
@@ -16,6 +17,7 @@ export interface Services {
   datePicker: DatePicker;
   files: Files;
   location: Location;
+  map: MapService;
   notifications: Notifications;
   photos: Photos;
   /** Absent in a build that has no push provider. */

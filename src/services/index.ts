@@ -1,6 +1,7 @@
 export type * from './datePicker';
 export type * from './files';
 export type * from './location';
+export type * from './map';
 export type * from './notifications';
 export type * from './photos';
 export type * from './push';

@@ -68,6 +68,7 @@ export function createFakeServices(overrides: ServiceOverrides = {}): Services {
       requestPosition: jest.fn().mockResolvedValue({ status: 'denied' }),
       ...overrides.location,
     },
+    map: { View: jest.fn(() => null), ...overrides.map },
     notifications: { ...createFakeNotifications(), ...overrides.notifications },
     photos: { ...createFakePhotos(), ...overrides.photos },
     push: {

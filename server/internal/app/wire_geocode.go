@@ -1,8 +1,12 @@
 package app
 
-type geocodeFeature struct{}
+import "firnline/internal/geocode"
+
+type geocodeFeature struct {
+	geocode.Handler
+}
 
 func (a *App) wireGeocode() error {
-	a.geocodeFeature = geocodeFeature{}
+	a.geocodeFeature = geocodeFeature{Handler: geocode.Handler{}}
 	return nil
 }

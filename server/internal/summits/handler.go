@@ -4,6 +4,8 @@ import (
 	"context"
 
 	"firnline/internal/api"
+	"firnline/internal/auth"
+	"firnline/internal/geocode"
 )
 
 // Handler implements this package's operations of api.StrictServerInterface.
@@ -18,6 +20,11 @@ func NewHandler(service *Service) Handler {
 
 // ListSummits serves GET /summits.
 func (h Handler) ListSummits(ctx context.Context, request api.ListSummitsRequestObject) (api.ListSummitsResponseObject, error) {
+	if api.GetOrDefault(request.Params.IsArchived, false) {
+		if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
+			return nil, err
+		}
+	}
 	page, err := h.service.List(ctx, request.Params)
 	if err != nil {
 		return nil, err
@@ -35,4 +42,75 @@ func (h Handler) GetSummit(ctx context.Context, request api.GetSummitRequestObje
 		return nil, err
 	}
 	return api.GetSummit200JSONResponse(summit.ToAPI()), nil
+}
+
+// CreateSummit serves POST /summits.
+func (h Handler) CreateSummit(ctx context.Context, request api.CreateSummitRequestObject) (api.CreateSummitResponseObject, error) {
+	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
+		return nil, err
+	}
+	summit, err := h.service.Create(ctx, auth.GetUserID(ctx), *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.CreateSummit201JSONResponse(summit.ToAPI()), nil
+}
+
+// UpdateSummit serves PATCH /summits/{id}.
+func (h Handler) UpdateSummit(ctx context.Context, request api.UpdateSummitRequestObject) (api.UpdateSummitResponseObject, error) {
+	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
+		return nil, err
+	}
+	summit, err := h.service.Update(ctx, request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.UpdateSummit200JSONResponse(summit.ToAPI()), nil
+}
+
+// DeleteSummit serves DELETE /summits/{id}.
+func (h Handler) DeleteSummit(ctx context.Context, request api.DeleteSummitRequestObject) (api.DeleteSummitResponseObject, error) {
+	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
+		return nil, err
+	}
+	isArchived, err := h.service.Remove(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.DeleteSummit200JSONResponse{IsArchived: isArchived}, nil
+}
+
+// ListViewportSummits serves GET /map/summits.
+func (h Handler) ListViewportSummits(ctx context.Context, request api.ListViewportSummitsRequestObject) (api.ListViewportSummitsResponseObject, error) {
+	summits, isTruncated, err := h.service.ListInViewport(ctx, request.Params)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListViewportSummits200JSONResponse{Items: api.MapSlice(summits, Summit.ToAPI), IsTruncated: isTruncated}, nil
+}
+
+// GetCatalogCenter serves GET /map/center.
+func (h Handler) GetCatalogCenter(ctx context.Context, _ api.GetCatalogCenterRequestObject) (api.GetCatalogCenterResponseObject, error) {
+	center, err := h.service.FindCenter(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetCatalogCenter200JSONResponse{Center: api.ToNullable((*api.MapCenter)(center))}, nil
+}
+
+// GetSurroundings serves GET /map/surroundings.
+func (h Handler) GetSurroundings(ctx context.Context, request api.GetSurroundingsRequestObject) (api.GetSurroundingsResponseObject, error) {
+	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
+		return nil, err
+	}
+	position := geocode.Position{Lat: request.Params.Lat, Lng: request.Params.Lng}
+	nearestPlace, err := geocode.FindNearestPlace(position)
+	if err != nil {
+		return nil, err
+	}
+	summits, err := h.service.ListNearby(ctx, position)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetSurroundings200JSONResponse{NearestPlace: nearestPlace, Summits: api.MapSlice(summits, Summit.ToAPI)}, nil
 }

@@ -29,7 +29,7 @@ type Summit struct {
 
 // ToAPI returns the summit's response.
 func (s Summit) ToAPI() api.Summit {
-	return api.Summit{
+	summit := api.Summit{
 		ID:          s.ID,
 		Name:        s.Name,
 		AltitudeM:   s.AltitudeM,
@@ -41,4 +41,8 @@ func (s Summit) ToAPI() api.Summit {
 		TimeZone:    s.TimeZone,
 		RouteType:   s.RouteType,
 	}
+	if s.ArchivedAt != nil {
+		summit.IsArchived = new(true)
+	}
+	return summit
 }

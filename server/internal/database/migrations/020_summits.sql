@@ -15,8 +15,11 @@ CREATE TABLE summits (
     created_at timestamptz NOT NULL,
     archived_at timestamptz
 );
-CREATE INDEX summits_search_name_idx ON summits (search_name, id) WHERE archived_at IS NULL;
-CREATE INDEX summits_search_name_trigram_idx ON summits USING gin (search_name gin_trgm_ops) WHERE archived_at IS NULL;
+CREATE INDEX summits_search_name_idx ON summits (search_name, id);
+CREATE INDEX summits_archived_idx ON summits (search_name, id) WHERE archived_at IS NOT NULL;
+CREATE INDEX summits_search_name_trigram_idx ON summits USING gin (search_name gin_trgm_ops) WITH (fastupdate = off);
+-- Filters by viewport and altitude, and returns the highest summits first without a sort.
+CREATE INDEX summits_position_idx ON summits USING gist (cube(ARRAY[lng, lat, altitude_m]));
 CREATE INDEX summits_created_by_idx ON summits (created_by);
 
 -- +goose Down

@@ -1,0 +1,134 @@
+import { Asset } from 'expo-asset';
+import type { Point } from 'geojson';
+import { Map as MapLibreMap, type GeoJSONSource, type MapMouseEvent } from 'maplibre-gl';
+
+import { CAMERA_DURATION_MS, MAP_IMAGES, createShapes } from '@/adapters/map/sources';
+import { normalizeBounds } from '@/lib/geo';
+import type { MapViewProps } from '@/services';
+import type { Theme } from '@/theme';
+
+import { createStyle } from './style';
+
+type PreviewMapProps = MapViewProps & { theme: Theme };
+
+const CONTENT_PROPS = ['summits', 'guides', 'place', 'userPosition'] as const;
+const PIN_LAYER_IDS = ['summit-dot', 'summit-cluster', 'summit-label', 'guide-icon', 'guide-label'];
+const HIT_MARGIN_PX = 8;
+
+/**
+ * Applies the map's props to MapLibre. The container's `data-center` ("lat,lng") and `data-idle`
+ * attributes expose the canvas's state to end-to-end tests.
+ */
+export class PreviewMap {
+  private map: MapLibreMap | undefined;
+  private props: PreviewMapProps | undefined;
+  private hasStyle = false;
+
+  constructor(private readonly container: HTMLElement) {}
+
+  update(props: PreviewMapProps): void {
+    const previous = this.props;
+    this.props = props;
+    const map = (this.map ??= this.createMap(props));
+    if (props.camera !== previous?.camera) {
+      const { lat, lng, zoom } = props.camera;
+      const padding = props.insets;
+      // MapLibre skips the animation when the browser asks for reduced motion.
+      if (previous) map.flyTo({ center: [lng, lat], zoom, padding, duration: CAMERA_DURATION_MS });
+      else map.jumpTo({ center: [lng, lat], zoom, padding });
+    }
+    if (props.theme !== previous?.theme) {
+      this.hasStyle = false;
+      map.setStyle(createStyle(props.theme), { diff: false, validate: false });
+    } else if (CONTENT_PROPS.some((name) => props[name] !== previous[name])) {
+      this.drawContent(map);
+    }
+  }
+
+  remove(): void {
+    this.map?.remove();
+  }
+
+  private createMap({ label, isInteractive = true }: PreviewMapProps): MapLibreMap {
+    const map = new MapLibreMap({
+      container: this.container,
+      interactive: isInteractive,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      fadeDuration: 0,
+      maxZoom: 14,
+      locale: { 'Map.Title': label },
+    });
+    map.touchZoomRotate.disableRotation();
+    Object.assign(map.getCanvas().style, { position: 'absolute', outline: 'none' });
+    map.getCanvasContainer().style.touchAction = isInteractive ? 'none' : 'auto';
+    map.on('style.load', () => void this.finishStyle(map));
+    map.on('moveend', () => {
+      this.reportBounds(map);
+    });
+    map.on('click', (event) => void this.openFeature(event));
+    map.on('render', () => {
+      this.container.dataset.idle = String(this.hasStyle && map.loaded());
+    });
+    return map;
+  }
+
+  private async finishStyle(map: MapLibreMap): Promise<void> {
+    const { style } = map;
+    const images = await Promise.all(
+      Object.entries(MAP_IMAGES).map(async ([name, asset]) => {
+        const image = new Image();
+        image.src = Asset.fromModule(asset).uri;
+        await image.decode();
+        return { name, image };
+      }),
+    ).catch(() => []);
+    // The style may have been replaced, or the map removed, in the meantime.
+    if (map.style !== style) return;
+    for (const { name, image } of images) if (!map.hasImage(name)) map.addImage(name, image);
+    this.hasStyle = true;
+    this.drawContent(map);
+  }
+
+  private drawContent(map: MapLibreMap): void {
+    if (!this.hasStyle || !this.props) return;
+    for (const [sourceId, shape] of Object.entries(createShapes(this.props))) {
+      void map.getSource<GeoJSONSource>(sourceId)?.setData(shape);
+    }
+  }
+
+  private reportBounds(map: MapLibreMap): void {
+    const { clientWidth, clientHeight } = this.container;
+    // A covered screen has no size.
+    if (clientHeight === 0) return;
+    const { top = 0, bottom = 0 } = this.props?.insets ?? {};
+    const { lng: west, lat: north } = map.unproject([0, top]);
+    const { lng: east, lat: south } = map.unproject([clientWidth, clientHeight - bottom]);
+    const { lat, lng } = map.getCenter();
+    this.container.dataset.center = `${lat.toFixed(2)},${lng.toFixed(2)}`;
+    this.props?.onBoundsChange?.(normalizeBounds({ west, south, east, north }));
+  }
+
+  private async openFeature({ target: map, point: { x, y } }: MapMouseEvent): Promise<void> {
+    if (!this.hasStyle) return;
+    const [feature] = map.queryRenderedFeatures(
+      [
+        [x - HIT_MARGIN_PX, y - HIT_MARGIN_PX],
+        [x + HIT_MARGIN_PX, y + HIT_MARGIN_PX],
+      ],
+      { layers: PIN_LAYER_IDS },
+    );
+    if (!feature) return;
+    const { id, cluster_id: clusterId } = feature.properties as { id: string; cluster_id?: number };
+    if (clusterId === undefined) {
+      if (feature.source === 'guides') this.props?.onGuidePress?.(id);
+      else this.props?.onSummitPress?.(id);
+      return;
+    }
+    const zoom = await map
+      .getSource<GeoJSONSource>(feature.source)
+      ?.getClusterExpansionZoom(clusterId);
+    map.easeTo({ center: (feature.geometry as Point).coordinates as [number, number], zoom });
+  }
+}

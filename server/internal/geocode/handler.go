@@ -1,0 +1,19 @@
+package geocode
+
+import (
+	"context"
+
+	"firnline/internal/api"
+)
+
+// Handler implements this package's operations of api.StrictServerInterface.
+type Handler struct{}
+
+// SearchPlaces serves GET /geocode.
+func (Handler) SearchPlaces(_ context.Context, request api.SearchPlacesRequestObject) (api.SearchPlacesResponseObject, error) {
+	places, err := SearchPlaces(request.Params.Q)
+	if err != nil {
+		return nil, err
+	}
+	return api.SearchPlaces200JSONResponse{Items: places, NextCursor: api.ToNullable[string](nil)}, nil
+}

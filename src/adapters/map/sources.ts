@@ -1,0 +1,235 @@
+import type { CircleLayerStyle, FillLayerStyle, SymbolLayerStyle } from '@rnmapbox/maps';
+import type { Feature, FeatureCollection } from 'geojson';
+
+import { createCircleRing, type Coordinates } from '@/lib/geo';
+import type { MapContent } from '@/services';
+import { gradeColors, type Palette } from '@/theme';
+
+import guideIcon from '../../../assets/map/guide.png';
+import summitIcon from '../../../assets/map/summit.png';
+
+type Filter = ['has', string] | ['!', ['has', string]];
+
+export type Layer = { id: string; filter?: Filter } & (
+  | { type: 'circle'; style: CircleLayerStyle }
+  | { type: 'fill'; style: FillLayerStyle }
+  | { type: 'symbol'; style: SymbolLayerStyle }
+);
+
+export type SourceId = 'area' | 'place' | 'position' | 'guides' | 'summits';
+
+export interface Source {
+  id: SourceId;
+  /** Set on a source whose points merge into clusters. */
+  clusterRadius?: number;
+  layers: Layer[];
+}
+
+/** The font stacks of labels. */
+export interface LabelFonts {
+  name: string[];
+  figure: string[];
+}
+
+export const MAP_IMAGES = { guide: guideIcon, summit: summitIcon };
+export const CLUSTER_MAX_ZOOM = 12;
+export const CAMERA_DURATION_MS = 700;
+
+/** The images have three pixels a point. */
+const ICON_SCALE = 1 / 3;
+const IS_CLUSTER: Filter = ['has', 'point_count'];
+const IS_PIN: Filter = ['!', ['has', 'point_count']];
+
+function createPoints(points: readonly Coordinates[] = []): FeatureCollection {
+  const features = points.map<Feature>(({ lat, lng, ...properties }) => ({
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+    properties,
+  }));
+  return { type: 'FeatureCollection', features };
+}
+
+function createArea(place: MapContent['place']): FeatureCollection {
+  if (!place?.radiusKm) return createPoints();
+  const coordinates = [createCircleRing(place, place.radiusKm)];
+  return {
+    type: 'FeatureCollection',
+    features: [{ type: 'Feature', geometry: { type: 'Polygon', coordinates }, properties: {} }],
+  };
+}
+
+export function createShapes(content: MapContent): Record<SourceId, FeatureCollection> {
+  return {
+    area: createArea(content.place),
+    place: createPoints(content.place && [content.place]),
+    position: createPoints(content.userPosition && [content.userPosition]),
+    guides: createPoints(content.guides),
+    summits: createPoints(content.summits),
+  };
+}
+
+function createDotStyle(
+  colors: Palette,
+  circleColor: CircleLayerStyle['circleColor'],
+  circleRadius: CircleLayerStyle['circleRadius'],
+): CircleLayerStyle {
+  return { circleColor, circleRadius, circleStrokeColor: colors.onImage, circleStrokeWidth: 2 };
+}
+
+function createIconStyle(iconImage: keyof typeof MAP_IMAGES): SymbolLayerStyle {
+  return { iconImage, iconSize: ICON_SCALE, iconAllowOverlap: true };
+}
+
+function createLabelStyle(colors: Palette, fonts: LabelFonts, offset: number): SymbolLayerStyle {
+  return {
+    textField: ['get', 'label'],
+    textFont: fonts.name,
+    textSize: 12,
+    textColor: colors.mapLabel,
+    textHaloColor: colors.mapLabelHalo,
+    textHaloWidth: 1.4,
+    textVariableAnchor: ['top', 'bottom', 'left', 'right'],
+    textRadialOffset: offset,
+    textJustify: 'auto',
+    textPadding: 1,
+  };
+}
+
+function createCountStyle(fonts: LabelFonts, textColor: string): SymbolLayerStyle {
+  return {
+    textField: ['get', 'point_count_abbreviated'],
+    textFont: fonts.figure,
+    textSize: 13,
+    textColor,
+    textAllowOverlap: true,
+    textPadding: 8,
+  };
+}
+
+function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
+  const badgeOffset = ['literal', [14, -14]] as const;
+  return [
+    {
+      id: 'guide-label',
+      type: 'symbol',
+      filter: IS_PIN,
+      style: createLabelStyle(colors, fonts, 1.7),
+    },
+    { id: 'guide-icon', type: 'symbol', style: createIconStyle('guide') },
+    {
+      id: 'guide-cluster',
+      type: 'circle',
+      filter: IS_CLUSTER,
+      style: { circleColor: colors.accent, circleRadius: 9, circleTranslate: badgeOffset },
+    },
+    {
+      id: 'guide-count',
+      type: 'symbol',
+      filter: IS_CLUSTER,
+      style: {
+        ...createCountStyle(fonts, colors.onAccent),
+        textSize: 11,
+        textTranslate: badgeOffset,
+      },
+    },
+  ];
+}
+
+function createSummitLayers(colors: Palette, fonts: LabelFonts): Layer[] {
+  const gradeColor: CircleLayerStyle['circleColor'] = [
+    'match',
+    ['get', 'difficulty'],
+    ...Object.entries(gradeColors).flat(),
+    colors.mapCluster,
+  ];
+  const labelStyle: SymbolLayerStyle = {
+    ...createLabelStyle(colors, fonts, 1.6),
+    textField: [
+      'format',
+      ['get', 'label'],
+      {},
+      '\n',
+      {},
+      ['get', 'altitudeLabel'],
+      { 'font-scale': 0.9, 'text-font': ['literal', fonts.figure] },
+    ],
+    symbolSortKey: ['-', 0, ['get', 'altitudeM']],
+  };
+  // An upper layer is placed first, so labels keep clear of icons and counts.
+  return [
+    { id: 'summit-label', type: 'symbol', filter: IS_PIN, style: labelStyle },
+    {
+      id: 'summit-dot',
+      type: 'circle',
+      filter: IS_PIN,
+      style: createDotStyle(colors, gradeColor, 13),
+    },
+    { id: 'summit-icon', type: 'symbol', filter: IS_PIN, style: createIconStyle('summit') },
+    {
+      id: 'summit-cluster',
+      type: 'circle',
+      filter: IS_CLUSTER,
+      style: createDotStyle(colors, colors.mapCluster, [
+        'step',
+        ['get', 'point_count'],
+        14,
+        10,
+        17,
+        50,
+        20,
+      ]),
+    },
+    {
+      id: 'summit-count',
+      type: 'symbol',
+      filter: IS_CLUSTER,
+      style: createCountStyle(fonts, colors.onImage),
+    },
+  ];
+}
+
+/** Returns the sources that draw `MapContent`, from bottom to top. */
+export function createSources(colors: Palette, fonts: LabelFonts): Source[] {
+  return [
+    {
+      id: 'area',
+      layers: [
+        {
+          id: 'area-fill',
+          type: 'fill',
+          style: { fillColor: colors.mapArea, fillOutlineColor: colors.accent },
+        },
+      ],
+    },
+    {
+      id: 'position',
+      layers: [
+        {
+          id: 'position-halo',
+          type: 'circle',
+          style: { circleColor: colors.mapArea, circleRadius: 20 },
+        },
+        { id: 'position-dot', type: 'circle', style: createDotStyle(colors, colors.accent, 7) },
+      ],
+    },
+    {
+      id: 'place',
+      layers: [
+        { id: 'place-dot', type: 'circle', style: createDotStyle(colors, colors.accent, 6) },
+        {
+          id: 'place-label',
+          type: 'symbol',
+          filter: ['has', 'label'],
+          style: createLabelStyle(colors, fonts, 1),
+        },
+      ],
+    },
+    { id: 'guides', clusterRadius: 32, layers: createGuideLayers(colors, fonts) },
+    { id: 'summits', clusterRadius: 38, layers: createSummitLayers(colors, fonts) },
+  ];
+}
+
+/** Returns `source` without text, and so without clusters, for a map that cannot load glyphs. */
+export function removeText({ id, layers }: Source): Source {
+  return { id, layers: layers.filter((layer) => !('textField' in layer.style)) };
+}

@@ -1,0 +1,3 @@
+export { MiniMap } from './components/MiniMap';
+export { PlacePickerSheet } from './components/PlacePickerSheet';
+export { useLastKnownPosition, useRequestPosition } from './usePosition';

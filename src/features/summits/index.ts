@@ -1,0 +1,5 @@
+export { catalogCenterQuery } from './api';
+export { SummitPickerField } from './components/SummitPickerField';
+export { SummitRow } from './components/SummitRow';
+export type { Summit, SummitFilter } from './types';
+export { useSummit, useSummitSearch, useViewportSummits } from './useSummits';

@@ -1,0 +1,55 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+/** Longitudes are from -180 to 180, so `west` is greater than `east` across the antimeridian. */
+export interface MapBounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+const EARTH_RADIUS_KM = 6371;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const CIRCLE_SEGMENT_COUNT = 72;
+
+function wrapLongitude(lng: number): number {
+  return Math.abs(lng) <= 180 ? lng : ((((lng + 180) % 360) + 360) % 360) - 180;
+}
+
+/** Converts a map library's bounds, whose longitudes may run past 180. */
+export function normalizeBounds({ west, south, east, north }: MapBounds): MapBounds {
+  const latitudes = { south: Math.max(south, -90), north: Math.min(north, 90) };
+  if (east - west >= 360) return { west: -180, east: 180, ...latitudes };
+  return { west: wrapLongitude(west), east: wrapLongitude(east), ...latitudes };
+}
+
+export function isInBounds({ lat, lng }: Coordinates, bounds: MapBounds): boolean {
+  const { west, south, east, north } = bounds;
+  const isInLongitudes = west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
+  return isInLongitudes && lat >= south && lat <= north;
+}
+
+/** Returns "45.976 N 7.658 E". */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  const latText = `${Math.abs(lat).toFixed(3)} ${lat < 0 ? 'S' : 'N'}`;
+  return `${latText} ${Math.abs(lng).toFixed(3)} ${lng < 0 ? 'W' : 'E'}`;
+}
+
+/** Returns a closed ring of [lng, lat] positions at `radiusKm` around `center`. */
+export function createCircleRing(center: Coordinates, radiusKm: number): number[][] {
+  const latRadius = radiusKm / EARTH_RADIUS_KM / RADIANS_PER_DEGREE;
+  const lngRadius = latRadius / Math.cos(center.lat * RADIANS_PER_DEGREE);
+  return Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) => {
+    const angle = ((index % CIRCLE_SEGMENT_COUNT) / CIRCLE_SEGMENT_COUNT) * 2 * Math.PI;
+    return [center.lng + lngRadius * Math.cos(angle), center.lat + latRadius * Math.sin(angle)];
+  });
+}
+
+/** Returns the zoom level, for 512-point tiles, at which `spanKm` covers `spanPoints`. */
+export function getZoomForSpan(lat: number, spanKm: number, spanPoints: number): number {
+  const parallelKm = 2 * Math.PI * EARTH_RADIUS_KM * Math.cos(lat * RADIANS_PER_DEGREE);
+  return Math.log2((parallelKm * spanPoints) / (spanKm * 512));
+}
