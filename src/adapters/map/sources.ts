@@ -95,43 +95,19 @@ function createLabelStyle(colors: Palette, fonts: LabelFonts, offset: number): S
   };
 }
 
-function createCountStyle(fonts: LabelFonts, textColor: string): SymbolLayerStyle {
-  return {
-    textField: ['get', 'point_count_abbreviated'],
-    textFont: fonts.figure,
-    textSize: 13,
-    textColor,
-    textAllowOverlap: true,
-    textPadding: 8,
-  };
-}
-
 function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
-  const badgeOffset = ['literal', [14, -14]] as const;
+  const labelStyle: SymbolLayerStyle = {
+    ...createLabelStyle(colors, fonts, 1.7),
+    textField: [
+      'case',
+      IS_CLUSTER,
+      ['concat', ['to-string', ['get', 'point_count']], ' guides'],
+      ['get', 'label'],
+    ],
+  };
   return [
-    {
-      id: 'guide-label',
-      type: 'symbol',
-      filter: IS_PIN,
-      style: createLabelStyle(colors, fonts, 1.7),
-    },
+    { id: 'guide-label', type: 'symbol', style: labelStyle },
     { id: 'guide-icon', type: 'symbol', style: createIconStyle('guide') },
-    {
-      id: 'guide-cluster',
-      type: 'circle',
-      filter: IS_CLUSTER,
-      style: { circleColor: colors.accent, circleRadius: 9, circleTranslate: badgeOffset },
-    },
-    {
-      id: 'guide-count',
-      type: 'symbol',
-      filter: IS_CLUSTER,
-      style: {
-        ...createCountStyle(fonts, colors.onAccent),
-        textSize: 11,
-        textTranslate: badgeOffset,
-      },
-    },
   ];
 }
 
@@ -154,6 +130,14 @@ function createSummitLayers(colors: Palette, fonts: LabelFonts): Layer[] {
       { 'font-scale': 0.9, 'text-font': ['literal', fonts.figure] },
     ],
     symbolSortKey: ['-', 0, ['get', 'altitudeM']],
+  };
+  const countStyle: SymbolLayerStyle = {
+    textField: ['to-string', ['get', 'point_count']],
+    textFont: fonts.figure,
+    textSize: 13,
+    textColor: colors.onImage,
+    textAllowOverlap: true,
+    textPadding: 8,
   };
   // An upper layer is placed first, so labels keep clear of icons and counts.
   return [
@@ -183,7 +167,7 @@ function createSummitLayers(colors: Palette, fonts: LabelFonts): Layer[] {
       id: 'summit-count',
       type: 'symbol',
       filter: IS_CLUSTER,
-      style: createCountStyle(fonts, colors.onImage),
+      style: countStyle,
     },
   ];
 }
