@@ -1,7 +1,11 @@
+import { GearImportScreen } from '@/features/spreadsheets/screens/GearImportScreen';
+
+import { Stack } from '../stack';
+
 export type SpreadsheetParams = {
   GearImport: undefined;
 };
 
-export const spreadsheetPaths = {};
+export const spreadsheetPaths = { GearImport: 'gear/import' };
 
-export const spreadsheetRoutes = <></>;
+export const spreadsheetRoutes = <Stack.Screen name="GearImport" component={GearImportScreen} />;

@@ -3,34 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
-import {
-  EmptyState,
-  getRowPosition,
-  GroupLabel,
-  Screen,
-  StackHeader,
-  type RowPosition,
-} from '@/components/ui';
-import { useIsOnline, useQueuedWrites, useWriteQueue, type QueuedWrite } from '@/sync';
+import { EmptyState, buildGroupRows, GroupLabel, Screen, StackHeader } from '@/components/ui';
+import { useIsOnline, useQueuedWrites, useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
 
 import { UnsentChangeRow } from '../components/UnsentChangeRow';
-
-type Row =
-  | { kind: 'label'; label: string; writeCount: number }
-  | { kind: 'write'; write: QueuedWrite; position: RowPosition };
-
-function buildGroup(label: string, writes: QueuedWrite[]): Row[] {
-  if (writes.length === 0) return [];
-  return [
-    { kind: 'label', label, writeCount: writes.length },
-    ...writes.map((write, index): Row => ({
-      kind: 'write',
-      write,
-      position: getRowPosition(index, writes.length),
-    })),
-  ];
-}
 
 export function UnsentChangesScreen(): ReactElement {
   const queue = useWriteQueue();
@@ -38,11 +15,11 @@ export function UnsentChangesScreen(): ReactElement {
   const isOnline = useIsOnline();
   const pullToRefresh = usePullToRefresh(() => queue.flush());
   const rows = [
-    ...buildGroup(
+    ...buildGroupRows(
       'Not saved',
       writes.filter((write) => write.failure),
     ),
-    ...buildGroup(
+    ...buildGroupRows(
       isOnline ? 'Sending' : 'Waiting for network',
       writes.filter((write) => !write.failure),
     ),
@@ -59,14 +36,14 @@ export function UnsentChangesScreen(): ReactElement {
         <FlashList
           {...pullToRefresh}
           data={rows}
-          keyExtractor={(row) => (row.kind === 'label' ? row.label : row.write.id)}
+          keyExtractor={(row) => (row.kind === 'label' ? row.label : row.item.id)}
           getItemType={(row) => row.kind}
           contentContainerStyle={styles.list}
           renderItem={({ item: row }) =>
             row.kind === 'label' ? (
-              <GroupLabel label={row.label} trailing={String(row.writeCount)} />
+              <GroupLabel label={row.label} trailing={String(row.itemCount)} />
             ) : (
-              <UnsentChangeRow write={row.write} position={row.position} />
+              <UnsentChangeRow write={row.item} position={row.position} />
             )
           }
         />
