@@ -34,6 +34,13 @@ paths:
       responses:
         '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
         default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteMe
+      summary: Signs the caller out everywhere, hides their content, and schedules the purge. A wrong password answers 422.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/AccountDeletion' } } } }
+      responses:
+        '204': { description: The deletion is recorded. }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     Level: { type: string, enum: [beginner, intermediate, advanced, expert] }
@@ -93,3 +100,9 @@ components:
         displayName: { type: string }
         level: { $ref: '#/components/schemas/Level' }
         photoUrl: { type: string, nullable: true }
+    AccountDeletion:
+      type: object
+      additionalProperties: false
+      required: [password]
+      properties:
+        password: { type: string, minLength: 1, maxLength: 200 }

@@ -48,6 +48,7 @@ type PublicUser struct {
 	DisplayName         string
 	Level               api.Level
 	PhotoURL            *string
+	SuspendedAt         *time.Time
 	DeletionRequestedAt *time.Time
 }
 
@@ -56,9 +57,9 @@ func (PublicUser) TableName() string {
 	return "users"
 }
 
-// ToAPI returns nil if u is nil or the account is deleted.
+// ToAPI returns nil if u is nil or the account is suspended or deleted.
 func (u *PublicUser) ToAPI() *api.PublicUser {
-	if u == nil || u.DeletionRequestedAt != nil {
+	if u == nil || u.SuspendedAt != nil || u.DeletionRequestedAt != nil {
 		return nil
 	}
 	return &api.PublicUser{ID: u.ID, DisplayName: u.DisplayName, Level: u.Level, PhotoURL: api.ToNullable(u.PhotoURL)}

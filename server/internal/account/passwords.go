@@ -1,12 +1,18 @@
 package account
 
 import (
+	"context"
 	"fmt"
+	"time"
 
+	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 
 	"firnline/internal/apperror"
+	"firnline/internal/ratelimit"
 )
+
+var confirmationFailuresPerUser = ratelimit.Rule{Name: "password_confirmation", MaxAttempts: 10, Window: 15 * time.Minute}
 
 // maxPasswordBytes is bcrypt's input limit. Comparison ignores any further bytes.
 const maxPasswordBytes = 72
@@ -34,4 +40,20 @@ func (s *Service) MatchPassword(user User, password string) bool {
 		return false
 	}
 	return bcrypt.CompareHashAndPassword([]byte(user.PasswordHash), []byte(password)) == nil
+}
+
+// ConfirmPassword returns a signed-in user if password is theirs. Otherwise it returns a 422
+// error on field, because a 401 would sign the app out, and a 429 error after repeated failures.
+func (s *Service) ConfirmPassword(ctx context.Context, userID uuid.UUID, field, password string) (User, error) {
+	if err := s.limiter.Consume(ctx, confirmationFailuresPerUser, userID.String()); err != nil {
+		return User{}, err
+	}
+	user, err := s.Get(ctx, userID)
+	if err != nil {
+		return User{}, err
+	}
+	if !s.MatchPassword(user, password) {
+		return User{}, apperror.InvalidField(field, "That isn’t your password.")
+	}
+	return user, s.limiter.Refund(ctx, confirmationFailuresPerUser, userID.String())
 }

@@ -1,8 +1,33 @@
 package app
 
-type deletionFeature struct{}
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/account"
+	"firnline/internal/deletion"
+)
+
+type deletionFeature struct {
+	deletion.Handler
+}
 
 func (a *App) wireDeletion() error {
-	a.deletionFeature = deletionFeature{}
+	closeSockets := func(tx *gorm.DB, userID uuid.UUID) error {
+		a.Realtime.DisconnectUser(tx, userID)
+		return nil
+	}
+	service := deletion.NewService(deletion.Dependencies{
+		DB:       a.DB,
+		Clock:    a.Clock,
+		Accounts: a.Accounts,
+		Media:    a.Media,
+		Mail:     a.Mail,
+		Hooks:    []deletion.Hook{account.RevokeSessions, closeSockets, a.Outings.WithdrawUser},
+	})
+	a.Jobs.Schedule("purge deleted accounts", time.Hour, service.PurgeDueAccounts)
+	a.deletionFeature = deletionFeature{Handler: deletion.NewHandler(service)}
 	return nil
 }

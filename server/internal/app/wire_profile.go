@@ -1,8 +1,12 @@
 package app
 
-type profileFeature struct{}
+import "firnline/internal/profile"
+
+type profileFeature struct {
+	profile.Handler
+}
 
 func (a *App) wireProfile() error {
-	a.profileFeature = profileFeature{}
+	a.profileFeature = profileFeature{Handler: profile.NewHandler(profile.NewService(a.DB, a.Accounts, a.Realtime))}
 	return nil
 }

@@ -1,0 +1,117 @@
+// Package deletion closes an account at once, and purges its records and files later.
+package deletion
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/account"
+	"firnline/internal/clock"
+	"firnline/internal/mail"
+	"firnline/internal/media"
+)
+
+// purgeDelay lets refunds and notices finish, and leaves 23 days of retries before the promised 30.
+const purgeDelay = 7 * 24 * time.Hour
+
+const confirmationBody = `Your Firnline account is closed. Your profile, posts and comments are hidden, your upcoming outings and open bookings are cancelled, and you are signed out on every device.
+
+All of your records and files will be erased within 30 days. You can sign up again with this address at any time.`
+
+// Hook runs in the transaction that records userID's deletion request.
+type Hook func(tx *gorm.DB, userID uuid.UUID) error
+
+// Dependencies holds the services that a deletion uses.
+type Dependencies struct {
+	DB       *gorm.DB
+	Clock    clock.Clock
+	Accounts *account.Service
+	Media    *media.Service
+	Mail     *mail.Outbox
+	Hooks    []Hook
+}
+
+// Service deletes accounts.
+type Service struct {
+	dependencies Dependencies
+}
+
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{dependencies: dependencies}
+}
+
+// RequestDeletion closes userID's account, or returns a 422 error if password is wrong.
+func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID, password string) error {
+	user, err := s.dependencies.Accounts.ConfirmPassword(ctx, userID, "password", password)
+	if err != nil {
+		return err
+	}
+	return s.dependencies.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return s.closeAccount(tx, user)
+	})
+}
+
+func (s *Service) closeAccount(tx *gorm.DB, user account.User) error {
+	update := tx.Model(&account.User{ID: user.ID}).Where("deletion_requested_at IS NULL").
+		Update("deletion_requested_at", s.dependencies.Clock.Now())
+	if update.Error != nil || update.RowsAffected == 0 {
+		return update.Error
+	}
+	for _, hook := range s.dependencies.Hooks {
+		if err := hook(tx, user.ID); err != nil {
+			return err
+		}
+	}
+	return s.dependencies.Mail.Enqueue(tx, mail.Message{
+		To:      user.Email,
+		Subject: "Your Firnline account is deleted",
+		Body:    confirmationBody,
+	})
+}
+
+// PurgeDueAccounts erases the accounts closed at least purgeDelay ago. A user's row goes last,
+// so the next run resumes an interrupted purge, and one failure does not delay the others.
+func (s *Service) PurgeDueAccounts(ctx context.Context) error {
+	var userIDs []uuid.UUID
+	err := s.dependencies.DB.WithContext(ctx).Model(&account.User{}).
+		Where("deletion_requested_at <= ?", s.dependencies.Clock.Now().Add(-purgeDelay)).Pluck("id", &userIDs).Error
+	if err != nil {
+		return fmt.Errorf("list accounts to purge: %w", err)
+	}
+	var errs []error
+	for _, userID := range userIDs {
+		if err := s.purgeAccount(ctx, userID); err != nil {
+			errs = append(errs, fmt.Errorf("purge user %s: %w", userID, err))
+		}
+	}
+	return errors.Join(errs...)
+}
+
+// purgeStatements run in order. The foreign keys' ON DELETE rules do the rest.
+var purgeStatements = []string{
+	`DELETE FROM outings WHERE organizer_id = @userID AND NOT EXISTS (
+		SELECT FROM participations WHERE outing_id = outings.id AND user_id <> @userID AND status = 'accepted')`,
+	// Partners keep the outing, without the text that its organizer wrote.
+	`UPDATE outings SET meeting_point = '', notes = '', invitation_code = NULL WHERE organizer_id = @userID`,
+	`DELETE FROM users WHERE id = @userID`,
+}
+
+func (s *Service) purgeAccount(ctx context.Context, userID uuid.UUID) error {
+	if err := s.dependencies.Media.DeleteUserFiles(ctx, userID); err != nil {
+		return err
+	}
+	return s.dependencies.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		for _, statement := range purgeStatements {
+			if err := tx.Exec(statement, map[string]any{"userID": userID}).Error; err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+}

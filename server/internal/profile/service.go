@@ -1,0 +1,137 @@
+// Package profile serves climbers' public profiles, and changes the caller's photo and password.
+package profile
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/auth"
+	"firnline/internal/media"
+	"firnline/internal/outings"
+	"firnline/internal/realtime"
+)
+
+const recentClimbCount = 5
+
+// Service reads and edits profiles.
+type Service struct {
+	db       *gorm.DB
+	accounts *account.Service
+	hub      *realtime.Hub
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, accounts *account.Service, hub *realtime.Hub) *Service {
+	return &Service{db: db, accounts: accounts, hub: hub}
+}
+
+// GetProfile returns userID's profile as viewerID sees it, or account.ErrNotFound.
+func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (api.ClimberProfile, error) {
+	user, err := s.accounts.Get(ctx, userID)
+	if err != nil {
+		return api.ClimberProfile{}, err
+	}
+	if user.SuspendedAt != nil {
+		return api.ClimberProfile{}, account.ErrNotFound
+	}
+
+	db := s.db.WithContext(ctx)
+	var totals struct {
+		OutingCount      int
+		SummitCount      int
+		HighestAltitudeM *int
+	}
+	err = db.Table("(?) AS climbs", queryClimbs(db, viewerID, userID)).
+		Select(`count(*) AS outing_count, count(DISTINCT summit_id) AS summit_count,
+			max("Summit__altitude_m") AS highest_altitude_m`).
+		Scan(&totals).Error
+	if err != nil {
+		return api.ClimberProfile{}, fmt.Errorf("count climbs: %w", err)
+	}
+	var climbs []outings.Detail
+	err = queryClimbs(db, viewerID, userID).Order("outings.start_at DESC").Limit(recentClimbCount).Find(&climbs).Error
+	if err != nil {
+		return api.ClimberProfile{}, fmt.Errorf("list climbs: %w", err)
+	}
+
+	return api.ClimberProfile{
+		User:                 api.PublicUser{ID: user.ID, DisplayName: user.DisplayName, Level: user.Level, PhotoURL: api.ToNullable(user.PhotoURL)},
+		IsGuide:              user.Role == api.RoleGuide,
+		CompletedOutingCount: totals.OutingCount,
+		SummitCount:          totals.SummitCount,
+		HighestAltitudeM:     api.ToNullable(totals.HighestAltitudeM),
+		RecentClimbs: api.MapSlice(climbs, func(climb outings.Detail) api.Climb {
+			return api.Climb{OutingID: climb.ID, StartAt: climb.StartAt, Summit: climb.Summit.ToAPI()}
+		}),
+	}, nil
+}
+
+// queryClimbs selects the completed outings of userID that viewerID may see.
+func queryClimbs(db *gorm.DB, viewerID, userID uuid.UUID) *gorm.DB {
+	return outings.QueryVisible(db, viewerID).
+		Joins("JOIN participations climber ON climber.outing_id = outings.id AND climber.user_id = ?", userID).
+		Where("climber.status = 'accepted' AND outings.status = 'completed'")
+}
+
+// SetPhoto makes an upload the user's photo, or removes the photo if mediaID is nil.
+// The previous upload is deleted.
+func (s *Service) SetPhoto(ctx context.Context, userID uuid.UUID, mediaID *uuid.UUID) (account.User, error) {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
+		previous := tx.Model(&media.Media{}).
+			Where("owner_id = ? AND purpose = ? AND expires_at IS NULL", userID, api.MediaPurposeProfile)
+		var photoURL *string
+		if mediaID != nil {
+			if _, err := media.Attach(tx, userID, api.MediaPurposeProfile, *mediaID); err != nil {
+				return err
+			}
+			previous = previous.Where("id <> ?", *mediaID)
+			photoURL = new(media.GetThumbnailURL(*mediaID))
+		}
+		var previousIDs []uuid.UUID
+		if err := previous.Pluck("id", &previousIDs).Error; err != nil {
+			return fmt.Errorf("find previous photo: %w", err)
+		}
+		if err := media.Detach(tx, previousIDs...); err != nil {
+			return err
+		}
+		return tx.Model(&account.User{ID: userID}).Update("photo_url", photoURL).Error
+	})
+	if err != nil {
+		return account.User{}, err
+	}
+	return s.accounts.Get(ctx, userID)
+}
+
+// ChangePassword sets a new password, and ends every session but caller's.
+func (s *Service) ChangePassword(ctx context.Context, caller auth.Caller, change api.PasswordChange) error {
+	if _, err := s.accounts.ConfirmPassword(ctx, caller.UserID, "currentPassword", change.CurrentPassword); err != nil {
+		return err
+	}
+	passwordHash, err := s.accounts.HashPassword("newPassword", change.NewPassword)
+	if err != nil {
+		return err
+	}
+	var endedSessions []account.Session
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Model(&account.User{ID: caller.UserID}).Update("password_hash", passwordHash).Error; err != nil {
+			return err
+		}
+		return tx.Clauses(clause.Returning{}).Delete(&endedSessions, "user_id = ? AND id <> ?", caller.UserID, caller.SessionID).Error
+	})
+	if err != nil {
+		return fmt.Errorf("change password: %w", err)
+	}
+	for _, session := range endedSessions {
+		s.hub.DisconnectSession(ctx, auth.Caller{UserID: caller.UserID, SessionID: session.ID})
+	}
+	return nil
+}
