@@ -4,6 +4,16 @@ import type { Outing } from './types';
 
 export const FORMER_MEMBER_NAME = 'Former member';
 
+export const VISIBILITY_LABELS: Record<Outing['visibility'], string> = {
+  private: 'Private',
+  open: 'Open',
+};
+
+export const VISIBILITY_HINTS: Record<Outing['visibility'], string> = {
+  private: 'Only people with an invitation can ask to join.',
+  open: 'Any climber can see it and ask to join.',
+};
+
 export function formatOrganizer({ organizer }: Outing, currentUserId: string): string {
   if (!organizer) return 'Organized by a former member';
   return `Organized by ${organizer.id === currentUserId ? 'you' : organizer.displayName}`;

@@ -1,8 +1,26 @@
+import { InvitationScreen } from '@/features/outings/screens/InvitationScreen';
+import { OutingEditorScreen } from '@/features/outings/screens/OutingEditorScreen';
+import { OutingScreen } from '@/features/outings/screens/OutingScreen';
+
+import { Stack } from '../stack';
+
 export type OutingParams = {
   Outing: { outingId: string };
+  /** `writeId` names a refused write to correct. */
   OutingEditor: { outingId?: string; summitId?: string; writeId?: string } | undefined;
+  Invitation: { code?: string } | undefined;
 };
 
-export const outingPaths = {};
+export const outingPaths = {
+  Outing: 'outings/:outingId',
+  OutingEditor: 'outing-editor',
+  Invitation: 'invitation/:code?',
+};
 
-export const outingRoutes = <></>;
+export const outingRoutes = (
+  <>
+    <Stack.Screen name="Outing" component={OutingScreen} />
+    <Stack.Screen name="OutingEditor" component={OutingEditorScreen} />
+    <Stack.Screen name="Invitation" component={InvitationScreen} />
+  </>
+);

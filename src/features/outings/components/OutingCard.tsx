@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PendingBadge } from '@/components/query';
+import { AvatarStack, GradeBadge, SummitArtwork } from '@/components/shared';
+import { Badge, Card, Text, Touchable } from '@/components/ui';
+import { formatCount } from '@/lib/text';
+import { createStyles, sizes, spacing } from '@/theme';
+
+import { formatStart, getPhase, isUpcoming } from '../schedule';
+import type { Outing } from '../types';
+import { describeOccupancy, formatOccupancy, formatOrganizer } from '../wording';
+import { PHASE_LABELS, PhaseBadge } from './PhaseBadge';
+
+interface OutingCardProps {
+  outing: Outing;
+  currentUserId: string;
+  now: Date;
+  /** The bottom row, which may hold its own button. */
+  footer?: ReactElement;
+}
+
+/** Returns what the user has to know or do about joining, if anything. */
+function getJoiningNote(outing: Outing, now: Date): string | undefined {
+  if (getPhase(outing, now) !== 'upcoming') return undefined;
+  if (outing.participationStatus === 'accepted') {
+    const requestCount = outing.joinRequests.length;
+    return requestCount > 0 ? formatCount(requestCount, 'join request') : undefined;
+  }
+  if (outing.participationStatus === 'requested') return 'Requested';
+  return outing.participantCount >= outing.maxParticipants ? 'Full' : undefined;
+}
+
+export function OutingCard({ outing, currentUserId, now, footer }: OutingCardProps): ReactElement {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { id, name, difficulty, altitudeM } = outing.summit;
+  const phase = getPhase(outing, now);
+  const organizerText = formatOrganizer(outing, currentUserId);
+  const joiningNote = getJoiningNote(outing, now);
+  const labelParts = [
+    name,
+    `grade ${difficulty}`,
+    formatStart(outing),
+    organizerText,
+    describeOccupancy(outing),
+    phase !== 'upcoming' && PHASE_LABELS[phase],
+    joiningNote,
+    outing.pendingWrite && 'Pending',
+  ];
+  return (
+    <Card isPadded={false} testID="outing-card">
+      <Touchable
+        label={labelParts.filter(Boolean).join(', ')}
+        feedback="opacity"
+        onPress={() => {
+          navigation.navigate('Outing', { outingId: outing.id });
+        }}
+      >
+        <View style={[styles.banner, !isUpcoming(outing, now) && styles.pastBanner]}>
+          <View style={StyleSheet.absoluteFill}>
+            <SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} hasScrim />
+          </View>
+          <View style={styles.badges}>
+            {outing.pendingWrite && <PendingBadge />}
+            {joiningNote && (
+              <Badge label={joiningNote} tone={joiningNote === 'Full' ? 'neutral' : 'accent'} />
+            )}
+            {phase !== 'upcoming' && <PhaseBadge outing={outing} now={now} />}
+          </View>
+          <View style={styles.title}>
+            <Text variant="subheading" color="onImage" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <GradeBadge difficulty={difficulty} />
+          </View>
+        </View>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text variant="bodyMedium">{formatStart(outing)}</Text>
+            <Text variant="secondary" numberOfLines={2}>
+              {organizerText}
+            </Text>
+          </View>
+          <AvatarStack users={outing.participants} />
+          <Text variant="figure">{formatOccupancy(outing)}</Text>
+        </View>
+      </Touchable>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: { minHeight: 116, justifyContent: 'space-between', gap: spacing.sm, padding: 10 },
+  pastBanner: { minHeight: 92 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 6 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 4 },
+  name: { flexShrink: 1 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.row,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  footer: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
+}));

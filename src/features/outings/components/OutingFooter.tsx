@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button, ButtonRow, Text } from '@/components/ui';
+
+import type { OutingPhase } from '../schedule';
+import type { Outing } from '../types';
+import type { OutingActions } from '../useOutingActions';
+
+interface OutingFooterProps {
+  outing: Outing;
+  phase: OutingPhase;
+  isOrganizer: boolean;
+  actions: OutingActions;
+  onInvite: () => void;
+}
+
+/** The main actions of Outing detail, which depend on the user's part in the outing. */
+export function OutingFooter(props: OutingFooterProps): ReactElement {
+  const navigation = useNavigation();
+  const { outing, phase, actions } = props;
+  if (outing.participationStatus === 'accepted') return <ParticipantButtons {...props} />;
+  if (phase !== 'upcoming' || outing.participationStatus === 'declined') {
+    return (
+      <Button
+        label="Plan your own outing here"
+        variant="secondary"
+        onPress={() => navigation.navigate('OutingEditor', { summitId: outing.summitId })}
+      />
+    );
+  }
+  if (outing.participationStatus === 'requested' && !actions.isBusy) {
+    return (
+      <>
+        <Text variant="secondary" align="center" aria-live="polite">
+          {outing.pendingWrite
+            ? 'Your request goes out once you’re online.'
+            : 'Request sent. You’ll be told when the organizer answers.'}
+        </Text>
+        <Button label="Withdraw request" variant="neutral" onPress={actions.leave} />
+      </>
+    );
+  }
+  return <Button label="Join" isLoading={actions.isBusy} onPress={actions.join} />;
+}
+
+function ParticipantButtons({
+  outing,
+  phase,
+  isOrganizer,
+  actions,
+  onInvite,
+}: OutingFooterProps): ReactElement {
+  const navigation = useNavigation();
+  const isPlanned = outing.status === 'planned';
+  const canComplete = isOrganizer && isPlanned && phase !== 'upcoming';
+  const isChatPrimary = !canComplete && phase !== 'completed';
+  return (
+    <ButtonRow>
+      {phase === 'upcoming' && isOrganizer && (
+        <Button label="Invite" variant="secondary" onPress={onInvite} />
+      )}
+      {isPlanned && phase !== 'ended' && !isOrganizer && (
+        <Button label="Leave" variant="neutral" onPress={actions.leave} />
+      )}
+      <Button
+        label="Group chat"
+        icon={isChatPrimary ? 'chatbubbles' : undefined}
+        variant={isChatPrimary ? 'primary' : 'secondary'}
+        disabled={outing.pendingWrite === 'create'}
+        onPress={() => navigation.navigate('Thread', { outingId: outing.id })}
+      />
+      {canComplete && <Button label="Mark completed" onPress={actions.complete} />}
+      {phase === 'completed' && (
+        <Button
+          label="Share this climb"
+          onPress={() =>
+            navigation.navigate('Composer', { outingId: outing.id, summitId: outing.summitId })
+          }
+        />
+      )}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+
+import type { Schemas } from '@/api/types';
+import { countDaysBetween, type CalendarDate } from '@/lib/calendarDate';
+import { createTextSchema } from '@/lib/forms';
+import { composeInstant, splitInstant } from '@/lib/zonedTime';
+
+import type { Outing, OutingFields, Summit } from './types';
+
+export const MAX_PARTICIPANT_COUNT = 20;
+export const MAX_MEETING_POINT_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 2_000;
+const MAX_DURATION_DAYS = 120;
+
+export interface OutingFormValues extends Omit<OutingFields, 'summitId' | 'startAt'> {
+  summit: Summit | null;
+  /** The first day and the meeting time, on the summit's clock. */
+  date: CalendarDate | null;
+  time: string;
+}
+
+export interface OutingDraft {
+  summit: Summit;
+  fields: OutingFields;
+}
+
+export function getDefaultActivityType(summit: Summit | null): Schemas['ActivityType'] {
+  return summit?.routeType === 'mountaineering' ? 'alpinism' : 'hiking';
+}
+
+export function createEmptyValues(summit: Summit | null): OutingFormValues {
+  return {
+    summit,
+    date: null,
+    time: '07:00',
+    endsOn: null,
+    activityType: getDefaultActivityType(summit),
+    meetingPoint: '',
+    maxParticipants: 4,
+    visibility: 'private',
+    notes: '',
+  };
+}
+
+export function toFormValues(summit: Summit, fields: OutingFields): OutingFormValues {
+  const { startAt, endsOn, activityType, meetingPoint, maxParticipants, visibility, notes } =
+    fields;
+  return {
+    summit,
+    ...splitInstant(startAt, summit.timeZone),
+    endsOn,
+    activityType,
+    meetingPoint,
+    maxParticipants,
+    visibility,
+    notes,
+  };
+}
+
+/** Keeps the stored `startAt` if it still reads `date` and `time`, since it may have seconds. */
+function getStartAt(date: CalendarDate, time: string, summit: Summit, stored?: Outing): string {
+  if (stored) {
+    const storedStart = splitInstant(stored.startAt, summit.timeZone);
+    if (storedStart.date === date && storedStart.time === time) return stored.startAt;
+  }
+  return composeInstant(date, time, summit.timeZone);
+}
+
+/** Returns the editor's rules. `stored` is the outing being edited, which may have started. */
+export function createOutingSchema(
+  getNow: () => Date,
+  stored?: Outing,
+): z.ZodType<OutingDraft, OutingFormValues> {
+  return z
+    .object({
+      summit: z.custom<Summit | null>(),
+      date: z.string().nullable(),
+      time: z.string(),
+      endsOn: z.string().nullable(),
+      activityType: z.custom<Schemas['ActivityType']>(),
+      meetingPoint: createTextSchema(MAX_MEETING_POINT_LENGTH),
+      maxParticipants: z
+        .number()
+        .min(stored?.participantCount ?? 1, 'More people than that have already joined.')
+        .max(MAX_PARTICIPANT_COUNT),
+      visibility: z.custom<Schemas['OutingVisibility']>(),
+      notes: createTextSchema(MAX_NOTES_LENGTH),
+    })
+    .transform(({ summit, date, time, ...fields }, context) => {
+      const addIssue = (name: keyof OutingFormValues, message: string): void => {
+        context.addIssue({ code: 'custom', path: [name], message });
+      };
+      if (!summit) addIssue('summit', 'Choose a summit.');
+      if (!date) addIssue('date', 'Choose a date.');
+      const dayCount = date && fields.endsOn ? countDaysBetween(date, fields.endsOn) : 0;
+      if (dayCount < 0) addIssue('endsOn', 'The last day can’t be before the first day.');
+      if (dayCount > MAX_DURATION_DAYS) {
+        addIssue('endsOn', `An outing can last up to ${MAX_DURATION_DAYS} days.`);
+      }
+      if (!summit || !date) return z.NEVER;
+
+      const startAt = getStartAt(date, time, summit, stored);
+      if (startAt !== stored?.startAt && new Date(startAt) <= getNow()) {
+        addIssue('date', 'Choose a date and time in the future.');
+      }
+      return { summit, fields: { ...fields, summitId: summit.id, startAt } };
+    });
+}

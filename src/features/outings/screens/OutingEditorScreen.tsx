@@ -1,0 +1,183 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { ApiError } from '@/api/errors';
+import { QueryBoundary, SubmitErrorNotice } from '@/components/query';
+import {
+  Button,
+  FormScreen,
+  IconTile,
+  ListGroup,
+  Notice,
+  Screen,
+  SkeletonList,
+  StackHeader,
+  SwitchRow,
+  Text,
+  useDiscardGuard,
+} from '@/components/ui';
+import { useSummit } from '@/features/summits';
+import { setSubmitError } from '@/lib/forms';
+import type { RootScreenProps } from '@/navigation/types';
+import { isWriteOf, useIsOnline, useQueuedWrites, type QueuedWrite, type QueryView } from '@/sync';
+import { spacing } from '@/theme';
+
+import { OutingFormFields } from '../components/OutingFormFields';
+import {
+  createEmptyValues,
+  createOutingSchema,
+  toFormValues,
+  type OutingFormValues,
+} from '../outingForm';
+import { getFirstDay } from '../schedule';
+import type { Outing } from '../types';
+import { useOuting } from '../useOutings';
+import { useSaveOuting } from '../useSaveOuting';
+import { createOutingWrite, updateOutingWrite } from '../writes';
+
+const FIELD_NAMES: Record<string, string> = {
+  summit: 'the summit',
+  date: 'the date',
+  endsOn: 'the last day',
+  meetingPoint: 'the meeting point',
+  maxParticipants: 'the maximum',
+  notes: 'the notes',
+};
+
+export function OutingEditorScreen({ route }: RootScreenProps<'OutingEditor'>): ReactElement {
+  const { outingId, summitId, writeId } = route.params ?? {};
+  // The write leaves the queue on save, while this screen is still showing.
+  const [refusedWrite] = useState(useQueuedWrites(({ id }) => id === writeId)[0]);
+
+  if (refusedWrite && isWriteOf(refusedWrite, createOutingWrite)) {
+    const { summit, fields } = refusedWrite.payload;
+    return <Editor initialValues={toFormValues(summit, fields)} refusedWrite={refusedWrite} />;
+  }
+  if (outingId) return <StoredOutingEditor outingId={outingId} refusedWrite={refusedWrite} />;
+  if (summitId) return <SummitOutingEditor summitId={summitId} />;
+  return <Editor initialValues={createEmptyValues(null)} />;
+}
+
+function SummitOutingEditor({ summitId }: { summitId: string }): ReactElement {
+  const query = useSummit(summitId);
+  if (!query.data) return <LoadingEditor title="New outing" query={query} />;
+  return <Editor initialValues={createEmptyValues(query.data)} />;
+}
+
+interface StoredOutingEditorProps {
+  outingId: string;
+  refusedWrite: QueuedWrite | undefined;
+}
+
+function StoredOutingEditor({ outingId, refusedWrite }: StoredOutingEditorProps): ReactElement {
+  const query = useOuting(outingId);
+  const outing = query.data;
+  if (!outing) return <LoadingEditor title="Edit outing" query={query} />;
+  const edit =
+    refusedWrite && isWriteOf(refusedWrite, updateOutingWrite) ? refusedWrite.payload : undefined;
+  const summit = edit?.changes.summitId ? edit.summit : outing.summit;
+  return (
+    <Editor
+      outing={outing}
+      initialValues={toFormValues(summit, { ...outing, ...edit?.changes })}
+      refusedWrite={refusedWrite}
+    />
+  );
+}
+
+function LoadingEditor(props: { title: string; query: QueryView<unknown> }): ReactElement {
+  return (
+    <Screen header={<StackHeader title={props.title} isModal />}>
+      <QueryBoundary
+        query={props.query}
+        skeleton={<SkeletonList leading="none" style={styles.skeleton} />}
+      >
+        {() => null}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+interface EditorProps {
+  initialValues: OutingFormValues;
+  outing?: Outing;
+  refusedWrite?: QueuedWrite;
+}
+
+function Editor({ initialValues, outing, refusedWrite }: EditorProps): ReactElement {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  // Changes are measured against the outing as it was opened, so another device's edits survive.
+  const [stored] = useState(outing);
+  const [shouldBookGuide, setShouldBookGuide] = useState(false);
+  const saveOuting = useSaveOuting(stored, refusedWrite);
+  const form = useForm({
+    resolver: zodResolver(createOutingSchema(() => new Date(), stored)),
+    defaultValues: initialValues,
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const { allowRemoval } = useDiscardGuard(isDirty);
+  const isNew = !stored && !refusedWrite;
+  const invalidFieldNames = Object.keys(errors).flatMap((name) => FIELD_NAMES[name] ?? []);
+
+  const submitForm = form.handleSubmit(async (draft) => {
+    try {
+      const outingId = await saveOuting(draft);
+      allowRemoval();
+      if (!isNew) {
+        navigation.goBack();
+        return;
+      }
+      navigation.dispatch(StackActions.replace('Outing', { outingId }));
+      if (shouldBookGuide && isOnline) {
+        const date = getFirstDay({ ...draft.fields, summit: draft.summit });
+        navigation.navigate('Guides', { outingId, summitId: draft.summit.id, date });
+      }
+    } catch (error) {
+      const { startAt, summitId } = error instanceof ApiError ? error.fields : {};
+      if (startAt) form.setError('date', { message: startAt });
+      else if (summitId) form.setError('summit', { message: summitId });
+      else setSubmitError(form, error);
+    }
+  });
+
+  const footer = (
+    <>
+      <SubmitErrorNotice control={form.control} onRetry={submitForm} />
+      {invalidFieldNames.length > 0 && (
+        <Text variant="secondaryMedium" color="danger" align="center">
+          Not saved. Check {invalidFieldNames.join(' and ')}.
+        </Text>
+      )}
+      <Button label="Save outing" onPress={submitForm} isLoading={isSubmitting} />
+    </>
+  );
+  return (
+    <FormScreen
+      header={<StackHeader title={stored ? 'Edit outing' : 'New outing'} isModal />}
+      footer={footer}
+    >
+      {refusedWrite?.failure && (
+        <Notice tone="danger" title="Not saved" message={refusedWrite.failure.message} />
+      )}
+      <OutingFormFields form={form} participantCount={stored?.participantCount ?? 1} />
+      {isNew && (
+        <ListGroup>
+          <SwitchRow
+            title="Book a guide"
+            subtitle={isOnline ? 'Choose one after saving' : 'Needs a connection'}
+            leading={<IconTile icon="hiking" tone="accent" />}
+            value={shouldBookGuide && isOnline}
+            onChange={setShouldBookGuide}
+            disabled={!isOnline}
+          />
+        </ListGroup>
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { marginHorizontal: spacing.margin } });

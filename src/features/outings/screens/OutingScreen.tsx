@@ -1,0 +1,181 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import { isNotFoundError } from '@/api/errors';
+import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
+import { SummitArtwork } from '@/components/shared';
+import {
+  Button,
+  EmptyState,
+  HeroHeader,
+  IconButton,
+  MenuSheet,
+  Notice,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  StackHeader,
+} from '@/components/ui';
+import { useCurrentUser } from '@/features/account';
+import { ChecklistSummaryCard } from '@/features/checklist';
+import { useNow } from '@/lib/clock';
+import type { RootScreenProps } from '@/navigation/types';
+import { radius, spacing } from '@/theme';
+
+import { InvitationSheet } from '../components/InvitationSheet';
+import { OutingFooter } from '../components/OutingFooter';
+import { OutingHeading } from '../components/OutingHeading';
+import { OutingPlan } from '../components/OutingPlan';
+import { ParticipantList } from '../components/ParticipantList';
+import { TripPlanSheet } from '../components/TripPlanSheet';
+import { getPhase, isUpcoming } from '../schedule';
+import type { Outing } from '../types';
+import { useOutingActions } from '../useOutingActions';
+import { useOuting } from '../useOutings';
+
+const HERO_HEIGHT = 170;
+
+export function OutingScreen({ navigation, route }: RootScreenProps<'Outing'>): ReactElement {
+  const query = useOuting(route.params.outingId);
+  if (isNotFoundError(query.error)) {
+    return (
+      <Screen header={<StackHeader />}>
+        <EmptyState
+          icon="lock-closed-outline"
+          title="This outing isn’t available"
+          message="A private outing opens only for its participants."
+          actions={
+            <Button
+              label="Go to your outings"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Outings' })}
+            />
+          }
+        />
+      </Screen>
+    );
+  }
+  if (query.data) {
+    return <OutingDetail key={query.data.id} outing={query.data} refetch={query.refetch} />;
+  }
+  return (
+    <Screen header={<StackHeader />}>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+        {() => null}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+interface OutingDetailProps {
+  outing: Outing;
+  refetch: () => Promise<unknown>;
+}
+
+function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const actions = useOutingActions(outing);
+  const refreshProps = usePullToRefresh(refetch);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'invitation' | 'tripPlan' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const { id, difficulty, altitudeM, name } = outing.summit;
+  const phase = getPhase(outing, now);
+  const isOrganizer = useCurrentUser().id === outing.organizer?.id;
+  const isAccepted = outing.participationStatus === 'accepted';
+  const canEdit = isOrganizer && outing.status === 'planned';
+  const canShareTripPlan = isAccepted && isUpcoming(outing, now);
+
+  const footer = (
+    <>
+      {actions.errorMessage && <Notice tone="danger" message={actions.errorMessage} />}
+      <OutingFooter
+        outing={outing}
+        phase={phase}
+        isOrganizer={isOrganizer}
+        actions={actions}
+        onInvite={() => setOpenSheet('invitation')}
+      />
+    </>
+  );
+  return (
+    <Screen isFullBleed footer={footer}>
+      <ScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+        <HeroHeader
+          height={HERO_HEIGHT}
+          artwork={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} />}
+          actions={
+            (canEdit || canShareTripPlan) && (
+              <IconButton
+                icon="ellipsis-horizontal"
+                label="More actions"
+                onPress={() => setOpenSheet('menu')}
+              />
+            )
+          }
+        />
+        <View style={styles.body}>
+          <SyncNotice />
+          <View style={styles.content}>
+            <OutingHeading outing={outing} now={now} />
+            {outing.participationStatus === 'declined' && (
+              <Notice
+                tone="neutral"
+                title="The organizer declined"
+                message="You can ask again with an invitation code."
+              />
+            )}
+            {isAccepted && <ChecklistSummaryCard outing={outing} />}
+            <ParticipantList outing={outing} phase={phase} actions={actions} />
+            <OutingPlan outing={outing} />
+          </View>
+        </View>
+      </ScrollView>
+      <MenuSheet
+        title={name}
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        actions={[
+          canEdit && {
+            label: 'Edit outing',
+            icon: 'create-outline',
+            onPress: () => navigation.navigate('OutingEditor', { outingId: outing.id }),
+          },
+          canShareTripPlan && {
+            label: 'Share trip plan',
+            description: 'Tell someone at home when to expect you',
+            icon: 'share-outline',
+            onPress: () => setOpenSheet('tripPlan'),
+          },
+          canEdit && {
+            label: 'Cancel outing',
+            icon: 'close-circle-outline',
+            isDestructive: true,
+            onPress: () => actions.cancel(),
+          },
+        ]}
+      />
+      <InvitationSheet outing={outing} isOpen={openSheet === 'invitation'} onClose={closeSheet} />
+      <TripPlanSheet outing={outing} isOpen={openSheet === 'tripPlan'} onClose={closeSheet} />
+    </Screen>
+  );
+}
+
+function DetailSkeleton(): ReactElement {
+  return (
+    <View style={[styles.content, styles.skeleton]}>
+      <Skeleton height={HERO_HEIGHT / 2} radius={radius.card} />
+      <Skeleton width="55%" height={28} />
+      <Skeleton width="70%" height={14} />
+      <Skeleton height={96} radius={radius.card} />
+      <SkeletonList rowCount={3} leading="avatar" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingTop: spacing.lg, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.margin },
+  skeleton: { gap: spacing.gap },
+});
