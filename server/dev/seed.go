@@ -68,7 +68,6 @@ func seedIfEmpty(ctx context.Context, config app.Config, dependencies app.Depend
 		s.seedGear,
 		s.seedKits,
 		s.seedOutings,
-		s.seedPartners,
 		s.seedChat,
 		s.seedFeed,
 		s.seedGuides,

@@ -23,6 +23,8 @@ type seedOuting struct {
 	maxParticipants int
 	visibility      api.OutingVisibility
 	notes           string
+	// partners are accepted participants, and requesters await an answer.
+	partners, requesters []string
 	// gear names the organizer's checklist, of which the first packedCount entries are packed.
 	gear        []string
 	packedCount int
@@ -47,14 +49,16 @@ var seedOutingPlans = []seedOuting{
 	{
 		organizer: "lena", summit: "Mönch", startInDays: 6, startHour: 7, nightCount: 1,
 		meetingPoint: "Grindelwald Terminal, ticket hall", maxParticipants: 4, visibility: "open",
+		partners: []string{"jonas", "aiko"}, requesters: []string{"rosa"},
 		notes: "Night at the Mönchsjoch hut, then the south-east ridge at first light. We turn back at 10:00.",
 		gear:  lenaGearWithExpiredRope, packedCount: 14,
 	},
 	{
 		organizer: "lena", summit: "Piz Palü", startInDays: 17, startHour: 14, nightCount: 2,
 		meetingPoint: "Diavolezza valley station", maxParticipants: 3, visibility: "private",
-		notes: "Two nights at the Diavolezza, so we have a spare day for the weather.",
-		gear:  lenaGearWithValidRope,
+		partners: []string{"aiko"},
+		notes:    "Two nights at the Diavolezza, so we have a spare day for the weather.",
+		gear:     lenaGearWithValidRope,
 	},
 	{
 		organizer: "lena", summit: "Säntis", startInDays: 34, startHour: 8,
@@ -63,12 +67,14 @@ var seedOutingPlans = []seedOuting{
 	{
 		organizer: "lena", summit: "Allalinhorn", startInDays: -21, startHour: 7,
 		meetingPoint: "Saas-Fee, Alpin Express", maxParticipants: 4, visibility: "open",
-		gear: lenaGearWithValidRope, packedCount: len(lenaGearWithValidRope),
+		partners: []string{"jonas", "aiko"},
+		gear:     lenaGearWithValidRope, packedCount: len(lenaGearWithValidRope),
 	},
 	{
 		organizer: "lena", summit: "Faulhorn", startInDays: -58, startHour: 8,
 		meetingPoint: "First gondola, top station", maxParticipants: 5, visibility: "open",
-		gear: lenaHikingGear, packedCount: len(lenaHikingGear),
+		partners: []string{"rosa"},
+		gear:     lenaHikingGear, packedCount: len(lenaHikingGear),
 	},
 	{
 		organizer: "lena", summit: "Gran Paradiso", startInDays: -120, startHour: 11, nightCount: 1,
@@ -78,22 +84,31 @@ var seedOutingPlans = []seedOuting{
 	{
 		organizer: "jonas", summit: "Breithorn", startInDays: 11, startHour: 7,
 		meetingPoint: "Zermatt, Matterhorn Express", maxParticipants: 4, visibility: "open",
-		notes: "An easy glacier day to acclimatize.", gear: partnerGlacierGear, packedCount: 2,
+		partners: []string{"lena"},
+		notes:    "An easy glacier day to acclimatize.", gear: partnerGlacierGear, packedCount: 2,
 	},
 	{
 		organizer: "aiko", summit: "Weissmies", startInDays: 24, startHour: 12, nightCount: 1,
 		meetingPoint: "Saas-Almagell, village square", maxParticipants: 3, visibility: "open",
+		partners: []string{"jonas"}, requesters: []string{"lena"},
 		notes: "Traverse from the Almageller hut.", gear: partnerGlacierGear,
 	},
 	{
 		organizer: "aiko", summit: "Mönch", startInDays: -12, startHour: 6,
 		meetingPoint: "Mönchsjoch hut", maxParticipants: 2, visibility: "open",
-		gear: partnerGlacierGear, packedCount: len(partnerGlacierGear),
+		partners: []string{"jonas"},
+		gear:     partnerGlacierGear, packedCount: len(partnerGlacierGear),
 	},
 	{
 		organizer: "rosa", summit: "Rigi", startInDays: 9, startHour: 9,
 		meetingPoint: "Weggis boat pier", maxParticipants: 8, visibility: "open",
-		notes: "Relaxed pace, with lunch at the top.", gear: []string{"Hiking boots", "Rain jacket", "Daypack 24 L"},
+		partners: []string{"moderator", "jonas"},
+		notes:    "Relaxed pace, with lunch at the top.", gear: []string{"Hiking boots", "Rain jacket", "Daypack 24 L"},
+	},
+	{
+		organizer: "aiko", summit: "Dom", startInDays: 40, startHour: 10, nightCount: 1,
+		meetingPoint: "Randa station", maxParticipants: 2, visibility: "open",
+		partners: []string{"jonas"},
 	},
 }
 
@@ -134,6 +149,9 @@ func (s *seeder) createOuting(ctx context.Context, plan seedOuting) error {
 		return err
 	}
 	path := "/outings/" + outing.ID.String()
+	if err := s.addPartners(ctx, plan, outing.ID); err != nil {
+		return err
+	}
 	if err := s.fillChecklist(ctx, user, outing.ID, plan.gear, plan.packedCount); err != nil {
 		return err
 	}

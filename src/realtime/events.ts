@@ -4,6 +4,7 @@ import type { Schemas } from '@/api/types';
 export interface RealtimeEvents {
   /** The socket has opened, or the server may have dropped events: reload what they would update. */
   connected: undefined;
+  outing_changed: Schemas['OutingChange'];
   notification: Schemas['Notification'];
 }
 

@@ -203,3 +203,9 @@ components:
       required: [code]
       properties:
         code: { type: string, maxLength: 40, description: 'Case, spaces and punctuation are ignored.' }
+    OutingChange:
+      type: object
+      description: The data of the outing_changed event, which participants and requesters receive.
+      required: [outingId]
+      properties:
+        outingId: { type: string, format: uuid }

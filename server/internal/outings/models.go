@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/summits"
 )
@@ -52,9 +51,8 @@ type Participation struct {
 // Detail is an outing as one viewer sees it. QueryVisible loads it.
 type Detail struct {
 	Outing
-	Summit           summits.Summit      `gorm:"foreignKey:SummitID"`
-	Organizer        *account.PublicUser `gorm:"foreignKey:OrganizerID"`
-	ParticipantCount int                 `gorm:"->"`
+	Summit           summits.Summit `gorm:"foreignKey:SummitID"`
+	ParticipantCount int            `gorm:"->"`
 	// ParticipationStatus is the viewer's, and nil if they never asked to join.
 	ParticipationStatus *api.ParticipationStatus `gorm:"->"`
 }

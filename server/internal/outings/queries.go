@@ -18,6 +18,12 @@ const participantCountColumn = `(
 	SELECT count(*) FROM participations WHERE outing_id = outings.id AND status = 'accepted'
 ) AS participant_count`
 
+// ReachableOrganizerCondition holds for the outings whose organizer is active and has no block
+// with the user whose id is its one parameter.
+const ReachableOrganizerCondition = `outings.organizer_id IS NOT NULL
+	AND NOT EXISTS (SELECT FROM inactive_users WHERE inactive_users.id = outings.organizer_id)
+	AND NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = outings.organizer_id)`
+
 // QueryVisible selects the Details that viewerID may see. It is the one visibility rule for
 // lists and details. Further conditions can use "viewer", the viewer's participation row.
 func QueryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
@@ -25,7 +31,6 @@ func QueryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 		Select([]string{"outings.*", "viewer.status AS participation_status", participantCountColumn}).
 		Joins("LEFT JOIN participations viewer ON viewer.outing_id = outings.id AND viewer.user_id = ?", viewerID).
 		InnerJoins("Summit").
-		Joins("Organizer").
 		Where("outings.visibility = 'open' OR viewer.status IN ('requested', 'accepted')")
 }
 
@@ -111,7 +116,7 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListO
 func queryOpen(db *gorm.DB, viewerID uuid.UUID, now time.Time) *gorm.DB {
 	return QueryVisible(db, viewerID).
 		Where("outings.visibility = 'open' AND outings.status = 'planned' AND outings.start_at > ?", now).
-		Where(`"Organizer".id IS NOT NULL AND "Organizer".deletion_requested_at IS NULL AND "Organizer".suspended_at IS NULL`)
+		Where(ReachableOrganizerCondition, viewerID)
 }
 
 func orderSoonestFirst(query *gorm.DB, after *paging.TimeKey) *gorm.DB {

@@ -29,8 +29,9 @@ func buildResponses(db *gorm.DB, viewerID uuid.UUID, details []Detail) ([]api.Ou
 		Joins("JOIN users ON users.id = participations.user_id").
 		Where("participations.outing_id IN ?", api.MapSlice(details, func(detail Detail) uuid.UUID { return detail.ID })).
 		Where("users.deletion_requested_at IS NULL AND users.suspended_at IS NULL").
-		Where(`participations.status = 'accepted' OR
-			(participations.status = 'requested' AND outings.status = 'planned' AND outings.organizer_id = ?)`, viewerID).
+		Where(`participations.status = 'accepted' OR (
+			participations.status = 'requested' AND outings.status = 'planned' AND outings.organizer_id = ?
+			AND NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = users.id))`, viewerID, viewerID).
 		Order("users.id = outings.organizer_id DESC, participations.created_at, users.id").
 		Scan(&members).Error
 	if err != nil {

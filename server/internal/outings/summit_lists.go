@@ -26,16 +26,37 @@ type recentRow struct {
 	PostID           *uuid.UUID
 }
 
+// recentSQL lists the completed outings that the viewer may open, and the started ones that a
+// visible post shares. A row that the viewer may not open has only the post and its author.
 const recentSQL = `
-	SELECT outings.start_at, outings.id AS outing_id, ` + participantCountColumn + `,
+	WITH recent AS (
+		SELECT outings.id, outings.start_at, outings.organizer_id, access.can_open, post.id AS post_id, post.author_id
+		FROM outings
+		CROSS JOIN LATERAL (
+			SELECT outings.visibility = 'open' OR (
+				SELECT count(*) FROM participations WHERE outing_id = outings.id AND user_id = @viewerID AND status = 'accepted'
+			) > 0 AS can_open
+		) access
+		LEFT JOIN LATERAL (
+			SELECT id, author_id FROM visible_posts
+			WHERE outing_id = outings.id
+				AND NOT EXISTS (SELECT FROM block_pairs WHERE user_id = @viewerID AND other_user_id = author_id)
+			ORDER BY created_at, id LIMIT 1
+		) post ON true
+		WHERE outings.summit_id = @summitID AND outings.start_at <= @now AND outings.status <> 'cancelled'
+			AND (post.id IS NOT NULL OR (outings.status = 'completed' AND access.can_open))
+		ORDER BY outings.start_at DESC, outings.id DESC
+		LIMIT @limit
+	)
+	SELECT start_at,
+		CASE WHEN can_open THEN recent.id END AS outing_id,
+		CASE WHEN can_open THEN (SELECT count(*) FROM participations WHERE outing_id = recent.id AND status = 'accepted') END AS participant_count,
+		CASE WHEN NOT can_open THEN post_id END AS post_id,
 		climber.id IS NOT NULL AS has_climber, climber.id, climber.display_name, climber.level, climber.photo_url
-	FROM outings
-	LEFT JOIN participations viewer ON viewer.outing_id = outings.id AND viewer.user_id = @viewerID AND viewer.status = 'accepted'
-	LEFT JOIN users climber ON climber.id = outings.organizer_id AND climber.deletion_requested_at IS NULL AND climber.suspended_at IS NULL
-	WHERE outings.summit_id = @summitID AND outings.start_at <= @now AND outings.status = 'completed'
-		AND (outings.visibility = 'open' OR viewer.user_id IS NOT NULL)
-	ORDER BY outings.start_at DESC, outings.id DESC
-	LIMIT @limit`
+	FROM recent
+	LEFT JOIN users climber ON climber.id = CASE WHEN can_open THEN organizer_id ELSE author_id END
+		AND climber.deletion_requested_at IS NULL AND climber.suspended_at IS NULL
+	ORDER BY start_at DESC, recent.id DESC`
 
 // ListForSummit returns a summit's open and recent outings, or summits.ErrNotFound.
 func (s *Service) ListForSummit(ctx context.Context, viewerID, summitID uuid.UUID) (api.SummitOutings, error) {

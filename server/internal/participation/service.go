@@ -62,13 +62,25 @@ func (s *Service) addRequest(tx *gorm.DB, outing outings.Outing, userID uuid.UUI
 	if isActive(status) {
 		return nil
 	}
-	if outing.OrganizerID == nil {
-		return errUnavailable
+	if err := requireReachableOrganizer(tx, outing, userID); err != nil {
+		return err
 	}
 	if err := s.requireFreeSeat(tx, outing); err != nil {
 		return err
 	}
 	return s.outings.ChangeParticipation(tx, outing, outings.ParticipationChange{UserID: userID, Previous: status, Current: api.ParticipationStatusRequested})
+}
+
+// requireReachableOrganizer returns one 403 error for a deleted or suspended organizer and for a
+// block, so that the answer does not reveal a block.
+func requireReachableOrganizer(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
+	var isReachable bool
+	err := tx.Raw(`SELECT EXISTS (SELECT FROM outings WHERE id = ? AND `+outings.ReachableOrganizerCondition+`)`, outing.ID, userID).
+		Scan(&isReachable).Error
+	if err == nil && !isReachable {
+		return errUnavailable
+	}
+	return err
 }
 
 // SetStatus answers userID's request, removes them, or lets them leave. A repeat changes nothing.

@@ -1,9 +1,18 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { pastOutingsQuery, upcomingOutingsQuery } from './api';
+import { useRealtimeEvent } from '@/realtime';
 
-/** Loads the user's outings, so that each opens offline whether or not it was visited. */
+import { OUTINGS_KEY, pastOutingsQuery, upcomingOutingsQuery } from './api';
+
+/** Keeps the user's outings current, so that each opens offline whether or not it was visited. */
 export function useOutingSync(): void {
+  const queryClient = useQueryClient();
   useQuery(upcomingOutingsQuery);
   useInfiniteQuery(pastOutingsQuery);
+
+  function reloadOutings(): void {
+    void queryClient.invalidateQueries({ queryKey: [OUTINGS_KEY] });
+  }
+  useRealtimeEvent('outing_changed', reloadOutings);
+  useRealtimeEvent('connected', reloadOutings);
 }

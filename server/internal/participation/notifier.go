@@ -1,0 +1,133 @@
+package participation
+
+import (
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/api"
+	"firnline/internal/notifications"
+	"firnline/internal/outings"
+	"firnline/internal/realtime"
+	"firnline/internal/summits"
+)
+
+var (
+	kindRequested   = newKind("join_requested", api.NotificationCategoryJoinRequests, "{actor} asked to join {subject}")
+	kindLeft        = newKind("participant_left", api.NotificationCategoryOutingChanges, "{actor} left your {subject} outing")
+	kindAccepted    = newKind("join_accepted", api.NotificationCategoryRequestAnswers, "{actor} accepted your request to join {subject}")
+	kindDeclined    = newKind("join_declined", api.NotificationCategoryRequestAnswers, "{actor} declined your request to join {subject}")
+	kindRemoved     = newKind("participant_removed", api.NotificationCategoryOutingChanges, "{actor} removed you from the {subject} outing")
+	kindRescheduled = newKind("outing_rescheduled", api.NotificationCategoryOutingChanges, "{actor} rescheduled the {subject} outing")
+	kindMoved       = newKind("outing_moved", api.NotificationCategoryOutingChanges, "{actor} changed your outing's summit to {subject}")
+	kindCancelled   = newKind("outing_cancelled", api.NotificationCategoryOutingChanges, "{actor} cancelled the {subject} outing")
+)
+
+func newKind(name string, category api.NotificationCategory, template string) notifications.Kind {
+	return notifications.Kind{Name: name, Category: category, SubjectType: api.NotificationSubjectTypeOuting, Template: template}
+}
+
+// Notifier holds the outing hooks that notify people and refresh their open apps.
+type Notifier struct {
+	notifications *notifications.Service
+	hub           *realtime.Hub
+}
+
+// NewNotifier returns a Notifier.
+func NewNotifier(notificationService *notifications.Service, hub *realtime.Hub) Notifier {
+	return Notifier{notifications: notificationService, hub: hub}
+}
+
+// HandleParticipationChange is the outings.ParticipationHook that notifies the other side of a change.
+func (n Notifier) HandleParticipationChange(tx *gorm.DB, outing outings.Outing, change outings.ParticipationChange) error {
+	if _, err := n.publishChange(tx, outing.ID, change.UserID); err != nil {
+		return err
+	}
+	organizerID := api.GetOrDefault(outing.OrganizerID, uuid.Nil)
+	wasAccepted := change.Previous == api.ParticipationStatusAccepted
+	switch {
+	case change.Current == api.ParticipationStatusRequested:
+		return n.notify(tx, kindRequested, outing, change.UserID, organizerID)
+	case change.Current == api.ParticipationStatusAccepted:
+		return n.notify(tx, kindAccepted, outing, organizerID, change.UserID)
+	case change.Current == api.ParticipationStatusDeclined && wasAccepted:
+		return n.notify(tx, kindRemoved, outing, organizerID, change.UserID)
+	case change.Current == api.ParticipationStatusDeclined:
+		return n.notify(tx, kindDeclined, outing, organizerID, change.UserID)
+	case change.Current == api.ParticipationStatusLeft && wasAccepted:
+		return n.notify(tx, kindLeft, outing, change.UserID, organizerID)
+	default:
+		return nil
+	}
+}
+
+// HandleUpdate is the outings.UpdateHook that notifies participants and requesters of a new date or summit.
+func (n Notifier) HandleUpdate(tx *gorm.DB, previous, current outings.Outing) error {
+	userIDs, err := n.publishChange(tx, current.ID)
+	if err != nil || !outings.IsRescheduled(previous, current) {
+		return err
+	}
+	kind := kindRescheduled
+	if previous.SummitID != current.SummitID {
+		kind = kindMoved
+	}
+	return n.notify(tx, kind, current, api.GetOrDefault(current.OrganizerID, uuid.Nil), userIDs...)
+}
+
+// HandleClose is the outings.CloseHook that notifies participants and requesters of a cancellation.
+func (n Notifier) HandleClose(tx *gorm.DB, outing outings.Outing) error {
+	userIDs, err := n.publishChange(tx, outing.ID)
+	if err != nil || outing.Status != api.OutingStatusCancelled {
+		return err
+	}
+	return n.notify(tx, kindCancelled, outing, api.GetOrDefault(outing.OrganizerID, uuid.Nil), userIDs...)
+}
+
+// publishChange sends outing_changed to the participants and requesters, whose ids it returns, and to otherUserIDs.
+func (n Notifier) publishChange(tx *gorm.DB, outingID uuid.UUID, otherUserIDs ...uuid.UUID) ([]uuid.UUID, error) {
+	var userIDs []uuid.UUID
+	err := tx.Model(&outings.Participation{}).
+		Where("outing_id = ? AND status IN ('requested', 'accepted')", outingID).Pluck("user_id", &userIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list participants and requesters: %w", err)
+	}
+	recipientIDs := slices.Clone(userIDs)
+	for _, userID := range otherUserIDs {
+		if !slices.Contains(recipientIDs, userID) {
+			recipientIDs = append(recipientIDs, userID)
+		}
+	}
+	n.hub.Publish(tx, recipientIDs, realtime.Event{Type: "outing_changed", Data: api.OutingChange{OutingID: outingID}})
+	return userIDs, nil
+}
+
+func (n Notifier) notify(tx *gorm.DB, kind notifications.Kind, outing outings.Outing, actorID uuid.UUID, recipientIDs ...uuid.UUID) error {
+	summit, err := summits.Find(tx, outing.SummitID)
+	if err != nil {
+		return err
+	}
+	schedule, err := formatSchedule(outing, summit.TimeZone)
+	if err != nil {
+		return err
+	}
+	return n.notifications.Notify(tx, notifications.Notice{
+		Kind: kind, RecipientIDs: recipientIDs, ActorID: actorID, SubjectID: outing.ID, SubjectName: summit.Name, Detail: schedule,
+	})
+}
+
+// formatSchedule returns "Sat 17 Jul 2027, 04:30 local time", followed by the last day if that is a later one.
+func formatSchedule(outing outings.Outing, timeZone string) (string, error) {
+	location, err := time.LoadLocation(timeZone)
+	if err != nil {
+		return "", fmt.Errorf("load summit time zone: %w", err)
+	}
+	startAt := outing.StartAt.In(location)
+	schedule := startAt.Format("Mon 2 Jan 2006, 15:04") + " local time"
+	if outing.EndsOn != nil && outing.EndsOn.Format(time.DateOnly) != startAt.Format(time.DateOnly) {
+		schedule += ", until " + outing.EndsOn.Format("Mon 2 Jan")
+	}
+	return schedule, nil
+}

@@ -1,0 +1,100 @@
+package participation_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"firnline/dev/testkit"
+	"firnline/internal/api"
+	"firnline/internal/mail"
+)
+
+func getMailSubjects(client *testkit.Client) []string {
+	return api.MapSlice(client.GetMail(), func(message mail.Message) string { return message.Subject })
+}
+
+func TestRepeatedRequestNotifiesTheOrganizerOnce(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+
+	p.join(p.jonas).RequireStatus(http.StatusCreated)
+	p.join(p.jonas).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, []string{"Jonas asked to join Mönch"}, getMailSubjects(p.lena))
+}
+
+func TestAnswerNotifiesTheRequester(t *testing.T) {
+	t.Parallel()
+	for _, status := range []string{"accepted", "declined"} {
+		t.Run(status, func(t *testing.T) {
+			t.Parallel()
+			p := newParty(t)
+			p.join(p.jonas).RequireStatus(http.StatusCreated)
+
+			p.setStatus(p.lena, p.jonas, status).RequireStatus(http.StatusOK)
+
+			assert.Equal(t, []string{"Lena " + status + " your request to join Mönch"}, getMailSubjects(p.jonas))
+		})
+	}
+}
+
+func TestRemovalNotifiesTheParticipant(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+
+	p.setStatus(p.lena, p.jonas, "declined").RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Lena removed you from the Mönch outing"}, getMailSubjects(p.jonas))
+}
+
+func TestLeavingNotifiesTheOrganizer(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+
+	p.setStatus(p.jonas, p.jonas, "left").RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Jonas left your Mönch outing"}, getMailSubjects(p.lena))
+}
+
+func TestReschedulingStatesTheNewTimeInTheSummitsZone(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+
+	p.lena.Patch(p.path, testkit.JSON{"startAt": "2027-07-17T02:30:00Z", "endsOn": "2027-07-18"}).RequireStatus(http.StatusOK)
+
+	messages := p.jonas.GetMail()
+	require.Len(t, messages, 1)
+	assert.Contains(t, messages[0].Body, "Sat 17 Jul 2027, 04:30 local time, until Sun 18 Jul")
+}
+
+func TestEditingNotesRefreshesParticipantsWithoutANotification(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+	socket := p.jonas.OpenSocket()
+
+	p.lena.Patch(p.path, testkit.JSON{"notes": "Bring poles"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, p.outing.ID, testkit.ReadEvent[api.OutingChange](socket, "outing_changed").OutingID)
+	assert.Empty(t, p.jonas.GetMail())
+}
+
+func TestCancellationNotifiesEveryParticipantButTheOrganizer(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	aiko := p.server.SignUp()
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+	p.server.AddParticipant(p.outing.ID, aiko)
+
+	p.lena.Post(p.path+"/cancel", nil).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Lena cancelled the Mönch outing"}, getMailSubjects(p.jonas))
+	assert.Equal(t, []string{"Lena cancelled the Mönch outing"}, getMailSubjects(aiko))
+	assert.Empty(t, p.lena.GetMail())
+}
