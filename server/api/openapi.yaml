@@ -1058,6 +1058,12 @@ components:
       required: [ code ]
       properties:
         code: { type: string, maxLength: 40, description: 'Case, spaces and punctuation are ignored.' }
+    OutingChange:
+      type: object
+      description: The data of the outing_changed event, which participants and requesters receive.
+      required: [ outingId ]
+      properties:
+        outingId: { type: string, format: uuid }
     ChecklistItem:
       type: object
       description: The item as it is now while the outing is planned, and as it was once the outing is completed or cancelled.
