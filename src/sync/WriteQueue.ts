@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
 import { getErrorMessage, StorageError } from '@/api/errors';
+import type { Files } from '@/services';
 
 import { LaneRunner, type StepResult } from './LaneRunner';
 import { classifyFailure, MAX_SERVER_ERROR_COUNT } from './retryPolicy';
@@ -22,6 +23,7 @@ export interface WriteQueueDependencies {
   /** Bound to the token of the queue's owner. */
   client: ApiClient;
   queryClient: QueryClient;
+  files: Files;
   flushCache: () => Promise<void>;
   isOnline: () => boolean;
   createId: () => string;
@@ -208,10 +210,11 @@ export class WriteQueue {
   }
 
   private async sendWrite(write: QueuedWrite): Promise<StepResult> {
-    const { client, queryClient, flushCache } = this.dependencies;
+    const { client, queryClient, files, flushCache } = this.dependencies;
     const definition = this.getDefinition(write);
     try {
       const result = await definition.send(client, write.payload, {
+        files,
         saveProgress: (payload) => this.log.update(write.id, { payload }),
       });
       if (this.isStopped) return 'idle';
@@ -260,7 +263,10 @@ export class WriteQueue {
 
   private async removeWrite(write: QueuedWrite): Promise<void> {
     await this.log.remove(write.id);
-    this.getDefinition(write).dispose?.(write.payload);
+    // A file left behind is harmless, and goes at sign-out.
+    await this.getDefinition(write)
+      .dispose?.(write.payload, this.dependencies.files)
+      ?.catch(() => undefined);
   }
 }
 

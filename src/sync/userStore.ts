@@ -23,7 +23,7 @@ export interface UserStore {
 
 export interface UserStoreOptions extends Pick<
   WriteQueueDependencies,
-  'definitions' | 'isOnline' | 'createId' | 'onProblem'
+  'definitions' | 'files' | 'isOnline' | 'createId' | 'onProblem'
 > {
   userId: string;
   /** Fixed for the store's lifetime, so that its writes are never sent with another user's token. */

@@ -2,6 +2,7 @@ import type { NavigationProp } from '@react-navigation/native';
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
+import type { Files } from '@/services';
 
 /** Each lane is its own first-in, first-out queue, so that an upload never delays a tick. */
 export const WRITE_LANES = ['data', 'media', 'chat'] as const;
@@ -30,6 +31,7 @@ export interface QueuedWrite<Payload = unknown> {
 export type RootNavigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
 
 export interface SendContext<Payload> {
+  files: Files;
   /** Stores partial progress, such as an uploaded photo's id, so that a retry resumes from it. */
   saveProgress: (payload: Payload) => Promise<void>;
 }
@@ -52,7 +54,7 @@ export interface WriteDefinition<Payload = unknown, Result = unknown> {
   /** Opens the form of a refused write, which saves through `WriteQueue.revise`. */
   openEditor?(navigation: RootNavigation, write: QueuedWrite<Payload>): void;
   /** Releases what the payload owns, such as files, once the write is acknowledged or discarded. */
-  dispose?(payload: Payload): void;
+  dispose?(payload: Payload, files: Files): Promise<unknown> | undefined;
 }
 
 /** Infers `Result` from `send`. Annotate the payload parameter of `describe`. */

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { openUserStore, type QueuedWrite, type UserStore, type WriteDefinition } from '@/sync';
 
+import { createFakeServices } from './fakeServices';
 import { MemoryStorage } from './MemoryStorage';
 
 /** A phone without a user interface: storage, connectivity, and one user's cache and queue. */
 export class TestDevice {
   readonly storage = new MemoryStorage();
+  readonly files = createFakeServices().files;
   readonly problems: string[] = [];
   isOnline = true;
   unauthorizedCount = 0;
@@ -37,6 +39,7 @@ export class TestDevice {
       },
       storage: this.storage,
       definitions: this.definitions,
+      files: this.files,
       isOnline: () => this.isOnline,
       createId: randomUUID,
       onProblem: (message) => this.problems.push(message),

@@ -2,3 +2,4 @@ export * from './AvatarStack';
 export * from './GradeBadge';
 export * from './SummitArtwork';
 export * from './UserAvatar';
+export * from './ProfileHero';

@@ -106,6 +106,7 @@ export class SessionManager {
       connection,
       storage: AsyncStorage,
       definitions,
+      files: services.files,
       isOnline: getIsOnline,
       createId,
       onProblem,
