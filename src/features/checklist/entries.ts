@@ -1,4 +1,4 @@
-import { findGearType, type NewGearItem } from '@/features/gear';
+import { findGearType, type Inventory, type NewGearItem } from '@/features/gear';
 
 import type { ChecklistItem, Entry, EntryChanges } from './types';
 
@@ -24,6 +24,21 @@ export function createEntry(item: NewGearItem, changes: EntryChanges = {}): Entr
     item: toChecklistItem(item),
   };
   return applyEntryChanges(entry, changes);
+}
+
+type EntryTemplate = Pick<Entry, 'gearItemId' | 'quantity' | 'wornQuantity'> & { isTeam?: boolean };
+
+/** Creates entries from a kit or another checklist, without carriers or items no longer owned. */
+export function createEntriesFrom(
+  templates: readonly EntryTemplate[],
+  inventory: Inventory | undefined,
+): Entry[] {
+  return templates.flatMap(({ gearItemId, quantity, wornQuantity, isTeam }) => {
+    const item = inventory?.itemsById.get(gearItemId);
+    if (!item) return [];
+    const entry = createEntry(item, { quantity, wornQuantity });
+    return { ...entry, isTeam: isTeam ?? entry.isTeam };
+  });
 }
 
 /** Applies `changes` as the server does: it caps `wornQuantity`, and only team gear has a carrier. */

@@ -10,7 +10,7 @@ import type { CalendarDate } from '@/lib/calendarDate';
 import type { QueuedWrite } from '@/sync';
 
 import { applyEntryWrites } from './applyChecklistWrites';
-import { toChecklistItem } from './entries';
+import { getEntryId, toChecklistItem } from './entries';
 import type { Entry } from './types';
 import { summarizeWeights, type WeightSummary } from './weights';
 
@@ -21,7 +21,7 @@ export interface PlannedEntry extends Entry {
   isPending: boolean;
 }
 
-export interface PartnerEntry extends TeamEntry {
+export interface WarnedTeamEntry extends TeamEntry {
   warning: GearWarning | null;
 }
 
@@ -33,9 +33,10 @@ export interface ChecklistPlan {
   isReadOnly: boolean;
   warningDates: { today: CalendarDate; lastDay: CalendarDate };
   entries: PlannedEntry[];
+  listedIds: ReadonlySet<string>;
   weights: WeightSummary;
   partners: TeamMember[];
-  partnerEntries: PartnerEntry[];
+  partnerEntries: WarnedTeamEntry[];
   /** The warnings of `entries` and `partnerEntries`. */
   warnings: GearWarning[];
 }
@@ -88,6 +89,7 @@ export function buildPlan(sources: PlanSources): ChecklistPlan {
     isReadOnly,
     warningDates,
     entries,
+    listedIds: new Set(entries.map(getEntryId)),
     weights: summarizeWeights(entries),
     partners: partnerGear.members,
     partnerEntries,
@@ -104,17 +106,28 @@ export function findPartnerName(plan: ChecklistPlan, userId: string | null): str
   return plan.partners.find((partner) => partner.user.id === userId)?.user.displayName;
 }
 
-/** Returns the user's own team entries, then the partners'. A carrier who has left is ignored. */
-export function listTeamEntries(plan: ChecklistPlan): Omit<PartnerEntry, 'packed'>[] {
+/** Returns the partner who carries `entry`, or null if its owner does or that partner has left. */
+export function getCarrierId(plan: ChecklistPlan, entry: Entry): string | null {
+  return findPartnerName(plan, entry.carrierId) === undefined ? null : entry.carrierId;
+}
+
+/** Returns the user's own team entries, then the partners'. */
+export function listTeamEntries(
+  plan: ChecklistPlan,
+  packedIds: ReadonlySet<string>,
+): WarnedTeamEntry[] {
   const ownEntries = plan.entries
     .filter((entry) => entry.isTeam)
-    .map(({ gearItemId, quantity, item, warning, carrierId }) => ({
-      gearItemId,
-      quantity,
-      item,
-      warning,
+    .map((entry) => ({
+      ...entry,
       ownerId: plan.userId,
-      carrierId: carrierId !== null && findPartnerName(plan, carrierId) ? carrierId : plan.userId,
+      carrierId: getCarrierId(plan, entry) ?? plan.userId,
+      packed: packedIds.has(entry.gearItemId),
     }));
   return [...ownEntries, ...plan.partnerEntries];
+}
+
+/** Reports whether the outing has a seat for anyone else, without which team gear has no meaning. */
+export function allowsPartners(outing: Outing): boolean {
+  return outing.maxParticipants > 1;
 }

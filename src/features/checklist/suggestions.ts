@@ -117,6 +117,6 @@ export function listReplacements(
   return inventoryItems
     .filter((item) => gearType !== null && item.gearType === gearType)
     .filter((item) => !getGearWarning(item, plan.warningDates))
-    .filter((item) => !plan.entries.some((listed) => listed.gearItemId === item.id))
+    .filter((item) => !plan.listedIds.has(item.id))
     .sort(compareByPreference);
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import type { Outing } from '@/features/outings';
 
 export type ChecklistItem = Schemas['ChecklistItem'];
 
@@ -12,3 +13,14 @@ export interface CachedChecklist {
   entries: Entry[];
   packedIds: string[];
 }
+
+/** The sheet that the checklist screen shows. */
+export type ChecklistSheet =
+  | {
+      name:
+        'menu' | 'picker' | 'suggestions' | 'warnings' | 'breakdown' | 'kit' | 'saveKit' | 'copy';
+    }
+  | { name: 'entry' | 'item'; gearItemId: string }
+  | { name: 'copyPreview'; source: Outing };
+
+export type OpenSheet = (sheet: ChecklistSheet) => void;

@@ -6,13 +6,13 @@ import { useInventory } from '@/features/gear';
 import type { Outing } from '@/features/outings';
 import { getTeamGearQuery, hasPartners } from '@/features/teamGear';
 import { useToday } from '@/lib/clock';
-import { usePendingWrites, withPendingData, type QueryView, type QueuedWrite } from '@/sync';
+import { usePendingWrites, withPendingData, type QueryView } from '@/sync';
 
 import { getChecklistQuery } from './api';
 import { applyPackingWrites, type Packing } from './applyChecklistWrites';
 import { buildPlan, countPacked, type ChecklistPlan } from './plan';
 import type { CachedChecklist, Entry } from './types';
-import { checklistWrites, entryWrites, type ChecklistPayload } from './writes';
+import { checklistWrites, entryWrites, filterByOuting } from './writes';
 
 const EMPTY_CHECKLIST: CachedChecklist = { entries: [], packedIds: [] };
 const NOTHING_PACKED = applyPackingWrites([], []);
@@ -27,10 +27,6 @@ function combineViews<Data>(results: UseQueryResult<Data>[]): QueryView<Data>[] 
 
 function combineData<Data>(results: UseQueryResult<Data>[]): (Data | undefined)[] {
   return results.map((result) => result.data);
-}
-
-function filterByOuting(writes: readonly QueuedWrite[], outing: Outing): QueuedWrite[] {
-  return writes.filter((write) => (write.payload as ChecklistPayload).outingId === outing.id);
 }
 
 /** Loads the checklist and team gear of each of `outings`. A tick does not change the result. */
@@ -65,7 +61,7 @@ export function usePlans(outings: readonly Outing[]): QueryView<ChecklistPlan>[]
           today,
           inventory,
           cachedEntries: checklist.data,
-          writes: filterByOuting(writes, outing),
+          writes: filterByOuting(writes, outing.id),
           teamGear: hasPartners(outing) ? teams[index] : undefined,
         });
         return { ...checklist, data: plan };
@@ -88,7 +84,7 @@ export function usePackings(outings: readonly Outing[]): Packing[] {
   return useMemo(
     () =>
       outings.map((outing, index) =>
-        applyPackingWrites(cachedIds[index] ?? [], filterByOuting(writes, outing)),
+        applyPackingWrites(cachedIds[index] ?? [], filterByOuting(writes, outing.id)),
       ),
     [outings, cachedIds, writes],
   );

@@ -1,22 +1,33 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useUpcomingOutings, type Outing } from '@/features/outings';
+import { usePastOutings, useUpcomingOutings, type Outing } from '@/features/outings';
 import { TEAM_GEAR_QUERY_KEY } from '@/features/teamGear';
 import { useIsOnline } from '@/sync';
 
-import { CHECKLIST_QUERY_KEY } from './api';
+import { CHECKLIST_QUERY_KEY, getChecklistQuery } from './api';
 import { usePlans } from './useChecklist';
 
 const NO_OUTINGS: Outing[] = [];
+const COPY_SOURCE_COUNT = 5;
 const UNUSED_RETENTION_MS = 90 * 86_400_000;
 
-/** Keeps the checklist and team gear of every upcoming outing on the phone, and evicts old ones. */
+/**
+ * Keeps on the phone the checklist and team gear of every upcoming outing, and the latest past
+ * checklists to copy from. Evicts the others once they are old.
+ */
 export function useChecklistSync(): void {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const outings = useUpcomingOutings().data;
+  const pastOutings = usePastOutings().data ?? NO_OUTINGS;
   usePlans(outings ?? NO_OUTINGS);
+  useQueries({
+    queries: pastOutings
+      .slice(0, COPY_SOURCE_COUNT)
+      .filter((outing) => outing.pendingWrite !== 'create')
+      .map((outing) => ({ ...getChecklistQuery(outing.id), staleTime: Infinity })),
+  });
 
   useEffect(() => {
     if (!outings || !isOnline) return;

@@ -1,9 +1,11 @@
 import type { GearWarning } from '@/features/gear';
 import { getFirstDay, type Outing } from '@/features/outings';
 import { formatWeekdayDate } from '@/lib/calendarDate';
+import { ACTIVITY_TYPE_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
 
-import { findPartnerName, type ChecklistPlan } from './plan';
+import { allowsPartners, findPartnerName, type ChecklistPlan, type PlannedEntry } from './plan';
+import { getWornQuantity } from './weights';
 
 /** Returns "Weissmies · Sat 17 Jul". */
 export function formatOutingTitle(outing: Outing): string {
@@ -41,4 +43,38 @@ export function describeOwnership(
   const ownerName = findPartnerName(plan, ownerId) ?? 'You';
   if (carrierId === ownerId) return ownerName;
   return `${ownerName}, carried by ${findPartnerName(plan, carrierId) ?? 'you'}`;
+}
+
+/** Returns "Team" or "Jonas carries it", and undefined for personal gear or a solo outing. */
+export function describeTeamRole(plan: ChecklistPlan, entry: PlannedEntry): string | undefined {
+  if (!entry.isTeam || !allowsPartners(plan.outing)) return undefined;
+  const carrierName = findPartnerName(plan, entry.carrierId);
+  return carrierName === undefined ? 'Team' : `${carrierName} carries it`;
+}
+
+/** Returns "You own 4" when more is planned than owned, and otherwise undefined. */
+export function describeShortage(
+  quantity: number,
+  ownedQuantity: number | undefined,
+): string | undefined {
+  return ownedQuantity !== undefined && quantity > ownedQuantity
+    ? `You own ${ownedQuantity}`
+    : undefined;
+}
+
+/** Returns "Wearing 1 · You own 2", or undefined when there is nothing to remark. */
+export function describeEntry(entry: PlannedEntry): string | undefined {
+  const wornQuantity = getWornQuantity(entry);
+  const remarks = [
+    wornQuantity > 0 && (wornQuantity === entry.quantity ? 'Wearing' : `Wearing ${wornQuantity}`),
+    describeShortage(entry.quantity, entry.ownedQuantity),
+  ].filter(Boolean);
+  return remarks.length > 0 ? remarks.join(' · ') : undefined;
+}
+
+/** Returns "Usual for alpinism at PD". The grade is named only where it changes the essentials. */
+export function formatSuggestionsTitle({ activityType, summit }: Outing): string {
+  const grade = activityType === 'alpinism' ? ` at ${summit.difficulty}` : '';
+  const suffix = activityType === 'rock' || activityType === 'ice' ? ' climbing' : '';
+  return `Usual for ${ACTIVITY_TYPE_LABELS[activityType].toLowerCase()}${suffix}${grade}`;
 }

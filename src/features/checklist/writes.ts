@@ -2,7 +2,13 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
 import { formatCount } from '@/lib/text';
-import { defineWrite, getResourceKey, updateCachedData, upsertRows } from '@/sync';
+import {
+  defineWrite,
+  getResourceKey,
+  updateCachedData,
+  upsertRows,
+  type QueuedWrite,
+} from '@/sync';
 
 import { getChecklistQuery, toCachedChecklist } from './api';
 import { getEntryId, setIdPacked } from './entries';
@@ -10,11 +16,11 @@ import type { CachedChecklist, Entry, EntryChanges } from './types';
 
 type StoredEntry = Schemas['ChecklistEntry'];
 
-export interface ChecklistPayload {
+interface ChecklistPayload {
   outingId: string;
 }
 
-interface EntryPayload extends ChecklistPayload {
+export interface EntryPayload extends ChecklistPayload {
   gearItemId: string;
   name: string;
 }
@@ -143,3 +149,12 @@ export const unpackAllWrite = defineWrite({
 export const entryWrites = [addEntriesWrite, putEntryWrite, updateEntryWrite, removeEntryWrite];
 
 export const checklistWrites = [...entryWrites, setPackedWrite, unpackAllWrite];
+
+/** Returns the checklist writes among `writes` that belong to one outing. */
+export function filterByOuting(writes: readonly QueuedWrite[], outingId: string): QueuedWrite[] {
+  return writes.filter(
+    ({ type, payload }) =>
+      checklistWrites.some((definition) => definition.type === type) &&
+      (payload as ChecklistPayload).outingId === outingId,
+  );
+}

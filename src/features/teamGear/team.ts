@@ -23,7 +23,7 @@ export function selectPartnerGear(teamGear: TeamGear, userId: string): TeamGear 
 export function computeLoad(
   userId: string,
   totalWeightG: number,
-  teamEntries: readonly Omit<TeamEntry, 'packed'>[],
+  teamEntries: readonly TeamEntry[],
 ): Load {
   let receivedG = 0;
   let handedOverG = 0;

@@ -1,0 +1,161 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { showErrorToast } from '@/components/query';
+import { showToast } from '@/components/ui';
+import {
+  createGearItemsWrite,
+  createItemFromType,
+  getGearType,
+  type GearItem,
+} from '@/features/gear';
+import { playHaptic } from '@/lib/haptics';
+import { formatCount } from '@/lib/text';
+import { useWriteQueue, type WriteDefinition, type WriteQueue } from '@/sync';
+
+import { getChecklistQuery } from './api';
+import { applyPackingWrites } from './applyChecklistWrites';
+import { createEntry, MAX_ENTRY_COUNT } from './entries';
+import { getEssentialId } from './essentials';
+import { getCarrierId, type ChecklistPlan } from './plan';
+import type { Suggestion } from './suggestions';
+import type { Entry, EntryChanges } from './types';
+import {
+  addEntriesWrite,
+  filterByOuting,
+  putEntryWrite,
+  removeEntryWrite,
+  setPackedWrite,
+  unpackAllWrite,
+  updateEntryWrite,
+  type EntryPayload,
+} from './writes';
+
+/** The edits of one checklist. Each is queued, so it shows at once and needs no network. */
+export class ChecklistActions {
+  constructor(
+    private readonly plan: ChecklistPlan,
+    private readonly queue: WriteQueue,
+    private readonly queryClient: QueryClient,
+  ) {}
+
+  /** Reads the current ticks without subscribing to them. */
+  getPackedIds(): ReadonlySet<string> {
+    const { outing } = this.plan;
+    const cached = this.queryClient.getQueryData(getChecklistQuery(outing.id).queryKey);
+    const writes = this.queue.state.getState().writes.filter((write) => !write.failure);
+    return applyPackingWrites(cached?.packedIds ?? [], filterByOuting(writes, outing.id)).packedIds;
+  }
+
+  setPacked(entry: Entry, packed: boolean): void {
+    this.enqueue(setPackedWrite, { ...this.getEntryPayload(entry), packed });
+    const packedIds = this.getPackedIds();
+    const isComplete = this.plan.entries.every(({ gearItemId }) => packedIds.has(gearItemId));
+    playHaptic(isComplete ? 'success' : 'tick');
+  }
+
+  unpackAll(): void {
+    this.enqueue(unpackAllWrite, { outingId: this.plan.outing.id });
+  }
+
+  /** Adds the entries that are not listed yet, in one request, and says how many there were. */
+  addEntries(entries: readonly Entry[]): void {
+    const newEntries = this.selectUnlisted(entries);
+    if (newEntries.length === 0) {
+      showToast({ message: 'Nothing new to add to your list' });
+    } else if (this.checkCapacity(newEntries.length)) {
+      this.enqueue(addEntriesWrite, { outingId: this.plan.outing.id, entries: newEntries });
+      showToast({ message: `Added ${formatCount(newEntries.length, 'item')}` });
+    }
+  }
+
+  updateEntry(entry: Entry, changes: EntryChanges): void {
+    this.enqueue(updateEntryWrite, { ...this.getEntryPayload(entry), changes });
+  }
+
+  removeEntry(entry: Entry): void {
+    const wasPacked = this.getPackedIds().has(entry.gearItemId);
+    this.enqueue(removeEntryWrite, this.getEntryPayload(entry));
+    showToast({
+      message: `Removed ${entry.item.name}`,
+      actionLabel: 'Undo',
+      onAction: () => this.putEntry(entry, wasPacked),
+    });
+  }
+
+  /** Lists `item`, unticked, with the role that `entry` had. */
+  replaceEntry(entry: Entry, item: GearItem): void {
+    const wasPacked = this.getPackedIds().has(entry.gearItemId);
+    const { wornQuantity, isTeam, carrierId } = entry;
+    const quantity = Math.min(entry.quantity, item.quantity);
+    const replacement = createEntry(item, { quantity, wornQuantity, isTeam, carrierId });
+    this.enqueue(removeEntryWrite, this.getEntryPayload(entry));
+    this.putEntry(replacement, false);
+    showToast({
+      message: `Replaced with ${item.name}`,
+      actionLabel: 'Undo',
+      onAction: () => {
+        this.enqueue(removeEntryWrite, this.getEntryPayload(replacement));
+        this.putEntry(entry, wasPacked);
+      },
+    });
+  }
+
+  /** Lists the suggested items. One that is not owned joins the inventory with its typical weight. */
+  acceptSuggestions(suggestions: readonly Suggestion[]): void {
+    const choices = suggestions.map(({ essential, item: ownedItem, quantity }) => {
+      const item =
+        ownedItem ?? createItemFromType(getGearType(getEssentialId(essential)), quantity);
+      const isTeam = essential.isTeam ?? false;
+      const entry = createEntry(item, { quantity, isTeam, wornQuantity: essential.isWorn ? 1 : 0 });
+      return { entry, newItem: ownedItem ? undefined : item };
+    });
+    const entries = choices.map(({ entry }) => entry);
+    const newEntries = this.selectUnlisted(entries);
+    if (!this.checkCapacity(newEntries.length)) return;
+
+    const items = choices.flatMap(({ newItem }) => newItem ?? []);
+    if (items.length > 0) this.enqueue(createGearItemsWrite, { items });
+    if (newEntries.length > 0) {
+      this.enqueue(addEntriesWrite, { outingId: this.plan.outing.id, entries: newEntries });
+    }
+    for (const entry of entries.filter((candidate) => !newEntries.includes(candidate))) {
+      this.updateEntry(entry, { quantity: entry.quantity, ...(entry.isTeam && { isTeam: true }) });
+    }
+    playHaptic('selection');
+  }
+
+  private putEntry(entry: Entry, packed: boolean): void {
+    const { quantity, wornQuantity, isTeam, item } = entry;
+    const carrierId = getCarrierId(this.plan, entry);
+    const fields = { quantity, wornQuantity, isTeam, carrierId, item, packed };
+    this.enqueue(putEntryWrite, { ...this.getEntryPayload(entry), ...fields });
+  }
+
+  private selectUnlisted(entries: readonly Entry[]): Entry[] {
+    return entries.filter((entry) => !this.plan.listedIds.has(entry.gearItemId));
+  }
+
+  /** Reports whether `addedCount` more entries fit, and tells the user if they do not. */
+  private checkCapacity(addedCount: number): boolean {
+    const hasCapacity = this.plan.entries.length + addedCount <= MAX_ENTRY_COUNT;
+    if (!hasCapacity) {
+      showToast({ message: `A checklist can hold up to ${formatCount(MAX_ENTRY_COUNT, 'item')}.` });
+    }
+    return hasCapacity;
+  }
+
+  private getEntryPayload({ gearItemId, item }: Entry): EntryPayload {
+    return { outingId: this.plan.outing.id, gearItemId, name: item.name };
+  }
+
+  private enqueue<Payload>(definition: WriteDefinition<Payload>, payload: NoInfer<Payload>): void {
+    this.queue.enqueue(definition, payload).catch(showErrorToast);
+  }
+}
+
+export function useChecklistActions(plan: ChecklistPlan): ChecklistActions {
+  const queue = useWriteQueue();
+  const queryClient = useQueryClient();
+  return useMemo(() => new ChecklistActions(plan, queue, queryClient), [plan, queue, queryClient]);
+}

@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupLabel, ListGroup } from '@/components/ui';
+import { TeamEntryRow } from '@/features/teamGear';
+import { useWeightFormatter } from '@/lib/weight';
+
+import type { ChecklistPlan } from '../plan';
+import { sumEntryWeights } from '../weights';
+import { describeOwnership } from '../wording';
+
+/** The partners' items that the user carries. Their owners bring and tick them. */
+export const CarriedForOthers = memo(function CarriedForOthers({
+  plan,
+}: {
+  plan: ChecklistPlan;
+}): ReactElement | null {
+  const { formatWeight } = useWeightFormatter();
+  const entries = plan.partnerEntries.filter((entry) => entry.carrierId === plan.userId);
+  if (entries.length === 0) return null;
+  return (
+    <View>
+      <GroupLabel
+        label="Carrying for others"
+        trailing={formatWeight(sumEntryWeights(entries))}
+        style={styles.label}
+      />
+      <ListGroup>
+        {entries.map((entry) => (
+          <TeamEntryRow
+            key={entry.gearItemId}
+            entry={entry}
+            description={describeOwnership(plan, entry)}
+            warning={entry.warning}
+          />
+        ))}
+      </ListGroup>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ label: { paddingTop: 6 } });

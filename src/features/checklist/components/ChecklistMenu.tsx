@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+
+import { showErrorToast } from '@/components/query';
+import { MenuSheet, useConfirm } from '@/components/ui';
+import { useUnitSystem } from '@/lib/preferences';
+import { useServices } from '@/services';
+
+import { useChecklistActions } from '../ChecklistActions';
+import { formatChecklistText } from '../formatChecklistText';
+import { countPacked, type ChecklistPlan } from '../plan';
+import type { OpenSheet } from '../types';
+import { formatOutingTitle } from '../wording';
+
+interface ChecklistMenuProps {
+  plan: ChecklistPlan;
+  isOpen: boolean;
+  onClose: () => void;
+  openSheet: OpenSheet;
+}
+
+export function ChecklistMenu({
+  plan,
+  isOpen,
+  onClose,
+  openSheet,
+}: ChecklistMenuProps): ReactElement {
+  const { sharing } = useServices();
+  const unitSystem = useUnitSystem();
+  const confirm = useConfirm();
+  const actions = useChecklistActions(plan);
+  const isEditable = !plan.isReadOnly;
+  const hasEntries = plan.entries.length > 0;
+
+  function shareAsText(): void {
+    sharing
+      .shareText(formatChecklistText(plan, actions.getPackedIds(), unitSystem))
+      .catch(showErrorToast);
+  }
+
+  async function confirmUnpackAll(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Untick everything?',
+      message: 'The items stay on your list, ready to pack again.',
+      confirmLabel: 'Untick all',
+      isDestructive: true,
+    });
+    if (isConfirmed) actions.unpackAll();
+  }
+
+  return (
+    <MenuSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Checklist"
+      subtitle={formatOutingTitle(plan.outing)}
+      actions={[
+        isEditable && {
+          label: 'Add a kit',
+          icon: 'albums-outline',
+          onPress: (): void => openSheet({ name: 'kit' }),
+        },
+        isEditable && {
+          label: 'Copy from another outing',
+          icon: 'copy-outline',
+          onPress: (): void => openSheet({ name: 'copy' }),
+        },
+        hasEntries && {
+          label: 'Save as a kit',
+          icon: 'bookmark-outline',
+          onPress: (): void => openSheet({ name: 'saveKit' }),
+        },
+        hasEntries && { label: 'Share as text', icon: 'share-outline', onPress: shareAsText },
+        isEditable &&
+          hasEntries && {
+            label: 'Untick all',
+            icon: 'refresh-outline',
+            disabled: countPacked(plan.entries, actions.getPackedIds()) === 0,
+            onPress: confirmUnpackAll,
+          },
+      ]}
+    />
+  );
+}

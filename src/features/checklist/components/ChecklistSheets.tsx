@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+
+import { GearItemSheet, GearPickerSheet, useInventory } from '@/features/gear';
+import { KitPickerSheet, SaveKitSheet } from '@/features/kits';
+
+import { useChecklistActions } from '../ChecklistActions';
+import { createEntriesFrom, createEntry } from '../entries';
+import type { ChecklistPlan } from '../plan';
+import type { ChecklistSheet, OpenSheet } from '../types';
+import { BreakdownSheet } from './BreakdownSheet';
+import { ChecklistMenu } from './ChecklistMenu';
+import { CopyPreviewSheet } from './CopyPreviewSheet';
+import { CopySourceSheet } from './CopySourceSheet';
+import { EntrySheet } from './EntrySheet';
+import { SuggestionsSheet } from './SuggestionsSheet';
+import { WarningsSheet } from './WarningsSheet';
+
+interface ChecklistSheetsProps {
+  plan: ChecklistPlan;
+  sheet: ChecklistSheet | null;
+  openSheet: OpenSheet;
+  onClose: () => void;
+}
+
+/** Every sheet of the checklist screen. At most one, `sheet`, is open. */
+export function ChecklistSheets({
+  plan,
+  sheet,
+  openSheet,
+  onClose,
+}: ChecklistSheetsProps): ReactElement {
+  const actions = useChecklistActions(plan);
+  const inventory = useInventory().data;
+  const getSheetProps = (
+    name: ChecklistSheet['name'],
+  ): { isOpen: boolean; onClose: () => void } => ({
+    isOpen: sheet?.name === name,
+    onClose,
+  });
+  const editedEntry =
+    sheet?.name === 'entry'
+      ? plan.entries.find((entry) => entry.gearItemId === sheet.gearItemId)
+      : undefined;
+  const editedItem =
+    sheet?.name === 'item' ? inventory?.itemsById.get(sheet.gearItemId) : undefined;
+  const kitEntries = createEntriesFrom(plan.entries, inventory).map(
+    ({ gearItemId, quantity, wornQuantity }) => ({ gearItemId, quantity, wornQuantity }),
+  );
+  return (
+    <>
+      <ChecklistMenu {...getSheetProps('menu')} plan={plan} openSheet={openSheet} />
+      <SuggestionsSheet {...getSheetProps('suggestions')} plan={plan} />
+      <WarningsSheet {...getSheetProps('warnings')} plan={plan} />
+      <BreakdownSheet {...getSheetProps('breakdown')} plan={plan} />
+      <EntrySheet plan={plan} entry={editedEntry} openSheet={openSheet} onClose={onClose} />
+      <GearItemSheet isOpen={editedItem !== undefined} item={editedItem} onClose={onClose} />
+      <GearPickerSheet
+        {...getSheetProps('picker')}
+        excludedIds={plan.listedIds}
+        lastDay={plan.warningDates.lastDay}
+        onPick={(items) => actions.addEntries(items.map((item) => createEntry(item)))}
+      />
+      <KitPickerSheet
+        {...getSheetProps('kit')}
+        onPick={(kit) => actions.addEntries(createEntriesFrom(kit.entries, inventory))}
+      />
+      <SaveKitSheet
+        {...getSheetProps('saveKit')}
+        defaultName={plan.outing.summit.name}
+        entries={kitEntries}
+      />
+      <CopySourceSheet
+        {...getSheetProps('copy')}
+        outingId={plan.outing.id}
+        onPick={(source) => openSheet({ name: 'copyPreview', source })}
+      />
+      <CopyPreviewSheet
+        plan={plan}
+        source={sheet?.name === 'copyPreview' ? sheet.source : undefined}
+        onClose={onClose}
+      />
+    </>
+  );
+}

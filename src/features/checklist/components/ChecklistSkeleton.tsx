@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton, SkeletonList } from '@/components/ui';
+import { radius, spacing } from '@/theme';
+
+export function ChecklistSkeleton(): ReactElement {
+  return (
+    <View style={styles.container}>
+      <View style={styles.card}>
+        <Skeleton height={172} radius={radius.card} />
+      </View>
+      <SkeletonList leading="avatar" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.gap, overflow: 'hidden' },
+  card: { paddingHorizontal: spacing.margin },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button, EmptyState } from '@/components/ui';
+import { spacing } from '@/theme';
+
+import type { ChecklistPlan } from '../plan';
+import type { OpenSheet } from '../types';
+import { CarriedForOthers } from './CarriedForOthers';
+import { WarningBanner } from './WarningBanner';
+
+interface EmptyChecklistProps {
+  plan: ChecklistPlan;
+  openSheet: OpenSheet;
+}
+
+export function EmptyChecklist({ plan, openSheet }: EmptyChecklistProps): ReactElement {
+  if (plan.isReadOnly) {
+    return (
+      <EmptyState
+        title="Nothing was listed"
+        message={`This outing was ${plan.outing.status} without a checklist.`}
+      />
+    );
+  }
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <WarningBanner plan={plan} openSheet={openSheet} />
+      <EmptyState
+        isInline
+        title="What goes in your pack?"
+        message={`List your gear for ${plan.outing.summit.name} to see its weight and catch anything out of date.`}
+        style={styles.emptyState}
+        actions={
+          <>
+            <Button
+              label="Add a kit"
+              icon="albums-outline"
+              variant="neutral"
+              size="medium"
+              onPress={() => openSheet({ name: 'kit' })}
+            />
+            <Button
+              label="Copy from another outing"
+              icon="copy-outline"
+              variant="neutral"
+              size="medium"
+              onPress={() => openSheet({ name: 'copy' })}
+            />
+          </>
+        }
+      />
+      <CarriedForOthers plan={plan} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+  emptyState: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,199 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryBoundary } from '@/components/query';
+import {
+  Button,
+  GroupLabel,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Notice,
+  Sheet,
+  Text,
+} from '@/components/ui';
+import { GearIcon, getGearType, useInventory } from '@/features/gear';
+import { formatCount } from '@/lib/text';
+import { useWeightFormatter } from '@/lib/weight';
+import { spacing } from '@/theme';
+
+import { useChecklistActions } from '../ChecklistActions';
+import { getEssentialId } from '../essentials';
+import type { ChecklistPlan } from '../plan';
+import type { Suggestion } from '../suggestions';
+import type { ChecklistItem } from '../types';
+import { useSuggestions } from '../useSuggestions';
+import { formatQuantity, formatSuggestionsTitle } from '../wording';
+
+interface SuggestionsSheetProps {
+  plan: ChecklistPlan;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Returns the owned item, or else the catalog type that would be added. */
+function getSuggestedItem({
+  item,
+  essential,
+}: Suggestion): Pick<ChecklistItem, 'name' | 'category' | 'weightG' | 'gearType'> {
+  const gearType = getGearType(getEssentialId(essential));
+  return item ?? { ...gearType, gearType: gearType.id };
+}
+
+export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProps): ReactElement {
+  const { formatWeight } = useWeightFormatter();
+  const actions = useChecklistActions(plan);
+  const inventory = useInventory();
+  const report = useSuggestions(plan);
+  const owned = report?.suggestions.filter((suggestion) => suggestion.item) ?? [];
+  const unowned = report?.suggestions.filter((suggestion) => !suggestion.item) ?? [];
+  const ownedWeightG = owned.reduce(
+    (sumG, { item, quantity }) => sumG + (item?.weightG ?? 0) * quantity,
+    0,
+  );
+
+  function acceptAll(suggestions: Suggestion[]): void {
+    actions.acceptSuggestions(suggestions);
+    if (suggestions.length === report?.suggestions.length) onClose();
+  }
+
+  function renderOpenRow(suggestion: Suggestion): ReactElement {
+    const { name } = getSuggestedItem(suggestion);
+    const unownedLabel = suggestion.isTypeOwned ? 'I have more' : 'I have it';
+    return (
+      <SuggestionRow key={getEssentialId(suggestion.essential)} suggestion={suggestion}>
+        <Button
+          label={suggestion.item ? 'Add' : unownedLabel}
+          accessibilityLabel={suggestion.item ? `Add ${name}` : `${unownedLabel}: ${name}`}
+          variant="secondary"
+          size="small"
+          onPress={() => actions.acceptSuggestions([suggestion])}
+        />
+        <IconButton
+          icon="close"
+          label={`Dismiss ${name}`}
+          variant="plain"
+          color="textSecondary"
+          style={styles.dismiss}
+          onPress={() => report?.setDismissed(suggestion, true)}
+        />
+      </SuggestionRow>
+    );
+  }
+
+  function renderDismissedRow(suggestion: Suggestion): ReactElement {
+    return (
+      <SuggestionRow key={getEssentialId(suggestion.essential)} suggestion={suggestion}>
+        <Button
+          label="Restore"
+          accessibilityLabel={`Restore ${getSuggestedItem(suggestion).name}`}
+          variant="text"
+          size="small"
+          onPress={() => report?.setDismissed(suggestion, false)}
+        />
+      </SuggestionRow>
+    );
+  }
+
+  const footer =
+    owned.length > 0 ? (
+      <Button
+        label={`Add ${formatCount(owned.length, 'item')} · ${formatWeight(ownedWeightG)}`}
+        onPress={() => acceptAll(owned)}
+      />
+    ) : unowned.length > 1 ? (
+      <Button label={`I have all ${unowned.length}`} onPress={() => acceptAll(unowned)} />
+    ) : (
+      <Button label="Done" variant="neutral" onPress={onClose} />
+    );
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      size="large"
+      title={formatSuggestionsTitle(plan.outing)}
+      subtitle="A starting point: check your route."
+      footer={footer}
+    >
+      <QueryBoundary query={{ ...inventory, data: report }}>
+        {({ satisfiedCount, essentialCount, dismissedSuggestions }) => (
+          <View>
+            <Notice
+              tone={satisfiedCount === essentialCount ? 'success' : 'accent'}
+              icon="checkmark-circle"
+              title={`${satisfiedCount} of ${essentialCount} essentials are covered`}
+            />
+            <SuggestionGroup label="In your inventory" rows={owned.map(renderOpenRow)} />
+            <SuggestionGroup
+              label="Not in your inventory"
+              hint="What you say you have joins your gear with a typical weight."
+              rows={unowned.map(renderOpenRow)}
+            />
+            <SuggestionGroup
+              label="Dismissed for this outing"
+              rows={dismissedSuggestions.map(renderDismissedRow)}
+            />
+          </View>
+        )}
+      </QueryBoundary>
+    </Sheet>
+  );
+}
+
+function SuggestionGroup({
+  label,
+  hint,
+  rows,
+}: {
+  label: string;
+  hint?: string;
+  rows: ReactElement[];
+}): ReactElement | null {
+  if (rows.length === 0) return null;
+  return (
+    <>
+      <GroupLabel label={label} />
+      {hint && (
+        <Text variant="secondary" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
+      <ListGroup>{rows}</ListGroup>
+    </>
+  );
+}
+
+function SuggestionRow({
+  suggestion,
+  children,
+}: {
+  suggestion: Suggestion;
+  children: ReactNode;
+}): ReactElement {
+  const { formatWeight } = useWeightFormatter();
+  const { essential, item, quantity, isTypeOwned, coveredQuantity } = suggestion;
+  const { name, category, gearType, weightG } = getSuggestedItem(suggestion);
+  const reason = isTypeOwned && coveredQuantity === 0 ? 'Yours needs replacing' : essential.reason;
+  return (
+    <ListRow
+      title={name}
+      titleSuffix={formatQuantity(quantity)}
+      subtitle={
+        item ? (
+          <Text variant="figureSmall" color="textSecondary">
+            {formatWeight(weightG * quantity)}
+          </Text>
+        ) : (
+          reason
+        )
+      }
+      leading={<GearIcon gearType={gearType} category={category} />}
+      action={children}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm, marginTop: -spacing.xs },
+  dismiss: { marginLeft: -spacing.xs, marginRight: -spacing.md },
+});

@@ -1,0 +1,31 @@
+import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
+import type { UnitSystem } from '@/lib/preferences';
+import { formatWeight } from '@/lib/weight';
+
+import { countPacked, type ChecklistPlan, type PlannedEntry } from './plan';
+import { getEntryWeight, groupByCategory } from './weights';
+import { formatOutingTitle, formatQuantity } from './wording';
+
+/** Returns the checklist as plain text for a message. It lists nothing of the partners'. */
+export function formatChecklistText(
+  { outing, entries, weights }: ChecklistPlan,
+  packedIds: ReadonlySet<string>,
+  unitSystem: UnitSystem,
+): string {
+  function formatEntry(entry: PlannedEntry): string {
+    const box = packedIds.has(entry.gearItemId) ? '[x]' : '[ ]';
+    const title = [box, entry.item.name, formatQuantity(entry.quantity)].filter(Boolean).join(' ');
+    const weight = formatWeight(getEntryWeight(entry), unitSystem);
+    return [title, weight, entry.warning?.label].filter(Boolean).join(' · ');
+  }
+
+  const heading = [
+    `Gear for ${formatOutingTitle(outing)}`,
+    `Total ${formatWeight(weights.totalG, unitSystem)} · ${countPacked(entries, packedIds)} of ${entries.length} packed`,
+  ];
+  const sections = groupByCategory(entries).map((group) => [
+    `${GEAR_CATEGORY_LABELS[group.category]} · ${formatWeight(group.weightG, unitSystem)}`,
+    ...group.entries.map(formatEntry),
+  ]);
+  return [heading, ...sections].map((lines) => lines.join('\n')).join('\n\n');
+}

@@ -1,0 +1,106 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { isNotFoundError } from '@/api/errors';
+import { QueryBoundary, SyncNotice } from '@/components/query';
+import { IconButton, Screen, SegmentedControl, StackHeader } from '@/components/ui';
+import { useOuting } from '@/features/outings';
+import type { RootScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
+
+import { ChecklistSheets } from '../components/ChecklistSheets';
+import { ChecklistSkeleton } from '../components/ChecklistSkeleton';
+import { EmptyChecklist } from '../components/EmptyChecklist';
+import { PackActionBar } from '../components/PackActionBar';
+import { PackView } from '../components/PackView';
+import { TeamView } from '../components/TeamView';
+import { allowsPartners, type ChecklistPlan } from '../plan';
+import type { ChecklistSheet } from '../types';
+import { usePlans } from '../useChecklist';
+import { formatOutingTitle } from '../wording';
+
+const VIEW_OPTIONS = [
+  { value: 'mine', label: 'My pack' },
+  { value: 'team', label: 'Team' },
+] as const;
+
+export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklist'>): ReactElement {
+  const { outingId, view } = route.params;
+  const queryClient = useQueryClient();
+  const [sheet, setSheet] = useState<ChecklistSheet | null>(null);
+  const outingQuery = useOuting(outingId);
+  const outing = outingQuery.data;
+  const [planQuery] = usePlans(useMemo(() => (outing ? [outing] : []), [outing]));
+  const query = planQuery ?? { ...outingQuery, data: undefined };
+  const plan = isNotFoundError(query.error) ? undefined : query.data;
+
+  const hasTeamView = plan !== undefined && allowsPartners(plan.outing);
+  const isTeamView = hasTeamView && view === 'team';
+  const hasMenu = plan !== undefined && (!plan.isReadOnly || plan.entries.length > 0);
+
+  function refetchOuting(): Promise<void> {
+    return queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ queryKey }) => queryKey.includes(outingId),
+    });
+  }
+
+  function renderView(loadedPlan: ChecklistPlan): ReactElement {
+    const viewProps = { plan: loadedPlan, openSheet: setSheet };
+    if (isTeamView) return <TeamView {...viewProps} refetch={refetchOuting} />;
+    if (loadedPlan.entries.length === 0) return <EmptyChecklist {...viewProps} />;
+    return <PackView {...viewProps} refetch={refetchOuting} footer={null} />;
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Gear checklist"
+          subtitle={outing && formatOutingTitle(outing)}
+          actions={
+            hasMenu && (
+              <IconButton
+                icon="ellipsis-horizontal"
+                label="Checklist options"
+                onPress={() => setSheet({ name: 'menu' })}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        plan &&
+        !plan.isReadOnly &&
+        !isTeamView && <PackActionBar plan={plan} openSheet={setSheet} />
+      }
+    >
+      <SyncNotice />
+      {hasTeamView && (
+        <SegmentedControl
+          label="Checklist view"
+          options={VIEW_OPTIONS}
+          value={isTeamView ? 'team' : 'mine'}
+          onChange={(nextView) => navigation.setParams({ view: nextView })}
+          style={styles.views}
+        />
+      )}
+      <QueryBoundary query={query} skeleton={<ChecklistSkeleton />}>
+        {renderView}
+      </QueryBoundary>
+      {plan && (
+        <ChecklistSheets
+          plan={plan}
+          sheet={sheet}
+          openSheet={setSheet}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { marginHorizontal: spacing.margin, marginBottom: spacing.gap },
+});

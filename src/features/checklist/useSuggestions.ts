@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { showErrorToast } from '@/components/query';
+import { useInventory } from '@/features/gear';
+import { useLocalValue } from '@/sync';
+
+import { getEssentialId } from './essentials';
+import type { ChecklistPlan } from './plan';
+import { buildSuggestionReport, type Suggestion, type SuggestionReport } from './suggestions';
+
+export interface Suggestions extends SuggestionReport {
+  dismissedSuggestions: Suggestion[];
+  setDismissed: (suggestion: Suggestion, isDismissed: boolean) => void;
+}
+
+/** Returns undefined until the inventory has loaded. Dismissals stay on this phone. */
+export function useSuggestions(plan: ChecklistPlan): Suggestions | undefined {
+  const inventory = useInventory().data;
+  const [dismissedIds = [], setDismissedIds] = useLocalValue<string[]>(
+    `dismissedSuggestions:${plan.outing.id}`,
+  );
+  const report = useMemo(
+    () => inventory && buildSuggestionReport(plan, inventory.items),
+    [plan, inventory],
+  );
+  if (!report) return undefined;
+
+  const checkDismissed = ({ essential }: Suggestion): boolean =>
+    dismissedIds.includes(getEssentialId(essential));
+  return {
+    ...report,
+    suggestions: report.suggestions.filter((suggestion) => !checkDismissed(suggestion)),
+    dismissedSuggestions: report.suggestions.filter(checkDismissed),
+    setDismissed: ({ essential }, isDismissed): void => {
+      const essentialId = getEssentialId(essential);
+      const otherIds = dismissedIds.filter((id) => id !== essentialId);
+      setDismissedIds(isDismissed ? [...otherIds, essentialId] : otherIds).catch(showErrorToast);
+    },
+  };
+}
