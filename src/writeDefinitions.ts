@@ -7,7 +7,7 @@ import { guideWrites } from '@/features/guides/writes';
 import { kitWrites } from '@/features/kits/writes';
 import { notificationWrites } from '@/features/notifications/writes';
 import { outingWrites } from '@/features/outings/writes';
-import { settingsWrites } from '@/features/settings/writes';
+import { profileWrites } from '@/features/profile/writes';
 import type { WriteDefinition } from '@/sync';
 
 /** Every kind of queued write. The queue needs them at start, before any screen has mounted. */
@@ -21,5 +21,5 @@ export const writeDefinitions: readonly WriteDefinition[] = [
   ...kitWrites,
   ...notificationWrites,
   ...outingWrites,
-  ...settingsWrites,
+  ...profileWrites,
 ];

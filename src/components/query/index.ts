@@ -4,3 +4,4 @@ export { showErrorToast } from './showErrorToast';
 export { SyncNotice } from './SyncNotice';
 export { usePullToRefresh } from './usePullToRefresh';
 export { SubmitErrorNotice } from './SubmitErrorNotice';
+export { ConnectionRequiredNotice } from './ConnectionRequiredNotice';

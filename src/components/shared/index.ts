@@ -3,3 +3,4 @@ export * from './GradeBadge';
 export * from './SummitArtwork';
 export * from './UserAvatar';
 export * from './ProfileHero';
+export * from './RouteRow';

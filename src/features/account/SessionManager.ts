@@ -65,7 +65,22 @@ export class SessionManager {
     const state = this.state.getState();
     if (state.status !== 'signedIn') return;
     logOut().catch(() => undefined);
-    await this.endSession(state.store, { erasedUserId: state.session.user.id });
+    await this.eraseUser(state.session.user.id);
+  }
+
+  /** Signs out locally and erases `userId`'s data, also when the server ended the session first. */
+  eraseUser(userId: string): Promise<void> {
+    const { files, notifications } = this.dependencies.services;
+    const erasure = this.endSession().then(async () => {
+      await Promise.all([
+        eraseUserStorage(AsyncStorage, userId),
+        files.deleteUserFiles(userId),
+        notifications.replaceScheduled([]),
+        Image.clearDiskCache(),
+      ]);
+    });
+    this.lastTeardown = erasure.catch(() => undefined);
+    return erasure;
   }
 
   /** Drops the cached server data and reopens the store. Unsent changes stay. */
@@ -120,28 +135,16 @@ export class SessionManager {
   private expireSession(session: Session): void {
     const state = this.state.getState();
     if (state.status !== 'signedIn' || state.session !== session) return;
-    this.endSession(state.store, { expiredEmail: session.user.email }).catch(() => undefined);
+    this.lastTeardown = this.endSession(session.user.email).catch(() => undefined);
   }
 
-  private endSession(
-    store: UserStore,
-    { erasedUserId, expiredEmail }: { erasedUserId?: string; expiredEmail?: string },
-  ): Promise<void> {
+  private async endSession(expiredEmail?: string): Promise<void> {
+    const state = this.state.getState();
     this.setSignedOut(expiredEmail);
-    const teardown = this.releaseLocalData(store, erasedUserId);
-    this.lastTeardown = teardown.catch(() => undefined);
-    return teardown;
-  }
-
-  private async releaseLocalData(store: UserStore, erasedUserId?: string): Promise<void> {
-    const { secureStorage, files, notifications } = this.dependencies.services;
-    await Promise.all([store.close(), secureStorage.removeItem(SESSION_KEY)]);
-    if (erasedUserId === undefined) return;
     await Promise.all([
-      eraseUserStorage(AsyncStorage, erasedUserId),
-      files.deleteUserFiles(erasedUserId),
-      notifications.replaceScheduled([]),
-      Image.clearDiskCache(),
+      this.lastTeardown,
+      state.status === 'signedIn' && state.store.close(),
+      this.dependencies.services.secureStorage.removeItem(SESSION_KEY),
     ]);
   }
 

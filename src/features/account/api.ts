@@ -21,3 +21,11 @@ export function logIn(body: Schemas['LogInRequest']): Promise<Schemas['Session']
 export function logOut(): Promise<void> {
   return apiClient.post('/auth/logout');
 }
+
+export function changePassword(body: Schemas['PasswordChange']): Promise<void> {
+  return apiClient.put('/me/password', { body });
+}
+
+export function deleteAccount(body: Schemas['AccountDeletion']): Promise<void> {
+  return apiClient.delete('/me', { body });
+}

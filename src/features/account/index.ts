@@ -4,3 +4,5 @@ export { SessionContext, useSessionManager, useSessionState } from './sessionCon
 export { SessionManager } from './SessionManager';
 export { useCurrentUser } from './useCurrentUser';
 export { accountWrites, updateCurrentUserWrite } from './writes';
+export { LevelField } from './components/LevelField';
+export { displayNameSchema, levelSchema } from './fieldSchemas';

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
+import { Button, FormScreen, FormTextField, showToast, StackHeader, Text } from '@/components/ui';
+import { setSubmitError } from '@/lib/forms';
+import type { RootScreenProps } from '@/navigation/types';
+
+import { changePassword } from '../api';
+import { currentPasswordSchema, NEW_PASSWORD_HINT, newPasswordSchema } from '../fieldSchemas';
+import { CURRENT_PASSWORD_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
+
+const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePassword'>): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+
+  const submitForm = form.handleSubmit(async (change) => {
+    try {
+      await changePassword(change);
+      showToast({ message: 'Password changed' });
+      navigation.goBack();
+    } catch (error) {
+      setSubmitError(form, error);
+    }
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader title="Change password" />}
+      footer={<Button label="Change password" onPress={submitForm} isLoading={form.formState.isSubmitting} />}
+    >
+      <ConnectionRequiredNotice action="change your password" />
+      <SubmitErrorNotice control={form.control} onRetry={submitForm} />
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        {...CURRENT_PASSWORD_INPUT_PROPS}
+      />
+      <FormTextField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        hint={NEW_PASSWORD_HINT}
+        {...NEW_PASSWORD_INPUT_PROPS}
+      />
+      <Text variant="secondary" align="center">
+        You stay signed in here. Your other phones are signed out.
+      </Text>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { ConnectionRequiredNotice, showErrorToast, SubmitErrorNotice } from '@/components/query';
+import {
+  Button,
+  FormScreen,
+  FormTextField,
+  IconTile,
+  ListGroup,
+  ListRow,
+  showToast,
+  StackHeader,
+  Text,
+  useConfirm,
+  type IconName,
+} from '@/components/ui';
+import { useExportInventory } from '@/features/spreadsheets';
+import { setSubmitError } from '@/lib/forms';
+
+import { deleteAccount } from '../api';
+import { currentPasswordSchema } from '../fieldSchemas';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '../inputProps';
+import { useSessionManager } from '../sessionContext';
+import { useCurrentUser } from '../useCurrentUser';
+
+const deletionSchema = z.object({ password: currentPasswordSchema });
+
+const CONSEQUENCES: { icon: IconName; title: string; subtitle: string }[] = [
+  {
+    icon: 'eye-off-outline',
+    title: 'You disappear at once',
+    subtitle: 'Your profile, posts and comments are hidden, and every phone is signed out.',
+  },
+  {
+    icon: 'calendar-outline',
+    title: 'Your plans are cancelled',
+    subtitle: 'Partners on outings you organize are told, and your places on others are freed.',
+  },
+  {
+    icon: 'card-outline',
+    title: 'Open bookings are cancelled',
+    subtitle: 'A day you paid for is refunded if it starts in 48 hours or more.',
+  },
+  {
+    icon: 'trash-outline',
+    title: 'Everything is erased within 30 days',
+    subtitle: 'Gear, checklists, messages and photos. It can’t be undone.',
+  },
+];
+
+export function DeleteAccountScreen(): ReactElement {
+  const user = useCurrentUser();
+  const confirm = useConfirm();
+  const sessionManager = useSessionManager();
+  const exportInventory = useExportInventory();
+  const form = useForm({ resolver: zodResolver(deletionSchema), defaultValues: { password: '' } });
+
+  const submitForm = form.handleSubmit(async (deletion) => {
+    const isConfirmed = await confirm({
+      title: 'Delete your account?',
+      message: `${user.email} will be closed for good.`,
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await deleteAccount(deletion);
+    } catch (error) {
+      setSubmitError(form, error);
+      return;
+    }
+    showToast({ message: 'Your account is deleted. We’ve emailed a confirmation.' });
+    await sessionManager.eraseUser(user.id).catch(showErrorToast);
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader title="Delete account" />}
+      footer={
+        <Button label="Delete my account" variant="danger" onPress={submitForm} isLoading={form.formState.isSubmitting} />
+      }
+    >
+      <Text variant="heading" role="heading">
+        Before you go
+      </Text>
+      <ListGroup>
+        {CONSEQUENCES.map(({ icon, title, subtitle }) => (
+          <ListRow key={title} leading={<IconTile icon={icon} tone="danger" />} title={title} subtitle={subtitle} />
+        ))}
+      </ListGroup>
+      <Button label="Export my gear first" variant="secondary" size="medium" icon="download-outline" onPress={exportInventory} />
+      <ConnectionRequiredNotice action="delete your account" />
+      <SubmitErrorNotice control={form.control} onRetry={submitForm} />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        hint="To confirm that it’s you."
+        {...CURRENT_PASSWORD_INPUT_PROPS}
+      />
+    </FormScreen>
+  );
+}
