@@ -19,7 +19,14 @@ interface RouteRowProps {
 }
 
 /** A menu row that opens a screen. */
-export function RouteRow({ route, icon, title, subtitle, tone, count = 0 }: RouteRowProps): ReactElement {
+export function RouteRow({
+  route,
+  icon,
+  title,
+  subtitle,
+  tone,
+  count = 0,
+}: RouteRowProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow

@@ -7,7 +7,8 @@ import { defineWrite, updateCachedData } from '@/sync';
 export const setProfilePhotoWrite = defineWrite({
   type: 'me.setPhoto',
   lane: 'media',
-  describe: ({ file }: { file: LocalFile | null }) => (file ? 'Change your photo' : 'Remove your photo'),
+  describe: ({ file }: { file: LocalFile | null }) =>
+    file ? 'Change your photo' : 'Remove your photo',
   send: async (client, { file }, { files }) => {
     const upload = file && (await uploadFile(client, files, { file, purpose: 'profile' }));
     return client.put('/me/photo', { body: { mediaId: upload?.id ?? null } });

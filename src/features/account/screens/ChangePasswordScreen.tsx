@@ -17,7 +17,9 @@ const passwordChangeSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
-export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen({
+  navigation,
+}: RootScreenProps<'ChangePassword'>): ReactElement {
   const form = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -36,7 +38,13 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
   return (
     <FormScreen
       header={<StackHeader title="Change password" />}
-      footer={<Button label="Change password" onPress={submitForm} isLoading={form.formState.isSubmitting} />}
+      footer={
+        <Button
+          label="Change password"
+          onPress={submitForm}
+          isLoading={form.formState.isSubmitting}
+        />
+      }
     >
       <ConnectionRequiredNotice action="change your password" />
       <SubmitErrorNotice control={form.control} onRetry={submitForm} />

@@ -80,7 +80,12 @@ export function DeleteAccountScreen(): ReactElement {
     <FormScreen
       header={<StackHeader title="Delete account" />}
       footer={
-        <Button label="Delete my account" variant="danger" onPress={submitForm} isLoading={form.formState.isSubmitting} />
+        <Button
+          label="Delete my account"
+          variant="danger"
+          onPress={submitForm}
+          isLoading={form.formState.isSubmitting}
+        />
       }
     >
       <Text variant="heading" role="heading">
@@ -88,10 +93,21 @@ export function DeleteAccountScreen(): ReactElement {
       </Text>
       <ListGroup>
         {CONSEQUENCES.map(({ icon, title, subtitle }) => (
-          <ListRow key={title} leading={<IconTile icon={icon} tone="danger" />} title={title} subtitle={subtitle} />
+          <ListRow
+            key={title}
+            leading={<IconTile icon={icon} tone="danger" />}
+            title={title}
+            subtitle={subtitle}
+          />
         ))}
       </ListGroup>
-      <Button label="Export my gear first" variant="secondary" size="medium" icon="download-outline" onPress={exportInventory} />
+      <Button
+        label="Export my gear first"
+        variant="secondary"
+        size="medium"
+        icon="download-outline"
+        onPress={exportInventory}
+      />
       <ConnectionRequiredNotice action="delete your account" />
       <SubmitErrorNotice control={form.control} onRetry={submitForm} />
       <FormTextField

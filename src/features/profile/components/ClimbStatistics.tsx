@@ -10,7 +10,11 @@ import { spacing } from '@/theme';
 const NO_VALUE = '–';
 
 /** Shows dashes until `profile` has loaded. */
-export function ClimbStatistics({ profile }: { profile?: Schemas['ClimberProfile'] }): ReactElement {
+export function ClimbStatistics({
+  profile,
+}: {
+  profile?: Schemas['ClimberProfile'];
+}): ReactElement {
   const { formatAltitude } = useLengthFormatter();
   const highestAltitudeM = profile?.highestAltitudeM ?? null;
   return (

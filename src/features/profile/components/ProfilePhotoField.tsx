@@ -58,8 +58,16 @@ export function ProfilePhotoField(): ReactElement {
           setIsMenuOpen(false);
         }}
         actions={[
-          { label: 'Choose from library', icon: 'images-outline', onPress: () => pickPhoto().catch(showErrorToast) },
-          { label: 'Take a photo', icon: 'camera-outline', onPress: () => takePhoto().catch(showErrorToast) },
+          {
+            label: 'Choose from library',
+            icon: 'images-outline',
+            onPress: () => pickPhoto().catch(showErrorToast),
+          },
+          {
+            label: 'Take a photo',
+            icon: 'camera-outline',
+            onPress: () => takePhoto().catch(showErrorToast),
+          },
           user.photoUrl !== null && {
             label: 'Remove photo',
             icon: 'trash-outline',

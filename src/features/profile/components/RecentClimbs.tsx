@@ -21,7 +21,14 @@ export function RecentClimbs({ climbs }: { climbs: Schemas['Climb'][] }): ReactE
             key={outingId}
             title={summit.name}
             subtitle={`${formatDate(splitInstant(startAt, summit.timeZone).date)} · ${formatAltitude(summit.altitudeM)}`}
-            leading={<SummitArtwork id={summit.id} difficulty={summit.difficulty} altitudeM={summit.altitudeM} size={44} />}
+            leading={
+              <SummitArtwork
+                id={summit.id}
+                difficulty={summit.difficulty}
+                altitudeM={summit.altitudeM}
+                size={44}
+              />
+            }
             trailing={<GradeBadge difficulty={summit.difficulty} />}
             onPress={() => {
               navigation.navigate('Outing', { outingId });

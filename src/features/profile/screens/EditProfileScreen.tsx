@@ -4,7 +4,14 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { SubmitErrorNotice } from '@/components/query';
-import { Button, FormScreen, FormTextField, PickerField, StackHeader, useDiscardGuard } from '@/components/ui';
+import {
+  Button,
+  FormScreen,
+  FormTextField,
+  PickerField,
+  StackHeader,
+  useDiscardGuard,
+} from '@/components/ui';
 import {
   displayNameSchema,
   LevelField,
@@ -48,7 +55,12 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
     >
       <ProfilePhotoField />
       <SubmitErrorNotice control={form.control} onRetry={submitForm} />
-      <FormTextField control={form.control} name="displayName" label="Name" autoCapitalize="words" />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        autoCapitalize="words"
+      />
       <Controller
         control={form.control}
         name="level"

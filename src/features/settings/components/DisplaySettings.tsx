@@ -21,10 +21,22 @@ export function DisplaySettings(): ReactElement {
   return (
     <Card style={styles.card}>
       <Field label="Units">
-        <SegmentedControl role="radio" label="Units" options={UNIT_OPTIONS} value={unitSystem} onChange={setUnitSystem} />
+        <SegmentedControl
+          role="radio"
+          label="Units"
+          options={UNIT_OPTIONS}
+          value={unitSystem}
+          onChange={setUnitSystem}
+        />
       </Field>
       <Field label="Appearance">
-        <SegmentedControl role="radio" label="Appearance" options={APPEARANCE_OPTIONS} value={appearance} onChange={setAppearance} />
+        <SegmentedControl
+          role="radio"
+          label="Appearance"
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onChange={setAppearance}
+        />
       </Field>
     </Card>
   );

@@ -6,24 +6,33 @@ import { FormScreen, GroupLabel, ListGroup, ListRow, Notice, StackHeader } from 
 const SECTIONS: Record<string, Record<string, string>> = {
   'What we collect, and why': {
     'Email and password': 'To sign you in and send notices. The password is stored only as a hash.',
-    'Name, level and photo': 'So that partners and guides know who you are. Signed-in members see them.',
-    'Gear and checklists': 'Only you see them. Partners see the items you mark for the team, your load and your packing progress.',
-    'Outings, messages and posts': 'Shown to the people you share them with. Location tags are removed from photos.',
-    Location: 'Read only when you ask, to move the map, sort guides or show your coordinates. It is not stored or logged.',
+    'Name, level and photo':
+      'So that partners and guides know who you are. Signed-in members see them.',
+    'Gear and checklists':
+      'Only you see them. Partners see the items you mark for the team, your load and your packing progress.',
+    'Outings, messages and posts':
+      'Shown to the people you share them with. Location tags are removed from photos.',
+    Location:
+      'Read only when you ask, to move the map, sort guides or show your coordinates. It is not stored or logged.',
     'Home area': 'Stored to about 1 km, and shown to nobody else.',
-    'Bookings and certificates': 'To arrange guided days. Only moderators see a certificate, and card numbers never reach our server.',
+    'Bookings and certificates':
+      'To arrange guided days. Only moderators see a certificate, and card numbers never reach our server.',
     'Assistant questions': 'Kept for your history. They are answered on our own server.',
   },
   'How it is handled': {
     'Encrypted in transit': 'Everything between your phone and Firnline travels over HTTPS.',
-    'No ads, no selling': 'Mapbox draws the map, so it sees the area you look at. A card processor handles payments.',
-    'Yours to take or erase': 'Export your gear from the Gear tab. Deleting your account erases your data within 30 days.',
+    'No ads, no selling':
+      'Mapbox draws the map, so it sees the area you look at. A card processor handles payments.',
+    'Yours to take or erase':
+      'Export your gear from the Gear tab. Deleting your account erases your data within 30 days.',
   },
   'Data credits': {
     Places: 'GeoNames, under CC BY 4.0.',
-    Summits: 'Positions and altitudes include Wikidata and Open Peaks (CC0) and Natural Earth (public domain).',
+    Summits:
+      'Positions and altitudes include Wikidata and Open Peaks (CC0) and Natural Earth (public domain).',
     Map: '© Mapbox, © OpenStreetMap contributors.',
-    'Type and icons': 'DM Sans and DM Mono (OFL), Ionicons (MIT), Material Design Icons (Apache 2.0).',
+    'Type and icons':
+      'DM Sans and DM Mono (OFL), Ionicons (MIT), Material Design Icons (Apache 2.0).',
   },
 };
 

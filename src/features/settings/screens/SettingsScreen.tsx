@@ -1,31 +1,78 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, FormScreen, ListGroup, ListRow, StackHeader } from '@/components/ui';
+import { RouteRow } from '@/components/shared';
+import { FormScreen, GroupLabel, IconTile, ListGroup, ListRow, StackHeader } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
+import { formatCount } from '@/lib/text';
 import { useWriteCounts } from '@/sync';
+import { spacing } from '@/theme';
 
+import { DisplaySettings } from '../components/DisplaySettings';
 import { useSignOut } from '../useSignOut';
 
 export function SettingsScreen(): ReactElement {
-  const navigation = useNavigation();
   const user = useCurrentUser();
   const signOut = useSignOut();
   const { pendingCount, failedCount } = useWriteCounts();
+  const unsentCount = pendingCount + failedCount;
 
   return (
-    <FormScreen header={<StackHeader title="Settings" subtitle={user.email} />}>
+    <FormScreen
+      header={<StackHeader title="Settings" subtitle={user.email} />}
+      contentStyle={styles.content}
+    >
+      <GroupLabel label="Account" />
       <ListGroup>
-        <ListRow
+        <RouteRow route="EditProfile" icon="person-outline" title="Edit profile" />
+        <RouteRow
+          route="HomeArea"
+          icon="home-outline"
+          title="Home area"
+          subtitle={user.homeName ?? 'Not set'}
+        />
+        <RouteRow route="ChangePassword" icon="key-outline" title="Change password" />
+        <RouteRow route="GuideApplication" icon="hiking" title="Apply as a guide" />
+      </ListGroup>
+
+      <GroupLabel label="Display" />
+      <DisplaySettings />
+
+      <GroupLabel label="Notifications" />
+      <ListGroup>
+        <RouteRow route="NotificationSettings" icon="mail-outline" title="Email and alerts" />
+      </ListGroup>
+
+      <GroupLabel label="Privacy and data" />
+      <ListGroup>
+        <RouteRow
+          route="UnsentChanges"
+          icon="cloud-upload-outline"
           title="Unsent changes"
-          trailing={String(pendingCount + failedCount)}
-          hasChevron
-          onPress={() => {
-            navigation.navigate('UnsentChanges');
-          }}
+          subtitle={unsentCount > 0 ? formatCount(unsentCount, 'change') : 'Everything is saved'}
+          count={failedCount}
+        />
+        <RouteRow route="About" icon="lock-closed-outline" title="Privacy and about" />
+      </ListGroup>
+
+      <ListGroup style={styles.lastGroup}>
+        <ListRow
+          title="Sign out"
+          leading={<IconTile icon="log-out-outline" tone="neutral" size={34} />}
+          onPress={() => void signOut()}
+        />
+        <RouteRow
+          route="DeleteAccount"
+          icon="trash-outline"
+          tone="danger"
+          title="Delete my account and data"
         />
       </ListGroup>
-      <Button label="Sign out" variant="dangerSecondary" onPress={signOut} />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingTop: 0 },
+  lastGroup: { marginTop: spacing.xl },
+});

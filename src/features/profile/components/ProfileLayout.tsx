@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { usePullToRefresh } from '@/components/query';
+import { ProfileHero } from '@/components/shared';
+import { Badge, Screen, Text } from '@/components/ui';
+import { LEVEL_LABELS } from '@/lib/labels';
+import type { QueryView } from '@/sync';
+import { spacing } from '@/theme';
+
+import { ClimbStatistics } from './ClimbStatistics';
+import { RecentClimbs } from './RecentClimbs';
+
+interface ProfileLayoutProps {
+  user: Schemas['PublicUser'];
+  isGuide: boolean;
+  homeName?: string | null;
+  profileQuery: QueryView<Schemas['ClimberProfile']>;
+  actions: ReactNode;
+  footer?: ReactNode;
+  /** Goes between the figures and the completed outings. */
+  children?: ReactNode;
+}
+
+/** The screen shared by the user's own profile and other climbers'. */
+export function ProfileLayout({
+  user,
+  isGuide,
+  homeName,
+  profileQuery,
+  actions,
+  footer,
+  children,
+}: ProfileLayoutProps): ReactElement {
+  const pullToRefresh = usePullToRefresh(profileQuery.refetch);
+  return (
+    <Screen isFullBleed footer={footer}>
+      <ScrollView refreshControl={<RefreshControl {...pullToRefresh} />}>
+        <ProfileHero user={user} actions={actions}>
+          <Badge label={LEVEL_LABELS[user.level]} tone="accent" />
+          {isGuide && <Badge label="Certified guide" tone="success" icon="check-decagram" />}
+          {homeName ? <Text variant="secondary">{homeName}</Text> : null}
+        </ProfileHero>
+        <View style={styles.content}>
+          <View style={styles.blocks}>
+            <ClimbStatistics profile={profileQuery.data} />
+            {children}
+          </View>
+          <RecentClimbs climbs={profileQuery.data?.recentClimbs ?? []} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+  blocks: { gap: spacing.gap },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { RouteRow } from '@/components/shared';
+import { IconButton, ListGroup } from '@/components/ui';
+import { useCurrentUser } from '@/features/account';
+
+import { useClimberProfile } from '../api';
+import { ProfileLayout } from '../components/ProfileLayout';
+
+export function OwnProfileScreen(): ReactElement {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const profileQuery = useClimberProfile(user.id);
+  const isGuide = profileQuery.data?.isGuide ?? user.role === 'guide';
+
+  return (
+    <ProfileLayout
+      user={user}
+      isGuide={isGuide}
+      homeName={user.homeName}
+      profileQuery={profileQuery}
+      actions={
+        <IconButton
+          icon="pencil"
+          label="Edit profile"
+          onPress={() => {
+            navigation.navigate('EditProfile');
+          }}
+        />
+      }
+    >
+      <ListGroup>
+        <RouteRow route="Activity" icon="notifications-outline" title="Activity" />
+        <RouteRow route="Bookings" icon="ticket-outline" title="My bookings" />
+        {isGuide && <RouteRow route="GuideDashboard" icon="hiking" title="Guide dashboard" />}
+        {user.role === 'moderator' && (
+          <RouteRow route="Moderation" icon="shield-checkmark-outline" title="Moderation" />
+        )}
+        <RouteRow route="Settings" icon="settings-outline" title="Settings" />
+      </ListGroup>
+    </ProfileLayout>
+  );
+}
