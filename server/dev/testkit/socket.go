@@ -118,3 +118,12 @@ func (s *Socket) readUntil(isMatch func(Frame) bool) Frame {
 		}
 	}
 }
+
+// WaitForSubscribers returns once instanceCount instances receive each other's events.
+func (s *Server) WaitForSubscribers(instanceCount int64) {
+	s.t.Helper()
+	channel := s.App.Config.RedisNamespace + ":events"
+	require.Eventually(s.t, func() bool {
+		return s.App.Redis.PubSubNumSub(s.t.Context(), channel).Val()[channel] == instanceCount
+	}, frameTimeout, 10*time.Millisecond)
+}

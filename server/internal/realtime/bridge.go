@@ -31,6 +31,12 @@ type envelope struct {
 	ShouldDisconnect bool            `json:"shouldDisconnect,omitempty"`
 	// SessionID limits a disconnection to one session.
 	SessionID uuid.UUID `json:"sessionId,omitzero"`
+	Topic     string    `json:"topic,omitempty"`
+}
+
+// matchSocket reports whether a recipient's socket passes the session and topic filters.
+func (e envelope) matchSocket(s *socket) bool {
+	return (e.SessionID == uuid.Nil || e.SessionID == s.caller.SessionID) && (e.Topic == "" || e.Topic == s.topic.Load())
 }
 
 // bridge shares envelopes with the other instances through Redis pub/sub.

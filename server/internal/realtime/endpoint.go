@@ -33,11 +33,9 @@ const (
 )
 
 var (
-	// ErrMalformedFrame answers a frame that is not JSON of the expected shape.
-	ErrMalformedFrame = apperror.New(http.StatusBadRequest, "malformed_request", "This request could not be read.")
-
-	errRateLimited = apperror.New(http.StatusTooManyRequests, "rate_limited", "You are sending too quickly. Wait a moment.")
-	errInternal    = apperror.New(http.StatusInternalServerError, "internal", "Something went wrong on our side. Please try again.")
+	errMalformedFrame = apperror.New(http.StatusBadRequest, "malformed_request", "This request could not be read.")
+	errRateLimited    = apperror.New(http.StatusTooManyRequests, "rate_limited", "You are sending too quickly. Wait a moment.")
+	errInternal       = apperror.New(http.StatusInternalServerError, "internal", "Something went wrong on our side. Please try again.")
 )
 
 type inboundFrame struct {
@@ -101,9 +99,9 @@ func (h *Hub) readFrames(socket *socket) {
 		case !limiter.Allow():
 			err = errRateLimited
 		case decodeError != nil || h.handlers[frame.Type] == nil:
-			err = ErrMalformedFrame
+			err = errMalformedFrame
 		default:
-			reply, err = h.callHandler(socket.caller, frame)
+			reply, err = h.callHandler(socket, frame)
 		}
 		if err != nil {
 			reply = h.newErrorEvent(frame.Type, err)
@@ -115,10 +113,10 @@ func (h *Hub) readFrames(socket *socket) {
 	}
 }
 
-func (h *Hub) callHandler(caller auth.Caller, frame inboundFrame) (*Event, error) {
+func (h *Hub) callHandler(socket *socket, frame inboundFrame) (*Event, error) {
 	ctx, cancel := context.WithTimeout(context.Background(), handlerTimeout)
 	defer cancel()
-	return h.handlers[frame.Type](ctx, caller, frame.Data)
+	return h.handlers[frame.Type](ctx, Sender{Caller: socket.caller, socket: socket}, frame.Data)
 }
 
 func (h *Hub) newErrorEvent(frameType string, err error) *Event {

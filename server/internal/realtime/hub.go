@@ -35,18 +35,29 @@ type Event struct {
 	// RequestID is set on the reply to a frame that has one.
 	RequestID string `json:"requestId,omitempty"`
 	Data      any    `json:"data,omitempty"`
+	// Topic limits a published event to the sockets that have subscribed to it.
+	Topic string `json:"-"`
 }
 
-// FrameHandler processes the data of a frame from caller, and returns the reply or nil.
-// An error is sent as an "error" event.
-type FrameHandler func(ctx context.Context, caller auth.Caller, data json.RawMessage) (*Event, error)
+// Sender is the socket that a frame came from.
+type Sender struct {
+	auth.Caller
+	socket *socket
+}
+
+// Subscribe replaces the socket's topic.
+func (s Sender) Subscribe(topic string) {
+	s.socket.topic.Store(topic)
+}
+
+type frameHandler func(ctx context.Context, sender Sender, data json.RawMessage) (*Event, error)
 
 // Hub holds the sockets of this instance.
 type Hub struct {
 	db       *gorm.DB
 	logger   *slog.Logger
 	bridge   *bridge
-	handlers map[string]FrameHandler
+	handlers map[string]frameHandler
 
 	mutex         sync.RWMutex
 	socketsByUser map[uuid.UUID][]*socket
@@ -57,17 +68,24 @@ type Hub struct {
 
 // NewHub returns a Hub that shares events with other instances on the Redis channel named channel.
 func NewHub(db *gorm.DB, redisClient *redis.Client, channel string, logger *slog.Logger) *Hub {
-	h := &Hub{db: db, logger: logger, handlers: map[string]FrameHandler{}, socketsByUser: map[uuid.UUID][]*socket{}}
+	h := &Hub{db: db, logger: logger, handlers: map[string]frameHandler{}, socketsByUser: map[uuid.UUID][]*socket{}}
 	h.bridge = newBridge(redisClient, channel, logger, h.deliver)
-	h.Handle("ping", func(context.Context, auth.Caller, json.RawMessage) (*Event, error) {
+	h.handlers["ping"] = func(context.Context, Sender, json.RawMessage) (*Event, error) {
 		return &Event{Type: "pong"}, nil
-	})
+	}
 	return h
 }
 
-// Handle sets the handler of the frames of frameType. Call it only while wiring.
-func (h *Hub) Handle(frameType string, handler FrameHandler) {
-	h.handlers[frameType] = handler
+// Register sets the handler of the frames of frameType. Call it only while wiring.
+// handle returns the reply or nil, and its error is sent as an "error" event.
+func Register[Data any](h *Hub, frameType string, handle func(context.Context, Sender, Data) (*Event, error)) {
+	h.handlers[frameType] = func(ctx context.Context, sender Sender, encodedData json.RawMessage) (*Event, error) {
+		var data Data
+		if err := json.Unmarshal(encodedData, &data); err != nil {
+			return nil, errMalformedFrame
+		}
+		return handle(ctx, sender, data)
+	}
 }
 
 // Publish sends event to the sockets of userIDs on all instances, once tx has committed, or at
@@ -79,7 +97,7 @@ func (h *Hub) Publish(tx *gorm.DB, userIDs []uuid.UUID, event Event) {
 		return
 	}
 	if len(userIDs) > 0 {
-		h.dispatchAfterCommit(tx, envelope{UserIDs: slices.Clone(userIDs), Frame: frame})
+		h.dispatchAfterCommit(tx, envelope{UserIDs: slices.Clone(userIDs), Topic: event.Topic, Frame: frame})
 	}
 }
 
@@ -103,10 +121,11 @@ func (h *Hub) dispatchAfterCommit(tx *gorm.DB, message envelope) {
 func (h *Hub) deliver(message envelope) {
 	for _, socket := range h.findSockets(message) {
 		switch {
-		case !message.ShouldDisconnect:
-			socket.send(message.Frame)
-		case message.SessionID == uuid.Nil || message.SessionID == socket.caller.SessionID:
+		case !message.matchSocket(socket):
+		case message.ShouldDisconnect:
 			socket.close(CloseUnauthenticated)
+		default:
+			socket.send(message.Frame)
 		}
 	}
 }

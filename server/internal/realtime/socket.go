@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/gofiber/contrib/v3/websocket"
@@ -21,6 +22,8 @@ type socket struct {
 	connection *websocket.Conn
 	caller     auth.Caller
 	sendQueue  chan []byte
+	// topic holds a string.
+	topic atomic.Value
 
 	closeOnce sync.Once
 	closeCode int

@@ -1,0 +1,82 @@
+// Package chat handles direct threads, the group threads of outings, and their messages.
+package chat
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/media"
+)
+
+type thread struct {
+	ID            uuid.UUID
+	OutingID      *uuid.UUID
+	LastSequence  int
+	LastMessageAt time.Time
+}
+
+// member is an active user with access to a thread.
+type member struct {
+	account.PublicUser
+	ThreadID     uuid.UUID
+	IsDirect     bool
+	ReadSequence int
+	// IsBlocked is set in a direct thread if a block exists between this member and the viewer.
+	IsBlocked bool
+}
+
+func (m member) toAPI() api.ThreadMember {
+	return api.ThreadMember{User: *m.ToAPI(), ReadSequence: m.ReadSequence}
+}
+
+// memberList holds the members of one thread.
+type memberList []member
+
+func (l memberList) findMember(userID uuid.UUID) (member, bool) {
+	for _, member := range l {
+		if member.ID == userID {
+			return member, true
+		}
+	}
+	return member{}, false
+}
+
+func (l memberList) getUserIDs() []uuid.UUID {
+	return api.MapSlice(l, func(m member) uuid.UUID { return m.ID })
+}
+
+// canSend is false for a direct thread with a block, or with one member left.
+func (l memberList) canSend() bool {
+	for _, member := range l {
+		if member.IsBlocked || (member.IsDirect && len(l) == 1) {
+			return false
+		}
+	}
+	return true
+}
+
+type message struct {
+	ID       uuid.UUID
+	ThreadID uuid.UUID
+	Sequence int
+	AuthorID uuid.UUID
+	Author   account.PublicUser `gorm:"foreignKey:AuthorID"`
+	Body     string
+	MediaID  *uuid.UUID
+	Media    *media.Media `gorm:"foreignKey:MediaID"`
+	SentAt   time.Time
+}
+
+// toAPI requires an active author.
+func (m message) toAPI() api.Message {
+	response := api.Message{
+		ID: m.ID, ThreadID: m.ThreadID, Sequence: m.Sequence, Author: *m.Author.ToAPI(), Body: m.Body, SentAt: m.SentAt,
+	}
+	if m.Media != nil {
+		response.Media = new(m.Media.ToAPI())
+	}
+	return response
+}

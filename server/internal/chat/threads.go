@@ -1,0 +1,111 @@
+package chat
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/blocks"
+	"firnline/internal/database"
+	"firnline/internal/paging"
+	"firnline/internal/ratelimit"
+)
+
+var (
+	newThreadsPerUser = ratelimit.Rule{Name: "new_threads", MaxAttempts: 100, Window: time.Hour}
+
+	errSelfThread = apperror.InvalidField("userId", "You can't message yourself.")
+)
+
+// ListThreads returns a page of a user's threads that have a message, most recently active first.
+func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, cursor *string, limit int) (api.ThreadPage, error) {
+	after, err := paging.DecodeCursor[paging.TimeKey](cursor)
+	if err != nil {
+		return api.ThreadPage{}, err
+	}
+	db := s.db.WithContext(ctx)
+	query := db.Where("id IN (SELECT thread_id FROM thread_members WHERE user_id = ?) AND last_sequence > 0", userID).
+		Order("last_message_at DESC, id DESC")
+	if after != nil {
+		query = query.Where("(last_message_at, id) < (?, ?)", after.Time, after.ID)
+	}
+	page, err := paging.FindPage(query, limit, func(row thread) paging.TimeKey {
+		return paging.TimeKey{Time: row.LastMessageAt, ID: row.ID}
+	})
+	if err != nil {
+		return api.ThreadPage{}, err
+	}
+	items, err := loadThreadDetails(db, userID, page.Rows)
+	return api.ThreadPage{Items: items, NextCursor: api.ToNullable(page.NextCursor)}, err
+}
+
+// GetThread returns a thread, or a 404 error unless userID is a member.
+func (s *Service) GetThread(ctx context.Context, userID, threadID uuid.UUID) (api.Thread, error) {
+	db := s.db.WithContext(ctx)
+	if _, err := authorizeMember(db, userID, threadID); err != nil {
+		return api.Thread{}, err
+	}
+	var row thread
+	if err := db.Take(&row, "id = ?", threadID).Error; err != nil {
+		return api.Thread{}, database.MapNotFound(err, errThreadNotFound)
+	}
+	threads, err := loadThreadDetails(db, userID, []thread{row})
+	if err != nil {
+		return api.Thread{}, err
+	}
+	return threads[0], nil
+}
+
+const (
+	pairSQL = `least(CAST(@userID AS uuid), @otherUserID), greatest(CAST(@userID AS uuid), @otherUserID)`
+
+	findDirectThreadSQL = `SELECT id FROM threads WHERE (first_user_id, second_user_id) = (` + pairSQL + `)`
+	// The update makes RETURNING yield the row of a concurrent insert.
+	createDirectThreadSQL = `
+		INSERT INTO threads (id, first_user_id, second_user_id) VALUES (gen_random_uuid(), ` + pairSQL + `)
+		ON CONFLICT (first_user_id, second_user_id) DO UPDATE SET last_sequence = threads.last_sequence
+		RETURNING id`
+)
+
+// OpenDirectThread returns the thread of two users. Creating it is a 403 error across a block.
+func (s *Service) OpenDirectThread(ctx context.Context, userID, otherUserID uuid.UUID) (api.Thread, error) {
+	if userID == otherUserID {
+		return api.Thread{}, errSelfThread
+	}
+	db := s.db.WithContext(ctx)
+	pair := map[string]any{"userID": userID, "otherUserID": otherUserID}
+	var row thread
+	if err := db.Raw(findDirectThreadSQL, pair).Scan(&row).Error; err != nil {
+		return api.Thread{}, fmt.Errorf("query direct thread: %w", err)
+	}
+	if row.ID == uuid.Nil {
+		if err := s.authorizeNewThread(ctx, userID, otherUserID); err != nil {
+			return api.Thread{}, err
+		}
+		if err := db.Raw(createDirectThreadSQL, pair).Scan(&row).Error; err != nil {
+			return api.Thread{}, fmt.Errorf("insert direct thread: %w", err)
+		}
+	}
+	return s.GetThread(ctx, userID, row.ID)
+}
+
+func (s *Service) authorizeNewThread(ctx context.Context, userID, otherUserID uuid.UUID) error {
+	db := s.db.WithContext(ctx)
+	err := db.Take(&account.PublicUser{}, "id = ? AND suspended_at IS NULL AND deletion_requested_at IS NULL", otherUserID).Error
+	if err != nil {
+		return database.MapNotFound(err, account.ErrNotFound)
+	}
+	isBlocked, err := blocks.ExistsBetween(db, userID, otherUserID)
+	if err != nil {
+		return err
+	}
+	if isBlocked {
+		return errCannotMessage
+	}
+	return s.limiter.Consume(ctx, newThreadsPerUser, userID.String())
+}
