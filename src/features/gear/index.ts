@@ -22,7 +22,7 @@ export {
   getListRowKey,
   getListRowKind,
   groupByCategory,
-  searchItems,
+  sortByName,
   sumWeight,
 } from './inventoryList';
 export { formatItemWeight, formatQuantitySuffix, getItemRowLabel } from './itemText';

@@ -12,23 +12,27 @@ export type CategoryListRow<Item> =
   | { kind: 'item'; key: string; item: Item; position: RowPosition };
 
 // Keyed by item, so that an edit normalizes one item and not the inventory.
-const getIndexEntry = memoizeByIdentity((item: GearItem) => ({
-  item,
+const getSortKey = memoizeByIdentity((item: Pick<GearItem, 'id' | 'name'>) => {
   // Numbers are padded so that "Sling 60 cm" sorts before "Sling 120 cm".
-  sortKey: normalizeSearchText(item.name).replace(/\d+/g, (digits) => digits.padStart(6, '0')),
-  searchText: normalizeSearchText(
-    `${item.name} ${findGearType(item.gearType)?.name ?? ''} ${item.notes}`,
-  ),
-}));
+  const name = normalizeSearchText(item.name).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+  return `${name}\n${item.id}`;
+});
 
-const getSearchIndex = memoizeByIdentity((items: readonly GearItem[]) =>
-  items
-    .map((item) => getIndexEntry(item))
-    .sort((a, b) => compareText(a.sortKey, b.sortKey) || compareText(a.item.id, b.item.id)),
+const getSearchText = memoizeByIdentity((item: GearItem) =>
+  normalizeSearchText(`${item.name} ${findGearType(item.gearType)?.name ?? ''} ${item.notes}`),
 );
 
-function compareText(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
+const getSearchIndex = memoizeByIdentity((items: readonly GearItem[]) =>
+  sortByName(items).map((item) => ({ item, searchText: getSearchText(item) })),
+);
+
+export function sortByName<Item extends Pick<GearItem, 'id' | 'name'>>(
+  items: readonly Item[],
+): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: getSortKey(item) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ item }) => item);
 }
 
 /** Returns, in name order, the items whose name, type or notes contain every word of `query`. */

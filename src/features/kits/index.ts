@@ -1,4 +1,4 @@
-export { KitCard } from './components/KitCard';
+export { KitList } from './components/KitList';
 export { KitPickerSheet } from './components/KitPickerSheet';
 export { SaveKitSheet } from './components/SaveKitSheet';
 export type { KitSummary } from './kitSummaries';

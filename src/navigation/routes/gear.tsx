@@ -1,4 +1,6 @@
 import { GearRevisionScreen } from '@/features/gear/screens/GearRevisionScreen';
+import { StarterListScreen } from '@/features/gear/screens/StarterListScreen';
+import { KitEditorScreen } from '@/features/kits/screens/KitEditorScreen';
 
 import { Stack } from '../stack';
 
@@ -8,10 +10,12 @@ export type GearParams = {
   KitEditor: { kitId?: string; writeId?: string } | undefined;
 };
 
-export const gearPaths = {};
+export const gearPaths = { StarterList: 'gear/starter' };
 
 export const gearRoutes = (
   <>
     <Stack.Screen name="GearRevision" component={GearRevisionScreen} />
+    <Stack.Screen name="StarterList" component={StarterListScreen} />
+    <Stack.Screen name="KitEditor" component={KitEditorScreen} />
   </>
 );

@@ -3,13 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { Button, ButtonRow, Sheet } from '@/components/ui';
 import { getChangedFields } from '@/lib/forms';
 import { createId } from '@/lib/id';
-import { formatNumber } from '@/lib/numbers';
 import { formatCount } from '@/lib/text';
 import { useOpenCount } from '@/lib/useOpenCount';
 import { useWriteQueue } from '@/sync';
 
 import { getItemFields } from '../itemFields';
-import { GEAR_LIMITS } from '../limits';
+import { GEAR_LIMITS, INVENTORY_FULL_MESSAGE } from '../limits';
 import type { GearItem, GearItemFields, NewGearItem } from '../types';
 import { useInventory } from '../useInventory';
 import { createGearItemWrite, updateGearItemWrite } from '../writes';
@@ -20,12 +19,12 @@ import { useGearItemForm } from './useGearItemForm';
 interface GearItemSheetProps {
   isOpen: boolean;
   onClose: () => void;
-  onDidClose?: () => void;
   /** The item to edit. Without it the sheet adds one. */
   item?: GearItem;
   /** The starting values of an added item. */
   template?: GearItemFields;
   onCreated?: (item: NewGearItem) => void;
+  onUpdated?: (changes: Partial<GearItemFields>) => void;
   /** Adds Duplicate, which first saves the edit. */
   onDuplicate?: (fields: GearItemFields) => void;
   /** Adds Delete. */
@@ -47,6 +46,7 @@ function GearItemSheetContent({
   item,
   template = BLANK_ITEM_FIELDS,
   onCreated,
+  onUpdated,
   onDuplicate,
   onDelete,
   ...sheetProps
@@ -62,10 +62,10 @@ function GearItemSheetContent({
       const changes = getChangedFields(initialFields, fields);
       if (Object.keys(changes).length > 0) {
         await queue.enqueue(updateGearItemWrite, { id: item.id, name: fields.name, changes });
+        onUpdated?.(changes);
       }
     } else if (itemCount >= GEAR_LIMITS.itemCount) {
-      const message = `Your gear list can hold up to ${formatNumber(GEAR_LIMITS.itemCount)} items. Delete some to add more.`;
-      form.setError('root', { message });
+      form.setError('root', { message: INVENTORY_FULL_MESSAGE });
       return;
     } else {
       const newItem = { id: createId(), ...fields };

@@ -1,0 +1,135 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePullToRefresh } from '@/components/query';
+import { Button, EmptyState, GroupLabel, SearchField, Text } from '@/components/ui';
+import { ReminderPrompt } from '@/features/reminders';
+import { useToday } from '@/lib/clock';
+import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
+import { formatCount } from '@/lib/text';
+import { useWeightFormatter } from '@/lib/weight';
+import { spacing } from '@/theme';
+
+import type { Inventory } from '../applyGearWrites';
+import { filterItems, getInventoryOverview, type InventoryFilter } from '../inventoryFilter';
+import {
+  getListRowKey,
+  getListRowKind,
+  groupByCategory,
+  searchItems,
+  sumWeight,
+} from '../inventoryList';
+import type { GearItem } from '../types';
+import { InventoryFilterChips } from './InventoryFilterChips';
+import { InventoryRow } from './InventoryRow';
+
+interface InventoryListProps {
+  inventory: Inventory;
+  /** Scrolls with the list, and gives way to the results during a search. */
+  header: ReactElement;
+  onRefresh: () => Promise<unknown>;
+  onPressItem: (item: GearItem) => void;
+}
+
+export function InventoryList({
+  inventory: { items, pendingIds },
+  header,
+  onRefresh,
+  onPressItem,
+}: InventoryListProps): ReactElement {
+  const today = useToday();
+  const { formatWeight } = useWeightFormatter();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const [query, setQuery] = useState('');
+  const [chosenFilter, setChosenFilter] = useState<InventoryFilter>('all');
+  const deferredQuery = useDeferredValue(query);
+
+  const { filters, attentionIds } = useMemo(
+    () => getInventoryOverview(items, today),
+    [items, today],
+  );
+  // A filter lapses when its last item is edited or deleted.
+  const filter = filters.includes(chosenFilter) ? chosenFilter : 'all';
+  const shownItems = useMemo(
+    () => filterItems(searchItems(items, deferredQuery), filter, attentionIds),
+    [items, deferredQuery, filter, attentionIds],
+  );
+  const rows = useMemo(() => groupByCategory(shownItems), [shownItems]);
+
+  function showAllItems(): void {
+    setQuery('');
+    setChosenFilter('all');
+  }
+
+  return (
+    <FlashList
+      {...refreshProps}
+      data={rows}
+      keyExtractor={getListRowKey}
+      getItemType={getListRowKind}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {query === '' && header}
+          <SearchField
+            label="Search your gear"
+            placeholder={`Search ${formatCount(items.length, 'item')}`}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <InventoryFilterChips
+            filters={filters}
+            value={filter}
+            attentionCount={attentionIds.size}
+            onChange={setChosenFilter}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          isInline
+          icon="search"
+          title="No match"
+          message="Search looks in names, types and notes."
+          actions={<Button label="Show all gear" variant="secondary" onPress={showAllItems} />}
+        />
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {shownItems.length > 0 && (
+            <Text variant="secondary" align="center">
+              {`${formatCount(shownItems.length, 'item')} · ${formatWeight(sumWeight(shownItems))}`}
+            </Text>
+          )}
+          {filter === 'attention' && <ReminderPrompt kind="expiry" />}
+        </View>
+      }
+      renderItem={({ item: row }) =>
+        row.kind === 'header' ? (
+          <GroupLabel
+            label={GEAR_CATEGORY_LABELS[row.category]}
+            trailing={formatWeight(row.weightG)}
+          />
+        ) : (
+          <InventoryRow
+            item={row.item}
+            position={row.position}
+            isPending={pendingIds.has(row.key)}
+            today={today}
+            onPress={onPressItem}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+  header: { gap: 6, marginBottom: -6 },
+  footer: { gap: spacing.lg, paddingTop: spacing.lg },
+});

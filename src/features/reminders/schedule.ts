@@ -1,0 +1,86 @@
+import type { Schemas } from '@/api/types';
+import { addCalendarDays, formatWeekdayDate, type CalendarDate } from '@/lib/calendarDate';
+import { createDeepLink } from '@/lib/deepLinks';
+import { formatCount } from '@/lib/text';
+import type { LocalNotification } from '@/services';
+
+export const EXPIRY_LEAD_DAY_COUNT = 30;
+const PACKING_LEAD_DAY_COUNT = 2;
+const MAX_NAMED_ITEM_COUNT = 3;
+
+export interface Reminder extends LocalNotification {
+  id: string;
+  date: CalendarDate;
+  /** HH:mm on the device's clock. */
+  time: string;
+}
+
+type ExpiringItem = Pick<Schemas['GearItem'], 'name' | 'condition' | 'expiresOn'>;
+
+export interface OutingPacking {
+  outingId: string;
+  summitName: string;
+  firstDay: CalendarDate;
+  unpackedCount: number;
+  warningCount: number;
+}
+
+function listNames(names: string[]): string {
+  const namedText = names.slice(0, MAX_NAMED_ITEM_COUNT).join(', ');
+  const otherCount = names.length - MAX_NAMED_ITEM_COUNT;
+  return otherCount > 0 ? `${namedText} and ${otherCount} more` : namedText;
+}
+
+/** Returns one reminder for each expiry date, unless its day has passed. Retired items get none. */
+export function getExpiryReminders(
+  items: readonly ExpiringItem[],
+  today: CalendarDate,
+): Reminder[] {
+  const earliestExpiry = addCalendarDays(today, EXPIRY_LEAD_DAY_COUNT);
+  const namesByExpiry = new Map<CalendarDate, string[]>();
+  for (const { name, condition, expiresOn } of items) {
+    if (expiresOn === null || expiresOn < earliestExpiry || condition === 'retire') continue;
+    const names = namesByExpiry.get(expiresOn) ?? [];
+    names.push(name);
+    namesByExpiry.set(expiresOn, names);
+  }
+  return [...namesByExpiry].map(([expiresOn, names]) => {
+    const date = addCalendarDays(expiresOn, -EXPIRY_LEAD_DAY_COUNT);
+    const lastDay = formatWeekdayDate(expiresOn, date);
+    const isSingle = names.length === 1;
+    const subject = isSingle ? `${listNames(names)} expires` : `${names.length} items expire`;
+    return {
+      id: `expiry-${expiresOn}`,
+      title: `${subject} in ${EXPIRY_LEAD_DAY_COUNT} days`,
+      body: isSingle
+        ? `Plan to replace it by ${lastDay}.`
+        : `Plan to replace ${listNames(names)} by ${lastDay}.`,
+      url: createDeepLink('gear'),
+      date,
+      time: '09:00',
+    };
+  });
+}
+
+/** Returns a reminder for each outing with unpacked items or warnings, unless its day has passed. */
+export function getPackingReminders(
+  packings: readonly OutingPacking[],
+  today: CalendarDate,
+): Reminder[] {
+  return packings.flatMap(({ outingId, summitName, firstDay, unpackedCount, warningCount }) => {
+    const date = addCalendarDays(firstDay, -PACKING_LEAD_DAY_COUNT);
+    const facts = [
+      unpackedCount > 0 && `${formatCount(unpackedCount, 'item')} still to pack`,
+      warningCount > 0 && formatCount(warningCount, 'gear warning'),
+    ].filter(Boolean);
+    if (facts.length === 0 || date < today) return [];
+    return {
+      id: `packing-${outingId}`,
+      title: `${summitName} is in two days`,
+      body: `${facts.join(' and ')}.`,
+      url: createDeepLink(`outings/${outingId}/checklist`),
+      date,
+      time: '18:00',
+    };
+  });
+}
