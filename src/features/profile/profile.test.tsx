@@ -39,7 +39,10 @@ test("another climber's profile shows their highest summit", async () => {
 });
 
 test("a deleted climber's profile says so", async () => {
-  await renderApp({ path: 'climbers/jonas', routes: { 'GET /users/jonas': createErrorResponse(404, 'Not found') } });
+  await renderApp({
+    path: 'climbers/jonas',
+    routes: { 'GET /users/jonas': createErrorResponse(404, 'Not found') },
+  });
 
   expect(await screen.findByText('No longer here')).toBeOnTheScreen();
 });
@@ -49,7 +52,9 @@ test('saving the profile sends only the changed field', async () => {
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Anna K.');
   await pressButton('Save');
 
-  await waitFor(() => expect(findRequest(fakeApi, 'PATCH /me').body).toEqual({ displayName: 'Anna K.' }));
+  await waitFor(() =>
+    expect(findRequest(fakeApi, 'PATCH /me').body).toEqual({ displayName: 'Anna K.' }),
+  );
 });
 
 test('a chosen photo is uploaded and set', async () => {
@@ -62,5 +67,7 @@ test('a chosen photo is uploaded and set', async () => {
   await pressButton('Add a photo');
   await pressButton('Choose from library');
 
-  await waitFor(() => expect(findRequest(fakeApi, 'PUT /me/photo').body).toEqual({ mediaId: 'upload' }));
+  await waitFor(() =>
+    expect(findRequest(fakeApi, 'PUT /me/photo').body).toEqual({ mediaId: 'upload' }),
+  );
 });

@@ -6,8 +6,10 @@ import { FakeResponse } from '@/testing/fakeApi';
 import { renderApp, TEST_USER } from '@/testing/renderApp';
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const typeInto = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const createFieldError = (fields) => new FakeResponse(422, { code: 'invalid', message: 'Invalid', fields });
+const typeInto = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const createFieldError = (fields) =>
+  new FakeResponse(422, { code: 'invalid', message: 'Invalid', fields });
 
 async function queueProfileEdit(routes = {}) {
   const app = await renderApp({ path: 'settings', routes });
@@ -42,13 +44,17 @@ test('sign-out warns of unsent changes', async () => {
   await queueProfileEdit();
   await pressButton('Sign out');
 
-  expect(within(await screen.findByLabelText('Sign out?')).getByText(/1 unsent change/)).toBeOnTheScreen();
+  expect(
+    within(await screen.findByLabelText('Sign out?')).getByText(/1 unsent change/),
+  ).toBeOnTheScreen();
 });
 
 test('a wrong current password is shown under its field', async () => {
   await renderApp({
     path: 'settings/password',
-    routes: { 'PUT /me/password': createFieldError({ currentPassword: 'That isn’t your password.' }) },
+    routes: {
+      'PUT /me/password': createFieldError({ currentPassword: 'That isn’t your password.' }),
+    },
   });
   await typeInto('Current password', 'wrong');
   await typeInto('New password', 'a new password');
@@ -58,7 +64,10 @@ test('a wrong current password is shown under its field', async () => {
 });
 
 test('deleting the account erases its data from the phone', async () => {
-  const { services } = await renderApp({ path: 'settings/delete', routes: { 'DELETE /me': undefined } });
+  const { services } = await renderApp({
+    path: 'settings/delete',
+    routes: { 'DELETE /me': undefined },
+  });
   await typeInto('Password', 'correct horse');
   await pressButton('Delete my account');
   await pressButton('Delete for good');
