@@ -89,11 +89,12 @@ func serve(ctx context.Context, settings settings) error {
 	}
 	mailbox := &fakes.Mailbox{}
 	dependencies := app.Dependencies{
-		DB:         db,
-		Redis:      redisClient,
-		Clock:      devClock,
-		Logger:     logger,
-		MailSender: mailbox,
+		DB:               db,
+		Redis:            redisClient,
+		Clock:            devClock,
+		Logger:           logger,
+		MailSender:       mailbox,
+		PaymentProcessor: fakes.NewProcessor(),
 		// The browser preview is served from another origin.
 		Middleware: []fiber.Handler{cors.New(cors.Config{ExposeHeaders: []string{fiber.HeaderRetryAfter}, MaxAge: 3600})},
 	}

@@ -39,6 +39,8 @@ type Server struct {
 	Clock *fakes.Clock
 	// Mailbox is nil if an Option replaced the mail sender.
 	Mailbox *fakes.Mailbox
+	// Processor is nil if an Option replaced the payment processor.
+	Processor *fakes.Processor
 	// URL is the base address, such as http://127.0.0.1:41234.
 	URL string
 	// ShutDown drains the instance as SIGTERM does.
@@ -72,11 +74,12 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		RedisNamespace: databaseConfig.Database,
 	}
 	dependencies := app.Dependencies{
-		DB:         db,
-		Redis:      redisClient,
-		Clock:      clock,
-		MailSender: &fakes.Mailbox{},
-		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		DB:               db,
+		Redis:            redisClient,
+		Clock:            clock,
+		MailSender:       &fakes.Mailbox{},
+		PaymentProcessor: fakes.NewProcessor(),
+		Logger:           slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	for _, option := range options {
 		option(&config, &dependencies)
@@ -108,10 +111,12 @@ func startInstance(t testing.TB, config app.Config, dependencies app.Dependencie
 	})
 	t.Cleanup(shutDown)
 	mailbox, _ := dependencies.MailSender.(*fakes.Mailbox)
+	processor, _ := dependencies.PaymentProcessor.(*fakes.Processor)
 	return &Server{
 		App:        application,
 		DB:         application.DB,
 		Mailbox:    mailbox,
+		Processor:  processor,
 		ShutDown:   shutDown,
 		Clock:      clock,
 		URL:        "http://" + listener.Addr().String(),

@@ -9,6 +9,7 @@ import (
 
 	"firnline/internal/clock"
 	"firnline/internal/mail"
+	"firnline/internal/payments"
 )
 
 // Config holds the settings that differ between deployments.
@@ -34,6 +35,8 @@ type Dependencies struct {
 	Clock      clock.Clock
 	Logger     *slog.Logger
 	MailSender mail.Sender
+	// PaymentProcessor is nil in a deployment that takes no cards.
+	PaymentProcessor payments.Processor
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
 }

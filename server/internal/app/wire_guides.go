@@ -1,8 +1,14 @@
 package app
 
-type guidesFeature struct{}
+import "firnline/internal/guides"
+
+type guidesFeature struct {
+	guides.Handler
+	Guides *guides.Service
+}
 
 func (a *App) wireGuides() error {
-	a.guidesFeature = guidesFeature{}
+	service := guides.NewService(a.DB, a.Clock, a.Notifications)
+	a.guidesFeature = guidesFeature{Handler: guides.NewHandler(service), Guides: service}
 	return nil
 }

@@ -1,0 +1,170 @@
+package bookings
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/guides"
+	"firnline/internal/outings"
+	"firnline/internal/ratelimit"
+	"firnline/internal/summits"
+)
+
+const maxYearsAhead = 2
+
+var (
+	createRule = ratelimit.Rule{Name: "create booking", MaxAttempts: 60, Window: time.Hour}
+
+	errSelfBooking       = apperror.Conflict("self_booking", "You can't book yourself.")
+	errOutingHasBooking  = apperror.Conflict("outing_has_booking", "This outing already has a guide booking.")
+	errSummitUnavailable = apperror.InvalidField("summitId", "This summit is no longer available. Choose another.")
+	errDateTooEarly      = apperror.InvalidField("date", "Choose tomorrow or a later day.")
+	errDateTooLate       = apperror.InvalidField("date", "You can book up to two years ahead.")
+	errGuideBusy         = apperror.InvalidField("date", "This guide is already booked on that day.")
+	errAlreadyRequested  = apperror.InvalidField("date", "You have already asked this guide for that day. See My bookings.")
+)
+
+// Create stores a draft at the guide's current day rate. A repeat returns the stored booking to
+// its client, and a 404 error to anyone else.
+func (s *Service) Create(ctx context.Context, clientID uuid.UUID, request api.BookingCreate) (api.Booking, error) {
+	if s.Processor == nil {
+		return api.Booking{}, errPaymentsUnavailable
+	}
+	if request.GuideID == clientID {
+		return api.Booking{}, errSelfBooking
+	}
+	if err := s.Limiter.Consume(ctx, createRule, clientID.String()); err != nil {
+		return api.Booking{}, err
+	}
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// A retry that overlaps the first attempt waits here, and then finds its row.
+		if err := account.LockUser(tx, clientID); err != nil {
+			return err
+		}
+		isRepeat, err := hasBooking(tx, "id = ? AND client_id = ?", request.ID, clientID)
+		if err != nil || isRepeat {
+			return err
+		}
+		return s.insertDraft(tx, clientID, request)
+	})
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
+		return api.Booking{}, errNotFound
+	}
+	if err != nil {
+		return api.Booking{}, err
+	}
+	return s.Get(ctx, clientID, request.ID)
+}
+
+func (s *Service) insertDraft(tx *gorm.DB, clientID uuid.UUID, request api.BookingCreate) error {
+	if request.OutingID != nil {
+		outing, err := outings.LockAsOrganizer(tx, clientID, *request.OutingID)
+		if err != nil {
+			return err
+		}
+		if outing.Status != api.OutingStatusPlanned {
+			return outings.ErrClosed
+		}
+	}
+	guide, err := guides.LockBookable(tx, clientID, request.GuideID)
+	if err != nil {
+		return err
+	}
+	draft := booking{
+		ID:          request.ID,
+		GuideID:     &guide.UserID,
+		ClientID:    &clientID,
+		SummitID:    request.SummitID,
+		OutingID:    request.OutingID,
+		Date:        request.Date.Time,
+		PartySize:   request.PartySize,
+		Message:     strings.TrimSpace(api.GetOrDefault(request.Message, "")),
+		AmountCents: guide.DayRateCents,
+		Currency:    guide.Currency,
+		Status:      api.BookingStatusRequested,
+	}
+	if err := s.scheduleDraft(tx, &draft); err != nil {
+		return err
+	}
+	// An earlier draft may await a timed-out authorization, which must not become a second request.
+	err = s.cancelMatching(tx, api.BookingCloseReasonClient, "client_id = ? AND authorized_at IS NULL", clientID)
+	if err != nil {
+		return err
+	}
+	if err := s.checkConflicts(tx, draft); err != nil {
+		return err
+	}
+	return tx.Create(&draft).Error
+}
+
+// scheduleDraft sets the instants of draft, or returns a 422 error for its summit or date.
+func (s *Service) scheduleDraft(tx *gorm.DB, draft *booking) error {
+	summit, err := summits.Find(tx, draft.SummitID)
+	if errors.Is(err, summits.ErrNotFound) || summit.ArchivedAt != nil {
+		return errSummitUnavailable
+	}
+	if err != nil {
+		return err
+	}
+	location, err := time.LoadLocation(summit.TimeZone)
+	if err != nil {
+		return fmt.Errorf("load summit time zone: %w", err)
+	}
+	now := s.Clock.Now()
+	draft.StartsAt, draft.EndsAt = getDayStart(draft.Date, location), getDayStart(draft.Date.AddDate(0, 0, 1), location)
+	draft.DueAt = new(getEarlier(now.Add(draftLifetime), draft.StartsAt))
+	if !draft.StartsAt.After(now) {
+		return errDateTooEarly
+	}
+	if draft.StartsAt.After(now.AddDate(maxYearsAhead, 0, 0)) {
+		return errDateTooLate
+	}
+	return nil
+}
+
+// getDayStart returns the first instant of date in location.
+func getDayStart(date time.Time, location *time.Location) time.Time {
+	start := time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, location)
+	// Where daylight saving skips midnight, as in Chile, time.Date returns the evening before.
+	if start.Day() != date.Day() {
+		_, start = start.ZoneBounds()
+	}
+	return start.UTC()
+}
+
+func (s *Service) checkConflicts(tx *gorm.DB, draft booking) error {
+	now := s.Clock.Now()
+	for _, conflict := range []struct {
+		condition string
+		arguments []any
+		err       error
+	}{
+		{"client_id = ? AND guide_id = ? AND date = ? AND due_at > ?", []any{draft.ClientID, draft.GuideID, draft.Date, now}, errAlreadyRequested},
+		{"guide_id = ? AND date = ? AND status IN ('accepted', 'paid')", []any{draft.GuideID, draft.Date}, errGuideBusy},
+		{"outing_id = ? AND due_at > ?", []any{draft.OutingID, now}, errOutingHasBooking},
+	} {
+		hasConflict, err := hasBooking(tx, conflict.condition, conflict.arguments...)
+		if err != nil {
+			return err
+		}
+		if hasConflict {
+			return conflict.err
+		}
+	}
+	return nil
+}
+
+func hasBooking(tx *gorm.DB, condition string, arguments ...any) (bool, error) {
+	var exists bool
+	err := tx.Raw("SELECT EXISTS (SELECT FROM bookings WHERE "+condition+")", arguments...).Scan(&exists).Error
+	return exists, err
+}

@@ -1,0 +1,97 @@
+package bookings
+
+import (
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/api"
+	"firnline/internal/notifications"
+	"firnline/internal/summits"
+)
+
+var (
+	requestedKind  = newKind("booking_requested", "{actor} asked you to guide {subject}")
+	acceptedKind   = newKind("booking_accepted", "{actor} accepted your booking for {subject}")
+	declinedKind   = newKind("booking_declined", "{actor} declined your request for {subject}")
+	paidKind       = newKind("booking_paid", "{actor} paid for {subject}")
+	confirmedKind  = newKind("booking_confirmed", "Your booking for {subject} is paid and confirmed")
+	cancelledKind  = newKind("booking_cancelled", "{actor} cancelled the booking for {subject}")
+	expiredKind    = newKind("booking_expired", "The request for {subject} expired without an answer")
+	unpaidKind     = newKind("booking_unpaid", "The booking for {subject} was cancelled because it was not paid")
+	guideGoneKind  = newKind("booking_guide_unavailable", "Your guide for {subject} is no longer available")
+	refundSentKind = newKind("booking_refunded", "Your payment for {subject} was refunded")
+)
+
+func newKind(name, template string) notifications.Kind {
+	return notifications.Kind{
+		Name: name, Category: api.NotificationCategoryBookings, SubjectType: api.NotificationSubjectTypeBooking, Template: template,
+	}
+}
+
+// notifySide notifies the user on side. If kind names an actor, that is the other side.
+func (s *Service) notifySide(tx *gorm.DB, b booking, side api.BookingSide, kind notifications.Kind, detail string) error {
+	summit, err := summits.Find(tx, b.SummitID)
+	if err != nil {
+		return err
+	}
+	notice := notifications.Notice{
+		Kind:         kind,
+		RecipientIDs: []uuid.UUID{b.getUserID(side)},
+		SubjectID:    b.ID,
+		SubjectName:  summit.Name + " on " + b.Date.Format("2 January 2006"),
+		Detail:       detail,
+	}
+	if strings.Contains(kind.Template, "{actor}") {
+		notice.ActorID = b.getUserID(getOtherSide(side))
+	}
+	return s.Notifications.Notify(tx, notice)
+}
+
+func (s *Service) notifyClosure(tx *gorm.DB, b booking, p payment) error {
+	detail := describeFunds(p)
+	switch *b.CloseReason {
+	case api.BookingCloseReasonExpired:
+		return s.notifyBothSides(tx, b, expiredKind, detail)
+	case api.BookingCloseReasonUnpaid:
+		return s.notifyBothSides(tx, b, unpaidKind, detail)
+	case api.BookingCloseReasonGuideUnavailable:
+		return s.notifySide(tx, b, api.BookingSideClient, guideGoneKind, detail)
+	case api.BookingCloseReasonGuide:
+		if b.Status == api.BookingStatusDeclined {
+			return s.notifySide(tx, b, api.BookingSideClient, declinedKind, detail)
+		}
+		return s.notifySide(tx, b, api.BookingSideClient, cancelledKind, detail)
+	default:
+		return s.notifySide(tx, b, api.BookingSideGuide, cancelledKind, detail)
+	}
+}
+
+func (s *Service) notifyBothSides(tx *gorm.DB, b booking, kind notifications.Kind, detail string) error {
+	if err := s.notifySide(tx, b, api.BookingSideClient, kind, detail); err != nil {
+		return err
+	}
+	return s.notifySide(tx, b, api.BookingSideGuide, kind, detail)
+}
+
+// describeFunds words the payment of a booking that has just closed.
+func describeFunds(p payment) string {
+	switch p.Status {
+	case paymentRefunding:
+		return "The payment will be refunded in full."
+	case paymentCaptured:
+		return "The refund deadline had passed, so the payment stands."
+	case paymentCapturing:
+		return "If the payment in progress goes through, it will be refunded in full."
+	default:
+		return "Nothing was charged."
+	}
+}
+
+func getOtherSide(side api.BookingSide) api.BookingSide {
+	if side == api.BookingSideGuide {
+		return api.BookingSideClient
+	}
+	return api.BookingSideGuide
+}

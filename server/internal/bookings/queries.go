@@ -1,0 +1,152 @@
+package bookings
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+	"gorm.io/gorm"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/database"
+	"firnline/internal/paging"
+	"firnline/internal/summits"
+)
+
+const defaultPageSize = 50
+
+var userColumns = map[api.BookingSide]string{api.BookingSideClient: "client_id", api.BookingSideGuide: "guide_id"}
+
+var publicPaymentStatuses = map[paymentStatus]api.PaymentStatus{
+	paymentAuthorizing: api.PaymentStatusProcessing,
+	paymentAuthorized:  api.PaymentStatusHeld,
+	paymentCapturing:   api.PaymentStatusProcessing,
+	paymentCaptured:    api.PaymentStatusCharged,
+	paymentVoiding:     api.PaymentStatusReleasing,
+	paymentVoided:      api.PaymentStatusReleased,
+	paymentRefunding:   api.PaymentStatusRefunding,
+	paymentRefunded:    api.PaymentStatusRefunded,
+	paymentLapsed:      api.PaymentStatusLapsed,
+}
+
+// detail is a booking with the rows that its response needs.
+type detail struct {
+	Booking booking             `gorm:"embedded"`
+	Summit  summits.Summit      `gorm:"foreignKey:SummitID"`
+	Guide   *account.PublicUser `gorm:"foreignKey:GuideID"`
+	Client  *account.PublicUser `gorm:"foreignKey:ClientID"`
+	Payment *payment            `gorm:"foreignKey:PaymentID;belongsTo"`
+}
+
+// TableName implements GORM's schema.Tabler.
+func (detail) TableName() string {
+	return "bookings"
+}
+
+func (d detail) toAPI(side api.BookingSide) api.Booking {
+	b := d.Booking
+	response := api.Booking{
+		ID:             b.ID,
+		Side:           side,
+		Guide:          d.Guide.ToAPI(),
+		Client:         d.Client.ToAPI(),
+		Summit:         d.Summit.ToAPI(),
+		Date:           types.Date{Time: b.Date},
+		PartySize:      b.PartySize,
+		Message:        b.Message,
+		AmountCents:    b.AmountCents,
+		Currency:       b.Currency,
+		Status:         b.Status,
+		CloseReason:    b.CloseReason,
+		PaymentStatus:  getPublicPaymentStatus(d.Payment, side),
+		RefundDeadline: b.getRefundDeadline(),
+		DueAt:          b.DueAt,
+		AuthorizedAt:   b.AuthorizedAt,
+		AcceptedAt:     b.AcceptedAt,
+		PaidAt:         b.PaidAt,
+		ClosedAt:       b.ClosedAt,
+	}
+	if side == api.BookingSideClient {
+		response.OutingID = b.OutingID
+	}
+	return response
+}
+
+func getPublicPaymentStatus(p *payment, side api.BookingSide) api.PaymentStatus {
+	switch {
+	case p == nil, p.IsDeclined && side == api.BookingSideGuide:
+		return api.PaymentStatusNone
+	case p.IsDeclined:
+		return api.PaymentStatusDeclined
+	default:
+		return publicPaymentStatuses[p.Status]
+	}
+}
+
+func (s *Service) queryDetails(ctx context.Context) *gorm.DB {
+	return s.DB.WithContext(ctx).Model(&detail{}).InnerJoins("Summit").Joins("Guide").Joins("Client").Joins("Payment")
+}
+
+// Get returns a booking to its client, or to its guide once the card is authorized.
+func (s *Service) Get(ctx context.Context, userID, bookingID uuid.UUID) (api.Booking, error) {
+	if err := s.applyDeadlines(ctx, s.DB.Where("id = ?", bookingID)); err != nil {
+		return api.Booking{}, err
+	}
+	var row detail
+	if err := s.queryDetails(ctx).Take(&row, "bookings.id = ?", bookingID).Error; err != nil {
+		return api.Booking{}, database.MapNotFound(err, errNotFound)
+	}
+	side, isVisible := row.Booking.getSide(userID)
+	if !isVisible {
+		return api.Booking{}, errNotFound
+	}
+	return row.toAPI(side), nil
+}
+
+// List returns a page of the user's bookings on one side, without drafts.
+func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListBookingsParams) (api.BookingPage, error) {
+	after, err := paging.DecodeCursor[paging.TimeKey](params.Cursor)
+	if err != nil {
+		return api.BookingPage{}, err
+	}
+	side := api.GetOrDefault(params.Side, api.BookingSideClient)
+	userCondition := userColumns[side] + " = ?"
+	if err := s.applyDeadlines(ctx, s.DB.Where(userCondition, userID)); err != nil {
+		return api.BookingPage{}, err
+	}
+
+	scopeCondition, order, comparison := "due_at IS NOT NULL", "starts_at, bookings.id", ">"
+	if api.GetOrDefault(params.Scope, api.BookingScopeOpen) == api.BookingScopeClosed {
+		scopeCondition, order, comparison = "due_at IS NULL", "starts_at DESC, bookings.id DESC", "<"
+	}
+	query := s.queryDetails(ctx).Where(userCondition, userID).Where("authorized_at IS NOT NULL").Where(scopeCondition).Order(order)
+	if after != nil {
+		query = query.Where("(starts_at, bookings.id) "+comparison+" (?, ?)", after.Time, after.ID)
+	}
+	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(row detail) paging.TimeKey {
+		return paging.TimeKey{Time: row.Booking.StartsAt, ID: row.Booking.ID}
+	})
+	items := api.MapSlice(page.Rows, func(row detail) api.Booking { return row.toAPI(side) })
+	return api.BookingPage{Items: items, NextCursor: api.ToNullable(page.NextCursor)}, err
+}
+
+// ApplyDeadlines expires, cancels or completes the bookings that are due.
+func (s *Service) ApplyDeadlines(ctx context.Context) error {
+	return s.applyDeadlines(ctx, s.DB)
+}
+
+func (s *Service) applyDeadlines(ctx context.Context, query *gorm.DB) error {
+	var dueIDs []uuid.UUID
+	if err := query.WithContext(ctx).Model(&booking{}).Where("due_at <= ?", s.Clock.Now()).Pluck("id", &dueIDs).Error; err != nil {
+		return fmt.Errorf("query due bookings: %w", err)
+	}
+	var errs []error
+	for _, bookingID := range dueIDs {
+		// Taking the lock applies the deadline.
+		errs = append(errs, s.updateLocked(ctx, bookingID, func(*gorm.DB, *booking) error { return nil }))
+	}
+	return errors.Join(errs...)
+}

@@ -1,0 +1,115 @@
+package guides
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/notifications"
+	"firnline/internal/paging"
+)
+
+var (
+	errOwnApplication  = apperror.Forbidden("Another moderator has to review your application.")
+	errReasonRequired  = apperror.InvalidField("reason", "Give a reason. The applicant will see it.")
+	errAlreadyReviewed = apperror.Conflict("already_reviewed", "This application has changed since you opened it.")
+)
+
+// transition is the effect of a moderator's decision.
+type transition struct {
+	from, to api.GuideStatus
+	role     api.Role
+	kind     notifications.Kind
+}
+
+var transitions = map[api.GuideDecision]transition{
+	api.GuideDecisionVerify: {
+		from: api.GuideStatusPending, to: api.GuideStatusVerified, role: api.RoleGuide,
+		kind: newKind("guide_verified", "You are now a verified guide"),
+	},
+	api.GuideDecisionReject: {
+		from: api.GuideStatusPending, to: api.GuideStatusRejected, role: api.RoleClimber,
+		kind: newKind("guide_rejected", "Your guide application was not accepted"),
+	},
+	api.GuideDecisionRevoke: {
+		from: api.GuideStatusVerified, to: api.GuideStatusRejected, role: api.RoleClimber,
+		kind: newKind("guide_revoked", "Your guide verification was withdrawn"),
+	},
+}
+
+func newKind(name, template string) notifications.Kind {
+	return notifications.Kind{
+		Name: name, Category: api.NotificationCategoryAccount, SubjectType: api.NotificationSubjectTypeGuideApplication, Template: template,
+	}
+}
+
+// ListApplications returns a page of the applications with a status, oldest first.
+func (s *Service) ListApplications(ctx context.Context, params api.ListGuideApplicationsParams) (api.GuideApplicationPage, error) {
+	after, err := paging.DecodeCursor[paging.TimeKey](params.Cursor)
+	if err != nil {
+		return api.GuideApplicationPage{}, err
+	}
+	query := queryApplications(s.db.WithContext(ctx)).Where("status = ?", params.Status).Order("submitted_at, user_id")
+	if after != nil {
+		query = query.Where("(submitted_at, user_id) > (?, ?)", after.Time, after.ID)
+	}
+	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(row application) paging.TimeKey {
+		return paging.TimeKey{Time: row.SubmittedAt, ID: row.UserID}
+	})
+	return api.GuideApplicationPage{Items: api.MapSlice(page.Rows, application.toAPI), NextCursor: api.ToNullable(page.NextCursor)}, err
+}
+
+// Review applies a moderator's decision. A repeat changes nothing.
+func (s *Service) Review(ctx context.Context, moderatorID, applicantID uuid.UUID, review api.GuideReview) (api.GuideApplication, error) {
+	if moderatorID == applicantID {
+		return api.GuideApplication{}, errOwnApplication
+	}
+	var reason string
+	if review.Decision != api.GuideDecisionVerify {
+		if reason = strings.TrimSpace(api.GetOrDefault(review.Reason, "")); reason == "" {
+			return api.GuideApplication{}, errReasonRequired
+		}
+	}
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return s.applyTransition(tx, applicantID, transitions[review.Decision], reason)
+	})
+	if err != nil {
+		return api.GuideApplication{}, err
+	}
+	return s.GetApplication(ctx, applicantID)
+}
+
+func (s *Service) applyTransition(tx *gorm.DB, applicantID uuid.UUID, change transition, reason string) error {
+	profile, err := lockProfile(tx, applicantID)
+	if err != nil || profile.Status == change.to {
+		return err
+	}
+	if profile.Status != change.from {
+		return errAlreadyReviewed
+	}
+	profile.Status, profile.RejectionReason = change.to, reason
+	if err := tx.Save(&profile).Error; err != nil {
+		return fmt.Errorf("set guide status to %s: %w", change.to, err)
+	}
+	// A moderator who also guides stays a moderator.
+	err = tx.Model(&account.User{ID: applicantID}).Where("role <> ?", api.RoleModerator).Update("role", change.role).Error
+	if err != nil {
+		return fmt.Errorf("set role to %s: %w", change.role, err)
+	}
+	if change.from == api.GuideStatusVerified {
+		for _, hook := range s.revokeHooks {
+			if err := hook(tx, applicantID); err != nil {
+				return err
+			}
+		}
+	}
+	return s.notifications.Notify(tx, notifications.Notice{
+		Kind: change.kind, RecipientIDs: []uuid.UUID{applicantID}, SubjectID: applicantID, Detail: reason,
+	})
+}

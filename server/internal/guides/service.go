@@ -1,0 +1,121 @@
+package guides
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/clock"
+	"firnline/internal/database"
+	"firnline/internal/media"
+	"firnline/internal/notifications"
+)
+
+var (
+	errApplicationNotFound = apperror.NotFound("This application could not be found.")
+	errAlreadyApplied      = apperror.Conflict("already_applied", "You have already applied.")
+	errNotVerified         = apperror.Forbidden("Only a verified guide can edit their profile.")
+)
+
+// RevokeHook runs in the transaction that revokes a guide's verification.
+type RevokeHook func(tx *gorm.DB, guideID uuid.UUID) error
+
+// Service owns guide profiles.
+type Service struct {
+	db            *gorm.DB
+	clock         clock.Clock
+	notifications *notifications.Service
+	revokeHooks   []RevokeHook
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, clock clock.Clock, notifications *notifications.Service) *Service {
+	return &Service{db: db, clock: clock, notifications: notifications}
+}
+
+// OnRevoke registers hook. Call it only while wiring.
+func (s *Service) OnRevoke(hook RevokeHook) {
+	s.revokeHooks = append(s.revokeHooks, hook)
+}
+
+func queryApplications(db *gorm.DB) *gorm.DB {
+	return db.Model(&application{}).InnerJoins("User").Joins("Certificate").
+		Where(`"User".deletion_requested_at IS NULL AND "User".suspended_at IS NULL`)
+}
+
+// GetApplication returns the application of userID, or a 404 error. It checks no permission.
+func (s *Service) GetApplication(ctx context.Context, userID uuid.UUID) (api.GuideApplication, error) {
+	var row application
+	if err := queryApplications(s.db.WithContext(ctx)).Take(&row, "user_id = ?", userID).Error; err != nil {
+		return api.GuideApplication{}, database.MapNotFound(err, errApplicationNotFound)
+	}
+	return row.toAPI(), nil
+}
+
+// lockProfile locks the user first, which also serializes a first application.
+func lockProfile(tx *gorm.DB, userID uuid.UUID) (Profile, error) {
+	if err := account.LockUser(tx, userID); err != nil {
+		return Profile{}, err
+	}
+	var profile Profile
+	err := tx.Clauses(database.ForUpdate).Take(&profile, "user_id = ?", userID).Error
+	return profile, database.MapNotFound(err, errApplicationNotFound)
+}
+
+// Apply stores a first application, or one that follows a rejection. A pending application cannot
+// be replaced, so a moderator verifies the certificate that they saw.
+func (s *Service) Apply(ctx context.Context, userID uuid.UUID, submission api.GuideApplicationSubmission) (api.GuideApplication, error) {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		previous, err := lockProfile(tx, userID)
+		if err != nil && !errors.Is(err, errApplicationNotFound) {
+			return err
+		}
+		isSameCertificate := api.GetOrDefault(previous.CertificateID, uuid.Nil) == submission.CertificateID
+		if previous.Status == api.GuideStatusPending && isSameCertificate {
+			return nil
+		}
+		if previous.Status == api.GuideStatusPending || previous.Status == api.GuideStatusVerified {
+			return errAlreadyApplied
+		}
+		if _, err := media.Attach(tx, userID, api.MediaPurposeCertificate, submission.CertificateID); err != nil {
+			return err
+		}
+		if previous.CertificateID != nil && !isSameCertificate {
+			if err := media.Detach(tx, *previous.CertificateID); err != nil {
+				return fmt.Errorf("detach previous certificate: %w", err)
+			}
+		}
+		profile := Profile{UserID: userID, CertificateID: &submission.CertificateID, Status: api.GuideStatusPending, SubmittedAt: s.clock.Now()}
+		profile.setPublicFields(submission.Profile)
+		return tx.Save(&profile).Error
+	})
+	if err != nil {
+		return api.GuideApplication{}, err
+	}
+	return s.GetApplication(ctx, userID)
+}
+
+// UpdateProfile replaces the public fields of a verified guide.
+func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, fields api.GuideProfile) (api.GuideApplication, error) {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		profile, err := lockProfile(tx, userID)
+		if err != nil {
+			return err
+		}
+		if profile.Status != api.GuideStatusVerified {
+			return errNotVerified
+		}
+		profile.setPublicFields(fields)
+		return tx.Save(&profile).Error
+	})
+	if err != nil {
+		return api.GuideApplication{}, err
+	}
+	return s.GetApplication(ctx, userID)
+}
