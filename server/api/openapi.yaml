@@ -1459,6 +1459,12 @@ components:
       properties:
         members: { type: array, items: { $ref: '#/components/schemas/TeamMember' } }
         entries: { type: array, items: { $ref: '#/components/schemas/TeamEntry' } }
+    TeamGearChange:
+      type: object
+      description: The data of the socket event team_gear_changed, which tells a participant to reload the outing's team gear.
+      required: [ outingId ]
+      properties:
+        outingId: { type: string, format: uuid }
     NotificationCategory:
       type: string
       description: The mail of every category but account can be switched off.

@@ -6,6 +6,7 @@ export interface RealtimeEvents {
   connected: undefined;
   outing_changed: Schemas['OutingChange'];
   notification: Schemas['Notification'];
+  team_gear_changed: Schemas['TeamGearChange'];
 }
 
 export type RealtimeEventType = keyof RealtimeEvents;

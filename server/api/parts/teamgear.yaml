@@ -34,3 +34,9 @@ components:
       properties:
         members: { type: array, items: { $ref: '#/components/schemas/TeamMember' } }
         entries: { type: array, items: { $ref: '#/components/schemas/TeamEntry' } }
+    TeamGearChange:
+      type: object
+      description: The data of the socket event team_gear_changed, which tells a participant to reload the outing's team gear.
+      required: [outingId]
+      properties:
+        outingId: { type: string, format: uuid }

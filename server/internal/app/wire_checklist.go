@@ -10,7 +10,7 @@ type checklistFeature struct {
 func (a *App) wireChecklist() error {
 	service := checklist.NewService(a.DB)
 	a.checklistFeature = checklistFeature{Handler: checklist.NewHandler(service), Checklists: service}
-	a.Gear.OnDelete(checklist.RemoveItem)
+	a.Gear.OnDelete(service.RemoveItem)
 	a.Outings.OnClose(checklist.FreezeEntries)
 	return nil
 }

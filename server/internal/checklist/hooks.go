@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"firnline/internal/database"
 	"firnline/internal/outings"
 )
 
@@ -37,6 +38,17 @@ func FreezeEntries(tx *gorm.DB, outing outings.Outing) error {
 }
 
 // RemoveItem is the gear.DeleteHook that takes an item off the checklists of planned outings.
-func RemoveItem(tx *gorm.DB, itemID uuid.UUID) error {
-	return tx.Delete(&Entry{}, "gear_item_id = ? AND NOT is_frozen", itemID).Error
+func (s *Service) RemoveItem(tx *gorm.DB, itemID uuid.UUID) error {
+	var removedKeys []EntryKey
+	err := tx.Raw("DELETE FROM checklist_entries WHERE gear_item_id = ? AND NOT is_frozen RETURNING outing_id, user_id", itemID).
+		Scan(&removedKeys).Error
+	if err != nil {
+		return fmt.Errorf("delete entries of item: %w", err)
+	}
+	database.AfterCommit(tx, func() {
+		for _, key := range removedKeys {
+			s.runChangeHooks(key.OutingID, key.UserID)
+		}
+	})
+	return nil
 }

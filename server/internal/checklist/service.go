@@ -23,7 +23,7 @@ var (
 )
 
 // ChangeHook runs after a request that wrote to userID's checklist has committed.
-type ChangeHook func(ctx context.Context, outingID, userID uuid.UUID)
+type ChangeHook func(outingID, userID uuid.UUID)
 
 // Service owns checklist entries.
 type Service struct {
@@ -41,9 +41,9 @@ func (s *Service) OnChange(hook ChangeHook) {
 	s.changeHooks = append(s.changeHooks, hook)
 }
 
-func (s *Service) runChangeHooks(ctx context.Context, outingID, userID uuid.UUID) {
+func (s *Service) runChangeHooks(outingID, userID uuid.UUID) {
 	for _, hook := range s.changeHooks {
-		hook(ctx, outingID, userID)
+		hook(outingID, userID)
 	}
 }
 
@@ -127,7 +127,7 @@ func (s *Service) editChecklist(ctx context.Context, userID, outingID uuid.UUID,
 	if err != nil {
 		return err
 	}
-	s.runChangeHooks(ctx, outingID, userID)
+	s.runChangeHooks(outingID, userID)
 	return nil
 }
 

@@ -107,13 +107,12 @@ export function listTeamGaps(
     .flatMap((essential) => buildSuggestion(essential, teamEntries, plan, inventoryItems) ?? []);
 }
 
-/** Returns the unlisted items of the same type as `entry` that have no warning, most used first. */
+/** Returns the unlisted items of type `gearType` that have no warning, most used first. */
 export function listReplacements(
-  entry: PlannedEntry,
+  { gearType }: Pick<ChecklistItem, 'gearType'>,
   plan: ChecklistPlan,
   inventoryItems: readonly GearItem[],
 ): GearItem[] {
-  const { gearType } = entry.item;
   return inventoryItems
     .filter((item) => gearType !== null && item.gearType === gearType)
     .filter((item) => !getGearWarning(item, plan.warningDates))

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { showErrorToast } from '@/components/query';
 import { MenuSheet, useConfirm } from '@/components/ui';
+import { useExportChecklist } from '@/features/spreadsheets';
 import { useUnitSystem } from '@/lib/preferences';
 import { useServices } from '@/services';
 
@@ -28,6 +29,7 @@ export function ChecklistMenu({
   const unitSystem = useUnitSystem();
   const confirm = useConfirm();
   const actions = useChecklistActions(plan);
+  const exportChecklist = useExportChecklist();
   const isEditable = !plan.isReadOnly;
   const hasEntries = plan.entries.length > 0;
 
@@ -70,6 +72,11 @@ export function ChecklistMenu({
           onPress: (): void => openSheet({ name: 'saveKit' }),
         },
         hasEntries && { label: 'Share as text', icon: 'share-outline', onPress: shareAsText },
+        hasEntries && {
+          label: 'Export as a spreadsheet',
+          icon: 'download-outline',
+          onPress: (): Promise<void> => exportChecklist(plan.outing.summit.name, plan.entries),
+        },
         isEditable &&
           hasEntries && {
             label: 'Untick all',

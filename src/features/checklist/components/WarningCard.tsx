@@ -22,7 +22,7 @@ interface WarningCardProps {
 export function WarningCard({ plan, entry, warning, onResolve }: WarningCardProps): ReactElement {
   const { formatWeight } = useWeightFormatter();
   const actions = useChecklistActions(plan);
-  const replacements = listReplacements(entry, plan, useInventory().data?.items ?? []);
+  const replacements = listReplacements(entry.item, plan, useInventory().data?.items ?? []);
   const { name, gearType, category } = entry.item;
   return (
     <ListGroup>

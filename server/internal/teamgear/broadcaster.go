@@ -1,0 +1,148 @@
+package teamgear
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"maps"
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/api"
+	"firnline/internal/realtime"
+)
+
+const (
+	changedEventType = "team_gear_changed"
+	flushInterval    = 250 * time.Millisecond
+	// maxBatchSize keeps a query's parameter count below PostgreSQL's limit of 65,535.
+	maxBatchSize = 5000
+)
+
+// checklistKey identifies one participant's checklist.
+type checklistKey struct {
+	OutingID uuid.UUID
+	UserID   uuid.UUID
+}
+
+// Broadcaster tells participants that a partner's checklist has changed. A request only adds
+// a key to a set; a background loop finds the recipients, with one query for all changes
+// in an interval, so a burst of ticks costs a partner one reload.
+type Broadcaster struct {
+	db     *gorm.DB
+	hub    *realtime.Hub
+	logger *slog.Logger
+	loop   sync.WaitGroup
+
+	mutex             sync.Mutex
+	changedChecklists map[checklistKey]struct{}
+	changedItemIDs    map[uuid.UUID]struct{}
+}
+
+// NewBroadcaster returns a Broadcaster, which publishes nothing until Start.
+func NewBroadcaster(db *gorm.DB, hub *realtime.Hub, logger *slog.Logger) *Broadcaster {
+	return &Broadcaster{
+		db:                db,
+		hub:               hub,
+		logger:            logger,
+		changedChecklists: map[checklistKey]struct{}{},
+		changedItemIDs:    map[uuid.UUID]struct{}{},
+	}
+}
+
+// MarkChecklistChanged is a checklist.ChangeHook.
+func (b *Broadcaster) MarkChecklistChanged(outingID, userID uuid.UUID) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	b.changedChecklists[checklistKey{OutingID: outingID, UserID: userID}] = struct{}{}
+}
+
+// MarkItemChanged is a gear.ChangeListener. It marks every planned checklist that lists the item.
+func (b *Broadcaster) MarkItemChanged(itemID uuid.UUID) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	b.changedItemIDs[itemID] = struct{}{}
+}
+
+// Start runs the background loop until ctx is cancelled.
+func (b *Broadcaster) Start(ctx context.Context) error {
+	b.loop.Go(func() {
+		ticker := time.NewTicker(flushInterval)
+		defer ticker.Stop()
+		for {
+			select {
+			case <-ctx.Done():
+				return
+			case <-ticker.C:
+				if err := b.flushChanges(ctx); err != nil && ctx.Err() == nil {
+					b.logger.Error("cannot publish team gear changes", "error", err)
+				}
+			}
+		}
+	})
+	return nil
+}
+
+// Shutdown waits for the loop, and publishes the remaining changes.
+func (b *Broadcaster) Shutdown(ctx context.Context) error {
+	b.loop.Wait()
+	return b.flushChanges(ctx)
+}
+
+func (b *Broadcaster) takeChanges() ([]checklistKey, []uuid.UUID) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	keys, itemIDs := slices.Collect(maps.Keys(b.changedChecklists)), slices.Collect(maps.Keys(b.changedItemIDs))
+	clear(b.changedChecklists)
+	clear(b.changedItemIDs)
+	return keys, itemIDs
+}
+
+func (b *Broadcaster) flushChanges(ctx context.Context) error {
+	db := b.db.WithContext(ctx)
+	keys, itemIDs := b.takeChanges()
+	for batch := range slices.Chunk(itemIDs, maxBatchSize) {
+		var itemKeys []checklistKey
+		err := db.Table("checklist_entries").Distinct("outing_id", "user_id").
+			Find(&itemKeys, "gear_item_id IN ? AND NOT is_frozen", batch).Error
+		if err != nil {
+			return fmt.Errorf("find checklists of changed items: %w", err)
+		}
+		keys = append(keys, itemKeys...)
+	}
+	for batch := range slices.Chunk(keys, maxBatchSize) {
+		if err := b.publishToPartners(db, batch); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (b *Broadcaster) publishToPartners(db *gorm.DB, changedKeys []checklistKey) error {
+	editorIDsByOuting := map[uuid.UUID][]uuid.UUID{}
+	for _, key := range changedKeys {
+		editorIDsByOuting[key.OutingID] = append(editorIDsByOuting[key.OutingID], key.UserID)
+	}
+	var participants []checklistKey
+	err := db.Table("participations").Select("outing_id", "user_id").
+		Find(&participants, "outing_id IN ? AND status = 'accepted'", slices.Collect(maps.Keys(editorIDsByOuting))).Error
+	if err != nil {
+		return fmt.Errorf("list participants of changed outings: %w", err)
+	}
+
+	recipientIDsByOuting := map[uuid.UUID][]uuid.UUID{}
+	for _, participant := range participants {
+		isPartner := func(editorID uuid.UUID) bool { return editorID != participant.UserID }
+		if slices.ContainsFunc(editorIDsByOuting[participant.OutingID], isPartner) {
+			recipientIDsByOuting[participant.OutingID] = append(recipientIDsByOuting[participant.OutingID], participant.UserID)
+		}
+	}
+	for outingID, recipientIDs := range recipientIDsByOuting {
+		b.hub.Publish(db, recipientIDs, realtime.Event{Type: changedEventType, Data: api.TeamGearChange{OutingID: outingID}})
+	}
+	return nil
+}

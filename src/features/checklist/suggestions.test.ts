@@ -1,0 +1,221 @@
+import type { Schemas } from '@/api/types';
+import type { GearItem, GearTypeId } from '@/features/gear';
+import { buildPartnerGear, buildTestPlan } from '@/testing/checklistFixtures';
+import { createGearItem } from '@/testing/gearFixtures';
+import { buildOuting, TEST_SUMMIT } from '@/testing/outingFixtures';
+
+import { createEntry } from './entries';
+import { getEssentialId, listEssentials } from './essentials';
+import {
+  buildSuggestionReport,
+  listReplacements,
+  listTeamGaps,
+  type Suggestion,
+} from './suggestions';
+
+const ACTIVITY_TYPES = ['hiking', 'alpinism', 'rock', 'ice', 'ski-touring'] as const;
+
+function listEssentialIds(overrides: Partial<Schemas['Outing']>) {
+  return listEssentials(buildOuting(overrides)).map(getEssentialId);
+}
+
+function createTypedItem(gearType: GearTypeId, overrides: Partial<GearItem> = {}) {
+  return createGearItem({ gearType, ...overrides });
+}
+
+function findByType(suggestions: Suggestion[], gearType: GearTypeId) {
+  return suggestions.find(({ essential }) => getEssentialId(essential) === gearType);
+}
+
+function findSuggestion(gearType: GearTypeId, sources: Parameters<typeof buildTestPlan>[0] = {}) {
+  const report = buildSuggestionReport(buildTestPlan(sources), sources.ownedItems ?? []);
+  return findByType(report.suggestions, gearType);
+}
+
+describe('essentials', () => {
+  test.each([
+    [
+      'hiking',
+      [
+        'map',
+        'headlamp',
+        'shell-jacket',
+        'sunscreen',
+        'first-aid-kit',
+        'food',
+        'water',
+        'emergency-blanket',
+      ],
+    ],
+    [
+      'alpinism',
+      [
+        'boots',
+        'helmet',
+        'harness',
+        'crampons',
+        'ice-axe',
+        'glacier-glasses',
+        'ice-screw',
+        'sling',
+        'locking-carabiner',
+        'prusik',
+        'pulley',
+        'rope',
+        'bivouac-bag',
+        'headlamp',
+      ],
+    ],
+    [
+      'rock',
+      [
+        'helmet',
+        'harness',
+        'belay-device',
+        'locking-carabiner',
+        'prusik',
+        'rope',
+        'quickdraw',
+        'sling',
+        'nuts',
+        'cams',
+      ],
+    ],
+    ['ice', ['ice-tool', 'crampons', 'rope', 'ice-screw']],
+    ['ski-touring', ['transceiver', 'shovel', 'probe', 'skins', 'ski-crampons']],
+  ] as const)('%s calls for its usual gear', (activityType, expectedIds) => {
+    expect(listEssentialIds({ activityType })).toEqual(expect.arrayContaining([...expectedIds]));
+  });
+
+  test('hiking calls for no rope', () => {
+    expect(listEssentialIds({ activityType: 'hiking' })).not.toContain('rope');
+  });
+
+  test.each([
+    ['PD', false],
+    ['AD', true],
+    ['TD', true],
+  ] as const)('alpinism at %s calls for a belay device: %s', (difficulty, isExpected) => {
+    expect(
+      listEssentialIds({ summit: { ...TEST_SUMMIT, difficulty } }).includes('belay-device'),
+    ).toBe(isExpected);
+  });
+
+  test.each([
+    ['2100-07-17', false],
+    ['2100-07-18', true],
+  ])('an outing from 17 July to %s calls for a liner: %s', (endsOn, isExpected) => {
+    expect(listEssentialIds({ endsOn }).includes('liner')).toBe(isExpected);
+  });
+
+  test.each(ACTIVITY_TYPES)('the essential ids of %s are unique', (activityType) => {
+    const summit = { ...TEST_SUMMIT, difficulty: 'ED' as const };
+    const ids = listEssentialIds({ activityType, summit, endsOn: '2100-07-18' });
+
+    expect(ids).toEqual([...new Set(ids)]);
+  });
+});
+
+describe('suggestions', () => {
+  const helmet = createTypedItem('helmet');
+  const rope = createTypedItem('rope');
+
+  test('an owned, unlisted item is suggested', () => {
+    expect(findSuggestion('helmet', { ownedItems: [helmet] })?.item).toBe(helmet);
+  });
+
+  test('a listed item satisfies its essential', () => {
+    const plan = buildTestPlan({ cachedEntries: [createEntry(helmet)] });
+
+    expect(buildSuggestionReport(plan, [helmet]).satisfiedCount).toBe(1);
+  });
+
+  test('gear with a warning is never suggested', () => {
+    const ownedItems = [{ ...helmet, expiresOn: '2100-07-16' }];
+
+    expect(findSuggestion('helmet', { ownedItems })).toMatchObject({
+      item: undefined,
+      isTypeOwned: true,
+    });
+  });
+
+  test('listed gear with a warning does not satisfy its essential', () => {
+    const cachedEntries = [createEntry({ ...helmet, condition: 'retire' })];
+
+    expect(findSuggestion('helmet', { cachedEntries })).toBeDefined();
+  });
+
+  test('the most used item of a type is preferred', () => {
+    const mostUsed = createTypedItem('helmet', { completedOutingCount: 9 });
+
+    expect(findSuggestion('helmet', { ownedItems: [helmet, mostUsed] })?.item).toBe(mostUsed);
+  });
+
+  test('one listed ice tool of two owned is raised to two', () => {
+    const tools = createTypedItem('ice-tool', { quantity: 2 });
+    const outing = buildOuting({ activityType: 'ice' });
+    const cachedEntries = [createEntry(tools, { quantity: 1 })];
+
+    expect(
+      findSuggestion('ice-tool', { outing, cachedEntries, ownedItems: [tools] }),
+    ).toMatchObject({ item: tools, quantity: 2 });
+  });
+
+  test('an item that satisfies two essentials is suggested once', () => {
+    const bivouacBag = createTypedItem('bivouac-bag');
+
+    const { suggestions } = buildSuggestionReport(buildTestPlan(), [bivouacBag]);
+
+    expect(suggestions.filter(({ item }) => item === bivouacBag)).toHaveLength(1);
+  });
+
+  test('a partner’s team rope satisfies the rope', () => {
+    expect(findSuggestion('rope', { teamGear: buildPartnerGear(rope) })).toBeUndefined();
+  });
+
+  test('a partner’s helmet does not satisfy the user’s', () => {
+    expect(findSuggestion('helmet', { teamGear: buildPartnerGear(helmet) })).toBeDefined();
+  });
+});
+
+describe('team gaps', () => {
+  const rope = createTypedItem('rope');
+
+  test('a partner’s expired rope leaves the rope uncovered', () => {
+    const plan = buildTestPlan({
+      teamGear: buildPartnerGear({ ...rope, expiresOn: '2100-05-02' }),
+    });
+
+    expect(findByType(listTeamGaps(plan, []), 'rope')).toBeDefined();
+  });
+
+  test('a rope listed as personal is the one offered to the team', () => {
+    const lighterRope = createTypedItem('rope', { weightG: 1 });
+    const plan = buildTestPlan({ cachedEntries: [createEntry(rope, { isTeam: false })] });
+
+    expect(findByType(listTeamGaps(plan, [lighterRope, rope]), 'rope')?.item).toBe(rope);
+  });
+
+  test('three people need a second bivouac bag', () => {
+    const teamGear = buildPartnerGear(createTypedItem('bivouac-bag'));
+    const plan = buildTestPlan({ outing: buildOuting({ participantCount: 3 }), teamGear });
+
+    expect(findByType(listTeamGaps(plan, []), 'bivouac-bag')).toMatchObject({
+      coveredQuantity: 1,
+      quantity: 1,
+    });
+  });
+});
+
+test('replacements are the sound, unlisted items of the same type', () => {
+  const retired = createTypedItem('rope', { condition: 'retire' });
+  const expiring = createTypedItem('rope', { expiresOn: '2100-07-16' });
+  const [listed, spare] = [createTypedItem('rope'), createTypedItem('rope')];
+  const ownedItems = [retired, expiring, listed, spare, createTypedItem('sling')];
+  const plan = buildTestPlan({
+    ownedItems,
+    cachedEntries: [createEntry(retired), createEntry(listed)],
+  });
+
+  expect(listReplacements(retired, plan, ownedItems)).toEqual([spare]);
+});
