@@ -19,10 +19,7 @@ type party struct {
 
 func newParty(t *testing.T, overrides ...testkit.JSON) party {
 	t.Helper()
-	return newPartyOn(testkit.NewServer(t), overrides...)
-}
-
-func newPartyOn(server *testkit.Server, overrides ...testkit.JSON) party {
+	server := testkit.NewServer(t)
 	lena := server.SignUp(testkit.JSON{"displayName": "Lena"})
 	outing := lena.CreateOuting(append([]testkit.JSON{{"visibility": "open"}}, overrides...)...)
 	return party{

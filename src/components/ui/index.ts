@@ -16,6 +16,7 @@ export * from './FormScreen';
 export * from './FormTextField';
 export * from './GroupLabel';
 export * from './HeroHeader';
+export * from './HeroScrollView';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

@@ -8,7 +8,7 @@ import { composeInstant, splitInstant } from '@/lib/zonedTime';
 import type { Outing, OutingFields, Summit } from './types';
 
 export const MAX_PARTICIPANT_COUNT = 20;
-export const MAX_MEETING_POINT_LENGTH = 200;
+const MAX_MEETING_POINT_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 2_000;
 const MAX_DURATION_DAYS = 120;
 

@@ -10,6 +10,7 @@ import { createStyles, sizes, spacing } from '@/theme';
 
 import { formatStart, getPhase, isUpcoming } from '../schedule';
 import type { Outing } from '../types';
+import { useIsCompact } from '../useIsCompact';
 import { describeOccupancy, formatOccupancy, formatOrganizer } from '../wording';
 import { PHASE_LABELS, PhaseBadge } from './PhaseBadge';
 
@@ -35,6 +36,7 @@ function getJoiningNote(outing: Outing, now: Date): string | undefined {
 export function OutingCard({ outing, currentUserId, now, footer }: OutingCardProps): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { id, name, difficulty, altitudeM } = outing.summit;
   const phase = getPhase(outing, now);
   const organizerText = formatOrganizer(outing, currentUserId);
@@ -83,7 +85,7 @@ export function OutingCard({ outing, currentUserId, now, footer }: OutingCardPro
               {organizerText}
             </Text>
           </View>
-          <AvatarStack users={outing.participants} />
+          {!isCompact && <AvatarStack users={outing.participants} />}
           <Text variant="figure">{formatOccupancy(outing)}</Text>
         </View>
       </Touchable>

@@ -5,6 +5,7 @@ import { Button, ButtonRow, Text } from '@/components/ui';
 
 import type { OutingPhase } from '../schedule';
 import type { Outing } from '../types';
+import { useIsCompact } from '../useIsCompact';
 import type { OutingActions } from '../useOutingActions';
 
 interface OutingFooterProps {
@@ -52,6 +53,7 @@ function ParticipantButtons({
   onInvite,
 }: OutingFooterProps): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const isPlanned = outing.status === 'planned';
   const canComplete = isOrganizer && isPlanned && phase !== 'upcoming';
   const isChatPrimary = !canComplete && phase !== 'completed';
@@ -65,7 +67,7 @@ function ParticipantButtons({
       )}
       <Button
         label="Group chat"
-        icon={isChatPrimary ? 'chatbubbles' : undefined}
+        icon={isChatPrimary && !isCompact ? 'chatbubbles' : undefined}
         variant={isChatPrimary ? 'primary' : 'secondary'}
         disabled={outing.pendingWrite === 'create'}
         onPress={() => navigation.navigate('Thread', { outingId: outing.id })}

@@ -20,7 +20,6 @@ import { spacing } from '@/theme';
 import { isWellAboveLevel } from '../grades';
 import {
   getDefaultActivityType,
-  MAX_MEETING_POINT_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_PARTICIPANT_COUNT,
   type OutingDraft,
@@ -93,7 +92,7 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
           render={({ field }) => (
             <TimeField
               label="Meeting time"
-              hint="At the summit’s local time"
+              hint="Summit’s local time"
               value={field.value}
               onChange={field.onChange}
               style={styles.time}
@@ -121,7 +120,6 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
         name="meetingPoint"
         label="Meeting point"
         placeholder="A car park, a station, a hut"
-        characterLimit={MAX_MEETING_POINT_LENGTH}
       />
       <Controller
         control={control}

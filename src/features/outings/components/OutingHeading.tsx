@@ -26,6 +26,11 @@ export function OutingHeading({ outing, now }: { outing: Outing; now: Date }): R
         </View>
       </View>
       <Text color="textSecondary">{formatSchedule(outing)}</Text>
+      {outing.meetingPoint !== '' && (
+        <Text color="textSecondary" selectable>
+          Meeting point: {outing.meetingPoint}
+        </Text>
+      )}
     </View>
   );
 }

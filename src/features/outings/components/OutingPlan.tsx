@@ -10,22 +10,22 @@ import { spacing } from '@/theme';
 import type { Outing } from '../types';
 import { VISIBILITY_HINTS, VISIBILITY_LABELS } from '../wording';
 
-/** The meeting point, summit, visibility and notes. */
+/** The summit, visibility and notes. */
 export function OutingPlan({ outing }: { outing: Outing }): ReactElement {
   const navigation = useNavigation();
   const { formatAltitude } = useLengthFormatter();
-  const { summit, meetingPoint, notes, visibility } = outing;
+  const { summit, notes, visibility } = outing;
   const isAccepted = outing.participationStatus === 'accepted';
   const isPlanned = outing.status === 'planned';
   return (
     <View>
       <GroupLabel label="Plan" />
       <ListGroup>
-        {(meetingPoint !== '' || isPlanned) && (
+        {!isAccepted && isPlanned && (
           <ListRow
             title="Meeting point"
-            subtitle={isAccepted ? meetingPoint || 'Not set' : 'Shown once you are accepted'}
-            leading={<IconTile icon={isAccepted ? 'location-outline' : 'lock-closed-outline'} />}
+            subtitle="Shown once you are accepted"
+            leading={<IconTile icon="lock-closed-outline" />}
           />
         )}
         <ListRow

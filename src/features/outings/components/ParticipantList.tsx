@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { UserAvatar } from '@/components/shared';
 import { Button, GroupLabel, IconButton, IconTile, ListGroup, ListRow } from '@/components/ui';
@@ -11,11 +11,9 @@ import { spacing } from '@/theme';
 
 import type { OutingPhase } from '../schedule';
 import type { Outing, PublicUser } from '../types';
+import { useIsCompact } from '../useIsCompact';
 import type { OutingActions } from '../useOutingActions';
 import { formatOccupancy } from '../wording';
-
-/** Below this width, in points at the normal text size, a request's buttons go under its name. */
-const MIN_INLINE_WIDTH = 375;
 
 interface ParticipantListProps {
   outing: Outing;
@@ -89,8 +87,7 @@ function ClimberRow({ user, title, role, action }: ClimberRowProps): ReactElemen
 }
 
 function RequestRow({ user, actions }: { user: PublicUser; actions: OutingActions }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const isInline = !useIsCompact();
   const buttons = (
     <>
       <Button

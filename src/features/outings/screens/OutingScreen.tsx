@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
@@ -8,7 +8,7 @@ import { SummitArtwork } from '@/components/shared';
 import {
   Button,
   EmptyState,
-  HeroHeader,
+  HeroScrollView,
   IconButton,
   MenuSheet,
   Notice,
@@ -101,20 +101,21 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
   );
   return (
     <Screen isFullBleed footer={footer}>
-      <ScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-        <HeroHeader
-          height={HERO_HEIGHT}
-          artwork={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} />}
-          actions={
-            (canEdit || canShareTripPlan) && (
-              <IconButton
-                icon="ellipsis-horizontal"
-                label="More actions"
-                onPress={() => setOpenSheet('menu')}
-              />
-            )
-          }
-        />
+      <HeroScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        title={name}
+        height={HERO_HEIGHT}
+        artwork={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} />}
+        actions={
+          (canEdit || canShareTripPlan) && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="More actions"
+              onPress={() => setOpenSheet('menu')}
+            />
+          )
+        }
+      >
         <View style={styles.body}>
           <SyncNotice />
           <View style={styles.content}>
@@ -131,7 +132,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
             <OutingPlan outing={outing} />
           </View>
         </View>
-      </ScrollView>
+      </HeroScrollView>
       <MenuSheet
         title={name}
         isOpen={openSheet === 'menu'}
