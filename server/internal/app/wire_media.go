@@ -1,6 +1,10 @@
 package app
 
-import "firnline/internal/media"
+import (
+	"time"
+
+	"firnline/internal/media"
+)
 
 type mediaFeature struct {
 	media.Handler
@@ -10,5 +14,6 @@ type mediaFeature struct {
 func (a *App) wireMedia() error {
 	service := media.NewService(a.DB, a.Clock, a.Limiter, media.DiskStorage{Directory: a.Config.MediaDirectory})
 	a.mediaFeature = mediaFeature{Handler: media.NewHandler(service), Media: service}
+	a.Jobs.Schedule("delete expired uploads", time.Hour, service.DeleteExpired)
 	return nil
 }

@@ -1,15 +1,24 @@
 package app
 
-import "firnline/internal/blocks"
+import (
+	"firnline/internal/blocks"
+	"firnline/internal/moderation"
+)
 
 // blocksHandler names the embedded field, since a struct cannot embed two types named Handler.
 type blocksHandler = blocks.Handler
 
 type moderationFeature struct {
+	moderation.Handler
 	blocksHandler
 }
 
 func (a *App) wireModeration() error {
-	a.moderationFeature = moderationFeature{blocksHandler: blocks.NewHandler(blocks.NewService(a.DB))}
+	service := moderation.NewService(a.DB, a.Limiter, a.Feed, a.Mail, a.Realtime)
+	a.moderationFeature = moderationFeature{
+		Handler:       moderation.NewHandler(service),
+		blocksHandler: blocks.NewHandler(blocks.NewService(a.DB)),
+	}
+	a.Feed.OnDelete(moderation.CloseCase)
 	return nil
 }

@@ -197,7 +197,7 @@ func TestDeleteExpiredRemovesOnlyUnattachedUploadsAfterAWeek(t *testing.T) {
 	server.Clock.Advance(week)
 	recent := owner.UploadPhoto(api.MediaPurposePost)
 
-	require.NoError(t, server.App.Media.DeleteExpired(t.Context()))
+	require.NoError(t, server.App.Jobs.RunAll(t.Context()))
 
 	owner.Get(unattached.URL).RequireStatus(http.StatusNotFound)
 	owner.Get(attached.URL).RequireStatus(http.StatusOK)
