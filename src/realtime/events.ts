@@ -5,6 +5,10 @@ export interface RealtimeEvents {
   /** The socket has opened, or the server may have dropped events: reload what they would update. */
   connected: undefined;
   outing_changed: Schemas['OutingChange'];
+  message: Schemas['Message'];
+  read: Schemas['ReadEvent'];
+  typing: Schemas['TypingEvent'];
+  thread_changed: Schemas['ThreadReference'];
   notification: Schemas['Notification'];
   team_gear_changed: Schemas['TeamGearChange'];
 }

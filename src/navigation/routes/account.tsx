@@ -1,5 +1,7 @@
 import { SignInScreen } from '@/features/account/screens/SignInScreen';
 import { SignUpScreen } from '@/features/account/screens/SignUpScreen';
+import { NewPasswordScreen } from '@/features/account/screens/NewPasswordScreen';
+import { PasswordResetScreen } from '@/features/account/screens/PasswordResetScreen';
 
 import { Stack } from '../stack';
 
@@ -7,6 +9,7 @@ export type AccountParams = {
   SignIn: undefined;
   SignUp: undefined;
   PasswordReset: { email?: string } | undefined;
+  NewPassword: { email: string };
 };
 
 export const signedOutPaths = { SignIn: 'sign-in', SignUp: 'sign-up' };
@@ -15,5 +18,7 @@ export const signedOutRoutes = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+    <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
   </>
 );

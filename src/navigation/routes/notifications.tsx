@@ -1,8 +1,21 @@
+import { ActivityScreen } from '@/features/notifications/screens/ActivityScreen';
+import { NotificationSettingsScreen } from '@/features/notifications/screens/NotificationSettingsScreen';
+
+import { Stack } from '../stack';
+
 export type NotificationParams = {
   Activity: undefined;
   NotificationSettings: undefined;
 };
 
-export const notificationPaths = {};
+export const notificationPaths = {
+  Activity: 'activity',
+  NotificationSettings: 'settings/notifications',
+};
 
-export const notificationRoutes = <></>;
+export const notificationRoutes = (
+  <>
+    <Stack.Screen name="Activity" component={ActivityScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </>
+);

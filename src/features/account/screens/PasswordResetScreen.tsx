@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { SubmitErrorNotice } from '@/components/query';
+import { Button, FormScreen, FormTextField, IconTile, StackHeader, Text } from '@/components/ui';
+import { requestResetCode } from '@/features/passwordReset';
+import { setSubmitError } from '@/lib/forms';
+import type { RootScreenProps } from '@/navigation/types';
+
+import { emailSchema } from '../fieldSchemas';
+import { EMAIL_INPUT_PROPS } from '../inputProps';
+
+const requestSchema = z.object({ email: emailSchema });
+
+export function PasswordResetScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PasswordReset'>): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(requestSchema),
+    defaultValues: { email: route.params?.email ?? '' },
+  });
+
+  const submitForm = form.handleSubmit(async ({ email }) => {
+    try {
+      await requestResetCode(email);
+      navigation.navigate('NewPassword', { email });
+    } catch (error) {
+      setSubmitError(form, error);
+    }
+  });
+  // Validates the address, and leaves the code that was mailed earlier valid.
+  const skipRequest = form.handleSubmit(({ email }) => {
+    navigation.navigate('NewPassword', { email });
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader />}
+      footer={
+        <Button
+          label="Email me a code"
+          onPress={submitForm}
+          isLoading={form.formState.isSubmitting}
+        />
+      }
+    >
+      <IconTile icon="key-outline" size={52} />
+      <Text variant="heading" role="heading">
+        Reset your password
+      </Text>
+      <Text color="textSecondary">
+        Enter the email you signed up with, and we’ll send you a code.
+      </Text>
+      <SubmitErrorNotice control={form.control} onRetry={submitForm} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        returnKeyType="send"
+        onSubmitEditing={() => void submitForm()}
+        {...EMAIL_INPUT_PROPS}
+      />
+      <Button label="I already have a code" variant="text" size="medium" onPress={skipRequest} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { useUnreadActivityCount } from './useActivity';

@@ -1,0 +1,46 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { isWriteOf, usePendingWrites, withPendingData, type QueryView } from '@/sync';
+
+import { activityQuery } from './api';
+import { markPagesRead } from './markPagesRead';
+import { markActivityReadWrite, notificationWrites } from './writes';
+
+interface Activity extends QueryView<Schemas['Notification'][]> {
+  unreadCount: number;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+/** Returns the loaded notifications, newest first, with unsent read marks applied. */
+export function useActivity(): Activity {
+  const query = useInfiniteQuery(activityQuery);
+  const writes = usePendingWrites(notificationWrites);
+  const { notifications, unreadCount } = useMemo(() => {
+    const pages = writes
+      .filter((write) => isWriteOf(write, markActivityReadWrite))
+      .reduce(
+        (current, write) => current && markPagesRead(current, write.payload.throughId),
+        query.data?.pages,
+      );
+    return {
+      notifications: pages?.flatMap((page) => page.items),
+      unreadCount: pages?.[0]?.unreadCount ?? 0,
+    };
+  }, [query.data, writes]);
+
+  return {
+    ...withPendingData(query, notifications),
+    unreadCount,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: (): void => {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+  };
+}
+
+export function useUnreadActivityCount(): number {
+  return useActivity().unreadCount;
+}

@@ -1,0 +1,1 @@
+export { confirmPasswordReset, requestResetCode } from './api';
