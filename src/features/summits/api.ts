@@ -66,7 +66,12 @@ export function createSummitSearchQuery(text: string, isArchived = false) {
 }
 
 export function createViewportQuery(bounds: MapBounds | null, filter: SummitFilter) {
-  const { difficulties: difficulty, ...altitudes } = filter;
+  const { difficulties: difficulty, minAltitudeM, maxAltitudeM } = filter;
+  // A limit that was chosen in feet is not a whole number of meters.
+  const altitudes = {
+    minAltitudeM: minAltitudeM && Math.ceil(minAltitudeM),
+    maxAltitudeM: maxAltitudeM && Math.floor(maxAltitudeM),
+  };
   return queryOptions({
     queryKey: ['summits', 'list', 'viewport', bounds, filter],
     queryFn: bounds

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { QueryBoundary } from '@/components/query';
 import { EmptyState, getRowPosition, ListSheet, SearchField } from '@/components/ui';
 
-import { MIN_PLACE_SEARCH_LENGTH, usePlaceSearch, type Place } from '../api';
+import type { Place } from '../api';
+import { isSearchable, usePlaceSearch } from '../usePlaceSearch';
 import { PlaceCredit, PlaceRow } from './PlaceRow';
 
 interface PlacePickerSheetProps {
@@ -51,7 +52,7 @@ export function PlacePickerSheet({
       )}
       ListFooterComponent={places.length > 0 ? <PlaceCredit /> : null}
       ListEmptyComponent={
-        text.trim().length < MIN_PLACE_SEARCH_LENGTH ? (
+        !isSearchable(text) ? (
           <EmptyState
             isInline
             icon="location-outline"

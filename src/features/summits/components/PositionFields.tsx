@@ -1,0 +1,81 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { Platform, View } from 'react-native';
+
+import { FormTextField, Icon, Notice, Text } from '@/components/ui';
+import { MiniMap } from '@/features/map';
+import { useLengthFormatter } from '@/lib/length';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+import { createStyles, radius, spacing } from '@/theme';
+
+import { createSurroundingsQuery } from '../api';
+import { parsePosition, type SummitFormInput, type SummitFormOutput } from '../summitForm';
+import type { Summit } from '../types';
+
+const MAP_HEIGHT = 140;
+// The decimal pad of iOS has no minus sign.
+const DEGREES_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface PositionFieldsProps {
+  form: UseFormReturn<SummitFormInput, unknown, SummitFormOutput>;
+  /** The summit being edited. */
+  summit: Summit | undefined;
+}
+
+/** The coordinates, with what follows from them: a preview, a duplicate warning and the time zone. */
+export function PositionFields({ form, summit }: PositionFieldsProps): ReactElement {
+  const styles = useStyles();
+  const { formatAltitude } = useLengthFormatter();
+  const { control, getValues, setValue, getFieldState } = form;
+  const [lat, lng, difficulty] = useWatch({ control, name: ['lat', 'lng', 'difficulty'] });
+  const position = useDebouncedValue(useMemo(() => parsePosition(lat, lng), [lat, lng]));
+  const { data: surroundings } = useQuery(createSurroundingsQuery(position));
+  const nearestPlace = surroundings?.nearestPlace;
+  const duplicate = surroundings?.summits.find(({ id }) => id !== summit?.id);
+  const hasMoved = position?.lat !== summit?.lat || position?.lng !== summit?.lng;
+
+  useEffect(() => {
+    const isTypedByUser = getFieldState('timeZone').isTouched && getValues('timeZone') !== '';
+    if (nearestPlace && hasMoved && !isTypedByUser) setValue('timeZone', nearestPlace.timeZone);
+  }, [nearestPlace, hasMoved, getFieldState, getValues, setValue]);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <FormTextField control={control} name="lat" label="Latitude" placeholder="45.9764" keyboardType={DEGREES_KEYBOARD} isFigure style={styles.column} />
+        <FormTextField control={control} name="lng" label="Longitude" placeholder="7.6586" keyboardType={DEGREES_KEYBOARD} isFigure style={styles.column} />
+      </View>
+      {position ? (
+        <MiniMap {...position} difficulty={difficulty} label="Map preview" height={MAP_HEIGHT} />
+      ) : (
+        <View style={styles.emptyPreview}>
+          <Icon name="map-outline" size={26} color="textSecondary" />
+          <Text variant="secondary" align="center">Enter the position to see it on the map.</Text>
+        </View>
+      )}
+      {duplicate && (
+        <Notice
+          tone="warning"
+          title="Another summit is within 200 m"
+          message={`${duplicate.name}, ${formatAltitude(duplicate.altitudeM)}, is already ${duplicate.isArchived ? 'in the archive' : 'on the map'}. Check that this is a different one.`}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="timeZone"
+        label="Time zone"
+        placeholder="Filled in from the position"
+        hint={nearestPlace && `The nearest place is ${nearestPlace.name}, ${nearestPlace.country}.`}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.gap },
+  column: { flex: 1 },
+  emptyPreview: { height: MAP_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.fill },
+}));
