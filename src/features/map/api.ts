@@ -12,7 +12,8 @@ export function createPlaceSearchQuery(text: string) {
   const q = Array.from(text.trim()).slice(0, MAX_SEARCH_LENGTH).join('');
   return queryOptions({
     queryKey: ['places', q],
-    queryFn: async ({ signal }) => (await apiClient.get('/geocode', { query: { q }, signal })).items,
+    queryFn: async ({ signal }) =>
+      (await apiClient.get('/geocode', { query: { q }, signal })).items,
     staleTime: Infinity,
   });
 }

@@ -18,15 +18,24 @@ export function formatGradeFilter({ difficulties }: SummitFilter): string {
   return isRun && grades.length > 2 ? [grades[0], grades.at(-1)].join(' – ') : grades.join(', ');
 }
 
-export function formatAltitudeFilter({ minAltitudeM, maxAltitudeM }: SummitFilter, formatAltitude: (altitudeM: number) => string): string {
+export function formatAltitudeFilter(
+  { minAltitudeM, maxAltitudeM }: SummitFilter,
+  formatAltitude: (altitudeM: number) => string,
+): string {
   if (minAltitudeM === undefined) {
     return maxAltitudeM === undefined ? 'Altitude' : `Up to ${formatAltitude(maxAltitudeM)}`;
   }
-  return maxAltitudeM === undefined ? `From ${formatAltitude(minAltitudeM)}` : `${formatAltitude(minAltitudeM)} – ${formatAltitude(maxAltitudeM)}`;
+  return maxAltitudeM === undefined
+    ? `From ${formatAltitude(minAltitudeM)}`
+    : `${formatAltitude(minAltitudeM)} – ${formatAltitude(maxAltitudeM)}`;
 }
 
 /** Sets one altitude limit, and clears the other if the two would leave no range. */
-export function setAltitudeLimit(filter: SummitFilter, limit: 'minAltitudeM' | 'maxAltitudeM', altitudeM: number | undefined): SummitFilter {
+export function setAltitudeLimit(
+  filter: SummitFilter,
+  limit: 'minAltitudeM' | 'maxAltitudeM',
+  altitudeM: number | undefined,
+): SummitFilter {
   const next = { ...filter, [limit]: altitudeM };
   const hasRange = (next.minAltitudeM ?? 0) < (next.maxAltitudeM ?? Infinity);
   return hasRange ? next : { difficulties: filter.difficulties, [limit]: altitudeM };

@@ -34,10 +34,14 @@ export function useMapCamera(): MapCameraState {
   const hasHome = homeLat !== null && homeLng !== null;
   const { lat, lng } = hasHome ? { lat: homeLat, lng: homeLng } : (centerQuery.data?.center ?? {});
   const defaultCamera = useMemo(
-    () => (lat === undefined || lng === undefined ? FALLBACK_CAMERA : { lat, lng, zoom: hasHome ? ZOOM_LEVELS.area : ZOOM_LEVELS.range }),
+    () =>
+      lat === undefined || lng === undefined
+        ? FALLBACK_CAMERA
+        : { lat, lng, zoom: hasHome ? ZOOM_LEVELS.area : ZOOM_LEVELS.range },
     [lat, lng, hasHome],
   );
-  const isWaitingForCenter = !hasHome && centerQuery.isLoading && centerQuery.errorUpdateCount === 0;
+  const isWaitingForCenter =
+    !hasHome && centerQuery.isLoading && centerQuery.errorUpdateCount === 0;
 
   function moveCamera(position: Coordinates, zoom: number): void {
     setChosenCamera({ lat: position.lat, lng: position.lng, zoom });
@@ -59,8 +63,15 @@ export function useMapCamera(): MapCameraState {
     setHasReportedDenial(isDenied);
     const shownName = searchedPlace?.name ?? homeName;
     const cause = isDenied ? 'Location is off for Firnline.' : 'Your position isn’t available.';
-    showToast({ message: `${cause} ${shownName ? `Showing ${shownName}.` : 'Search for a place instead.'}` });
+    showToast({
+      message: `${cause} ${shownName ? `Showing ${shownName}.` : 'Search for a place instead.'}`,
+    });
   }
 
-  return { camera: chosenCamera ?? (isWaitingForCenter ? null : defaultCamera), moveCamera, locateUser, isLocating };
+  return {
+    camera: chosenCamera ?? (isWaitingForCenter ? null : defaultCamera),
+    moveCamera,
+    locateUser,
+    isLocating,
+  };
 }

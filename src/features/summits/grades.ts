@@ -8,12 +8,27 @@ export const DIFFICULTIES = ['F', 'PD', 'AD', 'D', 'TD', 'ED'] as const satisfie
 export const DIFFICULTY_OPTIONS = DIFFICULTIES.map((value) => ({ value, label: value }));
 
 export const GRADE_DESCRIPTIONS: Record<Difficulty, { name: string; meaning: string }> = {
-  F: { name: 'Easy', meaning: 'Walking, easy scrambling or gentle snow. It can still cross a glacier.' },
-  PD: { name: 'A little difficult', meaning: 'Some scrambling, narrow ridges, or snow and ice up to about 45°.' },
-  AD: { name: 'Fairly difficult', meaning: 'Exposed climbing that needs belays, or snow and ice up to about 55°.' },
-  D: { name: 'Difficult', meaning: 'Sustained climbing on steep rock or ice, for experienced teams.' },
+  F: {
+    name: 'Easy',
+    meaning: 'Walking, easy scrambling or gentle snow. It can still cross a glacier.',
+  },
+  PD: {
+    name: 'A little difficult',
+    meaning: 'Some scrambling, narrow ridges, or snow and ice up to about 45°.',
+  },
+  AD: {
+    name: 'Fairly difficult',
+    meaning: 'Exposed climbing that needs belays, or snow and ice up to about 55°.',
+  },
+  D: {
+    name: 'Difficult',
+    meaning: 'Sustained climbing on steep rock or ice, for experienced teams.',
+  },
   TD: { name: 'Very difficult', meaning: 'Long, serious and technical, with no easy retreat.' },
-  ED: { name: 'Extremely difficult', meaning: 'Sustained hard climbing, often with high objective danger.' },
+  ED: {
+    name: 'Extremely difficult',
+    meaning: 'Sustained hard climbing, often with high objective danger.',
+  },
 };
 
 export const ROUTE_TYPE_LABELS: Record<Schemas['RouteType'], string> = {

@@ -21,20 +21,47 @@ function parseDegrees(text: string, hemispheres: 'NS' | 'EW'): number {
   return Number(digits.replace(',', '.')) * (sign || hemisphere === hemispheres[1] ? -1 : 1);
 }
 
-function createNumberSchema(parse: (text: string) => number, minimum: number, maximum: number, message: string): z.ZodType<number, string> {
-  return z.string().trim().transform(parse).pipe(z.number(message).min(minimum, message).max(maximum, message));
+function createNumberSchema(
+  parse: (text: string) => number,
+  minimum: number,
+  maximum: number,
+  message: string,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .transform(parse)
+    .pipe(z.number(message).min(minimum, message).max(maximum, message));
 }
 
 const positionSchema = z.object({
-  lat: createNumberSchema((text) => parseDegrees(text, 'NS'), -90, 90, 'Enter degrees from -90 to 90.'),
-  lng: createNumberSchema((text) => parseDegrees(text, 'EW'), -180, 180, 'Enter degrees from -180 to 180.'),
+  lat: createNumberSchema(
+    (text) => parseDegrees(text, 'NS'),
+    -90,
+    90,
+    'Enter degrees from -90 to 90.',
+  ),
+  lng: createNumberSchema(
+    (text) => parseDegrees(text, 'EW'),
+    -180,
+    180,
+    'Enter degrees from -180 to 180.',
+  ),
 });
 
 export const summitFormSchema = positionSchema.extend({
   name: createTextSchema(100, 'Enter the summit’s name.'),
-  altitudeM: createNumberSchema(parseAltitude, 1, MAX_ALTITUDE_M, 'Enter whole meters from 1 to 9,000.'),
+  altitudeM: createNumberSchema(
+    parseAltitude,
+    1,
+    MAX_ALTITUDE_M,
+    'Enter whole meters from 1 to 9,000.',
+  ),
   difficulty: z.enum(DIFFICULTIES, 'Choose a grade.'),
-  routeType: z.enum(['hike', 'exposed_hike', 'high_altitude_hike', 'mountaineering'], 'Choose a route type.'),
+  routeType: z.enum(
+    ['hike', 'exposed_hike', 'high_altitude_hike', 'mountaineering'],
+    'Choose a route type.',
+  ),
   region: createTextSchema(120, 'Enter the range and country.'),
   timeZone: createTextSchema(60),
   description: createTextSchema(2000),

@@ -15,15 +15,49 @@ interface FilterChipsProps {
   onOpenFilter: () => void;
 }
 
-export function FilterChips({ layers, onLayersChange, filter, onOpenFilter }: FilterChipsProps): ReactElement {
+export function FilterChips({
+  layers,
+  onLayersChange,
+  filter,
+  onOpenFilter,
+}: FilterChipsProps): ReactElement {
   const { formatAltitude } = useLengthFormatter();
-  const filterChipProps = { isFloating: true, role: 'button', trailingIcon: 'chevron-down', onPress: onOpenFilter } as const;
+  const filterChipProps = {
+    isFloating: true,
+    role: 'button',
+    trailingIcon: 'chevron-down',
+    onPress: onOpenFilter,
+  } as const;
   return (
     <ChipScroller>
-      <Chip isFloating label="Summits" icon="terrain" isSelected={layers.summits} onPress={() => { onLayersChange({ ...layers, summits: !layers.summits }); }} />
-      <Chip isFloating label="Guides" icon="hiking" isSelected={layers.guides} onPress={() => { onLayersChange({ ...layers, guides: !layers.guides }); }} />
-      <Chip {...filterChipProps} label={formatGradeFilter(filter)} isSelected={filter.difficulties.length > 0} />
-      <Chip {...filterChipProps} label={formatAltitudeFilter(filter, formatAltitude)} isSelected={hasAltitudeLimit(filter)} />
+      <Chip
+        isFloating
+        label="Summits"
+        icon="terrain"
+        isSelected={layers.summits}
+        onPress={() => {
+          onLayersChange({ ...layers, summits: !layers.summits });
+        }}
+      />
+      <Chip
+        isFloating
+        label="Guides"
+        icon="hiking"
+        isSelected={layers.guides}
+        onPress={() => {
+          onLayersChange({ ...layers, guides: !layers.guides });
+        }}
+      />
+      <Chip
+        {...filterChipProps}
+        label={formatGradeFilter(filter)}
+        isSelected={filter.difficulties.length > 0}
+      />
+      <Chip
+        {...filterChipProps}
+        label={formatAltitudeFilter(filter, formatAltitude)}
+        isSelected={hasAltitudeLimit(filter)}
+      />
     </ChipScroller>
   );
 }

@@ -39,7 +39,14 @@ export function FilterSheet({ isOpen, onClose, filter, onChange }: FilterSheetPr
       title="Filter summits"
       footer={
         <ButtonRow>
-          <Button label="Reset" variant="neutral" disabled={!isFilterActive(filter)} onPress={() => { onChange(EMPTY_FILTER); }} />
+          <Button
+            label="Reset"
+            variant="neutral"
+            disabled={!isFilterActive(filter)}
+            onPress={() => {
+              onChange(EMPTY_FILTER);
+            }}
+          />
           <Button label="Done" onPress={onClose} />
         </ButtonRow>
       }
@@ -50,7 +57,9 @@ export function FilterSheet({ isOpen, onClose, filter, onChange }: FilterSheetPr
         hint="From F, easy, to ED, extremely difficult."
         options={DIFFICULTY_OPTIONS}
         value={filter.difficulties}
-        onChange={(difficulties) => { onChange({ ...filter, difficulties }); }}
+        onChange={(difficulties) => {
+          onChange({ ...filter, difficulties });
+        }}
       />
       {LIMIT_FIELDS.map(({ limit, label }) => (
         <ChipGroup
@@ -58,7 +67,11 @@ export function FilterSheet({ isOpen, onClose, filter, onChange }: FilterSheetPr
           label={label}
           options={altitudeOptions}
           value={String(filter[limit] ?? NO_LIMIT)}
-          onChange={(value) => { onChange(setAltitudeLimit(filter, limit, value === NO_LIMIT ? undefined : Number(value))); }}
+          onChange={(value) => {
+            onChange(
+              setAltitudeLimit(filter, limit, value === NO_LIMIT ? undefined : Number(value)),
+            );
+          }}
         />
       ))}
     </Sheet>

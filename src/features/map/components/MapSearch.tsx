@@ -5,7 +5,16 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '@/api/errors';
-import { Button, EmptyState, GroupLabel, IconButton, ListGroup, Notice, SearchField, SkeletonList } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  GroupLabel,
+  IconButton,
+  ListGroup,
+  Notice,
+  SearchField,
+  SkeletonList,
+} from '@/components/ui';
 import { AccountButton } from '@/features/account';
 import { SummitRow, useSummitSearch, type Summit } from '@/features/summits';
 import { normalizeSearchText } from '@/lib/text';
@@ -29,7 +38,13 @@ interface MapSearchProps {
 }
 
 /** The box above the map. While it is open, its results cover the screen. */
-export function MapSearch({ isOpen, onOpenChange, onPlaceChange, onSelectSummit, onOpenFilter }: MapSearchProps): ReactElement {
+export function MapSearch({
+  isOpen,
+  onOpenChange,
+  onPlaceChange,
+  onSelectSummit,
+  onOpenFilter,
+}: MapSearchProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const queryClient = useQueryClient();
@@ -71,9 +86,13 @@ export function MapSearch({ isOpen, onOpenChange, onPlaceChange, onSelectSummit,
   async function submitSearch(): Promise<void> {
     if (!isSearchable(text)) return;
     // The results list reports a failure.
-    const [place] = await queryClient.fetchQuery({ ...createPlaceSearchQuery(text), networkMode: 'always' }).catch(() => []);
+    const [place] = await queryClient
+      .fetchQuery({ ...createPlaceSearchQuery(text), networkMode: 'always' })
+      .catch(() => []);
     const key = normalizeSearchText(text);
-    const hasSummitMatch = summits.data?.some(({ name }) => normalizeSearchText(name).startsWith(key));
+    const hasSummitMatch = summits.data?.some(({ name }) =>
+      normalizeSearchText(name).startsWith(key),
+    );
     if (place && (!hasSummitMatch || normalizeSearchText(place.name) === key)) selectPlace(place);
   }
 
@@ -86,23 +105,55 @@ export function MapSearch({ isOpen, onOpenChange, onPlaceChange, onSelectSummit,
           placeholder="Search a summit or place"
           value={text}
           onChangeText={changeText}
-          onFocus={() => { onOpenChange(true); }}
+          onFocus={() => {
+            onOpenChange(true);
+          }}
           onSubmitEditing={() => void submitSearch()}
-          trailing={!isOpen && <IconButton icon="options-outline" label="Filter summits" variant="plain" onPress={onOpenFilter} />}
+          trailing={
+            !isOpen && (
+              <IconButton
+                icon="options-outline"
+                label="Filter summits"
+                variant="plain"
+                onPress={onOpenFilter}
+              />
+            )
+          }
           style={styles.field}
         />
         {isOpen ? (
-          <Button label="Cancel" variant="text" size="small" onPress={() => { changeText(''); onOpenChange(false); }} />
+          <Button
+            label="Cancel"
+            variant="text"
+            size="small"
+            onPress={() => {
+              changeText('');
+              onOpenChange(false);
+            }}
+          />
         ) : (
           <AccountButton />
         )}
       </View>
       {isOpen && (
-        <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" contentContainerStyle={styles.results}>
+        <KeyboardAwareScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.results}
+        >
           {isSearchable(text) ? (
-            <SearchResults summits={summits} places={places} onSelectSummit={selectSummit} onSelectPlace={selectPlace} />
+            <SearchResults
+              summits={summits}
+              places={places}
+              onSelectSummit={selectSummit}
+              onSelectPlace={selectPlace}
+            />
           ) : (
-            <EmptyState isInline title="Where to next?" message="Find a summit by name, or a town to see the summits around it." />
+            <EmptyState
+              isInline
+              title="Where to next?"
+              message="Find a summit by name, or a town to see the summits around it."
+            />
           )}
         </KeyboardAwareScrollView>
       )}
@@ -117,18 +168,43 @@ interface SearchResultsProps {
   onSelectPlace: (place: Place) => void;
 }
 
-function SearchResults({ summits, places, onSelectSummit, onSelectPlace }: SearchResultsProps): ReactElement {
+function SearchResults({
+  summits,
+  places,
+  onSelectSummit,
+  onSelectPlace,
+}: SearchResultsProps): ReactElement {
   const styles = useStyles();
   const failedQuery = [places, summits].find(({ error }) => error);
   if (summits.data?.length === 0 && places.data?.length === 0) {
-    return <EmptyState isInline icon="search" title="Nothing found" message="Check the spelling, or try a larger town nearby." />;
+    return (
+      <EmptyState
+        isInline
+        icon="search"
+        title="Nothing found"
+        message="Check the spelling, or try a larger town nearby."
+      />
+    );
   }
   return (
     <>
       {places.isPaused ? (
-        <Notice tone="neutral" icon="cloud-offline-outline" message="Offline · only the summits on this phone can be found" style={styles.notice} />
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message="Offline · only the summits on this phone can be found"
+          style={styles.notice}
+        />
       ) : (
-        failedQuery && <Notice tone="danger" message={getErrorMessage(failedQuery.error)} actionLabel="Retry" onAction={failedQuery.refetch} style={styles.notice} />
+        failedQuery && (
+          <Notice
+            tone="danger"
+            message={getErrorMessage(failedQuery.error)}
+            actionLabel="Retry"
+            onAction={failedQuery.refetch}
+            style={styles.notice}
+          />
+        )
       )}
       {summits.data && summits.data.length > 0 && (
         <>
@@ -164,7 +240,14 @@ function SearchResults({ summits, places, onSelectSummit, onSelectPlace }: Searc
 const useStyles = createStyles(({ colors }) => ({
   container: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   open: { bottom: 0, backgroundColor: colors.background, pointerEvents: 'auto' },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, height: SEARCH_BAR_HEIGHT, paddingTop: spacing.sm, paddingHorizontal: spacing.margin },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    height: SEARCH_BAR_HEIGHT,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.margin,
+  },
   field: { flex: 1 },
   results: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
   notice: { marginTop: spacing.lg },

@@ -1,7 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text, Touchable } from '@/components/ui';
@@ -21,13 +26,21 @@ interface ResidentSheetProps {
 }
 
 /** A sheet that stays on screen. It is in the view tree, since a native one covers the tab bar. */
-export function ResidentSheet({ title, action, collapsedHeight, expandedHeight, children }: ResidentSheetProps): ReactElement {
+export function ResidentSheet({
+  title,
+  action,
+  collapsedHeight,
+  expandedHeight,
+  children,
+}: ResidentSheetProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   /** From 0, collapsed, to 1, expanded. */
   const expansion = useSharedValue(0);
   const travel = expandedHeight - collapsedHeight;
-  const heightStyle = useAnimatedStyle(() => ({ height: collapsedHeight + expansion.get() * travel }));
+  const heightStyle = useAnimatedStyle(() => ({
+    height: collapsedHeight + expansion.get() * travel,
+  }));
 
   useEffect(() => {
     expansion.set(withTiming(Number(isExpanded), TIMING));
@@ -49,8 +62,18 @@ export function ResidentSheet({ title, action, collapsedHeight, expandedHeight, 
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.grabber} />
-          <Touchable label={title} aria-expanded={isExpanded} feedback="opacity" style={styles.title} onPress={() => { setIsExpanded(!isExpanded); }}>
-            <Text variant="section" numberOfLines={1}>{title}</Text>
+          <Touchable
+            label={title}
+            aria-expanded={isExpanded}
+            feedback="opacity"
+            style={styles.title}
+            onPress={() => {
+              setIsExpanded(!isExpanded);
+            }}
+          >
+            <Text variant="section" numberOfLines={1}>
+              {title}
+            </Text>
           </Touchable>
           {action}
         </View>
@@ -62,13 +85,33 @@ export function ResidentSheet({ title, action, collapsedHeight, expandedHeight, 
 
 const useStyles = createStyles(({ colors }) => ({
   sheet: {
-    position: 'absolute', left: 0, right: 0, bottom: 0,
-    borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet,
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
     boxShadow: `0 -2px 14px ${colors.shadow}`,
   },
-  header: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.md, paddingLeft: spacing.margin + spacing.xs, paddingRight: spacing.xs },
-  grabber: { position: 'absolute', top: spacing.sm, left: '50%', width: 36, height: 5, marginLeft: -18, borderRadius: radius.pill, backgroundColor: colors.outline, opacity: 0.45 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: spacing.margin + spacing.xs,
+    paddingRight: spacing.xs,
+  },
+  grabber: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: '50%',
+    width: 36,
+    height: 5,
+    marginLeft: -18,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+    opacity: 0.45,
+  },
   title: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   body: { flex: 1 },
 }));

@@ -19,7 +19,9 @@ import { spacing } from '@/theme';
 export function formatSheetTitle(summits: Summit[] | undefined, isTruncated: boolean): string {
   if (!summits) return 'Summits here';
   if (summits.length === 0) return 'No summits here';
-  return isTruncated ? `${formatNumber(summits.length)}+ summits here` : `${formatCount(summits.length, 'summit')} here`;
+  return isTruncated
+    ? `${formatNumber(summits.length)}+ summits here`
+    : `${formatCount(summits.length, 'summit')} here`;
 }
 
 interface EmptyViewProps {
@@ -29,7 +31,10 @@ interface EmptyViewProps {
 }
 
 /** The list in the map's sheet. Its states are compact, to fit the collapsed sheet. */
-export function SummitsInView({ query, ...emptyViewProps }: EmptyViewProps & { query: QueryView<Summit[]> }): ReactElement {
+export function SummitsInView({
+  query,
+  ...emptyViewProps
+}: EmptyViewProps & { query: QueryView<Summit[]> }): ReactElement {
   const navigation = useNavigation();
   const { data: summits, error, isPaused, refetch } = query;
   const refreshProps = usePullToRefresh(refetch);
@@ -38,7 +43,14 @@ export function SummitsInView({ query, ...emptyViewProps }: EmptyViewProps & { q
     if (summits) return <EmptyView {...emptyViewProps} />;
     if (error) return null;
     if (!isPaused) return <SkeletonList rowCount={3} />;
-    return <ListRow position="only" title="Nothing saved for this area" subtitle="Its summits will load once you have a connection." leading={<IconTile icon="cloud-offline-outline" size={44} />} />;
+    return (
+      <ListRow
+        position="only"
+        title="Nothing saved for this area"
+        subtitle="Its summits will load once you have a connection."
+        leading={<IconTile icon="cloud-offline-outline" size={44} />}
+      />
+    );
   }
 
   return (
@@ -47,11 +59,27 @@ export function SummitsInView({ query, ...emptyViewProps }: EmptyViewProps & { q
       data={summits}
       keyExtractor={(summit) => summit.id}
       renderItem={({ item, index }) => (
-        <SummitRow summit={item} position={getRowPosition(index, summits?.length ?? 0)} onPress={({ id }) => { navigation.navigate('Summit', { summitId: id }); }} />
+        <SummitRow
+          summit={item}
+          position={getRowPosition(index, summits?.length ?? 0)}
+          onPress={({ id }) => {
+            navigation.navigate('Summit', { summitId: id });
+          }}
+        />
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={error && <Notice tone="danger" message={getErrorMessage(error)} actionLabel="Retry" onAction={refetch} style={styles.error} />}
+      ListHeaderComponent={
+        error && (
+          <Notice
+            tone="danger"
+            message={getErrorMessage(error)}
+            actionLabel="Retry"
+            onAction={refetch}
+            style={styles.error}
+          />
+        )
+      }
       ListEmptyComponent={renderEmptyList()}
     />
   );
@@ -64,22 +92,66 @@ function EmptyView({ onResetFilter, onShowCatalogCenter }: EmptyViewProps): Reac
 
   function describeState(): { title: string; message: string; action?: [string, () => void] } {
     if (center === null && isModerator) {
-      return { title: 'The catalog is empty', message: 'Add the first summits, and every climber sees them here.', action: ['Open the summit catalog', (): void => { navigation.navigate('SummitCatalog'); }] };
+      return {
+        title: 'The catalog is empty',
+        message: 'Add the first summits, and every climber sees them here.',
+        action: [
+          'Open the summit catalog',
+          (): void => {
+            navigation.navigate('SummitCatalog');
+          },
+        ],
+      };
     }
     if (center === null) {
-      return { title: 'Summits are on their way', message: 'Moderators are filling the catalog. Meanwhile, get your gear ready.', action: ['Open your gear', (): void => { navigation.navigate('Tabs', { screen: 'Gear' }); }] };
+      return {
+        title: 'Summits are on their way',
+        message: 'Moderators are filling the catalog. Meanwhile, get your gear ready.',
+        action: [
+          'Open your gear',
+          (): void => {
+            navigation.navigate('Tabs', { screen: 'Gear' });
+          },
+        ],
+      };
     }
     if (onResetFilter) {
-      return { title: 'Nothing matches your filters', message: 'Widen them, or move the map.', action: ['Reset filters', onResetFilter] };
+      return {
+        title: 'Nothing matches your filters',
+        message: 'Widen them, or move the map.',
+        action: ['Reset filters', onResetFilter],
+      };
     }
-    return { title: 'Try a wider view', message: 'Zoom out, or search for a summit or a place.', action: center && ['Show me summits', (): void => { onShowCatalogCenter(center); }] };
+    return {
+      title: 'Try a wider view',
+      message: 'Zoom out, or search for a summit or a place.',
+      action: center && [
+        'Show me summits',
+        (): void => {
+          onShowCatalogCenter(center);
+        },
+      ],
+    };
   }
 
   const { title, message, action } = describeState();
   return (
     <>
-      <ListRow position="only" title={title} subtitle={message} leading={<SummitArtwork id={title} palette="day" size={56} />} />
-      {action && <Button label={action[0]} variant="secondary" size="medium" onPress={action[1]} style={styles.action} />}
+      <ListRow
+        position="only"
+        title={title}
+        subtitle={message}
+        leading={<SummitArtwork id={title} palette="day" size={56} />}
+      />
+      {action && (
+        <Button
+          label={action[0]}
+          variant="secondary"
+          size="medium"
+          onPress={action[1]}
+          style={styles.action}
+        />
+      )}
     </>
   );
 }

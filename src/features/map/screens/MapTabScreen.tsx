@@ -52,16 +52,28 @@ function MapExplorer(): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const [screenHeight, setScreenHeight] = useState(windowHeight);
   const searchBottom = useSafeAreaInsets().top + SEARCH_BAR_HEIGHT;
-  const insets = { top: searchBottom + sizes.touchTarget, bottom: Math.round(windowHeight * COLLAPSED_SHEET_SHARE) };
+  const insets = {
+    top: searchBottom + sizes.touchTarget,
+    bottom: Math.round(windowHeight * COLLAPSED_SHEET_SHARE),
+  };
 
   const summitMarkers = useMemo(
     () =>
       loadedSummits.map<SummitMarker>(({ id, name, altitudeM, difficulty, lat, lng }) => ({
-        id, label: name, altitudeLabel: formatAltitude(altitudeM), altitudeM, difficulty, lat, lng,
+        id,
+        label: name,
+        altitudeLabel: formatAltitude(altitudeM),
+        altitudeM,
+        difficulty,
+        lat,
+        lng,
       })),
     [loadedSummits, formatAltitude],
   );
-  const placeMarker = useMemo(() => (place ? { lat: place.lat, lng: place.lng, label: place.name } : undefined), [place]);
+  const placeMarker = useMemo(
+    () => (place ? { lat: place.lat, lng: place.lng, label: place.name } : undefined),
+    [place],
+  );
 
   function openSummit(summitId: string): void {
     navigation.navigate('Summit', { summitId });
@@ -72,41 +84,90 @@ function MapExplorer(): ReactElement {
   }
 
   return (
-    <View style={styles.screen} onLayout={({ nativeEvent }) => { setScreenHeight(nativeEvent.layout.height); }}>
-        {camera && (
-          <map.View
-            label="Map of summits and guides"
-            camera={camera}
-            insets={insets}
-            summits={layers.summits ? summitMarkers : undefined}
-            place={placeMarker}
-            userPosition={userPosition ?? undefined}
-            onBoundsChange={setBounds}
-            onSummitPress={openSummit}
-            onGuidePress={(guideId) => { navigation.navigate('Guide', { guideId }); }}
-            onBasemapChange={setIsBasemapAvailable}
-          />
-        )}
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => {
+        setScreenHeight(nativeEvent.layout.height);
+      }}
+    >
+      {camera && (
+        <map.View
+          label="Map of summits and guides"
+          camera={camera}
+          insets={insets}
+          summits={layers.summits ? summitMarkers : undefined}
+          place={placeMarker}
+          userPosition={userPosition ?? undefined}
+          onBoundsChange={setBounds}
+          onSummitPress={openSummit}
+          onGuidePress={(guideId) => {
+            navigation.navigate('Guide', { guideId });
+          }}
+          onBasemapChange={setIsBasemapAvailable}
+        />
+      )}
       <View style={[styles.overlay, { paddingTop: searchBottom }, isSearchOpen && styles.hidden]}>
-        <FilterChips layers={layers} onLayersChange={setLayers} filter={filter} onOpenFilter={openFilter} />
+        <FilterChips
+          layers={layers}
+          onLayersChange={setLayers}
+          filter={filter}
+          onOpenFilter={openFilter}
+        />
         <View style={styles.notices}>
           <SyncNotice />
-          {!isBasemapAvailable && <Notice tone="warning" icon="map-outline" message="The map background didn’t load. Pins and search still work." style={styles.notice} />}
+          {!isBasemapAvailable && (
+            <Notice
+              tone="warning"
+              icon="map-outline"
+              message="The map background didn’t load. Pins and search still work."
+              style={styles.notice}
+            />
+          )}
         </View>
         <View style={[styles.buttons, { bottom: insets.bottom + spacing.md }]}>
-          <IconButton icon="sparkles-outline" label="Ask the assistant" variant="floating" onPress={() => { navigation.navigate('Assistant'); }} />
-          <IconButton icon={userPosition ? 'navigate' : 'navigate-outline'} label="Near me" variant="floating" disabled={isLocating} onPress={() => locateUser(place)} />
+          <IconButton
+            icon="sparkles-outline"
+            label="Ask the assistant"
+            variant="floating"
+            onPress={() => {
+              navigation.navigate('Assistant');
+            }}
+          />
+          <IconButton
+            icon={userPosition ? 'navigate' : 'navigate-outline'}
+            label="Near me"
+            variant="floating"
+            disabled={isLocating}
+            onPress={() => locateUser(place)}
+          />
         </View>
         <ResidentSheet
           title={formatSheetTitle(inView.data, isTruncated)}
-          action={<Button label="Guides nearby" variant="text" size="small" onPress={() => { navigation.navigate('Guides'); }} />}
+          action={
+            <Button
+              label="Guides nearby"
+              variant="text"
+              size="small"
+              onPress={() => {
+                navigation.navigate('Guides');
+              }}
+            />
+          }
           collapsedHeight={insets.bottom}
           expandedHeight={screenHeight - insets.top - spacing.xs}
         >
           <SummitsInView
             query={inView}
-            onResetFilter={isFilterActive(filter) ? (): void => { setFilter(EMPTY_FILTER); } : undefined}
-            onShowCatalogCenter={(center) => { moveCamera(center, ZOOM_LEVELS.range); }}
+            onResetFilter={
+              isFilterActive(filter)
+                ? (): void => {
+                    setFilter(EMPTY_FILTER);
+                  }
+                : undefined
+            }
+            onShowCatalogCenter={(center) => {
+              moveCamera(center, ZOOM_LEVELS.range);
+            }}
           />
         </ResidentSheet>
       </View>
@@ -123,7 +184,14 @@ function MapExplorer(): ReactElement {
         }}
         onOpenFilter={openFilter}
       />
-      <FilterSheet isOpen={isFilterOpen} onClose={() => { setIsFilterOpen(false); }} filter={filter} onChange={setFilter} />
+      <FilterSheet
+        isOpen={isFilterOpen}
+        onClose={() => {
+          setIsFilterOpen(false);
+        }}
+        filter={filter}
+        onChange={setFilter}
+      />
     </View>
   );
 }

@@ -4,12 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { GradeBadge } from '@/components/shared';
 import { IconTile, ListGroup, ListRow, Sheet, Text } from '@/components/ui';
 
-import { DIFFICULTIES, GRADE_DESCRIPTIONS, ROUTE_TYPE_DESCRIPTIONS, ROUTE_TYPE_LABELS } from '../grades';
+import {
+  DIFFICULTIES,
+  GRADE_DESCRIPTIONS,
+  ROUTE_TYPE_DESCRIPTIONS,
+  ROUTE_TYPE_LABELS,
+} from '../grades';
 import type { Difficulty, Summit } from '../types';
 
 const LEADING_SIZE = 38;
 
-function GradeRow({ difficulty, onPress }: { difficulty: Difficulty; onPress?: () => void }): ReactElement {
+function GradeRow({
+  difficulty,
+  onPress,
+}: {
+  difficulty: Difficulty;
+  onPress?: () => void;
+}): ReactElement {
   const { name, meaning } = GRADE_DESCRIPTIONS[difficulty];
   return (
     <ListRow
@@ -33,16 +44,34 @@ export function GradeCard({ summit: { difficulty, routeType } }: { summit: Summi
   return (
     <>
       <ListGroup>
-        <GradeRow difficulty={difficulty} onPress={() => { setIsScaleOpen(true); }} />
+        <GradeRow
+          difficulty={difficulty}
+          onPress={() => {
+            setIsScaleOpen(true);
+          }}
+        />
         <ListRow
           title={ROUTE_TYPE_LABELS[routeType]}
           subtitle={ROUTE_TYPE_DESCRIPTIONS[routeType]}
-          leading={<IconTile icon={routeType === 'mountaineering' ? 'terrain' : 'hiking'} tone="accent" size={LEADING_SIZE} />}
+          leading={
+            <IconTile
+              icon={routeType === 'mountaineering' ? 'terrain' : 'hiking'}
+              tone="accent"
+              size={LEADING_SIZE}
+            />
+          }
         />
       </ListGroup>
-      <Sheet isOpen={isScaleOpen} onClose={() => { setIsScaleOpen(false); }} title="Alpine grades">
+      <Sheet
+        isOpen={isScaleOpen}
+        onClose={() => {
+          setIsScaleOpen(false);
+        }}
+        title="Alpine grades"
+      >
         <Text color="textSecondary">
-          A grade rates the whole normal route in good conditions. Snow, ice and weather can make any route harder.
+          A grade rates the whole normal route in good conditions. Snow, ice and weather can make
+          any route harder.
         </Text>
         <ListGroup>
           {DIFFICULTIES.map((grade) => (

@@ -8,7 +8,11 @@ export function ModeratorGuard({ children }: { children: ReactNode }): ReactNode
   if (useCurrentUser().role === 'moderator') return children;
   return (
     <Screen header={<StackHeader />}>
-      <EmptyState icon="lock-closed-outline" title="For moderators" message="Only moderators can add and edit summits." />
+      <EmptyState
+        icon="lock-closed-outline"
+        title="For moderators"
+        message="Only moderators can add and edit summits."
+      />
     </Screen>
   );
 }

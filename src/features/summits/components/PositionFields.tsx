@@ -43,15 +43,33 @@ export function PositionFields({ form, summit }: PositionFieldsProps): ReactElem
   return (
     <>
       <View style={styles.row}>
-        <FormTextField control={control} name="lat" label="Latitude" placeholder="45.9764" keyboardType={DEGREES_KEYBOARD} isFigure style={styles.column} />
-        <FormTextField control={control} name="lng" label="Longitude" placeholder="7.6586" keyboardType={DEGREES_KEYBOARD} isFigure style={styles.column} />
+        <FormTextField
+          control={control}
+          name="lat"
+          label="Latitude"
+          placeholder="45.9764"
+          keyboardType={DEGREES_KEYBOARD}
+          isFigure
+          style={styles.column}
+        />
+        <FormTextField
+          control={control}
+          name="lng"
+          label="Longitude"
+          placeholder="7.6586"
+          keyboardType={DEGREES_KEYBOARD}
+          isFigure
+          style={styles.column}
+        />
       </View>
       {position ? (
         <MiniMap {...position} difficulty={difficulty} label="Map preview" height={MAP_HEIGHT} />
       ) : (
         <View style={styles.emptyPreview}>
           <Icon name="map-outline" size={26} color="textSecondary" />
-          <Text variant="secondary" align="center">Enter the position to see it on the map.</Text>
+          <Text variant="secondary" align="center">
+            Enter the position to see it on the map.
+          </Text>
         </View>
       )}
       {duplicate && (
@@ -77,5 +95,13 @@ export function PositionFields({ form, summit }: PositionFieldsProps): ReactElem
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.gap },
   column: { flex: 1 },
-  emptyPreview: { height: MAP_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.fill },
+  emptyPreview: {
+    height: MAP_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.fill,
+  },
 }));

@@ -3,7 +3,17 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
-import { Button, EmptyState, getRowPosition, IconButton, Screen, SearchField, SegmentedControl, Spinner, StackHeader } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  getRowPosition,
+  IconButton,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  Spinner,
+  StackHeader,
+} from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
@@ -36,10 +46,24 @@ function SummitCatalog({ navigation }: RootScreenProps<'SummitCatalog'>): ReactE
 
   function renderEmptyState(): ReactElement {
     if (text.trim() !== '') {
-      return <EmptyState isInline icon="search" title="No summit found" message="Check the spelling, or try a part of the name." />;
+      return (
+        <EmptyState
+          isInline
+          icon="search"
+          title="No summit found"
+          message="Check the spelling, or try a part of the name."
+        />
+      );
     }
     if (segment === 'archived') {
-      return <EmptyState isInline icon="archive-outline" title="Nothing archived" message="A removed summit is kept here if an outing, post or booking uses it." />;
+      return (
+        <EmptyState
+          isInline
+          icon="archive-outline"
+          title="Nothing archived"
+          message="A removed summit is kept here if an outing, post or booking uses it."
+        />
+      );
     }
     return (
       <EmptyState
@@ -52,18 +76,38 @@ function SummitCatalog({ navigation }: RootScreenProps<'SummitCatalog'>): ReactE
   }
 
   return (
-    <Screen header={<StackHeader title="Summit catalog" actions={<IconButton icon="add" label="Add summit" variant="primary" onPress={addSummit} />} />}>
+    <Screen
+      header={
+        <StackHeader
+          title="Summit catalog"
+          actions={
+            <IconButton icon="add" label="Add summit" variant="primary" onPress={addSummit} />
+          }
+        />
+      }
+    >
       <SyncNotice />
       <View style={styles.controls}>
         <SearchField placeholder="Search summits" value={text} onChangeText={setText} />
-        <SegmentedControl label="Summits" options={SEGMENTS} value={segment} onChange={setSegment} />
+        <SegmentedControl
+          label="Summits"
+          options={SEGMENTS}
+          value={segment}
+          onChange={setSegment}
+        />
       </View>
       <FlashList
         {...refreshProps}
         data={summits}
         keyExtractor={(summit) => summit.id}
         renderItem={({ item, index }) => (
-          <SummitRow summit={item} position={getRowPosition(index, summits.length)} onPress={({ id }) => { navigation.navigate('SummitEditor', { summitId: id }); }} />
+          <SummitRow
+            summit={item}
+            position={getRowPosition(index, summits.length)}
+            onPress={({ id }) => {
+              navigation.navigate('SummitEditor', { summitId: id });
+            }}
+          />
         )}
         onEndReached={search.loadNextPage}
         keyboardShouldPersistTaps="handled"

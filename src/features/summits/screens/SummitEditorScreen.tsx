@@ -5,7 +5,18 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { QueryBoundary, showErrorToast, SubmitErrorNotice } from '@/components/query';
-import { Button, ChipGroup, FormScreen, FormTextField, Notice, Screen, showToast, StackHeader, useConfirm, useDiscardGuard } from '@/components/ui';
+import {
+  Button,
+  ChipGroup,
+  FormScreen,
+  FormTextField,
+  Notice,
+  Screen,
+  showToast,
+  StackHeader,
+  useConfirm,
+  useDiscardGuard,
+} from '@/components/ui';
 import { getChangedFields, setSubmitError } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { createOptions } from '@/lib/labels';
@@ -16,7 +27,12 @@ import { createSummit, createSummitQuery, removeSummit, updateSummit } from '../
 import { ModeratorGuard } from '../components/ModeratorGuard';
 import { PositionFields } from '../components/PositionFields';
 import { DIFFICULTY_OPTIONS, GRADE_DESCRIPTIONS, ROUTE_TYPE_LABELS } from '../grades';
-import { createFormValues, summitFormSchema, type SummitFormInput, type SummitFormOutput } from '../summitForm';
+import {
+  createFormValues,
+  summitFormSchema,
+  type SummitFormInput,
+  type SummitFormOutput,
+} from '../summitForm';
 import type { Summit } from '../types';
 
 const ROUTE_TYPE_OPTIONS = createOptions(ROUTE_TYPE_LABELS);
@@ -62,7 +78,11 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
     const values = { ...fields, timeZone: timeZone || undefined };
     try {
       if (!summit) await createSummit(queryClient, { id: newSummitId, ...values });
-      else await updateSummit(queryClient, summit.id, { ...getChangedFields(summit, values), ...(summit.isArchived && { isArchived: false }) });
+      else
+        await updateSummit(queryClient, summit.id, {
+          ...getChangedFields(summit, values),
+          ...(summit.isArchived && { isArchived: false }),
+        });
       closeEditor(`${values.name} saved`);
     } catch (error) {
       setSubmitError(form, error);
@@ -80,7 +100,8 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
   async function confirmRemoval(removedSummit: Summit): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${removedSummit.name}?`,
-      message: 'It leaves the map. If an outing, post or booking uses it, it is archived and those keep it. Otherwise it is deleted.',
+      message:
+        'It leaves the map. If an outing, post or booking uses it, it is archived and those keep it. Otherwise it is deleted.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
@@ -93,33 +114,88 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
       footer={
         <>
           <SubmitErrorNotice control={control} />
-          <Button label={summit?.isArchived ? 'Save and restore' : 'Save summit'} isLoading={formState.isSubmitting} disabled={!isOnline} onPress={saveSummit} />
+          <Button
+            label={summit?.isArchived ? 'Save and restore' : 'Save summit'}
+            isLoading={formState.isSubmitting}
+            disabled={!isOnline}
+            onPress={saveSummit}
+          />
         </>
       }
     >
-      {!isOnline && <Notice tone="neutral" icon="cloud-offline-outline" message="Saving a summit needs a connection." />}
-      {summit?.isArchived && <Notice tone="warning" icon="archive-outline" message="This summit is archived. Saving puts it back on the map." />}
+      {!isOnline && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message="Saving a summit needs a connection."
+        />
+      )}
+      {summit?.isArchived && (
+        <Notice
+          tone="warning"
+          icon="archive-outline"
+          message="This summit is archived. Saving puts it back on the map."
+        />
+      )}
       <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
-      <FormTextField control={control} name="region" label="Region" placeholder="Pennine Alps, Switzerland" autoCapitalize="words" />
-      <FormTextField control={control} name="altitudeM" label="Altitude in meters" keyboardType="number-pad" isFigure />
+      <FormTextField
+        control={control}
+        name="region"
+        label="Region"
+        placeholder="Pennine Alps, Switzerland"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="altitudeM"
+        label="Altitude in meters"
+        keyboardType="number-pad"
+        isFigure
+      />
       <PositionFields form={form} summit={summit} />
       <Controller
         control={control}
         name="difficulty"
         render={({ field: { value, onChange }, fieldState }) => (
-          <ChipGroup label="Grade of the normal route" options={DIFFICULTY_OPTIONS} value={value} onChange={onChange} hint={value && GRADE_DESCRIPTIONS[value].meaning} error={fieldState.error?.message} />
+          <ChipGroup
+            label="Grade of the normal route"
+            options={DIFFICULTY_OPTIONS}
+            value={value}
+            onChange={onChange}
+            hint={value && GRADE_DESCRIPTIONS[value].meaning}
+            error={fieldState.error?.message}
+          />
         )}
       />
       <Controller
         control={control}
         name="routeType"
         render={({ field: { value, onChange }, fieldState }) => (
-          <ChipGroup label="Route type" options={ROUTE_TYPE_OPTIONS} value={value} onChange={onChange} error={fieldState.error?.message} />
+          <ChipGroup
+            label="Route type"
+            options={ROUTE_TYPE_OPTIONS}
+            value={value}
+            onChange={onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
-      <FormTextField control={control} name="description" label="Description" placeholder="The normal route, huts and hazards" multiline characterLimit={2000} />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="The normal route, huts and hazards"
+        multiline
+        characterLimit={2000}
+      />
       {summit && !summit.isArchived && (
-        <Button label="Remove summit" variant="dangerSecondary" isLoading={removal.isPending} disabled={!isOnline} onPress={() => confirmRemoval(summit)} />
+        <Button
+          label="Remove summit"
+          variant="dangerSecondary"
+          isLoading={removal.isPending}
+          disabled={!isOnline}
+          onPress={() => confirmRemoval(summit)}
+        />
       )}
     </FormScreen>
   );

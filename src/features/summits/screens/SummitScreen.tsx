@@ -5,7 +5,18 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
 import { GradeBadge, SummitArtwork } from '@/components/shared';
-import { Button, GroupLabel, HeroHeader, IconButton, Notice, Screen, Skeleton, StackHeader, StatColumn, Text } from '@/components/ui';
+import {
+  Button,
+  GroupLabel,
+  HeroHeader,
+  IconButton,
+  Notice,
+  Screen,
+  Skeleton,
+  StackHeader,
+  StatColumn,
+  Text,
+} from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { MiniMap } from '@/features/map';
 import { SummitOutings } from '@/features/outings';
@@ -24,7 +35,12 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
   const { summitId } = route.params;
   const query = useSummit(summitId);
   const queryClient = useQueryClient();
-  const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active', predicate: ({ queryKey }) => queryKey.includes(summitId) }));
+  const refreshProps = usePullToRefresh(() =>
+    queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ queryKey }) => queryKey.includes(summitId),
+    }),
+  );
   const { formatAltitude } = useLengthFormatter();
   const isModerator = useCurrentUser().role === 'moderator';
   const summit = query.data;
@@ -32,7 +48,9 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
   if (!summit || isNotFoundError(query.error)) {
     return (
       <Screen header={<StackHeader />}>
-        <QueryBoundary query={query} skeleton={<SummitSkeleton />}>{() => null}</QueryBoundary>
+        <QueryBoundary query={query} skeleton={<SummitSkeleton />}>
+          {() => null}
+        </QueryBoundary>
       </Screen>
     );
   }
@@ -44,33 +62,81 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
   return (
     <Screen
       isFullBleed
-      footer={!isArchived && <Button label="Plan outing here" onPress={() => { navigation.navigate('OutingEditor', { summitId }); }} />}
+      footer={
+        !isArchived && (
+          <Button
+            label="Plan outing here"
+            onPress={() => {
+              navigation.navigate('OutingEditor', { summitId });
+            }}
+          />
+        )
+      }
     >
-      <ScrollView refreshControl={<RefreshControl {...refreshProps} />} contentContainerStyle={styles.scroll}>
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        contentContainerStyle={styles.scroll}
+      >
         <HeroHeader
           height={HERO_HEIGHT}
           artwork={<SummitArtwork id={summitId} difficulty={difficulty} altitudeM={altitudeM} />}
           actions={
             <>
-              {isModerator && <IconButton icon="pencil-outline" label="Edit summit" onPress={() => { navigation.navigate('SummitEditor', { summitId }); }} />}
-              <IconButton icon="sparkles-outline" label="Open the assistant" onPress={openAssistant} />
+              {isModerator && (
+                <IconButton
+                  icon="pencil-outline"
+                  label="Edit summit"
+                  onPress={() => {
+                    navigation.navigate('SummitEditor', { summitId });
+                  }}
+                />
+              )}
+              <IconButton
+                icon="sparkles-outline"
+                label="Open the assistant"
+                onPress={openAssistant}
+              />
             </>
           }
         />
         <View style={styles.heading}>
-          <Text variant="heading" role="heading">{name}</Text>
+          <Text variant="heading" role="heading">
+            {name}
+          </Text>
           <Text color="textSecondary">{region}</Text>
           <View style={styles.stats}>
             <StatColumn label="Altitude" value={formatAltitude(altitudeM)} />
             <StatColumn label="Grade" value={<GradeBadge difficulty={difficulty} />} />
-            <StatColumn label="Position" value={formatCoordinates(summit)} style={styles.position} />
+            <StatColumn
+              label="Position"
+              value={formatCoordinates(summit)}
+              style={styles.position}
+            />
           </View>
         </View>
         <SyncNotice />
         <View style={styles.body}>
-          {isArchived && <Notice tone="warning" icon="archive-outline" message="This summit is no longer listed, so new outings can’t be planned here." />}
-          <MiniMap lat={lat} lng={lng} difficulty={difficulty} label={`Map of ${name}`} height={MAP_HEIGHT} />
-          <Button label="Ask assistant about this summit" variant="secondary" size="medium" icon="sparkles-outline" onPress={openAssistant} />
+          {isArchived && (
+            <Notice
+              tone="warning"
+              icon="archive-outline"
+              message="This summit is no longer listed, so new outings can’t be planned here."
+            />
+          )}
+          <MiniMap
+            lat={lat}
+            lng={lng}
+            difficulty={difficulty}
+            label={`Map of ${name}`}
+            height={MAP_HEIGHT}
+          />
+          <Button
+            label="Ask assistant about this summit"
+            variant="secondary"
+            size="medium"
+            icon="sparkles-outline"
+            onPress={openAssistant}
+          />
           <View>
             <GroupLabel label="Normal route" style={styles.routeLabel} />
             {description !== '' && <Text style={styles.description}>{description}</Text>}
