@@ -3,15 +3,9 @@ package main
 import (
 	"context"
 	_ "embed"
-	"encoding/csv"
-	"errors"
 	"fmt"
-	"strconv"
 	"strings"
 
-	"github.com/google/uuid"
-
-	"firnline/internal/api"
 	"firnline/internal/summits"
 )
 
@@ -22,31 +16,14 @@ import (
 var summitsCSV string
 
 func (s *seeder) seedSummits(ctx context.Context) error {
-	records, err := csv.NewReader(strings.NewReader(summitsCSV)).ReadAll()
+	catalog, rowErrors, err := summits.ParseCSV(strings.NewReader(summitsCSV))
 	if err != nil {
 		return fmt.Errorf("read summits.csv: %w", err)
 	}
-	var catalog []summits.Summit
-	for _, record := range records[1:] {
-		altitudeM, altitudeError := strconv.Atoi(record[1])
-		lat, latError := strconv.ParseFloat(record[3], 64)
-		lng, lngError := strconv.ParseFloat(record[4], 64)
-		if err := errors.Join(altitudeError, latError, lngError); err != nil {
-			return fmt.Errorf("parse summit %q: %w", record[0], err)
-		}
-		summit := summits.Summit{
-			ID:          uuid.New(),
-			Name:        record[0],
-			AltitudeM:   altitudeM,
-			Difficulty:  api.Difficulty(record[2]),
-			Lat:         lat,
-			Lng:         lng,
-			Region:      record[5],
-			TimeZone:    record[6],
-			RouteType:   api.RouteType(record[7]),
-			Description: record[8],
-		}
-		catalog = append(catalog, summit)
+	if len(rowErrors) > 0 {
+		return fmt.Errorf("read summits.csv: %w", rowErrors[0])
+	}
+	for _, summit := range catalog {
 		s.summits[summit.Name] = summit
 	}
 	return s.app.DB.WithContext(ctx).Create(&catalog).Error

@@ -6,19 +6,24 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"io"
 	"os"
 	"os/signal"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"gorm.io/gorm"
 
+	"firnline/internal/clock"
 	"firnline/internal/database"
 )
 
 const usage = `usage: firnline COMMAND
 
-  serve      answer API requests
-  migrate    apply pending database migrations`
+  serve                   answer API requests
+  migrate                 apply pending database migrations
+  import-summits FILE     add the summits of a CSV file to the catalog
+  grant-moderator EMAIL   make an existing account a moderator`
 
 func main() {
 	if err := run(os.Args[1:]); err != nil {
@@ -38,6 +43,10 @@ func run(arguments []string) error {
 		return serve(ctx)
 	case "migrate":
 		return migrate(ctx)
+	case "import-summits":
+		return runDatabaseCommand(ctx, importSummits, arguments[1:])
+	case "grant-moderator":
+		return runDatabaseCommand(ctx, grantModerator, arguments[1:])
 	default:
 		return errors.New(usage)
 	}
@@ -59,4 +68,21 @@ func migrate(ctx context.Context) error {
 	}
 	defer pool.Close()
 	return database.Migrate(ctx, pool)
+}
+
+// runDatabaseCommand runs a command that takes one argument.
+func runDatabaseCommand(ctx context.Context, command func(context.Context, *gorm.DB, string, io.Writer) error, arguments []string) error {
+	if len(arguments) != 1 {
+		return errors.New(usage)
+	}
+	pool, err := connectDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	db, err := database.NewGORM(pool, clock.System{})
+	if err != nil {
+		return err
+	}
+	return command(ctx, db, arguments[0], os.Stdout)
 }

@@ -20,7 +20,9 @@ const (
 // A score is a place's prominence plus these terms, so 1 point equals ten times the population.
 const (
 	prefixPenalty = 3
-	typoPenalty   = 4
+	// omissionPenalty is for an omitted letter or two swapped ones, which are likelier than any one wrong letter.
+	omissionPenalty    = 4
+	wrongLetterPenalty = 5
 )
 
 var kindPenalties = [...]float64{primaryName: 0, alternateName: 0.5, partialName: 0.7}
@@ -62,9 +64,7 @@ func (g *gazetteer) findResults(key, areaKey string) []result {
 	s := search{gazetteer: g, areaKey: areaKey}
 	s.addMatches(key, 0)
 	if !s.hasExactMatch && len(key) >= minTypoKeyLength && len(key) <= maxTypoKeyLength {
-		for _, correctedKey := range listCorrections(key) {
-			s.addMatches(correctedKey, typoPenalty)
-		}
+		s.addTypoMatches(key)
 	}
 	return s.results
 }
@@ -103,18 +103,17 @@ func (s *search) addResult(candidate result) {
 	s.results = s.results[:min(len(s.results), maxResultCount)]
 }
 
-// listCorrections returns the keys one deletion, substitution, insertion or transposition away from key.
-func listCorrections(key string) []string {
-	var corrections []string
+// addTypoMatches adds the matches of each key that is one edit away from key.
+func (s *search) addTypoMatches(key string) {
 	for index := range len(key) {
 		before, after := key[:index], key[index+1:]
-		corrections = append(corrections, before+after)
+		s.addMatches(before+after, wrongLetterPenalty)
 		if after != "" {
-			corrections = append(corrections, before+after[:1]+key[index:index+1]+after[1:])
+			s.addMatches(before+after[:1]+key[index:index+1]+after[1:], omissionPenalty)
 		}
 		for letter := 'a'; letter <= 'z'; letter++ {
-			corrections = append(corrections, before+string(letter)+after, before+string(letter)+key[index:])
+			s.addMatches(before+string(letter)+after, wrongLetterPenalty)
+			s.addMatches(before+string(letter)+key[index:], omissionPenalty)
 		}
 	}
-	return corrections
 }

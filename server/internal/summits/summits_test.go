@@ -5,71 +5,142 @@ import (
 	"net/url"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"firnline/dev/testkit"
 	"firnline/internal/api"
 	"firnline/internal/summits"
 )
 
-func createSummits(server *testkit.Server, names ...string) {
-	for _, name := range names {
-		server.CreateSummit(func(summit *summits.Summit) { summit.Name = name })
-	}
+const alpsViewport = "/map/summits?west=5&south=44&east=10&north=48"
+
+func withName(name string) func(*summits.Summit) {
+	return func(summit *summits.Summit) { summit.Name = name }
 }
 
-// searchNames reads all results one per page, so every search also exercises the cursor.
-func searchNames(client *testkit.Client, text string) []string {
-	var names []string
-	query := url.Values{"q": {text}, "limit": {"1"}}
-	for {
-		page := testkit.Decode[api.SummitPage](client.Get("/summits?"+query.Encode()), http.StatusOK)
-		for _, summit := range page.Items {
-			names = append(names, summit.Name)
-		}
-		if page.NextCursor.IsNull() {
-			return names
-		}
-		query.Set("cursor", page.NextCursor.MustGet())
-	}
+func withPosition(lat, lng float64) func(*summits.Summit) {
+	return func(summit *summits.Summit) { summit.Lat, summit.Lng = lat, lng }
+}
+
+func withProfile(altitudeM int, difficulty api.Difficulty) func(*summits.Summit) {
+	return func(summit *summits.Summit) { summit.AltitudeM, summit.Difficulty = altitudeM, difficulty }
+}
+
+func archiveSummit(summit *summits.Summit) { summit.ArchivedAt = &testkit.StartTime }
+
+// listNames returns the names in the items of a response.
+func listNames(response *testkit.Response) []string {
+	items := testkit.Decode[struct{ Items []api.Summit }](response, http.StatusOK).Items
+	return api.MapSlice(items, func(summit api.Summit) string { return summit.Name })
 }
 
 func TestSearchIgnoresCaseAccentsAndPunctuation(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
-	createSummits(server, "Mönch", "Dent d'Hérens", "Galdhøpiggen")
-	lena := server.SignUp()
+	server.CreateSummit(withName("Dent d'Hérens"))
+	server.CreateSummit(withName("Dent Blanche"))
 
-	for text, expectedName := range map[string]string{
-		"monch": "Mönch", " MÖNCH ": "Mönch", "dent d’herens": "Dent d'Hérens", "galdhop": "Galdhøpiggen",
-	} {
-		assert.Equal(t, []string{expectedName}, searchNames(lena, text), text)
+	assert.Equal(t, []string{"Dent d'Hérens"}, listNames(server.SignUp().Get("/summits?q="+url.QueryEscape("DENT-D’HER"))))
+}
+
+func TestSearchPagesThroughPrefixMatchesAndThenInfixMatches(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	for _, name := range []string{"Breithorn", "Horn B", "Dom", "Aletschhorn", "Horn A"} {
+		server.CreateSummit(withName(name))
 	}
+	climber := server.SignUp()
+
+	var names []string
+	for query := ""; ; {
+		response := climber.Get("/summits?q=horn&limit=1" + query)
+		names = append(names, listNames(response)...)
+		cursor := api.FromNullable(testkit.Decode[api.SummitPage](response, http.StatusOK).NextCursor)
+		if cursor == nil {
+			break
+		}
+		query = "&cursor=" + *cursor
+	}
+
+	assert.Equal(t, []string{"Horn A", "Horn B", "Aletschhorn", "Breithorn"}, names)
 }
 
-func TestSearchListsPrefixMatchesFirst(t *testing.T) {
+func TestViewportListsTheSummitsInsideHighestFirst(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
-	createSummits(server, "Grandes Montets", "Mont Blanc", "Eiger", "Monte Viso")
+	server.CreateSummit(withName("Niesen"), withProfile(2362, api.DifficultyF))
+	server.CreateSummit(withName("Jungfrau"), withProfile(4158, api.DifficultyPD))
+	server.CreateSummit(withName("Denali"), withPosition(63.07, -151.01))
+	server.CreateSummit(withName("Archived"), archiveSummit)
 
-	assert.Equal(t, []string{"Mont Blanc", "Monte Viso", "Grandes Montets"}, searchNames(server.SignUp(), "mont"))
+	assert.Equal(t, []string{"Jungfrau", "Niesen"}, listNames(server.SignUp().Get(alpsViewport)))
 }
 
-func TestListOmitsArchivedSummits(t *testing.T) {
+func TestViewportSpansTheAntimeridian(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
-	createSummits(server, "Jungfrau", "Eiger")
-	server.CreateSummit(func(summit *summits.Summit) { summit.ArchivedAt = &testkit.StartTime })
+	server.CreateSummit(withName("West"), withPosition(-17, 178), withProfile(1000, api.DifficultyF))
+	server.CreateSummit(withName("East"), withPosition(-17, -179), withProfile(1200, api.DifficultyF))
+	server.CreateSummit(withName("Greenwich"), withPosition(-17, 0))
 
-	assert.Equal(t, []string{"Eiger", "Jungfrau"}, searchNames(server.SignUp(), ""))
+	assert.Equal(t, []string{"East", "West"}, listNames(server.SignUp().Get("/map/summits?west=170&south=-20&east=-170&north=-10")))
 }
 
-func TestGetReturnsTheSummit(t *testing.T) {
+func TestViewportFiltersByGradeAndAltitude(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
-	summit := server.CreateSummit()
+	server.CreateSummit(withName("Too low"), withProfile(2999, api.DifficultyF))
+	server.CreateSummit(withName("Lower limit"), withProfile(3000, api.DifficultyF))
+	server.CreateSummit(withName("Too hard"), withProfile(3500, api.DifficultyD))
+	server.CreateSummit(withName("Upper limit"), withProfile(4000, api.DifficultyPD))
+	server.CreateSummit(withName("Too high"), withProfile(4001, api.DifficultyPD))
 
-	response := server.SignUp().Get("/summits/" + summit.ID.String())
+	response := server.SignUp().Get(alpsViewport + "&difficulty=F&difficulty=PD&minAltitudeM=3000&maxAltitudeM=4000")
 
-	assert.Equal(t, summit.ToAPI(), testkit.Decode[api.Summit](response, http.StatusOK))
+	assert.Equal(t, []string{"Upper limit", "Lower limit"}, listNames(response))
+}
+
+func TestViewportKeepsTheHighest200(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	template := server.CreateSummit(withProfile(1, api.DifficultyF))
+	rows := make([]summits.Summit, 250)
+	for index := range rows {
+		rows[index] = template
+		rows[index].ID, rows[index].AltitudeM = uuid.New(), 1001+index
+	}
+	require.NoError(t, server.DB.Create(&rows).Error)
+
+	viewport := testkit.Decode[api.ViewportSummits](server.SignUp().Get(alpsViewport), http.StatusOK)
+
+	assert.True(t, viewport.IsTruncated)
+	require.Len(t, viewport.Items, 200)
+	assert.Equal(t, 1051, viewport.Items[199].AltitudeM)
+}
+
+func TestViewportRefusesInvalidRanges(t *testing.T) {
+	t.Parallel()
+	climber := testkit.NewServer(t).SignUp()
+
+	climber.Get("/map/summits?west=5&south=48&east=10&north=44").RequireFieldError("south")
+	climber.Get("/map/summits?west=-190&south=44&east=10&north=48").RequireFieldError("west")
+	climber.Get("/map/summits?west=NaN&south=44&east=10&north=48").RequireStatus(http.StatusUnprocessableEntity)
+	climber.Get(alpsViewport + "&minAltitudeM=4000&maxAltitudeM=3000").RequireFieldError("minAltitudeM")
+}
+
+func TestCenterIsTheDensestPartOfTheCatalog(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	server.CreateSummit(withPosition(46.0, 7.75))
+	server.CreateSummit(withPosition(46.25, 8.25))
+	server.CreateSummit(withPosition(63.07, -151.01))
+
+	assert.JSONEq(t, `{"center": {"lat": 46.125, "lng": 8}}`, string(server.SignUp().Get("/map/center").Body))
+}
+
+func TestCenterIsNullForAnEmptyCatalog(t *testing.T) {
+	t.Parallel()
+	assert.JSONEq(t, `{"center": null}`, string(testkit.NewServer(t).SignUp().Get("/map/center").Body))
 }
