@@ -2,6 +2,7 @@ import { location } from '@/adapters/location';
 import { createPhotos } from '@/adapters/photos';
 import type { Services } from '@/services';
 
+import { cardEntry } from './standIns/cardEntry';
 import { datePicker } from './standIns/datePicker';
 import { files, getFileSize } from './standIns/files';
 import { PreviewMapView } from './standIns/map/PreviewMapView';
@@ -14,6 +15,7 @@ import { sharing } from './standIns/sharing';
 export function createServices(apiUrl: string): Services {
   return {
     apiUrl: localStorage.getItem('dev.apiUrl') ?? apiUrl,
+    cardEntry,
     datePicker,
     files,
     location,

@@ -36,7 +36,13 @@ test('opens a loaded summit after an offline restart', async ({ device, page, us
 
 isolatedTest('finds a summit that a moderator added', async ({ device, page, signInSeeded }) => {
   await device.open('/moderation/summits/edit', await signInSeeded('moderator@example.com'));
-  const values = { Name: 'Mount Hunter', Region: 'Alaska Range', 'Altitude in meters': '4442', Latitude: '62.9509', Longitude: '-151.0915' };
+  const values = {
+    Name: 'Mount Hunter',
+    Region: 'Alaska Range',
+    'Altitude in meters': '4442',
+    Latitude: '62.9509',
+    Longitude: '-151.0915',
+  };
   for (const [name, value] of Object.entries(values)) {
     await page.getByRole('textbox', { name }).fill(value);
   }

@@ -1,7 +1,12 @@
 import { expect, test } from '../support';
 import { expectMapCenter } from '../support/map';
 
-test('acceptance 6: with location denied, the search box centers the map on a typed place', async ({ device, page, user, context }) => {
+test('acceptance 6: with location denied, the search box centers the map on a typed place', async ({
+  device,
+  page,
+  user,
+  context,
+}) => {
   // Granting none denies every permission.
   await context.grantPermissions([]);
   await device.open('/', user);

@@ -3,17 +3,30 @@ import { createCircleRing, formatCoordinates, isInBounds, normalizeBounds } from
 const LATITUDES = { south: -20, north: -10 };
 
 test('wraps bounds that run past the antimeridian', () => {
-  expect(normalizeBounds({ west: 170, east: 190, ...LATITUDES })).toMatchObject({ west: 170, east: -170 });
-  expect(normalizeBounds({ west: -190, east: -170, ...LATITUDES })).toMatchObject({ west: 170, east: -170 });
+  expect(normalizeBounds({ west: 170, east: 190, ...LATITUDES })).toMatchObject({
+    west: 170,
+    east: -170,
+  });
+  expect(normalizeBounds({ west: -190, east: -170, ...LATITUDES })).toMatchObject({
+    west: 170,
+    east: -170,
+  });
 });
 
 test('limits bounds wider than the world to the world', () => {
-  expect(normalizeBounds({ west: -250, east: 200, ...LATITUDES })).toMatchObject({ west: -180, east: 180 });
+  expect(normalizeBounds({ west: -250, east: 200, ...LATITUDES })).toMatchObject({
+    west: -180,
+    east: 180,
+  });
 });
 
 test('finds positions on both sides of the antimeridian, and none opposite it', () => {
   const bounds = { west: 170, east: -170, ...LATITUDES };
-  expect([178, -179, 0].map((lng) => isInBounds({ lat: -17, lng }, bounds))).toEqual([true, true, false]);
+  expect([178, -179, 0].map((lng) => isInBounds({ lat: -17, lng }, bounds))).toEqual([
+    true,
+    true,
+    false,
+  ]);
 });
 
 test('formats coordinates with their hemispheres', () => {

@@ -1,5 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 
+import type { CardEntry } from './cardEntry';
 import type { DatePicker } from './datePicker';
 import type { Files } from './files';
 import type { Location } from './location';
@@ -14,6 +15,8 @@ import type { Sharing } from './sharing';
 export interface Services {
   /** The API's base URL, without a trailing slash. */
   apiUrl: string;
+  /** Absent in a build that has no card processor. */
+  cardEntry?: CardEntry;
   datePicker: DatePicker;
   files: Files;
   location: Location;

@@ -1,3 +1,4 @@
+export type * from './cardEntry';
 export type * from './datePicker';
 export type * from './files';
 export type * from './location';

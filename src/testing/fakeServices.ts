@@ -56,6 +56,15 @@ function createFakePhotos(): Photos {
 export function createFakeServices(overrides: ServiceOverrides = {}): Services {
   return {
     apiUrl: overrides.apiUrl ?? 'https://api.firnline.test',
+    // An explicit `undefined` stands for a build that has no card processor.
+    cardEntry:
+      'cardEntry' in overrides && !overrides.cardEntry
+        ? undefined
+        : {
+            requestCardToken: jest.fn().mockResolvedValue(null),
+            Host: () => null,
+            ...overrides.cardEntry,
+          },
     datePicker: {
       pickDate: jest.fn().mockResolvedValue(null),
       pickTime: jest.fn().mockResolvedValue(null),

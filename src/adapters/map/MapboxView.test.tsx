@@ -21,7 +21,15 @@ jest.mock('@rnmapbox/maps', () => {
         return <View {...this.props} testID={this.props.id ?? name} />;
       }
     };
-  const names = ['Camera', 'CircleLayer', 'FillLayer', 'Images', 'MapView', 'ShapeSource', 'SymbolLayer'];
+  const names = [
+    'Camera',
+    'CircleLayer',
+    'FillLayer',
+    'Images',
+    'MapView',
+    'ShapeSource',
+    'SymbolLayer',
+  ];
   return {
     ...Object.fromEntries(names.map((name) => [name, createMock(name)])),
     setAccessToken: jest.fn().mockResolvedValue(null),
@@ -29,8 +37,20 @@ jest.mock('@rnmapbox/maps', () => {
   };
 });
 
-const DOM = { id: 'dom', label: 'Dom', altitudeLabel: '4,545 m', altitudeM: 4545, difficulty: 'PD', lat: 46.09, lng: 7.86 } as const;
-const BASE_PROPS: MapViewProps = { label: 'Map', camera: { lat: 46, lng: 8, zoom: 9 }, summits: [DOM] };
+const DOM = {
+  id: 'dom',
+  label: 'Dom',
+  altitudeLabel: '4,545 m',
+  altitudeM: 4545,
+  difficulty: 'PD',
+  lat: 46.09,
+  lng: 7.86,
+} as const;
+const BASE_PROPS: MapViewProps = {
+  label: 'Map',
+  camera: { lat: 46, lng: 8, zoom: 9 },
+  summits: [DOM],
+};
 const { View: MapView } = createMap('pk.test');
 
 function getProps(testId: string) {
@@ -58,20 +78,31 @@ test('uses the outdoor style in light mode', () => {
 });
 
 test('uses the dark style in dark mode', () => {
-  render(<ThemeContext value={darkTheme}><MapView {...BASE_PROPS} /></ThemeContext>);
+  render(
+    <ThemeContext value={darkTheme}>
+      <MapView {...BASE_PROPS} />
+    </ThemeContext>,
+  );
   expect(getProps('MapView').styleURL).toContain('dark');
 });
 
 test('keeps the logo and attribution above the covered area', () => {
   render(<MapView {...BASE_PROPS} insets={{ top: 100, bottom: 200 }} />);
-  expect(getProps('MapView')).toMatchObject({ logoPosition: { bottom: 208 }, attributionPosition: { bottom: 208 } });
+  expect(getProps('MapView')).toMatchObject({
+    logoPosition: { bottom: 208 },
+    attributionPosition: { bottom: 208 },
+  });
 });
 
 test('draws summits as a clustered source', () => {
   render(<MapView {...BASE_PROPS} />);
   expect(getProps('summits')).toMatchObject({
     cluster: true,
-    shape: { features: [{ geometry: { coordinates: [7.86, 46.09] }, properties: { id: 'dom', difficulty: 'PD' } }] },
+    shape: {
+      features: [
+        { geometry: { coordinates: [7.86, 46.09] }, properties: { id: 'dom', difficulty: 'PD' } },
+      ],
+    },
   });
 });
 
@@ -93,20 +124,27 @@ test.each([
 test('zooms into a tapped cluster', async () => {
   render(<MapView {...BASE_PROPS} onSummitPress={jest.fn()} />);
   await pressFeature('summits', { cluster: true });
-  expect(mockSetCamera).toHaveBeenCalledWith(expect.objectContaining({ centerCoordinate: [7.86, 46.09], zoomLevel: 11 }));
+  expect(mockSetCamera).toHaveBeenCalledWith(
+    expect.objectContaining({ centerCoordinate: [7.86, 46.09], zoomLevel: 11 }),
+  );
 });
 
 test('moves only when the camera is replaced', () => {
   render(<MapView {...BASE_PROPS} />);
   screen.rerender(<MapView {...BASE_PROPS} summits={[]} />);
   screen.rerender(<MapView {...BASE_PROPS} camera={{ lat: 45.9, lng: 6.9, zoom: 10 }} />);
-  expect(mockSetCamera.mock.calls).toMatchObject([[{ centerCoordinate: [6.9, 45.9], zoomLevel: 10 }]]);
+  expect(mockSetCamera.mock.calls).toMatchObject([
+    [{ centerCoordinate: [6.9, 45.9], zoomLevel: 10 }],
+  ]);
 });
 
 test('wraps the bounds that it reports across the antimeridian', () => {
   const onBoundsChange = jest.fn();
   render(<MapView {...BASE_PROPS} onBoundsChange={onBoundsChange} />);
-  emitMapEvent('mapIdle', { properties: { bounds: { sw: [170, -20], ne: [190, -10] } }, gestures: { isGestureActive: false } });
+  emitMapEvent('mapIdle', {
+    properties: { bounds: { sw: [170, -20], ne: [190, -10] } },
+    gestures: { isGestureActive: false },
+  });
   expect(onBoundsChange).toHaveBeenCalledWith({ west: 170, south: -20, east: -170, north: -10 });
 });
 
@@ -140,6 +178,8 @@ test('retries the style on reconnect', () => {
   onlineManager.setOnline(false);
   render(<MapView {...BASE_PROPS} />);
   emitMapEvent('mapLoadingError');
-  act(() => { onlineManager.setOnline(true); });
+  act(() => {
+    onlineManager.setOnline(true);
+  });
   expect(getProps('MapView').styleURL).toContain('outdoors');
 });

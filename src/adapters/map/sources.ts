@@ -209,7 +209,7 @@ export function createSources(colors: Palette, fonts: LabelFonts): Source[] {
       ],
     },
     { id: 'guides', clusterRadius: 32, layers: createGuideLayers(colors, fonts) },
-    { id: 'summits', clusterRadius: 38, layers: createSummitLayers(colors, fonts) },
+    { id: 'summits', clusterRadius: 30, layers: createSummitLayers(colors, fonts) },
   ];
 }
 

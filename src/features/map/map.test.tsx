@@ -12,7 +12,10 @@ import { renderApp, TEST_USER } from '@/testing/renderApp';
 const ALPS = { west: 5, south: 44, east: 10, north: 48 };
 const CATALOG_CENTER = { lat: 46, lng: 7.8 };
 const BERN_USER = { ...TEST_USER, homeName: 'Bern', homeLat: 46.95, homeLng: 7.45 };
-const EMPTY_CATALOG = { 'GET /map/center': { center: null }, 'GET /map/summits': { items: [], isTruncated: false } };
+const EMPTY_CATALOG = {
+  'GET /map/center': { center: null },
+  'GET /map/summits': { items: [], isTruncated: false },
+};
 
 const View = jest.fn((_props: MapViewProps) => null);
 
@@ -20,7 +23,11 @@ function getMapProps(): MapViewProps {
   return View.mock.calls.at(-1)?.[0] as MapViewProps;
 }
 
-async function openMap({ routes, services, user }: { routes?: FakeRoutes; services?: ServiceOverrides; user?: Schemas['User'] } = {}) {
+async function openMap({
+  routes,
+  services,
+  user,
+}: { routes?: FakeRoutes; services?: ServiceOverrides; user?: Schemas['User'] } = {}) {
   const app = await renderApp({
     path: '',
     user,
@@ -33,7 +40,9 @@ async function openMap({ routes, services, user }: { routes?: FakeRoutes; servic
       ...routes,
     },
   });
-  await waitFor(() => { expect(View).toHaveBeenCalled(); });
+  await waitFor(() => {
+    expect(View).toHaveBeenCalled();
+  });
   act(() => getMapProps().onBoundsChange?.(ALPS));
   return app;
 }
@@ -42,7 +51,9 @@ async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-afterEach(() => { act(dismissToast); });
+afterEach(() => {
+  act(dismissToast);
+});
 
 describe('Map', () => {
   test('opens on the densest part of the catalog without asking for location', async () => {
@@ -76,11 +87,17 @@ describe('Map', () => {
     await pressButton('Filter summits');
     await userEvent.press(await screen.findByRole('checkbox', { name: 'TD' }));
     await screen.findByText('Nothing matches your filters');
-    expect(fakeApi.requests.findLast(({ route }) => route === 'GET /map/summits')?.query).toMatchObject({ ...ALPS, difficulty: ['TD'] });
+    expect(
+      fakeApi.requests.findLast(({ route }) => route === 'GET /map/summits')?.query,
+    ).toMatchObject({ ...ALPS, difficulty: ['TD'] });
   });
 
   test('centers on the phone after Near me', async () => {
-    await openMap({ services: { location: { requestPosition: async () => ({ status: 'granted', lat: 47, lng: 11 }) } } });
+    await openMap({
+      services: {
+        location: { requestPosition: async () => ({ status: 'granted', lat: 47, lng: 11 }) },
+      },
+    });
     await pressButton('Near me');
     expect(getMapProps().camera).toMatchObject({ lat: 47, lng: 11 });
   });
@@ -110,7 +127,9 @@ describe('Map', () => {
   });
 
   test('shows the cause of a failed load', async () => {
-    await openMap({ routes: { 'GET /map/summits': createErrorResponse(500, 'The server failed.') } });
+    await openMap({
+      routes: { 'GET /map/summits': createErrorResponse(500, 'The server failed.') },
+    });
     expect(await screen.findByText('The server failed.')).toBeTruthy();
   });
 
@@ -123,7 +142,11 @@ describe('Map', () => {
 
 describe('Home area', () => {
   async function openHomeArea(user: Schemas['User']) {
-    const { fakeApi } = await renderApp({ path: 'settings/home-area', user, routes: { 'GET /geocode': createPage([TEST_PLACE]) } });
+    const { fakeApi } = await renderApp({
+      path: 'settings/home-area',
+      user,
+      routes: { 'GET /geocode': createPage([TEST_PLACE]) },
+    });
     return () => fakeApi.requests.find(({ route }) => route === 'PATCH /me')?.body;
   }
 
@@ -132,12 +155,16 @@ describe('Home area', () => {
     await pressButton('Choose a place');
     await userEvent.type(await screen.findByLabelText('Search a town or village'), 'zer');
     await pressButton('Zermatt, Valais, Switzerland');
-    await waitFor(() => { expect(getPatch()).toEqual({ homeName: 'Zermatt', homeLat: 46.02, homeLng: 7.75 }); });
+    await waitFor(() => {
+      expect(getPatch()).toEqual({ homeName: 'Zermatt', homeLat: 46.02, homeLng: 7.75 });
+    });
   });
 
   test('removes the home area', async () => {
     const getPatch = await openHomeArea(BERN_USER);
     await pressButton('Remove home area');
-    await waitFor(() => { expect(getPatch()).toEqual({ homeName: null, homeLat: null, homeLng: null }); });
+    await waitFor(() => {
+      expect(getPatch()).toEqual({ homeName: null, homeLat: null, homeLng: null });
+    });
   });
 });

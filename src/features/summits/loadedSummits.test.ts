@@ -1,6 +1,11 @@
 import { TEST_SUMMIT } from '@/testing/outingFixtures';
 
-import { MAX_LOADED_SUMMIT_COUNT, mergeSummits, mergeViewport, searchSummits } from './loadedSummits';
+import {
+  MAX_LOADED_SUMMIT_COUNT,
+  mergeSummits,
+  mergeViewport,
+  searchSummits,
+} from './loadedSummits';
 import type { Summit } from './types';
 
 const ALPS = { west: 5, south: 44, east: 10, north: 48 };
@@ -15,28 +20,41 @@ function getNames(summits: Summit[]) {
 }
 
 test('drops the least recently loaded summit at the limit', () => {
-  const loaded = Array.from({ length: MAX_LOADED_SUMMIT_COUNT }, (_, index) => buildSummit(String(index)));
+  const loaded = Array.from({ length: MAX_LOADED_SUMMIT_COUNT }, (_, index) =>
+    buildSummit(String(index)),
+  );
   const names = getNames(mergeSummits(loaded, [buildSummit('Dom')]));
   expect(names).toEqual(['Dom', ...getNames(loaded).slice(0, -1)]);
 });
 
 test('drops a summit that was archived', () => {
-  expect(mergeSummits([buildSummit('Dom')], [buildSummit('Dom', { isArchived: true })])).toEqual([]);
+  expect(mergeSummits([buildSummit('Dom')], [buildSummit('Dom', { isArchived: true })])).toEqual(
+    [],
+  );
 });
 
 test('drops a summit that its viewport no longer lists, and keeps those elsewhere', () => {
   const loaded = [buildSummit('Removed'), buildSummit('Denali', { lat: 63, lng: -151 })];
-  expect(getNames(mergeViewport(loaded, { items: [], isTruncated: false }, ALPS, NO_FILTER))).toEqual(['Denali']);
+  expect(
+    getNames(mergeViewport(loaded, { items: [], isTruncated: false }, ALPS, NO_FILTER)),
+  ).toEqual(['Denali']);
 });
 
 test('keeps a summit that a filter left out', () => {
-  const merged = mergeViewport([buildSummit('Dom')], { items: [], isTruncated: false }, ALPS, { difficulties: ['ED'] });
+  const merged = mergeViewport([buildSummit('Dom')], { items: [], isTruncated: false }, ALPS, {
+    difficulties: ['ED'],
+  });
   expect(getNames(merged)).toEqual(['Dom']);
 });
 
 test('keeps a summit below the cutoff of a truncated answer', () => {
   const viewport = { items: [buildSummit('Dom')], isTruncated: true };
-  const merged = mergeViewport([buildSummit('Niesen', { altitudeM: 2362 })], viewport, ALPS, NO_FILTER);
+  const merged = mergeViewport(
+    [buildSummit('Niesen', { altitudeM: 2362 })],
+    viewport,
+    ALPS,
+    NO_FILTER,
+  );
   expect(getNames(merged)).toEqual(['Dom', 'Niesen']);
 });
 

@@ -24,7 +24,8 @@ async function openAsModerator(path: string, routes: FakeRoutes = {}) {
       ...routes,
     },
   });
-  return (route: string) => fakeApi.requests.find((request) => request.route.startsWith(route))?.body;
+  return (route: string) =>
+    fakeApi.requests.find((request) => request.route.startsWith(route))?.body;
 }
 
 async function fillFields(values: Record<string, string>) {
@@ -35,20 +36,29 @@ async function fillFields(values: Record<string, string>) {
 
 describe('Summit detail', () => {
   test('shows the altitude, position and meaning of the grade', async () => {
-    await renderApp({ path: SUMMIT_PATH, routes: { 'GET /summits/*': { ...TEST_SUMMIT, difficulty: 'F' } } });
+    await renderApp({
+      path: SUMMIT_PATH,
+      routes: { 'GET /summits/*': { ...TEST_SUMMIT, difficulty: 'F' } },
+    });
     expect(await screen.findByText('4,013 m')).toBeTruthy();
     expect(screen.getByText('46.128 N 8.012 E')).toBeTruthy();
     expect(screen.getByText(/It can still cross a glacier/)).toBeTruthy();
   });
 
   test('offers no outing on an archived summit', async () => {
-    await renderApp({ path: SUMMIT_PATH, routes: { 'GET /summits/*': { ...TEST_SUMMIT, isArchived: true } } });
+    await renderApp({
+      path: SUMMIT_PATH,
+      routes: { 'GET /summits/*': { ...TEST_SUMMIT, isArchived: true } },
+    });
     await screen.findByText(/no longer listed/);
     expect(screen.queryByRole('button', { name: 'Plan outing here' })).toBeNull();
   });
 
   test('says when the summit does not exist', async () => {
-    await renderApp({ path: SUMMIT_PATH, routes: { 'GET /summits/*': createErrorResponse(404, 'No such summit.') } });
+    await renderApp({
+      path: SUMMIT_PATH,
+      routes: { 'GET /summits/*': createErrorResponse(404, 'No such summit.') },
+    });
     expect(await screen.findByText('No such summit.')).toBeTruthy();
   });
 });
@@ -70,7 +80,11 @@ describe('Summit editor', () => {
   test('shows each missing value under its field', async () => {
     await openAsModerator(NEW_SUMMIT_PATH);
     await pressButton('Save summit');
-    for (const message of ['Enter the summit’s name.', 'Enter degrees from -90 to 90.', 'Choose a grade.']) {
+    for (const message of [
+      'Enter the summit’s name.',
+      'Enter degrees from -90 to 90.',
+      'Choose a grade.',
+    ]) {
       expect(await screen.findByText(message)).toBeTruthy();
     }
   });
@@ -97,7 +111,9 @@ describe('Summit editor', () => {
     const getBody = await openAsModerator(EDITOR_PATH, { 'PATCH /summits/*': TEST_SUMMIT });
     await fillFields({ 'Altitude in meters': '4,017' });
     await pressButton('Save summit');
-    await waitFor(() => { expect(getBody('PATCH /summits')).toEqual({ altitudeM: 4017 }); });
+    await waitFor(() => {
+      expect(getBody('PATCH /summits')).toEqual({ altitudeM: 4017 });
+    });
   });
 
   test('says when a removed summit was archived', async () => {

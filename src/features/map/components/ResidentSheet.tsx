@@ -99,7 +99,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     paddingTop: spacing.md,
     paddingLeft: spacing.margin + spacing.xs,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.margin,
   },
   grabber: {
     position: 'absolute',

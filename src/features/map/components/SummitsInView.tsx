@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { usePullToRefresh } from '@/components/query';
@@ -54,7 +53,8 @@ export function SummitsInView({
   }
 
   return (
-    <FlashList
+    // FlashList 2.0 throws if its data shrinks while its rows are being measured, as after a pan.
+    <FlatList
       {...refreshProps}
       data={summits}
       keyExtractor={(summit) => summit.id}
@@ -67,7 +67,7 @@ export function SummitsInView({
           }}
         />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={5}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         error && (

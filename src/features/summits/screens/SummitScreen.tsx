@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
@@ -8,7 +8,7 @@ import { GradeBadge, SummitArtwork } from '@/components/shared';
 import {
   Button,
   GroupLabel,
-  HeroHeader,
+  HeroScrollView,
   IconButton,
   Notice,
   Screen,
@@ -73,32 +73,31 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
         )
       }
     >
-      <ScrollView
+      <HeroScrollView
+        title={name}
         refreshControl={<RefreshControl {...refreshProps} />}
         contentContainerStyle={styles.scroll}
-      >
-        <HeroHeader
-          height={HERO_HEIGHT}
-          artwork={<SummitArtwork id={summitId} difficulty={difficulty} altitudeM={altitudeM} />}
-          actions={
-            <>
-              {isModerator && (
-                <IconButton
-                  icon="pencil-outline"
-                  label="Edit summit"
-                  onPress={() => {
-                    navigation.navigate('SummitEditor', { summitId });
-                  }}
-                />
-              )}
+        height={HERO_HEIGHT}
+        artwork={<SummitArtwork id={summitId} difficulty={difficulty} altitudeM={altitudeM} />}
+        actions={
+          <>
+            {isModerator && (
               <IconButton
-                icon="sparkles-outline"
-                label="Open the assistant"
-                onPress={openAssistant}
+                icon="pencil-outline"
+                label="Edit summit"
+                onPress={() => {
+                  navigation.navigate('SummitEditor', { summitId });
+                }}
               />
-            </>
-          }
-        />
+            )}
+            <IconButton
+              icon="sparkles-outline"
+              label="Open the assistant"
+              onPress={openAssistant}
+            />
+          </>
+        }
+      >
         <View style={styles.heading}>
           <Text variant="heading" role="heading">
             {name}
@@ -107,11 +106,7 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
           <View style={styles.stats}>
             <StatColumn label="Altitude" value={formatAltitude(altitudeM)} />
             <StatColumn label="Grade" value={<GradeBadge difficulty={difficulty} />} />
-            <StatColumn
-              label="Position"
-              value={formatCoordinates(summit)}
-              style={styles.position}
-            />
+            <StatColumn label="Position" value={formatCoordinates(summit)} />
           </View>
         </View>
         <SyncNotice />
@@ -144,7 +139,7 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
             <SummitOutings summitId={summitId} />
           </View>
         </View>
-      </ScrollView>
+      </HeroScrollView>
     </Screen>
   );
 }
@@ -166,7 +161,6 @@ const styles = StyleSheet.create({
   scroll: { paddingBottom: spacing.xl },
   heading: { padding: spacing.margin, paddingHorizontal: spacing.margin + spacing.xs },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.md },
-  position: { flexGrow: 0 },
   body: { gap: spacing.gap, paddingHorizontal: spacing.margin },
   routeLabel: { paddingTop: spacing.sm },
   description: { paddingHorizontal: spacing.xs, paddingBottom: spacing.gap },
