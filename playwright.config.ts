@@ -21,7 +21,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/queueModel/**'] },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

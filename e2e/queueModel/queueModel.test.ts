@@ -1,0 +1,196 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToNetwork } from 'node:timers/promises';
+
+import { apiClient } from '@/api/client';
+import { getChecklistQuery, toCachedChecklist } from '@/features/checklist/api';
+import { applyEntryWrites, applyPackingWrites } from '@/features/checklist/applyChecklistWrites';
+import { createEntry } from '@/features/checklist/entries';
+import * as checklist from '@/features/checklist/writes';
+import { inventoryQuery } from '@/features/gear/api';
+import { applyGearWrites } from '@/features/gear/applyGearWrites';
+import * as gear from '@/features/gear/writes';
+import { createNewGearItem } from '@/testing/gearFixtures';
+import { TestDevice } from '@/testing/TestDevice';
+
+import { FaultyNetwork } from './FaultyNetwork';
+
+const EDIT_COUNT = 1_000;
+const SEED = Number(process.env.QUEUE_MODEL_SEED ?? 1);
+
+/**
+ * Both devices edit every item, but different fields of it, and only an item's creator lists or
+ * deletes it. The expected result then does not depend on which device's write arrives first.
+ */
+const FIELD_EDITS = [
+  () => [{ name: `Item ${pickInteger(1_000)}` }, { condition: pickOne(['good', 'retire']) }],
+  () => [{ weightG: pickInteger(3) * 100 }, { expiresOn: pickOne([null, '2031-05-31']) }],
+];
+
+let randomState = SEED;
+const outingId = randomUUID();
+const expectedItems = new Map();
+const expectedEntries = new Map();
+const creatorById = new Map();
+const network = new FaultyNetwork(getRandom);
+const devices = [0, 1].map(
+  () => new TestDevice([...gear.gearWrites, ...checklist.checklistWrites]),
+);
+
+/** The Park-Miller generator. */
+function getRandom() {
+  randomState = (randomState * 48_271) % 2_147_483_647;
+  return randomState / 2_147_483_647;
+}
+
+function pickInteger(limit) {
+  return Math.floor(getRandom() * limit);
+}
+
+function pickOne(values) {
+  return values[pickInteger(values.length)];
+}
+
+function summarizeState(items, { entries, packedIds }) {
+  return {
+    items: new Map(items.map(({ completedOutingCount, ...item }) => [item.id, item])),
+    entries: new Map(
+      entries.map(({ gearItemId, quantity }) => [
+        gearItemId,
+        { quantity, packed: [...packedIds].includes(gearItemId) },
+      ]),
+    ),
+  };
+}
+
+/** Returns what the device's screens show: its cache with the unsent writes applied. */
+function getVisibleState(device) {
+  const { queryClient } = device.store;
+  const writes = device.writes.filter((write) => !write.failure);
+  const inventory = applyGearWrites(queryClient.getQueryData(inventoryQuery.queryKey), [], writes);
+  const cached = queryClient.getQueryData(getChecklistQuery(outingId).queryKey);
+  return summarizeState(inventory.items, {
+    entries: applyEntryWrites(cached.entries, writes).rows.filter(({ gearItemId }) =>
+      inventory.itemsById.has(gearItemId),
+    ),
+    packedIds: applyPackingWrites(cached.packedIds, writes).packedIds,
+  });
+}
+
+function refetchQueries({ store }) {
+  return Promise.all(
+    [inventoryQuery, getChecklistQuery(outingId)].map((query) =>
+      store.queryClient.prefetchQuery({ ...query, staleTime: 0, retry: false }),
+    ),
+  );
+}
+
+async function restartDevice(device) {
+  await device.stop();
+  await network.waitUntilIdle();
+  device.unauthorizedCount = 0;
+  await device.start();
+}
+
+/** Updates the expected state, and returns the write that makes the same edit. */
+function chooseEdit(device) {
+  const item = pickOne([...getVisibleState(device).items.values()]);
+  if (!item || getRandom() < 0.12) {
+    const newItem = createNewGearItem({ id: randomUUID() });
+    expectedItems.set(newItem.id, { ...newItem });
+    creatorById.set(newItem.id, device);
+    return [gear.createGearItemWrite, newItem];
+  }
+  const { id, name } = item;
+  if (creatorById.get(id) !== device || getRandom() < 0.2) {
+    const changes = pickOne(FIELD_EDITS[devices.indexOf(device)]());
+    Object.assign(expectedItems.get(id) ?? {}, changes);
+    return [gear.updateGearItemWrite, { id, name, changes }];
+  }
+  if (getRandom() < 0.1) {
+    expectedItems.delete(id);
+    expectedEntries.delete(id);
+    return [gear.deleteGearItemWrite, { id, name }];
+  }
+  return chooseChecklistEdit(item);
+}
+
+function chooseChecklistEdit(item) {
+  const entry = expectedEntries.get(item.id);
+  const target = { outingId, gearItemId: item.id, name: item.name };
+  if (!entry) {
+    expectedEntries.set(item.id, { quantity: 1, packed: false });
+    return [checklist.addEntriesWrite, { outingId, entries: [createEntry(item, { quantity: 1 })] }];
+  }
+  const choice = getRandom();
+  if (choice < 0.15) {
+    expectedEntries.delete(item.id);
+    return [checklist.removeEntryWrite, target];
+  }
+  if (choice < 0.4) {
+    entry.quantity = 1 + pickInteger(9);
+    return [checklist.updateEntryWrite, { ...target, changes: { quantity: entry.quantity } }];
+  }
+  entry.packed = !entry.packed;
+  return [checklist.setPackedWrite, { ...target, packed: entry.packed }];
+}
+
+function selectOwnEntries(entries, device) {
+  return new Map([...entries].filter(([id]) => creatorById.get(id) === device));
+}
+
+afterAll(() => Promise.all(devices.map((device) => device.stop())));
+
+test(`two devices and the server agree after ${EDIT_COUNT} edits over a faulty network`, async () => {
+  const [summit] = (await apiClient.get('/summits')).items;
+  const startAt = new Date(Date.now() + 86_400_000).toISOString();
+  await apiClient.post('/outings', {
+    body: {
+      id: outingId,
+      summitId: summit.id,
+      startAt,
+      meetingPoint: '',
+      maxParticipants: 1,
+      visibility: 'private',
+    },
+  });
+  for (const device of devices) {
+    await device.start();
+    await refetchQueries(device);
+  }
+
+  network.faultProbability = 0.04;
+  for (let editIndex = 0; editIndex < EDIT_COUNT; editIndex += 1) {
+    const device = pickOne(devices);
+    if (device.unauthorizedCount > 0 || getRandom() < 0.03) await restartDevice(device);
+    if (getRandom() < 0.05) device.isOnline = !device.isOnline;
+    if (getRandom() < 0.1) void refetchQueries(device);
+    await device.store.writeQueue.enqueue(...chooseEdit(device));
+    const flush = device.store.writeQueue.flush();
+    await (getRandom() < 0.5 ? flush : yieldToNetwork());
+
+    // No fault, restart or refetch may undo an edit on the screen.
+    expect(selectOwnEntries(getVisibleState(device).entries, device)).toEqual(
+      selectOwnEntries(expectedEntries, device),
+    );
+  }
+
+  network.faultProbability = 0;
+  for (const device of devices) {
+    await restartDevice(device);
+    await device.reconnect();
+  }
+  await Promise.all(devices.map(refetchQueries));
+
+  const expectedState = { items: expectedItems, entries: expectedEntries };
+  const serverChecklist = await apiClient.get('/outings/{id}/gear', { path: { id: outingId } });
+  expect(
+    summarizeState((await apiClient.get('/gear')).items, toCachedChecklist(serverChecklist)),
+  ).toEqual(expectedState);
+  expect(devices.map(getVisibleState)).toEqual([expectedState, expectedState]);
+  // The only writes left are edits of items that the other device had deleted.
+  const unexplainedWrites = devices
+    .flatMap((device) => device.writes)
+    .filter(({ type, payload }) => type !== 'gear.update' || expectedItems.has(payload.id));
+  expect(unexplainedWrites).toEqual([]);
+  expect(Math.min(...Object.values(network.faultCounts))).toBeGreaterThan(10);
+});
