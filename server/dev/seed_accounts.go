@@ -47,6 +47,6 @@ func (s *seeder) seedAccounts(ctx context.Context) error {
 			outings: map[string]api.Outing{},
 		}
 	}
-	home := map[string]any{"homeName": "Bern", "homeLat": 46.95, "homeLng": 7.45}
+	home := map[string]any{"homeName": "Brig", "homeLat": 46.32, "homeLng": 7.99}
 	return s.send(ctx, s.users["lena"], http.MethodPatch, "/me", home, nil)
 }

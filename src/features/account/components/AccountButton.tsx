@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { UserAvatar } from '@/components/shared';
-import { Touchable } from '@/components/ui';
+import { CountBadge, Touchable } from '@/components/ui';
+import { useUnreadActivityCount } from '@/features/notifications';
 import { sizes } from '@/theme';
 
 import { useCurrentUser } from '../useCurrentUser';
@@ -12,15 +13,21 @@ import { useCurrentUser } from '../useCurrentUser';
 export function AccountButton(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const unreadCount = useUnreadActivityCount();
   return (
     <Touchable
-      label="Your profile"
+      label={
+        unreadCount > 0 ? `Your profile, ${String(unreadCount)} new in Activity` : 'Your profile'
+      }
       style={styles.target}
       onPress={() => {
         navigation.navigate('Profile');
       }}
     >
       <UserAvatar user={user} size={40} />
+      <View style={styles.badge}>
+        <CountBadge count={unreadCount} tone="danger" />
+      </View>
     </Touchable>
   );
 }
@@ -32,4 +39,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  badge: { position: 'absolute', top: -1, right: -2 },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { RouteRow } from '@/components/shared';
 import { IconButton, ListGroup } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
+import { useUnreadActivityCount } from '@/features/notifications';
 
 import { useClimberProfile } from '../api';
 import { ProfileLayout } from '../components/ProfileLayout';
@@ -12,6 +13,7 @@ export function OwnProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const profileQuery = useClimberProfile(user.id);
+  const unreadCount = useUnreadActivityCount();
   const isGuide = profileQuery.data?.isGuide ?? user.role === 'guide';
 
   return (
@@ -31,7 +33,12 @@ export function OwnProfileScreen(): ReactElement {
       }
     >
       <ListGroup>
-        <RouteRow route="Activity" icon="notifications-outline" title="Activity" />
+        <RouteRow
+          route="Activity"
+          icon="notifications-outline"
+          title="Activity"
+          count={unreadCount}
+        />
         <RouteRow route="Bookings" icon="ticket-outline" title="My bookings" />
         {isGuide && <RouteRow route="GuideDashboard" icon="hiking" title="Guide dashboard" />}
         {user.role === 'moderator' && (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { RouteRow } from '@/components/shared';
 import { FormScreen, GroupLabel, IconTile, ListGroup, ListRow, StackHeader } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
+import { ReminderSettingsRows } from '@/features/reminders';
 import { formatCount } from '@/lib/text';
 import { useWriteCounts } from '@/sync';
 import { spacing } from '@/theme';
@@ -42,6 +43,9 @@ export function SettingsScreen(): ReactElement {
       <ListGroup>
         <RouteRow route="NotificationSettings" icon="mail-outline" title="Email and alerts" />
       </ListGroup>
+
+      <GroupLabel label="Reminders on this phone" />
+      <ReminderSettingsRows />
 
       <GroupLabel label="Privacy and data" />
       <ListGroup>
