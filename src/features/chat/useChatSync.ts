@@ -1,1 +1,49 @@
-export function useChatSync(): void {}
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useCurrentUser } from '@/features/account';
+import { useRealtimeEvent } from '@/realtime';
+import { useWriteQueue } from '@/sync';
+
+import { CHAT_KEY, getMessagesQuery } from './api';
+import { storeMessage, storeRead } from './cache';
+import { useThreads } from './useThreads';
+
+/** How many of the most recent threads are readable offline without having been opened. */
+const PREFETCHED_THREAD_COUNT = 10;
+
+/** Applies chat events to the cache, catches up after a reconnect, and prefetches recent threads. */
+export function useChatSync(): void {
+  const queryClient = useQueryClient();
+  const queue = useWriteQueue();
+  const { id: userId } = useCurrentUser();
+  const { data: threads } = useThreads();
+
+  function reloadChat(): void {
+    // A first load in flight would be reused, and its response may predate the event.
+    void queryClient.cancelQueries({ queryKey: CHAT_KEY });
+    void queryClient.invalidateQueries({ queryKey: CHAT_KEY });
+  }
+
+  useRealtimeEvent('connected', () => {
+    reloadChat();
+    void queue.flush();
+  });
+  useRealtimeEvent('thread_changed', reloadChat);
+  useRealtimeEvent('message', (message) => {
+    storeMessage(queryClient, message, userId);
+  });
+  useRealtimeEvent('read', (read) => {
+    storeRead(queryClient, read, userId);
+  });
+
+  useEffect(() => {
+    for (const thread of threads?.slice(0, PREFETCHED_THREAD_COUNT) ?? []) {
+      const query = getMessagesQuery(thread.id);
+      const newestMessage = queryClient.getQueryData(query.queryKey)?.pages[0]?.items[0];
+      if ((newestMessage?.sequence ?? 0) < (thread.lastMessage?.sequence ?? 0)) {
+        void queryClient.prefetchInfiniteQuery({ ...query, staleTime: 0 });
+      }
+    }
+  }, [threads, queryClient]);
+}

@@ -1,3 +1,5 @@
+import { useThreads } from './useThreads';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  return (useThreads().data ?? []).reduce((total, thread) => total + thread.unreadCount, 0);
 }

@@ -1,3 +1,87 @@
-import type { WriteDefinition } from '@/sync';
+import { ApiError, isNotFoundError } from '@/api/errors';
+import type { Schemas } from '@/api/types';
+import { uploadFile } from '@/features/media';
+import { defineWrite, isWriteOf, type QueuedWrite, type WriteDefinition } from '@/sync';
 
-export const chatWrites: WriteDefinition[] = [];
+import { sendMessage, sendRead } from './api';
+import { storeMessage, storeRead } from './cache';
+import type { Message, OutgoingMessage } from './types';
+import { useUploadProgress } from './uploadProgress';
+
+const MAX_DESCRIPTION_LENGTH = 40;
+
+type MessageWrite = WriteDefinition<OutgoingMessage, Message>;
+
+function describeMessage({ body, photo }: OutgoingMessage): string {
+  if (photo) return 'Send a photo';
+  const characters = Array.from(body);
+  const ellipsis = characters.length > MAX_DESCRIPTION_LENGTH ? '…' : '';
+  return `Send “${characters.slice(0, MAX_DESCRIPTION_LENGTH).join('')}${ellipsis}”`;
+}
+
+const sendOutgoingMessage: MessageWrite['send'] = async (client, payload, context) => {
+  const { id, threadId, body, photo } = payload;
+  if (!photo) return sendMessage({ id, threadId, body });
+  if (payload.mediaUrl !== undefined) {
+    try {
+      return await sendMessage({ id, threadId, body, mediaUrl: payload.mediaUrl });
+    } catch (error) {
+      const hasUploadExpired = error instanceof ApiError && error.code === 'media_missing';
+      if (!hasUploadExpired) throw error;
+    }
+  }
+  const { url: mediaUrl } = await uploadFile(client, context.files, {
+    file: photo,
+    purpose: 'chat',
+    onProgress: (fraction) => {
+      useUploadProgress.setState({ messageId: id, fraction });
+    },
+  });
+  await context.saveProgress({ ...payload, mediaUrl });
+  return sendMessage({ id, threadId, body, mediaUrl });
+};
+
+export const sendTextWrite: MessageWrite = {
+  type: 'chat.sendText',
+  lane: 'chat',
+  describe: describeMessage,
+  send: sendOutgoingMessage,
+  acknowledge: (queryClient, _payload, message) => {
+    storeMessage(queryClient, message, message.author.id);
+  },
+  creates: ({ id }) => [`message:${id}`],
+};
+
+/** A photo, or a text that follows an unsent photo of its thread. It holds up no other thread's text. */
+export const sendInMediaLaneWrite: MessageWrite = {
+  ...sendTextWrite,
+  type: 'chat.sendInMediaLane',
+  lane: 'media',
+  requires: ({ afterMessageId }) => (afterMessageId ? [`message:${afterMessageId}`] : []),
+  dispose: ({ photo }, files) => photo && files.deleteStoredFile(photo.uri),
+};
+
+export const markThreadReadWrite = defineWrite({
+  type: 'chat.markRead',
+  lane: 'chat',
+  describe: (_payload: Schemas['ThreadRead']) => 'Mark a chat as read',
+  send: (_client, position) =>
+    sendRead(position).catch((error: unknown) => {
+      // The user has left the outing, so there is nothing left to mark.
+      if (isNotFoundError(error)) return undefined;
+      throw error;
+    }),
+  acknowledge: (queryClient, _payload, read) => {
+    if (read) storeRead(queryClient, read, read.userId);
+  },
+});
+
+export const chatWrites: WriteDefinition[] = [
+  sendTextWrite,
+  sendInMediaLaneWrite,
+  markThreadReadWrite,
+];
+
+export function isMessageWrite(write: QueuedWrite): write is QueuedWrite<OutgoingMessage> {
+  return isWriteOf(write, sendTextWrite) || isWriteOf(write, sendInMediaLaneWrite);
+}

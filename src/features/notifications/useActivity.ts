@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { getPagingControls, type PagingControls } from '@/api/pagingControls';
 import type { Schemas } from '@/api/types';
 import { isWriteOf, usePendingWrites, withPendingData, type QueryView } from '@/sync';
 
@@ -8,10 +9,8 @@ import { activityQuery } from './api';
 import { markPagesRead } from './markPagesRead';
 import { markActivityReadWrite, notificationWrites } from './writes';
 
-interface Activity extends QueryView<Schemas['Notification'][]> {
+interface Activity extends QueryView<Schemas['Notification'][]>, PagingControls {
   unreadCount: number;
-  isLoadingMore: boolean;
-  loadMore: () => void;
 }
 
 /** Returns the loaded notifications, newest first, with unsent read marks applied. */
@@ -31,14 +30,7 @@ export function useActivity(): Activity {
     };
   }, [query.data, writes]);
 
-  return {
-    ...withPendingData(query, notifications),
-    unreadCount,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore: (): void => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
-  };
+  return { ...withPendingData(query, notifications), ...getPagingControls(query), unreadCount };
 }
 
 export function useUnreadActivityCount(): number {

@@ -1,13 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { SyncNotice } from '@/components/query';
-import { Screen, TabHeader } from '@/components/ui';
-import { AccountButton } from '@/features/account';
+import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
+import {
+  Button,
+  EmptyState,
+  getRowPosition,
+  IconTile,
+  ListRow,
+  Screen,
+  SkeletonList,
+  Spinner,
+  TabHeader,
+} from '@/components/ui';
+import { AccountButton, useCurrentUser } from '@/features/account';
+import { spacing } from '@/theme';
+
+import { THREAD_PICTURE_SIZE, ThreadRow } from '../components/ThreadRow';
+import { useThreads } from '../useThreads';
 
 export function MessagesTabScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { id: userId } = useCurrentUser();
+  const query = useThreads();
+  const refreshProps = usePullToRefresh(query.refetch);
+
   return (
     <Screen header={<TabHeader title="Messages" actions={<AccountButton />} />}>
       <SyncNotice />
+      <ListRow
+        title="Assistant"
+        subtitle="Ask about conditions, gear or safety"
+        leading={<IconTile icon="sparkles" size={THREAD_PICTURE_SIZE} />}
+        position="only"
+        hasChevron
+        style={styles.assistant}
+        onPress={() => navigation.navigate('Assistant')}
+      />
+      <QueryBoundary query={query} skeleton={<SkeletonList leading="avatar" />}>
+        {(threads) =>
+          threads.length === 0 ? (
+            <EmptyState
+              title="No messages yet"
+              message="Every outing has a group chat, and you can write to a climber or guide from their profile."
+              actions={
+                <Button
+                  label="Go to outings"
+                  onPress={() => navigation.navigate('Tabs', { screen: 'Outings' })}
+                />
+              }
+            />
+          ) : (
+            <FlashList
+              data={threads}
+              keyExtractor={(thread) => thread.id}
+              maintainVisibleContentPosition={{ disabled: true }}
+              renderItem={({ item, index }) => (
+                <ThreadRow
+                  thread={item}
+                  userId={userId}
+                  position={getRowPosition(index, threads.length)}
+                />
+              )}
+              onEndReached={query.loadMore}
+              ListFooterComponent={
+                query.isLoadingMore ? <Spinner label="Loading more chats" /> : null
+              }
+              contentContainerStyle={styles.content}
+              {...refreshProps}
+            />
+          )
+        }
+      </QueryBoundary>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  assistant: { marginHorizontal: spacing.margin, marginBottom: spacing.gap },
+  content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,12 @@
+import type { Schemas } from '@/api/types';
+import type { CompressedPhoto } from '@/services';
+
+export type Thread = Schemas['Thread'];
+export type Message = Schemas['Message'];
+
+/** The payload of a queued message. `mediaUrl` is set once `photo` is uploaded. */
+export type OutgoingMessage = Schemas['MessageCreate'] & {
+  photo?: CompressedPhoto;
+  /** An unsent message in the other lane that must be sent first. */
+  afterMessageId?: string;
+};
