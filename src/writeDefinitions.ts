@@ -3,7 +3,6 @@ import { chatWrites } from '@/features/chat/writes';
 import { checklistWrites } from '@/features/checklist/writes';
 import { feedWrites } from '@/features/feed/writes';
 import { gearWrites } from '@/features/gear/writes';
-import { guideWrites } from '@/features/guides/writes';
 import { kitWrites } from '@/features/kits/writes';
 import { notificationWrites } from '@/features/notifications/writes';
 import { outingWrites } from '@/features/outings/writes';
@@ -17,7 +16,6 @@ export const writeDefinitions: readonly WriteDefinition[] = [
   ...checklistWrites,
   ...feedWrites,
   ...gearWrites,
-  ...guideWrites,
   ...kitWrites,
   ...notificationWrites,
   ...outingWrites,

@@ -1,3 +1,0 @@
-import type { WriteDefinition } from '@/sync';
-
-export const guideWrites: WriteDefinition[] = [];
