@@ -22,7 +22,7 @@ export const PROTECTION_TYPES = {
     weightG: 48,
     quantity: 3,
     terms:
-      'locking carabiner, locking biner, locker, screwgate, screwgate carabiner, screw gate, screw gate carabiner, hms, hms carabiner, hms karabiner, schraubkarabiner, verschlusskarabiner, schrauber, mousqueton a vis, mousqueton hms, moschettone a ghiera, moschettone hms, mosqueton de seguridad, mosqueton hms',
+      'locking carabiner, locking, locking biner, locker, screwgate, screwgate carabiner, screw gate, screw gate carabiner, hms, hms carabiner, hms karabiner, schraubkarabiner, verschlusskarabiner, schrauber, mousqueton a vis, mousqueton hms, moschettone a ghiera, moschettone hms, mosqueton de seguridad, mosqueton hms',
   },
   carabiner: {
     name: 'Carabiner',

@@ -1,0 +1,90 @@
+import { test } from '../support';
+import { addItem, fillField, getRow, pressButton } from '../support/gear';
+
+test('inventory', async ({ device, page, capture, signInSeeded }) => {
+  await device.open('/gear', await signInSeeded());
+  await page.getByRole('button', { name: /^Packing for/ }).waitFor();
+  await capture('gear');
+
+  await page.getByRole('radio', { name: /^Needs attention/ }).click();
+  await capture('gear-attention');
+
+  await getRow(page, 'Alpine harness').click();
+  await capture('gear-edit');
+
+  await pressButton(page, 'Delete');
+  await capture('gear-delete');
+});
+
+test('search and menu', async ({ device, page, capture, signInSeeded }) => {
+  await device.open('/gear', await signInSeeded());
+  await page.getByRole('searchbox').fill('paraglider');
+  await capture('gear-no-match');
+
+  await pressButton(page, 'More options');
+  await capture('gear-menu');
+});
+
+test('adding gear', async ({ device, page, capture, user }) => {
+  await device.open('/gear', user);
+  await page.getByRole('button', { name: 'Add gear' }).waitFor();
+  await capture('gear-empty');
+
+  await pressButton(page, 'Add gear');
+  await fillField(page, 'Weight of one', '60000');
+  await pressButton(page, 'Save');
+  await capture('gear-add-invalid');
+
+  await fillField(page, 'Weight of one', '');
+  await fillField(page, 'Name', 'Sli');
+  await capture('gear-add');
+
+  await pressButton(page, 'Sling');
+  await getRow(page, 'Work it out').click();
+  await page.getByRole('radio', { name: 'Jan' }).click();
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await capture('gear-lifetime');
+
+  await getRow(page, 'Set expiry to').click();
+  await pressButton(page, 'Type: Sling');
+  await capture('gear-types');
+});
+
+test('starter list', async ({ device, page, capture, user }) => {
+  await device.open('/gear/starter', user);
+  await page.getByRole('checkbox', { name: 'Alpinism' }).click();
+  await capture('gear-starter');
+
+  await getRow(page, 'Add \\d+ items').click();
+  await getRow(page, 'Harness').waitFor();
+  await capture('gear-estimates');
+});
+
+test('loading and error', async ({ device, page, capture, user }) => {
+  await device.failRequests('/gear');
+  const releaseRequests = await device.holdRequests('/gear');
+  await device.open('/gear', user);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await capture('gear-loading');
+
+  releaseRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('gear-error');
+});
+
+test('pending and refused edits', async ({ device, page, capture, user }) => {
+  await addItem(user, { gearType: 'harness' });
+  await addItem(user, { name: 'Quickdraw', quantity: 12, weightG: 95, expiresOn: '2020-05-02' });
+  await device.open('/gear', user);
+  await getRow(page, 'Harness').click();
+  await device.goOffline();
+  await fillField(page, 'Name', 'Lightweight ski mountaineering harness with ice clipper slots');
+  await pressButton(page, 'Save');
+  await capture('gear-pending');
+
+  await device.failRequests(/^\/gear\/./, { status: 422, message: 'Check the name.' });
+  await device.goOnline();
+  await pressButton(page, '1 change not saved');
+  await getRow(page, 'Edit:').click();
+  await capture('gear-revision');
+});

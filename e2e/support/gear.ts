@@ -1,0 +1,36 @@
+import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { Schemas } from '@/api/types';
+
+import { getData, type TestUser } from './users';
+
+type ItemOverrides = Partial<Schemas['GearItemCreate']>;
+
+export function createItemBody(overrides: ItemOverrides = {}): Schemas['GearItemCreate'] {
+  const harness = { name: 'Harness', category: 'protection', weightG: 600, quantity: 1 } as const;
+  return { id: randomUUID(), ...harness, condition: 'good', ...overrides };
+}
+
+/** Adds a harness of 600 g, unless `overrides` says otherwise. */
+export function addItem(user: TestUser, overrides?: ItemOverrides): Promise<Schemas['GearItem']> {
+  return getData(user.api.POST('/gear', { body: createItemBody(overrides) }));
+}
+
+/** Returns the first page of the inventory as the server has it. */
+export async function listItems(user: TestUser): Promise<Schemas['GearItem'][]> {
+  return (await getData(user.api.GET('/gear'))).items;
+}
+
+/** Returns the button whose name starts with `name`, such as an item's row. */
+export function getRow(page: Page, name: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${name}`) });
+}
+
+export async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function fillField(page: Page, name: string, text: string): Promise<void> {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
