@@ -1,5 +1,5 @@
 import { test } from '../support';
-import { addItem, fillField, getRow, pressButton } from '../support/gear';
+import { addItem, fillField, getRow, pressButton, waitForSheet } from '../support/gear';
 
 test('inventory', async ({ device, page, capture, signInSeeded }) => {
   await device.open('/gear', await signInSeeded());
@@ -31,6 +31,7 @@ test('adding gear', async ({ device, page, capture, user }) => {
   await capture('gear-empty');
 
   await pressButton(page, 'Add gear');
+  await waitForSheet(page);
   await fillField(page, 'Weight of one', '60000');
   await pressButton(page, 'Save');
   await capture('gear-add-invalid');
@@ -41,6 +42,7 @@ test('adding gear', async ({ device, page, capture, user }) => {
 
   await pressButton(page, 'Sling');
   await getRow(page, 'Work it out').click();
+  await waitForSheet(page);
   await page.getByRole('radio', { name: 'Jan' }).click();
   await page.getByRole('radio', { name: 'Monthly' }).click();
   await capture('gear-lifetime');
@@ -51,7 +53,8 @@ test('adding gear', async ({ device, page, capture, user }) => {
 });
 
 test('starter list', async ({ device, page, capture, user }) => {
-  await device.open('/gear/starter', user);
+  await device.open('/gear', user);
+  await pressButton(page, 'Pick from a starter list');
   await page.getByRole('checkbox', { name: 'Alpinism' }).click();
   await capture('gear-starter');
 
@@ -77,6 +80,7 @@ test('pending and refused edits', async ({ device, page, capture, user }) => {
   await addItem(user, { name: 'Quickdraw', quantity: 12, weightG: 95, expiresOn: '2020-05-02' });
   await device.open('/gear', user);
   await getRow(page, 'Harness').click();
+  await waitForSheet(page);
   await device.goOffline();
   await fillField(page, 'Name', 'Lightweight ski mountaineering harness with ice clipper slots');
   await pressButton(page, 'Save');

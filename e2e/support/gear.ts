@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/api/types';
@@ -33,4 +33,11 @@ export async function pressButton(page: Page, name: string): Promise<void> {
 
 export async function fillField(page: Page, name: string, text: string): Promise<void> {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Waits for a sheet to slide in. Acting sooner makes the browser scroll it out of position. */
+export async function waitForSheet(page: Page): Promise<void> {
+  await expect(page.getByTestId('sheet-footer').filter({ visible: true }).last()).toBeInViewport({
+    ratio: 0.95,
+  });
 }

@@ -10,7 +10,7 @@ export type GearParams = {
   KitEditor: { kitId?: string; writeId?: string } | undefined;
 };
 
-export const gearPaths = { StarterList: 'gear/starter' };
+export const gearPaths = {};
 
 export const gearRoutes = (
   <>

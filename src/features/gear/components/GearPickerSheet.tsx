@@ -70,7 +70,8 @@ function GearPickerSheetContent({
         header={
           <View style={styles.header}>
             <SearchField
-              placeholder="Search your gear"
+              label="Search your gear"
+              placeholder="Search"
               value={query}
               onChangeText={setQuery}
               style={styles.search}

@@ -26,13 +26,15 @@ export function ExpiryField({ form }: { form: GearItemForm }): ReactElement {
       <DateField label="Expiry date" value={expiresOn} onChange={setExpiry} isClearable />
       {maxLifetimeYears !== null && (
         <>
-          <Notice
-            title="Work it out from the label"
-            message={`Makers retire this gear ${maxLifetimeYears} years after it was made, and sooner with heavy use.`}
-            onPress={() => {
-              setIsSheetOpen(true);
-            }}
-          />
+          {expiresOn === null && (
+            <Notice
+              title="Work it out from the label"
+              message={`Makers retire this gear ${maxLifetimeYears} years after it was made, and sooner with heavy use.`}
+              onPress={() => {
+                setIsSheetOpen(true);
+              }}
+            />
+          )}
           <LifetimeSheet
             isOpen={isSheetOpen}
             maxLifetimeYears={maxLifetimeYears}

@@ -67,7 +67,7 @@ export function GearItemFormFields({ form }: { form: GearItemForm }): ReactEleme
       <ListGroup>
         <SwitchRow
           title="Consumable"
-          subtitle="Food, water or fuel. Not part of the base weight."
+          subtitle="Food, water or fuel"
           value={isConsumable}
           onChange={(value) => {
             form.setValue('isConsumable', value, USER_EDIT);

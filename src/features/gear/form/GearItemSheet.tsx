@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow, Sheet } from '@/components/ui';
+import { Button, IconButton, Sheet } from '@/components/ui';
 import { getChangedFields } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { formatCount } from '@/lib/text';
 import { useOpenCount } from '@/lib/useOpenCount';
 import { useWriteQueue } from '@/sync';
+import { spacing } from '@/theme';
 
 import { getItemFields } from '../itemFields';
 import { GEAR_LIMITS, INVENTORY_FULL_MESSAGE } from '../limits';
@@ -82,29 +84,33 @@ function GearItemSheetContent({
       title={item ? 'Edit gear' : 'Add gear'}
       subtitle={item && describeUse(item)}
       isDirty={form.formState.isDirty}
-      footer={<Button label="Save" onPress={submitForm} isLoading={form.formState.isSubmitting} />}
+      footer={
+        <View style={styles.footer}>
+          {onDelete && (
+            <IconButton icon="trash-outline" label="Delete" color="danger" onPress={onDelete} />
+          )}
+          {onDuplicate && (
+            <IconButton
+              icon="copy-outline"
+              label="Duplicate"
+              onPress={() => submitForm(onDuplicate)}
+            />
+          )}
+          <Button
+            label="Save"
+            onPress={submitForm}
+            isLoading={form.formState.isSubmitting}
+            style={styles.save}
+          />
+        </View>
+      }
     >
       <GearItemFormFields form={form} />
-      <ButtonRow>
-        {onDuplicate && (
-          <Button
-            label="Duplicate"
-            icon="copy-outline"
-            variant="neutral"
-            size="medium"
-            onPress={() => submitForm(onDuplicate)}
-          />
-        )}
-        {onDelete && (
-          <Button
-            label="Delete"
-            icon="trash-outline"
-            variant="dangerSecondary"
-            size="medium"
-            onPress={onDelete}
-          />
-        )}
-      </ButtonRow>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  save: { flex: 1 },
+});

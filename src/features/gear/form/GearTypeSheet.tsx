@@ -44,7 +44,7 @@ export function GearTypeSheet({
         setQuery('');
       }}
       title="Type of gear"
-      subtitle="The type decides the icon, the age limit and what is suggested."
+      subtitle="Used for age limits and suggestions."
       header={<SearchField placeholder="Search types" value={query} onChangeText={setQuery} />}
       footer={
         <Button

@@ -46,7 +46,7 @@ export function LifetimeSheet({
       ? getExpiryDate(year, Number(month), lifetimeYears)
       : null;
   const source = isSling
-    ? 'Mammut gives a sling 7 years if rarely used, down to 1 year if used weekly.'
+    ? 'Mammut gives a sling 7 years if rarely used, down to 1 year if used weekly, counted here from manufacture.'
     : `Petzl gives textiles and plastics ${maxLifetimeYears} years from manufacture, and metal no age limit.`;
 
   return (
@@ -54,7 +54,7 @@ export function LifetimeSheet({
       isOpen={isOpen}
       onClose={onClose}
       title="When was it made?"
-      subtitle="Look on the sewn label or next to the serial number."
+      subtitle="See the label or the serial number."
       footer={
         <Button
           label={expiresOn ? `Set expiry to ${formatDate(expiresOn, today)}` : 'Set expiry'}

@@ -6,7 +6,6 @@ import { useOutingsUsingItem } from '@/features/checklist';
 import { getFirstDay, type Outing } from '@/features/outings';
 import { useOfferExpiryReminder } from '@/features/reminders';
 import { formatWeekdayDate } from '@/lib/calendarDate';
-import { formatCount } from '@/lib/text';
 
 import { GearItemSheet } from '../form/GearItemSheet';
 import type { GearItem, GearItemFields } from '../types';
@@ -27,8 +26,7 @@ function describeAffectedOutings(outings: Outing[]): string {
     .slice(0, MAX_NAMED_OUTING_COUNT)
     .map((outing) => `${outing.summit.name}, ${formatWeekdayDate(getFirstDay(outing))}`);
   if (outings.length > lines.length) lines.push(`and ${outings.length - lines.length} more`);
-  const heading = `It comes off the checklist of ${formatCount(outings.length, 'planned outing')}:`;
-  return [heading, ...lines].join('\n');
+  return ['It comes off your checklist for:', ...lines].join('\n');
 }
 
 /** The Gear tab's add and edit sheets, with Duplicate and Delete. */

@@ -7,7 +7,6 @@ import { SubmitErrorNotice, SyncNotice } from '@/components/query';
 import {
   Button,
   ButtonRow,
-  Card,
   EmptyState,
   FormTextField,
   GroupLabel,
@@ -15,7 +14,6 @@ import {
   Notice,
   Screen,
   StackHeader,
-  Text,
   useDiscardGuard,
 } from '@/components/ui';
 import {
@@ -24,12 +22,10 @@ import {
   getListRowKind,
   groupByCategory,
   sortByName,
-  sumWeight,
   useInventory,
 } from '@/features/gear';
 import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
-import { formatCount } from '@/lib/text';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
 
@@ -39,6 +35,7 @@ import type { Kit, KitPatch } from '../types';
 import { useKitForm } from '../useKitForm';
 import { KitEntrySheet } from './KitEntrySheet';
 import { KitItemRow } from './KitItemRow';
+import { KitWeightCard } from './KitWeightCard';
 
 export interface KitEditorProps {
   initialKit: Kit;
@@ -142,18 +139,7 @@ export function KitEditor({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          items.length > 0 ? (
-            <Card variant="summary" style={styles.summary}>
-              <Text variant="label" color="onSummarySecondary">
-                {formatCount(items.length, 'item')}
-              </Text>
-              <Text variant="figureLarge" color="onSummary">
-                {formatWeight(sumWeight(items))}
-              </Text>
-            </Card>
-          ) : null
-        }
+        ListHeaderComponent={items.length > 0 ? <KitWeightCard items={items} /> : null}
         ListEmptyComponent={
           <EmptyState
             isInline
@@ -211,5 +197,4 @@ export function KitEditor({
 const styles = StyleSheet.create({
   form: { gap: spacing.gap, paddingHorizontal: spacing.margin, paddingBottom: spacing.gap },
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
-  summary: { gap: spacing.xxs },
 });
