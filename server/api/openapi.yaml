@@ -1480,9 +1480,10 @@ components:
     OutingChange:
       type: object
       description: The data of the outing_changed event, which participants and requesters receive.
-      required: [ outingId ]
+      required: [ outingId, status ]
       properties:
         outingId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/OutingStatus' }
     ChecklistItem:
       type: object
       description: The item as it is now while the outing is planned, and as it was once the outing is completed or cancelled.

@@ -206,6 +206,7 @@ components:
     OutingChange:
       type: object
       description: The data of the outing_changed event, which participants and requesters receive.
-      required: [outingId]
+      required: [outingId, status]
       properties:
         outingId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/OutingStatus' }

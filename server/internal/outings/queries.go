@@ -99,7 +99,9 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListO
 		query = QueryVisible(db, viewerID).Where("viewer.status = 'accepted'").Where("NOT ("+isUpcoming+")", now)
 		query = orderLatestFirst(query, after)
 	case api.OutingScopeOpen:
-		query = queryOpen(db, viewerID, now).Where("viewer.status IS NULL OR viewer.status = 'left'")
+		// As a condition on "viewer", this is estimated at one row, and PostgreSQL sorts all open outings.
+		const isOutsider = "NOT EXISTS (SELECT FROM participations WHERE outing_id = outings.id AND user_id = ? AND status <> 'left')"
+		query = queryOpen(db, viewerID, now).Where(isOutsider, viewerID)
 		query = orderSoonestFirst(query, after)
 	}
 	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(detail Detail) paging.TimeKey {

@@ -43,7 +43,7 @@ func NewNotifier(notificationService *notifications.Service, hub *realtime.Hub) 
 
 // HandleParticipationChange is the outings.ParticipationHook that notifies the other side of a change.
 func (n Notifier) HandleParticipationChange(tx *gorm.DB, outing outings.Outing, change outings.ParticipationChange) error {
-	if _, err := n.publishChange(tx, outing.ID, change.UserID); err != nil {
+	if _, err := n.publishChange(tx, outing, change.UserID); err != nil {
 		return err
 	}
 	organizerID := api.GetOrDefault(outing.OrganizerID, uuid.Nil)
@@ -66,7 +66,7 @@ func (n Notifier) HandleParticipationChange(tx *gorm.DB, outing outings.Outing, 
 
 // HandleUpdate is the outings.UpdateHook that notifies participants and requesters of a new date or summit.
 func (n Notifier) HandleUpdate(tx *gorm.DB, previous, current outings.Outing) error {
-	userIDs, err := n.publishChange(tx, current.ID)
+	userIDs, err := n.publishChange(tx, current)
 	if err != nil || !outings.IsRescheduled(previous, current) {
 		return err
 	}
@@ -79,7 +79,7 @@ func (n Notifier) HandleUpdate(tx *gorm.DB, previous, current outings.Outing) er
 
 // HandleClose is the outings.CloseHook that notifies participants and requesters of a cancellation.
 func (n Notifier) HandleClose(tx *gorm.DB, outing outings.Outing) error {
-	userIDs, err := n.publishChange(tx, outing.ID)
+	userIDs, err := n.publishChange(tx, outing)
 	if err != nil || outing.Status != api.OutingStatusCancelled {
 		return err
 	}
@@ -87,10 +87,10 @@ func (n Notifier) HandleClose(tx *gorm.DB, outing outings.Outing) error {
 }
 
 // publishChange sends outing_changed to the participants and requesters, whose ids it returns, and to otherUserIDs.
-func (n Notifier) publishChange(tx *gorm.DB, outingID uuid.UUID, otherUserIDs ...uuid.UUID) ([]uuid.UUID, error) {
+func (n Notifier) publishChange(tx *gorm.DB, outing outings.Outing, otherUserIDs ...uuid.UUID) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID
 	err := tx.Model(&outings.Participation{}).
-		Where("outing_id = ? AND status IN ('requested', 'accepted')", outingID).Pluck("user_id", &userIDs).Error
+		Where("outing_id = ? AND status IN ('requested', 'accepted')", outing.ID).Pluck("user_id", &userIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list participants and requesters: %w", err)
 	}
@@ -100,7 +100,7 @@ func (n Notifier) publishChange(tx *gorm.DB, outingID uuid.UUID, otherUserIDs ..
 			recipientIDs = append(recipientIDs, userID)
 		}
 	}
-	n.hub.Publish(tx, recipientIDs, realtime.Event{Type: "outing_changed", Data: api.OutingChange{OutingID: outingID}})
+	n.hub.Publish(tx, recipientIDs, realtime.Event{Type: "outing_changed", Data: api.OutingChange{OutingID: outing.ID, Status: outing.Status}})
 	return userIDs, nil
 }
 

@@ -1,6 +1,7 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
+import { inventoryQuery } from '@/features/gear';
 import { getRowId, updateCachedData, upsertRows } from '@/sync';
 
 import {
@@ -53,6 +54,11 @@ export function evictOuting(queryClient: QueryClient, outingId: string): void {
   queryClient.removeQueries({ queryKey: getOutingQuery(outingId).queryKey });
   updateCachedData(queryClient, upcomingOutingsQuery, (outings) => outings && omitOuting(outings));
   updatePagedLists(queryClient, omitOuting);
+}
+
+/** Reloads the inventory, whose items count the completed outings that they were used on. */
+export function reloadGearUsage(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: inventoryQuery.queryKey });
 }
 
 /** Returns the outing from the past or open list, if one of them has loaded it. */

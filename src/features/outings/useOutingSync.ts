@@ -3,6 +3,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useRealtimeEvent } from '@/realtime';
 
 import { OUTINGS_KEY, pastOutingsQuery, upcomingOutingsQuery } from './api';
+import { reloadGearUsage } from './cache';
 
 /** Keeps the user's outings current, so that each opens offline whether or not it was visited. */
 export function useOutingSync(): void {
@@ -13,6 +14,9 @@ export function useOutingSync(): void {
   function reloadOutings(): void {
     void queryClient.invalidateQueries({ queryKey: [OUTINGS_KEY] });
   }
-  useRealtimeEvent('outing_changed', reloadOutings);
+  useRealtimeEvent('outing_changed', ({ status }) => {
+    reloadOutings();
+    if (status === 'completed') reloadGearUsage(queryClient);
+  });
   useRealtimeEvent('connected', reloadOutings);
 }

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Schemas } from '@/api/types';
 import { defineWrite, getResourceKey } from '@/sync';
 
-import { cacheOuting, evictOuting } from './cache';
+import { cacheOuting, evictOuting, reloadGearUsage } from './cache';
 import type { Outing, OutingFields, PublicUser, Summit } from './types';
 
 interface OutingPayload {
@@ -59,7 +59,10 @@ export const completeOutingWrite = defineWrite<OutingPayload, Outing>({
   describe: ({ summit }) => `Mark ${summit.name} completed`,
   requires: getOutingKeys,
   send: (client, { id }) => client.post('/outings/{id}/complete', { path: { id } }),
-  acknowledge: acknowledgeOuting,
+  acknowledge: (queryClient, _payload, outing) => {
+    cacheOuting(queryClient, outing);
+    reloadGearUsage(queryClient);
+  },
 });
 
 /** Its payload is the whole outing, which "Joined" lists before the server has answered. */
