@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { showErrorToast } from '@/components/query';
+import { Badge, Button, Card, ProgressBar, showToast, Text, useConfirm } from '@/components/ui';
+import { MediaImage } from '@/features/media';
+import { formatCount } from '@/lib/text';
+import { useIsOnline, useWriteQueue, type QueuedWrite } from '@/sync';
+import { radius, spacing } from '@/theme';
+
+import { useUploadStates } from '../sendDraft';
+import type { PostDraft } from '../types';
+
+/** A post that has not reached the server: uploading, waiting, interrupted or refused. */
+export function DraftCard({ write }: { write: QueuedWrite<PostDraft> }): ReactElement {
+  const navigation = useNavigation();
+  const queue = useWriteQueue();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const { failure, payload: draft } = write;
+  const uploadState = useUploadStates((states) => states[draft.id]);
+  const isUploading = typeof uploadState === 'number';
+  const hasFailed = failure !== undefined || (isOnline && uploadState === 'interrupted');
+  const uploadedCount = draft.photos.filter(({ mediaId }) => mediaId !== undefined).length;
+  const progressText = `${uploadedCount} of ${formatCount(draft.photos.length, 'photo')} sent`;
+  const [cover] = draft.photos;
+
+  function getStatus(): string {
+    if (failure) return failure.message;
+    if (isUploading) return `Uploading · ${progressText}`;
+    if (!isOnline) return 'Posts when you’re back online';
+    return hasFailed ? `Upload failed · ${progressText}` : 'Waiting to upload';
+  }
+
+  async function discardDraft(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Discard this post?',
+      message: 'It hasn’t been shared. The photos in your library stay.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed && !(await queue.discard(write.id))) {
+      showToast({ message: 'This post is already on its way.' });
+    }
+  }
+
+  return (
+    <Card style={styles.card} testID="draft">
+      <View style={styles.summary}>
+        {cover && <MediaImage url={cover.file.uri} style={styles.cover} />}
+        <View style={styles.fill}>
+          <Text variant="bodyMedium" numberOfLines={1}>
+            {draft.summit.name}
+          </Text>
+          <Text variant="secondary" color={hasFailed ? 'danger' : 'textSecondary'}>
+            {getStatus()}
+          </Text>
+        </View>
+        <Badge label="Draft" />
+      </View>
+      {isUploading ? (
+        <ProgressBar progress={uploadState} label="Upload progress" />
+      ) : (
+        <View style={styles.actions}>
+          {hasFailed && (
+            <Button
+              label="Retry"
+              size="small"
+              style={styles.action}
+              onPress={() => queue.retry(write.id).catch(showErrorToast)}
+            />
+          )}
+          {failure && (
+            <Button
+              label="Edit"
+              size="small"
+              variant="secondary"
+              style={styles.action}
+              onPress={() => navigation.navigate('Composer', { writeId: write.id })}
+            />
+          )}
+          <Button
+            label="Discard"
+            size="small"
+            variant="neutral"
+            style={styles.action}
+            onPress={() => discardDraft().catch(showErrorToast)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.md, marginBottom: spacing.gap },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cover: { width: 52, height: 52, borderRadius: radius.field },
+  fill: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,34 @@
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+
+import { apiClient } from '@/api/client';
+import { cursorPaging } from '@/api/pagination';
+import type { Schemas } from '@/api/types';
+import { keepOffline } from '@/sync';
+
+export const blockedUsersQuery = queryOptions({
+  queryKey: ['safety', 'blockedUsers'],
+  queryFn: async ({ signal }) => (await apiClient.get('/blocks', { signal })).items,
+  ...keepOffline('always'),
+});
+
+export const reportCasesQuery = infiniteQueryOptions({
+  queryKey: ['safety', 'reportCases'],
+  queryFn: ({ pageParam, signal }) =>
+    apiClient.get('/moderation/reports', { query: { cursor: pageParam }, signal }),
+  ...cursorPaging,
+});
+
+export const suspensionsQuery = infiniteQueryOptions({
+  queryKey: ['safety', 'suspensions'],
+  queryFn: ({ pageParam, signal }) =>
+    apiClient.get('/moderation/suspensions', { query: { cursor: pageParam }, signal }),
+  ...cursorPaging,
+});
+
+export function resolveReportCase(id: string, action: Schemas['ReportAction']): Promise<undefined> {
+  return apiClient.post('/moderation/reports/{id}/resolution', { path: { id }, body: { action } });
+}
+
+export function liftSuspension(userId: string): Promise<undefined> {
+  return apiClient.delete('/moderation/suspensions/{id}', { path: { id: userId } });
+}

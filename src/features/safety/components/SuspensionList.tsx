@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { QueryBoundary, usePullToRefresh } from '@/components/query';
+import { NextPageButton } from '@/components/query/NextPageButton';
+import { UserAvatar } from '@/components/shared';
+import { Button, EmptyState, getRowPosition, ListRow, SkeletonList } from '@/components/ui';
+import { useNow } from '@/lib/clock';
+import { formatRelativeTime } from '@/lib/relativeTime';
+import { usePagedView } from '@/sync/usePagedView';
+
+import { liftSuspension, suspensionsQuery } from '../api';
+import { useModerationAction } from '../useModerationAction';
+import { listStyles } from './listStyles';
+
+export function SuspensionList(): ReactElement {
+  const list = usePagedView(useInfiniteQuery(suspensionsQuery));
+  const refreshProps = usePullToRefresh(list.refetch);
+  const { runAction, isRunning } = useModerationAction();
+  const now = useNow();
+
+  function reinstateUser(user: Schemas['PublicUser']): Promise<void> {
+    return runAction({
+      confirmation: {
+        title: 'Lift the suspension?',
+        message: `${user.displayName} can sign in again, and their posts and comments return.`,
+        confirmLabel: 'Lift',
+      },
+      send: () => liftSuspension(user.id),
+      successMessage: 'Suspension lifted',
+    });
+  }
+
+  return (
+    <QueryBoundary query={list} skeleton={<SkeletonList leading="avatar" rowCount={3} />}>
+      {(suspensions) => (
+        <FlashList
+          {...refreshProps}
+          data={suspensions}
+          keyExtractor={({ user }) => user.id}
+          renderItem={({ item: { user, suspendedAt }, index }) => (
+            <ListRow
+              title={user.displayName}
+              subtitle={formatRelativeTime(suspendedAt, now)}
+              leading={<UserAvatar user={user} />}
+              position={getRowPosition(index, suspensions.length)}
+              action={
+                <Button
+                  label="Lift"
+                  accessibilityLabel={`Lift the suspension of ${user.displayName}`}
+                  size="small"
+                  variant="secondary"
+                  disabled={isRunning}
+                  onPress={() => reinstateUser(user)}
+                />
+              }
+            />
+          )}
+          onEndReached={list.loadNextPage}
+          ListFooterComponent={<NextPageButton list={list} />}
+          ListEmptyComponent={
+            <EmptyState
+              isInline
+              title="Nobody is suspended"
+              message="Climbers suspended after a report appear here."
+            />
+          }
+          contentContainerStyle={listStyles.content}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
