@@ -68,6 +68,7 @@ func seedIfEmpty(ctx context.Context, config app.Config, dependencies app.Depend
 		s.seedGear,
 		s.seedKits,
 		s.seedOutings,
+		s.seedTeamGear,
 		s.seedChat,
 		s.seedFeed,
 		s.seedGuides,

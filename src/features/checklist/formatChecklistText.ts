@@ -3,7 +3,7 @@ import type { UnitSystem } from '@/lib/preferences';
 import { formatWeight } from '@/lib/weight';
 
 import { countPacked, type ChecklistPlan, type PlannedEntry } from './plan';
-import { getEntryWeight, groupByCategory } from './weights';
+import { getEntryWeight, groupEntriesByCategory } from './weights';
 import { formatOutingTitle, formatQuantity } from './wording';
 
 /** Returns the checklist as plain text for a message. It lists nothing of the partners'. */
@@ -23,7 +23,7 @@ export function formatChecklistText(
     `Gear for ${formatOutingTitle(outing)}`,
     `Total ${formatWeight(weights.totalG, unitSystem)} · ${countPacked(entries, packedIds)} of ${entries.length} packed`,
   ];
-  const sections = groupByCategory(entries).map((group) => [
+  const sections = groupEntriesByCategory(entries).map((group) => [
     `${GEAR_CATEGORY_LABELS[group.category]} · ${formatWeight(group.weightG, unitSystem)}`,
     ...group.entries.map(formatEntry),
   ]);

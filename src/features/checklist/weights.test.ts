@@ -4,7 +4,7 @@ import { GEAR_CATEGORIES } from '@/features/gear';
 import { createGearItem } from '@/testing/gearFixtures';
 
 import { applyEntryChanges, createEntry } from './entries';
-import { getHeaviestEntries, groupByCategory, summarizeWeights } from './weights';
+import { getHeaviestEntries, groupEntriesByCategory, summarizeWeights } from './weights';
 
 const SEED = { seed: 840 };
 
@@ -52,7 +52,7 @@ test('every unit counts once, as consumable, worn or base', () => {
 test('category subtotals add up to the total', () => {
   fc.assert(
     fc.property(entriesArbitrary, (entries) => {
-      const subtotals = groupByCategory(entries).map((group) => group.weightG);
+      const subtotals = groupEntriesByCategory(entries).map((group) => group.weightG);
 
       expect(sumValues(subtotals)).toBe(summarizeWeights(entries).totalG);
     }),

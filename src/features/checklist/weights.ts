@@ -49,7 +49,9 @@ export function summarizeWeights(entries: readonly Entry[]): WeightSummary {
 }
 
 /** Returns the categories that have entries, each sorted by name. */
-export function groupByCategory<Row extends Entry>(entries: readonly Row[]): CategoryGroup<Row>[] {
+export function groupEntriesByCategory<Row extends Entry>(
+  entries: readonly Row[],
+): CategoryGroup<Row>[] {
   return GEAR_CATEGORIES.flatMap((category) => {
     const members = entries
       .filter((entry) => entry.item.category === category)

@@ -9,7 +9,7 @@ import { formatCount } from '@/lib/text';
 import { categoryColors, radius, spacing } from '@/theme';
 
 import type { ChecklistPlan } from '../plan';
-import { getEntryWeight, getHeaviestEntries, groupByCategory } from '../weights';
+import { getEntryWeight, getHeaviestEntries, groupEntriesByCategory } from '../weights';
 import { formatQuantity } from '../wording';
 
 const HEAVIEST_ENTRY_COUNT = 5;
@@ -41,7 +41,9 @@ export function BreakdownSheet({ plan, isOpen, onClose }: BreakdownSheetProps): 
 }
 
 function Breakdown({ plan: { entries, weights } }: { plan: ChecklistPlan }): ReactElement {
-  const groups = groupByCategory(entries).sort((first, second) => second.weightG - first.weightG);
+  const groups = groupEntriesByCategory(entries).sort(
+    (first, second) => second.weightG - first.weightG,
+  );
   const heaviestEntries = getHeaviestEntries(entries, HEAVIEST_ENTRY_COUNT);
   const renderFigures = (weightG: number): ReactElement => (
     <View style={styles.figures}>

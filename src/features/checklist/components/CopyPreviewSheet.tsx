@@ -11,7 +11,7 @@ import { useChecklistActions } from '../ChecklistActions';
 import { createEntriesFrom } from '../entries';
 import type { ChecklistPlan } from '../plan';
 import { usePlans } from '../useChecklist';
-import { getEntryWeight, groupByCategory, sumEntryWeights } from '../weights';
+import { getEntryWeight, groupEntriesByCategory, sumEntryWeights } from '../weights';
 import { formatOutingTitle, formatQuantity } from '../wording';
 
 interface CopyPreviewSheetProps {
@@ -30,7 +30,7 @@ export function CopyPreviewSheet({ plan, source, onClose }: CopyPreviewSheetProp
   const newEntries = createEntriesFrom(sourcePlan?.data?.entries ?? [], inventory.data).filter(
     (entry) => !plan.listedIds.has(entry.gearItemId),
   );
-  const entries = groupByCategory(newEntries).flatMap((group) => group.entries);
+  const entries = groupEntriesByCategory(newEntries).flatMap((group) => group.entries);
   return (
     <ListSheet
       isOpen={source !== undefined}

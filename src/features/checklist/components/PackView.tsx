@@ -13,7 +13,7 @@ import { buildPackRows, type PackRow } from '../packRows';
 import { countPacked, type ChecklistPlan } from '../plan';
 import type { OpenSheet } from '../types';
 import { usePacking } from '../useChecklist';
-import { groupByCategory } from '../weights';
+import { groupEntriesByCategory } from '../weights';
 import { CarriedForOthers } from './CarriedForOthers';
 import { EntryRow } from './EntryRow';
 import { WarningBanner } from './WarningBanner';
@@ -37,7 +37,7 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
   const [isHidingPacked, setIsHidingPacked] = useState(false);
   const refreshProps = usePullToRefresh(refetch);
 
-  const groups = useMemo(() => groupByCategory(plan.entries), [plan.entries]);
+  const groups = useMemo(() => groupEntriesByCategory(plan.entries), [plan.entries]);
   const hiddenIds = isHidingPacked && !plan.isReadOnly ? packedIds : undefined;
   const rows = useMemo(() => buildPackRows(groups, hiddenIds), [groups, hiddenIds]);
   const entryCount = plan.entries.length;

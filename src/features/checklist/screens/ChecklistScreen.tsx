@@ -6,6 +6,7 @@ import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice } from '@/components/query';
 import { IconButton, Screen, SegmentedControl, StackHeader } from '@/components/ui';
 import { useOuting } from '@/features/outings';
+import { ReminderPrompt } from '@/features/reminders';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
@@ -50,7 +51,13 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
     const viewProps = { plan: loadedPlan, openSheet: setSheet };
     if (isTeamView) return <TeamView {...viewProps} refetch={refetchOuting} />;
     if (loadedPlan.entries.length === 0) return <EmptyChecklist {...viewProps} />;
-    return <PackView {...viewProps} refetch={refetchOuting} footer={null} />;
+    return (
+      <PackView
+        {...viewProps}
+        refetch={refetchOuting}
+        footer={!loadedPlan.isReadOnly && <ReminderPrompt />}
+      />
+    );
   }
 
   return (
