@@ -69,7 +69,7 @@ test('a checklist that was never opened is edited after an offline cold start, t
 
   await device.open(getChecklistPath(outing));
   await page.getByRole('checkbox', { name: /^Harness/ }).click();
-  await page.getByText('Offline · 1 change saved on this phone').waitFor();
+  await page.getByRole('button', { name: 'Offline · 1 change saved on this phone' }).waitFor();
   await page.reload();
   await expect(page.getByRole('checkbox', { name: /^Harness.*pending$/ })).toBeChecked();
   await device.goOnline();
@@ -83,12 +83,12 @@ test('an outing planned offline gets its checklist offline, and both sync', asyn
   user,
 }) => {
   await createItem(user, { name: 'Harness', gearType: 'harness' });
-  await device.open('/outings/new', user);
+  await device.open('/outing-editor', user);
   await pickMonch(page);
   await pickDateInDays(device, 7);
   await device.goOffline();
 
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save outing' }).click();
   await page.getByRole('button', { name: /^Gear checklist/ }).click();
   await page.getByRole('button', { name: /suggestions$/ }).click();
   await getSheetButton(page, 'Add 1 item · 600 g').click();

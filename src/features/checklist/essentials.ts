@@ -68,8 +68,8 @@ const ESSENTIALS: readonly Essential[] = [
   { gearTypes: ['ski-crampons'], activityTypes: ['ski-touring'], reason: 'For icy traverses' },
 
   { gearTypes: ['backpack', 'airbag-pack'], activityTypes: ALL, reason: 'To carry it all' },
-  { gearTypes: ['map', 'gps'], activityTypes: ALL, reason: 'One map or GPS per team', isTeam: true },
-  { gearTypes: ['headlamp'], activityTypes: ALL, reason: 'For an early start or a late return' },
+  { gearTypes: ['map', 'gps'], activityTypes: ALL, reason: 'Or a GPS, one per team', isTeam: true },
+  { gearTypes: ['headlamp'], activityTypes: ALL, reason: 'For a late return' },
   { gearTypes: ['shell-jacket'], activityTypes: ALL, reason: 'Against wind and rain' },
   { gearTypes: ['insulated-jacket', 'fleece'], activityTypes: ALL, reason: 'A warm layer' },
   { gearTypes: ['gloves'], activityTypes: SNOW, reason: 'For snow and cold metal' },

@@ -38,7 +38,7 @@ export interface ChecklistPlan {
   partners: TeamMember[];
   partnerEntries: WarnedTeamEntry[];
   /** The warnings of `entries` and `partnerEntries`. */
-  warnings: GearWarning[];
+  warnings: (GearWarning & { itemName: string })[];
 }
 
 export interface PlanSources {
@@ -58,7 +58,9 @@ const NO_TEAM_GEAR: TeamGear = { members: [], entries: [] };
 export function buildPlan(sources: PlanSources): ChecklistPlan {
   const { outing, userId, today, teamGear = NO_TEAM_GEAR } = sources;
   const isReadOnly = outing.status !== 'planned';
-  const inventory = isReadOnly ? undefined : sources.inventory;
+  // The server copies the items when it learns that the outing is closed, and not before.
+  const isFrozen = isReadOnly && outing.pendingWrite === undefined;
+  const inventory = isFrozen ? undefined : sources.inventory;
   const lastDay = getLastDay(outing);
   // Gear that was valid on a past outing must not turn expired on that outing's list.
   const warningDates = { today: today > lastDay ? getFirstDay(outing) : today, lastDay };
@@ -93,7 +95,9 @@ export function buildPlan(sources: PlanSources): ChecklistPlan {
     weights: summarizeWeights(entries),
     partners: partnerGear.members,
     partnerEntries,
-    warnings: [...entries, ...partnerEntries].flatMap((entry) => entry.warning ?? []),
+    warnings: [...entries, ...partnerEntries].flatMap(({ warning, item }) =>
+      warning ? { ...warning, itemName: item.name } : [],
+    ),
   };
 }
 

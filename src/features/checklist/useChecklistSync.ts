@@ -26,7 +26,7 @@ export function useChecklistSync(): void {
     queries: pastOutings
       .slice(0, COPY_SOURCE_COUNT)
       .filter((outing) => outing.pendingWrite !== 'create')
-      .map((outing) => ({ ...getChecklistQuery(outing.id), staleTime: Infinity })),
+      .map((outing) => ({ ...getChecklistQuery(outing.id), refetchOnWindowFocus: false })),
   });
 
   useEffect(() => {

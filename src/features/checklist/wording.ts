@@ -21,18 +21,22 @@ export function formatAttentionCount(warningCount: number): string {
   return `${formatCount(warningCount, 'item needs', 'items need')} attention`;
 }
 
-const WARNING_PHRASES = [
-  ['expired', 'expired', 'expired'],
-  ['retire', 'marked retire', 'marked retire'],
-  ['expiresBeforeOutingEnds', 'expires before the outing ends', 'expire before the outing ends'],
-] as const;
+const NAMED_WARNING_COUNT = 3;
 
-/** Returns "1 expired, 2 marked retire". */
-export function describeWarnings(warnings: readonly GearWarning[]): string {
-  return WARNING_PHRASES.flatMap(([kind, singular, plural]) => {
-    const count = warnings.filter((warning) => warning.kind === kind).length;
-    return count > 0 ? formatCount(count, singular, plural) : [];
-  }).join(', ');
+const WARNING_PHRASES: Record<GearWarning['kind'], string> = {
+  retire: 'marked retire',
+  expired: 'expired',
+  expiresBeforeOutingEnds: 'expires before the outing ends',
+  expiresSoon: 'expires soon',
+};
+
+/** Returns a line such as "Glacier rope: expired" for the first warnings, and counts the rest. */
+export function describeWarnings(warnings: ChecklistPlan['warnings']): string {
+  const lines = warnings
+    .slice(0, NAMED_WARNING_COUNT)
+    .map(({ itemName, kind }) => `${itemName}: ${WARNING_PHRASES[kind]}`);
+  const remainingCount = warnings.length - lines.length;
+  return [...lines, ...(remainingCount > 0 ? [`and ${remainingCount} more`] : [])].join('\n');
 }
 
 /** Returns "Jonas", "You, carried by Jonas" or "Jonas, carried by you". */

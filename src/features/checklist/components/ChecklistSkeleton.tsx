@@ -7,15 +7,12 @@ import { radius, spacing } from '@/theme';
 export function ChecklistSkeleton(): ReactElement {
   return (
     <View style={styles.container}>
-      <View style={styles.card}>
-        <Skeleton height={172} radius={radius.card} />
-      </View>
+      <Skeleton height={172} radius={radius.card} />
       <SkeletonList leading="avatar" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.gap, overflow: 'hidden' },
-  card: { paddingHorizontal: spacing.margin },
+  container: { gap: spacing.gap, paddingHorizontal: spacing.margin, overflow: 'hidden' },
 });

@@ -21,7 +21,7 @@ import { allowsPartners, getCarrierId, type ChecklistPlan, type PlannedEntry } f
 import type { Entry, EntryChanges, OpenSheet } from '../types';
 import { getEntryWeight } from '../weights';
 import { describeShortage } from '../wording';
-import { WarningCard } from './WarningCard';
+import { ReplacementCard } from './ReplacementCard';
 
 interface EntrySheetProps {
   plan: ChecklistPlan;
@@ -93,7 +93,12 @@ export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps)
         </ButtonRow>
       }
     >
-      {warning && <WarningCard plan={plan} entry={entry} warning={warning} onResolve={onClose} />}
+      {warning && (
+        <>
+          <Notice tone={warning.tone} title={warning.label} />
+          <ReplacementCard plan={plan} entry={entry} onReplace={onClose} />
+        </>
+      )}
       <ButtonRow>
         <Stepper
           label="Quantity"

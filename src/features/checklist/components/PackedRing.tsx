@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ProgressRing, Text } from '@/components/ui';
 
@@ -23,9 +24,16 @@ export function PackedRing({ packedCount, entryCount }: PackedRingProps): ReactE
       <Text variant="figureSmall" color="onSummary" maxFontSizeMultiplier={1.1}>
         {figure}
       </Text>
-      <Text variant="caption" color="onSummarySecondary" maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="caption"
+        color="onSummarySecondary"
+        maxFontSizeMultiplier={1.3}
+        style={styles.caption}
+      >
         packed
       </Text>
     </ProgressRing>
   );
 }
+
+const styles = StyleSheet.create({ caption: { fontSize: 10, lineHeight: 12 } });

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, GroupLabel, ListGroup, ListRow, useConfirm } from '@/components/ui';
+import { Button, GroupLabel, ListGroup, ListRow, showToast, useConfirm } from '@/components/ui';
 import { GearIcon, getGearType, useInventory } from '@/features/gear';
 import { useWeightFormatter } from '@/lib/weight';
 
@@ -31,7 +31,9 @@ export function TeamGaps({ plan }: { plan: ChecklistPlan }): ReactElement | null
         message: `You have none to spare in good order. It is added with a typical weight of ${formatWeight(weightG)}, which you can correct later.`,
         confirmLabel: 'Add and bring it',
       }));
-    if (isConfirmed) actions.acceptSuggestions([gap]);
+    if (!isConfirmed) return;
+    actions.acceptSuggestions([gap]);
+    showToast({ message: `You’re bringing ${gap.item?.name ?? name}` });
   }
 
   return (

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary, usePullToRefresh } from '@/components/query';
-import { Card, getRowPosition, GroupLabel, Text } from '@/components/ui';
+import { Card, getRowPosition, GroupLabel, SkeletonList, Text } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import {
   computeLoad,
@@ -36,7 +36,7 @@ export function TeamView(props: TeamViewProps): ReactElement {
   const query = useQuery(getTeamGearQuery(props.plan.outing));
   if (!hasPartners(props.plan.outing)) return <TeamList {...props} />;
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} skeleton={<SkeletonList style={styles.skeleton} />}>
       {() => <TeamList {...props} updatedAt={query.dataUpdatedAt} />}
     </QueryBoundary>
   );
@@ -128,5 +128,6 @@ function TeamList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+  skeleton: { marginHorizontal: spacing.margin },
   footnote: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
 });

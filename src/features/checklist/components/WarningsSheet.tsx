@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ListGroup, Notice, Sheet } from '@/components/ui';
+import { Button, ListGroup, ListRow, Notice, Sheet } from '@/components/ui';
+import { GearIcon, GearWarningBadge } from '@/features/gear';
 import { TeamEntryRow } from '@/features/teamGear';
 
+import { useChecklistActions } from '../ChecklistActions';
 import type { ChecklistPlan } from '../plan';
 import { describeOwnership } from '../wording';
-import { WarningCard } from './WarningCard';
+import { ReplacementCard } from './ReplacementCard';
 
 interface WarningsSheetProps {
   plan: ChecklistPlan;
@@ -14,6 +16,7 @@ interface WarningsSheetProps {
 }
 
 export function WarningsSheet({ plan, isOpen, onClose }: WarningsSheetProps): ReactElement {
+  const actions = useChecklistActions(plan);
   const partnerEntries = plan.partnerEntries.filter((entry) => entry.warning);
 
   function closeIfLast(): void {
@@ -30,13 +33,30 @@ export function WarningsSheet({ plan, isOpen, onClose }: WarningsSheetProps): Re
       {plan.entries.map(
         (entry) =>
           entry.warning && (
-            <WarningCard
+            <ReplacementCard
               key={entry.gearItemId}
               plan={plan}
               entry={entry}
-              warning={entry.warning}
-              onResolve={closeIfLast}
-            />
+              onReplace={closeIfLast}
+            >
+              <ListRow
+                title={entry.item.name}
+                subtitle={<GearWarningBadge warning={entry.warning} />}
+                leading={<GearIcon gearType={entry.item.gearType} category={entry.item.category} />}
+                action={
+                  <Button
+                    label="Remove"
+                    accessibilityLabel={`Remove ${entry.item.name}`}
+                    variant="text"
+                    size="small"
+                    onPress={() => {
+                      actions.removeEntry(entry);
+                      closeIfLast();
+                    }}
+                  />
+                }
+              />
+            </ReplacementCard>
           ),
       )}
       {partnerEntries.length > 0 && (

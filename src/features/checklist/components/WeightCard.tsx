@@ -119,7 +119,7 @@ const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   total: { flex: 1, gap: spacing.xxs },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, columnGap: spacing.md },
   load: {
     gap: spacing.xs,
     paddingTop: spacing.md,

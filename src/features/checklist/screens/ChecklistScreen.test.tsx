@@ -107,7 +107,7 @@ test('Undo restores a removed entry with its tick', async () => {
 
 test('Replace swaps an expired rope for a sound one', async () => {
   await renderChecklist({ listedItems: [expiredRope], spareItems: [rope] });
-  await pressButton('1 item needs attention. 1 expired');
+  await pressButton('1 item needs attention. Old rope: expired');
 
   await pressButton('Replace with New rope');
 

@@ -1,10 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { partialMatchKey, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice } from '@/components/query';
 import { IconButton, Screen, SegmentedControl, StackHeader } from '@/components/ui';
+import { inventoryQuery } from '@/features/gear';
 import { useOuting } from '@/features/outings';
 import { ReminderPrompt } from '@/features/reminders';
 import type { RootScreenProps } from '@/navigation/types';
@@ -40,21 +41,22 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
   const isTeamView = hasTeamView && view === 'team';
   const hasMenu = plan !== undefined && (!plan.isReadOnly || plan.entries.length > 0);
 
-  function refetchOuting(): Promise<void> {
+  function refetchSources(): Promise<void> {
     return queryClient.refetchQueries({
       type: 'active',
-      predicate: ({ queryKey }) => queryKey.includes(outingId),
+      predicate: ({ queryKey }) =>
+        queryKey.includes(outingId) || partialMatchKey(queryKey, inventoryQuery.queryKey),
     });
   }
 
   function renderView(loadedPlan: ChecklistPlan): ReactElement {
     const viewProps = { plan: loadedPlan, openSheet: setSheet };
-    if (isTeamView) return <TeamView {...viewProps} refetch={refetchOuting} />;
+    if (isTeamView) return <TeamView {...viewProps} refetch={refetchSources} />;
     if (loadedPlan.entries.length === 0) return <EmptyChecklist {...viewProps} />;
     return (
       <PackView
         {...viewProps}
-        refetch={refetchOuting}
+        refetch={refetchSources}
         footer={!loadedPlan.isReadOnly && <ReminderPrompt />}
       />
     );

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconTile, ListGroup, ListRow, Text } from '@/components/ui';
-import { GearIcon, GearWarningBadge, useInventory, type GearWarning } from '@/features/gear';
+import { useInventory } from '@/features/gear';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
 
@@ -10,39 +10,27 @@ import { useChecklistActions } from '../ChecklistActions';
 import type { ChecklistPlan, PlannedEntry } from '../plan';
 import { listReplacements } from '../suggestions';
 
-interface WarningCardProps {
+interface ReplacementCardProps {
   plan: ChecklistPlan;
   entry: PlannedEntry;
-  warning: GearWarning;
-  /** Called once the entry is replaced or removed. */
-  onResolve: () => void;
+  /** The card's first row. */
+  children?: ReactNode;
+  onReplace: () => void;
 }
 
-/** One of the user's entries with its warning, and the sound items that can replace it. */
-export function WarningCard({ plan, entry, warning, onResolve }: WarningCardProps): ReactElement {
+/** The sound items that can replace an entry with a warning. */
+export function ReplacementCard({
+  plan,
+  entry,
+  children,
+  onReplace,
+}: ReplacementCardProps): ReactElement {
   const { formatWeight } = useWeightFormatter();
   const actions = useChecklistActions(plan);
   const replacements = listReplacements(entry.item, plan, useInventory().data?.items ?? []);
-  const { name, gearType, category } = entry.item;
   return (
     <ListGroup>
-      <ListRow
-        title={name}
-        subtitle={<GearWarningBadge warning={warning} />}
-        leading={<GearIcon gearType={gearType} category={category} />}
-        action={
-          <Button
-            label="Remove"
-            accessibilityLabel={`Remove ${name}`}
-            variant="text"
-            size="small"
-            onPress={() => {
-              actions.removeEntry(entry);
-              onResolve();
-            }}
-          />
-        }
-      />
+      {children}
       {replacements.map((item) => (
         <ListRow
           key={item.id}
@@ -56,7 +44,7 @@ export function WarningCard({ plan, entry, warning, onResolve }: WarningCardProp
               size="small"
               onPress={() => {
                 actions.replaceEntry(entry, item);
-                onResolve();
+                onReplace();
               }}
             />
           }
