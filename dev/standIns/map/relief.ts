@@ -10,7 +10,7 @@ const CELL_COUNT = 96;
 const GRID_SIZE = CELL_COUNT + 3;
 const MAX_HEIGHT_M = 9000;
 const RAMP_STEP_M = 10;
-const MIN_CONTOUR_ZOOM = 7;
+const MIN_CONTOUR_ZOOM = 8;
 
 /** Returns RGBA values by height, at RAMP_STEP_M a pixel. */
 function createColorRamp(isDark: boolean): Uint8ClampedArray {
@@ -20,12 +20,12 @@ function createColorRamp(isDark: boolean): Uint8ClampedArray {
   if (!context) throw new Error('OffscreenCanvas has no 2d context');
   const gradient = context.createLinearGradient(0, 0, width, 0);
   const stops: [number, string][] = [
-    [200, mapLand],
-    [750, mapForest],
+    [250, mapLand],
+    [700, mapForest],
     [1500, mapForest],
     [2100, mapLand],
-    [2750, mapLand],
-    [2950, mapGlacier],
+    [2700, mapLand],
+    [2780, mapGlacier],
   ];
   for (const [heightM, color] of stops) gradient.addColorStop(heightM / MAX_HEIGHT_M, color);
   context.fillStyle = gradient;
@@ -62,9 +62,9 @@ function drawTile(isDark: boolean, zoom: number, tileX: number, tileY: number): 
   const ramp = isDark ? DARK_RAMP : LIGHT_RAMP;
   const size = devicePixelRatio > 1 ? 2 * TILE_SIZE : TILE_SIZE;
   const cellsPerPixel = CELL_COUNT / size;
-  const contourIntervalM = zoom < 9 ? 400 : zoom < 11 ? 200 : 100;
-  const contourContrast = zoom < MIN_CONTOUR_ZOOM ? 0 : isDark ? 13 : -19;
-  const shadeScale = (isDark ? 0.022 : 0.036) / cellKm ** 0.8;
+  const contourIntervalM = zoom < 10 ? 400 : zoom < 12 ? 200 : 100;
+  const contourContrast = zoom < MIN_CONTOUR_ZOOM ? 0 : isDark ? 13 : -20;
+  const shadeScale = (isDark ? 0.05 : 0.085) / cellKm ** 0.8;
   const image = new ImageData(size, size);
   const { data } = image;
 
@@ -86,7 +86,7 @@ function drawTile(isDark: boolean, zoom: number, tileX: number, tileY: number): 
     const light = (eastSlope + southSlope) * shadeScale;
     const shade = light > 0 ? light * 0.5 : light;
 
-    const rampOffset = 4 * Math.floor(heightM / RAMP_STEP_M);
+    const rampOffset = 4 * Math.floor(Math.min(heightM, MAX_HEIGHT_M - 1) / RAMP_STEP_M);
     // Shadows keep more blue than red, as on snow.
     data[4 * pixel] = (ramp[rampOffset] ?? 0) + contour + shade * 1.2;
     data[4 * pixel + 1] = (ramp[rampOffset + 1] ?? 0) + contour + shade;
@@ -99,7 +99,10 @@ function drawTile(isDark: boolean, zoom: number, tileX: number, tileY: number): 
 const LIGHT_RAMP = createColorRamp(false);
 const DARK_RAMP = createColorRamp(true);
 
-addProtocol('relief', async ({ url }) => {
+addProtocol('relief', async ({ url }, { signal }) => {
+  // A task a tile lets input through in between, and skips the tiles that a pan has left behind.
+  await new Promise((resolve) => setTimeout(resolve));
+  signal.throwIfAborted();
   const [scheme, zoom, x, y] = url.replace('relief://', '').split('/');
   return {
     data: await createImageBitmap(drawTile(scheme === 'dark', Number(zoom), Number(x), Number(y))),

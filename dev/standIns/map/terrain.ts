@@ -5,13 +5,15 @@ import peaksJson from './peaks.json';
 /** Positions are Web Mercator, in kilometers at the equator. */
 export const WORLD_SIZE_KM = 40_075;
 
-const RANGE_RADIUS_KM = 70;
-const RANGE_REACH_KM = 6 * RANGE_RADIUS_KM;
-const LOWLAND_HEIGHT_M = 900;
-const PEAK_SLOPE_M_PER_KM = 210;
-const PEAK_BLEND_M = 500;
-const RIDGE_WAVELENGTH_KM = 64;
-const MAX_OCTAVE_COUNT = 7;
+const RANGE_RADIUS_KM = 90;
+const RANGE_REACH_KM = 4 * RANGE_RADIUS_KM;
+const LOWLAND_HEIGHT_M = 1000;
+const PEAK_RADIUS_KM = 14;
+const PEAK_BLEND_M = 400;
+const VALLEY_WAVELENGTH_KM = 70;
+const RIDGE_WAVELENGTH_KM = 19;
+const RIDGE_STRENGTH = 1.25;
+const MAX_OCTAVE_COUNT = 5;
 
 interface Peak {
   x: number;
@@ -57,37 +59,39 @@ function getNoise(x: number, y: number): number {
   );
 }
 
-/** Returns about 0 in a valley and 1 on a ridge, without detail finer than a few `cellKm`. */
+/** Returns a sum of ridged octaves around 0, without detail finer than a few `cellKm`. */
 function getRidgeValue(x: number, y: number, cellKm: number): number {
-  let value = 0.55;
-  let amplitude = 0.8;
+  let value = 0;
+  let amplitude = 1;
   let wavelength = RIDGE_WAVELENGTH_KM;
   for (let octave = 0; octave < MAX_OCTAVE_COUNT && wavelength > 3 * cellKm; octave++) {
     // Each octave is rotated, which hides the lattice.
     [x, y] = [0.8 * x + 0.6 * y, 0.8 * y - 0.6 * x];
     const noise = getNoise(x / wavelength, y / wavelength);
-    value += amplitude * (Math.sqrt(noise * noise + 0.002) - 0.2) * (octave === 0 ? 1 : -1);
-    amplitude *= 0.52;
-    wavelength /= 2;
+    value += amplitude * (0.17 - Math.sqrt(noise * noise + 0.003));
+    amplitude *= 0.5;
+    wavelength /= 2.1;
   }
   return value;
 }
 
 function getHeightM(x: number, y: number, cellKm: number, peaks: Peak[]): number {
-  const ridgeValue = getRidgeValue(x, y, cellKm);
   let rangeHeightM = LOWLAND_HEIGHT_M * (1 + getNoise(x / 900, y / 900));
-  let peakHeightM = -Infinity;
+  let peakHeightM = 0;
+  let peakDistanceKm = Infinity;
   for (const peak of peaks) {
     const distanceKm = Math.sqrt((x - peak.x) ** 2 + (y - peak.y) ** 2);
     rangeHeightM = Math.max(rangeHeightM, peak.heightM / (1 + (distanceKm / RANGE_RADIUS_KM) ** 2));
-    peakHeightM = Math.max(
-      peakHeightM,
-      peak.heightM - PEAK_SLOPE_M_PER_KM * distanceKm * (1.9 - 1.5 * ridgeValue),
-    );
+    if (distanceKm > 3 * PEAK_RADIUS_KM) continue;
+    peakHeightM = Math.max(peakHeightM, peak.heightM * Math.exp(-distanceKm / PEAK_RADIUS_KM));
+    peakDistanceKm = Math.min(peakDistanceKm, distanceKm);
   }
-  const groundHeightM = rangeHeightM * ridgeValue;
+  const valleyNoise = getNoise(x / VALLEY_WAVELENGTH_KM, y / VALLEY_WAVELENGTH_KM);
+  const groundHeightM = rangeHeightM * (0.4 + 0.85 * Math.sqrt(valleyNoise ** 2 + 0.002));
   const overlap = Math.max(PEAK_BLEND_M - Math.abs(groundHeightM - peakHeightM), 0);
-  return Math.max(groundHeightM, peakHeightM) + (overlap * overlap) / (4 * PEAK_BLEND_M);
+  const baseHeightM = Math.max(groundHeightM, peakHeightM) + overlap ** 2 / (4 * PEAK_BLEND_M);
+  // Ridges fade toward a peak, so that it stays the highest point.
+  return baseHeightM * (1 + RIDGE_STRENGTH * getRidgeValue(x, y, cellKm) * Math.min(peakDistanceKm / 4.5, 1));
 }
 
 /** Returns the heights of a square grid, row by row, whose first sample is at `left`, `top`. */
