@@ -33,7 +33,8 @@ test('map, search and filters', async ({ device, page, signInSeeded, capture }) 
   await capture('map-place');
 
   await page.getByRole('button', { name: 'Filter summits' }).click();
-  for (const name of ['F', 'PD', 'AD']) await page.getByRole('checkbox', { name, exact: true }).click();
+  for (const name of ['F', 'PD', 'AD'])
+    await page.getByRole('checkbox', { name, exact: true }).click();
   await capture('map-filter');
 
   await page.getByRole('button', { name: 'Done' }).click();

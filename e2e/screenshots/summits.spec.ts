@@ -3,7 +3,9 @@ import { waitForMap } from '../support/map';
 
 test('summit detail', async ({ device, page, signInSeeded, capture }) => {
   const lena = await signInSeeded();
-  const { items } = await getData(lena.api.GET('/summits', { params: { query: { q: 'Weissmies' } } }));
+  const { items } = await getData(
+    lena.api.GET('/summits', { params: { query: { q: 'Weissmies' } } }),
+  );
   const releaseRequests = await device.holdRequests(/^\/summits/);
   await device.open(`/summits/${items[0]?.id}`, lena);
   await page.getByRole('button', { name: 'Back' }).waitFor();
@@ -28,7 +30,13 @@ test('summit catalog and editor', async ({ device, page, signInSeeded, capture }
   await page.getByText('Enter the summit’s name.').waitFor();
   await capture('summit-editor-invalid');
 
-  const values = { Name: 'Cervino', Region: 'Pennine Alps, Italy', 'Altitude in meters': '4476', Latitude: '45.9763', Longitude: '7.6575' };
+  const values = {
+    Name: 'Cervino',
+    Region: 'Pennine Alps, Italy',
+    'Altitude in meters': '4476',
+    Latitude: '45.9763',
+    Longitude: '7.6575',
+  };
   for (const [name, value] of Object.entries(values)) {
     await page.getByRole('textbox', { name }).fill(value);
   }

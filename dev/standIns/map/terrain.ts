@@ -91,7 +91,10 @@ function getHeightM(x: number, y: number, cellKm: number, peaks: Peak[]): number
   const overlap = Math.max(PEAK_BLEND_M - Math.abs(groundHeightM - peakHeightM), 0);
   const baseHeightM = Math.max(groundHeightM, peakHeightM) + overlap ** 2 / (4 * PEAK_BLEND_M);
   // Ridges fade toward a peak, so that it stays the highest point.
-  return baseHeightM * (1 + RIDGE_STRENGTH * getRidgeValue(x, y, cellKm) * Math.min(peakDistanceKm / 4.5, 1));
+  return (
+    baseHeightM *
+    (1 + RIDGE_STRENGTH * getRidgeValue(x, y, cellKm) * Math.min(peakDistanceKm / 4.5, 1))
+  );
 }
 
 /** Returns the heights of a square grid, row by row, whose first sample is at `left`, `top`. */

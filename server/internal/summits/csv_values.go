@@ -17,7 +17,9 @@ import (
 var (
 	// altitudePattern captures the digits around a thousands separator. No altitude has 3 decimals.
 	altitudePattern = regexp.MustCompile(`(?i)^(?:(\d)[,.'’\p{Zs}](\d{3})|(\d+))(?:[.,]0{1,2})?\p{Zs}*m?$`)
-	degreesPattern  = regexp.MustCompile(`(?i)^([-−–+]?)(\d+(?:[.,]\d+)?)\p{Zs}*°?\p{Zs}*([NSEW]?)$`)
+	// controlCharacter excludes tabs and line breaks.
+	controlCharacter = regexp.MustCompile(`[^\P{Cc}\t\n]`)
+	degreesPattern   = regexp.MustCompile(`(?i)^([-−–+]?)(\d+(?:[.,]\d+)?(?:E[-+]\d+)?)\p{Zs}*°?\p{Zs}*([NSEW]?)$`)
 )
 
 // parseAltitude reads whole meters, as in "4478", "4,478" or "4478 m".
@@ -49,6 +51,11 @@ func parseRow(row csvRow, schema *openapi3.Schema) (Summit, error) {
 		return Summit{}, row.err
 	}
 	cells := row.cells
+	for _, column := range []string{"name", "region", "normal_route", "description"} {
+		if controlCharacter.MatchString(cells[column]) {
+			return Summit{}, fmt.Errorf("%s %.40q contains a control character", column, cells[column])
+		}
+	}
 	altitudeM, altitudeError := parseAltitude(cells["altitude_m"])
 	lat, latError := parseDegrees("lat", cells["lat"], "NS")
 	lng, lngError := parseDegrees("lng", cells["lng"], "EW")

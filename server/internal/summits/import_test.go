@@ -43,6 +43,7 @@ func TestParseCSVReadsTheFormsThatPeopleSave(t *testing.T) {
 		"decomposed accents":   strings.Replace(clean, "á", "a\u0301", 1),
 		"title and blank rows": "Our \"best\" summits\n\n" + csvHeader + ",,,,\n" + csvRow + "\n",
 		"repeated header":      clean + csvHeader,
+		"exponent":             strings.Replace(clean, "-77.6042", "-7.76042E+01", 1),
 		"empty time zone":      strings.Replace(clean, "America/Lima", "", 1),
 		"semicolons and decimal commas": strings.ReplaceAll(csvHeader, ",", ";") +
 			"Huascarán;6.768;AD;-9,1217;-77,6042;Cordillera Blanca, Peru;America/Lima;high_altitude_hike;Garganta",
@@ -70,6 +71,7 @@ func TestParseCSVNamesTheCauseOfARefusedRow(t *testing.T) {
 		{"Huascarán", "", `row 2: name ""`},
 		{"6768", "22205 ft", `row 2: altitude_m "22205 ft" is not a whole number of meters`},
 		{"6768", "22205", `row 2: altitude_m "22205": number must be at most 9000`},
+		{"Huascarán", "\x1b[32mHuascarán", "contains a control character"},
 		{"AD", "hard", `row 2: difficulty "hard"`},
 		{"-9.1217", "-109.1", `row 2: lat "-109.1": number must be at least -90`},
 		{"-9.1217", "9.1 W", `row 2: lat "9.1 W" is not in decimal degrees`},
