@@ -62,8 +62,10 @@ func (s *Service) List(ctx context.Context, params api.ListSummitsParams) (pagin
 	case utf8.RuneCountInString(text) < minInfixLength:
 		query = queryMatches(prefixCondition, false)
 	default:
-		query = db.Table("((?) UNION ALL (?)) AS matches", queryMatches(prefixCondition, false), queryMatches(infixCondition, true)).
-			Order("is_infix, search_name, id")
+		// The infix search costs more, so it runs only if the prefix matches leave room on the page.
+		infixMatches := queryMatches(infixCondition, true).Where("(SELECT count(*) FROM prefix_matches) <= ?", limit)
+		query = db.Table("(WITH prefix_matches AS (?) TABLE prefix_matches UNION ALL (?)) AS matches",
+			queryMatches(prefixCondition, false), infixMatches).Select("*").Order("is_infix, search_name, id")
 	}
 	page, err := paging.FindPage(query, limit, func(row match) sortKey {
 		return sortKey{IsInfix: row.IsInfix, SearchName: row.SearchName, ID: row.ID}
