@@ -25,7 +25,7 @@ func (a *App) wireDeletion() error {
 		Accounts: a.Accounts,
 		Media:    a.Media,
 		Mail:     a.Mail,
-		Hooks:    []deletion.Hook{account.RevokeSessions, closeSockets, a.Outings.WithdrawUser},
+		Hooks:    []deletion.Hook{account.RevokeSessions, closeSockets, a.Outings.WithdrawUser, a.Bookings.WithdrawUser},
 	})
 	a.Jobs.Schedule("purge deleted accounts", time.Hour, service.PurgeDueAccounts)
 	a.deletionFeature = deletionFeature{Handler: deletion.NewHandler(service)}

@@ -1,12 +1,52 @@
+import { BookingFormScreen } from '@/features/bookings/screens/BookingFormScreen';
+import { BookingScreen } from '@/features/bookings/screens/BookingScreen';
+import { BookingsScreen } from '@/features/bookings/screens/BookingsScreen';
+import { GuideApplicationScreen } from '@/features/guides/screens/GuideApplicationScreen';
+import { GuideDashboardScreen } from '@/features/guides/screens/GuideDashboardScreen';
+import { GuideProfileEditorScreen } from '@/features/guides/screens/GuideProfileEditorScreen';
+import { GuideScreen } from '@/features/guides/screens/GuideScreen';
+import { GuidesScreen } from '@/features/guides/screens/GuidesScreen';
+
+import { Stack } from '../stack';
+
+/** What an outing passes along to the booking form. */
+type BookingPreset = { outingId?: string; summitId?: string; date?: string };
+
 export type GuideParams = {
-  Guides: { outingId?: string; summitId?: string; date?: string } | undefined;
-  Guide: { guideId: string; outingId?: string; summitId?: string; date?: string };
+  Guides: BookingPreset | undefined;
+  Guide: { guideId: string } & BookingPreset;
+  BookingForm: { guideId: string } & BookingPreset;
   Booking: { bookingId: string };
   Bookings: undefined;
   GuideApplication: undefined;
   GuideDashboard: undefined;
+  GuideProfileEditor: undefined;
 };
 
-export const guidePaths = {};
+export const guidePaths = {
+  Guides: 'guides',
+  Guide: 'guides/:guideId',
+  BookingForm: 'guides/:guideId/book',
+  Bookings: 'bookings',
+  Booking: 'bookings/:bookingId',
+  GuideApplication: 'guide-application',
+  GuideDashboard: 'guide-dashboard',
+  GuideProfileEditor: 'guide-dashboard/profile',
+};
 
-export const guideRoutes = <></>;
+export const guideRoutes = (
+  <>
+    <Stack.Screen name="Guides" component={GuidesScreen} />
+    <Stack.Screen name="Guide" component={GuideScreen} />
+    <Stack.Screen name="BookingForm" component={BookingFormScreen} />
+    <Stack.Screen
+      name="Booking"
+      component={BookingScreen}
+      getId={({ params }) => params.bookingId}
+    />
+    <Stack.Screen name="Bookings" component={BookingsScreen} />
+    <Stack.Screen name="GuideApplication" component={GuideApplicationScreen} />
+    <Stack.Screen name="GuideDashboard" component={GuideDashboardScreen} />
+    <Stack.Screen name="GuideProfileEditor" component={GuideProfileEditorScreen} />
+  </>
+);

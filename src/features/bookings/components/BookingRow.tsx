@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SummitArtwork } from '@/components/shared';
+import { Badge, ListRow, Text, type RowPosition } from '@/components/ui';
+import { formatWeekdayDate } from '@/lib/calendarDate';
+import { formatShortMoney } from '@/lib/money';
+
+import type { Booking } from '../types';
+import { getOtherName, STATUS_BADGES } from '../wording';
+
+interface BookingRowProps {
+  booking: Booking;
+  position?: RowPosition;
+}
+
+export function BookingRow({ booking, position }: BookingRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { id, name, difficulty, altitudeM } = booking.summit;
+  const badge = STATUS_BADGES[booking.status];
+  const summary = `${formatWeekdayDate(booking.date)} · ${getOtherName(booking)}`;
+  const amount = formatShortMoney(booking.amountCents, booking.currency);
+  return (
+    <ListRow
+      title={name}
+      label={[name, summary, badge.label, amount].join(', ')}
+      subtitle={
+        <>
+          <Text variant="secondary" style={{ width: '100%' }}>
+            {summary}
+          </Text>
+          <Badge {...badge} />
+        </>
+      }
+      leading={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} size={56} />}
+      trailing={amount}
+      position={position}
+      onPress={() => {
+        navigation.navigate('Booking', { bookingId: booking.id });
+      }}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Badge, IconTile, ListGroup, ListRow } from '@/components/ui';
+import { useCurrentUser } from '@/features/account';
+import { getFirstDay, getLastDay, type Outing } from '@/features/outings';
+import { formatWeekdayDate } from '@/lib/calendarDate';
+
+import { useOpenBookings } from '../api';
+import { useBookingEvents } from '../useBookingEvents';
+import { getOtherName, STATUS_BADGES } from '../wording';
+import { PersonAvatar } from './PersonAvatar';
+
+/** The guide booked for a planned outing, or the way to book one. Only its organizer sees it. */
+export function OutingBookingRow({ outing }: { outing: Outing }): ReactElement | null {
+  const isOrganizer = useCurrentUser().id === outing.organizer?.id;
+  if (!isOrganizer || outing.status !== 'planned') return null;
+  return (
+    <ListGroup>
+      <OrganizerRow outing={outing} />
+    </ListGroup>
+  );
+}
+
+function OrganizerRow({ outing }: { outing: Outing }): ReactElement {
+  const navigation = useNavigation();
+  const booking = useOpenBookings('client').data?.find(({ outingId }) => outingId === outing.id);
+  const firstDay = getFirstDay(outing);
+  useBookingEvents();
+
+  if (!booking) {
+    const isUnsent = outing.pendingWrite === 'create';
+    return (
+      <ListRow
+        title="Book a guide"
+        subtitle={isUnsent ? 'Available once this outing has synced' : 'Certified guides nearby'}
+        leading={<IconTile icon="ribbon-outline" tone="accent" />}
+        hasChevron
+        disabled={isUnsent}
+        onPress={() => {
+          const { id: outingId, summitId } = outing;
+          navigation.navigate('Guides', { outingId, summitId, date: firstDay });
+        }}
+      />
+    );
+  }
+
+  const badge = STATUS_BADGES[booking.status];
+  const matchesOuting =
+    booking.summit.id === outing.summitId &&
+    booking.date >= firstDay &&
+    booking.date <= getLastDay(outing);
+  const day = formatWeekdayDate(booking.date);
+  const subtitle = matchesOuting
+    ? `Your guide on ${day}`
+    : `Booked for ${booking.summit.name} on ${day}, which differs from this outing`;
+  return (
+    <ListRow
+      title={getOtherName(booking)}
+      subtitle={subtitle}
+      label={[getOtherName(booking), subtitle, badge.label].join(', ')}
+      leading={<PersonAvatar user={booking.guide} />}
+      trailing={<Badge {...badge} />}
+      hasChevron
+      onPress={() => {
+        navigation.navigate('Booking', { bookingId: booking.id });
+      }}
+    />
+  );
+}

@@ -1,0 +1,170 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import { QueryBoundary, usePullToRefresh } from '@/components/query';
+import {
+  Button,
+  Card,
+  IconButton,
+  MenuSheet,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  StackHeader,
+  Text,
+} from '@/components/ui';
+import { formatWeekdayDate } from '@/lib/calendarDate';
+import { useNow } from '@/lib/clock';
+import { formatMoney } from '@/lib/money';
+import type { RootScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
+
+import { useBooking } from '../api';
+import { AnswerButtons } from '../components/AnswerButtons';
+import { BookingDetails } from '../components/BookingDetails';
+import { CardEntryHost } from '../components/CardEntryHost';
+import { OfflineNotice } from '../components/OfflineNotice';
+import { PaymentNotice } from '../components/PaymentNotice';
+import { Timeline } from '../components/Timeline';
+import { describeRefundTerms } from '../refunds';
+import type { Booking } from '../types';
+import { useBookingActions } from '../useBookingActions';
+import { useBookingEvents } from '../useBookingEvents';
+import { buildTimeline, describeStatus } from '../wording';
+
+export function BookingScreen({ route }: RootScreenProps<'Booking'>): ReactElement {
+  const query = useBooking(route.params.bookingId);
+  useBookingEvents();
+  if (query.data) return <BookingStatus booking={query.data} refetch={query.refetch} />;
+
+  const skeleton = (
+    <View style={styles.content}>
+      <Skeleton width="60%" height={34} />
+      <SkeletonList rowCount={3} leading="avatar" />
+      <SkeletonList rowCount={3} leading="none" />
+    </View>
+  );
+  return (
+    <Screen header={<StackHeader title="Booking" />}>
+      <QueryBoundary query={query} skeleton={skeleton}>
+        {() => null}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+interface BookingStatusProps {
+  booking: Booking;
+  refetch: () => Promise<unknown>;
+}
+
+function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const actions = useBookingActions(booking);
+  const refreshProps = usePullToRefresh(refetch);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { side, status, summit, outingId } = booking;
+  const { title, message } = describeStatus(booking);
+  const isOpen = booking.dueAt !== undefined;
+  const awaitsViewersAnswer = side === 'guide' && status === 'requested';
+
+  function renderFooter(): ReactNode {
+    if (awaitsViewersAnswer) return <AnswerButtons actions={actions} />;
+    if (side === 'guide') return null;
+    if (status === 'declined') {
+      const preset = { outingId, summitId: summit.id, date: booking.date };
+      return (
+        <Button
+          label="Find another guide"
+          variant="secondary"
+          onPress={() => navigation.navigate('Guides', preset)}
+        />
+      );
+    }
+    return (
+      status === 'accepted' && (
+        <Button
+          label={`Pay ${formatMoney(booking.amountCents, booking.currency)}`}
+          isLoading={actions.pendingAction === 'pay'}
+          onPress={() => actions.runAction('pay')}
+        />
+      )
+    );
+  }
+
+  const header = (
+    <StackHeader
+      title="Booking"
+      subtitle={`${summit.name} · ${formatWeekdayDate(booking.date)}`}
+      actions={
+        <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setIsMenuOpen(true)} />
+      }
+    />
+  );
+  return (
+    <Screen header={header} footer={renderFooter()}>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        refreshControl={<RefreshControl {...refreshProps} />}
+      >
+        <OfflineNotice />
+        <View style={styles.headline}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </View>
+        <PaymentNotice booking={booking} actions={actions} />
+        <Timeline steps={buildTimeline(booking, now)} />
+        <BookingDetails booking={booking} />
+        {isOpen && (
+          <Text variant="secondary" style={styles.terms}>
+            {side === 'client'
+              ? describeRefundTerms(booking.refundDeadline, summit.timeZone, now)
+              : 'If you cancel, your client is always refunded in full.'}
+          </Text>
+        )}
+        {booking.message !== '' && (
+          <Card style={styles.message}>
+            <Text variant="label">{side === 'client' ? 'Your message' : 'Their message'}</Text>
+            <Text selectable>{booking.message}</Text>
+          </Card>
+        )}
+      </ScrollView>
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title="Booking"
+        actions={[
+          {
+            label: 'View summit',
+            icon: 'triangle-outline',
+            onPress: () => navigation.navigate('Summit', { summitId: summit.id }),
+          },
+          outingId !== undefined && {
+            label: 'View outing',
+            icon: 'calendar-outline',
+            onPress: () => navigation.navigate('Outing', { outingId }),
+          },
+          isOpen &&
+            !awaitsViewersAnswer && {
+              label: 'Cancel booking',
+              icon: 'close-circle-outline',
+              isDestructive: true,
+              onPress: () => actions.runAction('cancel'),
+            },
+        ]}
+      />
+      <CardEntryHost />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gap, padding: spacing.margin, paddingBottom: spacing.xl },
+  headline: { gap: spacing.xxs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  terms: { paddingHorizontal: spacing.xs },
+  message: { gap: spacing.xs },
+});

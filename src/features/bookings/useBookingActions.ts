@@ -1,0 +1,86 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useConfirm } from '@/components/ui';
+import { useServices } from '@/services';
+
+import {
+  acceptBooking,
+  authorizeBooking,
+  cancelBooking,
+  captureBooking,
+  declineBooking,
+  refreshBookings,
+} from './api';
+import { describeCancellation, isRefundDue } from './refunds';
+import type { Booking } from './types';
+
+type BookingAction = 'accept' | 'decline' | 'cancel' | 'pay';
+
+export interface BookingActions {
+  runAction: (action: BookingAction) => void;
+  pendingAction: BookingAction | undefined;
+  /** The failure of the last action. */
+  error: Error | null;
+}
+
+/** The steps that either side can take. None is queued: each moves money or starts a deadline. */
+export function useBookingActions(booking: Booking): BookingActions {
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const { cardEntry } = useServices();
+
+  async function payBooking(): Promise<Booking | undefined> {
+    if (booking.paymentStatus === 'declined') {
+      const cardToken = await cardEntry?.requestCardToken(booking);
+      if (!cardToken) return undefined;
+      await authorizeBooking(booking.id, cardToken);
+    }
+    return captureBooking(booking.id);
+  }
+
+  async function declineAfterConfirmation(): Promise<Booking | undefined> {
+    const isConfirmed = await confirm({
+      title: 'Decline this request?',
+      message: 'The climber is told, and the hold on their card is released.',
+      confirmLabel: 'Decline request',
+      cancelLabel: 'Keep request',
+      isDestructive: true,
+    });
+    return isConfirmed ? declineBooking(booking.id) : undefined;
+  }
+
+  async function cancelAfterConfirmation(): Promise<Booking | undefined> {
+    const now = new Date();
+    const isConfirmed = await confirm({
+      title: 'Cancel this booking?',
+      message: describeCancellation(booking, now),
+      confirmLabel: 'Cancel booking',
+      cancelLabel: 'Keep booking',
+      isDestructive: true,
+    });
+    // Unless the dialog warned of a loss, the server must not keep a payment.
+    const expectsRefund = booking.status !== 'paid' || isRefundDue(booking, now);
+    return isConfirmed ? cancelBooking(booking.id, expectsRefund) : undefined;
+  }
+
+  const handlers: Record<BookingAction, () => Promise<Booking | undefined>> = {
+    accept: () => acceptBooking(booking.id),
+    decline: declineAfterConfirmation,
+    cancel: cancelAfterConfirmation,
+    pay: payBooking,
+  };
+  const mutation = useMutation({
+    mutationFn: (action: BookingAction) => handlers[action](),
+    onSettled: (updatedBooking) => {
+      refreshBookings(queryClient, updatedBooking);
+    },
+  });
+
+  return {
+    runAction: (action) => {
+      if (!mutation.isPending) mutation.mutate(action);
+    },
+    pendingAction: mutation.isPending ? mutation.variables : undefined,
+    error: mutation.error,
+  };
+}

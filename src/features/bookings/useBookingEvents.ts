@@ -1,0 +1,16 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useRealtimeEvent } from '@/realtime';
+
+import { refreshBookings } from './api';
+
+/** Refetches bookings when the other side acts, for as long as the caller is mounted. */
+export function useBookingEvents(): void {
+  const queryClient = useQueryClient();
+  useRealtimeEvent('connected', () => {
+    refreshBookings(queryClient);
+  });
+  useRealtimeEvent('notification', ({ subjectType }) => {
+    if (subjectType === 'booking') refreshBookings(queryClient);
+  });
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import type { Schemas } from '@/api/types';
+import { createTextSchema } from '@/lib/forms';
+import { CURRENCIES, formatMoneyInput, parseMoney, type Currency } from '@/lib/money';
+
+type Profile = Schemas['GuideProfile'];
+type Area = Pick<Profile, 'areaName' | 'lat' | 'lng'>;
+
+export const MAX_BIO_LENGTH = 1000;
+const MAX_DAY_RATE_CENTS = 1_000_000_000;
+const MAX_RADIUS_KM = 500;
+
+export const profileSchema = z
+  .object({
+    bio: createTextSchema(MAX_BIO_LENGTH, 'Tell climbers how and where you guide.'),
+    specialties: z.array(z.custom<Schemas['ActivityType']>()).min(1, 'Choose at least one.'),
+    languages: z
+      .array(z.custom<Schemas['Language']>())
+      .min(1, 'Choose at least one.')
+      .max(8, 'Choose at most 8.'),
+    rate: z
+      .object({ amount: z.string(), currency: z.custom<Currency>() })
+      .transform(({ amount, currency }, context) => {
+        const dayRateCents = parseMoney(amount, currency) ?? 0;
+        if (dayRateCents <= 0 || dayRateCents > MAX_DAY_RATE_CENTS) {
+          const example = CURRENCIES[currency].digitCount === 0 ? '45000' : '650 or 649.50';
+          context.addIssue({
+            code: 'custom',
+            path: ['amount'],
+            message: `Enter an amount like ${example}.`,
+          });
+        }
+        return { dayRateCents, currency };
+      }),
+    area: z.custom<Area>(Boolean, 'Choose the town that you work from.'),
+    radiusKm: z
+      .string()
+      .transform(Number)
+      .refine(
+        (radiusKm) => Number.isInteger(radiusKm) && radiusKm >= 1 && radiusKm <= MAX_RADIUS_KM,
+        `Enter a whole number from 1 to ${MAX_RADIUS_KM}.`,
+      ),
+  })
+  .transform(({ rate, area, ...fields }): Profile => ({ ...fields, ...rate, ...area }));
+
+export type ProfileValues = z.input<typeof profileSchema>;
+
+/** Returns the form's values for `profile`, or those of an empty form. */
+export function getProfileValues(profile: Profile | undefined): Partial<ProfileValues> {
+  if (!profile) {
+    return {
+      bio: '',
+      specialties: [],
+      languages: [],
+      rate: { amount: '', currency: 'EUR' },
+      radiusKm: '50',
+    };
+  }
+  const { bio, specialties, languages, dayRateCents, currency, areaName, lat, lng } = profile;
+  return {
+    bio,
+    specialties,
+    languages,
+    rate: { amount: formatMoneyInput(dayRateCents, currency), currency },
+    area: { areaName, lat, lng },
+    radiusKm: String(profile.radiusKm),
+  };
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { Schemas } from '@/api/types';
+import { QueryBoundary, SubmitErrorNotice } from '@/components/query';
+import {
+  Button,
+  FormScreen,
+  Screen,
+  showToast,
+  StackHeader,
+  Text,
+  useDiscardGuard,
+} from '@/components/ui';
+import { setSubmitError } from '@/lib/forms';
+
+import { refreshGuides, updateProfile, useOwnGuideApplication } from '../api';
+import { NotVerifiedState } from '../components/NotVerifiedState';
+import { ProfileFields } from '../components/ProfileFields';
+import { getProfileValues, profileSchema } from '../profileForm';
+
+export function GuideProfileEditorScreen(): ReactElement {
+  const query = useOwnGuideApplication();
+  const application = query.data?.application;
+  if (application?.status === 'verified') return <ProfileEditor profile={application.profile} />;
+  return (
+    <Screen header={<StackHeader title="Guide profile" />}>
+      <QueryBoundary query={query}>{() => <NotVerifiedState />}</QueryBoundary>
+    </Screen>
+  );
+}
+
+function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): ReactElement {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: getProfileValues(profile),
+  });
+  const { allowRemoval } = useDiscardGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit(async (editedProfile) => {
+    try {
+      refreshGuides(queryClient, await updateProfile(editedProfile));
+      showToast({ message: 'Profile saved' });
+      allowRemoval();
+      navigation.goBack();
+    } catch (error) {
+      setSubmitError(form, error);
+    }
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader title="Guide profile" />}
+      footer={
+        <>
+          <SubmitErrorNotice control={form.control} />
+          <Button label="Save" onPress={submitForm} isLoading={form.formState.isSubmitting} />
+        </>
+      }
+    >
+      <ProfileFields control={form.control} />
+      <Text variant="secondary">A new day rate applies to new requests only.</Text>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { Schemas } from '@/api/types';
+
+export const GUIDE_STATUS_LABELS: Record<Schemas['GuideStatus'], string> = {
+  pending: 'Pending',
+  verified: 'Verified',
+  rejected: 'Rejected',
+};

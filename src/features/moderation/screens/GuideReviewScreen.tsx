@@ -1,0 +1,113 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { QueryBoundary, showErrorToast } from '@/components/query';
+import { UserAvatar } from '@/components/shared';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  FormScreen,
+  ListGroup,
+  ListRow,
+  Notice,
+  StackHeader,
+  type Tone,
+} from '@/components/ui';
+import { useCurrentUser } from '@/features/account';
+import { CertificatePreview, ProfileDetails, refreshGuides } from '@/features/guides';
+import type { RootScreenProps } from '@/navigation/types';
+
+import { reviewApplication, useApplication } from '../api';
+import { ReasonSheet } from '../components/ReasonSheet';
+import { GUIDE_STATUS_LABELS } from '../labels';
+
+const STATUS_TONES: Record<Schemas['GuideStatus'], Tone> = {
+  pending: 'warning',
+  verified: 'success',
+  rejected: 'danger',
+};
+
+export function GuideReviewScreen({ route }: RootScreenProps<'GuideReview'>): ReactElement {
+  const { userId } = route.params;
+  const queryClient = useQueryClient();
+  const query = useApplication(userId);
+  const isOwnApplication = useCurrentUser().id === userId;
+  const [sheet, setSheet] = useState<{ decision: 'reject' | 'revoke'; isOpen: boolean }>({
+    decision: 'reject',
+    isOpen: false,
+  });
+  const review = useMutation({
+    mutationFn: (body: Schemas['GuideReview']) => reviewApplication(userId, body),
+    onSettled: () => {
+      refreshGuides(queryClient);
+      return query.refetch();
+    },
+  });
+
+  function renderFooter(): ReactNode {
+    const status = query.data?.status;
+    if (isOwnApplication || !status || status === 'rejected') return null;
+    if (status === 'verified') {
+      return (
+        <Button
+          label="Revoke"
+          variant="dangerSecondary"
+          onPress={() => setSheet({ decision: 'revoke', isOpen: true })}
+        />
+      );
+    }
+    return (
+      <ButtonRow>
+        <Button
+          label="Reject"
+          variant="dangerSecondary"
+          onPress={() => setSheet({ decision: 'reject', isOpen: true })}
+        />
+        <Button
+          label="Verify"
+          isLoading={review.isPending}
+          onPress={() => review.mutate({ decision: 'verify' }, { onError: showErrorToast })}
+        />
+      </ButtonRow>
+    );
+  }
+
+  return (
+    <FormScreen
+      header={<StackHeader title="Guide application" />}
+      footer={renderFooter()}
+      contentStyle={{ flexGrow: 1 }}
+    >
+      <QueryBoundary query={query}>
+        {({ user, profile, status, certificate, rejectionReason }) => (
+          <>
+            <ListGroup>
+              <ListRow
+                title={user.displayName}
+                subtitle={profile.areaName}
+                leading={<UserAvatar user={user} size={40} />}
+                trailing={<Badge label={GUIDE_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />}
+              />
+            </ListGroup>
+            {isOwnApplication && (
+              <Notice message="Another moderator has to review your application." />
+            )}
+            {status === 'rejected' && <Notice tone="danger" message={rejectionReason} />}
+            <CertificatePreview certificate={certificate} />
+            <Card>
+              <ProfileDetails profile={profile} />
+            </Card>
+          </>
+        )}
+      </QueryBoundary>
+      <ReasonSheet
+        {...sheet}
+        onClose={() => setSheet({ ...sheet, isOpen: false })}
+        onSubmit={(reason) => review.mutateAsync({ decision: sheet.decision, reason })}
+      />
+    </FormScreen>
+  );
+}
