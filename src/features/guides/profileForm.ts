@@ -1,3 +1,4 @@
+import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
@@ -47,7 +48,7 @@ export const profileSchema = z
 export type ProfileValues = z.input<typeof profileSchema>;
 
 /** Returns the form's values for `profile`, or those of an empty form. */
-export function getProfileValues(profile: Profile | undefined): Partial<ProfileValues> {
+export function getProfileValues(profile: Profile | undefined): DefaultValues<ProfileValues> {
   if (!profile) {
     return {
       bio: '',

@@ -17,7 +17,7 @@ import {
 import { setSubmitError } from '@/lib/forms';
 
 import { refreshGuides, submitApplication } from '../api';
-import { getProfileValues, profileSchema } from '../profileForm';
+import { getProfileValues, profileSchema, type ProfileValues } from '../profileForm';
 import { useCertificatePicker } from '../useCertificatePicker';
 import { ProfileFields } from './ProfileFields';
 
@@ -29,7 +29,7 @@ interface ApplicationFormProps {
 export function ApplicationForm({ rejectedApplication }: ApplicationFormProps): ReactElement {
   const queryClient = useQueryClient();
   const picker = useCertificatePicker(rejectedApplication?.certificate);
-  const form = useForm({
+  const form = useForm<ProfileValues, unknown, Schemas['GuideProfile']>({
     resolver: zodResolver(profileSchema),
     defaultValues: getProfileValues(rejectedApplication?.profile),
   });

@@ -20,7 +20,7 @@ import { setSubmitError } from '@/lib/forms';
 import { refreshGuides, updateProfile, useOwnGuideApplication } from '../api';
 import { NotVerifiedState } from '../components/NotVerifiedState';
 import { ProfileFields } from '../components/ProfileFields';
-import { getProfileValues, profileSchema } from '../profileForm';
+import { getProfileValues, profileSchema, type ProfileValues } from '../profileForm';
 
 export function GuideProfileEditorScreen(): ReactElement {
   const query = useOwnGuideApplication();
@@ -36,7 +36,7 @@ export function GuideProfileEditorScreen(): ReactElement {
 function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): ReactElement {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const form = useForm({
+  const form = useForm<ProfileValues, unknown, Schemas['GuideProfile']>({
     resolver: zodResolver(profileSchema),
     defaultValues: getProfileValues(profile),
   });
