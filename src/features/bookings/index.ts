@@ -1,6 +1,5 @@
 export { useBookingPages, useOpenBookings } from './api';
 export { BookingRow } from './components/BookingRow';
-export { OfflineNotice } from './components/OfflineNotice';
 export { OutingBookingRow } from './components/OutingBookingRow';
 export { RequestCard } from './components/RequestCard';
 export type { Booking } from './types';

@@ -4,7 +4,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
-import { SubmitErrorNotice } from '@/components/query';
+import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
 import { UserAvatar } from '@/components/shared';
 import {
   Button,
@@ -30,7 +30,6 @@ import { describeRefundTerms, getRefundDeadline } from '../refunds';
 import type { Booking } from '../types';
 import { useBookingRequest } from '../useBookingRequest';
 import { CardEntryHost } from './CardEntryHost';
-import { OfflineNotice } from './OfflineNotice';
 
 const MAX_MESSAGE_LENGTH = 1000;
 
@@ -97,7 +96,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
         </>
       }
     >
-      <OfflineNotice />
+      <ConnectionRequiredNotice action="send a request" />
       <ListGroup>
         <ListRow
           title={guide.user.displayName}

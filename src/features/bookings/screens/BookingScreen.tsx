@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { QueryBoundary, usePullToRefresh } from '@/components/query';
+import { ConnectionRequiredNotice, QueryBoundary, usePullToRefresh } from '@/components/query';
 import {
   Button,
   Card,
@@ -24,7 +24,6 @@ import { useBooking } from '../api';
 import { AnswerButtons } from '../components/AnswerButtons';
 import { BookingDetails } from '../components/BookingDetails';
 import { CardEntryHost } from '../components/CardEntryHost';
-import { OfflineNotice } from '../components/OfflineNotice';
 import { PaymentNotice } from '../components/PaymentNotice';
 import { Timeline } from '../components/Timeline';
 import { describeRefundTerms } from '../refunds';
@@ -109,7 +108,7 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
         contentContainerStyle={styles.content}
         refreshControl={<RefreshControl {...refreshProps} />}
       >
-        <OfflineNotice />
+        <ConnectionRequiredNotice action="change this booking" />
         <View style={styles.headline}>
           <Text variant="heading" role="heading">
             {title}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { ConnectionRequiredNotice } from '@/components/query';
 import { PagedList } from '@/components/query/PagedList';
 import { Button, EmptyState, Screen, SegmentedControl, StackHeader } from '@/components/ui';
 import { createOptions } from '@/lib/labels';
@@ -10,7 +11,6 @@ import { spacing } from '@/theme';
 
 import { useBookingPages } from '../api';
 import { BookingRow } from '../components/BookingRow';
-import { OfflineNotice } from '../components/OfflineNotice';
 import { useBookingEvents } from '../useBookingEvents';
 
 const SCOPE_OPTIONS = createOptions<Schemas['BookingScope']>({ open: 'Upcoming', closed: 'Past' });
@@ -22,7 +22,7 @@ export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>): Rea
   return (
     <Screen header={<StackHeader title="My bookings" />}>
       <View style={styles.controls}>
-        <OfflineNotice />
+        <ConnectionRequiredNotice action="see the latest changes" />
         <SegmentedControl
           label="Bookings"
           options={SCOPE_OPTIONS}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
-import { SubmitErrorNotice } from '@/components/query';
+import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
 import {
   Button,
   FormScreen,
@@ -56,6 +56,7 @@ export function ApplicationForm({ rejectedApplication }: ApplicationFormProps): 
       header={<StackHeader title="Apply as a guide" />}
       footer={
         <>
+          <ConnectionRequiredNotice action="apply" />
           <SubmitErrorNotice control={form.control} />
           <Button
             label={rejectedApplication ? 'Apply again' : 'Send application'}

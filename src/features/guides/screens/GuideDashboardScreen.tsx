@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryBoundary } from '@/components/query';
+import { ConnectionRequiredNotice, QueryBoundary } from '@/components/query';
 import { PagedList } from '@/components/query/PagedList';
 import {
   EmptyState,
@@ -13,7 +13,6 @@ import {
 } from '@/components/ui';
 import {
   BookingRow,
-  OfflineNotice,
   useBookingEvents,
   useBookingPages,
   useOpenBookings,
@@ -80,7 +79,7 @@ export function GuideDashboardScreen({
   return (
     <Screen header={header}>
       <View style={styles.block}>
-        <OfflineNotice />
+        <ConnectionRequiredNotice action="answer requests" />
         <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
       </View>
       {view === 'past' ? (

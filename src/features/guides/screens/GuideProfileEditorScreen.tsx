@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
-import { QueryBoundary, SubmitErrorNotice } from '@/components/query';
+import { ConnectionRequiredNotice, QueryBoundary, SubmitErrorNotice } from '@/components/query';
 import {
   Button,
   FormScreen,
@@ -58,6 +58,7 @@ function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): React
       header={<StackHeader title="Guide profile" />}
       footer={
         <>
+          <ConnectionRequiredNotice action="save your profile" />
           <SubmitErrorNotice control={form.control} />
           <Button label="Save" onPress={submitForm} isLoading={form.formState.isSubmitting} />
         </>
