@@ -10,8 +10,8 @@ import (
 	"firnline/internal/media"
 )
 
-//go:generate go run ./landscapes -output photos
-
+// photoFiles holds the output of the landscapes command.
+//
 //go:embed photos/*.jpg
 var photoFiles embed.FS
 
