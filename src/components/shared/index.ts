@@ -4,3 +4,4 @@ export * from './SummitArtwork';
 export * from './UserAvatar';
 export * from './ProfileHero';
 export * from './RouteRow';
+export * from './ProfileScrollView';

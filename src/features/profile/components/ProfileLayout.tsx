@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { usePullToRefresh } from '@/components/query';
-import { ProfileHero } from '@/components/shared';
-import { Badge, Screen, Text } from '@/components/ui';
+import { ProfileScrollView } from '@/components/shared';
+import { Badge, GroupLabel, Screen, Text } from '@/components/ui';
+import { PostGrid } from '@/features/feed';
 import { LEVEL_LABELS } from '@/lib/labels';
 import type { QueryView } from '@/sync';
 import { spacing } from '@/theme';
@@ -36,20 +37,28 @@ export function ProfileLayout({
   const pullToRefresh = usePullToRefresh(profileQuery.refetch);
   return (
     <Screen isFullBleed footer={footer}>
-      <ScrollView refreshControl={<RefreshControl {...pullToRefresh} />}>
-        <ProfileHero user={user} actions={actions}>
-          <Badge label={LEVEL_LABELS[user.level]} tone="accent" />
-          {isGuide && <Badge label="Certified guide" tone="success" icon="check-decagram" />}
-          {homeName ? <Text variant="secondary">{homeName}</Text> : null}
-        </ProfileHero>
+      <ProfileScrollView
+        user={user}
+        actions={actions}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
+        facts={
+          <>
+            <Badge label={LEVEL_LABELS[user.level]} tone="accent" />
+            {isGuide && <Badge label="Certified guide" tone="success" icon="check-decagram" />}
+            {homeName ? <Text variant="secondary">{homeName}</Text> : null}
+          </>
+        }
+      >
         <View style={styles.content}>
           <View style={styles.blocks}>
             <ClimbStatistics profile={profileQuery.data} />
             {children}
           </View>
           <RecentClimbs climbs={profileQuery.data?.recentClimbs ?? []} />
+          <GroupLabel label="Posts" />
+          <PostGrid userId={user.id} />
         </View>
-      </ScrollView>
+      </ProfileScrollView>
     </Screen>
   );
 }

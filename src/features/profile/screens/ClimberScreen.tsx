@@ -4,9 +4,11 @@ import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary } from '@/components/query';
 import { Button, ButtonRow, EmptyState, Screen, StackHeader } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
+import { useBlocking } from '@/features/safety';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { useClimberProfile } from '../api';
+import { ClimberMenu } from '../components/ClimberMenu';
 import { ProfileLayout } from '../components/ProfileLayout';
 import { OwnProfileScreen } from './OwnProfileScreen';
 
@@ -15,6 +17,7 @@ export function ClimberScreen({ navigation, route }: RootScreenProps<'Climber'>)
   const currentUser = useCurrentUser();
   const profileQuery = useClimberProfile(userId);
   const profile = profileQuery.data;
+  const { blockedUserIds, unblockUser } = useBlocking();
 
   if (userId === currentUser.id) return <OwnProfileScreen />;
   if (isNotFoundError(profileQuery.error)) {
@@ -37,7 +40,7 @@ export function ClimberScreen({ navigation, route }: RootScreenProps<'Climber'>)
       user={profile.user}
       isGuide={profile.isGuide}
       profileQuery={profileQuery}
-      actions={null}
+      actions={<ClimberMenu user={profile.user} />}
       footer={
         <ButtonRow>
           {profile.isGuide && (
@@ -49,13 +52,17 @@ export function ClimberScreen({ navigation, route }: RootScreenProps<'Climber'>)
               }}
             />
           )}
-          <Button
-            label="Message"
-            icon="chatbubble"
-            onPress={() => {
-              navigation.navigate('Thread', { userId });
-            }}
-          />
+          {blockedUserIds.has(userId) ? (
+            <Button label="Unblock" variant="neutral" onPress={() => unblockUser(profile.user)} />
+          ) : (
+            <Button
+              label="Message"
+              icon="chatbubble"
+              onPress={() => {
+                navigation.navigate('Thread', { userId });
+              }}
+            />
+          )}
         </ButtonRow>
       }
     />
