@@ -19,6 +19,7 @@ import {
   Text,
   useDiscardGuard,
 } from '@/components/ui';
+import { OutingBookingRow } from '@/features/bookings';
 import { useSummit } from '@/features/summits';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
@@ -164,12 +165,13 @@ function Editor({ initialValues, outing, refusedWrite }: EditorProps): ReactElem
         <Notice tone="danger" title="Not saved" message={refusedWrite.failure.message} />
       )}
       <OutingFormFields form={form} participantCount={stored?.participantCount ?? 1} />
+      {outing && <OutingBookingRow outing={outing} />}
       {isNew && (
         <ListGroup>
           <SwitchRow
             title="Book a guide"
             subtitle={isOnline ? 'Choose one after saving' : 'Needs a connection'}
-            leading={<IconTile icon="hiking" tone="accent" />}
+            leading={<IconTile icon="ribbon-outline" tone="accent" />}
             value={shouldBookGuide && isOnline}
             onChange={setShouldBookGuide}
             disabled={!isOnline}

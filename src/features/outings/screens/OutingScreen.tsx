@@ -8,6 +8,7 @@ import { SummitArtwork } from '@/components/shared';
 import {
   Button,
   EmptyState,
+  GroupLabel,
   HeroScrollView,
   IconButton,
   MenuSheet,
@@ -18,6 +19,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
+import { OutingBookingRow, useOutingRefundWording } from '@/features/bookings';
 import { ChecklistSummaryCard } from '@/features/checklist';
 import { useNow } from '@/lib/clock';
 import type { RootScreenProps } from '@/navigation/types';
@@ -76,6 +78,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const actions = useOutingActions(outing);
+  const refundWording = useOutingRefundWording(outing.id);
   const refreshProps = usePullToRefresh(refetch);
   const [openSheet, setOpenSheet] = useState<'menu' | 'invitation' | 'tripPlan' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -129,6 +132,12 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
             )}
             {isAccepted && <ChecklistSummaryCard outing={outing} />}
             <ParticipantList outing={outing} phase={phase} actions={actions} />
+            {canEdit && (
+              <View>
+                <GroupLabel label="Guide" />
+                <OutingBookingRow outing={outing} />
+              </View>
+            )}
             <OutingPlan outing={outing} />
           </View>
         </View>
@@ -153,7 +162,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
             label: 'Cancel outing',
             icon: 'close-circle-outline',
             isDestructive: true,
-            onPress: () => actions.cancel(),
+            onPress: () => actions.cancel(refundWording),
           },
         ]}
       />
