@@ -115,3 +115,11 @@ test('the outing editor', async ({ device, page, signUp, capture }) => {
   await page.getByRole('tab', { name: 'Outings' }).click();
   await capture('outings-offline');
 });
+
+test("a summit's outings", async ({ device, page, signInSeeded, capture }) => {
+  await device.open('/outings', await signInSeeded());
+  await page.getByRole('button', { name: /^Mönch,/ }).click();
+  await page.getByRole('button', { name: /Bernese Alps/ }).click();
+  await page.getByTestId('recent-outing').last().scrollIntoViewIfNeeded();
+  await capture('summit-outings');
+});
