@@ -5,7 +5,7 @@ import { GEAR_TYPES, type GearType } from './gearTypes';
 /** Nouns that turn a name into an accessory of its type: a rope bag is not a rope. */
 const ACCESSORY_TERMS = `bag, sack, case, cover, pouch, holder, clip, strap, leash, protector,
   protection, guard, cap, tip, basket, stake, peg, footprint, stand, filter, purification, tablet,
-  charger, cable, battery, batteries, wax, brush, mount, lace, tent pole, pack liner, rope tarp,
+  charger, cable, battery, batteries, wax, brush, mount, lace, shoe, tent pole, pack liner, rope tarp,
   action cam, gopro, -sack, -tasche, -beutel, -hulle, -schutz, -halter, sac, housse, etui, sacca,
   sacco, custodia, porta, bolsa, funda`.split(/,\s+/);
 
@@ -17,6 +17,7 @@ const QUALIFIER_WORDS = new Set(
   ', with w for in and incl mit fur und avec pour et de d a da di con per para y e'.split(' '),
 );
 
+const GERMAN_ENDINGS = ['', 'e', 'n'];
 const MAX_TERM_WORD_COUNT = 4;
 
 interface TermMatch {
@@ -43,7 +44,8 @@ function indexTerm(term: string, gearType: GearType | null): void {
   const typeRank = WEAK_TERMS.has(key) ? 0 : words.length;
   const match = { gearType, wordCount: words.length, rank: gearType ? typeRank : Infinity };
   matchesByTerm.set(key, match);
-  if (term.startsWith('-')) matchesBySuffix.set(key, match);
+  if (!term.startsWith('-')) return;
+  for (const ending of GERMAN_ENDINGS) matchesBySuffix.set(key + ending, match);
 }
 
 for (const term of ACCESSORY_TERMS) indexTerm(term, null);
@@ -58,16 +60,26 @@ function findLongestMatch(words: string[], startIndex: number): TermMatch | unde
     if (match) return match;
   }
   const word = words[startIndex] ?? '';
-  for (let offset = 1; offset < word.length; offset += 1) {
+  for (let offset = 0; offset < word.length; offset += 1) {
     const match = matchesBySuffix.get(word.slice(offset));
     if (match) return match;
   }
   return undefined;
 }
 
+/** Matches a two-word term that is written noun first, as in "Boots, hiking". */
+function findInvertedMatch(words: string[]): TermMatch | undefined {
+  const commaIndex = words.indexOf(',');
+  if (commaIndex < 1) return undefined;
+  return matchesByTerm.get(`${words[commaIndex + 1]} ${words[commaIndex - 1]}`);
+}
+
 /** Returns the catalog type that an item's `name` most likely denotes, if any. */
 export function proposeGearType(name: string): GearType | undefined {
   const words = splitWords(name);
+  const invertedType = findInvertedMatch(words)?.gearType;
+  if (invertedType) return invertedType;
+
   let bestMatch: TermMatch | undefined;
   let index = 0;
   while (index < words.length) {

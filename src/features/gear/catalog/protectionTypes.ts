@@ -22,7 +22,7 @@ export const PROTECTION_TYPES = {
     weightG: 48,
     quantity: 3,
     terms:
-      'locking carabiner, locking, locking biner, locker, screwgate, screwgate carabiner, screw gate, screw gate carabiner, hms, hms carabiner, hms karabiner, schraubkarabiner, verschlusskarabiner, schrauber, mousqueton a vis, mousqueton hms, moschettone a ghiera, moschettone hms, mosqueton de seguridad, mosqueton hms',
+      'locking carabiner, locking, locking biner, locker, screwgate, screwgate carabiner, screw gate, screw gate carabiner, hms, hms carabiner, hms karabiner, schraubkarabiner, verschlusskarabiner, schrauber, karabiner mit schraubverschluss, mousqueton a vis, mousqueton hms, moschettone a ghiera, moschettone hms, mosqueton de seguridad, mosqueton hms',
   },
   carabiner: {
     name: 'Carabiner',
@@ -75,7 +75,7 @@ export const PROTECTION_TYPES = {
     weightG: 400,
     isTeam: true,
     terms:
-      'nut, stopper, wallnut, hexes, -keil, -keile, coinceur, dadi, fisurero, empotrador, empotradores',
+      'nut, stopper, wallnut, hexes, -keil, coinceur, dadi, fisurero, empotrador, empotradores',
   },
   'nut-tool': {
     name: 'Nut tool',
@@ -97,7 +97,7 @@ export const PROTECTION_TYPES = {
     icon: 'ice-screw',
     weightG: 101,
     terms:
-      'ice screw, -eisschraube, -eisschrauben, broche, vite da ghiaccio, viti da ghiaccio, chiodo da ghiaccio, chiodi da ghiaccio, tornillo de hielo',
+      'ice screw, -eisschraube, broche, vite da ghiaccio, viti da ghiaccio, chiodo da ghiaccio, chiodi da ghiaccio, tornillo de hielo',
   },
   'v-thread-tool': {
     name: 'V-thread tool',
@@ -118,7 +118,7 @@ export const PROTECTION_TYPES = {
     weightG: 568,
     quantity: 2,
     terms:
-      'ice tool, technical axe, technical ice axe, -eisgerat, -eisgerate, piolet traction, piolet technique, piccozza tecnica, piolet tecnico',
+      'ice tool, technical axe, technical ice axe, -eisgerat, piolet traction, piolet technique, piccozza tecnica, piolet tecnico',
   },
   crampons: {
     name: 'Crampons',
