@@ -7,6 +7,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
+	"firnline/internal/assistant"
 	"firnline/internal/clock"
 	"firnline/internal/mail"
 	"firnline/internal/payments"
@@ -37,6 +38,8 @@ type Dependencies struct {
 	MailSender mail.Sender
 	// PaymentProcessor is nil in a deployment that takes no cards.
 	PaymentProcessor payments.Processor
+	// AssistantResponder defaults to retrieval over the embedded articles.
+	AssistantResponder assistant.Responder
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
 }

@@ -1,8 +1,21 @@
 package app
 
-type assistantFeature struct{}
+import (
+	"firnline/internal/assistant"
+	"firnline/internal/assistant/knowledge"
+)
+
+type assistantFeature struct {
+	assistant.Handler
+	Assistant *assistant.Service
+}
 
 func (a *App) wireAssistant() error {
-	a.assistantFeature = assistantFeature{}
+	responder := a.AssistantResponder
+	if responder == nil {
+		responder = knowledge.NewResponder(knowledge.NewDatabaseCatalog(a.DB, a.Outings))
+	}
+	service := assistant.NewService(a.DB, a.Clock, responder)
+	a.assistantFeature = assistantFeature{Handler: assistant.NewHandler(service), Assistant: service}
 	return nil
 }

@@ -1,0 +1,203 @@
+package assistant_test
+
+import (
+	"encoding/json"
+	"errors"
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"firnline/dev/fakes"
+	"firnline/dev/testkit"
+	"firnline/internal/api"
+	"firnline/internal/app"
+	"firnline/internal/assistant"
+	"firnline/internal/summits"
+)
+
+type answerStream struct {
+	eventNames []string
+	start      api.AssistantStartEvent
+	text       string
+	end        api.AssistantEndEvent
+}
+
+var anyQuestion = testkit.JSON{"text": "When should we start?"}
+
+func newFakeServer(t *testing.T, responder fakes.Responder) *testkit.Server {
+	t.Helper()
+	return testkit.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.AssistantResponder = responder })
+}
+
+func askQuestion(t *testing.T, client *testkit.Client, body testkit.JSON) answerStream {
+	t.Helper()
+	response := client.Post("/assistant", body)
+	response.RequireStatus(http.StatusOK)
+	require.Contains(t, response.Header.Get("Content-Type"), "text/event-stream")
+	var stream answerStream
+	for event := range strings.SplitSeq(strings.TrimSpace(string(response.Body)), "\n\n") {
+		name, data, _ := strings.Cut(strings.TrimPrefix(event, "event: "), "\ndata: ")
+		var delta api.AssistantDeltaEvent
+		targets := map[string]any{"start": &stream.start, "delta": &delta, "end": &stream.end}
+		require.NoError(t, json.Unmarshal([]byte(data), targets[name]))
+		stream.eventNames = append(stream.eventNames, name)
+		stream.text += delta.Text
+	}
+	return stream
+}
+
+func exhaustQuota(t *testing.T, client *testkit.Client) {
+	t.Helper()
+	for range 30 {
+		askQuestion(t, client, anyQuestion)
+	}
+}
+
+func getRemainingCount(client *testkit.Client) int {
+	return testkit.Decode[api.AssistantQuota](client.Get("/assistant/quota"), http.StatusOK).RemainingCount
+}
+
+func listTurns(client *testkit.Client, query string) api.AssistantTurnPage {
+	return testkit.Decode[api.AssistantTurnPage](client.Get("/assistant/turns"+query), http.StatusOK)
+}
+
+func TestAnswerStreamsAfterTheForecastAdvice(t *testing.T) {
+	t.Parallel()
+	stream := askQuestion(t, newFakeServer(t, fakes.Responder{}).SignUp(), anyQuestion)
+
+	assert.Equal(t, []string{"start", "delta", "delta", "delta", "delta", "delta", "end"}, stream.eventNames)
+	assert.Equal(t, assistant.ForecastAdvice+"\n\n"+fakes.CannedAnswerText, stream.text)
+	assert.Equal(t, 29, stream.start.Quota.RemainingCount)
+}
+
+func TestFortyConcurrentQuestionsAdmitThirty(t *testing.T) {
+	t.Parallel()
+	client := newFakeServer(t, fakes.Responder{}).SignUp()
+
+	statusCounts := testkit.CountStatuses(40, func(int) *testkit.Response { return client.Post("/assistant", anyQuestion) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 30, http.StatusTooManyRequests: 10}, statusCounts)
+}
+
+func TestLimitErrorGivesTheResetTime(t *testing.T) {
+	t.Parallel()
+	client := newFakeServer(t, fakes.Responder{}).SignUp()
+	exhaustQuota(t, client)
+
+	response := client.Post("/assistant", anyQuestion)
+
+	assert.Contains(t, response.RequireError(http.StatusTooManyRequests).Message, "00:00 UTC")
+	assert.Equal(t, "57600", response.Header.Get("Retry-After"))
+}
+
+func TestQuotaResetsAtMidnightUTC(t *testing.T) {
+	t.Parallel()
+	server := newFakeServer(t, fakes.Responder{})
+	client := server.SignUp()
+	exhaustQuota(t, client)
+
+	server.Clock.Advance(16 * time.Hour)
+
+	assert.Equal(t, 29, askQuestion(t, client, anyQuestion).start.Quota.RemainingCount)
+}
+
+func TestEmergencyIsAnsweredAtTheLimit(t *testing.T) {
+	t.Parallel()
+	client := testkit.NewServer(t).SignUp()
+	exhaustQuota(t, client)
+
+	stream := askQuestion(t, client, testkit.JSON{"text": "my friend is not breathing"})
+
+	assert.Equal(t, api.AssistantAnswerKindEmergency, stream.start.Kind)
+	assert.Zero(t, stream.start.Quota.RemainingCount)
+}
+
+func TestFailedAnswerDoesNotCount(t *testing.T) {
+	t.Parallel()
+	client := newFakeServer(t, fakes.Responder{Err: errors.New("responder failed")}).SignUp()
+
+	client.Post("/assistant", anyQuestion).RequireStatus(http.StatusInternalServerError)
+
+	assert.Equal(t, 30, getRemainingCount(client))
+}
+
+func TestRepeatedQuestionIDReplaysWithoutCounting(t *testing.T) {
+	t.Parallel()
+	client := newFakeServer(t, fakes.Responder{}).SignUp()
+	body := testkit.JSON{"id": uuid.New(), "text": "When should we start?"}
+
+	first, second := askQuestion(t, client, body), askQuestion(t, client, body)
+
+	assert.Equal(t, first, second)
+}
+
+func TestBlankQuestionIsInvalid(t *testing.T) {
+	t.Parallel()
+	client := newFakeServer(t, fakes.Responder{}).SignUp()
+
+	assert.Equal(t, "Type a question.", client.Post("/assistant", testkit.JSON{"text": " \n"}).RequireFieldError("text"))
+}
+
+func TestUnknownSummitAnswersNotFound(t *testing.T) {
+	t.Parallel()
+	client := newFakeServer(t, fakes.Responder{}).SignUp()
+
+	client.Post("/assistant", testkit.JSON{"text": "How hard is it?", "summitId": uuid.New()}).RequireStatus(http.StatusNotFound)
+}
+
+func TestHistoryIsPagedNewestFirst(t *testing.T) {
+	t.Parallel()
+	client := newFakeServer(t, fakes.Responder{}).SignUp()
+	first, second := askQuestion(t, client, anyQuestion).end, askQuestion(t, client, anyQuestion).end
+
+	firstPage := listTurns(client, "?limit=3")
+	secondPage := listTurns(client, "?cursor="+firstPage.NextCursor.MustGet())
+
+	assert.Equal(t, []api.AssistantTurn{second.Answer, second.Question, first.Answer}, firstPage.Items)
+	assert.Equal(t, []api.AssistantTurn{first.Question}, secondPage.Items)
+}
+
+func TestHistoryIsPrivate(t *testing.T) {
+	t.Parallel()
+	server := newFakeServer(t, fakes.Responder{})
+	askQuestion(t, server.SignUp(), anyQuestion)
+
+	assert.Empty(t, listTurns(server.SignUp(), "").Items)
+}
+
+func TestDeletingHistoryKeepsTheCount(t *testing.T) {
+	t.Parallel()
+	client := newFakeServer(t, fakes.Responder{}).SignUp()
+	askQuestion(t, client, anyQuestion)
+
+	client.Delete("/assistant/turns").RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, listTurns(client, "").Items)
+	assert.Equal(t, 29, getRemainingCount(client))
+}
+
+func TestAnswerDescribesTheSummit(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	client := server.SignUp()
+	summit := server.CreateSummit(func(summit *summits.Summit) {
+		summit.Name, summit.AltitudeM, summit.Region = "Piz Palü", 3900, "Bernina Range, Switzerland/Italy"
+	})
+
+	for name, body := range map[string]testkit.JSON{
+		"by id":                {"text": "what gear do I need?", "summitId": summit.ID},
+		"by name":              {"text": "how hard is piz palu"},
+		"by name, shortened":   {"text": "Tell me about Palü"},
+		"by id, with no topic": {"text": "what is it like up there", "summitId": summit.ID},
+	} {
+		text := askQuestion(t, client, body).text
+		for _, expected := range []string{"# Piz Palü", "3,900 m", "SLF", "AINEVA", "No recent outings"} {
+			assert.Contains(t, text, expected, name)
+		}
+	}
+}

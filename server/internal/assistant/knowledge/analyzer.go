@@ -1,0 +1,101 @@
+package knowledge
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+
+	"github.com/blevesearch/snowballstem"
+	"github.com/blevesearch/snowballstem/english"
+	"golang.org/x/text/unicode/norm"
+)
+
+const maxSynonymWordCount = 3
+
+var (
+	wordPattern = regexp.MustCompile(`\pN+|\pL[\pL\pN]*`)
+	// thousandsPattern matches the separator in a figure such as 4,000.
+	thousandsPattern = regexp.MustCompile(`(\d),(\d{3})`)
+	// altitudePattern matches a high altitude in metres or feet.
+	altitudePattern = regexp.MustCompile(`^([3-8]\d{3}|1[0-9]\d{3})$`)
+	numberPattern   = regexp.MustCompile(`^\d+$`)
+)
+
+// splitWords returns the words of text in lower case, without accents and apostrophes.
+func splitWords(text string) []string {
+	folded := strings.Map(func(character rune) rune {
+		if unicode.Is(unicode.Mn, character) || strings.ContainsRune("'’‘`", character) {
+			return -1
+		}
+		return unicode.ToLower(character)
+	}, norm.NFKD.String(text))
+	return wordPattern.FindAllString(thousandsPattern.ReplaceAllString(folded, "$1$2"), -1)
+}
+
+func stemWord(word string) string {
+	environment := snowballstem.NewEnv(word)
+	english.Stem(environment)
+	return environment.Current()
+}
+
+func stemWords(words []string) []string {
+	stems := make([]string, len(words))
+	for index, word := range words {
+		stems[index] = stemWord(word)
+	}
+	return stems
+}
+
+// vocabulary is the content of data/vocabulary.yaml.
+type vocabulary struct {
+	StopWords string            `yaml:"stopWords"`
+	Synonyms  map[string]string `yaml:"synonyms"`
+}
+
+// analyzer converts articles and questions to the same search terms.
+type analyzer struct {
+	stopWords map[string]bool
+	// synonyms maps a stemmed phrase to the terms that replace it.
+	synonyms map[string][]string
+}
+
+func newAnalyzer(source vocabulary) analyzer {
+	result := analyzer{stopWords: map[string]bool{}, synonyms: map[string][]string{}}
+	for _, word := range splitWords(source.StopWords) {
+		result.stopWords[word] = true
+	}
+	for replacement, phrases := range source.Synonyms {
+		for phrase := range strings.SplitSeq(phrases, ",") {
+			result.synonyms[strings.Join(stemWords(splitWords(phrase)), " ")] = stemWords(splitWords(replacement))
+		}
+	}
+	return result
+}
+
+func (a analyzer) extractTerms(words []string) []string {
+	stems := stemWords(words)
+	var terms []string
+	for index := 0; index < len(words); {
+		replacement, wordCount := a.matchSynonym(stems[index:])
+		switch word := words[index]; {
+		case wordCount > 0:
+			terms = append(terms, replacement...)
+		case altitudePattern.MatchString(word):
+			terms = append(terms, stemWord("altitude"))
+		case !a.stopWords[word] && !numberPattern.MatchString(word):
+			terms = append(terms, stems[index])
+		}
+		index += max(wordCount, 1)
+	}
+	return terms
+}
+
+// matchSynonym returns the replacement and length of the longest phrase that stems starts with.
+func (a analyzer) matchSynonym(stems []string) (replacement []string, wordCount int) {
+	for wordCount = min(maxSynonymWordCount, len(stems)); wordCount > 0; wordCount-- {
+		if replacement, ok := a.synonyms[strings.Join(stems[:wordCount], " ")]; ok {
+			return replacement, wordCount
+		}
+	}
+	return nil, 0
+}

@@ -1,0 +1,136 @@
+# Words that carry no topic. They are dropped from articles and questions alike.
+stopWords: >-
+  a about actually advice after again all almost already also am an and another any anyone anything anyway are arent around as ask at
+  back bad basically be because been before being best better bit both but by can cannot cant come comes could couple d deal definitely did didnt do does doesnt
+  doing done dont each either else enough even ever every exactly explain few fine for from get gets getting give go goes going gonna good got
+  guys had has have having he hello help her here hes hey hi him his honestly how hows i id idea ideal if ill im in into is isnt it its ive just
+  keep keeps kind kinda know let like likely little ll look looking looks lot lots m make makes many matter may maybe me might mine more most much must my
+  need needed needs never next no normal not now of off ok okay on once one ones only onto or other our out over own people please pls possible pretty probably
+  proper properly put question quite rather re really reason recommend recommended right s said same say says see seem seems she should shouldnt since so some
+  somebody someone something somewhere sort still stuff such supposed sure t take taking tell than thanks that thats the their them then there theres these they
+  thing things think this those though thought through tips to told too totally trick try trying typical u um until up ur us use used using usually ve very vs versus
+  wanna want was way ways we well were what whats when where whether which while who whole why will with without wondering wont work works worth would
+  yes yet you your
+
+# Each key replaces the comma-separated phrases of its value, of up to 3 words, after stemming.
+synonyms:
+  retire: replace, lifespan, life span, lifetime, shelf life, expire, expiry, expiration, too old, years old, year old, throw away, throw out, bin, toss, worn out, retirement, service life, how old
+  avalanche: avy, avvy, avi, lawine
+  avalanche bulletin: avalanche report, avalanche forecast, avy report, avy forecast
+  transceiver: beacon, avalanche beacon, avy beacon, avalanche transceiver, avy transceiver, tranceiver, lvs, dva, arva, barryvox, pieps, beeper
+  plb: locator beacon, personal locator beacon
+  satellite messenger: inreach, zoleo, sat phone, satellite communicator
+  rappel: abseil, rap, rapping, abseiling, rappelling, rapel
+  carabiner: karabiner, biner, krab, crab
+  locking carabiner: locker, screwgate
+  axe: ice axe, ice ax, ax, piolet, iceaxe, ice pick
+  backpack: rucksack, daypack, day pack, sack
+  pack backpack: pack
+  headlamp: head torch, headtorch, head lamp, headlight, torch, flashlight, lamp
+  bivouac: bivy, bivvy, bivi, biwak
+  hut: refuge, rifugio, refugio, cabane, hutte, cabin
+  acclimatise: acclimatize, acclimate, acclimatisation, acclimatization, acclimation, adapt, adjust to altitude
+  altitude sickness: ams, mountain sickness, altitude illness, soroche
+  altitude: up high, high up, high elevation, high altitude
+  fourthousander altitude: 4000 m peak, 4000 er, 4000 ers, 4000 peak, four thousander, 4000 meter peak, 4000 metre peak
+  expedition altitude: 6000 m peak, 7000 m peak, 8000 m peak, 6000 er, 8000 er
+  edema: oedema
+  medicine: medication, meds, drug, pill, tablet
+  dose: dosage, mg, milligram
+  alcohol: beer, wine, booze, schnapps, whisky, whiskey
+  sunglasses: shades, sunnies, glacier glasses, eyewear, eye protection
+  sunscreen: sun cream, suncream, sunblock, sun block, spf, sun protection
+  sunburn: sunburnt, sunburned, sun burn
+  lightning thunderstorm: lightning, thunderstorm, thunder, lightening, electrical storm, thunder storm
+  whumpf: whoomph, whumph, whump, whoomp, woomph, wumpf, whomp, whoompf, whumpfing, woomf
+  sound: noise
+  whiteout: white out, zero visibility, no visibility, poor visibility, low visibility, bad visibility
+  fog: mist, foggy
+  wind: windy, gust, gale, gusty
+  speed: kmh, km h, kph, mph
+  wash: clean, launder, laundry
+  dirty: muddy, filthy, grimy, smelly, stink
+  store: storage
+  length: how long a, how long should
+  size: how big, sizing
+  weight: heavy, weigh, kg, kilo, lbs, pound, heavier, kilogram
+  lighter: lighten, lightweight, ultralight, shave, trim
+  litre: liter, l
+  metre: meter
+  cost: price, expensive, fee, how much does, charge for
+  buy: purchase
+  choose: select, pick out, choice
+  secondhand: second hand, pre owned, preowned, ebay, craigslist, marketplace, buy used, thrift
+  rent: rental, borrow
+  fitness: how fit, get fit, fit enough, in shape, stamina, conditioning, unfit
+  train: workout, work out, exercise
+  food eat: food, eat, snack, meal, nutrition, lunch, ate
+  drink: hydrate, hydration, fluids, drinkable
+  purify: purification, sterilise, sterilize, disinfect
+  stream: creek, brook
+  toilet: poop, poo, pee, urinate, bathroom, loo, shit, wag bag, number two
+  rubbish: trash, garbage, litter
+  child: kid, children, toddler, baby, son, daughter, infant
+  beginner: newbie, novice, noob, new to, never climbed, no experience, first timer
+  alone: solo, by myself, on my own
+  partner: buddy, mate, friend
+  fear: scared, afraid, terrified, nervous, anxious, anxiety, frightened, freak, scary, panic
+  turnaround: turn back, turn around, turning back, turning around, bail, retreat, give up, call it off, abort
+  early start: 1 am, 2 am, 3 am, 4 am, 5 am, midnight, before dawn, before sunrise, predawn, alpine start, so early
+  signal: reception, coverage, cell service, no service, network
+  phone: mobile, cellphone, smartphone, cell phone, iphone
+  helicopter: heli, chopper, airlift
+  qualified: legit, certified, licensed, qualification, credentials, accredited, certification, licence, license
+  mat: pad, mattress, thermarest, sleeping pad, sleeping mat
+  sleepingbag bag: sleeping bag, quilt
+  jacket: coat, parka
+  insulated jacket: puffy, puffer
+  hardshell: hard shell, goretex, gore tex, rain jacket, raincoat, rain shell
+  softshell: soft shell
+  trousers: pants
+  clothes: clothing, dress, outfit
+  mitten: mitt
+  boot: footwear
+  shoe: sneakers, trainers, trail runners, running shoes
+  foot: feet
+  pole: trekking pole, hiking pole, walking stick, walking pole
+  microspikes: micro spikes, yaktrax
+  crevasse: crevice
+  rockfall: rock fall, stonefall, falling rock, falling stone, stone fall
+  selfarrest: self arrest, axe arrest
+  ferrata: via ferrata, klettersteig
+  prusik: prussik, prusic
+  vthread: v thread, abalakov
+  figureeight: figure eight, figure 8, figure of eight, fig 8
+  freezinglevel: freezing level, zero degree, isotherm, 0 degree line, freezing line
+  freeze: frozen, froze, sub zero, subzero, below zero
+  cold: chilly, colder
+  warm: warmer, warmth
+  steep: steepness, steeper
+  angle: gradient, incline
+  danger: dangerous, hazard, risk, risky
+  safe: safety, safely, unsafe
+  prevent: avoid, prevention
+  symptom sign: symptom, recognise, recognize
+  treat: treatment, cure, remedy
+  pain: hurt, ache, sore, painful, killing me
+  nausea: nauseous, queasy, vomit, throw up
+  tired: exhausted, fatigue, knackered
+  interfere: interference, mess with, affect, disturb
+  damage: nick, abrasion
+  inspect: inspection
+  gear: equipment
+  mean: meaning, stand for, definition, define
+  book: reserve, reservation
+  guide: guided, bergfuhrer
+  fly: flight, plane, airplane, airline, airport, tsa, carry on
+  navigate: navigation
+  hike: hillwalking, trek, tramping
+  season: time of year
+  current: today, tomorrow, tonight, right now, this weekend, this week, at the moment, currently, latest
+  difficulty: difficult, how hard, harder
+  grade: graded
+  aluminium: aluminum, alu
+  vapour: vapor
+  diarrhoea: diarrhea
+  rescuenumber: 112, 911, 999, 1414, emergency number, rescue number

@@ -1,0 +1,167 @@
+package knowledge
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"math"
+	"slices"
+	"strconv"
+	"strings"
+
+	"github.com/blevesearch/bleve/v2"
+	"github.com/blevesearch/bleve/v2/analysis/analyzer/custom"
+	"github.com/blevesearch/bleve/v2/analysis/tokenizer/whitespace"
+	"github.com/blevesearch/bleve/v2/index/scorch"
+)
+
+const (
+	candidateCount = 15
+	// phrasingRepeatCount weights the title and phrasings against the body in the BM25 document.
+	phrasingRepeatCount = 3
+	// bodyTermCredit is the coverage that a term earns when only the body contains it.
+	bodyTermCredit = 0.55
+	// unknownTermWeight stands in for the inverse document frequency of a term that no article contains.
+	unknownTermWeight = 3.0
+
+	bm25Share       = 0.3
+	coverageShare   = 0.45
+	similarityShare = 0.25
+)
+
+// articleTerms holds the distinct terms of an article's parts.
+type articleTerms struct {
+	phrasings [][]string
+	body      []string
+}
+
+// match is an article's fit to a question. Every figure is between 0 and 1.
+type match struct {
+	article article
+	// coverage is the weighted share of the question's terms that the article contains.
+	coverage float64
+	// similarity is the weighted Dice coefficient of the question and the nearest phrasing.
+	similarity float64
+	score      float64
+}
+
+// articleIndex retrieves candidates with BM25, and reranks them by coverage and similarity,
+// which unlike BM25 scores are comparable between questions.
+type articleIndex struct {
+	engine            bleve.Index
+	articles          []article
+	terms             []articleTerms
+	documentFrequency map[string]int
+}
+
+func newArticleIndex(articles []article, analyzer analyzer) (*articleIndex, error) {
+	engine, err := openEngine()
+	if err != nil {
+		return nil, fmt.Errorf("open search engine: %w", err)
+	}
+	index := &articleIndex{engine: engine, articles: articles, documentFrequency: map[string]int{}}
+	batch := engine.NewBatch()
+	for articleNumber, article := range articles {
+		documentTerms := analyzer.extractTerms(splitWords(article.body))
+		terms := articleTerms{body: listDistinct(documentTerms)}
+		for _, phrasing := range append([]string{article.title}, article.phrasings...) {
+			phrasingTerms := listDistinct(analyzer.extractTerms(splitWords(phrasing)))
+			terms.phrasings = append(terms.phrasings, phrasingTerms)
+			documentTerms = append(documentTerms, slices.Repeat(phrasingTerms, phrasingRepeatCount)...)
+		}
+		index.terms = append(index.terms, terms)
+		for _, term := range listDistinct(documentTerms) {
+			index.documentFrequency[term]++
+		}
+		if err := batch.Index(strconv.Itoa(articleNumber), map[string]string{"terms": strings.Join(documentTerms, " ")}); err != nil {
+			return nil, fmt.Errorf("index article %q: %w", article.title, err)
+		}
+	}
+	if err := engine.Batch(batch); err != nil {
+		return nil, fmt.Errorf("index articles: %w", err)
+	}
+	return index, nil
+}
+
+// openEngine returns an in-memory index of text that analyzer has already converted to terms.
+func openEngine() (bleve.Index, error) {
+	mapping := bleve.NewIndexMapping()
+	if err := mapping.AddCustomAnalyzer("terms", map[string]any{"type": custom.Name, "tokenizer": whitespace.Name}); err != nil {
+		return nil, err
+	}
+	mapping.DefaultAnalyzer = "terms"
+	mapping.DefaultField = "terms"
+	mapping.ScoringModel = "bm25"
+	mapping.StoreDynamic = false
+	mapping.DocValuesDynamic = false
+	return bleve.NewUsing("", mapping, scorch.Name, scorch.Name, nil)
+}
+
+// searchArticles returns the articles that contain any of terms, best first.
+func (i *articleIndex) searchArticles(ctx context.Context, terms []string) ([]match, error) {
+	terms = listDistinct(terms)
+	query := bleve.NewMatchQuery(strings.Join(terms, " "))
+	result, err := i.engine.SearchInContext(ctx, bleve.NewSearchRequestOptions(query, candidateCount, 0, false))
+	if err != nil {
+		return nil, fmt.Errorf("search articles: %w", err)
+	}
+	matches := make([]match, len(result.Hits))
+	for rank, hit := range result.Hits {
+		articleNumber, err := strconv.Atoi(hit.ID)
+		if err != nil {
+			return nil, fmt.Errorf("parse article number: %w", err)
+		}
+		coverage := i.measureCoverage(terms, i.terms[articleNumber])
+		similarity := i.measureSimilarity(terms, i.terms[articleNumber])
+		score := bm25Share*hit.Score/result.MaxScore + coverageShare*coverage + similarityShare*similarity
+		matches[rank] = match{article: i.articles[articleNumber], coverage: coverage, similarity: similarity, score: score}
+	}
+	slices.SortStableFunc(matches, func(a, b match) int { return cmp.Compare(b.score, a.score) })
+	return matches, nil
+}
+
+func (i *articleIndex) measureCoverage(questionTerms []string, terms articleTerms) float64 {
+	coveredWeight := 0.0
+	for _, term := range questionTerms {
+		if slices.ContainsFunc(terms.phrasings, func(phrasing []string) bool { return slices.Contains(phrasing, term) }) {
+			coveredWeight += i.getWeight(term)
+		} else if slices.Contains(terms.body, term) {
+			coveredWeight += bodyTermCredit * i.getWeight(term)
+		}
+	}
+	return coveredWeight / i.sumWeights(questionTerms)
+}
+
+func (i *articleIndex) measureSimilarity(questionTerms []string, terms articleTerms) float64 {
+	best := 0.0
+	for _, phrasing := range terms.phrasings {
+		sharedWeight := 0.0
+		for _, term := range phrasing {
+			if slices.Contains(questionTerms, term) {
+				sharedWeight += i.getWeight(term)
+			}
+		}
+		best = max(best, 2*sharedWeight/(i.sumWeights(questionTerms)+i.sumWeights(phrasing)))
+	}
+	return best
+}
+
+func (i *articleIndex) getWeight(term string) float64 {
+	frequency := i.documentFrequency[term]
+	if frequency == 0 {
+		return unknownTermWeight
+	}
+	return math.Log(float64(len(i.articles)) / float64(frequency+1))
+}
+
+func (i *articleIndex) sumWeights(terms []string) float64 {
+	total := 0.0
+	for _, term := range terms {
+		total += i.getWeight(term)
+	}
+	return total
+}
+
+func listDistinct(terms []string) []string {
+	return slices.Compact(slices.Sorted(slices.Values(terms)))
+}

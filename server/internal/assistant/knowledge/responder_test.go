@@ -1,0 +1,108 @@
+package knowledge
+
+import (
+	"slices"
+	"testing"
+	"time"
+
+	"github.com/oapi-codegen/runtime/types"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"firnline/internal/api"
+	"firnline/internal/assistant"
+)
+
+func getLibrary(t *testing.T) *library {
+	t.Helper()
+	library, err := loadLibrary()
+	require.NoError(t, err)
+	return library
+}
+
+func TestEveryPromptLeadsToItsArticle(t *testing.T) {
+	t.Parallel()
+	for _, article := range getLibrary(t).index.articles {
+		assert.Equal(t, "# "+article.title, listHeadings(getAnswer(t, article.phrasings[0])), article.phrasings[0])
+	}
+}
+
+func TestEveryFollowUpOfAReplyIsAnswered(t *testing.T) {
+	t.Parallel()
+	for _, reply := range getLibrary(t).replies {
+		for _, followUp := range reply.phrasings {
+			assert.Equal(t, api.AssistantAnswerKindAnswer, getAnswer(t, followUp).Kind, followUp)
+		}
+	}
+}
+
+func TestEveryRuleNamesDefinedSetsAndReplies(t *testing.T) {
+	t.Parallel()
+	library := getLibrary(t)
+	for group, rules := range library.classifier.rules {
+		for _, rule := range rules {
+			for _, name := range slices.Concat(rule.All, rule.Asserted, rule.None) {
+				assert.NotNil(t, library.classifier.sets[name], "set %q in %s", name, group)
+			}
+			if rule.Reply != "" {
+				assert.NotEmpty(t, library.replies[rule.Reply].body, "reply %q in %s", rule.Reply, group)
+			}
+		}
+	}
+}
+
+func TestNoArticleGivesADose(t *testing.T) {
+	t.Parallel()
+	for _, article := range getLibrary(t).index.articles {
+		assert.NotRegexp(t, `\d ?(mg|mcg|ml|tablets?)\b`, article.body)
+	}
+}
+
+func TestUncoveredMountainQuestionOffersNearTopics(t *testing.T) {
+	t.Parallel()
+	answer := getAnswer(t, "which drone takes the sharpest glacier photographs")
+
+	assert.Equal(t, api.AssistantAnswerKindNoMatch, answer.Kind)
+	assert.Len(t, answer.FollowUps, nearTopicCount)
+}
+
+func TestQuestionWithoutWordsIsRefused(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, api.AssistantAnswerKindRefuseOffTopic, getAnswer(t, "?? 🏔").Kind)
+}
+
+func TestSummitIsNeverDeclaredSafe(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, getAnswer(t, "is the matterhorn safe?").Text, "I can't tell you that a route is safe")
+}
+
+func TestCurrentConditionsAreNotInvented(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, getAnswer(t, "conditions on mont blanc today").Text, "I have no live weather")
+}
+
+func TestLongestSummitNameWins(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "# Mont Blanc du Tacul", listHeadings(getAnswer(t, "how hard is mont blanc du tacul")))
+}
+
+func TestCommonWordDoesNotNameASummit(t *testing.T) {
+	t.Parallel()
+	assert.NotContains(t, getAnswer(t, "does my hardshell need a hood").Text, "Mount Hood")
+}
+
+func TestEmergencyOnASummitGivesTheLocalNumber(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, getAnswer(t, "we are stuck on the matterhorn").Text, "In Switzerland: 1414")
+}
+
+func TestSummitAnswerMentionsRecentOutings(t *testing.T) {
+	t.Parallel()
+	latestDate := types.Date{Time: time.Date(2027, time.June, 20, 0, 0, 0, 0, time.UTC)}
+	responder := NewResponder(fakeCatalog{recentOutings: []api.RecentOuting{{Date: latestDate}, {}}})
+
+	answer, err := responder.Respond(t.Context(), assistant.Question{Text: "tell me about rainier"})
+
+	require.NoError(t, err)
+	assert.Contains(t, answer.Text, "2 recent outings here, the latest on 20 June 2027")
+}

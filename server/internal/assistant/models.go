@@ -1,0 +1,49 @@
+package assistant
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"firnline/internal/api"
+)
+
+// Turn is a row of assistant_turns. Kind and FollowUps are nil for a question.
+type Turn struct {
+	UserID         uuid.UUID
+	ID             uuid.UUID
+	SequenceNumber int64 `gorm:"->"`
+	Role           api.AssistantTurnRole
+	Text           string
+	Kind           *api.AssistantAnswerKind
+	FollowUps      []string `gorm:"serializer:json"`
+	CreatedAt      time.Time
+}
+
+// TableName implements GORM's Tabler.
+func (Turn) TableName() string { return "assistant_turns" }
+
+// ToAPI returns the turn's response.
+func (t Turn) ToAPI() api.AssistantTurn {
+	return api.AssistantTurn{
+		ID:        t.ID,
+		UserID:    t.UserID,
+		Role:      t.Role,
+		Text:      t.Text,
+		Kind:      t.Kind,
+		FollowUps: append([]string{}, t.FollowUps...),
+		CreatedAt: t.CreatedAt,
+	}
+}
+
+// Exchange is a stored question and its answer, with the quota that remains.
+type Exchange struct {
+	Question Turn
+	Answer   Turn
+	Quota    api.AssistantQuota
+}
+
+// deriveAnswerID lets a repeated question find its answer by primary key.
+func deriveAnswerID(questionID uuid.UUID) uuid.UUID {
+	return uuid.NewSHA1(questionID, []byte("answer"))
+}

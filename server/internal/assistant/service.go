@@ -1,0 +1,138 @@
+package assistant
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/clock"
+	"firnline/internal/paging"
+	"firnline/internal/summits"
+)
+
+// ForecastAdvice is the first paragraph of every answer.
+const ForecastAdvice = "Check the official forecast and avalanche bulletin before you go."
+
+const defaultPageSize = 40
+
+var (
+	errBlankQuestion = apperror.InvalidField("text", "Type a question.")
+	errIDInUse       = apperror.Conflict("id_in_use", "This question could not be sent. Ask it again.")
+)
+
+// Service counts, answers and stores questions.
+type Service struct {
+	db        *gorm.DB
+	clock     clock.Clock
+	responder Responder
+}
+
+// NewService returns a Service whose answers come from responder.
+func NewService(db *gorm.DB, clock clock.Clock, responder Responder) *Service {
+	return &Service{db: db, clock: clock, responder: responder}
+}
+
+// Ask answers and stores a question, or returns summits.ErrNotFound or a 429 error. The question
+// is counted in the transaction that stores it, so a failure never counts.
+func (s *Service) Ask(ctx context.Context, userID uuid.UUID, body api.AssistantQuestion) (Exchange, error) {
+	db := s.db.WithContext(ctx)
+	question := Question{UserID: userID, Text: strings.TrimSpace(body.Text)}
+	if question.Text == "" {
+		return Exchange{}, errBlankQuestion
+	}
+	if body.SummitID != nil {
+		summit, err := summits.Find(db, *body.SummitID)
+		if err != nil {
+			return Exchange{}, err
+		}
+		question.Summit = &summit
+	}
+	// The answer precedes the quota check, because an emergency is exempt from it.
+	answer, err := s.responder.Respond(ctx, question)
+	if err != nil {
+		return Exchange{}, fmt.Errorf("respond to question: %w", err)
+	}
+
+	var exchange Exchange
+	err = db.Transaction(func(tx *gorm.DB) error {
+		exchange, err = s.storeExchange(tx, api.GetOrDefault(body.ID, uuid.New()), question, answer)
+		return err
+	})
+	return exchange, err
+}
+
+func (s *Service) storeExchange(tx *gorm.DB, questionID uuid.UUID, question Question, answer Answer) (Exchange, error) {
+	userID, answerID := question.UserID, deriveAnswerID(questionID)
+	if err := account.LockUser(tx, userID); err != nil {
+		return Exchange{}, err
+	}
+	now := s.clock.Now()
+	quota, err := readQuota(tx, userID, now)
+	if err != nil {
+		return Exchange{}, err
+	}
+
+	var turns []Turn
+	err = tx.Where("user_id = ? AND id IN ?", userID, []uuid.UUID{questionID, answerID}).Order("role DESC").Find(&turns).Error
+	switch {
+	case err != nil:
+		return Exchange{}, fmt.Errorf("find repeated question: %w", err)
+	case len(turns) == 2:
+		return Exchange{Question: turns[0], Answer: turns[1], Quota: quota}, nil
+	case len(turns) == 1:
+		return Exchange{}, errIDInUse
+	}
+
+	if quota.RemainingCount > 0 {
+		quota.RemainingCount--
+		if err := writeQuota(tx, userID, quota); err != nil {
+			return Exchange{}, err
+		}
+	} else if answer.Kind != api.AssistantAnswerKindEmergency {
+		return Exchange{}, newLimitError(quota, now)
+	}
+
+	turns = []Turn{
+		{UserID: userID, ID: questionID, Role: api.AssistantTurnRoleUser, Text: question.Text, CreatedAt: now},
+		{
+			UserID: userID, ID: answerID, Role: api.AssistantTurnRoleAssistant, CreatedAt: now,
+			Text: ForecastAdvice + "\n\n" + answer.Text, Kind: &answer.Kind, FollowUps: answer.FollowUps,
+		},
+	}
+	if err := tx.Create(&turns).Error; err != nil {
+		return Exchange{}, fmt.Errorf("store turns: %w", err)
+	}
+	return Exchange{Question: turns[0], Answer: turns[1], Quota: quota}, nil
+}
+
+// GetQuota returns the user's quota for the current UTC day.
+func (s *Service) GetQuota(ctx context.Context, userID uuid.UUID) (api.AssistantQuota, error) {
+	return readQuota(s.db.WithContext(ctx), userID, s.clock.Now())
+}
+
+// ListTurns returns a page of the user's conversation, newest first.
+func (s *Service) ListTurns(ctx context.Context, userID uuid.UUID, params api.ListAssistantTurnsParams) (paging.Page[Turn], error) {
+	before, err := paging.DecodeCursor[int64](params.Cursor)
+	if err != nil {
+		return paging.Page[Turn]{}, err
+	}
+	query := s.db.WithContext(ctx).Where("user_id = ?", userID).Order("sequence_number DESC")
+	if before != nil {
+		query = query.Where("sequence_number < ?", *before)
+	}
+	return paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(turn Turn) int64 { return turn.SequenceNumber })
+}
+
+// DeleteTurns deletes the user's conversation.
+func (s *Service) DeleteTurns(ctx context.Context, userID uuid.UUID) error {
+	if err := s.db.WithContext(ctx).Where("user_id = ?", userID).Delete(&Turn{}).Error; err != nil {
+		return fmt.Errorf("delete turns: %w", err)
+	}
+	return nil
+}
