@@ -33,9 +33,9 @@ export function isInBounds({ lat, lng }: Coordinates, bounds: MapBounds): boolea
 }
 
 /** Returns "45.976 N 7.658 E". */
-export function formatCoordinates({ lat, lng }: Coordinates): string {
-  const latText = `${Math.abs(lat).toFixed(3)} ${lat < 0 ? 'S' : 'N'}`;
-  return `${latText} ${Math.abs(lng).toFixed(3)} ${lng < 0 ? 'W' : 'E'}`;
+export function formatCoordinates({ lat, lng }: Coordinates, decimalCount = 3): string {
+  const latText = `${Math.abs(lat).toFixed(decimalCount)} ${lat < 0 ? 'S' : 'N'}`;
+  return `${latText} ${Math.abs(lng).toFixed(decimalCount)} ${lng < 0 ? 'W' : 'E'}`;
 }
 
 /** Returns a closed ring of [lng, lat] positions at `radiusKm` around `center`. */

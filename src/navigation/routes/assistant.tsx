@@ -1,7 +1,18 @@
+import { AssistantScreen } from '@/features/assistant/screens/AssistantScreen';
+import { EmergencyCardScreen } from '@/features/assistant/screens/EmergencyCardScreen';
+
+import { Stack } from '../stack';
+
 export type AssistantParams = {
   Assistant: { summitId?: string } | undefined;
+  EmergencyCard: undefined;
 };
 
-export const assistantPaths = {};
+export const assistantPaths = { Assistant: 'assistant', EmergencyCard: 'emergency' };
 
-export const assistantRoutes = <></>;
+export const assistantRoutes = (
+  <>
+    <Stack.Screen name="Assistant" component={AssistantScreen} />
+    <Stack.Screen name="EmergencyCard" component={EmergencyCardScreen} />
+  </>
+);

@@ -1,0 +1,63 @@
+import { getData, test } from '../support';
+import { askInApp, askThroughApi } from '../support/assistant';
+
+test('conversation', async ({ device, page, user, capture }) => {
+  await device.open('/assistant', user);
+  await page.getByText('Ask before you go').waitFor();
+  await capture('assistant-empty');
+
+  const release = await device.holdRequests('/assistant');
+  await askInApp(page, 'When should we rope up on a glacier?');
+  await capture('assistant-waiting');
+  await release();
+  await page.getByText('Ask next').waitFor();
+  await capture('assistant-answer');
+
+  await askInApp(page, 'my partner is confused and stumbling at 4500m');
+  await page.getByText('Possible severe altitude sickness').waitFor();
+  await capture('assistant-emergency');
+
+  await device.goOffline();
+  await page.getByText('Questions need a connection.').waitFor();
+  await capture('assistant-offline');
+});
+
+test('summit', async ({ device, page, user, capture }) => {
+  const { items } = await getData(
+    user.api.GET('/summits', { params: { query: { q: 'Weissmies' } } }),
+  );
+  await device.open(`/assistant?summitId=${items[0]?.id}`, user);
+  await page.getByRole('button', { name: 'How hard is Weissmies?' }).click();
+  await page.getByText('Ask next').waitFor();
+  await capture('assistant-summit');
+});
+
+test('limit', async ({ device, page, user, capture }) => {
+  await askThroughApi(user, 30);
+  await device.open('/assistant', user);
+  await askInApp(page, 'How heavy should my pack be?');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('assistant-limit');
+});
+
+test('loading and error', async ({ device, page, user, capture }) => {
+  const release = await device.holdRequests('/assistant/turns');
+  await device.open('/assistant', user);
+  await capture('assistant-loading');
+  await release();
+  await page.getByText('Ask before you go').waitFor();
+
+  await device.failRequests('/assistant');
+  await askInApp(page, 'How heavy should my pack be?');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('assistant-error');
+});
+
+test('emergency card', async ({ device, page, user, capture }) => {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 46.12765, longitude: 8.01204 });
+  await device.open('/emergency', user);
+  await page.getByRole('button', { name: 'Show my coordinates' }).click();
+  await page.getByText('46.12765 N').waitFor();
+  await capture('assistant-emergency-card');
+});

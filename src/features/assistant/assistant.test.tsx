@@ -1,0 +1,74 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { fetch } from 'expo/fetch';
+import { Linking } from 'react-native';
+
+import { createPage } from '@/testing/fakeApi';
+import { renderApp } from '@/testing/renderApp';
+
+import { createAnswerStream, createTurnPair, QUOTA } from '@/testing/assistantFixtures';
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+
+const routes = { 'GET /assistant/turns': createPage([]), 'GET /assistant/quota': QUOTA };
+
+async function askQuestion(text: string) {
+  await userEvent.paste(screen.getByLabelText('Your question'), text);
+  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+test('shows the stored conversation with its follow-ups', async () => {
+  const { question, answer } = createTurnPair('first');
+  await renderApp({
+    path: 'assistant',
+    routes: { ...routes, 'GET /assistant/turns': createPage([answer, question]) },
+  });
+
+  expect(await screen.findByText('Start early.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'When should we turn back?' })).toBeOnTheScreen();
+});
+
+test('keeps the partial answer after Stop', async () => {
+  const stream = createAnswerStream();
+  jest.mocked(fetch).mockImplementation(stream.fetch);
+  await renderApp({ path: 'assistant', routes });
+  await askQuestion('When do we leave?');
+  stream.sendEvent('delta', { text: 'Check the forecast.\n' });
+  await screen.findByText('Check the forecast.');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Stop' }));
+
+  expect(await screen.findByText('You stopped this answer.')).toBeOnTheScreen();
+  expect(screen.getByText('Check the forecast.')).toBeOnTheScreen();
+});
+
+test('retries a failed question with the same id', async () => {
+  jest.mocked(fetch).mockReset().mockRejectedValue(new Error('connection refused'));
+  await renderApp({ path: 'assistant', routes });
+  await askQuestion('When do we leave?');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  const [firstBody, secondBody] = jest.mocked(fetch).mock.calls.map(([, request]) => request?.body);
+  expect(secondBody).toBe(firstBody);
+});
+
+test('dials a number on the emergency card', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ path: 'emergency' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Switzerland: call 1414' }));
+
+  expect(openUrl).toHaveBeenCalledWith('tel:1414');
+});
+
+test('shows my coordinates on the emergency card', async () => {
+  const location = {
+    requestPosition: () =>
+      Promise.resolve({ status: 'granted' as const, lat: -32.6532, lng: -70.0109 }),
+  };
+  await renderApp({ path: 'emergency', services: { location } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Show my coordinates' }));
+
+  expect(await screen.findByText('32.65320 S 70.01090 W')).toBeOnTheScreen();
+});

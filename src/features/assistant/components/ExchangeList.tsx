@@ -1,0 +1,71 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Summit } from '@/features/summits';
+import { spacing } from '@/theme';
+
+import { listSummitPrompts } from '../prompts';
+import type { Exchange, Question } from '../types';
+import { ExchangeView } from './ExchangeView';
+import { PromptList } from './PromptList';
+
+interface ExchangeListProps {
+  exchanges: Exchange[];
+  summit: Summit | undefined;
+  onAsk: (text: string) => void;
+  onRetry: (question: Question) => unknown;
+  onLoadOlder: () => void;
+  onOpenEmergencyCard: () => void;
+}
+
+export function ExchangeList({
+  exchanges,
+  summit,
+  onAsk,
+  onRetry,
+  onLoadOlder,
+  onOpenEmergencyCard,
+}: ExchangeListProps): ReactElement {
+  const listRef = useRef<FlashListRef<Exchange>>(null);
+  const latest = exchanges.at(-1);
+  const [storedQuestionId] = useState(
+    latest?.status === 'complete' ? latest.question.id : undefined,
+  );
+  const hasAsked = latest?.question.id !== storedQuestionId || latest?.status !== 'complete';
+
+  // The newest question goes to the top, so that a long answer is read from its first line.
+  const scrollToLatest = useEffectEvent(() => {
+    if (hasAsked) void listRef.current?.scrollToIndex({ index: exchanges.length - 1 });
+  });
+  useEffect(() => {
+    scrollToLatest();
+  }, [latest?.question.id, latest?.status]);
+
+  const prompts =
+    summit && !hasAsked
+      ? { label: 'Try asking', prompts: listSummitPrompts(summit.name) }
+      : { label: 'Ask next', prompts: latest?.followUps ?? [] };
+  return (
+    <FlashList
+      ref={listRef}
+      data={exchanges}
+      keyExtractor={({ question }) => question.id}
+      renderItem={({ item }) => (
+        <ExchangeView exchange={item} onRetry={onRetry} onOpenEmergencyCard={onOpenEmergencyCard} />
+      )}
+      ListFooterComponent={
+        prompts.prompts.length > 0 ? <PromptList {...prompts} onSelect={onAsk} /> : null
+      }
+      initialScrollIndex={exchanges.length - 1}
+      onStartReached={onLoadOlder}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.lg },
+});
