@@ -100,7 +100,7 @@ test('loading, error and empty', async ({ device, page, user, capture }) => {
   await capture('checklist-empty');
 
   await page.getByRole('button', { name: /suggestions$/ }).click();
-  await page.getByRole('button', { name: 'Dismiss Harness' }).click();
+  await page.getByRole('button', { name: 'Dismiss Harness' }).waitFor();
   await capture('checklist-suggestions-new-account');
 });
 

@@ -97,7 +97,9 @@ export function usePlan(outing: Outing): QueryView<ChecklistPlan> {
 }
 
 export function usePacking(outing: Outing): Packing {
-  return usePackings(useMemo(() => [outing], [outing]))[0] ?? NOTHING_PACKED;
+  const outings = useMemo(() => [outing], [outing]);
+  const [packing = NOTHING_PACKED] = usePackings(outings);
+  return packing;
 }
 
 export interface ChecklistSummary {

@@ -27,7 +27,7 @@ export function PackedRing({ packedCount, entryCount }: PackedRingProps): ReactE
       <Text
         variant="caption"
         color="onSummarySecondary"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.1}
         style={styles.caption}
       >
         packed
