@@ -14,6 +14,13 @@ type PreviewMapProps = MapViewProps & { theme: Theme };
 const CONTENT_PROPS = ['summits', 'guides', 'place', 'userPosition'] as const;
 const PIN_LAYER_IDS = ['summit-dot', 'summit-cluster', 'summit-label', 'guide-icon', 'guide-label'];
 const HIT_MARGIN_PX = 8;
+const MAP_OPTIONS = {
+  attributionControl: false,
+  dragRotate: false,
+  touchPitch: false,
+  fadeDuration: 0,
+  maxZoom: 14,
+} as const;
 
 /**
  * Applies the map's props to MapLibre. The container's `data-center` ("lat,lng") and `data-idle`
@@ -29,7 +36,12 @@ export class PreviewMap {
   update(props: PreviewMapProps): void {
     const previous = this.props;
     this.props = props;
-    const map = (this.map ??= this.createMap(props));
+    if (!previous) this.map = this.createMap(props);
+    const { map } = this;
+    if (!map) {
+      if (props.camera !== previous?.camera) this.reportBoundsWithoutMap(props);
+      return;
+    }
     if (props.camera !== previous?.camera) {
       const { lat, lng, zoom } = props.camera;
       const padding = props.insets;
@@ -49,17 +61,24 @@ export class PreviewMap {
     this.map?.remove();
   }
 
-  private createMap({ label, isInteractive = true }: PreviewMapProps): MapLibreMap {
-    const map = new MapLibreMap({
-      container: this.container,
-      interactive: isInteractive,
-      attributionControl: false,
-      dragRotate: false,
-      touchPitch: false,
-      fadeDuration: 0,
-      maxZoom: 14,
-      locale: { 'Map.Title': label },
-    });
+  /** Returns undefined in a browser that has no WebGL. */
+  private createMap({
+    label,
+    isInteractive = true,
+    onBasemapChange,
+  }: PreviewMapProps): MapLibreMap | undefined {
+    let map: MapLibreMap;
+    try {
+      map = new MapLibreMap({
+        ...MAP_OPTIONS,
+        container: this.container,
+        interactive: isInteractive,
+        locale: { 'Map.Title': label },
+      });
+    } catch {
+      onBasemapChange?.(false);
+      return undefined;
+    }
     map.touchZoomRotate.disableRotation();
     Object.assign(map.getCanvas().style, { position: 'absolute', outline: 'none' });
     map.getCanvasContainer().style.touchAction = isInteractive ? 'none' : 'auto';
@@ -108,6 +127,22 @@ export class PreviewMap {
     const { lat, lng } = map.getCenter();
     this.container.dataset.center = `${lat.toFixed(2)},${lng.toFixed(2)}`;
     this.props?.onBoundsChange?.(normalizeBounds({ west, south, east, north }));
+  }
+
+  /** Reports a square around the camera, so that the list under the map still works. */
+  private reportBoundsWithoutMap({
+    camera: { lat, lng, zoom },
+    onBoundsChange,
+  }: PreviewMapProps): void {
+    const margin = 180 / 2 ** zoom;
+    onBoundsChange?.(
+      normalizeBounds({
+        west: lng - margin,
+        south: lat - margin,
+        east: lng + margin,
+        north: lat + margin,
+      }),
+    );
   }
 
   private async openFeature({ target: map, point: { x, y } }: MapMouseEvent): Promise<void> {

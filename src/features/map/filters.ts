@@ -1,4 +1,5 @@
-import { DIFFICULTIES, type SummitFilter } from '@/features/summits';
+import type { SummitFilter } from '@/features/summits';
+import { DIFFICULTIES } from '@/lib/difficulties';
 
 export const EMPTY_FILTER: SummitFilter = { difficulties: [] };
 

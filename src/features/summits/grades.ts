@@ -2,11 +2,6 @@ import type { Schemas } from '@/api/types';
 
 import type { Difficulty } from './types';
 
-/** From easiest to hardest. */
-export const DIFFICULTIES = ['F', 'PD', 'AD', 'D', 'TD', 'ED'] as const satisfies Difficulty[];
-
-export const DIFFICULTY_OPTIONS = DIFFICULTIES.map((value) => ({ value, label: value }));
-
 export const GRADE_DESCRIPTIONS: Record<Difficulty, { name: string; meaning: string }> = {
   F: {
     name: 'Easy',

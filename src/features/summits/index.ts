@@ -1,6 +1,5 @@
 export { catalogCenterQuery } from './api';
 export { SummitPickerField } from './components/SummitPickerField';
 export { SummitRow } from './components/SummitRow';
-export { DIFFICULTIES, DIFFICULTY_OPTIONS } from './grades';
 export type { Summit, SummitFilter } from './types';
 export { useSummit, useSummitSearch, useViewportSummits } from './useSummits';

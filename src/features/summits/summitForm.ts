@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { DIFFICULTIES } from '@/lib/difficulties';
 import { createTextSchema } from '@/lib/forms';
 import type { Coordinates } from '@/lib/geo';
 
-import { DIFFICULTIES } from './grades';
 import type { Summit } from './types';
 
 const MAX_ALTITUDE_M = 9000;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button, ButtonRow, ChipGroup, Sheet } from '@/components/ui';
-import { DIFFICULTY_OPTIONS, type SummitFilter } from '@/features/summits';
+import type { SummitFilter } from '@/features/summits';
+import { DIFFICULTY_OPTIONS } from '@/lib/difficulties';
 import { formatAltitude } from '@/lib/length';
 import { useUnitSystem } from '@/lib/preferences';
 

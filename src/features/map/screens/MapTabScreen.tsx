@@ -6,9 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncNotice } from '@/components/query';
 import { Button, IconButton, Notice, Screen } from '@/components/ui';
 import { useViewportSummits } from '@/features/summits';
-import type { MapBounds } from '@/lib/geo';
 import { useLengthFormatter } from '@/lib/length';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { useServices, type SummitMarker } from '@/services';
 import { createStyles, sizes, spacing } from '@/theme';
 
@@ -21,6 +19,7 @@ import { formatSheetTitle, SummitsInView } from '../components/SummitsInView';
 import { EMPTY_FILTER, isFilterActive } from '../filters';
 import { useMapCamera, ZOOM_LEVELS } from '../useMapCamera';
 import { useLastKnownPosition } from '../usePosition';
+import { useSettledBounds } from '../useSettledBounds';
 
 const COLLAPSED_SHEET_SHARE = 0.28;
 
@@ -39,15 +38,14 @@ function MapExplorer(): ReactElement {
   const { formatAltitude } = useLengthFormatter();
   const { camera, moveCamera, locateUser, isLocating } = useMapCamera();
   const userPosition = useLastKnownPosition();
-  const [bounds, setBounds] = useState<MapBounds | null>(null);
+  const [bounds, reportBounds] = useSettledBounds();
   const [layers, setLayers] = useState<MapLayers>({ summits: true, guides: true });
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [place, setPlace] = useState<Place | null>(null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [isBasemapAvailable, setIsBasemapAvailable] = useState(true);
-  const settledBounds = useDebouncedValue(bounds);
-  const { loadedSummits, inView, isTruncated } = useViewportSummits(settledBounds, filter);
+  const { loadedSummits, inView, isTruncated } = useViewportSummits(bounds, filter);
 
   const windowHeight = useWindowDimensions().height;
   const [screenHeight, setScreenHeight] = useState(windowHeight);
@@ -98,7 +96,7 @@ function MapExplorer(): ReactElement {
           summits={layers.summits ? summitMarkers : undefined}
           place={placeMarker}
           userPosition={userPosition ?? undefined}
-          onBoundsChange={setBounds}
+          onBoundsChange={reportBounds}
           onSummitPress={openSummit}
           onGuidePress={(guideId) => {
             navigation.navigate('Guide', { guideId });

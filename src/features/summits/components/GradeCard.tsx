@@ -3,13 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { GradeBadge } from '@/components/shared';
 import { IconTile, ListGroup, ListRow, Sheet, Text } from '@/components/ui';
+import { DIFFICULTIES } from '@/lib/difficulties';
 
-import {
-  DIFFICULTIES,
-  GRADE_DESCRIPTIONS,
-  ROUTE_TYPE_DESCRIPTIONS,
-  ROUTE_TYPE_LABELS,
-} from '../grades';
+import { GRADE_DESCRIPTIONS, ROUTE_TYPE_DESCRIPTIONS, ROUTE_TYPE_LABELS } from '../grades';
 import type { Difficulty, Summit } from '../types';
 
 const LEADING_SIZE = 38;

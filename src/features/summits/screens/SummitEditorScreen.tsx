@@ -17,6 +17,7 @@ import {
   useConfirm,
   useDiscardGuard,
 } from '@/components/ui';
+import { DIFFICULTY_OPTIONS } from '@/lib/difficulties';
 import { getChangedFields, setSubmitError } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { createOptions } from '@/lib/labels';
@@ -26,7 +27,7 @@ import { useIsOnline } from '@/sync';
 import { createSummit, createSummitQuery, removeSummit, updateSummit } from '../api';
 import { ModeratorGuard } from '../components/ModeratorGuard';
 import { PositionFields } from '../components/PositionFields';
-import { DIFFICULTY_OPTIONS, GRADE_DESCRIPTIONS, ROUTE_TYPE_LABELS } from '../grades';
+import { GRADE_DESCRIPTIONS, ROUTE_TYPE_LABELS } from '../grades';
 import {
   createFormValues,
   summitFormSchema,
