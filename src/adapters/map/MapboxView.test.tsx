@@ -14,7 +14,7 @@ jest.mock('@rnmapbox/maps', () => {
   const { Component } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   const createMock = (name: string) =>
-    class extends Component {
+    class MapboxComponent extends Component {
       setCamera = mockSetCamera;
       getClusterExpansionZoom = async () => 11;
       render() {

@@ -82,6 +82,16 @@ describe('Map', () => {
     expect(getMapProps().summits).toBeUndefined();
   });
 
+  test('shows guide pins until their toggle is turned off', async () => {
+    const pin = { id: 'guide', displayName: 'Marc Perrin', photoUrl: null, lat: 46, lng: 7 };
+    await openMap({ routes: { 'GET /guide-pins': { items: [pin] } } });
+    await waitFor(() => {
+      expect(getMapProps().guides).toMatchObject([{ label: 'Marc Perrin' }]);
+    });
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Guides' }));
+    expect(getMapProps().guides).toEqual([]);
+  });
+
   test('sends the chosen grade with the viewport', async () => {
     const { fakeApi } = await openMap();
     await pressButton('Filter summits');

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotice } from '@/components/query';
 import { Button, IconButton, Notice, Screen } from '@/components/ui';
+import { useGuidePins } from '@/features/guides';
 import { useViewportSummits } from '@/features/summits';
 import { useLengthFormatter } from '@/lib/length';
 import { useServices, type SummitMarker } from '@/services';
@@ -46,6 +47,7 @@ function MapExplorer(): ReactElement {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [isBasemapAvailable, setIsBasemapAvailable] = useState(true);
   const { loadedSummits, inView, isTruncated } = useViewportSummits(bounds, filter);
+  const guidePins = useGuidePins(layers.guides ? bounds : null);
 
   const windowHeight = useWindowDimensions().height;
   const [screenHeight, setScreenHeight] = useState(windowHeight);
@@ -67,6 +69,10 @@ function MapExplorer(): ReactElement {
         lng,
       })),
     [loadedSummits, formatAltitude],
+  );
+  const guideMarkers = useMemo(
+    () => guidePins.map(({ id, displayName, lat, lng }) => ({ id, label: displayName, lat, lng })),
+    [guidePins],
   );
   const placeMarker = useMemo(
     () => (place ? { lat: place.lat, lng: place.lng, label: place.name } : undefined),
@@ -94,6 +100,7 @@ function MapExplorer(): ReactElement {
           camera={camera}
           insets={insets}
           summits={layers.summits ? summitMarkers : undefined}
+          guides={guideMarkers}
           place={placeMarker}
           userPosition={userPosition ?? undefined}
           onBoundsChange={reportBounds}
