@@ -66,7 +66,16 @@ func (s *seeder) seedChat(ctx context.Context) error {
 			return fmt.Errorf("seed thread %s%s: %w", plan.partner, plan.summit, err)
 		}
 	}
-	return nil
+	return s.markOlderActivityRead(ctx, s.users["lena"])
+}
+
+// markOlderActivityRead leaves the two newest notifications of user unread.
+func (s *seeder) markOlderActivityRead(ctx context.Context, user *seedUser) error {
+	page, err := s.app.Notifications.List(ctx, user.ID, nil, 3)
+	if err != nil {
+		return err
+	}
+	return s.app.Notifications.MarkRead(ctx, user.ID, page.Items[len(page.Items)-1].ID)
 }
 
 // createThread calls the service, because messages have no HTTP route.

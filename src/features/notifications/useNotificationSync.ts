@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { currentUserQuery } from '@/features/account';
 import { createDeepLink } from '@/lib/deepLinks';
 import { useRealtimeEvent } from '@/realtime';
 import { useServices, type LocalNotification, type Notifications } from '@/services';
@@ -21,8 +22,10 @@ export function useNotificationSync(): void {
   }
 
   useRealtimeEvent('connected', reloadActivity);
-  useRealtimeEvent('notification', ({ category, text, detail }) => {
+  useRealtimeEvent('notification', ({ category, subjectType, text, detail }) => {
     reloadActivity();
+    // A decision on a guide application changes the user's role.
+    if (subjectType === 'guide_application') void queryClient.invalidateQueries(currentUserQuery);
     if (disabledCategories?.has(category)) return;
     showAlert(notifications, { title: text, body: detail, url: createDeepLink('activity') });
   });

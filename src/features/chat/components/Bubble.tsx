@@ -28,6 +28,6 @@ const useStyles = createStyles(({ colors }) => ({
   bubble: { maxWidth: '100%', paddingHorizontal: 13, paddingVertical: 9, borderRadius: 19 },
   received: { backgroundColor: colors.surface },
   own: { backgroundColor: colors.accent },
-  pending: { backgroundColor: colors.accent, opacity: 0.85 },
+  pending: { backgroundColor: colors.accent, opacity: 0.92 },
   failed: { backgroundColor: colors.dangerTint },
 }));

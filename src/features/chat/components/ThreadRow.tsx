@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    minHeight: 80,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },

@@ -14,7 +14,7 @@ export const messageStyles = StyleSheet.create({
   note: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: spacing.sm,
   },
   noteText: { flexShrink: 1 },
