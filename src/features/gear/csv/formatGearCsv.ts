@@ -7,7 +7,7 @@ export type GearCsvRow = Schemas['ChecklistItem'] &
   Partial<Pick<Schemas['ChecklistEntry'], 'wornQuantity' | 'isTeam'>>;
 
 /** Also matches text that already starts with apostrophes, so that import can undo the guard. */
-const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^'*[=+\-@\t\r\n]/;
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
