@@ -20,5 +20,6 @@ func (a *App) wireModeration() error {
 		blocksHandler: blocks.NewHandler(blocks.NewService(a.DB)),
 	}
 	a.Feed.OnDelete(moderation.CloseCase)
+	service.OnSuspend(a.Bookings.CancelGuideBookings)
 	return nil
 }

@@ -36,6 +36,8 @@ type Service struct {
 	feed     *feed.Service
 	mail     *mail.Outbox
 	realtime *realtime.Hub
+
+	suspendHooks []SuspendHook
 }
 
 // NewService returns a Service.

@@ -16,6 +16,14 @@ import (
 
 var errModeratorSuspension = apperror.Forbidden("A moderator can't be suspended.")
 
+// SuspendHook runs in the transaction that suspends a user. An error rolls the suspension back.
+type SuspendHook func(tx *gorm.DB, userID uuid.UUID) error
+
+// OnSuspend registers hook. Call it only while wiring.
+func (s *Service) OnSuspend(hook SuspendHook) {
+	s.suspendHooks = append(s.suspendHooks, hook)
+}
+
 // suspendUser ends the sessions and sockets of user, whose row tx has locked.
 func (s *Service) suspendUser(tx *gorm.DB, user account.User) error {
 	if user.Role == api.RoleModerator {
@@ -23,6 +31,11 @@ func (s *Service) suspendUser(tx *gorm.DB, user account.User) error {
 	}
 	if user.SuspendedAt != nil {
 		return nil
+	}
+	for _, hook := range s.suspendHooks {
+		if err := hook(tx, user.ID); err != nil {
+			return err
+		}
 	}
 	if err := tx.Model(&user).Update("suspended_at", tx.NowFunc()).Error; err != nil {
 		return fmt.Errorf("suspend user: %w", err)

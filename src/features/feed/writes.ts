@@ -31,6 +31,7 @@ export const deletePostWrite = defineWrite({
   send: (client, { id }) => client.delete('/posts/{id}', { path: { id } }),
   acknowledge: (queryClient, { id, authorId }) => {
     evictPost(queryClient, id, authorId);
+    void queryClient.invalidateQueries();
   },
 });
 

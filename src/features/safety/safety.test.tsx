@@ -47,7 +47,7 @@ test('a moderator removes a reported comment after confirming', async () => {
     },
   });
   await pressButton('Remove: Comment by Jonas Berger');
-  await pressButton('Remove');
+  await pressButton('Remove comment');
   await screen.findByText('All clear');
 
   expect(resolveCase).toHaveBeenCalledWith({ action: 'remove' });

@@ -55,14 +55,26 @@ export function ComposerForm({ initialValues, refusedWrite }: ComposerFormProps)
   const outing = useWatch({ control, name: 'outing' });
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
 
+  /** Deletes the stored files that the queued draft does not own. */
+  async function queueDraft(draft: PostDraft): Promise<void> {
+    if (refusedWrite) {
+      await queue.revise(refusedWrite.id, draft);
+      await deleteDraftPhotos(services, refusedWrite.payload.photos, draft.photos);
+      return;
+    }
+    try {
+      await queue.enqueue(createPostWrite, draft);
+    } catch (error) {
+      await deleteDraftPhotos(services, draft.photos, []);
+      throw error;
+    }
+  }
+
   const saveDraft = form.handleSubmit(async (values) => {
     const previousPhotos = refusedWrite?.payload.photos ?? [];
     try {
       const photos = await storeDraftPhotos(services, user.id, values.photos, previousPhotos);
-      const draft = { ...values, id: refusedWrite?.payload.id ?? createId(), photos };
-      if (refusedWrite) await queue.revise(refusedWrite.id, draft);
-      else await queue.enqueue(createPostWrite, draft);
-      await deleteDraftPhotos(services, previousPhotos, photos);
+      await queueDraft({ ...values, id: refusedWrite?.payload.id ?? createId(), photos });
     } catch (error) {
       setSubmitError(form, error);
       return;

@@ -15,7 +15,6 @@ interface ContentMenuProps {
   content: Post | Comment | undefined;
   isOpen: boolean;
   onClose: () => void;
-
   onPostDeleted?: () => void;
 }
 

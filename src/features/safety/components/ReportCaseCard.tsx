@@ -36,7 +36,7 @@ function getConfirmation(reportCase: ReportCase, action: ReportAction): ConfirmO
       return {
         title: `Remove this ${targetType}?`,
         message: `It is deleted for good, and ${user.displayName} is told by email.`,
-        confirmLabel: 'Remove',
+        confirmLabel: `Remove ${targetType}`,
         isDestructive: true,
       };
     case 'suspend': {

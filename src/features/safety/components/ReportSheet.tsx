@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -47,6 +47,10 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
     defaultValues: { category: '', details: '' },
   });
   const { control, formState } = form;
+  // The title keeps its subject while the sheet slides out.
+  const [subject, setSubject] = useState('');
+  const targetSubject = target?.type === 'user' ? target.name : target?.type;
+  if (targetSubject && targetSubject !== subject) setSubject(targetSubject);
 
   const sendReport = form.handleSubmit(async ({ category, details }) => {
     if (!target) return;
@@ -73,8 +77,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
       isOpen={target !== null}
       onClose={onClose}
       onDidClose={() => form.reset()}
-      title={target?.type === 'user' ? `Report ${target.name}` : `Report ${target?.type ?? ''}`}
-      subtitle="Only moderators see your report."
+      title={`Report ${subject}`}
       isDirty={formState.dirtyFields.details}
       footer={
         <Button label="Send report" isLoading={formState.isSubmitting} onPress={sendReport} />
@@ -98,6 +101,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
         control={control}
         name="details"
         label="Details (optional)"
+        hint="Only moderators see your report."
         multiline
         characterLimit={MAX_DETAILS_LENGTH}
       />
