@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 
-import type { ApiClient } from '@/api/client';
 import { getMissingMediaIds, uploadFile } from '@/features/media';
-import type { SendContext } from '@/sync/writeDefinition';
+import type { SendContext, WriteDefinition } from '@/sync/writeDefinition';
 
 import type { Post, PostDraft } from './types';
+
+/** The client that the queue binds to the draft's author. */
+type ApiClient = Parameters<WriteDefinition['send']>[0];
 
 /** The sent fraction of a draft's photos, or `interrupted` after a failed attempt. */
 type UploadState = number | 'interrupted';
