@@ -1,7 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
-import { getPagingControls, type PagingControls } from '@/api/pagingControls';
 import { useCurrentUser } from '@/features/account';
 import {
   getRowId,
@@ -11,6 +10,7 @@ import {
   withPendingData,
   type QueryView,
 } from '@/sync';
+import { usePagedView, type PagedView } from '@/sync/usePagedView';
 
 import { getThreadQuery, threadsQuery } from './api';
 import { applyRead, compareByActivity } from './threadUpdates';
@@ -33,17 +33,17 @@ function useApplyPendingReads(): (thread: Thread) => Thread {
 }
 
 /** Returns the loaded threads, most recently active first, with unsent read marks applied. */
-export function useThreads(): QueryView<Thread[]> & PagingControls {
-  const query = useInfiniteQuery(threadsQuery);
+export function useThreads(): PagedView<Thread> {
+  const view = usePagedView(useInfiniteQuery(threadsQuery));
   const applyPendingReads = useApplyPendingReads();
-  const threads = useMemo(() => {
-    const loadedThreads = query.data?.pages.flatMap((page) => page.items);
-    return (
-      loadedThreads &&
-      upsertRows([], loadedThreads, getRowId).map(applyPendingReads).sort(compareByActivity)
-    );
-  }, [query.data, applyPendingReads]);
-  return { ...withPendingData(query, threads), ...getPagingControls(query) };
+  const threads = useMemo(
+    // A thread that became active between two page loads is in both pages.
+    () =>
+      view.data &&
+      upsertRows([], view.data, getRowId).map(applyPendingReads).sort(compareByActivity),
+    [view.data, applyPendingReads],
+  );
+  return { ...view, data: threads };
 }
 
 /** Falls back on the list's copy, so that a thread opens at once and offline. */

@@ -1,4 +1,5 @@
-import { ApiError, isNotFoundError } from '@/api/errors';
+import { ApiError } from '@/api/errors';
+import { ignoreNotFound } from '@/api/ignoreNotFound';
 import type { Schemas } from '@/api/types';
 import { uploadFile } from '@/features/media';
 import { defineWrite, isWriteOf, type QueuedWrite, type WriteDefinition } from '@/sync';
@@ -65,12 +66,7 @@ export const markThreadReadWrite = defineWrite({
   type: 'chat.markRead',
   lane: 'chat',
   describe: (_payload: Schemas['ThreadRead']) => 'Mark a chat as read',
-  send: (_client, position) =>
-    sendRead(position).catch((error: unknown) => {
-      // The user has left the outing, so there is nothing left to mark.
-      if (isNotFoundError(error)) return undefined;
-      throw error;
-    }),
+  send: (_client, position) => sendRead(position).catch(ignoreNotFound),
   acknowledge: (queryClient, _payload, read) => {
     if (read) storeRead(queryClient, read, read.userId);
   },

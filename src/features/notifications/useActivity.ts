@@ -1,15 +1,15 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getPagingControls, type PagingControls } from '@/api/pagingControls';
 import type { Schemas } from '@/api/types';
-import { isWriteOf, usePendingWrites, withPendingData, type QueryView } from '@/sync';
+import { isWriteOf, usePendingWrites } from '@/sync';
+import { usePagedView, type PagedView } from '@/sync/usePagedView';
 
 import { activityQuery } from './api';
 import { markPagesRead } from './markPagesRead';
 import { markActivityReadWrite, notificationWrites } from './writes';
 
-interface Activity extends QueryView<Schemas['Notification'][]>, PagingControls {
+interface Activity extends PagedView<Schemas['Notification']> {
   unreadCount: number;
 }
 
@@ -30,7 +30,7 @@ export function useActivity(): Activity {
     };
   }, [query.data, writes]);
 
-  return { ...withPendingData(query, notifications), ...getPagingControls(query), unreadCount };
+  return { ...usePagedView(query), data: notifications, unreadCount };
 }
 
 export function useUnreadActivityCount(): number {

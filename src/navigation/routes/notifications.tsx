@@ -1,4 +1,4 @@
-import { ActivityScreen } from '@/features/notifications/screens/ActivityScreen';
+import { NotificationListScreen } from '@/features/notifications/screens/NotificationListScreen';
 import { NotificationSettingsScreen } from '@/features/notifications/screens/NotificationSettingsScreen';
 
 import { Stack } from '../stack';
@@ -15,7 +15,7 @@ export const notificationPaths = {
 
 export const notificationRoutes = (
   <>
-    <Stack.Screen name="Activity" component={ActivityScreen} />
+    <Stack.Screen name="Activity" component={NotificationListScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
   </>
 );

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getPagingControls } from '@/api/pagingControls';
 import { QueryBoundary } from '@/components/query';
 import { EmptyState, Screen, Text } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { useQueuedWrites, withPendingData } from '@/sync';
+import { useQueuedWrites } from '@/sync';
+import { usePagedView } from '@/sync/usePagedView';
 import { spacing } from '@/theme';
 
 import { getMessagesQuery } from '../api';
@@ -30,11 +30,11 @@ const EMPTY_MESSAGES: Record<Thread['kind'], string> = {
 export function Conversation({ thread }: { thread: Thread }): ReactElement {
   const insets = useSafeAreaInsets();
   const { id: userId } = useCurrentUser();
-  const query = useInfiniteQuery(getMessagesQuery(thread.id));
+  const history = usePagedView(useInfiniteQuery(getMessagesQuery(thread.id)));
   const writes = useQueuedWrites(
     (write) => isMessageWrite(write) && write.payload.threadId === thread.id,
   );
-  const messages = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  const messages = history.data;
   const rows = useMemo(
     // Unsent messages show even when the history could not be loaded.
     () =>
@@ -61,7 +61,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
     >
       <Screen header={<ThreadHeader thread={thread} userId={userId} />} footer={footer}>
         <ConnectionNotice />
-        <QueryBoundary query={withPendingData(query, rows)} skeleton={<ThreadSkeleton />}>
+        <QueryBoundary query={{ ...history, data: rows }} skeleton={<ThreadSkeleton />}>
           {(loadedRows) =>
             loadedRows.length === 0 ? (
               <EmptyState
@@ -70,7 +70,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
                 message={EMPTY_MESSAGES[thread.kind]}
               />
             ) : (
-              <MessageList thread={thread} rows={loadedRows} {...getPagingControls(query)} />
+              <MessageList thread={thread} rows={loadedRows} history={history} />
             )
           }
         </QueryBoundary>

@@ -1,13 +1,14 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import type { PagingControls } from '@/api/pagingControls';
-import { Spinner, Text } from '@/components/ui';
+import { NextPageButton } from '@/components/query/NextPageButton';
+import { Text } from '@/components/ui';
 import { useToday } from '@/lib/clock';
+import type { PagedView } from '@/sync/usePagedView';
 import { spacing } from '@/theme';
 
 import type { MessageRow } from '../buildMessageRows';
-import type { Thread } from '../types';
+import type { Message, Thread } from '../types';
 import { formatDay } from '../wording';
 import { StoredMessage } from './StoredMessage';
 import { TypingIndicator } from './TypingIndicator';
@@ -16,18 +17,14 @@ import { UnsentMessage } from './UnsentMessage';
 /** A new message scrolls into view only if the user is near the newest one. */
 const VISIBLE_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
-interface MessageListProps extends PagingControls {
+interface MessageListProps {
+  history: PagedView<Message>;
   thread: Thread;
   rows: MessageRow[];
 }
 
 /** An inverted FlatList, which FlashList 2.0 has no equivalent of, keeps the newest row above the keyboard. */
-export function MessageList({
-  thread,
-  rows,
-  isLoadingMore,
-  loadMore,
-}: MessageListProps): ReactElement {
+export function MessageList({ thread, rows, history }: MessageListProps): ReactElement {
   const today = useToday();
   const listRef = useRef<FlatList<MessageRow>>(null);
   const newestUnsentKey = rows[0]?.kind === 'unsent' ? rows[0].key : undefined;
@@ -54,9 +51,9 @@ export function MessageList({
       renderItem={renderRow}
       initialNumToRender={20}
       maintainVisibleContentPosition={VISIBLE_POSITION}
-      onEndReached={loadMore}
+      onEndReached={history.loadNextPage}
       ListHeaderComponent={<TypingIndicator thread={thread} />}
-      ListFooterComponent={isLoadingMore ? <Spinner label="Loading earlier messages" /> : null}
+      ListFooterComponent={<NextPageButton list={history} label="Earlier messages" />}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

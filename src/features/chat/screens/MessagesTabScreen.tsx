@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
+import { NextPageButton } from '@/components/query/NextPageButton';
 import {
   Button,
   EmptyState,
@@ -12,7 +13,6 @@ import {
   ListRow,
   Screen,
   SkeletonList,
-  Spinner,
   TabHeader,
 } from '@/components/ui';
 import { AccountButton, useCurrentUser } from '@/features/account';
@@ -64,10 +64,8 @@ export function MessagesTabScreen(): ReactElement {
                   position={getRowPosition(index, threads.length)}
                 />
               )}
-              onEndReached={query.loadMore}
-              ListFooterComponent={
-                query.isLoadingMore ? <Spinner label="Loading more chats" /> : null
-              }
+              onEndReached={query.loadNextPage}
+              ListFooterComponent={<NextPageButton list={query} label="More chats" />}
               contentContainerStyle={styles.content}
               {...refreshProps}
             />

@@ -4,25 +4,20 @@ import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { usePullToRefresh } from '@/components/query';
-import { buildGroupRows, GroupLabel, Spinner } from '@/components/ui';
+import { NextPageButton } from '@/components/query/NextPageButton';
+import { buildGroupRows, GroupLabel } from '@/components/ui';
+import type { PagedView } from '@/sync/usePagedView';
 import { spacing } from '@/theme';
 
-import { ActivityRow } from './ActivityRow';
+import { NotificationRow } from './NotificationRow';
 
 interface ActivityListProps {
   notifications: Schemas['Notification'][];
-  isLoadingMore: boolean;
-  onEndReached: () => void;
-  onRefresh: () => Promise<unknown>;
+  list: PagedView<Schemas['Notification']>;
 }
 
-export function ActivityList({
-  notifications,
-  isLoadingMore,
-  onEndReached,
-  onRefresh,
-}: ActivityListProps): ReactElement {
-  const refreshProps = usePullToRefresh(onRefresh);
+export function ActivityList({ notifications, list }: ActivityListProps): ReactElement {
+  const refreshProps = usePullToRefresh(list.refetch);
   const rows = useMemo(
     () => [
       ...buildGroupRows(
@@ -46,11 +41,11 @@ export function ActivityList({
         row.kind === 'label' ? (
           <GroupLabel label={row.label} />
         ) : (
-          <ActivityRow notification={row.item} position={row.position} />
+          <NotificationRow notification={row.item} position={row.position} />
         )
       }
-      onEndReached={onEndReached}
-      ListFooterComponent={isLoadingMore ? <Spinner label="Loading earlier activity" /> : null}
+      onEndReached={list.loadNextPage}
+      ListFooterComponent={<NextPageButton list={list} label="Earlier activity" />}
       contentContainerStyle={styles.content}
       {...refreshProps}
     />

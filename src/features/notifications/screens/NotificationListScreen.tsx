@@ -29,7 +29,7 @@ function useMarkReadOnBlur(newest: Schemas['Notification'] | undefined): void {
   );
 }
 
-export function ActivityScreen(): ReactElement {
+export function NotificationListScreen(): ReactElement {
   const navigation = useNavigation();
   const activity = useActivity();
   useMarkReadOnBlur(activity.data?.[0]);
@@ -58,12 +58,7 @@ export function ActivityScreen(): ReactElement {
               }
             />
           ) : (
-            <ActivityList
-              notifications={notifications}
-              isLoadingMore={activity.isLoadingMore}
-              onEndReached={activity.loadMore}
-              onRefresh={activity.refetch}
-            />
+            <ActivityList notifications={notifications} list={activity} />
           )
         }
       </QueryBoundary>

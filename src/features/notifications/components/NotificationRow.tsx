@@ -26,12 +26,12 @@ const SUBJECT_OPENERS: Record<
   guide_application: (navigation) => navigation.navigate('GuideApplication'),
 };
 
-interface ActivityRowProps {
+interface NotificationRowProps {
   notification: Schemas['Notification'];
   position: RowPosition;
 }
 
-export function ActivityRow({ notification, position }: ActivityRowProps): ReactElement {
+export function NotificationRow({ notification, position }: NotificationRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { actor, category, text, detail, isRead, subjectType, subjectId } = notification;
