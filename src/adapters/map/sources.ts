@@ -88,7 +88,7 @@ function createLabelStyle(colors: Palette, fonts: LabelFonts, offset: number): S
     textColor: colors.mapLabel,
     textHaloColor: colors.mapLabelHalo,
     textHaloWidth: 1.4,
-    textVariableAnchor: ['top', 'bottom', 'left', 'right'],
+    textVariableAnchor: ['top', 'bottom'],
     textRadialOffset: offset,
     textJustify: 'auto',
     textPadding: 1,
