@@ -47,7 +47,7 @@ export function PositionFields({ form, summit }: PositionFieldsProps): ReactElem
           control={control}
           name="lat"
           label="Latitude"
-          placeholder="45.9764"
+          placeholder="e.g. 45.976"
           keyboardType={DEGREES_KEYBOARD}
           isFigure
           style={styles.column}
@@ -56,7 +56,7 @@ export function PositionFields({ form, summit }: PositionFieldsProps): ReactElem
           control={control}
           name="lng"
           label="Longitude"
-          placeholder="7.6586"
+          placeholder="e.g. 7.659"
           keyboardType={DEGREES_KEYBOARD}
           isFigure
           style={styles.column}

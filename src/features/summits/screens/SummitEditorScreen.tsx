@@ -143,7 +143,7 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
         control={control}
         name="region"
         label="Region"
-        placeholder="Pennine Alps, Switzerland"
+        placeholder="Range and country"
         autoCapitalize="words"
       />
       <FormTextField
