@@ -1,0 +1,67 @@
+import { test } from '../support';
+import {
+  acceptBooking,
+  chooseCard,
+  findSummitId,
+  getDateInDays,
+  requestBooking,
+} from '../support/guides';
+
+const GUIDE_EMAIL = 'ingrid@example.com';
+
+test('booking form', async ({ capture, device, page, signInSeeded, user }) => {
+  const guide = await signInSeeded(GUIDE_EMAIL);
+  const summitId = await findSummitId(user, 'Weissmies');
+  await device.open(
+    `/guides/${guide.user.id}/book?summitId=${summitId}&date=${getDateInDays(50)}`,
+    user,
+  );
+  await page.getByText('Full refund').waitFor();
+  await capture('booking-form');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await chooseCard(page, 'Declined card');
+  await page.getByText('Your card was declined.').waitFor();
+  await capture('booking-form-declined');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await chooseCard(page, 'Approved card');
+  await page.getByText('Request sent').waitFor();
+  await capture('booking-requested');
+});
+
+test('booking status', async ({ capture, device, page, signInSeeded, user }) => {
+  const guide = await signInSeeded(GUIDE_EMAIL);
+  const { id } = await requestBooking(user, guide, { dayCount: 51, cardToken: 'decline_capture' });
+  await acceptBooking(guide, id);
+  await device.open(`/bookings/${id}`, user);
+  await page.getByRole('button', { name: /^Pay/ }).click();
+  await page.getByText('Your card was declined.').waitFor();
+  await capture('booking-card-declined');
+
+  await page.getByRole('button', { name: /^Pay/ }).click();
+  await chooseCard(page, 'Approved card');
+  await page.getByText('Paid and confirmed').waitFor();
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Cancel booking' }).click();
+  await page.getByText('Cancel this booking?').waitFor();
+  await capture('booking-cancel');
+  await page.getByRole('button', { name: 'Cancel booking' }).click();
+  await page.getByText('was refunded in full').waitFor();
+  await capture('booking-cancelled');
+});
+
+test('my bookings', async ({ capture, device, page, signInSeeded }) => {
+  await device.open('/bookings', await signInSeeded());
+  await page.getByText('Lagginhorn').waitFor();
+  await capture('bookings');
+  await page.getByText('Lagginhorn').click();
+  await page.getByText('Paid and confirmed').waitFor();
+  await device.goOffline();
+  await page.getByText('change this booking').waitFor();
+  await capture('booking-paid-offline');
+});
+
+test('my bookings, empty', async ({ capture, device, page, user }) => {
+  await device.open('/bookings', user);
+  await page.getByText('No guide booked').waitFor();
+  await capture('bookings-empty');
+});

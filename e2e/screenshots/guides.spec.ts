@@ -1,0 +1,68 @@
+import { test } from '../support';
+import { fillApplication, GUIDE_EMAIL, MODERATOR_EMAIL } from '../support/guides';
+
+test('guides list and profile', async ({ capture, device, page, signInSeeded }) => {
+  const releaseRequests = await device.holdRequests('/guides');
+  await device.open('/guides', await signInSeeded());
+  await page.getByRole('checkbox', { name: 'All' }).waitFor();
+  await capture('guides-loading');
+  await releaseRequests();
+  await page.getByRole('button', { name: /^Marc Perrin/ }).waitFor();
+  await capture('guides');
+
+  await page.getByRole('button', { name: /^Ingrid/ }).click();
+  await page.getByText('Certified guide').waitFor();
+  await capture('guide-profile');
+});
+
+test('guides list that fails', async ({ capture, device, page, user }) => {
+  await device.failRequests('/guides');
+  await device.open('/guides', user);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('guides-error');
+});
+
+test('guide dashboard', async ({ capture, device, page, signInSeeded }) => {
+  await device.open('/guide-dashboard', await signInSeeded(GUIDE_EMAIL));
+  await page.getByRole('button', { name: /^Rosa Ferrari/ }).waitFor();
+  await capture('guide-dashboard');
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await capture('guide-calendar');
+  await page.getByRole('button', { name: 'Edit guide profile' }).click();
+  await page.getByRole('button', { name: 'Save' }).waitFor();
+  await capture('guide-profile-editor');
+});
+
+test('application and its review', async ({
+  capture,
+  createDevice,
+  device,
+  page,
+  signInSeeded,
+  signUp,
+}) => {
+  await device.open('/guide-application', await signUp({ displayName: 'Vera Imboden' }));
+  await page.getByRole('button', { name: 'Send application' }).click();
+  await page.getByText('Add your guide certificate.').waitFor();
+  await capture('guide-application-invalid');
+  await fillApplication(page);
+  await page.getByRole('button', { name: 'Send application' }).click();
+  await page.getByText('Pending review').waitFor();
+  await capture('guide-application-pending');
+
+  const moderator = await createDevice();
+  await moderator.open('/moderation', await signInSeeded(MODERATOR_EMAIL));
+  const row = moderator.page.getByRole('button', { name: /^Vera Imboden/ });
+  await row.waitFor();
+  await capture('moderation', moderator.page);
+  await row.click();
+  await moderator.page.getByRole('button', { name: 'Verify' }).waitFor();
+  await capture('moderation-application', moderator.page);
+  await moderator.page.getByRole('button', { name: 'Reject', exact: true }).click();
+  await moderator.page.getByRole('textbox', { name: 'Reason' }).fill('The diploma shows no name.');
+  await capture('moderation-reject', moderator.page);
+  await moderator.page.getByRole('button', { name: 'Reject application' }).click();
+
+  await page.getByText('The diploma shows no name.').waitFor();
+  await capture('guide-application-rejected');
+});
