@@ -1,0 +1,88 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildApplication, buildBooking, TEST_GUIDE } from '@/testing/bookingFixtures';
+import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { renderApp } from '@/testing/renderApp';
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const verifiedApplication = buildApplication({ status: 'verified' });
+const verifiedRoute = { 'GET /me/guide-application': { application: verifiedApplication } };
+
+test('a guide of the list opens with their profile', async () => {
+  await renderApp({
+    path: 'guides',
+    routes: { 'GET /guides': createPage([TEST_GUIDE]), 'GET /guides/*': TEST_GUIDE },
+  });
+
+  await pressButton(/^Marc Perrin/);
+
+  expect(await screen.findByText('Twelve years in the Valais.')).toBeOnTheScreen();
+});
+
+test('a rejected applicant applies again with what they sent before', async () => {
+  const application = buildApplication({ status: 'rejected', rejectionReason: 'Blurred scan.' });
+  const submit = jest.fn().mockReturnValue(buildApplication());
+  await renderApp({
+    path: 'guide-application',
+    routes: {
+      'GET /me/guide-application': () => ({
+        application: submit.mock.calls.length > 0 ? buildApplication() : application,
+      }),
+      'PUT /me/guide-application': submit,
+    },
+  });
+  await screen.findByText(/Blurred scan/);
+
+  await pressButton('Apply again');
+
+  await screen.findByText('Pending review');
+  expect(submit.mock.calls[0][0].body).toEqual({
+    profile: TEST_GUIDE.profile,
+    certificateId: 'certificate',
+  });
+});
+
+test('the dashboard shows why a request cannot be accepted', async () => {
+  await renderApp({
+    path: 'guide-dashboard',
+    routes: {
+      ...verifiedRoute,
+      'GET /bookings': createPage([buildBooking({ side: 'guide' })]),
+      'POST /bookings/*/accept': createErrorResponse(409, 'That day is taken.'),
+    },
+  });
+
+  await pressButton('Accept');
+
+  expect(await screen.findByText('That day is taken.')).toBeOnTheScreen();
+});
+
+test('the calendar opens at the next booked day', async () => {
+  await renderApp({
+    path: 'guide-dashboard',
+    routes: {
+      ...verifiedRoute,
+      'GET /bookings': createPage([buildBooking({ side: 'guide', status: 'paid' })]),
+    },
+  });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Calendar' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Sat 17 Jul 2100, Weissmies, paid' }),
+  ).toBeOnTheScreen();
+});
+
+test('the editor saves the day rate in minor units', async () => {
+  const update = jest.fn().mockReturnValue(verifiedApplication);
+  await renderApp({
+    path: 'guide-dashboard/profile',
+    routes: { ...verifiedRoute, 'PUT /me/guide-profile': update },
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Day rate'), '749,50');
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(update.mock.calls[0][0].body.dayRateCents).toBe(74_950);
+});
