@@ -250,3 +250,16 @@ func TestBookingOutlivesItsClientWithoutTheirMessage(t *testing.T) {
 	assert.Nil(t, bookings[0].Client)
 	assert.Empty(t, bookings[0].Message)
 }
+
+func TestSuspendingAGuideRefundsTheirClients(t *testing.T) {
+	t.Parallel()
+	f := newPaid(t)
+	moderator := f.SignUpWithRole(api.RoleModerator)
+	f.client.Report(api.ReportTargetTypeUser, f.guide.ID)
+	reportCase := testkit.Decode[api.ReportCasePage](moderator.Get("/moderation/reports"), http.StatusOK).Items[0]
+
+	moderator.Post("/moderation/reports/"+reportCase.ID.String()+"/resolution", testkit.JSON{"action": "suspend"}).RequireStatus(http.StatusOK)
+	f.RunJobs()
+
+	assert.Equal(t, api.PaymentStatusRefunded, f.getAs(f.client).PaymentStatus)
+}

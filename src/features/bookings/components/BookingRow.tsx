@@ -30,10 +30,11 @@ export function BookingRow({ booking, position }: BookingRowProps): ReactElement
             {summary}
           </Text>
           <Badge {...badge} />
+          <Text variant="figureSmall">{amount}</Text>
         </>
       }
       leading={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} size={56} />}
-      trailing={amount}
+      hasChevron
       position={position}
       onPress={() => {
         navigation.navigate('Booking', { bookingId: booking.id });

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary } from '@/components/query';
-import { ProfileHero } from '@/components/shared';
+import { ProfileScrollView } from '@/components/shared';
 import {
   Badge,
   Button,
@@ -21,6 +21,7 @@ import type { RootScreenProps } from '@/navigation/types';
 import { radius, spacing } from '@/theme';
 
 import { useGuide } from '../api';
+import { GuideMenu } from '../components/GuideMenu';
 import { ProfileDetails } from '../components/ProfileDetails';
 
 export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>): ReactElement {
@@ -29,6 +30,7 @@ export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>): Re
   const position = useLastKnownPosition();
   const query = useGuide(guideId, position);
   const { formatDistance } = useLengthFormatter();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (!query.data || isNotFoundError(query.error)) {
     return (
@@ -55,24 +57,28 @@ export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>): Re
   );
   return (
     <Screen isFullBleed footer={footer}>
-      <ScrollView>
-        <ProfileHero
-          user={user}
-          actions={
+      <ProfileScrollView
+        user={user}
+        actions={
+          !isOwnProfile && (
             <IconButton
-              icon="person-outline"
-              label="Climber profile"
-              onPress={() => navigation.navigate('Climber', { userId: guideId })}
+              icon="ellipsis-horizontal"
+              label="More"
+              onPress={() => setIsMenuOpen(true)}
             />
-          }
-        >
-          <Badge label="Certified guide" tone="success" icon="check-decagram" />
-          <Text variant="secondary">
-            {profile.areaName}
-            {distanceKm !== undefined &&
-              ` · ${formatDistance(distanceKm)} ${position ? 'away' : 'from home'}`}
-          </Text>
-        </ProfileHero>
+          )
+        }
+        facts={
+          <>
+            <Badge label="Certified guide" tone="success" icon="check-decagram" />
+            <Text variant="secondary">
+              {profile.areaName}
+              {distanceKm !== undefined &&
+                ` · ${formatDistance(distanceKm)} ${position ? 'away' : 'from home'}`}
+            </Text>
+          </>
+        }
+      >
         <View style={styles.content}>
           <ProfileDetails profile={profile} />
           <View style={styles.area}>
@@ -85,7 +91,8 @@ export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>): Re
             />
           </View>
         </View>
-      </ScrollView>
+      </ProfileScrollView>
+      <GuideMenu user={user} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </Screen>
   );
 }
