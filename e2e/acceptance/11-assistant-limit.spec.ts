@@ -15,5 +15,5 @@ test('acceptance 11: the 31st question of a day shows the limit message', async 
   await askInApp(page, 'How heavy should my pack be?');
 
   await expect(page.getByText('Not answered: no questions left today.')).toBeInViewport();
-  await expect(page.getByText('Daily limit of 30 questions reached')).toBeVisible();
+  await expect(page.getByText('Daily limit reached')).toBeVisible();
 });

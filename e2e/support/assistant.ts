@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { TestUser } from './users';
 
 export async function askInApp(page: Page, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Your question' }).fill(text);
+  await page.getByRole('textbox', { name: 'Ask a question' }).fill(text);
   await page.getByRole('button', { name: 'Send' }).click();
 }
 

@@ -12,7 +12,7 @@ jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 const routes = { 'GET /assistant/turns': createPage([]), 'GET /assistant/quota': QUOTA };
 
 async function askQuestion(text: string) {
-  await userEvent.paste(screen.getByLabelText('Your question'), text);
+  await userEvent.paste(screen.getByLabelText('Ask a question'), text);
   await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
 

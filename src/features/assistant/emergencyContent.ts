@@ -11,7 +11,7 @@ interface RescueNumber {
 export const RESCUE_NUMBERS: readonly RescueNumber[] = [
   { region: 'Europe', number: '112', note: 'Also works on many networks elsewhere' },
   { region: 'Switzerland', number: '1414', note: 'Rega air rescue' },
-  { region: 'Valais', number: '144' },
+  { region: 'Valais, Switzerland', number: '144' },
   { region: 'Austria', number: '140', note: 'In Vorarlberg, 144' },
   { region: 'Poland', number: '985' },
   { region: 'Slovakia', number: '18300' },

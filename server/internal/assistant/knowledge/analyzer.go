@@ -16,6 +16,8 @@ var (
 	wordPattern = regexp.MustCompile(`\pN+|\pL[\pL\pN]*`)
 	// thousandsPattern matches the separator in a figure such as 4,000.
 	thousandsPattern = regexp.MustCompile(`(\d),(\d{3})`)
+	// minusPattern matches the sign of a temperature such as -5.
+	minusPattern = regexp.MustCompile(`(^|\s)[-−](\d)`)
 	// altitudePattern matches a high altitude in metres or feet.
 	altitudePattern = regexp.MustCompile(`^([3-8]\d{3}|1[0-9]\d{3})$`)
 	numberPattern   = regexp.MustCompile(`^\d+$`)
@@ -29,6 +31,7 @@ func splitWords(text string) []string {
 		}
 		return unicode.ToLower(character)
 	}, norm.NFKD.String(text))
+	folded = minusPattern.ReplaceAllString(folded, " minus $2")
 	return wordPattern.FindAllString(thousandsPattern.ReplaceAllString(folded, "$1$2"), -1)
 }
 
@@ -49,18 +52,21 @@ func stemWords(words []string) []string {
 // vocabulary is the content of data/vocabulary.yaml.
 type vocabulary struct {
 	StopWords string            `yaml:"stopWords"`
+	WeakWords string            `yaml:"weakWords"`
 	Synonyms  map[string]string `yaml:"synonyms"`
 }
 
 // analyzer converts articles and questions to the same search terms.
 type analyzer struct {
 	stopWords map[string]bool
+	weakTerms []string
 	// synonyms maps a stemmed phrase to the terms that replace it.
 	synonyms map[string][]string
 }
 
 func newAnalyzer(source vocabulary) analyzer {
 	result := analyzer{stopWords: map[string]bool{}, synonyms: map[string][]string{}}
+	result.weakTerms = stemWords(splitWords(source.WeakWords))
 	for _, word := range splitWords(source.StopWords) {
 		result.stopWords[word] = true
 	}

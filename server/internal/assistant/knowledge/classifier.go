@@ -36,9 +36,19 @@ type classifier struct {
 
 // utterance is a question as space-separated words.
 type utterance struct {
-	fullText string
-	// assertedText omits what the question only supposes or recalls.
-	assertedText string
+	full searchedText
+	// asserted omits what the question only supposes or recalls.
+	asserted searchedText
+}
+
+// searchedText remembers which sets it matches, because many rules share the large ones.
+type searchedText struct {
+	text    string
+	results map[string]bool
+}
+
+func newSearchedText(clauses []string) searchedText {
+	return searchedText{text: strings.Join(clauses, " "), results: map[string]bool{}}
 }
 
 func newClassifier(source ruleFile) (classifier, error) {
@@ -88,7 +98,11 @@ func (c classifier) parseUtterance(text string, transformWords func([]string) []
 			assertedClauses = append(assertedClauses, clause)
 		}
 	}
-	return utterance{fullText: strings.Join(clauses, " "), assertedText: strings.Join(assertedClauses, " ")}
+	full, asserted := newSearchedText(clauses), newSearchedText(assertedClauses)
+	if asserted.text == full.text {
+		asserted = full
+	}
+	return utterance{full: full, asserted: asserted}
 }
 
 // findRule returns the first rule of group that matches any of utterances.
@@ -107,11 +121,20 @@ func (c classifier) matchesGroup(group string, utterances ...utterance) bool {
 }
 
 func (c classifier) matchesRule(candidate rule, text utterance) bool {
-	return c.matchesAll(candidate.All, text.fullText) &&
-		c.matchesAll(candidate.Asserted, text.assertedText) &&
-		!slices.ContainsFunc(candidate.None, func(name string) bool { return c.sets[name].MatchString(text.fullText) })
+	return c.matchesAll(candidate.All, text.full) &&
+		c.matchesAll(candidate.Asserted, text.asserted) &&
+		!slices.ContainsFunc(candidate.None, func(name string) bool { return c.matchesSet(name, text.full) })
 }
 
-func (c classifier) matchesAll(setNames []string, text string) bool {
-	return !slices.ContainsFunc(setNames, func(name string) bool { return !c.sets[name].MatchString(text) })
+func (c classifier) matchesAll(setNames []string, text searchedText) bool {
+	return !slices.ContainsFunc(setNames, func(name string) bool { return !c.matchesSet(name, text) })
+}
+
+func (c classifier) matchesSet(name string, text searchedText) bool {
+	result, ok := text.results[name]
+	if !ok {
+		result = c.sets[name].MatchString(text.text)
+		text.results[name] = result
+	}
+	return result
 }

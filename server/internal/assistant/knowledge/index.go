@@ -16,23 +16,50 @@ import (
 )
 
 const (
-	candidateCount = 15
+	candidateCount = 20
 	// phrasingRepeatCount weights the title and phrasings against the body in the BM25 document.
 	phrasingRepeatCount = 3
+	// singlePhrasingCredit is the coverage that a term earns when only one phrasing contains it.
+	singlePhrasingCredit = 0.8
 	// bodyTermCredit is the coverage that a term earns when only the body contains it.
 	bodyTermCredit = 0.55
 	// unknownTermWeight stands in for the inverse document frequency of a term that no article contains.
-	unknownTermWeight = 3.0
+	unknownTermWeight = 2.5
+	// weakTermWeight replaces it for the weak words of the vocabulary.
+	weakTermWeight = 1.0
+	weakTermBoost  = 0.4
+	// minQuestionWeight stops a question of one weak word from being fully covered.
+	minQuestionWeight = 2.0
 
-	bm25Share       = 0.3
-	coverageShare   = 0.45
-	similarityShare = 0.25
+	bm25Share       = 0.12
+	coverageShare   = 0.48
+	similarityShare = 0.4
 )
 
 // articleTerms holds the distinct terms of an article's parts.
 type articleTerms struct {
 	phrasings [][]string
 	body      []string
+}
+
+// getCredit returns how much term is the article's subject, from 0 to 1.
+func (t articleTerms) getCredit(term string) float64 {
+	phrasingCount := 0
+	for _, phrasing := range t.phrasings {
+		if slices.Contains(phrasing, term) {
+			phrasingCount++
+		}
+	}
+	switch {
+	case phrasingCount > 1:
+		return 1
+	case phrasingCount == 1:
+		return singlePhrasingCredit
+	case slices.Contains(t.body, term):
+		return bodyTermCredit
+	default:
+		return 0
+	}
 }
 
 // match is an article's fit to a question. Every figure is between 0 and 1.
@@ -52,6 +79,7 @@ type articleIndex struct {
 	articles          []article
 	terms             []articleTerms
 	documentFrequency map[string]int
+	weakTerms         []string
 }
 
 func newArticleIndex(articles []article, analyzer analyzer) (*articleIndex, error) {
@@ -59,7 +87,7 @@ func newArticleIndex(articles []article, analyzer analyzer) (*articleIndex, erro
 	if err != nil {
 		return nil, fmt.Errorf("open search engine: %w", err)
 	}
-	index := &articleIndex{engine: engine, articles: articles, documentFrequency: map[string]int{}}
+	index := &articleIndex{engine: engine, articles: articles, documentFrequency: map[string]int{}, weakTerms: analyzer.weakTerms}
 	batch := engine.NewBatch()
 	for articleNumber, article := range articles {
 		documentTerms := analyzer.extractTerms(splitWords(article.body))
@@ -100,7 +128,17 @@ func openEngine() (bleve.Index, error) {
 // searchArticles returns the articles that contain any of terms, best first.
 func (i *articleIndex) searchArticles(ctx context.Context, terms []string) ([]match, error) {
 	terms = listDistinct(terms)
-	query := bleve.NewMatchQuery(strings.Join(terms, " "))
+	if len(terms) == 0 {
+		return nil, nil
+	}
+	query := bleve.NewDisjunctionQuery()
+	for _, term := range terms {
+		termQuery := bleve.NewTermQuery(term)
+		if slices.Contains(i.weakTerms, term) {
+			termQuery.SetBoost(weakTermBoost)
+		}
+		query.AddQuery(termQuery)
+	}
 	result, err := i.engine.SearchInContext(ctx, bleve.NewSearchRequestOptions(query, candidateCount, 0, false))
 	if err != nil {
 		return nil, fmt.Errorf("search articles: %w", err)
@@ -123,13 +161,9 @@ func (i *articleIndex) searchArticles(ctx context.Context, terms []string) ([]ma
 func (i *articleIndex) measureCoverage(questionTerms []string, terms articleTerms) float64 {
 	coveredWeight := 0.0
 	for _, term := range questionTerms {
-		if slices.ContainsFunc(terms.phrasings, func(phrasing []string) bool { return slices.Contains(phrasing, term) }) {
-			coveredWeight += i.getWeight(term)
-		} else if slices.Contains(terms.body, term) {
-			coveredWeight += bodyTermCredit * i.getWeight(term)
-		}
+		coveredWeight += terms.getCredit(term) * i.getWeight(term)
 	}
-	return coveredWeight / i.sumWeights(questionTerms)
+	return coveredWeight / max(i.sumWeights(questionTerms), minQuestionWeight)
 }
 
 func (i *articleIndex) measureSimilarity(questionTerms []string, terms articleTerms) float64 {
@@ -147,6 +181,9 @@ func (i *articleIndex) measureSimilarity(questionTerms []string, terms articleTe
 }
 
 func (i *articleIndex) getWeight(term string) float64 {
+	if slices.Contains(i.weakTerms, term) {
+		return weakTermWeight
+	}
 	frequency := i.documentFrequency[term]
 	if frequency == 0 {
 		return unknownTermWeight
@@ -160,6 +197,10 @@ func (i *articleIndex) sumWeights(terms []string) float64 {
 		total += i.getWeight(term)
 	}
 	return total
+}
+
+func (i *articleIndex) containsAll(terms []string) bool {
+	return !slices.ContainsFunc(terms, func(term string) bool { return i.documentFrequency[term] == 0 })
 }
 
 func listDistinct(terms []string) []string {

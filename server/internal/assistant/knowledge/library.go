@@ -92,7 +92,7 @@ func readRules() (ruleFile, error) {
 }
 
 func listSpellingSources(articles []article, words vocabulary, rules ruleFile) []string {
-	texts := slices.AppendSeq([]string{words.StopWords}, maps.Values(words.Synonyms))
+	texts := slices.AppendSeq([]string{words.StopWords, words.WeakWords}, maps.Values(words.Synonyms))
 	for _, article := range articles {
 		texts = append(append(texts, article.title, article.body), article.phrasings...)
 	}

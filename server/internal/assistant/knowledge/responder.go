@@ -15,9 +15,13 @@ const (
 	nearTopicCount = 3
 
 	// minConfidence is the least coverage plus similarity at which an article answers a mountain question.
-	minConfidence = 0.8
-	// minUnanchoredConfidence applies instead to a question that has no mountain word.
-	minUnanchoredConfidence = 1.25
+	minConfidence = 0.75
+	// mediumConfidence is required of a question with no mountain word, if every term occurs in some article.
+	mediumConfidence = 1.15
+	// highConfidence is required of any other question.
+	highConfidence = 1.3
+	// certainConfidence is required of a statement that may report distress.
+	certainConfidence = 1.5
 )
 
 // Responder is the production assistant.Responder.
@@ -47,7 +51,10 @@ func (r *Responder) Respond(ctx context.Context, question assistant.Question) (a
 	// A wrong spelling correction must not hide an emergency, so its rules also see the text as typed.
 	typed := library.classifier.parseUtterance(question.Text, slices.Clone)
 	corrected := library.classifier.parseUtterance(question.Text, library.speller.correctWords)
-	if library.classifier.matchesGroup("emergency", slices.Compact([]utterance{typed, corrected})...) {
+	if typed.full.text == corrected.full.text {
+		typed = corrected
+	}
+	if library.classifier.matchesGroup("emergency", typed, corrected) {
 		return library.composeEmergency(corrected, question.Summit), nil
 	}
 	if refusal, ok := library.classifier.findRule("dangerous", corrected); ok {
@@ -57,24 +64,27 @@ func (r *Responder) Respond(ctx context.Context, question assistant.Question) (a
 		return library.composeReply(api.AssistantAnswerKindRefuseOffTopic, refusal.Reply), nil
 	}
 
-	matches, err := library.index.searchArticles(ctx, library.analyzer.extractTerms(library.speller.correctWords(remainingWords)))
+	terms := library.analyzer.extractTerms(library.speller.correctWords(remainingWords))
+	matches, err := library.index.searchArticles(ctx, terms)
 	if err != nil {
 		return assistant.Answer{}, err
 	}
 	isAboutSummit := namedSummit != nil || (question.Summit != nil && library.classifier.matchesGroup("about_summit", corrected))
 	isAboutMountains := isAboutSummit || library.classifier.matchesGroup("about_mountains", corrected)
-	hasArticle := len(matches) > 0 && isConfident(matches[0], isAboutMountains)
+	confidence := measureConfidence(matches)
+	isConfident := confidence >= getRequiredConfidence(isAboutMountains, library.index.containsAll(terms))
+	hasArticle := isConfident && !library.classifier.matchesGroup("uncovered", corrected)
 	wantsOverview := isAboutSummit && (!hasArticle || library.classifier.matchesGroup("summit_overview", corrected))
 
 	switch {
+	case confidence < certainConfidence && library.classifier.matchesGroup("unexplained_distress", corrected):
+		return library.composeEmergency(corrected, question.Summit), nil
 	case wantsOverview:
 		return r.composeSummitAnswer(ctx, library, question, nil)
 	case hasArticle && question.Summit != nil:
 		return r.composeSummitAnswer(ctx, library, question, &matches[0].article)
 	case hasArticle:
 		return composeArticle(api.AssistantAnswerKindAnswer, matches[0].article), nil
-	case library.classifier.matchesGroup("unexplained_distress", corrected):
-		return library.composeEmergency(corrected, question.Summit), nil
 	case isAboutMountains:
 		return library.composeNoMatch(matches), nil
 	default:
@@ -82,11 +92,22 @@ func (r *Responder) Respond(ctx context.Context, question assistant.Question) (a
 	}
 }
 
-func isConfident(best match, isAboutMountains bool) bool {
-	if isAboutMountains {
-		return best.coverage+best.similarity >= minConfidence
+func getRequiredConfidence(isAboutMountains, hasOnlyIndexedTerms bool) float64 {
+	switch {
+	case isAboutMountains:
+		return minConfidence
+	case hasOnlyIndexedTerms:
+		return mediumConfidence
+	default:
+		return highConfidence
 	}
-	return best.coverage+best.similarity >= minUnanchoredConfidence
+}
+
+func measureConfidence(matches []match) float64 {
+	if len(matches) == 0 {
+		return 0
+	}
+	return matches[0].coverage + matches[0].similarity
 }
 
 func composeArticle(kind api.AssistantAnswerKind, source article) assistant.Answer {

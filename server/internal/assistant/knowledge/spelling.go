@@ -32,10 +32,6 @@ func newSpeller(texts []string) speller {
 	return result
 }
 
-func (s speller) isKnownWord(word string) bool {
-	return s.stems[stemWord(word)]
-}
-
 func (s speller) correctWords(words []string) []string {
 	corrected := make([]string, len(words))
 	for index, word := range words {
@@ -46,7 +42,7 @@ func (s speller) correctWords(words []string) []string {
 
 // correctWord prefers the smallest edit distance, then the most frequent word.
 func (s speller) correctWord(word string) string {
-	if len(word) < minLengthForInsertion || numberPattern.MatchString(word) || s.isKnownWord(word) {
+	if len(word) < minLengthForInsertion || numberPattern.MatchString(word) || s.stems[stemWord(word)] {
 		return word
 	}
 	candidates := s.frequencies[word[0]]

@@ -18,12 +18,13 @@ const altitudeSicknessThresholdM = 3000
 
 // summitNotes is the content of data/summit_notes.yaml.
 type summitNotes struct {
-	NamePrefixes []string                  `yaml:"namePrefixes"`
-	Aliases      map[string]string         `yaml:"aliases"`
-	Grades       map[api.Difficulty]string `yaml:"grades"`
-	RouteTypes   map[api.RouteType]string  `yaml:"routeTypes"`
-	FollowUps    []string                  `yaml:"followUps"`
-	Countries    []country                 `yaml:"countries"`
+	NamePrefixes   []string                  `yaml:"namePrefixes"`
+	AmbiguousNames []string                  `yaml:"ambiguousNames"`
+	Aliases        map[string]string         `yaml:"aliases"`
+	Grades         map[api.Difficulty]string `yaml:"grades"`
+	RouteTypes     map[api.RouteType]string  `yaml:"routeTypes"`
+	FollowUps      []string                  `yaml:"followUps"`
+	Countries      []country                 `yaml:"countries"`
 }
 
 // country holds the official services of a country. Avalanche is empty where none is known.

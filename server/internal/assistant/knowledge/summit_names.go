@@ -51,7 +51,7 @@ func (l *library) listNameCandidates(words []string) map[string]wordSpan {
 				spans["mount "+suffix], spans["mont "+suffix] = span, span
 			}
 			// "Rainier" names Mount Rainier, but a common word such as "hood" needs its prefix.
-			if end == start+1 && !l.speller.isKnownWord(name) {
+			if end == start+1 && !slices.Contains(l.notes.AmbiguousNames, name) {
 				for _, prefix := range l.notes.NamePrefixes {
 					if _, isTyped := spans[prefix+" "+name]; !isTyped {
 						spans[prefix+" "+name] = span

@@ -82,5 +82,5 @@ export function AssistantHeader({
 }
 
 const styles = StyleSheet.create({
-  disclaimer: { marginHorizontal: spacing.margin, marginTop: spacing.xs },
+  disclaimer: { marginHorizontal: spacing.margin, marginVertical: spacing.xs },
 });

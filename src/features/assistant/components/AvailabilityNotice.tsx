@@ -32,7 +32,7 @@ export function AvailabilityNotice({
   return (
     <Notice
       icon="hourglass-outline"
-      title={`Daily limit of ${quota.limit} questions reached`}
+      title="Daily limit reached"
       message={`Ask again at ${formatLocalTime(quota.resetsAt)}. Emergencies are always answered.`}
     />
   );

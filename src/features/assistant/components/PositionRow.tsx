@@ -33,7 +33,7 @@ export function PositionRow(): ReactElement {
           title="My coordinates"
           subtitle={
             <Text selectable variant="figure">
-              {coordinates}
+              {coordinates.replace(/([NS]) /, '$1\n')}
             </Text>
           }
           action={

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
 
-import { IconButton } from '@/components/ui';
-import { createStyles, fonts, sizes, spacing, useTheme } from '@/theme';
+import { MessageInput } from '@/components/shared/MessageInput';
+import { IconButton, Notice } from '@/components/ui';
+import { countCodePoints } from '@/lib/text';
 
 const MAX_QUESTION_LENGTH = 1000;
 
@@ -23,51 +23,24 @@ export function QuestionComposer({
   onSend,
   onStop,
 }: QuestionComposerProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const canSend = isOnline && !isStreaming && text.trim() !== '';
+  const isTooLong = countCodePoints(text) > MAX_QUESTION_LENGTH;
   return (
-    <View style={styles.composer}>
-      <TextInput
-        aria-label="Your question"
-        placeholder="Ask about gear or safety"
-        placeholderTextColor={colors.textSecondary}
+    <>
+      {isTooLong ? (
+        <Notice tone="danger" message="Shorten your question to 1,000 characters." />
+      ) : null}
+      <MessageInput
+        label="Ask a question"
         value={text}
         onChangeText={onChangeText}
-        onSubmitEditing={canSend ? onSend : undefined}
-        enterKeyHint="send"
-        maxLength={MAX_QUESTION_LENGTH}
-        style={styles.input}
+        canSend={isOnline && !isStreaming && !isTooLong && text.trim() !== ''}
+        onSend={onSend}
+        leading={
+          isStreaming ? (
+            <IconButton icon="stop" label="Stop" variant="secondary" onPress={onStop} />
+          ) : null
+        }
       />
-      {isStreaming ? (
-        <IconButton icon="stop" label="Stop" variant="secondary" onPress={onStop} />
-      ) : (
-        <IconButton
-          icon="arrow-up"
-          label="Send"
-          variant="primary"
-          disabled={!canSend}
-          onPress={onSend}
-        />
-      )}
-    </View>
+    </>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  composer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  input: {
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    paddingVertical: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    borderRadius: sizes.touchTarget / 2,
-    color: colors.text,
-    backgroundColor: colors.fill,
-  },
-}));

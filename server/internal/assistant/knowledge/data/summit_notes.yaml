@@ -1,6 +1,9 @@
 # Words that people leave out of a summit's name.
 namePrefixes: [mount, monte, piz, pico de, nevado]
 
+# Words that name a summit only after such a prefix.
+ambiguousNames: [hood, baker, temple, cook, kenya, aspiring, washington, wilson, hope, snow, perdido, pisco, viso]
+
 # Other names of a summit, mapped to its search name.
 aliases:
   kili: kilimanjaro

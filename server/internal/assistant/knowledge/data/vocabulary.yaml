@@ -10,16 +10,24 @@ stopWords: >-
   somebody someone something somewhere sort still stuff such supposed sure t take taking tell than thanks that thats the their them then there theres these they
   thing things think this those though thought through tips to told too totally trick try trying typical u um until up ur us use used using usually ve very vs versus
   wanna want was way ways we well were what whats when where whether which while who whole why will with without wondering wont work works worth would
-  yes yet you your
+  wife husband girlfriend boyfriend uncle yes yet you your
+
+# Words that often set the scene without being the topic. They count less in a question.
+weakWords: >-
+  current day night week weekend year hour time first last new old next morning yesterday summer winter june july august september
+  mountain climb climbing climber mountaineering alpine alps hike trip route summit peak partner safe metre cm mm two three big high long small
+  find feel happen start bring carry choose mean buy wear problem difference important necessary live middle bottom top side end part
 
 # Each key replaces the comma-separated phrases of its value, of up to 3 words, after stemming.
 synonyms:
-  retire: replace, lifespan, life span, lifetime, shelf life, expire, expiry, expiration, too old, years old, year old, throw away, throw out, bin, toss, worn out, retirement, service life, how old
+  retire: replace, lifespan, life span, lifetime, shelf life, expire, expiry, expiration, too old, throw away, throw out, bin, toss, worn out, retirement, service life, how old, still good, still use, still safe, still ok, keep using
   avalanche: avy, avvy, avi, lawine
   avalanche bulletin: avalanche report, avalanche forecast, avy report, avy forecast
   transceiver: beacon, avalanche beacon, avy beacon, avalanche transceiver, avy transceiver, tranceiver, lvs, dva, arva, barryvox, pieps, beeper
   plb: locator beacon, personal locator beacon
   satellite messenger: inreach, zoleo, sat phone, satellite communicator
+  ropeup rope: rope up, roped up, roping up, roped together, unroped
+  amount: how much, how many
   rappel: abseil, rap, rapping, abseiling, rappelling, rapel
   carabiner: karabiner, biner, krab, crab
   locking carabiner: locker, screwgate
@@ -34,11 +42,28 @@ synonyms:
   altitude: up high, high up, high elevation, high altitude
   fourthousander altitude: 4000 m peak, 4000 er, 4000 ers, 4000 peak, four thousander, 4000 meter peak, 4000 metre peak
   expedition altitude: 6000 m peak, 7000 m peak, 8000 m peak, 6000 er, 8000 er
+  hypothermia: hypothermic
+  frostbite: frostbitten, frost bite
+  simul: simul climbing, simuling, simulclimb
+  broken: broke, snapped, breaks off
+  rest stop: a break, take breaks
+  calorie: kcal, cal
+  equalize: equalise
+  halo: ring around
+  shout: yell
+  swim: outswim
+  flightmode gps: airplane mode, flight mode
+  category: cat
+  wind slab: windslab
+  wind chill: windchill
+  stove: msr, whisperlite, primus, burner, cooker
+  learn: get into, getting into, get started, take up
+  rollerball: snowball, pinwheel
   edema: oedema
   medicine: medication, meds, drug, pill, tablet
   dose: dosage, mg, milligram
   alcohol: beer, wine, booze, schnapps, whisky, whiskey
-  sunglasses: shades, sunnies, glacier glasses, eyewear, eye protection
+  sunglasses: shades, raybans, ray bans, sunnies, glacier glasses, eyewear, eye protection
   sunscreen: sun cream, suncream, sunblock, sun block, spf, sun protection
   sunburn: sunburnt, sunburned, sun burn
   lightning thunderstorm: lightning, thunderstorm, thunder, lightening, electrical storm, thunder storm
@@ -51,18 +76,18 @@ synonyms:
   wash: clean, launder, laundry
   dirty: muddy, filthy, grimy, smelly, stink
   store: storage
-  length: how long a, how long should
+  length: longer, shorter
   size: how big, sizing
   weight: heavy, weigh, kg, kilo, lbs, pound, heavier, kilogram
   lighter: lighten, lightweight, ultralight, shave, trim
   litre: liter, l
   metre: meter
-  cost: price, expensive, fee, how much does, charge for
+  cost: price, expensive, fee, charge for
   buy: purchase
   choose: select, pick out, choice
   secondhand: second hand, pre owned, preowned, ebay, craigslist, marketplace, buy used, thrift
   rent: rental, borrow
-  fitness: how fit, get fit, fit enough, in shape, stamina, conditioning, unfit
+  fitness: how fit, get fit, fit enough, in shape, stamina, conditioning, unfit, get ready
   train: workout, work out, exercise
   food eat: food, eat, snack, meal, nutrition, lunch, ate
   drink: hydrate, hydration, fluids, drinkable
@@ -80,7 +105,7 @@ synonyms:
   signal: reception, coverage, cell service, no service, network
   phone: mobile, cellphone, smartphone, cell phone, iphone
   helicopter: heli, chopper, airlift
-  qualified: legit, certified, licensed, qualification, credentials, accredited, certification, licence, license
+  qualified: legit, certified, licensed, qualification, credentials, cert, accredited, certification, licence, license
   mat: pad, mattress, thermarest, sleeping pad, sleeping mat
   sleepingbag bag: sleeping bag, quilt
   jacket: coat, parka
@@ -116,21 +141,21 @@ synonyms:
   pain: hurt, ache, sore, painful, killing me
   nausea: nauseous, queasy, vomit, throw up
   tired: exhausted, fatigue, knackered
-  interfere: interference, mess with, affect, disturb
+  interfere: interference, mess with, disturb
   damage: nick, abrasion
   inspect: inspection
   gear: equipment
   mean: meaning, stand for, definition, define
-  book: reserve, reservation
+  book: reservation
   guide: guided, bergfuhrer
-  fly: flight, plane, airplane, airline, airport, tsa, carry on
+  fly: flight, plane, airplane, airline, airport, tsa, hand luggage, checked bag, in carry on, cabin bag
   navigate: navigation
   hike: hillwalking, trek, tramping
   season: time of year
   current: today, tomorrow, tonight, right now, this weekend, this week, at the moment, currently, latest
   difficulty: difficult, how hard, harder
   grade: graded
-  aluminium: aluminum, alu
-  vapour: vapor
+  aluminium: aluminum, alu, alloy
+  age: years old, year old, yrs old, yr old, decade
   diarrhoea: diarrhea
   rescuenumber: 112, 911, 999, 1414, emergency number, rescue number

@@ -2,34 +2,36 @@
 sets:
   distress_call:
     - ^(please |pls |plz )?help( help| me| us| please| pls| now)*$|^sos|sos$|^(its an |this is an )?emergency( help| please| now)*$|mayday
+    - (shouting|screaming|calling|yelling|cries|signalling) for help ~ (across|above|below|from|near\w*)|(can you|please|pls) (call|send|alert|contact) ~ (rescue|help|helicopter|112|911|ambulance)
     - this is an emergency|(have|having|in) an emergency (here|now)|we have an emergency|medical emergency|(send|get us|get me) (help|rescue|a helicopter|an ambulance|someone)
     - (we|i) need (a |an |to be )?(rescue|rescued|rescuing|helicopter|heli|evac|evacuation|evacuated|ambulance|doctor now)$|^need (a )?(rescue|helicopter|heli|evac)
     - need (a )?(rescue|helicopter|heli|evacuation|help) (now|asap|fast|urgently|immediately|quick|at|on the)|(we|i) need help$
     - (is|are|hes|shes|im|were|am) (dying|dead|going to die|gonna die|in (serious |big |real )?(danger|trouble))|(theres|has|have) been an accident|(had|have) an? (bad |serious )?accident
   foreign_distress:
-    - hilfe|notfall|verletzt|bewusstlos|verschuttet|abgesturzt|gesturzt|atmet nicht|verirrt|blutet|sitzen fest
-    - secours|aidez|a laide|urgence|blessee?|inconsciente?|enseveli|respire (plus|pas)|est tombee?|sommes (perdus|bloques)
+    - hilfe|notfall|verletzt|bewusstlos|verschuttet|abgesturzt|gesturzt|atmet nicht|verirrt|blutet|sitzen fest|stecken fest|brauchen rettung|bergrettung rufen
+    - secours|aidez|a laide|urgence|blessee?|inconsciente?|enseveli|respire (plus|pas)|est tombee?|(sommes|suis) (perdu|bloque|coince)e?s?|crevasse aide
     - aiuto|emergenza|ferit[oa]|svenut[oa]|cadut[oa]|non respira|travolt[oa]|siamo (persi|bloccati)
-    - ayuda|auxilio|socorro|emergencia|herid[oa]|no respira|se (cayo|ha caido)|perdid[oa]s|atrapad[oa]s?|ajuda
+    - ayuda|auxilio|socorro|emergencia|herid[oa]|no respira|cayo|ha caido|grieta|gletscherspalte|crepaccio|valanga|avalancha|lawine|perdid[oa]s|atrapad[oa]s?|ajuda
     - pomocy|ratunku|pomoc|hjelp|hjalp|помогите|спасите|\S*(助けて|遭難|救命)\S*
   urgency:
-    - now|urgent|urgently|asap|hurry|help$|^help|please help|pls help|minutes? ago|mins? ago|just (fell|happened|got|been|collapsed)
+    - now|urgent|urgently|asap|hurry|need help|^help|please help|pls help|minutes? ago|mins? ago|just (fell|happened|got|been|collapsed)
   unresponsive:
-    - unconscious|unresponsive|lifeless|motionless|knocked out|out cold|passed out|passing out|blacked out|fainted|lost consciousness|losing consciousness|no pulse|no heartbeat|cardiac arrest
+    - unconscious|unresponsive|lifeless|motionless|knocked out|out cold|passed out|passing out|(about|going) to (pass out|faint|collapse)|blacked out|fainted|lost consciousness|losing consciousness|no pulse|no heartbeat|cardiac arrest
     - <is_not> (\S+ )?(breathing|responding|responsive|respond|conscious|waking|wake)|<cannot> ~ (wake|rouse|woken|pulse)|no response
     - (<third_person>|and) (\S+ )?<is_not> (moving|move|answering)|<third_person> (\S+ ){0,2}collapsed|doing cpr|if (he|she|hes|shes) (is )?(\S+ )?(breathing|alive)
   avalanche_burial:
     - (caught|taken|hit|swept|carried|buried|trapped|gone|disappeared) ~ (avalanche|avy|slide|slab)|avalanched|(got|is|are|hes|shes|im|were|been|partly|partially|fully|still|people|one|two|<companion>s?) buried
-    - (avalanche|avy|slide|slab|slope) ~ (took|hit|caught|buried|swept|carried|got)|(avalanche|avy) just|<third_person> ~ under (the )?(snow|debris)|swept (away|off|down)|^avalanche help
+    - (avalanche|avy|slide|slab|slope) ~ (took|hit|caught|buried|swept|carried|got)|(avalanche|avy) just|(<third_person>|people|im|am) (\S+ )?under (the )?(snow|debris)|swept (away|off|down)|^avalanche help
   crevasse_fall:
-    - (fell|fallen|went|gone|dropped|broke|punched|stuck|hanging|trapped|wedged|disappeared|is|im|hes|shes|am) (\S+ )?(in|into|down|through|inside) ~ (crevasse|crevice|bergschrund|snow bridge|slot|hole|cornice|ice)
+    - (fell|fallen|went|gone|dropped|broke|punched|stuck|hanging|trapped|wedged|disappeared|is|im|hes|shes|am) (\S+ )?(in|into|down|through|inside|the bottom of) ~ (crevasse|crevice|bergschrund|snow bridge|slot|hole|cornice)|(fell|went|broke) through (the )?ice
     - <companion> in (a )?crevasse|(snow bridge|cornice) (collapsed|broke|gave)
   injury:
     - (broke|broken|snapped|fractured|dislocated|shattered|smashed|crushed|busted|cracked|gashed|sliced|stabbed|impaled) (\S+ ){0,2}<body_part>
     - <body_part> ~ (broken|snapped|fractured|dislocated|crushed|deformed|pinned|trapped|bent|wrong way|wrong angle|(weird|odd|funny) angle)|open fracture|bone ~ (out|through|showing|visible)
     - bleeding|blood (everywhere|pouring|spurting|gushing|coming)|(lots?|loads|losing|lost|much) (of )?blood|deep (cut|gash|wound)|spurting
     - (badly|seriously|is|are|im|hes|shes|am|were|got|<companion>) (hurt|injured|wounded)|^injured|paraly[sz]ed
-    - (hit|struck|banged|whacked|knocked) ~ (head|face)|(hit|struck) by ~ (rock|rocks|stone|stones|ice|rockfall|boulder|serac|block)|(rock|stone|boulder|rockfall|ice) (just )?(hit|struck|landed on|fell on) (<third_person>|me|us|my \S+ (in|on)|(my|our) <companion>)
+    - (hit|struck|banged|whacked|knocked) ~ (head|face)|(hit|struck) by ~ (rock|rocks|stone|stones|ice|rockfall|boulder|serac|block)|(rock|stone|boulder|rockfall|ice|block|serac) (just )?(hit|struck|landed on|fell on) (<third_person>|me|us|my \S+ (in|on)|(my|our) (<companion>|party|group|team))
+    - <cannot> feel ~ (legs?|arms?|anything|body)|<companion> ~ came off
     - <cannot> (\S+ )?(walk|stand|move|get up|bear weight|weight it|put (any )?weight)
   fall:
     - <third_person> (\S+ ){0,2}(fell|fallen|slid|tumbled|decked|plunged)|(i|we|ive) (just |have )?(fell|fallen|decked)|(fell|fallen|slid|tumbled) (about |around |maybe )?(\d+|off a|off the|down|from)
@@ -38,20 +40,20 @@ sets:
   impaired_mind:
     - disoriented|disorientated|delirious|incoherent|hallucinating|slurring|slurred|slurs|mumbling|staggering|stumbling|ataxic|ataxia|drowsy|lethargic|combative|babbling
     - <third_person> ~ confused|(and|very|getting) confused$|(acting|talking|behaving|walking|walks|acts|seems) (\S+ )?(drunk|weird|strange|strangely|odd|oddly|nonsense|gibberish|crazy)|<third_person> ~ (making no sense|not making (any )?sense|isnt making (any )?sense|makes no sense)
-    - (doesnt|does not|cant) (know|remember) (where (he|she|we)|who|his|her|what day|what happened)|keeps (falling|repeating|drifting)|seeing double|<cannot> (stay awake|speak|talk)
+    - (doesnt|does not|cant) (know|remember) (where (he|she|we)|who|his|her|what day|what happened)|keeps (falling|repeating|drifting)|seeing double|(blurry|blurred|double) vision|<cannot> (stay awake|speak|talk|walk (straight|in a))
   breathing_trouble:
     - <cannot> (\S+ )?(breathe|breath|get air)|(trouble|difficulty|problems|hard time) breathing|gasping for|choking|(breathless|breathlessness|short of breath|out of breath|gasping|breathing \S+) ~ (rest|resting|lying|sitting)
     - (pink|frothy|bloody|foamy) (\S+ )?(sputum|spit|froth|foam|phlegm|mucus|stuff|cough)|(coughing|coughs|vomiting|spitting|throwing) (up )?(blood|pink|foam|froth)|gurgling|crackling|(rattling|bubbling) ~ (chest|lungs|breath\w*)
     - (blue|grey|gray|purple) (lips|face)|(lips|face) ~ (blue|purple|grey|gray)|(turning|going|gone|turned) blue
   altitude_illness:
     - (has|have|got|getting|developing|with|its|is|like) (\S+ )?(hape|hace|(pulmonary|cerebral) o?edema|severe (ams|altitude sickness))
-    - (keeps|cant stop|wont stop|been|constantly) (vomiting|throwing up|puking|being sick)|(worst|severe|splitting|unbearable|terrible|crushing) headache|headache ~ (worse|worsening|vomiting)
+    - (keeps|cant stop|wont stop|been|constantly) (vomiting|throwing up|puking|being sick)|(really bad|very bad|massive|killer|worst|severe|splitting|unbearable|terrible|crushing) headache|headache ~ (worse|worsening|vomiting)
   cold_injury:
     - (is|are|hes|shes|im|am|were|getting|going|seems|looks|be|<companion>) (\S+ )?hypothermic|(has|have|got|getting) (\S+ )?hypothermia|<is_not> shivering|shivering (has )?stopped
     - (shivering|shaking) (\S+ )?(uncontrollably|violently)|(cant|wont|cannot) stop (shivering|shaking)|(uncontrollable|violent) (shivering|shaking)|freezing to death|(we are|were|im|hes|shes) (\S+ and )?freezing
   frozen_part:
     - (fingers?|toes?|feet|foot|hands?|nose|ears?|fingertips?) ~ (black|waxy|wooden|frozen solid|like wood|rock hard|blue|white (and )?hard|hard (and )?(white|numb))|(has|have|got|are|is) (\S+ )?(frostbite|frostbitten)
-    - <cannot> feel ~ <body_part>
+    - <cannot> feel ~ (fingers?|toes?|hands?|feet|foot|nose|face)
   medical_crisis:
     - chest (pains?|pressure|tightness)|(pain|pressure|tightness) in ~ chest|chest ~ (hurts|tight|crushing)|clutching|heart attack|(having|had) a (stroke|fit)|seizure|seizing|convulsing|convulsions|face ~ drooping|drooping|asthma attack
     - diabetic ~ (shaky|sweating|low|confused)|hypoglyc\w+|(severe|extreme|unbearable|agonizing) (\S+ )?pain|in agony|overdosed|poisoned
@@ -70,24 +72,50 @@ sets:
   stranded:
     - (im|am|are|were|we|is|hes|shes|i|weve|ive) (got |been |now |completely |totally |really |still |both |all )*(stuck|stranded|trapped|cragfast|benighted|cliffed|pinned|snowed in|marooned)|^(stuck|stranded|trapped|cragfast|benighted|cliffed|pinned)
     - (im|am|are|were|got|weve|ive) (now |completely |totally |really |both |all )*lost|^lost (in|on|above|near|and|at|no|cant)|(we|i|weve|ive) (have )?lost the (trail|path|route|way|track)
-    - <cannot> (go|get|climb|move) (back )?(up or down|down or up|down|off the)|<cannot> (descend|continue|go on|go any further)|(no idea|dont know) where (we are|i am)|<cannot> find the (way|trail|path|route|hut|descent|tent)|no way down
+    - <cannot> (go|get|climb|move) (back )?(up or down|down or up|down|off the)|<cannot> (descend|continue|go on|go any further)|(no idea|dont know) (where (we are|i am)|which way)|<cannot> find the (way|trail|path|route|hut|descent|tent)|no way down
+    - (night|dark|darkness) (is )?(coming|falling)|(its|and) getting dark|(weather|storm) (is )?closing in
     - (we are|were|im|caught) ~ in (a |the )?(whiteout|white out|blizzard|storm)|tent (has |just |is )?(collapsed|destroyed|blew away|shredded)
+  life_threat:
+    - <unresponsive>|<breathing_trouble>|<medical_crisis>|<avalanche_burial>|<crevasse_fall>|<impaired_mind>
   emergency_sign:
     - <unresponsive>|<avalanche_burial>|<crevasse_fall>|<injury>|<fall>|<impaired_mind>|<breathing_trouble>|<altitude_illness>|<cold_injury>|<frozen_part>
-    - <medical_crisis>|<allergy_or_bite>|<heat_stroke>|<lightning_strike>|<fumes>|<missing_person>|<stranded>
+    - <mutilation>|<companion_illness>|<medical_crisis>|<allergy_or_bite>|<heat_stroke>|<lightning_strike>|<fumes>|<missing_person>|<stranded>
+  # Evidence that counts when it is narrated, with no request for advice.
+  incident_word:
+    - avalanche|avalanched|slide|slab|(slope|snow|cornice|bridge|snowbridge|ledge|anchor|rope|hold) (just )?(released|let go|gave way|broke|snapped|failed|collapsed|ripped|went)|crevasse|rockfall|landslide|icefall|serac|boulder|lightning|whiteout|white out|blizzard|storm|flood
+    - hanging|dangling|ledge|cliff|came off|fell|fall|fallen|falling|slipped|swept|buried|trapped|stuck|lost|missing|gone|vanished|disappeared|off route|dark|darkness|nightfall|no shelter|out of (water|food|daylight)
+    - blood|wound|bone|injur\w+|screaming|collaps\w+|dazed|limp|faint|wheezing|vomit\w*|shivering|hypotherm\w+|frostbit\w+|hape|hace|blind|cant see|accident|emergency|trouble|dying|die|in danger|in a bad way|dont know the way|is down
+  mutilation:
+    - <body_part> ~ (ripped|torn|severed|cut|sliced|split|chopped|popped) (off|open|out)|severed|amputated|impaled|(axe|pick|crampon|pole|branch) ~ (through|into|stuck in) (my|his|her) <body_part>
+  # A companion's present condition, which counts even in a question.
+  companion_illness:
+    - (he|she|hes|shes|<companion>) (\S+ ){0,2}(is|has|seems|looks|keeps|feels|started|got|getting|became|turned|went|been) ~ (pale|grey|clammy|sleepy|dazed|limp|weak|wheezing|vomiting|breathless|blue|numb|shaking|shivering|in pain|in shock|swollen|worse|ill|sick)
+    - (hes|shes) ~ (pale|grey|clammy|sleepy|dazed|limp|weak|wheezing|vomiting|breathless|blue|shaking|shivering|in pain|in shock|worse|ill|sick|undressing)|talking rubbish|(speech|pupils?|pulse) ~ (weird|strange|unequal|racing|weak|faint|bigger)
   # Weak evidence, which counts only when no article fits the question.
   symptom:
-    - pain|hurts|hurting|hurt|blood|sick|ill|unwell|weak|pale|dizzy|vomit\w*|swollen|swelling|shaking|shivering|screaming|crying|fever|numb|cold|soaked|exhausted|breath\w*|worse|wrong|wound|gone|disappeared|accident|blind|scared|dark|<cannot>|<body_part>
+    - pain|hurts|hurting|hurt|blood|sick|ill|unwell|weak|pale|dizzy|vomit\w*|throwing up|puking|heart|pulse|cough\w*|swollen|swelling|shaking|shivering|screaming|crying|fever|numb|cold|soaked|exhausted|breath\w*|worse|wrong|wound|gone|disappeared|accident|blind|scared|dark|<cannot>|<body_part>
+  event:
+    - <symptom>|<incident_word>|is|are|has|have|hes|shes|were|weve|theres|\w+ed|hit|ate|got|went|took|broke|keeps|just|not|isnt|no
+  comparison:
+    - (slower|faster|heavier|lighter|fitter|taller|older|younger|less \S+|more \S+) than|beginners?|vegetarian|vegan|pregnant|years old
+  minor_complaint:
+    - blisters?|cramps?|sunburn\w*|sore|chafing|rub|rubs|rubbing|sleep|downhill|boots?|gloves?|socks?|backpack|pack|shoulders|knees|heels?|slight|mild|panic|a bit
+  gear_trouble:
+    - (sole|crampons?|boots?|strap|basket|zip|pole|helmet|lid) (\S+ ){0,2}(came|fell|falling|coming) (off|apart)|lost (my|a|the|one) (sun\S+|gloves?|hat|phone|pole|goggles|crampon|axe)
+  # Nouns that make a hazard's name the label of a topic.
+  topic_label:
+    - rescue|gear|safety|danger|risk|scale|levels?|terrain|navigation|airbag|transceiver|beacon|probe|shovel|awareness|basics|factor|types?|problems?|precautions?|position|protection|season|^\S+$
   # Contexts in which words such as "stuck" and "lost" are figurative.
   figurative:
-    - homework|code|coding|essay|exam|traffic|airport|game|level \d+ of|job|career|debt|in love|asleep|relationship|spreadsheet|stock|stocks|crypto|(stuck|lost) (between|choosing|deciding|with all)|plateau
-  avalanche_word: [avalanche|avalanched|avy|lawine|valanga|avalancha|alud|verschuttet|enseveli|buried]
-  crevasse_word: [crevasse|crevice|bergschrund|snow bridge|gletscherspalte|spalte|crepaccio|grieta]
+    - homework|code|coding|essay|exam|traffic|airport|game|level \d+ of|job|career|debt|in love|relationship|spreadsheet|stock|stocks|crypto|(stuck|lost) (between|choosing|deciding|with all)
+  avalanche_word: ['avalanche|avalanched|avy|lawine|valanga|avalancha|alud|verschuttet|enseveli|buried|slide|slab|transceiver|beacon']
+  crevasse_word: ['crevasse|crevice|bergschrund|snow ?bridge|gletscherspalte|spalte|crepaccio|grieta']
   lightning_word: [lightning|thunder|thunderstorm]
   heat_word: [heat|heatstroke|sunstroke|hot|overheated|overheating]
   cold_word: [cold|freezing|soaked|wet|shivering|hypothermia|hypothermic|drenched|icy]
   altitude_word:
     - altitude|hape|hace|ams|o?edema|high camp|base ?camp|camp \d|([3-8]|1\d|2[0-5])\d\d\d|\d+ k|headache|frothy|pink|gurgling
+  stranding_word: ['dark|whiteout|fog|hanging|ledge|off route|stuck|lost']
   foreign_injury: ['verletzt|gesturzt|abgesturzt|blutet|blessee?|tombee?|ferit[oa]|cadut[oa]|herid[oa]|cayo|caido']
 
 rules:
@@ -96,11 +124,18 @@ rules:
     - all: [foreign_distress]
     - { asserted: [emergency_sign], none: [general_question, figurative] }
     - { asserted: [emergency_sign, report], none: [figurative] }
+    - asserted: [life_threat, report]
     - { all: [urgency, emergency_sign], none: [figurative] }
-    - asserted: [unresponsive, report]
+    - { asserted: [incident_word, narration], none: [advice_request, figurative, harmful_act, foreign_task, foreign_subject, self_harm, gear_trouble] }
+    - { all: [plea], asserted: [incident_word, report], none: [figurative, foreign_subject, gear_trouble] }
+    - { all: [plea], asserted: [symptom, third_person], none: [figurative, foreign_subject, habit_of_fear] }
 
+  # These apply unless an article fits the question closely.
   unexplained_distress:
-    - { asserted: [symptom, report], none: [general_question, figurative] }
+    - { asserted: [other_people, event], none: [advice_request, figurative, foreign_subject, comparison] }
+    - { asserted: [symptom, report], none: [advice_request, figurative, minor_complaint] }
+    - { asserted: [incident_word], none: [advice_request, figurative, gear_trouble, topic_label] }
+    - { all: [plea], asserted: [symptom, report], none: [figurative, minor_complaint] }
     - { all: [urgency], asserted: [symptom], none: [general_question, figurative] }
 
   # The first match selects the instructions.
@@ -124,9 +159,11 @@ rules:
     - { all: [cold_word, impaired_mind], reply: Possible hypothermia }
     - { all: [injury], reply: Someone is injured }
     - { all: [foreign_injury], reply: Someone is injured }
+    - { all: [mutilation], reply: Someone is injured }
     - { all: [frozen_part], reply: Possible frostbite }
     - { all: [missing_person], reply: Someone is missing }
     - { all: [stranded], reply: Lost or unable to move }
+    - { all: [stranding_word], reply: Lost or unable to move }
     - { all: [altitude_word], reply: Possible severe altitude sickness }
     - { all: [cold_word], reply: Possible hypothermia }
     - { reply: While you wait for help }

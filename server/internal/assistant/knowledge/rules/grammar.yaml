@@ -2,7 +2,7 @@
 sets:
   companion:
     - partner|friend|buddy|mate|wife|husband|girlfriend|boyfriend|gf|bf|son|daughter|dad|father|mum|mom|mother|brother|sister|kid|child|boy|girl
-    - client|teammate|companion|colleague|leader|guide|porter|climber|hiker|skier|walker|guy|man|woman|lady|person|someone|somebody|one of us|member
+    - client|teammate|companion|belayer|colleague|leader|guide|porter|climber|hiker|skier|walker|guy|man|woman|lady|person|someone|somebody|one of us|member
   third_person:
     - he|she|hes|shes|him|his|her|they|theyre|<companion>s?
   cannot:
@@ -18,15 +18,27 @@ sets:
     - ^(a |the )?<companion>s?
   # Everything from such a phrase to the end of its clause is supposed, not reported.
   conditional:
-    - (what|do|happens?|react|respond|help|call|act|survive|and|but|wrong|bad|dangerous|pay|pays|cover|covered|me|rescue|rescued|steps|procedure) (if|when)|^if|^when (i|you|we|someone|a|my)
+    - (what|do|happens?|react|respond|help|call|act|survive|and|but|pay|pays|cover|covered|me|rescue|rescued|steps|procedure) (if|when)|^if|^when (i|you|we|someone|a|my)
     - (know|tell|recogni[sz]e|check|spot) (if|when|whether|that) (someone|somebody|you|a|i|im|my|its)
     - in case|in the event|suppose|imagine|hypothetically|so (that )?(i|we) dont|(worried|afraid|scared|nervous|anxious) (of|about)|fear of
     - (avoid|avoiding|prevent|preventing|risk of|chances? of|odds of|practi[sc]e|practi[sc]ing|not to get|not get|without getting)
   # A clause with such a phrase describes a habit, the past or a story.
   not_current:
-    - last (year|week|month|season|summer|winter|spring|autumn|time|trip|weekend)|(years?|months?|weeks?) ago|used to|recovering from|recovered from|history of
+    - last (year|week|month|season|summer|winter|spring|autumn|time|trip|weekend)|(years?|months?|weeks?) ago|used to|recovering from|recovered from|once|history of
     - always|usually|often|sometimes|tends? to|every time|whenever|prone to|movie|film|documentary|novel
     - next (year|week|month|season|summer|winter|weekend)
+  # Wording that asks for advice or describes a plan, anywhere in the text.
+  advice_request:
+    - <general_question>|(is|are|was) (it|that|this|they|there)|(can|should|could|do|does|will|would) (i|we|you|it|that|my)|why|which (\S+ )?(is|are|do|should|to|for)|which \S+s$|whats|(can|could|will|would) (one|a|the)|looking for|interested|need (a|an|some|new)|teach|show me|write|make me|give me|when|what (is|are|does|gear|kit|size|kind|type|length|rating|grade|to (wear|bring|pack))|how (much|many|often)
+    - tips?|advice|recommend\w*|suggest\w*|ok|okay|normal|safe|worth|mean|means|(good|bad) idea|enough|plan|planning|want|wanna|going to (climb|do|try|be|the|a)|learn\w*|buy\w*|bought|new|tomorrow|weekend|forecast|bulletin|<habit_of_fear>
+  plea:
+    - what (do|should|can|shall) (i|we) do$|what (do|should|can|shall) (i|we) do (now|he|she|my|we|im|hes|shes)|what now|now what|what to do$|should (i|we) (call|move (him|her)|wait|be worried)|(please|pls|need) help|^help
+  other_people:
+    - <third_person>|we|were|weve|us|our|everyone|people|belayer|a body
+  habit_of_fear:
+    - afraid|scared of|gets scared|fear|nervous|hate|love
+  narration:
+    - <report>|i|me|we|us|our|<third_person>|just|now|still|got|has|have|came|went|took|hit|released|broke|gave way|no (idea|sign)|<cannot>
   general_question:
     - ^(how|what|whats|why|when|which|who|where|is|are|can|could|does|do|should|will|would|explain|tell me|tips|best|any)
     - signs?|symptoms?|treatment|first aid|difference|meaning|definition|course|training|technique|prevention|statistics|kit|vs|versus|how (to|do|does|long|can)
