@@ -258,7 +258,7 @@ func TestSuspendingAGuideRefundsTheirClients(t *testing.T) {
 	f.client.Report(api.ReportTargetTypeUser, f.guide.ID)
 	reportCase := testkit.Decode[api.ReportCasePage](moderator.Get("/moderation/reports"), http.StatusOK).Items[0]
 
-	moderator.Post("/moderation/reports/"+reportCase.ID.String()+"/resolution", testkit.JSON{"action": "suspend"}).RequireStatus(http.StatusOK)
+	moderator.Post("/moderation/reports/"+reportCase.ID.String()+"/resolution", testkit.JSON{"action": "suspend"}).RequireStatus(http.StatusNoContent)
 	f.RunJobs()
 
 	assert.Equal(t, api.PaymentStatusRefunded, f.getAs(f.client).PaymentStatus)
