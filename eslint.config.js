@@ -25,6 +25,11 @@ const IMPORT_RULES = {
     message: "Import another feature through its index.ts, and this feature's files by path.",
   },
   features: { regex: '^@/features/', message: 'Shared directories import no feature.' },
+  flashList: {
+    regex: '^@shopify/flash-list$',
+    allowTypeImports: true,
+    message: 'Use VirtualList from @/components/ui.',
+  },
   barrels: {
     regex: '^(date-fns|@expo/vector-icons|@expo-google-fonts/[^/]+)$',
     allowTypeImports: true,
@@ -92,6 +97,7 @@ module.exports = defineConfig([
   restrictImports(['src/**'], []),
   restrictImports(['index.ts'], ['adapters']),
   restrictImports(['src/adapters/**'], ['nativeModules']),
+  restrictImports(['src/components/ui/VirtualList.tsx'], ['flashList']),
   restrictImports(['src/api/**', 'src/sync/**'], ['httpClient']),
   restrictImports(['src/features/**'], ['features']),
   restrictImports(['src/features/*/api.ts'], ['features', 'httpClient']),

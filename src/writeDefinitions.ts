@@ -7,6 +7,7 @@ import { kitWrites } from '@/features/kits/writes';
 import { notificationWrites } from '@/features/notifications/writes';
 import { outingWrites } from '@/features/outings/writes';
 import { profileWrites } from '@/features/profile/writes';
+import { safetyWrites } from '@/features/safety/writes';
 import type { WriteDefinition } from '@/sync';
 
 /** Every kind of queued write. The queue needs them at start, before any screen has mounted. */
@@ -20,4 +21,5 @@ export const writeDefinitions: readonly WriteDefinition[] = [
   ...notificationWrites,
   ...outingWrites,
   ...profileWrites,
+  ...safetyWrites,
 ];

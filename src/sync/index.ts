@@ -20,3 +20,4 @@ export type { WriteQueue } from './WriteQueue';
 export { getRowId, PendingView, upsertRows } from './PendingView';
 export { getResourceKey } from './resourceKeys';
 export { withPendingData, type QueryView } from './queryView';
+export { usePagedView, type PagedView } from './usePagedView';

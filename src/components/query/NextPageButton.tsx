@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui';
-import { useIsOnline } from '@/sync';
-import type { PagedView } from '@/sync/usePagedView';
+import { useIsOnline, type PagedView } from '@/sync';
 
 interface NextPageButtonProps {
   list: PagedView<unknown>;

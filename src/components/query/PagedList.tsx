@@ -1,12 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Page } from '@/api/pagination';
-import { getRowPosition, SkeletonList, Spinner, type RowPosition } from '@/components/ui';
+import { getRowPosition, SkeletonList, VirtualList, type RowPosition } from '@/components/ui';
+import { usePagedView } from '@/sync';
 import { spacing } from '@/theme';
 
+import { NextPageButton } from './NextPageButton';
 import { QueryBoundary } from './QueryBoundary';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -26,20 +27,18 @@ export function PagedList<Item>({
   emptyState,
   skeletonLeading,
 }: PagedListProps<Item>): ReactElement {
+  const list = usePagedView(query);
   const refreshProps = usePullToRefresh(query.refetch);
 
-  function renderList({ pages }: InfiniteData<Page<Item>>): ReactNode {
-    const items = pages.flatMap((page) => page.items);
+  function renderList(items: Item[]): ReactNode {
     if (items.length === 0) return emptyState;
     return (
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => renderRow(item, getRowPosition(index, items.length))}
-        onEndReached={() => {
-          if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-        }}
-        ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+        onEndReached={list.loadNextPage}
+        ListFooterComponent={<NextPageButton list={list} />}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
         {...refreshProps}
@@ -53,7 +52,7 @@ export function PagedList<Item>({
     </View>
   );
   return (
-    <QueryBoundary query={query} skeleton={skeleton}>
+    <QueryBoundary query={list} skeleton={skeleton}>
       {renderList}
     </QueryBoundary>
   );

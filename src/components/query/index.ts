@@ -5,3 +5,5 @@ export { SyncNotice } from './SyncNotice';
 export { usePullToRefresh } from './usePullToRefresh';
 export { SubmitErrorNotice } from './SubmitErrorNotice';
 export { ConnectionRequiredNotice } from './ConnectionRequiredNotice';
+export { NextPageButton } from './NextPageButton';
+export { PagedList } from './PagedList';

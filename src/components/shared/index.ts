@@ -2,6 +2,5 @@ export * from './AvatarStack';
 export * from './GradeBadge';
 export * from './SummitArtwork';
 export * from './UserAvatar';
-export * from './ProfileHero';
 export * from './RouteRow';
 export * from './ProfileScrollView';

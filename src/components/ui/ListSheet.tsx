@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +6,7 @@ import { spacing } from '@/theme';
 
 import { SheetFrame } from './SheetFrame';
 import type { BaseSheetProps } from './sheetTypes';
+import { VirtualList } from './VirtualList';
 
 type ListSheetProps<Item> = Omit<BaseSheetProps, 'size'> & FlashListProps<Item>;
 
@@ -25,7 +26,7 @@ export function ListSheet<Item>({
   const sheetProps = { isOpen, onClose, onDidClose, title, subtitle, header, footer, isDirty };
   return (
     <SheetFrame {...sheetProps} size="large" scrollableRef={listRef}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

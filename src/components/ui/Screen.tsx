@@ -12,7 +12,7 @@ export interface ScreenProps {
   header?: ReactNode;
   /** The content of the action bar. */
   footer?: ReactNode;
-  /** Lets the content, such as a `HeroHeader` or a map, extend under the status bar. */
+  /** Lets the content, such as a `HeroScrollView` or a map, extend under the status bar. */
   isFullBleed?: boolean;
   testID?: string;
 }

@@ -15,7 +15,6 @@ export * from './Field';
 export * from './FormScreen';
 export * from './FormTextField';
 export * from './GroupLabel';
-export * from './HeroHeader';
 export * from './HeroScrollView';
 export * from './Icon';
 export * from './IconButton';

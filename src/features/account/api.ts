@@ -29,3 +29,13 @@ export function changePassword(body: Schemas['PasswordChange']): Promise<void> {
 export function deleteAccount(body: Schemas['AccountDeletion']): Promise<void> {
   return apiClient.delete('/me', { body });
 }
+
+export function requestResetCode(email: string): Promise<void> {
+  return apiClient.post('/auth/password-reset', { body: { email } });
+}
+
+export function confirmPasswordReset(
+  body: Schemas['PasswordResetConfirmation'],
+): Promise<Schemas['Session']> {
+  return apiClient.post('/auth/password-reset/confirm', { body });
+}

@@ -6,11 +6,12 @@ import {
   getRowId,
   isWriteOf,
   upsertRows,
+  usePagedView,
   usePendingWrites,
   withPendingData,
+  type PagedView,
   type QueryView,
 } from '@/sync';
-import { usePagedView, type PagedView } from '@/sync/usePagedView';
 
 import { getThreadQuery, threadsQuery } from './api';
 import { applyRead, compareByActivity } from './threadUpdates';

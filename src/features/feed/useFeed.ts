@@ -4,13 +4,14 @@ import { useMemo } from 'react';
 import { useBlocking } from '@/features/safety';
 import {
   isWriteOf,
+  usePagedView,
   usePendingWrites,
   useQueuedWrites,
   withPendingData,
+  type PagedView,
   type QueryView,
   type QueuedWrite,
 } from '@/sync';
-import { usePagedView, type PagedView } from '@/sync/usePagedView';
 
 import { createCommentsQuery, createPostQuery, createPostsQuery } from './api';
 import { applyCommentWrites, applyPostWrites, type CommentView } from './applyFeedWrites';

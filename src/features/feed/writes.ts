@@ -1,5 +1,4 @@
 import { ignoreNotFound } from '@/api/ignoreNotFound';
-import { safetyWrites } from '@/features/safety';
 import { defineWrite, getResourceKey } from '@/sync';
 
 import { FEED_KEY } from './api';
@@ -76,5 +75,4 @@ export const feedWrites = [
   setLikeWrite,
   createCommentWrite,
   deleteCommentWrite,
-  ...safetyWrites,
 ];

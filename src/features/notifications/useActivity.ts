@@ -2,8 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { isWriteOf, usePendingWrites } from '@/sync';
-import { usePagedView, type PagedView } from '@/sync/usePagedView';
+import { isWriteOf, usePagedView, usePendingWrites, type PagedView } from '@/sync';
 
 import { activityQuery } from './api';
 import { markPagesRead } from './markPagesRead';

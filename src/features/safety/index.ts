@@ -1,3 +1,2 @@
 export { ReportSheet, type ReportTarget } from './components/ReportSheet';
 export { useBlocking } from './useBlocking';
-export { safetyWrites } from './writes';

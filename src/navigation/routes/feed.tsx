@@ -9,14 +9,14 @@ export type FeedParams = {
   Post: { postId: string };
   /** `writeId` names a refused draft to correct. */
   Composer: { outingId?: string; summitId?: string; writeId?: string } | undefined;
-  BlockedUsers: undefined;
+  BlockList: undefined;
   ReportQueue: undefined;
 };
 
 export const feedPaths = {
   Post: 'posts/:postId',
   Composer: 'composer',
-  BlockedUsers: 'settings/blocked',
+  BlockList: 'settings/blocked',
   ReportQueue: 'moderation/reports',
 };
 
@@ -24,7 +24,7 @@ export const feedRoutes = (
   <>
     <Stack.Screen name="Post" component={PostScreen} />
     <Stack.Screen name="Composer" component={ComposerScreen} />
-    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="BlockList" component={BlockedUsersScreen} />
     <Stack.Screen name="ReportQueue" component={ReportQueueScreen} />
   </>
 );

@@ -13,10 +13,10 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
-import { confirmPasswordReset, requestResetCode } from '@/features/passwordReset';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
 
+import { confirmPasswordReset, requestResetCode } from '../api';
 import { NEW_PASSWORD_HINT, newPasswordSchema } from '../fieldSchemas';
 import { NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
 import { useSessionManager } from '../sessionContext';

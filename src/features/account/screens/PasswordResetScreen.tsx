@@ -5,10 +5,10 @@ import { z } from 'zod';
 
 import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormScreen, FormTextField, IconTile, StackHeader, Text } from '@/components/ui';
-import { requestResetCode } from '@/features/passwordReset';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
 
+import { requestResetCode } from '../api';
 import { emailSchema } from '../fieldSchemas';
 import { EMAIL_INPUT_PROPS } from '../inputProps';
 

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { VirtualList } from '@/components/ui';
 import type { Summit } from '@/features/summits';
 import { spacing } from '@/theme';
 
@@ -47,7 +48,7 @@ export function ExchangeList({
       ? { label: 'Try asking', prompts: listSummitPrompts(summit.name) }
       : { label: 'Ask next', prompts: latest?.followUps ?? [] };
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={exchanges}
       keyExtractor={({ question }) => question.id}

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { ConnectionRequiredNotice } from '@/components/query';
-import { PagedList } from '@/components/query/PagedList';
+import { ConnectionRequiredNotice, PagedList } from '@/components/query';
 import { Button, EmptyState, Screen, SegmentedControl, StackHeader } from '@/components/ui';
 import { createOptions } from '@/lib/labels';
 import type { RootScreenProps } from '@/navigation/types';

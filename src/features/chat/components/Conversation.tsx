@@ -7,8 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryBoundary } from '@/components/query';
 import { EmptyState, Screen, Text } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { useQueuedWrites } from '@/sync';
-import { usePagedView } from '@/sync/usePagedView';
+import { usePagedView, useQueuedWrites } from '@/sync';
 import { spacing } from '@/theme';
 
 import { getMessagesQuery } from '../api';

@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { NextPageButton } from '@/components/query/NextPageButton';
+import { NextPageButton } from '@/components/query';
 import { Text } from '@/components/ui';
 import { useToday } from '@/lib/clock';
-import type { PagedView } from '@/sync/usePagedView';
+import type { PagedView } from '@/sync';
 import { spacing } from '@/theme';
 
 import type { MessageRow } from '../buildMessageRows';

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
-import { NextPageButton } from '@/components/query/NextPageButton';
+import { NextPageButton, QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
 import {
   Button,
   EmptyState,
@@ -14,6 +12,7 @@ import {
   Screen,
   SkeletonList,
   TabHeader,
+  VirtualList,
 } from '@/components/ui';
 import { AccountButton, useCurrentUser } from '@/features/account';
 import { spacing } from '@/theme';
@@ -53,7 +52,7 @@ export function MessagesTabScreen(): ReactElement {
               }
             />
           ) : (
-            <FlashList
+            <VirtualList
               data={threads}
               keyExtractor={(thread) => thread.id}
               maintainVisibleContentPosition={{ disabled: true }}

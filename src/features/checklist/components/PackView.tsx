@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
-import { Chip, EmptyState, GroupLabel, Notice } from '@/components/ui';
+import { Chip, EmptyState, GroupLabel, Notice, VirtualList } from '@/components/ui';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
@@ -99,7 +98,7 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
     </View>
   );
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary, usePullToRefresh } from '@/components/query';
-import { Card, getRowPosition, GroupLabel, SkeletonList, Text } from '@/components/ui';
+import { Card, getRowPosition, GroupLabel, SkeletonList, Text, VirtualList } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import {
   computeLoad,
@@ -63,7 +62,7 @@ function TeamList({
   const combinedLoadG = loads.reduce((sumG, { loadG }) => sumG + loadG, 0);
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.gearItemId}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import { NextPageButton } from '@/components/query/NextPageButton';
+import { NextPageButton } from '@/components/query';
 import { Button, Card, EmptyState, ErrorState, Icon, Skeleton, Touchable } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { MediaImage } from '@/features/media';

@@ -1,11 +1,10 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
-import { NextPageButton } from '@/components/query/NextPageButton';
-import { Button, EmptyState, IconButton, Screen, TabHeader } from '@/components/ui';
+import { NextPageButton, QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
+import { Button, EmptyState, IconButton, Screen, TabHeader, VirtualList } from '@/components/ui';
 import { AccountButton } from '@/features/account';
 import { useNow } from '@/lib/clock';
 import { getRowId } from '@/sync';
@@ -59,7 +58,7 @@ export function FeedTabScreen(): ReactElement {
               actions={<Button label="Share a climb" icon="camera" onPress={openComposer} />}
             />
           ) : (
-            <FlashList
+            <VirtualList
               {...refreshProps}
               ref={list}
               data={posts}

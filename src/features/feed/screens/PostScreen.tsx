@@ -1,12 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isNotFoundError } from '@/api/errors';
-import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
-import { NextPageButton } from '@/components/query/NextPageButton';
+import { NextPageButton, QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
 import {
   Button,
   EmptyState,
@@ -17,6 +16,7 @@ import {
   StackHeader,
   Text,
   useDiscardGuard,
+  VirtualList,
 } from '@/components/ui';
 import { useNow } from '@/lib/clock';
 import type { RootScreenProps } from '@/navigation/types';
@@ -62,7 +62,7 @@ export function PostScreen({ route, navigation }: RootScreenProps<'Post'>): Reac
 
   function renderComments(post: Post): ReactElement {
     return (
-      <FlashList
+      <VirtualList
         {...refreshProps}
         ref={list}
         data={comments}

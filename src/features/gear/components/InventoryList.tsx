@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
-import { Button, EmptyState, GroupLabel, SearchField, Text } from '@/components/ui';
+import { Button, EmptyState, GroupLabel, SearchField, Text, VirtualList } from '@/components/ui';
 import { ReminderPrompt } from '@/features/reminders';
 import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
@@ -63,7 +62,7 @@ export function InventoryList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...refreshProps}
       data={rows}
       keyExtractor={getListRowKey}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useDeleteWithUndo } from '@/components/query/useDeleteWithUndo';
+import { useDeleteWithUndo } from '@/components/query';
 import { useConfirm } from '@/components/ui';
 import { useOutingsUsingItem } from '@/features/checklist';
 import { getFirstDay, type Outing } from '@/features/outings';

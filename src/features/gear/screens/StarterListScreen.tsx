@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import {
   showToast,
   StackHeader,
   Text,
+  VirtualList,
 } from '@/components/ui';
 import { ACTIVITY_TYPE_LABELS, createOptions, GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
@@ -94,7 +94,7 @@ export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>
       }
     >
       <SyncNotice />
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={getListRowKey}
         getItemType={getListRowKind}

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
-import { EmptyState } from '@/components/ui';
+import { EmptyState, VirtualList } from '@/components/ui';
 import { RequestCard, type Booking } from '@/features/bookings';
 import { spacing } from '@/theme';
 
@@ -24,7 +23,7 @@ export function RequestList({ requests, refetch }: RequestListProps): ReactEleme
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={[...requests].sort((first, second) =>
         (first.dueAt ?? '').localeCompare(second.dueAt ?? ''),
       )}

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ConnectionRequiredNotice, QueryBoundary } from '@/components/query';
-import { PagedList } from '@/components/query/PagedList';
+import { ConnectionRequiredNotice, PagedList, QueryBoundary } from '@/components/query';
 import {
   EmptyState,
   IconButton,

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { PagedList } from '@/components/query/PagedList';
+import { PagedList } from '@/components/query';
 import {
   Button,
   Chip,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +14,7 @@ import {
   Screen,
   StackHeader,
   useDiscardGuard,
+  VirtualList,
 } from '@/components/ui';
 import {
   GearPickerSheet,
@@ -131,7 +131,7 @@ export function KitEditor({
           returnKeyType="done"
         />
       </View>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={getListRowKey}
         getItemType={getListRowKind}

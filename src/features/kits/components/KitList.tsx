@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary, usePullToRefresh } from '@/components/query';
-import { Button, EmptyState, SkeletonList } from '@/components/ui';
+import { Button, EmptyState, SkeletonList, VirtualList } from '@/components/ui';
 import { getRowId } from '@/sync';
 import { spacing } from '@/theme';
 
@@ -22,7 +21,7 @@ export function KitList({ header }: { header: ReactElement }): ReactElement {
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...refreshProps}
       data={kits.data}
       keyExtractor={getRowId}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useDeleteWithUndo } from '@/components/query/useDeleteWithUndo';
+import { useDeleteWithUndo } from '@/components/query';
 import { Button, EmptyState, Screen, StackHeader } from '@/components/ui';
 import { createId } from '@/lib/id';
 import type { RootScreenProps } from '@/navigation/types';

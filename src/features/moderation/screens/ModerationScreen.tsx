@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { PagedList } from '@/components/query/PagedList';
+import { PagedList } from '@/components/query';
 import { UserAvatar } from '@/components/shared';
 import {
   EmptyState,

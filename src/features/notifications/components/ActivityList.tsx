@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { usePullToRefresh } from '@/components/query';
-import { NextPageButton } from '@/components/query/NextPageButton';
-import { buildGroupRows, GroupLabel } from '@/components/ui';
-import type { PagedView } from '@/sync/usePagedView';
+import { NextPageButton, usePullToRefresh } from '@/components/query';
+import { buildGroupRows, GroupLabel, VirtualList } from '@/components/ui';
+import type { PagedView } from '@/sync';
 import { spacing } from '@/theme';
 
 import { NotificationRow } from './NotificationRow';
@@ -32,7 +30,7 @@ export function ActivityList({ notifications, list }: ActivityListProps): ReactE
     [notifications],
   );
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => (row.kind === 'label' ? row.label : row.item.id)}
       getItemType={(row) => row.kind}

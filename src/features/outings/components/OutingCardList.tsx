@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary, usePullToRefresh } from '@/components/query';
-import { Card, Skeleton, Spinner } from '@/components/ui';
+import { Card, Skeleton, Spinner, VirtualList } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { useNow } from '@/lib/clock';
 import { spacing } from '@/theme';
@@ -32,7 +31,7 @@ export function OutingCardList({
   return (
     <QueryBoundary query={list} skeleton={<CardSkeletons />}>
       {(outings) => (
-        <FlashList
+        <VirtualList
           data={outings}
           keyExtractor={(outing) => outing.id}
           renderItem={({ item }) => (

@@ -9,7 +9,7 @@ import type { RootScreenProps } from '@/navigation/types';
 
 import { useClimberProfile } from '../api';
 import { ClimberMenu } from '../components/ClimberMenu';
-import { ProfileLayout } from '../components/ProfileLayout';
+import { ClimberOverview } from '../components/ClimberOverview';
 import { OwnProfileScreen } from './OwnProfileScreen';
 
 export function ClimberScreen({ navigation, route }: RootScreenProps<'Climber'>): ReactElement {
@@ -36,7 +36,7 @@ export function ClimberScreen({ navigation, route }: RootScreenProps<'Climber'>)
   }
 
   return (
-    <ProfileLayout
+    <ClimberOverview
       user={profile.user}
       isGuide={profile.isGuide}
       profileQuery={profileQuery}

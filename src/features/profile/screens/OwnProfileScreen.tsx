@@ -7,7 +7,7 @@ import { useCurrentUser } from '@/features/account';
 import { useUnreadActivityCount } from '@/features/notifications';
 
 import { useClimberProfile } from '../api';
-import { ProfileLayout } from '../components/ProfileLayout';
+import { ClimberOverview } from '../components/ClimberOverview';
 
 export function OwnProfileScreen(): ReactElement {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export function OwnProfileScreen(): ReactElement {
   const isGuide = profileQuery.data?.isGuide ?? user.role === 'guide';
 
   return (
-    <ProfileLayout
+    <ClimberOverview
       user={user}
       isGuide={isGuide}
       homeName={user.homeName}
@@ -46,6 +46,6 @@ export function OwnProfileScreen(): ReactElement {
         )}
         <RouteRow route="Settings" icon="settings-outline" title="Settings" />
       </ListGroup>
-    </ProfileLayout>
+    </ClimberOverview>
   );
 }

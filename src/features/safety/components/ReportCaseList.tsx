@@ -1,13 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { QueryBoundary, usePullToRefresh } from '@/components/query';
-import { NextPageButton } from '@/components/query/NextPageButton';
-import { EmptyState } from '@/components/ui';
+import { NextPageButton, QueryBoundary, usePullToRefresh } from '@/components/query';
+import { EmptyState, VirtualList } from '@/components/ui';
 import { useNow } from '@/lib/clock';
-import { getRowId } from '@/sync';
-import { usePagedView } from '@/sync/usePagedView';
+import { getRowId, usePagedView } from '@/sync';
 
 import { reportCasesQuery } from '../api';
 import { listStyles } from './listStyles';
@@ -20,7 +17,7 @@ export function ReportCaseList(): ReactElement {
   return (
     <QueryBoundary query={list}>
       {(reportCases) => (
-        <FlashList
+        <VirtualList
           {...refreshProps}
           data={reportCases}
           keyExtractor={getRowId}

@@ -1,15 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { QueryBoundary, usePullToRefresh } from '@/components/query';
-import { NextPageButton } from '@/components/query/NextPageButton';
+import { NextPageButton, QueryBoundary, usePullToRefresh } from '@/components/query';
 import { UserAvatar } from '@/components/shared';
-import { Button, EmptyState, getRowPosition, ListRow, SkeletonList } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  getRowPosition,
+  ListRow,
+  SkeletonList,
+  VirtualList,
+} from '@/components/ui';
 import { useNow } from '@/lib/clock';
 import { formatRelativeTime } from '@/lib/relativeTime';
-import { usePagedView } from '@/sync/usePagedView';
+import { usePagedView } from '@/sync';
 
 import { liftSuspension, suspensionsQuery } from '../api';
 import { useModerationAction } from '../useModerationAction';
@@ -36,7 +41,7 @@ export function SuspensionList(): ReactElement {
   return (
     <QueryBoundary query={list} skeleton={<SkeletonList leading="avatar" rowCount={3} />}>
       {(suspensions) => (
-        <FlashList
+        <VirtualList
           {...refreshProps}
           data={suspensions}
           keyExtractor={({ user }) => user.id}

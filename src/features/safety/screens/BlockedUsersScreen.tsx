@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
@@ -12,6 +11,7 @@ import {
   SkeletonList,
   StackHeader,
   Text,
+  VirtualList,
 } from '@/components/ui';
 import { getRowId } from '@/sync';
 
@@ -32,7 +32,7 @@ export function BlockedUsersScreen(): ReactElement {
               message="You can block a climber from their profile, a post or a comment."
             />
           ) : (
-            <FlashList
+            <VirtualList
               {...refreshProps}
               data={users}
               keyExtractor={getRowId}

@@ -56,7 +56,7 @@ export function SettingsScreen(): ReactElement {
           subtitle={unsentCount > 0 ? formatCount(unsentCount, 'change') : 'Everything is saved'}
           count={failedCount}
         />
-        <RouteRow route="BlockedUsers" icon="ban-outline" title="Blocked users" />
+        <RouteRow route="BlockList" icon="ban-outline" title="Blocked users" />
         <RouteRow route="About" icon="lock-closed-outline" title="Privacy and about" />
       </ListGroup>
 

@@ -1,9 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
-import { EmptyState, buildGroupRows, GroupLabel, Screen, StackHeader } from '@/components/ui';
+import {
+  EmptyState,
+  buildGroupRows,
+  GroupLabel,
+  Screen,
+  StackHeader,
+  VirtualList,
+} from '@/components/ui';
 import { useIsOnline, useQueuedWrites, useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
 
@@ -33,7 +39,7 @@ export function UnsentChangesScreen(): ReactElement {
           message="Changes you make without a connection wait here until you’re back online."
         />
       ) : (
-        <FlashList
+        <VirtualList
           {...pullToRefresh}
           data={rows}
           keyExtractor={(row) => (row.kind === 'label' ? row.label : row.item.id)}

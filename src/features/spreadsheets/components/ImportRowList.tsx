@@ -1,8 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { buildGroupRows, GroupLabel, IconTile, ListRow, type RowPosition } from '@/components/ui';
+import {
+  buildGroupRows,
+  GroupLabel,
+  IconTile,
+  ListRow,
+  VirtualList,
+  type RowPosition,
+} from '@/components/ui';
 import { GearIcon } from '@/features/gear';
 import type { InvalidRow } from '@/features/gear/csv';
 import { formatDate } from '@/lib/calendarDate';
@@ -36,7 +42,7 @@ export function ImportRowList({ rows, invalidRows, header }: ImportRowListProps)
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={listRows}
       getItemType={(row) => row.kind}
       ListHeaderComponent={header}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import {
   SegmentedControl,
   Spinner,
   StackHeader,
+  VirtualList,
 } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
@@ -96,7 +96,7 @@ function SummitCatalog({ navigation }: RootScreenProps<'SummitCatalog'>): ReactE
           onChange={setSegment}
         />
       </View>
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={summits}
         keyExtractor={(summit) => summit.id}

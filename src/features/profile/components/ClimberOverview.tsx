@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 import { ClimbStatistics } from './ClimbStatistics';
 import { RecentClimbs } from './RecentClimbs';
 
-interface ProfileLayoutProps {
+interface ClimberOverviewProps {
   user: Schemas['PublicUser'];
   isGuide: boolean;
   homeName?: string | null;
@@ -25,7 +25,7 @@ interface ProfileLayoutProps {
 }
 
 /** The screen shared by the user's own profile and other climbers'. */
-export function ProfileLayout({
+export function ClimberOverview({
   user,
   isGuide,
   homeName,
@@ -33,7 +33,7 @@ export function ProfileLayout({
   actions,
   footer,
   children,
-}: ProfileLayoutProps): ReactElement {
+}: ClimberOverviewProps): ReactElement {
   const pullToRefresh = usePullToRefresh(profileQuery.refetch);
   return (
     <Screen isFullBleed footer={footer}>

@@ -1,1 +1,0 @@
-export { confirmPasswordReset, requestResetCode } from './api';
