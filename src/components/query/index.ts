@@ -1,9 +1,10 @@
-export { PendingBadge } from './PendingBadge';
-export { QueryBoundary } from './QueryBoundary';
-export { showErrorToast } from './showErrorToast';
-export { SyncNotice } from './SyncNotice';
-export { usePullToRefresh } from './usePullToRefresh';
-export { SubmitErrorNotice } from './SubmitErrorNotice';
 export { ConnectionRequiredNotice } from './ConnectionRequiredNotice';
 export { NextPageButton } from './NextPageButton';
 export { PagedList } from './PagedList';
+export { PendingBadge } from './PendingBadge';
+export { QueryBoundary } from './QueryBoundary';
+export { SubmitErrorNotice } from './SubmitErrorNotice';
+export { SyncNotice } from './SyncNotice';
+export { showErrorToast } from './showErrorToast';
+export { useDeleteWithUndo } from './useDeleteWithUndo';
+export { usePullToRefresh } from './usePullToRefresh';
