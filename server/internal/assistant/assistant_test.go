@@ -17,6 +17,7 @@ import (
 	"firnline/internal/api"
 	"firnline/internal/app"
 	"firnline/internal/assistant"
+	"firnline/internal/assistant/knowledge"
 	"firnline/internal/summits"
 )
 
@@ -32,6 +33,15 @@ var anyQuestion = testkit.JSON{"text": "When should we start?"}
 func newFakeServer(t *testing.T, responder fakes.Responder) *testkit.Server {
 	t.Helper()
 	return testkit.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.AssistantResponder = responder })
+}
+
+// newRealServer builds the article index first. Under the race detector on a busy machine,
+// that can outlast the deadline of a request.
+func newRealServer(t *testing.T) *testkit.Server {
+	t.Helper()
+	_, err := knowledge.NewResponder(nil).Respond(t.Context(), assistant.Question{})
+	require.NoError(t, err)
+	return testkit.NewServer(t)
 }
 
 func askQuestion(t *testing.T, client *testkit.Client, body testkit.JSON) answerStream {
@@ -108,7 +118,7 @@ func TestQuotaResetsAtMidnightUTC(t *testing.T) {
 
 func TestEmergencyIsAnsweredAtTheLimit(t *testing.T) {
 	t.Parallel()
-	client := testkit.NewServer(t).SignUp()
+	client := newRealServer(t).SignUp()
 	exhaustQuota(t, client)
 
 	stream := askQuestion(t, client, testkit.JSON{"text": "my friend is not breathing"})
@@ -183,7 +193,7 @@ func TestDeletingHistoryKeepsTheCount(t *testing.T) {
 
 func TestAnswerDescribesTheSummit(t *testing.T) {
 	t.Parallel()
-	server := testkit.NewServer(t)
+	server := newRealServer(t)
 	client := server.SignUp()
 	summit := server.CreateSummit(func(summit *summits.Summit) {
 		summit.Name, summit.AltitudeM, summit.Region = "Piz Palü", 3900, "Bernina Range, Switzerland/Italy"

@@ -12,6 +12,8 @@ jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 const routes = { 'GET /assistant/turns': createPage([]), 'GET /assistant/quota': QUOTA };
 
 async function askQuestion(text: string) {
+  await screen.findByText('Ask before you go');
+  await screen.findByText('27 questions left today');
   await userEvent.paste(screen.getByLabelText('Ask a question'), text);
   await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
