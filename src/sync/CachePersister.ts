@@ -34,7 +34,7 @@ export class CachePersister {
     for (const [name, record] of await this.store.readAll()) {
       const { data: stored } = storedQuerySchema.safeParse(record);
       if (!stored || hashKey(stored.queryKey) !== name) {
-        await this.store.remove(name);
+        this.store.remove(name).catch(this.onStorageError);
         continue;
       }
       const { queryKey, retention, data, updatedAt } = stored;

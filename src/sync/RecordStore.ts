@@ -45,7 +45,7 @@ export class RecordStore {
       this.chunkKeysByName.set(name, record.chunkKeys);
       for (const usedKey of [key, ...record.chunkKeys]) unusedKeys.delete(usedKey);
     }
-    await this.removeKeys([...unusedKeys]);
+    await this.removeUnusedKeys([...unusedKeys]);
     return records;
   }
 
@@ -64,19 +64,19 @@ export class RecordStore {
         if (pairs.length > 0) await this.storage.multiSet(pairs);
         await this.storage.multiSet([[this.prefix + RECORD_SEGMENT + name, envelope]]);
       } catch (error) {
-        await this.removeKeys(chunkKeys);
+        await this.removeUnusedKeys(chunkKeys);
         throw error;
       }
       const replacedKeys = this.chunkKeysByName.get(name) ?? [];
       this.chunkKeysByName.set(name, chunkKeys);
-      await this.removeKeys(replacedKeys);
+      await this.removeUnusedKeys(replacedKeys);
     });
   }
 
   remove(name: string): Promise<void> {
     return this.runInOrder(async () => {
       const chunkKeys = this.chunkKeysByName.get(name) ?? [];
-      await this.removeKeys([this.prefix + RECORD_SEGMENT + name, ...chunkKeys]);
+      await this.storage.multiRemove([this.prefix + RECORD_SEGMENT + name, ...chunkKeys]);
       this.chunkKeysByName.delete(name);
     });
   }
@@ -98,8 +98,9 @@ export class RecordStore {
     return result;
   }
 
-  private async removeKeys(keys: string[]): Promise<void> {
-    if (keys.length > 0) await this.storage.multiRemove(keys);
+  /** Ignores a failure, because the next `readAll` finds the same keys unused. */
+  private async removeUnusedKeys(keys: string[]): Promise<void> {
+    if (keys.length > 0) await this.storage.multiRemove(keys).catch(() => undefined);
   }
 }
 

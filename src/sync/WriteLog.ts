@@ -30,7 +30,7 @@ export class WriteLog {
   async load(): Promise<void> {
     const writes = [...(await this.store.readAll()).values()]
       .flatMap((record) => storedWriteSchema.safeParse(record).data ?? [])
-      .sort((first, second) => first.sequence - second.sequence);
+      .sort(compareSequences);
     this.nextSequence = (writes.at(-1)?.sequence ?? -1) + 1;
     this.state.setState({ writes });
   }
@@ -69,9 +69,20 @@ export class WriteLog {
     await this.store.write(id, updated);
   }
 
+  /**
+   * Rejects with StorageError, after putting the entry back. Otherwise the next start would replay
+   * it over the later writes.
+   */
   async remove(id: string): Promise<void> {
+    const write = this.findWrite(id);
+    if (!write) return;
     this.removeFromState(id);
-    await this.store.remove(id);
+    try {
+      await this.store.remove(id);
+    } catch (error) {
+      this.state.setState({ writes: [...this.writes, write].sort(compareSequences) });
+      throw error;
+    }
   }
 
   close(): Promise<void> {
@@ -81,4 +92,8 @@ export class WriteLog {
   private removeFromState(id: string): void {
     this.state.setState({ writes: this.writes.filter((write) => write.id !== id) });
   }
+}
+
+function compareSequences(first: QueuedWrite, second: QueuedWrite): number {
+  return first.sequence - second.sequence;
 }

@@ -108,6 +108,34 @@ describe('sending', () => {
   });
 });
 
+describe('a failed removal from storage', () => {
+  test('does not replay the write over a later one after a restart', async () => {
+    const { id } = storeItem({ body: createNewGearItem() });
+    const renameItem = (name) =>
+      getQueue().enqueue(updateGearItemWrite, { id, name, changes: { name } });
+    device.isOnline = false;
+    device.storage.failingKeyPattern = new RegExp(await renameItem('Older name'));
+    await renameItem('Newer name');
+    await device.reconnect();
+    await advanceTime(1_000);
+
+    device.storage.failingKeyPattern = undefined;
+    await device.start();
+    await device.reconnect();
+
+    expect(getServerNames()).toEqual(['Newer name']);
+  });
+
+  test('keeps a discarded write listed', async () => {
+    device.isOnline = false;
+    const writeId = await enqueueItem('Rope');
+    device.storage.failingKeyPattern = /:queue:/;
+
+    await expect(getQueue().discard(writeId)).rejects.toThrow(StorageError);
+    expect(device.writes).toHaveLength(1);
+  });
+});
+
 describe('retrying', () => {
   test('creates one row when the first response is lost', async () => {
     fakeApi.routes['POST /gear'] = jest.fn(storeItem).mockImplementationOnce((request) => {
