@@ -23,6 +23,9 @@ export function RootNavigator(): ReactElement | null {
   const theme = useNavigationTheme();
 
   if (sessionState.status === 'loading') return null;
+  if (sessionState.status === 'unreadable') {
+    throw new Error('reading the stored user data failed', { cause: sessionState.error });
+  }
   if (sessionState.status === 'signedOut') {
     return (
       <NavigationContainer

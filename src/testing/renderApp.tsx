@@ -31,16 +31,20 @@ interface RenderAppOptions {
   services?: ServiceOverrides;
   /** `null` starts signed out. */
   user?: Schemas['User'] | null;
+  /** The keys and values in AsyncStorage at the start. */
+  storedValues?: Record<string, string>;
 }
 
-/** Cold-starts the whole app on empty storage, against fake services and a fake API. */
+/** Cold-starts the whole app against fake services and a fake API. */
 export async function renderApp({
   path = 'feed',
   routes,
   services: serviceOverrides,
   user = TEST_USER,
+  storedValues = {},
 }: RenderAppOptions = {}): Promise<{ fakeApi: FakeApi; services: Services }> {
   await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(storedValues));
   const fakeApi = installFakeApi({ ...(user && { 'GET /me': user }), ...routes });
   const services = createFakeServices(serviceOverrides);
   if (user)

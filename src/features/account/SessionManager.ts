@@ -26,6 +26,8 @@ export type SessionState =
   | { status: 'loading' }
   /** `expiredEmail` is set when the server ended the session, not the user. */
   | { status: 'signedOut'; expiredEmail?: string }
+  /** The user's data could not be read. Nothing is sent or stored until it can be. */
+  | { status: 'unreadable'; session: Session; error: unknown }
   | { status: 'signedIn'; session: Session; store: UserStore };
 
 export interface SessionDependencies {
@@ -49,7 +51,7 @@ export class SessionManager {
   /** Resumes the stored session, if there is a readable one. It makes no request. */
   async restoreSession(): Promise<void> {
     const session = await this.readStoredSession();
-    if (session) await this.activateSession(session);
+    if (session) await this.resumeSession(session);
     else this.setSignedOut();
   }
 
@@ -86,11 +88,22 @@ export class SessionManager {
   /** Drops the cached server data and reopens the store. Unsent changes stay. */
   async resetCache(): Promise<void> {
     const state = this.state.getState();
-    if (state.status !== 'signedIn') return;
+    if (!('session' in state)) return;
     this.state.setState({ status: 'loading' }, true);
-    await state.store.close();
-    await eraseUserStorage(AsyncStorage, state.session.user.id, 'cache');
-    await this.activateSession(state.session);
+    try {
+      if (state.status === 'signedIn') await state.store.close();
+      await eraseUserStorage(AsyncStorage, state.session.user.id, 'cache');
+    } finally {
+      await this.resumeSession(state.session);
+    }
+  }
+
+  /** Reads the user's data again if it was unreadable. */
+  async retryUnreadableSession(): Promise<void> {
+    const state = this.state.getState();
+    if (state.status !== 'unreadable') return;
+    this.state.setState({ status: 'loading' }, true);
+    await this.resumeSession(state.session);
   }
 
   async close(): Promise<void> {
@@ -104,6 +117,14 @@ export class SessionManager {
       return storedSessionSchema.parse(JSON.parse(json ?? '')) as Session;
     } catch {
       return null;
+    }
+  }
+
+  private async resumeSession(session: Session): Promise<void> {
+    try {
+      await this.activateSession(session);
+    } catch (error) {
+      this.state.setState({ status: 'unreadable', session, error }, true);
     }
   }
 
