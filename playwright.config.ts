@@ -21,7 +21,12 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/queueModel/**'] },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['e2e/screenshots/**', 'e2e/queueModel/**', 'e2e/bench/**'],
+    },
+    { name: 'bench', testDir: 'e2e/bench', timeout: 600_000, workers: 1 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

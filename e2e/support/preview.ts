@@ -12,11 +12,12 @@ import { expoEnvironment } from '../../scripts/expoEnvironment';
 const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 const PREVIEW_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 
-/** Exports the browser preview as static files. */
+/** Exports the browser preview as static files, minified only if E2E_MINIFY is set. */
 export async function exportPreview(): Promise<void> {
+  const minifyArguments = process.env.E2E_MINIFY ? [] : ['--no-minify'];
   await promisify(execFile)(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--no-minify'],
+    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', ...minifyArguments],
     { cwd: DEV_DIRECTORY, env: expoEnvironment },
   );
 }
