@@ -51,6 +51,7 @@ func run() error {
 
 func serve(ctx context.Context, settings settings) error {
 	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	app.SetRedisLogger(logger)
 	devClock := fakes.NewClock(clock.System{}.Now)
 
 	isNewDatabase, err := createDatabaseIfMissing(ctx, settings)

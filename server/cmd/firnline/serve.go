@@ -25,6 +25,7 @@ func serve(ctx context.Context) error {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	app.SetRedisLogger(logger)
 
 	mailSender, err := mail.NewSMTPSender(mail.SMTPConfig{
 		Host:     settings.SMTPHost,

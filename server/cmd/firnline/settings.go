@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -48,6 +49,12 @@ func parseServeSettings(environment map[string]string) (serveSettings, error) {
 	}
 	if settings.TLSCertFile == "" && len(settings.TrustedProxies) == 0 {
 		errs = append(errs, errors.New("set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES if a proxy terminates TLS"))
+	}
+	for _, proxy := range settings.TrustedProxies {
+		// Fiber would skip the entry, and all clients of that proxy would share its rate limits.
+		if _, _, err := net.ParseCIDR(proxy); err != nil && net.ParseIP(proxy) == nil {
+			errs = append(errs, fmt.Errorf("TRUSTED_PROXIES entry %q is not an IP address or CIDR range", proxy))
+		}
 	}
 	return settings, errors.Join(errs...)
 }

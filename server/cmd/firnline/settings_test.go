@@ -19,3 +19,9 @@ func TestTrustedProxyReplacesTLS(t *testing.T) {
 
 	assert.NotContains(t, err.Error(), "TLS_CERT_FILE")
 }
+
+func TestTrustedProxyMustBeAnAddressOrRange(t *testing.T) {
+	_, err := parseServeSettings(map[string]string{"TRUSTED_PROXIES": "10.0.0.1,proxy.example.com"})
+
+	assert.ErrorContains(t, err, `TRUSTED_PROXIES entry "proxy.example.com"`)
+}

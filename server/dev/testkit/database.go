@@ -25,6 +25,17 @@ const defaultDatabaseURL = "postgres://localhost:5432/postgres?sslmode=disable"
 // is not touched. The clone is dropped if the test passes.
 func createDatabase(t testing.TB) *pgtestdb.Config {
 	t.Helper()
+	return cloneTemplate(t, migrator{})
+}
+
+// CreateUnmigratedDatabase creates a database without tables, for NewServerOnDatabase.
+func CreateUnmigratedDatabase(t testing.TB) *pgtestdb.Config {
+	t.Helper()
+	return cloneTemplate(t, pgtestdb.NoopMigrator{})
+}
+
+func cloneTemplate(t testing.TB, templateMigrator pgtestdb.Migrator) *pgtestdb.Config {
+	t.Helper()
 	config, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
 	require.NoError(t, err)
 	return pgtestdb.Custom(t, pgtestdb.Config{
@@ -36,7 +47,7 @@ func createDatabase(t testing.TB) *pgtestdb.Config {
 		Database:                  "postgres",
 		Options:                   "sslmode=disable",
 		ForceTerminateConnections: true,
-	}, migrator{})
+	}, templateMigrator)
 }
 
 // migrator implements pgtestdb.Migrator.

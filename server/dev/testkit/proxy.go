@@ -58,6 +58,17 @@ func NewServerWithRedisProxy(t testing.TB, options ...Option) (*Server, *Proxy) 
 	return server, proxy
 }
 
+// NewServerWithDatabaseProxy is NewServer with a Proxy between the server and PostgreSQL.
+func NewServerWithDatabaseProxy(t testing.TB, options ...Option) (*Server, *Proxy) {
+	t.Helper()
+	databaseConfig := *createDatabase(t)
+	proxy := NewProxy(t, net.JoinHostPort(databaseConfig.Host, databaseConfig.Port))
+	var err error
+	databaseConfig.Host, databaseConfig.Port, err = net.SplitHostPort(proxy.Address)
+	require.NoError(t, err)
+	return NewServerOnDatabase(t, &databaseConfig, options...), proxy
+}
+
 // SetDown cuts all connections and refuses new ones, or accepts them again.
 func (p *Proxy) SetDown(isDown bool) {
 	p.mutex.Lock()

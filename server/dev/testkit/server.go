@@ -13,6 +13,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/peterldowns/pgtestdb"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -43,6 +44,8 @@ type Server struct {
 	Processor *fakes.Processor
 	// URL is the base address, such as http://127.0.0.1:41234.
 	URL string
+	// DatabaseURL is empty on a second instance.
+	DatabaseURL string
 	// ShutDown drains the instance as SIGTERM does.
 	ShutDown func()
 
@@ -53,9 +56,14 @@ type Server struct {
 // NewServer starts a server on an empty database.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
+	return NewServerOnDatabase(t, createDatabase(t), options...)
+}
+
+// NewServerOnDatabase starts a server on a migrated database.
+func NewServerOnDatabase(t testing.TB, databaseConfig *pgtestdb.Config, options ...Option) *Server {
+	t.Helper()
 	clock := fakes.NewClock(func() time.Time { return StartTime })
 
-	databaseConfig := createDatabase(t)
 	pool, err := database.Connect(t.Context(), databaseConfig.URL(), databasePoolSize)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, pool.Close()) })
@@ -68,7 +76,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	t.Cleanup(func() { assert.NoError(t, redisClient.Close()) })
 
 	config := app.Config{
-		JWTSecret:      "test-only-signing-secret",
+		JWTSecret:      "test-only-signing-secret-of-32-bytes",
 		BcryptCost:     bcrypt.MinCost,
 		MediaDirectory: t.TempDir(),
 		RedisNamespace: databaseConfig.Database,
@@ -84,7 +92,9 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	for _, option := range options {
 		option(&config, &dependencies)
 	}
-	return startInstance(t, config, dependencies, clock)
+	server := startInstance(t, config, dependencies, clock)
+	server.DatabaseURL = databaseConfig.URL()
+	return server
 }
 
 // StartSecondInstance starts another server with the same database, Redis namespace and clock.

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"firnline/internal/account"
+	"firnline/internal/bookings"
 	"firnline/internal/deletion"
 )
 
@@ -25,7 +26,16 @@ func (a *App) wireDeletion() error {
 		Accounts: a.Accounts,
 		Media:    a.Media,
 		Mail:     a.Mail,
-		Hooks:    []deletion.Hook{account.RevokeSessions, closeSockets, a.Outings.WithdrawUser, a.Bookings.WithdrawUser},
+		Hooks: []deletion.Hook{
+			account.RevokeSessions,
+			closeSockets,
+			// Cancelling an outing also locks its booking. Taking all locks first keeps the order
+			// outings, then bookings, so two deletions that share records cannot deadlock.
+			a.Outings.LockUpcoming,
+			bookings.LockOpen,
+			a.Outings.WithdrawUser,
+			a.Bookings.WithdrawUser,
+		},
 	})
 	a.Jobs.Schedule("purge deleted accounts", time.Hour, service.PurgeDueAccounts)
 	a.deletionFeature = deletionFeature{Handler: deletion.NewHandler(service)}

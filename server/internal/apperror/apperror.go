@@ -1,4 +1,4 @@
-// Package apperror defines the error that reaches API clients. Any other error answers 500.
+// Package apperror defines the error that reaches API clients. Any other error answers 500 or 503.
 package apperror
 
 import (

@@ -24,6 +24,12 @@ func (s *Service) CancelGuideBookings(tx *gorm.DB, guideID uuid.UUID) error {
 	return s.cancelMatching(tx, api.BookingCloseReasonGuideUnavailable, "guide_id = ?", guideID)
 }
 
+// LockOpen locks a user's open bookings on both sides, in id order.
+func LockOpen(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Clauses(database.ForUpdate).Select("id").
+		Where("due_at IS NOT NULL AND (guide_id = ? OR client_id = ?)", userID, userID).Order("id").Find(&[]booking{}).Error
+}
+
 // WithdrawUser prepares an account's deletion. It cancels the user's open bookings on either side
 // by the refund rules, and erases the messages that they wrote.
 func (s *Service) WithdrawUser(tx *gorm.DB, userID uuid.UUID) error {

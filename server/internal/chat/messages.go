@@ -31,7 +31,6 @@ var (
 	errMissingID       = apperror.InvalidField("id", "This message has no id.")
 	errEmptyMessage    = apperror.InvalidField("body", "Write a message or add a photo.")
 	errBodyTooLong     = apperror.InvalidField("body", "A message can have at most 4,000 characters.")
-	errBodyHasNUL      = apperror.InvalidField("body", "This message contains a character that can't be sent.")
 	errInvalidMediaURL = apperror.InvalidField("mediaUrl", "Only an uploaded photo can be sent.")
 	errInvalidSequence = apperror.InvalidField("sequence", "This is not a message of the chat.")
 	errMessageNotFound = apperror.NotFound("This message could not be found.")
@@ -109,8 +108,6 @@ func parseMessage(authorID uuid.UUID, request api.MessageCreate) (message, error
 		return message{}, errEmptyMessage
 	case utf8.RuneCountInString(row.Body) > maxBodyLength:
 		return message{}, errBodyTooLong
-	case strings.ContainsRune(row.Body, 0):
-		return message{}, errBodyHasNUL
 	}
 	return row, nil
 }

@@ -76,18 +76,22 @@ func NewGORM(pool *sql.DB, clock clock.Clock) (*gorm.DB, error) {
 	})
 }
 
-// Migrate applies pending migrations, under a lock so that instances can start together.
-func Migrate(ctx context.Context, pool *sql.DB) error {
+// NewMigrationProvider returns the embedded migrations, which run under a lock so that instances can start together.
+func NewMigrationProvider(pool *sql.DB) (*goose.Provider, error) {
 	files, err := fs.Sub(Migrations, "migrations")
 	if err != nil {
-		return err
+		return nil, err
 	}
 	locker, err := lock.NewPostgresSessionLocker()
 	if err != nil {
-		return err
+		return nil, err
 	}
-	provider, err := goose.NewProvider(goose.DialectPostgres, pool, files,
-		goose.WithSessionLocker(locker), goose.WithAllowOutofOrder(true))
+	return goose.NewProvider(goose.DialectPostgres, pool, files, goose.WithSessionLocker(locker))
+}
+
+// Migrate applies pending migrations.
+func Migrate(ctx context.Context, pool *sql.DB) error {
+	provider, err := NewMigrationProvider(pool)
 	if err != nil {
 		return fmt.Errorf("load migrations: %w", err)
 	}
@@ -95,12 +99,4 @@ func Migrate(ctx context.Context, pool *sql.DB) error {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
-}
-
-// MapNotFound returns notFoundError if err reports a missing row, and err otherwise.
-func MapNotFound(err, notFoundError error) error {
-	if errors.Is(err, gorm.ErrRecordNotFound) || errors.Is(err, sql.ErrNoRows) {
-		return notFoundError
-	}
-	return err
 }

@@ -17,6 +17,7 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/apperror"
+	"firnline/internal/database"
 )
 
 const (
@@ -31,10 +32,12 @@ var (
 	errMalformedRequest = apperror.New(fiber.StatusBadRequest, "malformed_request", "This request could not be read.")
 	errBodyTooLarge     = apperror.New(fiber.StatusRequestEntityTooLarge, "too_large", "This is too much to send at once.")
 	errUnknownRoute     = apperror.NotFound("This could not be found.")
+	errUnavailable      = apperror.New(fiber.StatusServiceUnavailable, "unavailable", "Firnline is unavailable right now. Please try again.")
 	errInternal         = apperror.New(fiber.StatusInternalServerError, "internal", "Something went wrong on our side. Please try again.")
 )
 
-// NewRouter returns a router with no routes. X-Forwarded-For is honored only from trustedProxies.
+// NewRouter returns a router with no routes. On a request from one of trustedProxies, the client's
+// address is the last entry of X-Forwarded-For that is not a trusted proxy.
 func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 	config := fiber.Config{
 		Immutable:               true,
@@ -50,13 +53,14 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		config.TrustProxy = true
 		config.TrustProxyConfig = fiber.TrustProxyConfig{Proxies: trustedProxies}
 		config.ProxyHeader = fiber.HeaderXForwardedFor
+		// Without this, Fiber returns the whole header, including what the client wrote.
 		config.EnableIPValidation = true
 	}
 	router := fiber.New(config)
 	router.Use(newRequestLogger(logger), setSecurityHeaders, recover.New(recover.Config{
 		EnableStackTrace: true,
-		StackTraceHandler: func(_ fiber.Ctx, value any) {
-			logger.Error("handler panicked", "panic", fmt.Sprint(value), "stack", string(debug.Stack()))
+		StackTraceHandler: func(c fiber.Ctx, value any) {
+			logger.Error("handler panicked", "requestId", c.GetRespHeader(fiber.HeaderXRequestID), "panic", fmt.Sprint(value), "stack", string(debug.Stack()))
 		},
 	}))
 	return router
@@ -101,7 +105,7 @@ func newRequestLogger(logger *slog.Logger) fiber.Handler {
 }
 
 func writeError(c fiber.Ctx, err error) error {
-	appError := toAppError(err)
+	appError := ToAppError(err)
 	body := api.ErrorBody{Code: appError.Code, Message: appError.Message}
 	if len(appError.Fields) > 0 {
 		body.Fields = &appError.Fields
@@ -112,9 +116,14 @@ func writeError(c fiber.Ctx, err error) error {
 	return c.Status(appError.Status).JSON(body)
 }
 
-func toAppError(err error) *apperror.Error {
+// ToAppError returns what a client is told about err. A transient failure is a 503, because the
+// app retries that without limit and gives up on a write after five 500s.
+func ToAppError(err error) *apperror.Error {
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
 		return appError
+	}
+	if database.IsTransient(err) {
+		return errUnavailable
 	}
 	fiberError, ok := errors.AsType[*fiber.Error](err)
 	switch {

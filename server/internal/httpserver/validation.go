@@ -2,6 +2,7 @@ package httpserver
 
 import (
 	"encoding/json"
+	"errors"
 	"fmt"
 	"net/http"
 	"net/url"
@@ -36,10 +37,19 @@ var schemaOptions = []openapi3.SchemaValidationOption{
 	openapi3.MultiErrors(),
 	openapi3.VisitAsRequest(),
 	openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
-		"uuid":      openapi3.NewCallbackValidator(uuid.Validate),
+		"uuid":      openapi3.NewCallbackValidator(validateUUID),
 		"date":      newTimeValidator(time.DateOnly),
 		"date-time": newTimeValidator(time.RFC3339),
 	}),
+}
+
+// validateUUID refuses the nil UUID, because GORM takes a row with that key for one that is not stored yet.
+func validateUUID(text string) error {
+	id, err := uuid.Parse(text)
+	if err == nil && id == uuid.Nil {
+		return errors.New("id is the nil UUID")
+	}
+	return err
 }
 
 func newTimeValidator(layout string) openapi3.StringFormatValidator {
@@ -93,18 +103,28 @@ func validateBody(c fiber.Ctx, operation operation) error {
 	if !c.Is("json") {
 		return errNotJSON
 	}
-	var value any
-	if !utf8.Valid(body) || json.Unmarshal(body, &value) != nil {
-		return errMalformedRequest
-	}
-	if containsNUL(value) {
-		return errInvalidText
+	value, err := ParseJSON(body)
+	if err != nil {
+		return err
 	}
 	if err := operation.bodySchema.VisitJSON(value, schemaOptions...); err != nil {
 		return newValidationError("", err)
 	}
 	c.Locals(validatedBodyKey, value)
 	return nil
+}
+
+// ParseJSON decodes a client's JSON. It returns a 400 error if encodedValue is malformed, and
+// a 422 error if it holds text that PostgreSQL cannot store.
+func ParseJSON(encodedValue []byte) (any, error) {
+	var value any
+	if !utf8.Valid(encodedValue) || json.Unmarshal(encodedValue, &value) != nil {
+		return nil, errMalformedRequest
+	}
+	if containsNUL(value) {
+		return nil, errInvalidText
+	}
+	return value, nil
 }
 
 // isStorableText reports whether PostgreSQL accepts text.

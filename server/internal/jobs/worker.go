@@ -39,7 +39,7 @@ func NewWorker(queue *Queue, redisClient *redis.Client, queueName string) *Worke
 			Concurrency:       workerConcurrency,
 			Queues:            map[string]int{queueName: 1},
 			TaskCheckInterval: taskCheckInterval,
-			Logger:            asynqLogger{queue.logger},
+			Logger:            asynqLogger{queue.logger.With("component", "asynq")},
 			LogLevel:          asynq.WarnLevel,
 		}),
 	}

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"firnline/internal/api"
+	"firnline/internal/database"
 )
 
 // ParticipationChange is one user's move between statuses. Previous is empty on their first request.
@@ -72,38 +73,48 @@ func (s *Service) ChangeParticipation(tx *gorm.DB, outing Outing, change Partici
 	return nil
 }
 
+// LockUpcoming locks the outings that WithdrawUser changes, in id order.
+func (s *Service) LockUpcoming(tx *gorm.DB, userID uuid.UUID) error {
+	_, err := s.findUpcomingForUpdate(tx, userID)
+	return err
+}
+
 // WithdrawUser cancels the future outings that userID organizes, and gives up their requests and
 // seats in other people's upcoming outings. Account deletion calls it.
 func (s *Service) WithdrawUser(tx *gorm.DB, userID uuid.UUID) error {
-	var outingIDs []uuid.UUID
-	err := tx.Model(&Outing{}).
-		Joins("JOIN participations ON participations.outing_id = outings.id").
-		Where("participations.user_id = ? AND participations.status IN ('requested', 'accepted')", userID).
-		Where("outings.status = 'planned' AND outings.ends_at > ?", s.clock.Now()).
-		Order("outings.id").Pluck("outings.id", &outingIDs).Error
+	upcomingOutings, err := s.findUpcomingForUpdate(tx, userID)
 	if err != nil {
-		return fmt.Errorf("list upcoming outings: %w", err)
+		return err
 	}
-	for _, outingID := range outingIDs {
-		if err := s.withdrawFromOuting(tx, userID, outingID); err != nil {
+	for _, outing := range upcomingOutings {
+		if err := s.withdrawFromOuting(tx, userID, outing); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (s *Service) withdrawFromOuting(tx *gorm.DB, userID, outingID uuid.UUID) error {
-	outing, err := Lock(tx, outingID)
-	if err != nil || outing.Status != api.OutingStatusPlanned {
-		return err
+func (s *Service) findUpcomingForUpdate(tx *gorm.DB, userID uuid.UUID) ([]Outing, error) {
+	var upcomingOutings []Outing
+	err := tx.Clauses(database.ForUpdate).
+		Joins("JOIN participations ON participations.outing_id = outings.id").
+		Where("participations.user_id = ? AND participations.status IN ('requested', 'accepted')", userID).
+		Where("outings.status = 'planned' AND outings.ends_at > ?", s.clock.Now()).
+		Order("outings.id").Find(&upcomingOutings).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock upcoming outings: %w", err)
 	}
+	return upcomingOutings, nil
+}
+
+func (s *Service) withdrawFromOuting(tx *gorm.DB, userID uuid.UUID, outing Outing) error {
 	if outing.IsOrganizer(userID) {
 		if !outing.StartAt.After(s.clock.Now()) {
 			return nil
 		}
 		return s.CloseLocked(tx, outing, api.OutingStatusCancelled)
 	}
-	status, err := FindParticipationStatus(tx, outingID, userID)
+	status, err := FindParticipationStatus(tx, outing.ID, userID)
 	if err != nil {
 		return err
 	}

@@ -26,7 +26,7 @@ var (
 	errUnknownCode = apperror.InvalidField("code", "This code doesn't open an outing. Check it, or ask the organizer for a new one.")
 
 	userCodeRule    = ratelimit.Rule{Name: "invitation-code-user", MaxAttempts: 10, Window: 15 * time.Minute}
-	addressCodeRule = ratelimit.Rule{Name: "invitation-code-address", MaxAttempts: 100, Window: 15 * time.Minute}
+	addressCodeRule = ratelimit.Rule{Name: "invitation-code-address", MaxAttempts: 300, Window: 15 * time.Minute}
 
 	// Base32 has no 0, 1 or 8, so these digits can only be misread letters.
 	lookalikeReplacer = strings.NewReplacer("0", "O", "1", "I", "8", "B")

@@ -3,7 +3,6 @@ package realtime
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"net/http"
 	"strings"
 	"sync"
@@ -35,7 +34,6 @@ const (
 var (
 	errMalformedFrame = apperror.New(http.StatusBadRequest, "malformed_request", "This request could not be read.")
 	errRateLimited    = apperror.New(http.StatusTooManyRequests, "rate_limited", "You are sending too quickly. Wait a moment.")
-	errInternal       = apperror.New(http.StatusInternalServerError, "internal", "Something went wrong on our side. Please try again.")
 )
 
 type inboundFrame struct {
@@ -120,10 +118,9 @@ func (h *Hub) callHandler(socket *socket, frame inboundFrame) (*Event, error) {
 }
 
 func (h *Hub) newErrorEvent(frameType string, err error) *Event {
-	appError, ok := errors.AsType[*apperror.Error](err)
-	if !ok {
+	appError := httpserver.ToAppError(err)
+	if appError.Status >= http.StatusInternalServerError {
 		h.logger.Error("frame failed", "type", frameType, "error", err)
-		appError = errInternal
 	}
 	return &Event{Type: "error", Data: api.SocketError{Status: appError.Status, Code: appError.Code, Message: appError.Message}}
 }

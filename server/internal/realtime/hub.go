@@ -18,6 +18,7 @@ import (
 
 	"firnline/internal/auth"
 	"firnline/internal/database"
+	"firnline/internal/httpserver"
 )
 
 const (
@@ -80,6 +81,9 @@ func NewHub(db *gorm.DB, redisClient *redis.Client, channel string, logger *slog
 // handle returns the reply or nil, and its error is sent as an "error" event.
 func Register[Data any](h *Hub, frameType string, handle func(context.Context, Sender, Data) (*Event, error)) {
 	h.handlers[frameType] = func(ctx context.Context, sender Sender, encodedData json.RawMessage) (*Event, error) {
+		if _, err := httpserver.ParseJSON(encodedData); err != nil {
+			return nil, err
+		}
 		var data Data
 		if err := json.Unmarshal(encodedData, &data); err != nil {
 			return nil, errMalformedFrame

@@ -135,7 +135,7 @@ func TestMalformedFrameIsRefused(t *testing.T) {
 	_, user := newServerAndUser(t)
 	socket := user.OpenSocket()
 
-	for _, frame := range []string{`not JSON`, `{"type":"unknown"}`, `{"type":"message","data":{"id":7}}`} {
+	for _, frame := range []string{`not JSON`, `{"type":"unknown"}`, `{"type":"message"}`, `{"type":"message","data":{"id":7}}`, "{\"type\":\"message\",\"data\":{\"body\":\"\xff\"}}"} {
 		require.NoError(t, socket.WriteMessage(websocket.TextMessage, []byte(frame)))
 		assert.Equal(t, http.StatusBadRequest, testkit.ReadEvent[api.SocketError](socket, "error").Status, frame)
 	}

@@ -1,0 +1,33 @@
+package crossfeature_test
+
+import (
+	"net/http"
+	"testing"
+
+	"firnline/dev/testkit"
+)
+
+func TestFullHutBehindOneAddressIsNotRateLimited(t *testing.T) {
+	t.Parallel()
+	const guestCount = 200
+	server := testkit.NewServer(t)
+
+	for range guestCount {
+		guest := server.SignUp()
+		guest.Post("/auth/login", testkit.JSON{"email": guest.Email, "password": wrongPassword}).RequireStatus(http.StatusUnauthorized)
+		guest.Post("/auth/login", testkit.JSON{"email": guest.Email, "password": testkit.Password}).RequireStatus(http.StatusOK)
+		guest.Post("/invitations/redeem", testkit.JSON{"code": "AAAAA-AAAAA"}).RequireStatus(http.StatusUnprocessableEntity)
+	}
+}
+
+func TestWeekOfQueuedWritesIsNotRateLimited(t *testing.T) {
+	t.Parallel()
+	const itemCount = 350
+	lena := testkit.NewServer(t).SignUp()
+	checklistPath := "/outings/" + lena.CreateOuting().ID.String() + "/gear/"
+
+	for range itemCount {
+		item := lena.CreateGearItem()
+		lena.Put(checklistPath+item.ID.String(), testkit.JSON{"quantity": 1, "packed": true}).RequireStatus(http.StatusOK)
+	}
+}
