@@ -1,6 +1,7 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { MapViewProps } from '@/services';
 import { darkTheme, ThemeContext } from '@/theme/themeContext';
@@ -70,6 +71,11 @@ test('sets the access token and turns telemetry off', async () => {
   await act(async () => createMap('pk.test'));
   expect(setAccessToken).toHaveBeenCalledWith('pk.test');
   expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test.each([undefined, ''])('never gives Mapbox a blank token for %p', async (accessToken) => {
+  await act(async () => createMap(accessToken));
+  expect(setAccessToken).toHaveBeenLastCalledWith(expect.stringMatching(/^pk\./));
 });
 
 test('uses the outdoor style in light mode', () => {
@@ -148,6 +154,16 @@ test('wraps the bounds that it reports across the antimeridian', () => {
   expect(onBoundsChange).toHaveBeenCalledWith({ west: 170, south: -20, east: -170, north: -10 });
 });
 
+test('reports the bounds of an idle event that is still marked as a gesture', () => {
+  const onBoundsChange = jest.fn();
+  render(<MapView {...BASE_PROPS} onBoundsChange={onBoundsChange} />);
+  emitMapEvent('mapIdle', {
+    properties: { bounds: { sw: [7, 45], ne: [8, 46] } },
+    gestures: { isGestureActive: true },
+  });
+  expect(onBoundsChange).toHaveBeenCalledWith({ west: 7, south: 45, east: 8, north: 46 });
+});
+
 test('draws pins that need no glyphs over a blank style when there is no token', () => {
   const { View } = createMap(undefined);
   const onBasemapChange = jest.fn();
@@ -182,4 +198,36 @@ test('retries the style on reconnect', () => {
     onlineManager.setOnline(true);
   });
   expect(getProps('MapView').styleURL).toContain('outdoors');
+});
+
+describe('on Android, which reports no loading errors', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+    act(() => onlineManager.setOnline(true));
+  });
+
+  test('replaces a style that times out with the blank one', () => {
+    render(<MapView {...BASE_PROPS} />);
+    act(() => jest.advanceTimersByTime(10_000));
+    expect(getProps('MapView').styleURL).toBeUndefined();
+  });
+
+  test('keeps a style that loads before the timeout', () => {
+    render(<MapView {...BASE_PROPS} />);
+    emitMapEvent('didFinishLoadingStyle');
+    act(() => jest.advanceTimersByTime(10_000));
+    expect(getProps('MapView').styleURL).toContain('outdoors');
+  });
+
+  test('draws pins that need no glyphs while offline', () => {
+    onlineManager.setOnline(false);
+    render(<MapView {...BASE_PROPS} />);
+    expect(screen.queryByTestId('summit-label')).toBeNull();
+  });
 });

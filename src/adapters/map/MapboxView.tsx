@@ -86,8 +86,8 @@ export function MapboxView({
   useEffect(() => onBasemapChange?.(isAvailable), [isAvailable, onBasemapChange]);
 
   // Mapbox does not become idle while tiles keep failing, so this follows the camera as well.
-  function reportBounds({ properties: { bounds }, gestures }: MapState): void {
-    if (gestures.isGestureActive) return;
+  // It ignores `gestures`: on iOS, `isGestureActive` is still true in the idle event after a drag.
+  function reportBounds({ properties: { bounds } }: MapState): void {
     const [west = 0, south = 0] = bounds.sw;
     const [east = 0, north = 0] = bounds.ne;
     onBoundsChange?.(normalizeBounds({ west, south, east, north }));

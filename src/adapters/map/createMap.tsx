@@ -5,9 +5,12 @@ import type { MapService, MapViewProps } from '@/services';
 
 import { MapboxView } from './MapboxView';
 
+/** Mapbox's Android SDK throws when a map is created with a blank token, even for a local style. */
+const PLACEHOLDER_TOKEN = 'pk.unset';
+
 /** Without `accessToken`, the pins are drawn over a blank local style. */
 export function createMap(accessToken: string | undefined): MapService {
-  void setAccessToken(accessToken ?? '').then(() => {
+  void setAccessToken(accessToken || PLACEHOLDER_TOKEN).then(() => {
     // Telemetry would send the user's position to Mapbox.
     setTelemetryEnabled(false);
   });
