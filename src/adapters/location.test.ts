@@ -3,7 +3,7 @@ import * as ExpoLocation from 'expo-location';
 import { location } from './location';
 
 jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
+  Accuracy: { High: 4 },
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn().mockResolvedValue(null),
   getCurrentPositionAsync: jest.fn(),
@@ -23,6 +23,12 @@ test('returns the current position', async () => {
   expect(await location.requestPosition()).toEqual({ status: 'granted', lat: 46.5, lng: 8 });
 });
 
+test('asks for the accuracy that turns on GPS', async () => {
+  await location.requestPosition();
+
+  expect(getCurrentPosition).toHaveBeenCalledWith({ accuracy: ExpoLocation.Accuracy.High });
+});
+
 test('reports a refused permission as denied', async () => {
   requestPermission.mockResolvedValue({ granted: false });
 
@@ -35,11 +41,11 @@ test('reports disabled location services as unavailable', async () => {
   expect(await location.requestPosition()).toEqual({ status: 'unavailable' });
 });
 
-test('reports unavailable after 15 s without a fix', async () => {
+test('reports unavailable after 30 s without a fix', async () => {
   getCurrentPosition.mockReturnValue(new Promise(() => undefined));
 
   const result = location.requestPosition();
-  await jest.advanceTimersByTimeAsync(15_000);
+  await jest.advanceTimersByTimeAsync(30_000);
 
   expect(await result).toEqual({ status: 'unavailable' });
 });

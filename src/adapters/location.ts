@@ -2,8 +2,9 @@ import * as ExpoLocation from 'expo-location';
 
 import type { Location, PositionResult } from '@/services';
 
-const POSITION_TIMEOUT_MS = 15_000;
-const MAX_POSITION_AGE_MS = 60_000;
+const POSITION_TIMEOUT_MS = 30_000;
+/** The emergency card reads the position out to rescuers, so a stale or coarse one is not reused. */
+const LAST_POSITION_LIMITS = { maxAge: 60_000, requiredAccuracy: 50 };
 
 /** Resolves to null after POSITION_TIMEOUT_MS, since expo-location has no timeout of its own. */
 async function readCurrentPosition(): Promise<ExpoLocation.LocationObject | null> {
@@ -14,7 +15,8 @@ async function readCurrentPosition(): Promise<ExpoLocation.LocationObject | null
     }, POSITION_TIMEOUT_MS);
   });
   try {
-    const accuracy = ExpoLocation.Accuracy.Balanced;
+    // Below High, Android uses only Wi-Fi and cell towers, and finds nothing without a signal.
+    const accuracy = ExpoLocation.Accuracy.High;
     return await Promise.race([ExpoLocation.getCurrentPositionAsync({ accuracy }), timeout]);
   } finally {
     clearTimeout(timer);
@@ -28,7 +30,7 @@ async function requestPosition(): Promise<PositionResult> {
       return { status: 'denied' };
     }
     const position =
-      (await ExpoLocation.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+      (await ExpoLocation.getLastKnownPositionAsync(LAST_POSITION_LIMITS)) ??
       (await readCurrentPosition());
     if (position === null) {
       return { status: 'unavailable' };
