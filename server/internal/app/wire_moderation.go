@@ -20,6 +20,7 @@ func (a *App) wireModeration() error {
 		blocksHandler: blocks.NewHandler(blocks.NewService(a.DB)),
 	}
 	a.Feed.OnDelete(moderation.CloseCase)
-	service.OnSuspend(a.Bookings.CancelGuideBookings)
+	service.OnSuspend(a.Outings.WithdrawUser)
+	service.OnSuspend(a.Bookings.CancelUserBookings)
 	return nil
 }

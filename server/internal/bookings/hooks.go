@@ -30,13 +30,18 @@ func LockOpen(tx *gorm.DB, userID uuid.UUID) error {
 		Where("due_at IS NOT NULL AND (guide_id = ? OR client_id = ?)", userID, userID).Order("id").Find(&[]booking{}).Error
 }
 
-// WithdrawUser prepares an account's deletion. It cancels the user's open bookings on either side
-// by the refund rules, and erases the messages that they wrote.
-func (s *Service) WithdrawUser(tx *gorm.DB, userID uuid.UUID) error {
+// CancelUserBookings cancels a user's open bookings on either side by the refund rules.
+func (s *Service) CancelUserBookings(tx *gorm.DB, userID uuid.UUID) error {
 	if err := s.CancelGuideBookings(tx, userID); err != nil {
 		return err
 	}
-	if err := s.cancelMatching(tx, api.BookingCloseReasonClient, "client_id = ?", userID); err != nil {
+	return s.cancelMatching(tx, api.BookingCloseReasonClient, "client_id = ?", userID)
+}
+
+// WithdrawUser prepares an account's deletion. It cancels the user's open bookings, and erases
+// the messages that they wrote.
+func (s *Service) WithdrawUser(tx *gorm.DB, userID uuid.UUID) error {
+	if err := s.CancelUserBookings(tx, userID); err != nil {
 		return err
 	}
 	return tx.Model(&booking{}).Where("client_id = ?", userID).Update("message", "").Error

@@ -45,7 +45,8 @@ func (s *Service) suspendUser(tx *gorm.DB, user account.User) error {
 	}
 	s.realtime.DisconnectUser(tx, user.ID)
 	return s.sendMail(tx, user, "Your account is suspended",
-		"A moderator suspended your Firnline account after reviewing reports. You can't sign in, and your posts and comments are hidden, until the suspension is lifted.")
+		"A moderator suspended your Firnline account after reviewing reports. You can't sign in, and your posts and comments are hidden, until the suspension is lifted. "+
+			"The outings that you planned and your open bookings are cancelled, and you have left the outings that you joined.")
 }
 
 // LiftSuspension succeeds for a user who is not suspended, and returns account.ErrNotFound for an unknown one.

@@ -202,6 +202,16 @@ func TestSuspendedOrganizerIsHiddenAndTakesNoRequests(t *testing.T) {
 	p.join(p.jonas).RequireStatus(http.StatusForbidden)
 }
 
+func TestSuspensionCancelsTheOrganizersFutureOutings(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+
+	p.server.SuspendUser(p.lena)
+
+	assert.Equal(t, api.OutingStatusCancelled, p.getOuting(p.jonas).Status)
+}
+
 func TestWithdrawnUserFreesTheirSeat(t *testing.T) {
 	t.Parallel()
 	p := newParty(t)

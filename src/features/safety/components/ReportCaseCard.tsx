@@ -43,7 +43,7 @@ function getConfirmation(reportCase: ReportCase, action: ReportAction): ConfirmO
       const removal = targetType === 'user' ? '' : ` This ${targetType} is deleted for good.`;
       return {
         title: `Suspend ${user.displayName}?`,
-        message: `They are signed out and hidden from others until you lift the suspension.${removal}`,
+        message: `They are signed out and hidden from others until you lift the suspension. Their planned outings and bookings are cancelled.${removal}`,
         confirmLabel: 'Suspend',
         isDestructive: true,
       };
