@@ -1731,6 +1731,11 @@ components:
       required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Thread' } }
+        olderUnreadCount:
+          {
+            type: integer,
+            description: 'The unread messages of the threads after this page, up to 100. Absent on the last page.'
+          }
         nextCursor: { type: string, nullable: true }
     DirectThreadRequest:
       type: object

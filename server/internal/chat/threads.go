@@ -41,7 +41,13 @@ func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, cursor *str
 		return api.ThreadPage{}, err
 	}
 	items, err := loadThreadDetails(db, userID, page.Rows)
-	return api.ThreadPage{Items: items, NextCursor: api.ToNullable(page.NextCursor)}, err
+	response := api.ThreadPage{Items: items, NextCursor: api.ToNullable(page.NextCursor)}
+	if err != nil || page.NextCursor == nil {
+		return response, err
+	}
+	olderUnreadCount, err := countOlderUnread(db, userID, page.Rows[len(page.Rows)-1])
+	response.OlderUnreadCount = &olderUnreadCount
+	return response, err
 }
 
 // GetThread returns a thread, or a 404 error unless userID is a member.

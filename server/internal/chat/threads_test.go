@@ -46,6 +46,17 @@ func TestThreadsArePagedByLatestMessage(t *testing.T) {
 	assert.Equal(t, &groupMessage, secondPage.Items[0].LastMessage)
 }
 
+func TestPageCountsTheUnreadMessagesOfOlderThreads(t *testing.T) {
+	f := newOutingFixture(t)
+	f.sendText("To the group")
+	f.sendText("To the group again")
+	f.server.Clock.Advance(time.Minute)
+	f.threadID = openDirectThread(f.lena, f.jonas).ID
+	f.sendText("To Jonas")
+
+	assert.Equal(t, new(2), listThreads(f.jonas, "?limit=1").OlderUnreadCount)
+}
+
 func TestOutingThreadHasItsSummitAndParticipants(t *testing.T) {
 	f := newOutingFixture(t)
 

@@ -20,17 +20,17 @@ export const CHAT_KEY = ['chat'];
 type Options<Data> = UndefinedInitialDataOptions<Data, Error, Data, string[]> & {
   queryKey: DataTag<string[], Data, Error>;
 };
-type PagedOptions<Item> = UndefinedInitialDataInfiniteOptions<
-  Page<Item>,
+type PagedOptions<PageData> = UndefinedInitialDataInfiniteOptions<
+  PageData,
   Error,
-  InfiniteData<Page<Item>>,
+  InfiniteData<PageData>,
   string[],
   string | undefined
-> & { queryKey: DataTag<string[], InfiniteData<Page<Item>>, Error> };
+> & { queryKey: DataTag<string[], InfiniteData<PageData>, Error> };
 
-export const threadsQuery: PagedOptions<Thread> = infiniteQueryOptions({
+export const threadsQuery: PagedOptions<Schemas['ThreadPage']> = infiniteQueryOptions({
   queryKey: [...CHAT_KEY, 'threads'],
-  queryFn: ({ pageParam, signal }): Promise<Page<Thread>> =>
+  queryFn: ({ pageParam, signal }): Promise<Schemas['ThreadPage']> =>
     apiClient.get('/threads', { query: { cursor: pageParam }, signal }),
   ...cursorPaging,
   ...keepOffline('always'),
@@ -54,7 +54,7 @@ export function getDirectThreadIdQuery(userId: string): Options<string> {
   });
 }
 
-export function getMessagesQuery(threadId: string): PagedOptions<Message> {
+export function getMessagesQuery(threadId: string): PagedOptions<Page<Message>> {
   return infiniteQueryOptions({
     queryKey: [...CHAT_KEY, 'messages', threadId],
     queryFn: ({ pageParam, signal }): Promise<Page<Message>> =>

@@ -12,10 +12,7 @@ export function storeMessage(queryClient: QueryClient, message: Message, userId:
   const { threadId, sequence } = message;
   const messagesQuery = getMessagesQuery(threadId);
   const threadQuery = getThreadQuery(threadId);
-  const listedThread = queryClient
-    .getQueryData(threadsQuery.queryKey)
-    ?.pages.flatMap((page) => page.items)
-    .find(({ id }) => id === threadId);
+  const listedThread = findListedThread(queryClient, threadId);
   const knownSequences = new Map<QueryKey, number | undefined>([
     // A thread that is not listed yet must be loaded, whatever the sequence.
     [threadsQuery.queryKey, listedThread?.lastSequence ?? -1],
@@ -45,6 +42,16 @@ export function storeRead(
   userId: string,
 ): void {
   updateThread(queryClient, read.threadId, (thread) => applyRead(thread, read, userId));
+  // Only the server can recount `olderUnreadCount`.
+  if (read.userId === userId && !findListedThread(queryClient, read.threadId))
+    void queryClient.invalidateQueries({ queryKey: threadsQuery.queryKey });
+}
+
+function findListedThread(queryClient: QueryClient, threadId: string): Thread | undefined {
+  return queryClient
+    .getQueryData(threadsQuery.queryKey)
+    ?.pages.flatMap((page) => page.items)
+    .find(({ id }) => id === threadId);
 }
 
 function updateThread(

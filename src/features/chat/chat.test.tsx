@@ -36,6 +36,14 @@ test('an incoming message updates the preview and the unread count', async () =>
   expect(await screen.findByRole('button', { name: /2 unread, Message 2/ })).toBeOnTheScreen();
 });
 
+test('the tab badge includes the threads that are not loaded', async () => {
+  await renderChat('gear', {
+    'GET /threads': { items: [createThread()], nextCursor: 'next', olderUnreadCount: 40 },
+  });
+
+  expect(await screen.findByText(String(40 + createThread().unreadCount))).toBeOnTheScreen();
+});
+
 test('a gap in the sequence reloads the history', async () => {
   const { fakeApi } = await renderChat(THREAD_PATH);
   await screen.findByTestId('message');

@@ -1,5 +1,11 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { threadsQuery } from './api';
 import { useThreads } from './useThreads';
 
+/** Counts the unread messages of all threads, loaded or not. */
 export function useUnreadMessageCount(): number {
-  return (useThreads().data ?? []).reduce((total, thread) => total + thread.unreadCount, 0);
+  const olderUnreadCount = useInfiniteQuery(threadsQuery).data?.pages.at(-1)?.olderUnreadCount ?? 0;
+  const threads = useThreads().data ?? [];
+  return threads.reduce((total, thread) => total + thread.unreadCount, olderUnreadCount);
 }
