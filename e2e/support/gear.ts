@@ -27,7 +27,7 @@ export function getRow(page: Page, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name}`) });
 }
 
-export async function pressButton(page: Page, name: string): Promise<void> {
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
 

@@ -19,7 +19,7 @@ test('the deadline is inclusive', () => {
 
 test('a late cancellation warns the client of the loss', () => {
   expect(describeCancellation(paidBooking, ONE_SECOND_LATE)).toBe(
-    'The refund deadline was Thu 15 Jul, 00:00 at the summit, so you will not get CHF 700.00 back.',
+    'The refund deadline was Thu 15 Jul, 00:00 local time, so you will not get CHF 700.00 back.',
   );
 });
 

@@ -14,7 +14,7 @@ export function getRefundDeadline(date: CalendarDate, timeZone: string): string 
 
 function formatDeadline(deadline: string, timeZone: string, now: Date): string {
   const { date, time } = splitInstant(deadline, timeZone);
-  return `${formatWeekdayDate(date, getToday(now))}, ${time} at the summit`;
+  return `${formatWeekdayDate(date, getToday(now))}, ${time} local time`;
 }
 
 /** Words the client's refund terms. */

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useConfirm } from '@/components/ui';
+import { showToast, useConfirm } from '@/components/ui';
 import { useServices } from '@/services';
 
 import {
@@ -28,6 +28,12 @@ export function useBookingActions(booking: Booking): BookingActions {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const { cardEntry } = useServices();
+
+  async function acceptRequest(): Promise<Booking> {
+    const acceptedBooking = await acceptBooking(booking.id);
+    showToast({ message: 'Accepted. The day is in your calendar.' });
+    return acceptedBooking;
+  }
 
   async function payBooking(): Promise<Booking | undefined> {
     if (booking.paymentStatus === 'declined') {
@@ -64,7 +70,7 @@ export function useBookingActions(booking: Booking): BookingActions {
   }
 
   const handlers: Record<BookingAction, () => Promise<Booking | undefined>> = {
-    accept: () => acceptBooking(booking.id),
+    accept: acceptRequest,
     decline: declineAfterConfirmation,
     cancel: cancelAfterConfirmation,
     pay: payBooking,

@@ -42,6 +42,24 @@ test('a rejected applicant applies again with what they sent before', async () =
   });
 });
 
+test('a certificate above the server’s limit is refused before its upload', async () => {
+  const file = {
+    uri: 'file:///scan.pdf',
+    name: 'scan.pdf',
+    mimeType: 'application/pdf',
+    size: 9e6,
+  };
+  await renderApp({
+    path: 'guide-application',
+    services: { files: { pickDocument: async () => file } },
+    routes: { 'GET /me/guide-application': {} },
+  });
+
+  await pressButton(/^Certificate/);
+
+  expect(await screen.findByText('Choose a file of at most 8 MB.')).toBeOnTheScreen();
+});
+
 test('the dashboard shows why a request cannot be accepted', async () => {
   await renderApp({
     path: 'guide-dashboard',

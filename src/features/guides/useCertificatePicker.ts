@@ -7,7 +7,7 @@ import { useServices } from '@/services';
 import { uploadCertificate } from './api';
 
 const MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
-const MAX_SIZE_BYTES = 10_000_000;
+const MAX_SIZE_BYTES = 8 * 2 ** 20;
 
 interface Certificate {
   id: string;
@@ -36,7 +36,7 @@ export function useCertificatePicker(previous: Schemas['Media'] | undefined): Ce
       const file = await files.pickDocument(MIME_TYPES);
       if (!file) return;
       if (file.size > MAX_SIZE_BYTES) {
-        setError('Choose a file of at most 10 MB.');
+        setError('Choose a file of at most 8 MB.');
         return;
       }
       setError(undefined);

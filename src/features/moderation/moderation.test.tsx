@@ -17,6 +17,7 @@ test('a rejection needs a reason', async () => {
     path: 'moderation',
     user: { ...TEST_USER, role: 'moderator' },
     routes: {
+      'GET /moderation/reports': createPage([]),
       'GET /guide-applications': createPage([buildApplication()]),
       'GET /guide-applications/*': buildApplication(),
     },

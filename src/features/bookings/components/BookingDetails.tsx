@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { SummitArtwork } from '@/components/shared';
 import { Button, ListGroup, ListRow } from '@/components/ui';
+import { formatWeekdayDate } from '@/lib/calendarDate';
 import { LEVEL_LABELS } from '@/lib/labels';
 import { formatMoney } from '@/lib/money';
 
@@ -11,14 +13,25 @@ import { PersonAvatar } from './PersonAvatar';
 
 export function BookingDetails({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
+  const { id: summitId, name, difficulty, altitudeM } = booking.summit;
   const user = getOtherUser(booking);
   const role = booking.side === 'client' ? 'Guide' : 'Client';
   return (
     <ListGroup>
       <ListRow
+        title={name}
+        subtitle={formatWeekdayDate(booking.date)}
+        leading={
+          <SummitArtwork id={summitId} difficulty={difficulty} altitudeM={altitudeM} size={40} />
+        }
+        hasChevron
+        onPress={() => navigation.navigate('Summit', { summitId })}
+      />
+      <ListRow
         title={getOtherName(booking)}
         subtitle={user && role === 'Client' ? `${role} · ${LEVEL_LABELS[user.level]}` : role}
         leading={<PersonAvatar user={user} />}
+        onPress={user && ((): void => navigation.navigate('Climber', { userId: user.id }))}
         action={
           user && (
             <Button

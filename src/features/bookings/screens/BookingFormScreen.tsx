@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -10,6 +11,8 @@ import { useServices } from '@/services';
 import { paymentAvailabilityQuery, refreshBookings } from '../api';
 import { BookingForm } from '../components/BookingForm';
 
+const GUIDE_SELECTION_ROUTES = ['Guides', 'Guide', 'BookingForm'];
+
 export function BookingFormScreen({
   navigation,
   route,
@@ -20,6 +23,20 @@ export function BookingFormScreen({
   const guide = useGuide(guideId);
   const availability = useQuery(paymentAvailabilityQuery);
 
+  /** Replaces the screens that chose the guide, so that Back returns to the outing or the map. */
+  function showBooking(bookingId: string): void {
+    navigation.dispatch((state) => {
+      const originIndex = state.routes.findLastIndex(
+        ({ name }) => !GUIDE_SELECTION_ROUTES.includes(name),
+      );
+      const routes = [
+        ...state.routes.slice(0, originIndex + 1),
+        { name: 'Booking', params: { bookingId } },
+      ];
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }
+
   if (guide.data && cardEntry && availability.data?.isAvailable) {
     return (
       <BookingForm
@@ -29,7 +46,7 @@ export function BookingFormScreen({
         onRateChange={() => void guide.refetch()}
         onSent={(booking) => {
           refreshBookings(queryClient, booking);
-          navigation.replace('Booking', { bookingId: booking.id });
+          showBooking(booking.id);
         }}
       />
     );

@@ -32,6 +32,9 @@ import { useBookingActions } from '../useBookingActions';
 import { useBookingEvents } from '../useBookingEvents';
 import { buildTimeline, describeStatus } from '../wording';
 
+/** The endings that leave the client without a guide against their will. */
+const GUIDE_CLOSE_REASONS: Booking['closeReason'][] = ['guide', 'guide_unavailable', 'expired'];
+
 export function BookingScreen({ route }: RootScreenProps<'Booking'>): ReactElement {
   const query = useBooking(route.params.bookingId);
   useBookingEvents();
@@ -64,7 +67,7 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
   const actions = useBookingActions(booking);
   const refreshProps = usePullToRefresh(refetch);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { side, status, summit, outingId } = booking;
+  const { side, status, summit, outingId, closeReason } = booking;
   const { title, message } = describeStatus(booking);
   const isOpen = booking.dueAt !== undefined;
   const awaitsViewersAnswer = side === 'guide' && status === 'requested';
@@ -72,7 +75,7 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
   function renderFooter(): ReactNode {
     if (awaitsViewersAnswer) return <AnswerButtons actions={actions} />;
     if (side === 'guide') return null;
-    if (status === 'declined') {
+    if (GUIDE_CLOSE_REASONS.includes(closeReason)) {
       const preset = { outingId, summitId: summit.id, date: booking.date };
       return (
         <Button
@@ -85,7 +88,11 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
     return (
       status === 'accepted' && (
         <Button
-          label={`Pay ${formatMoney(booking.amountCents, booking.currency)}`}
+          label={
+            booking.paymentStatus === 'declined'
+              ? 'Pay with another card'
+              : `Pay ${formatMoney(booking.amountCents, booking.currency)}`
+          }
           isLoading={actions.pendingAction === 'pay'}
           onPress={() => actions.runAction('pay')}
         />

@@ -13,6 +13,7 @@ import {
   ListGroup,
   ListRow,
   Notice,
+  showToast,
   StackHeader,
   type Tone,
 } from '@/components/ui';
@@ -30,7 +31,10 @@ const STATUS_TONES: Record<Schemas['GuideStatus'], Tone> = {
   rejected: 'danger',
 };
 
-export function GuideReviewScreen({ route }: RootScreenProps<'GuideReview'>): ReactElement {
+export function GuideReviewScreen({
+  navigation,
+  route,
+}: RootScreenProps<'GuideReview'>): ReactElement {
   const { userId } = route.params;
   const queryClient = useQueryClient();
   const query = useApplication(userId);
@@ -46,6 +50,19 @@ export function GuideReviewScreen({ route }: RootScreenProps<'GuideReview'>): Re
       return query.refetch();
     },
   });
+
+  function verifyGuide(): void {
+    review.mutate(
+      { decision: 'verify' },
+      {
+        onSuccess: ({ user }) => {
+          showToast({ message: `${user.displayName} is now a verified guide` });
+          navigation.goBack();
+        },
+        onError: showErrorToast,
+      },
+    );
+  }
 
   function renderFooter(): ReactNode {
     const status = query.data?.status;
@@ -66,11 +83,7 @@ export function GuideReviewScreen({ route }: RootScreenProps<'GuideReview'>): Re
           variant="dangerSecondary"
           onPress={() => setSheet({ decision: 'reject', isOpen: true })}
         />
-        <Button
-          label="Verify"
-          isLoading={review.isPending}
-          onPress={() => review.mutate({ decision: 'verify' }, { onError: showErrorToast })}
-        />
+        <Button label="Verify" isLoading={review.isPending} onPress={verifyGuide} />
       </ButtonRow>
     );
   }

@@ -16,6 +16,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
+import { useOpenReportCount } from '@/features/safety';
 import { useNow } from '@/lib/clock';
 import { createOptions } from '@/lib/labels';
 import { formatRelativeTime } from '@/lib/relativeTime';
@@ -42,18 +43,28 @@ function ModerationTools(): ReactElement {
   const now = useNow();
   const [status, setStatus] = useState<Schemas['GuideStatus']>('pending');
   const query = useApplicationPages(status);
+  const reports = useOpenReportCount();
+
+  function describeReports(): string {
+    if (!reports) return 'Posts, comments and climbers';
+    if (reports.count === 0) return 'Nothing to review';
+    return `${reports.count}${reports.hasMore ? '+' : ''} to review`;
+  }
+
   return (
     <>
       <View style={styles.controls}>
         <ListGroup>
           <ListRow
             title="Reports"
+            subtitle={describeReports()}
             leading={<IconTile icon="flag-outline" tone="danger" />}
             hasChevron
             onPress={() => navigation.navigate('ReportQueue')}
           />
           <ListRow
             title="Summit catalog"
+            subtitle="Add, edit and archive summits"
             leading={<IconTile icon="triangle-outline" tone="accent" />}
             hasChevron
             onPress={() => navigation.navigate('SummitCatalog')}

@@ -14,7 +14,8 @@ export function OwnProfileScreen(): ReactElement {
   const user = useCurrentUser();
   const profileQuery = useClimberProfile(user.id);
   const unreadCount = useUnreadActivityCount();
-  const isGuide = profileQuery.data?.isGuide ?? user.role === 'guide';
+  // A verification updates the role at once. A moderator who guides keeps the moderator role.
+  const isGuide = user.role === 'guide' || profileQuery.data?.isGuide === true;
 
   return (
     <ClimberOverview

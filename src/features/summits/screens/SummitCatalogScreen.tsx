@@ -69,7 +69,7 @@ function SummitCatalog({ navigation }: RootScreenProps<'SummitCatalog'>): ReactE
       <EmptyState
         isInline
         title="The catalog is empty"
-        message="Add summits one by one here, or load a whole spreadsheet on the server with “firnline import-summits”."
+        message="Add summits one by one here. Whoever runs the server can also import a whole spreadsheet."
         actions={<Button label="Add the first summit" icon="add" onPress={addSummit} />}
       />
     );
