@@ -65,3 +65,24 @@ test('my bookings, empty', async ({ capture, device, page, user }) => {
   await page.getByText('No guide booked').waitFor();
   await capture('bookings-empty');
 });
+
+test('my bookings while loading and after a failure', async ({ capture, device, page, user }) => {
+  await device.failRequests('/bookings');
+  const releaseRequests = await device.holdRequests('/bookings');
+  await device.open('/bookings', user);
+  await page.getByRole('tab', { name: 'Past' }).waitFor();
+  await capture('bookings-loading');
+  await releaseRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('bookings-error');
+});
+
+test('booking with no card processor', async ({ capture, device, page, signInSeeded, user }) => {
+  const guide = await signInSeeded(GUIDE_EMAIL);
+  await page.route('**/payments/availability', (route) =>
+    route.fulfill({ json: { isAvailable: false } }),
+  );
+  await device.open(`/guides/${guide.user.id}/book`, user);
+  await page.getByText('Booking by card is not open yet').waitFor();
+  await capture('booking-unavailable');
+});

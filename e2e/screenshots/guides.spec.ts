@@ -66,3 +66,23 @@ test('application and its review', async ({
   await page.getByText('The diploma shows no name.').waitFor();
   await capture('guide-application-rejected');
 });
+
+test('guide dashboard states', async ({ capture, device, page, signInSeeded }) => {
+  const restoreRequests = await device.failRequests('/bookings');
+  const releaseRequests = await device.holdRequests('/bookings');
+  await device.open('/guide-dashboard', await signInSeeded(GUIDE_EMAIL));
+  await page.getByRole('tab', { name: 'Calendar' }).waitFor();
+  await capture('guide-dashboard-loading');
+  await releaseRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('guide-dashboard-error');
+  await restoreRequests();
+  await page.route('**/bookings?*', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByText('No requests waiting').waitFor();
+  await device.goOffline();
+  await page.getByText('answer requests').waitFor();
+  await capture('guide-dashboard-empty-offline');
+});

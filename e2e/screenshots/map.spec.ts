@@ -43,6 +43,15 @@ test('map, search and filters', async ({ device, page, signInSeeded, capture }) 
   await capture('map-list-offline');
 });
 
+test('guide pins', async ({ device, page, user, capture }) => {
+  await device.open('/', user);
+  await page.getByRole('searchbox', SEARCH_BOX).fill('Saas-Fee');
+  const pinsResponse = page.waitForResponse(/guide-pins/);
+  await page.getByRole('button', { name: /^Saas-Fee, Valais/ }).click();
+  await pinsResponse;
+  await capture('map-guides');
+});
+
 test('map while loading and after a failure', async ({ device, page, user, capture }) => {
   await device.failRequests('/map/summits');
   const releaseRequests = await device.holdRequests('/map/summits');

@@ -1,4 +1,5 @@
 import { getData, test } from '../support';
+import { findSummitId } from '../support/guides';
 import { waitForMap } from '../support/map';
 
 test('summit detail', async ({ device, page, signInSeeded, capture }) => {
@@ -43,4 +44,12 @@ test('summit catalog and editor', async ({ device, page, signInSeeded, capture }
   await page.getByText('Another summit is within 200 m').waitFor();
   await waitForMap(page);
   await capture('summit-editor');
+});
+
+test('summit detail that fails', async ({ device, page, user, capture }) => {
+  const summitId = await findSummitId(user, 'Weissmies');
+  await device.failRequests(/^\/summits/);
+  await device.open(`/summits/${summitId}`, user);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('summit-error');
 });

@@ -55,6 +55,8 @@ function resetTextScale(): void {
 
 async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
+  // A map redraws its tiles and pins after a change of color scheme or size.
+  await expect(page.locator('[data-idle=false]').filter({ visible: true })).toHaveCount(0);
   await page.evaluate(async () => {
     await document.fonts.ready;
     await new Promise(requestAnimationFrame);

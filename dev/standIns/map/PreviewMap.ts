@@ -51,6 +51,7 @@ export class PreviewMap {
     }
     if (props.theme !== previous?.theme) {
       this.hasStyle = false;
+      this.container.dataset.idle = 'false';
       map.setStyle(createStyle(props.theme), { diff: false, validate: false });
     } else if (CONTENT_PROPS.some((name) => props[name] !== previous[name])) {
       this.drawContent(map);
@@ -79,6 +80,7 @@ export class PreviewMap {
       onBasemapChange?.(false);
       return undefined;
     }
+    this.container.dataset.idle = 'false';
     map.touchZoomRotate.disableRotation();
     Object.assign(map.getCanvas().style, { position: 'absolute', outline: 'none' });
     map.getCanvasContainer().style.touchAction = isInteractive ? 'none' : 'auto';
