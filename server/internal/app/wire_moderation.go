@@ -2,6 +2,7 @@ package app
 
 import (
 	"firnline/internal/blocks"
+	"firnline/internal/bookings"
 	"firnline/internal/moderation"
 )
 
@@ -20,6 +21,9 @@ func (a *App) wireModeration() error {
 		blocksHandler: blocks.NewHandler(blocks.NewService(a.DB)),
 	}
 	a.Feed.OnDelete(moderation.CloseCase)
+	// The lock order is that of wireDeletion.
+	service.OnSuspend(a.Outings.LockUpcoming)
+	service.OnSuspend(bookings.LockOpen)
 	service.OnSuspend(a.Outings.WithdrawUser)
 	service.OnSuspend(a.Bookings.CancelUserBookings)
 	return nil
