@@ -40,9 +40,9 @@ const (
 )
 
 var (
-	requestsPerIP      = ratelimit.Rule{Name: "reset_request_ip", MaxAttempts: 100, Window: time.Hour}
+	requestsPerIP      = ratelimit.Rule{Name: "reset_request_ip", MaxAttempts: 300, Window: time.Hour}
 	requestsPerEmail   = ratelimit.Rule{Name: "reset_request_email", MaxAttempts: 5, Window: time.Hour}
-	confirmationsPerIP = ratelimit.Rule{Name: "reset_confirm_ip", MaxAttempts: 100, Window: time.Hour}
+	confirmationsPerIP = ratelimit.Rule{Name: "reset_confirm_ip", MaxAttempts: 300, Window: time.Hour}
 
 	errInvalidCode = apperror.InvalidField("code", "This code is wrong or has expired. Check it, or ask for a new one.")
 )
