@@ -1,3 +1,3 @@
-export { refreshGuides, useGuide, useGuidePins } from './api';
+export { refreshGuides, useGuide, useGuidePins, useOwnGuideApplication } from './api';
 export { CertificatePreview } from './components/CertificatePreview';
 export { ProfileDetails } from './components/ProfileDetails';

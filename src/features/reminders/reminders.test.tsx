@@ -1,13 +1,13 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createPage } from '@/testing/fakeApi';
 import { createGearItem } from '@/testing/gearFixtures';
 import { pressControl } from '@/testing/gearScreens';
 import { renderApp } from '@/testing/renderApp';
 
-async function renderGear(item, permission) {
+async function renderGear(item, permission, path = 'gear') {
   const { services } = await renderApp({
-    path: 'gear',
+    path,
     routes: {
       'GET /gear': createPage([item]),
       'PATCH /gear/*': ({ body }) => ({ ...item, ...body }),
@@ -47,4 +47,20 @@ test('clearing the expiry date cancels the reminder', async () => {
   await pressControl('Save');
 
   await waitForSchedule(notifications, []);
+});
+
+test('switching Gear expiry off in Settings cancels the reminder', async () => {
+  const item = createGearItem({ expiresOn: '2099-08-31' });
+  const notifications = await renderGear(item, 'granted', 'settings');
+  await waitForSchedule(notifications, [expect.anything()]);
+
+  await userEvent.press(await screen.findByRole('switch', { name: /^Gear expiry/ }));
+
+  await waitForSchedule(notifications, []);
+});
+
+test('Settings says so when the system blocks notifications', async () => {
+  await renderGear(createGearItem(), 'denied', 'settings');
+
+  expect(await screen.findByText('Notifications are off for Firnline')).toBeOnTheScreen();
 });

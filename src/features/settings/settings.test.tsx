@@ -75,3 +75,14 @@ test('deleting the account erases its data from the phone', async () => {
 
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(TEST_USER.id))).toEqual([]);
 });
+
+test('the guide row shows the status of a sent application', async () => {
+  await renderApp({
+    path: 'settings',
+    routes: { 'GET /me/guide-application': { application: { status: 'pending' } } },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Guide application, In review' }),
+  ).toBeOnTheScreen();
+});

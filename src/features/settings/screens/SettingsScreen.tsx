@@ -10,6 +10,7 @@ import { useWriteCounts } from '@/sync';
 import { spacing } from '@/theme';
 
 import { DisplaySettings } from '../components/DisplaySettings';
+import { GuideApplicationRow } from '../components/GuideApplicationRow';
 import { useSignOut } from '../useSignOut';
 
 export function SettingsScreen(): ReactElement {
@@ -33,7 +34,7 @@ export function SettingsScreen(): ReactElement {
           subtitle={user.homeName ?? 'Not set'}
         />
         <RouteRow route="ChangePassword" icon="key-outline" title="Change password" />
-        <RouteRow route="GuideApplication" icon="hiking" title="Apply as a guide" />
+        <GuideApplicationRow />
       </ListGroup>
 
       <GroupLabel label="Display" />
