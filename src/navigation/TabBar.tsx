@@ -57,7 +57,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 <CountBadge count={badgeCount} tone="danger" />
               </View>
             </View>
-            <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {name}
             </Text>
           </Touchable>
@@ -75,5 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 54, gap: 1 },
+  // At the largest multiplier, "Messages" still fits a fifth of 360 points.
+  label: { fontSize: 11 },
   badge: { position: 'absolute', top: -4, left: 15 },
 }));

@@ -1,25 +1,34 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage, isNotFoundError } from '@/api/errors';
 import { ErrorState, SkeletonList } from '@/components/ui';
 import type { QueryView } from '@/sync';
+import { spacing } from '@/theme';
 
 interface QueryBoundaryProps<Data> {
   query: QueryView<Data>;
   /** The loading state, in the shape of the content. Defaults to a list. */
   skeleton?: ReactNode;
+  /** Set inside a list, sheet or form, which has its own margins and scrolling. */
+  isInline?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's loading, offline and error states. Cached data wins, except after a 404. */
 export function QueryBoundary<Data>({
   query,
-  skeleton = <SkeletonList />,
+  isInline = false,
+  skeleton = <SkeletonList style={!isInline && styles.skeleton} />,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   const { data, error, isPaused, refetch } = query;
   if (data !== undefined && !isNotFoundError(error)) return children(data);
-  if (isPaused) return <ErrorState isOffline onRetry={refetch} />;
-  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+  if (isPaused) return <ErrorState isInline={isInline} isOffline onRetry={refetch} />;
+  if (error) {
+    return <ErrorState isInline={isInline} message={getErrorMessage(error)} onRetry={refetch} />;
+  }
   return skeleton;
 }
+
+const styles = StyleSheet.create({ skeleton: { marginHorizontal: spacing.margin } });

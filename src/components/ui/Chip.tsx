@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
 import { createStyles, radius, sizes, spacing, type ColorName } from '@/theme';
@@ -21,6 +21,8 @@ interface ChipProps {
   /** Raised, for use over the map. */
   isFloating?: boolean;
   disabled?: boolean;
+  /** Applies to a pressable chip's touch target. */
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -33,6 +35,7 @@ export function Chip({
   trailingIcon,
   isFloating = false,
   disabled = false,
+  style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const textColor = isSelected ? 'onAccent' : 'text';
@@ -63,7 +66,7 @@ export function Chip({
         playHaptic('selection');
         onPress();
       }}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       {pill}
     </Touchable>

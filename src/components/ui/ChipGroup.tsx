@@ -9,6 +9,8 @@ import type { SelectOption } from './selectOption';
 
 type ChipGroupProps<Value extends string> = FieldProps & {
   options: readonly SelectOption<Value>[];
+  /** Stretches the chips to this many in a row, so that the last does not wrap alone. */
+  columnCount?: 2 | 3;
 } & (
     | { isMultiple?: false; value: Value | null; onChange: (value: Value) => void }
     | { isMultiple: true; value: readonly Value[]; onChange: (values: Value[]) => void }
@@ -16,7 +18,7 @@ type ChipGroupProps<Value extends string> = FieldProps & {
 
 /** A labelled field of wrapping chips, for one choice or, with `isMultiple`, several. */
 export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): ReactElement {
-  const { label, error, hint, style, options } = props;
+  const { label, error, hint, style, options, columnCount } = props;
 
   function isSelected(value: Value): boolean {
     return props.isMultiple ? props.value.includes(value) : props.value === value;
@@ -40,6 +42,7 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): R
             key={option.value}
             label={option.label}
             icon={option.icon}
+            style={columnCount && [styles.cell, columnCount === 2 ? styles.half : styles.third]}
             role={props.isMultiple ? 'checkbox' : 'radio'}
             isSelected={isSelected(option.value)}
             onPress={() => {
@@ -60,4 +63,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
+  cell: { flexGrow: 1 },
+  half: { minWidth: '45%' },
+  third: { minWidth: '29%' },
 });

@@ -1,5 +1,5 @@
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, BackHandler, Platform, ScrollView, View } from 'react-native';
 
 import { createStyles, radius, spacing } from '@/theme';
@@ -19,9 +19,13 @@ interface DialogProps {
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  const headingRef = useRef<View>(null);
+
+  /** Moves the screen reader's focus off the covered control. A browser has no such call. */
+  function focusHeading(): void {
+    if (Platform.OS === 'web' || !headingRef.current) return;
+    AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+  }
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -45,9 +49,11 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
           style={styles.dialog}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text variant="section" role="heading" align="center">
-              {title}
-            </Text>
+            <View ref={headingRef} accessible role="heading" onLayout={focusHeading}>
+              <Text variant="section" align="center">
+                {title}
+              </Text>
+            </View>
             {message ? (
               <Text color="textSecondary" align="center">
                 {message}

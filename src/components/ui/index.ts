@@ -53,3 +53,4 @@ export { dismissToast, showToast } from './toast';
 export { useDiscardGuard } from './useDiscardGuard';
 export type { Tone } from './tones';
 export * from './VirtualList';
+export { useIsCompact } from './useIsCompact';

@@ -26,6 +26,7 @@ interface LevelFieldProps {
 export function LevelField({ value, onChange, error }: LevelFieldProps): ReactElement {
   return (
     <ChipGroup
+      columnCount={2}
       label="Level"
       options={LEVEL_OPTIONS}
       value={value ?? null}

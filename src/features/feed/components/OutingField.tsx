@@ -56,7 +56,7 @@ export function OutingField({ value, onSelect, onClear }: OutingFieldProps): Rea
         )}
         onEndReached={pastOutings.fetchNextPage}
         ListEmptyComponent={
-          <QueryBoundary query={pastOutings}>
+          <QueryBoundary isInline query={pastOutings}>
             {() => (
               <EmptyState
                 isInline

@@ -105,7 +105,7 @@ function GearPickerSheetContent({
         keyExtractor={getListRowKey}
         getItemType={getListRowKind}
         ListEmptyComponent={
-          <QueryBoundary query={inventory}>
+          <QueryBoundary isInline query={inventory}>
             {(data) => <NoItemsToPick hasItems={data.items.length > 0} hasQuery={query !== ''} />}
           </QueryBoundary>
         }

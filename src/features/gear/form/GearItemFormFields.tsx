@@ -34,6 +34,7 @@ export function GearItemFormFields({ form }: { form: GearItemForm }): ReactEleme
       <NameField form={form} />
       <ChipGroup
         label="Category"
+        columnCount={3}
         options={createOptions(GEAR_CATEGORY_LABELS)}
         value={category}
         onChange={(value) => {

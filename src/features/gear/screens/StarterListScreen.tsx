@@ -112,6 +112,7 @@ export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>
             </View>
             <ChipGroup
               isMultiple
+              columnCount={3}
               label="Start from the usual gear for"
               options={createOptions(ACTIVITY_TYPE_LABELS)}
               value={activityTypes}

@@ -26,7 +26,7 @@ export function KitPickerSheet({ isOpen, onClose, onPick }: KitPickerSheetProps)
       data={kits.data}
       keyExtractor={getRowId}
       ListEmptyComponent={
-        <QueryBoundary query={kits}>
+        <QueryBoundary isInline query={kits}>
           {() => (
             <EmptyState
               isInline

@@ -61,7 +61,7 @@ export function PlacePickerSheet({
             message="Type a name, such as Chamonix or Zermatt."
           />
         ) : (
-          <QueryBoundary query={search}>
+          <QueryBoundary isInline query={search}>
             {() => (
               <EmptyState
                 isInline

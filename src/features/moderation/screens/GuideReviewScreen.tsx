@@ -94,7 +94,7 @@ export function GuideReviewScreen({
       footer={renderFooter()}
       contentStyle={{ flexGrow: 1 }}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary isInline query={query}>
         {({ user, profile, status, certificate, rejectionReason }) => (
           <>
             <ListGroup>

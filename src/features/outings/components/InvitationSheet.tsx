@@ -31,28 +31,39 @@ export function InvitationSheet({ outing, isOpen, onClose }: InvitationSheetProp
   const share = useMutation({ mutationFn: (text: string) => sharing.shareText(text) });
   const error = toggleCode.error ?? share.error;
 
+  /** Shares the active code, which it first creates if there is none. */
+  function shareInvitation(): void {
+    const shareCode = ({ invitationCode }: Outing): void => {
+      if (invitationCode) share.mutate(formatInvitation(outing, invitationCode));
+    };
+    if (code) shareCode(outing);
+    else toggleCode.mutate(undefined, { onSuccess: shareCode });
+  }
+
   const footer = (
     <>
+      <Button
+        label="Share invitation"
+        icon="share-outline"
+        disabled={!code && !canReachOuting}
+        isLoading={!code && toggleCode.isPending}
+        onPress={shareInvitation}
+      />
       {code && (
         <Button
-          label="Share invitation"
-          icon="share-outline"
-          onPress={() => share.mutate(formatInvitation(outing, code))}
+          label="Revoke code"
+          variant="text"
+          disabled={!canReachOuting}
+          isLoading={toggleCode.isPending}
+          onPress={() => toggleCode.mutate()}
         />
       )}
-      <Button
-        label={code ? 'Revoke code' : 'Create a code'}
-        variant={code ? 'text' : 'primary'}
-        disabled={!canReachOuting}
-        isLoading={toggleCode.isPending}
-        onPress={() => toggleCode.mutate()}
-      />
     </>
   );
   return (
     <Sheet title="Invite partners" isOpen={isOpen} onClose={onClose} footer={footer}>
       <Card style={styles.card}>
-        <Text variant="label">{code ? 'Invitation code' : 'No active code'}</Text>
+        <Text variant="label">{code ? 'Invitation code' : 'Sharing creates a code'}</Text>
         <Text
           variant="figureLarge"
           color={code ? 'text' : 'textSecondary'}

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { PendingBadge } from '@/components/query';
 import { AvatarStack, GradeBadge, SummitArtwork } from '@/components/shared';
-import { Badge, Card, Text, Touchable } from '@/components/ui';
+import { Badge, Card, Text, Touchable, useIsCompact } from '@/components/ui';
 import { formatCount } from '@/lib/text';
 import { createStyles, sizes, spacing } from '@/theme';
 
 import { formatStart, getPhase, isUpcoming } from '../schedule';
 import type { Outing } from '../types';
-import { useIsCompact } from '../useIsCompact';
 import { describeOccupancy, formatOccupancy, formatOrganizer } from '../wording';
 import { PHASE_LABELS, PhaseBadge } from './PhaseBadge';
 

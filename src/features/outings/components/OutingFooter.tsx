@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button, ButtonRow, Text } from '@/components/ui';
+import { Button, ButtonRow, Text, useIsCompact } from '@/components/ui';
 
 import type { OutingPhase } from '../schedule';
 import type { Outing } from '../types';
-import { useIsCompact } from '../useIsCompact';
 import type { OutingActions } from '../useOutingActions';
 
 interface OutingFooterProps {
@@ -56,11 +55,17 @@ function ParticipantButtons({
   const isCompact = useIsCompact();
   const isPlanned = outing.status === 'planned';
   const canComplete = isOrganizer && isPlanned && phase !== 'upcoming';
-  const isChatPrimary = !canComplete && phase !== 'completed';
+  const canInvite = isOrganizer && phase === 'upcoming';
+  const isInvitePrimary = canInvite && outing.participantCount === 1 && outing.maxParticipants > 1;
+  const isChatPrimary = !isInvitePrimary && !canComplete && phase !== 'completed';
   return (
     <ButtonRow>
-      {phase === 'upcoming' && isOrganizer && (
-        <Button label="Invite" variant="secondary" onPress={onInvite} />
+      {canInvite && (
+        <Button
+          label="Invite"
+          variant={isInvitePrimary ? 'primary' : 'secondary'}
+          onPress={onInvite}
+        />
       )}
       {isPlanned && phase !== 'ended' && !isOrganizer && (
         <Button label="Leave" variant="neutral" onPress={actions.leave} />

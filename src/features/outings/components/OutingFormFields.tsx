@@ -127,6 +127,7 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
         render={({ field }) => (
           <ChipGroup
             label="Activity"
+            columnCount={3}
             options={ACTIVITY_TYPE_OPTIONS}
             value={field.value}
             onChange={field.onChange}

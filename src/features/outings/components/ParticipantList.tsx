@@ -3,7 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { UserAvatar } from '@/components/shared';
-import { Button, GroupLabel, IconButton, IconTile, ListGroup, ListRow } from '@/components/ui';
+import {
+  Button,
+  GroupLabel,
+  IconButton,
+  IconTile,
+  ListGroup,
+  ListRow,
+  useIsCompact,
+} from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { LEVEL_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
@@ -11,7 +19,6 @@ import { spacing } from '@/theme';
 
 import type { OutingPhase } from '../schedule';
 import type { Outing, PublicUser } from '../types';
-import { useIsCompact } from '../useIsCompact';
 import type { OutingActions } from '../useOutingActions';
 import { formatOccupancy } from '../wording';
 

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { ApiError } from '@/api/errors';
 import { QueryBoundary, SubmitErrorNotice } from '@/components/query';
@@ -13,7 +12,6 @@ import {
   ListGroup,
   Notice,
   Screen,
-  SkeletonList,
   StackHeader,
   SwitchRow,
   Text,
@@ -24,7 +22,6 @@ import { useSummit } from '@/features/summits';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
 import { isWriteOf, useIsOnline, useQueuedWrites, type QueuedWrite, type QueryView } from '@/sync';
-import { spacing } from '@/theme';
 
 import { OutingFormFields } from '../components/OutingFormFields';
 import {
@@ -92,12 +89,7 @@ function StoredOutingEditor({ outingId, refusedWrite }: StoredOutingEditorProps)
 function LoadingEditor(props: { title: string; query: QueryView<unknown> }): ReactElement {
   return (
     <Screen header={<StackHeader title={props.title} isModal />}>
-      <QueryBoundary
-        query={props.query}
-        skeleton={<SkeletonList leading="none" style={styles.skeleton} />}
-      >
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={props.query}>{() => null}</QueryBoundary>
     </Screen>
   );
 }
@@ -181,5 +173,3 @@ function Editor({ initialValues, outing, refusedWrite }: EditorProps): ReactElem
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { marginHorizontal: spacing.margin } });

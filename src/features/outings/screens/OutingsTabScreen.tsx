@@ -86,7 +86,12 @@ function OrganizedList(): ReactElement {
           isInline
           title="Nothing planned yet"
           message="Pick a summit and a date, then pack for it with a checklist."
-          actions={<PlanButton />}
+          actions={
+            <>
+              <PlanButton />
+              <InvitationButton />
+            </>
+          }
           style={styles.empty}
         />
       }

@@ -88,7 +88,7 @@ export function SummitPickerField({
         onEndReached={search.loadNextPage}
         ListFooterComponent={search.isFetchingNextPage ? <Spinner /> : null}
         ListEmptyComponent={
-          <QueryBoundary query={search}>
+          <QueryBoundary isInline query={search}>
             {() =>
               text.trim() ? (
                 <EmptyState

@@ -115,7 +115,11 @@ function SummitCatalog({ navigation }: RootScreenProps<'SummitCatalog'>): ReactE
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListFooterComponent={search.isFetchingNextPage ? <Spinner /> : null}
-        ListEmptyComponent={<QueryBoundary query={search}>{renderEmptyState}</QueryBoundary>}
+        ListEmptyComponent={
+          <QueryBoundary isInline query={search}>
+            {renderEmptyState}
+          </QueryBoundary>
+        }
       />
     </Screen>
   );

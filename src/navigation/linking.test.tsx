@@ -1,0 +1,26 @@
+import { Linking } from 'react-native';
+
+import { createFakeServices } from '@/testing/fakeServices';
+
+import { createLinkings } from './linking';
+
+const INVITATION_URL = 'firnline://invitation/ABCDE23456';
+
+function launchWithInvitation() {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(INVITATION_URL);
+  return createLinkings(createFakeServices().notifications);
+}
+
+test('a link that launches the app opens after sign-in', async () => {
+  const { signedOut, signedIn } = launchWithInvitation();
+  await signedOut.getInitialURL();
+
+  expect(await signedIn.getInitialURL()).toBe(INVITATION_URL);
+});
+
+test('a link does not open again for the next user who signs in', async () => {
+  const { signedIn } = launchWithInvitation();
+  await signedIn.getInitialURL();
+
+  expect(await signedIn.getInitialURL()).toBeNull();
+});
