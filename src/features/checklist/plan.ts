@@ -18,6 +18,8 @@ export interface PlannedEntry extends Entry {
   warning: GearWarning | null;
   /** Undefined when the item is not in the loaded inventory, or the outing is closed. */
   ownedQuantity: number | undefined;
+  /** True while the inventory item has a catalog weight. */
+  isWeightEstimated: boolean;
   isPending: boolean;
 }
 
@@ -76,6 +78,7 @@ export function buildPlan(sources: PlanSources): ChecklistPlan {
         item,
         warning: getGearWarning(item, warningDates),
         ownedQuantity: liveItem?.quantity,
+        isWeightEstimated: liveItem?.isWeightEstimated ?? false,
         isPending: view.pendingKeys.has(entry.gearItemId),
       };
     });

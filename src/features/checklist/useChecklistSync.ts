@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { usePastOutings, useUpcomingOutings, type Outing } from '@/features/outings';
 import { TEAM_GEAR_QUERY_KEY } from '@/features/teamGear';
+import { useRealtimeEvent } from '@/realtime';
 import { useIsOnline } from '@/sync';
 
 import { CHECKLIST_QUERY_KEY, getChecklistQuery } from './api';
@@ -27,6 +28,12 @@ export function useChecklistSync(): void {
       .slice(0, COPY_SOURCE_COUNT)
       .filter((outing) => outing.pendingWrite !== 'create')
       .map((outing) => ({ ...getChecklistQuery(outing.id), refetchOnWindowFocus: false })),
+  });
+
+  // A closed list shows the server's copies of its items, which the cached ones may predate.
+  useRealtimeEvent('outing_changed', ({ outingId, status }) => {
+    if (status === 'planned') return;
+    void queryClient.invalidateQueries({ queryKey: getChecklistQuery(outingId).queryKey });
   });
 
   useEffect(() => {

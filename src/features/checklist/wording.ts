@@ -1,4 +1,4 @@
-import type { GearWarning } from '@/features/gear';
+import { isAgeUnknown, type GearWarning } from '@/features/gear';
 import { getFirstDay, type Outing } from '@/features/outings';
 import { formatWeekdayDate } from '@/lib/calendarDate';
 import { ACTIVITY_TYPE_LABELS } from '@/lib/labels';
@@ -72,6 +72,7 @@ export function describeEntry(entry: PlannedEntry): string | undefined {
   const remarks = [
     wornQuantity > 0 && (wornQuantity === entry.quantity ? 'Wearing' : `Wearing ${wornQuantity}`),
     describeShortage(entry.quantity, entry.ownedQuantity),
+    !entry.warning && isAgeUnknown(entry.item) && 'Age unknown',
   ].filter(Boolean);
   return remarks.length > 0 ? remarks.join(' · ') : undefined;
 }

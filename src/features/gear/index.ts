@@ -14,7 +14,7 @@ export { GearWarningBadge } from './components/GearWarningBadge';
 export { GEAR_LIMITS } from './limits';
 export type { GearCategory, GearItem, NewGearItem } from './types';
 export { useInventory } from './useInventory';
-export { getGearWarning, type GearWarning } from './warnings';
+export { getGearWarning, isAgeUnknown, type GearWarning } from './warnings';
 export { createGearItemsWrite, createGearItemWrite, gearWrites } from './writes';
 export { GearPickerSheet } from './components/GearPickerSheet';
 export { GearItemSheet } from './form/GearItemSheet';

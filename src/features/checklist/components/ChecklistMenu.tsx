@@ -74,7 +74,7 @@ export function ChecklistMenu({
         hasEntries && { label: 'Share as text', icon: 'share-outline', onPress: shareAsText },
         hasEntries && {
           label: 'Export as a spreadsheet',
-          icon: 'download-outline',
+          icon: 'grid-outline',
           onPress: (): Promise<void> => exportChecklist(plan.outing.summit.name, plan.entries),
         },
         isEditable &&

@@ -53,7 +53,10 @@ export function CopyPreviewSheet({ plan, source, onClose }: CopyPreviewSheetProp
         );
       }}
       ListEmptyComponent={
-        <QueryBoundary<unknown> query={inventory.data && sourcePlan ? sourcePlan : inventory}>
+        <QueryBoundary<unknown>
+          isInline
+          query={inventory.data && sourcePlan ? sourcePlan : inventory}
+        >
           {() => (
             <EmptyState
               isInline

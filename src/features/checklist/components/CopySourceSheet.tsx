@@ -38,7 +38,7 @@ export function CopySourceSheet({
       onEndReached={past.fetchNextPage}
       ListFooterComponent={past.isFetchingNextPage ? <Spinner /> : null}
       ListEmptyComponent={
-        <QueryBoundary query={past}>
+        <QueryBoundary isInline query={past}>
           {() => (
             <EmptyState
               isInline

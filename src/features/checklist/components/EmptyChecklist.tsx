@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, EmptyState } from '@/components/ui';
+import { useKits } from '@/features/kits';
+import { usePastOutings, useUpcomingOutings } from '@/features/outings';
 import { spacing } from '@/theme';
 
 import type { ChecklistPlan } from '../plan';
@@ -15,6 +17,10 @@ interface EmptyChecklistProps {
 }
 
 export function EmptyChecklist({ plan, openSheet }: EmptyChecklistProps): ReactElement {
+  const hasKits = Boolean(useKits().data?.length);
+  const outings = [...(useUpcomingOutings().data ?? []), ...(usePastOutings().data ?? [])];
+  const hasOtherOutings = outings.some(({ id }) => id !== plan.outing.id);
+
   if (plan.isReadOnly) {
     return (
       <EmptyState
@@ -34,19 +40,28 @@ export function EmptyChecklist({ plan, openSheet }: EmptyChecklistProps): ReactE
         actions={
           <>
             <Button
-              label="Add a kit"
-              icon="albums-outline"
-              variant="neutral"
+              label="Start with the essentials"
+              variant="secondary"
               size="medium"
-              onPress={() => openSheet({ name: 'kit' })}
+              onPress={() => openSheet({ name: 'suggestions' })}
             />
-            <Button
-              label="Copy from another outing"
-              icon="copy-outline"
-              variant="neutral"
-              size="medium"
-              onPress={() => openSheet({ name: 'copy' })}
-            />
+            {hasKits && (
+              <Button
+                label="Add a kit"
+                variant="neutral"
+                size="medium"
+                onPress={() => openSheet({ name: 'kit' })}
+              />
+            )}
+            {hasOtherOutings && (
+              <Button
+                label="Copy from another outing"
+
+                variant="neutral"
+                size="medium"
+                onPress={() => openSheet({ name: 'copy' })}
+              />
+            )}
           </>
         }
       />

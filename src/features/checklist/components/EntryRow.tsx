@@ -45,12 +45,22 @@ export const EntryRow = memo(function EntryRow({
   const { formatWeight } = useWeightFormatter();
   const isEntryMarked = useDelayedFlag(entry.isPending);
   const isTickMarked = useDelayedFlag(isTickPending) && !isEntryMarked;
-  const weight = item.weightG === 0 ? 'No weight' : formatWeight(getEntryWeight(entry));
+  const estimateMark = entry.isWeightEstimated ? '~' : '';
+  const weight =
+    item.weightG === 0 ? 'No weight' : estimateMark + formatWeight(getEntryWeight(entry));
   const quantity = formatQuantity(entry.quantity);
   const description = describeEntry(entry);
   const teamRole = describeTeamRole(plan, entry);
   const pendingLabel = (isEntryMarked || isTickMarked) && 'pending';
-  const label = [item.name, quantity, weight, warning?.label, teamRole, description, pendingLabel];
+  const label = [
+    item.name,
+    quantity,
+    weight.replace('~', 'about '),
+    warning?.label,
+    teamRole,
+    description,
+    pendingLabel,
+  ];
 
   const rowProps = {
     title: item.name,

@@ -6,6 +6,8 @@ import type { ColorName } from '@/theme';
 
 import type { ChecklistSummary } from '../useChecklist';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface PackingFiguresProps {
   summary: ChecklistSummary;
   color: ColorName;
@@ -28,7 +30,7 @@ export function PackingFigures({ summary, color }: PackingFiguresProps): ReactEl
       </Text>
       {' packed · '}
       <Text variant="figureSmall" color={color}>
-        {formatWeight(summary.totalWeightG)}
+        {formatWeight(summary.totalWeightG).replaceAll(' ', NO_BREAK_SPACE)}
       </Text>
     </Text>
   );

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconTile, ListGroup, ListRow, Text } from '@/components/ui';
-import { useInventory } from '@/features/gear';
+import { isAgeUnknown, useInventory } from '@/features/gear';
+import { GEAR_CONDITION_LABELS } from '@/lib/labels';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
 
@@ -35,7 +36,7 @@ export function ReplacementCard({
         <ListRow
           key={item.id}
           title={item.name}
-          subtitle={`In good order · ${formatWeight(item.weightG)}`}
+          subtitle={`${isAgeUnknown(item) ? 'Age unknown' : GEAR_CONDITION_LABELS[item.condition]} · ${formatWeight(item.weightG)}`}
           leading={<IconTile icon="swap-horizontal" tone="success" />}
           action={
             <Button

@@ -11,6 +11,7 @@ import {
   Notice,
   Sheet,
   Text,
+  useIsCompact,
 } from '@/components/ui';
 import { GearIcon, getGearType, useInventory } from '@/features/gear';
 import { formatCount } from '@/lib/text';
@@ -47,6 +48,9 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
   const report = useSuggestions(plan);
   const owned = report?.suggestions.filter((suggestion) => suggestion.item) ?? [];
   const unowned = report?.suggestions.filter((suggestion) => !suggestion.item) ?? [];
+  // Accepting in bulk must not invent a sound rope for a user whose only rope has expired.
+  const missing = unowned.filter((suggestion) => !suggestion.isTypeOwned);
+  const exhausted = unowned.filter((suggestion) => suggestion.isTypeOwned);
   const ownedWeightG = owned.reduce(
     (sumG, { item, quantity }) => sumG + (item?.weightG ?? 0) * quantity,
     0,
@@ -101,8 +105,8 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
         label={`Add ${formatCount(owned.length, 'item')} · ${formatWeight(ownedWeightG)}`}
         onPress={() => acceptAll(owned)}
       />
-    ) : unowned.length > 1 ? (
-      <Button label={`I have all ${unowned.length}`} onPress={() => acceptAll(unowned)} />
+    ) : missing.length > 1 ? (
+      <Button label={`I have all ${missing.length}`} onPress={() => acceptAll(missing)} />
     ) : (
       <Button label="Done" variant="neutral" onPress={onClose} />
     );
@@ -115,19 +119,23 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
       subtitle="A starting point: check your route."
       footer={footer}
     >
-      <QueryBoundary query={{ ...inventory, data: report }}>
+      <QueryBoundary isInline query={{ ...inventory, data: report }}>
         {({ satisfiedCount, essentialCount, dismissedSuggestions }) => (
           <View>
             <Notice
               tone={satisfiedCount === essentialCount ? 'success' : 'accent'}
-              icon="checkmark-circle"
+              icon={satisfiedCount === essentialCount ? 'checkmark-circle' : 'list'}
               title={`${satisfiedCount} of ${essentialCount} essentials are covered`}
             />
             <SuggestionGroup label="In your inventory" rows={owned.map(renderOpenRow)} />
             <SuggestionGroup
+              label="None to spare in good order"
+              rows={exhausted.map(renderOpenRow)}
+            />
+            <SuggestionGroup
               label="Not in your inventory"
-              hint="What you say you have joins your gear with a typical weight."
-              rows={unowned.map(renderOpenRow)}
+              hint="“I have it” adds it to your gear, at a typical weight."
+              rows={missing.map(renderOpenRow)}
             />
             <SuggestionGroup
               label="Dismissed for this outing"
@@ -171,6 +179,7 @@ function SuggestionRow({
   children: ReactNode;
 }): ReactElement {
   const { formatWeight } = useWeightFormatter();
+  const isCompact = useIsCompact();
   const { essential, item, quantity, isTypeOwned, coveredQuantity } = suggestion;
   const { name, category, gearType, weightG } = getSuggestedItem(suggestion);
   const reason = isTypeOwned && coveredQuantity === 0 ? 'Yours needs replacing' : essential.reason;
@@ -187,7 +196,7 @@ function SuggestionRow({
           reason
         )
       }
-      leading={<GearIcon gearType={gearType} category={category} />}
+      leading={!isCompact && <GearIcon gearType={gearType} category={category} />}
       action={children}
     />
   );

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary, usePullToRefresh } from '@/components/query';
-import { Card, getRowPosition, GroupLabel, SkeletonList, Text, VirtualList } from '@/components/ui';
+import { Card, getRowPosition, GroupLabel, Text, VirtualList } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import {
   computeLoad,
@@ -14,6 +14,7 @@ import {
   TeamGearAge,
 } from '@/features/teamGear';
 import { useWeightFormatter } from '@/lib/weight';
+import { useIsOnline } from '@/sync';
 import { spacing } from '@/theme';
 
 import { findPartnerName, listTeamEntries, type ChecklistPlan } from '../plan';
@@ -35,7 +36,7 @@ export function TeamView(props: TeamViewProps): ReactElement {
   const query = useQuery(getTeamGearQuery(props.plan.outing));
   if (!hasPartners(props.plan.outing)) return <TeamList {...props} />;
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonList style={styles.skeleton} />}>
+    <QueryBoundary query={query}>
       {() => <TeamList {...props} updatedAt={query.dataUpdatedAt} />}
     </QueryBoundary>
   );
@@ -49,6 +50,7 @@ function TeamList({
 }: TeamViewProps & { updatedAt?: number }): ReactElement {
   const { formatWeight } = useWeightFormatter();
   const user = useCurrentUser();
+  const isOnline = useIsOnline();
   const packing = usePacking(plan.outing);
   const refreshProps = usePullToRefresh(refetch);
   const entries = useMemo(() => listTeamEntries(plan, packing.packedIds), [plan, packing]);
@@ -82,6 +84,11 @@ function TeamList({
       )}
       ListHeaderComponent={
         <View>
+          {!isOnline && updatedAt !== undefined && (
+            <View style={styles.age}>
+              <TeamGearAge updatedAt={updatedAt} />
+            </View>
+          )}
           <WarningBanner plan={plan} openSheet={openSheet} />
           {!plan.isReadOnly && <TeamGaps plan={plan} />}
           <GroupLabel label="Team gear" trailing={formatWeight(sumEntryWeights(entries))} />
@@ -110,7 +117,7 @@ function TeamList({
             />
           ))}
           <View style={styles.footnote}>
-            {updatedAt === undefined ? (
+            {updatedAt === undefined || !isOnline ? (
               <Text variant="secondary" align="center">
                 Partners see your team gear and your totals, never the rest of your list.
               </Text>
@@ -127,6 +134,7 @@ function TeamList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
-  skeleton: { marginHorizontal: spacing.margin },
+
+  age: { paddingBottom: spacing.sm },
   footnote: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
 });

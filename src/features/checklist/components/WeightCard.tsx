@@ -23,6 +23,7 @@ export function WeightCard({ plan, groups, packedCount, onPress }: WeightCardPro
   const styles = useStyles();
   const { formatWeight, formatWeightParts } = useWeightFormatter();
   const { totalG, baseG, wornG, consumableG, unweighedCount } = plan.weights;
+  const estimateCount = plan.entries.filter((entry) => entry.isWeightEstimated).length;
   const total = formatWeightParts(totalG);
   const load = useMemo(
     () => computeLoad(plan.userId, plan.weights.totalG, listTeamEntries(plan, new Set())),
@@ -77,6 +78,11 @@ export function WeightCard({ plan, groups, packedCount, onPress }: WeightCardPro
       {unweighedCount > 0 && (
         <Text variant="secondary" color="summaryWarning">
           {formatCount(unweighedCount, 'item has', 'items have')} no weight yet
+        </Text>
+      )}
+      {estimateCount > 0 && (
+        <Text variant="secondary" color="onSummarySecondary">
+          {formatCount(estimateCount, 'weight is an estimate', 'weights are estimates')}
         </Text>
       )}
       {hasHandOver && <LoadLines load={load} />}

@@ -1,10 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import * as listRowModule from '@/components/ui/ListRow';
 import type { GearItem } from '@/features/gear';
 import { buildPartnerGear, buildStoredEntry, WITH_PARTNER } from '@/testing/checklistFixtures';
 import { createErrorResponse, createPage, type FakeRoutes } from '@/testing/fakeApi';
+import { getLatestWebSocket } from '@/testing/FakeWebSocket';
 import { createGearItem } from '@/testing/gearFixtures';
 import { buildOuting, TEST_CLIMBER } from '@/testing/outingFixtures';
 import { renderApp } from '@/testing/renderApp';
@@ -185,4 +186,64 @@ test('a tick on 500 entries renders one row and rebuilds no plan', async () => {
 
   expect(new Set(renderRow.mock.calls.map(([props]) => props.title))).toEqual(new Set(['Item 0']));
   expect(buildPlan).not.toHaveBeenCalled();
+});
+
+test('“I have all” does not invent a sound rope beside an expired one', async () => {
+  await renderChecklist({ listedItems: [], spareItems: [expiredRope] });
+  await pressButton('Start with the essentials');
+
+  await pressButton(/^I have all/);
+
+  expect(await screen.findByRole('button', { name: '1 suggestion' })).toBeOnTheScreen();
+  expect(screen.getByText('Yours needs replacing')).toBeOnTheScreen();
+});
+
+test('an empty first checklist offers no kit and no copy', async () => {
+  await renderChecklist({ listedItems: [] });
+
+  await screen.findByRole('button', { name: 'Start with the essentials' });
+
+  expect(screen.queryByRole('button', { name: /^(Add a kit|Copy from)/ })).toBeNull();
+});
+
+test('a catalog weight shows as an estimate', async () => {
+  await renderChecklist({ listedItems: [{ ...harness, isWeightEstimated: true }] });
+
+  expect(await findEntry('Harness, about 600 g')).toBeOnTheScreen();
+  expect(screen.getByText('1 weight is an estimate')).toBeOnTheScreen();
+});
+
+test('a partner’s rope without a date says that its age is unknown', async () => {
+  await renderChecklist({
+    outing: buildOuting(WITH_PARTNER),
+    routes: { 'GET /outings/*/team-gear': buildPartnerGear(rope) },
+  });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Team' }));
+
+  expect(await screen.findByText('Age unknown')).toBeOnTheScreen();
+});
+
+test('a completed outing shows the weights that the server copied, not older cached ones', async () => {
+  let outing = buildOuting();
+  let item = harness;
+  await renderChecklist({
+    outing,
+    routes: {
+      'GET /outings/*': () => outing,
+      'GET /outings/*/gear': () => createPage([buildStoredEntry(item)]),
+    },
+  });
+  await findTotal('600 g');
+  outing = { ...outing, status: 'completed' };
+  item = { ...harness, weightG: 320 };
+
+  await act(async () => {
+    getLatestWebSocket().receiveFrame('outing_changed', {
+      outingId: outing.id,
+      status: 'completed',
+    });
+  });
+
+  expect(await findTotal('320 g')).toBeOnTheScreen();
 });

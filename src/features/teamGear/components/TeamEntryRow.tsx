@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge, ListRow, Text, type RowPosition } from '@/components/ui';
-import { GearIcon, GearWarningBadge, type GearWarning } from '@/features/gear';
+import { GearIcon, GearWarningBadge, isAgeUnknown, type GearWarning } from '@/features/gear';
 import { useWeightFormatter } from '@/lib/weight';
 
 import type { TeamEntry } from '../team';
@@ -23,7 +23,15 @@ export function TeamEntryRow({
   onPress,
 }: TeamEntryRowProps): ReactElement {
   const weight = useWeightFormatter().formatWeight(item.weightG * quantity);
-  const label = [item.name, description, packed ? 'packed' : 'not packed', warning?.label, weight];
+  const ageNote = !warning && isAgeUnknown(item) && 'Age unknown';
+  const label = [
+    item.name,
+    description,
+    packed ? 'packed' : 'not packed',
+    warning?.label,
+    ageNote,
+    weight,
+  ];
   return (
     <ListRow
       title={item.name}
@@ -33,6 +41,7 @@ export function TeamEntryRow({
         <>
           <Text variant="secondary">{description}</Text>
           {warning && <GearWarningBadge warning={warning} />}
+          {ageNote && <Badge label={ageNote} tone="neutral" />}
           {packed && <Badge label="Packed" tone="success" icon="checkmark" />}
         </>
       }
