@@ -2,6 +2,6 @@ export { KitList } from './components/KitList';
 export { KitPickerSheet } from './components/KitPickerSheet';
 export { SaveKitSheet } from './components/SaveKitSheet';
 export type { KitSummary } from './kitSummaries';
-export { KIT_LIMITS } from './limits';
+export { getKitLimitError, kitNameSchema } from './limits';
 export { useKits } from './useKits';
 export { createKitWrite } from './writes';

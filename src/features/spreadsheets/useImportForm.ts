@@ -4,10 +4,8 @@ import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
 import { createGearItemsWrite, GEAR_LIMITS, type GearItem } from '@/features/gear';
 import type { GearCsvItem } from '@/features/gear/csv';
-import { createKitWrite, KIT_LIMITS } from '@/features/kits';
-import { createTextSchema } from '@/lib/forms';
+import { createKitWrite, getKitLimitError, kitNameSchema, useKits } from '@/features/kits';
 import { createId } from '@/lib/id';
-import { formatNumber } from '@/lib/numbers';
 import { formatCount } from '@/lib/text';
 import { useWriteQueue } from '@/sync';
 
@@ -15,8 +13,6 @@ import { buildImportPlan, buildImportRows, type ImportRow } from './importPlan';
 
 /** The API's limit for one batch. */
 const BATCH_ITEM_COUNT = 1_000;
-
-const kitNameSchema = createTextSchema(KIT_LIMITS.nameLength, 'Enter a name for the kit.');
 
 export interface ImportForm {
   rows: ImportRow[];
@@ -44,8 +40,11 @@ export function useImportForm(sources: GearCsvItem[], inventory: readonly GearIt
 
   const ownedCount = rows.filter((row) => row.ownedItemId).length;
   const newItemCount = rows.length - (shouldSkipOwned ? ownedCount : 0);
-  const kitEntryCount =
-    kitName === null ? 0 : sources.filter((source) => source.quantity > 0).length;
+  const kitCount = useKits().data?.length ?? 0;
+  const kitEntryCount = sources.filter((source) => source.quantity > 0).length;
+  const limitError =
+    getInventoryLimitError(inventory.length, newItemCount) ??
+    (kitName === null ? undefined : getKitLimitError(kitCount + 1, kitEntryCount));
   const parsedKitName = kitName === null ? undefined : kitNameSchema.safeParse(kitName);
 
   async function queueImport(): Promise<boolean> {
@@ -84,25 +83,17 @@ export function useImportForm(sources: GearCsvItem[], inventory: readonly GearIt
     kitName,
     setKitName,
     kitNameError: parsedKitName?.error?.issues[0]?.message,
-    limitError: isImporting
-      ? undefined
-      : findLimitError(inventory.length, newItemCount, kitEntryCount),
+    limitError: isImporting ? undefined : limitError,
     isImporting,
     queueImport,
   };
 }
 
-function findLimitError(
-  ownedCount: number,
-  newItemCount: number,
-  kitEntryCount: number,
-): string | undefined {
+function getInventoryLimitError(ownedCount: number, newItemCount: number): string | undefined {
   const freeCount = Math.max(GEAR_LIMITS.itemCount - ownedCount, 0);
   if (newItemCount > freeCount) {
     return `Your inventory has room for ${formatCount(freeCount, 'more item')}. Remove some rows from the file.`;
   }
-  if (kitEntryCount > KIT_LIMITS.entryCount) {
-    return `A kit holds up to ${formatNumber(KIT_LIMITS.entryCount)} items. Import this file without one.`;
-  }
+
   return undefined;
 }

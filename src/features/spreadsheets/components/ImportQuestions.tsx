@@ -29,6 +29,7 @@ export function ImportQuestions({ file }: { file: SpreadsheetFile }): ReactEleme
     <>
       {(errorCode === 'weight_unit_required' || hasUnitlessRows || options.weightUnit) && (
         <ChipGroup
+          columnCount={2}
           label="Weights without a unit are in"
           options={UNIT_OPTIONS}
           value={options.weightUnit ?? null}

@@ -6,12 +6,14 @@ import {
   GroupLabel,
   IconTile,
   ListRow,
+  Text,
   VirtualList,
   type RowPosition,
 } from '@/components/ui';
-import { GearIcon } from '@/features/gear';
+import { GearIcon, GearWarningBadge, getGearWarning } from '@/features/gear';
 import type { InvalidRow } from '@/features/gear/csv';
 import { formatDate } from '@/lib/calendarDate';
+import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { formatNumber } from '@/lib/numbers';
 import { useWeightFormatter } from '@/lib/weight';
@@ -70,10 +72,11 @@ export function ImportRowList({ rows, invalidRows, header }: ImportRowListProps)
 function PreviewRow({ row, position }: { row: ImportRow; position: RowPosition }): ReactElement {
   const { formatWeight } = useWeightFormatter();
   const { item, source } = row;
+  const warning = getGearWarning(item, { today: useToday() });
   const details = [
     GEAR_CATEGORY_LABELS[item.category],
     item.quantity > 1 && `${formatWeight(item.weightG)} each`,
-    item.expiresOn && `Expires ${formatDate(item.expiresOn)}`,
+    !warning && item.expiresOn && `Expires ${formatDate(item.expiresOn)}`,
     source.quantity === 0 && 'Not in the total',
   ];
   return (
@@ -82,12 +85,20 @@ function PreviewRow({ row, position }: { row: ImportRow; position: RowPosition }
       leading={<GearIcon gearType={item.gearType} category={item.category} />}
       title={item.name}
       titleSuffix={item.quantity > 1 ? `×${String(item.quantity)}` : undefined}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={
+        <>
+          <Text variant="secondary" style={styles.details}>
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+          {warning && <GearWarningBadge warning={warning} />}
+        </>
+      }
       trailing={formatWeight(item.weightG * item.quantity)}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  details: { flexShrink: 1 },
   list: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
 });

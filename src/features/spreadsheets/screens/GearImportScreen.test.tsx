@@ -52,3 +52,9 @@ test('a large import is sent in batches of 1,000', async () => {
       .map(({ body }) => body.items.length);
   await waitFor(() => expect(getBatchSizes()).toEqual([1_000, 1]));
 });
+
+test('the preview flags an expired item', async () => {
+  await chooseFile('Item,g,Expires\nRope,2400,2020-05-02');
+
+  expect(await screen.findByText('Expired 2 May 2020')).toBeOnTheScreen();
+});
