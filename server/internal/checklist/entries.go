@@ -101,12 +101,10 @@ const updateEntrySQL = `
 		AND NOT entry.is_frozen AND item.id = entry.gear_item_id
 		AND participation.outing_id = entry.outing_id AND participation.user_id = entry.user_id
 		AND participation.status = 'accepted'
-	RETURNING entry.gear_item_id, entry.quantity, packed, worn_quantity, is_team, carrier_id,
-		name, category, weight_g, gear_type, is_consumable, condition, expires_on`
+	RETURNING ` + detailColumns
 
 func applyPatch(db *gorm.DB, key EntryKey, patch api.ChecklistEntryPatch, carrierID *uuid.UUID) (EntryDetail, error) {
-	var detail EntryDetail
-	result := db.Raw(updateEntrySQL, map[string]any{
+	details, err := queryDetails(db, updateEntrySQL, map[string]any{
 		"outingID":     key.OutingID,
 		"userID":       key.UserID,
 		"gearItemID":   key.GearItemID,
@@ -116,14 +114,14 @@ func applyPatch(db *gorm.DB, key EntryKey, patch api.ChecklistEntryPatch, carrie
 		"isTeam":       patch.IsTeam,
 		"hasCarrierID": patch.CarrierID.IsSpecified(),
 		"carrierID":    carrierID,
-	}).Scan(&detail)
-	if result.Error != nil {
-		return EntryDetail{}, fmt.Errorf("update entry: %w", result.Error)
+	})
+	if err != nil {
+		return EntryDetail{}, fmt.Errorf("update entry: %w", err)
 	}
-	if result.RowsAffected == 0 {
+	if len(details) == 0 {
 		return EntryDetail{}, errEntryNotFound
 	}
-	return detail, nil
+	return details[0], nil
 }
 
 // DeleteEntry removes an entry. It succeeds if there is none.

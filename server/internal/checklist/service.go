@@ -48,24 +48,23 @@ func (s *Service) runChangeHooks(outingID, userID uuid.UUID) {
 }
 
 const listSQL = `
-	SELECT entry.gear_item_id, quantity, packed, worn_quantity, is_team, carrier_id,
-		name, category, weight_g, gear_type, is_consumable, condition, expires_on
-	FROM checklist_entry_details entry JOIN participations USING (outing_id, user_id)
-	WHERE outing_id = ? AND user_id = ? AND participations.status = 'accepted'
+	SELECT ` + detailColumns + ` FROM checklist_entry_details entry
+	WHERE outing_id = @outingID AND user_id = @userID
+		AND EXISTS (SELECT FROM participations WHERE outing_id = @outingID AND user_id = @userID AND status = 'accepted')
 	ORDER BY entry.created_at, entry.gear_item_id`
 
 // List returns userID's entries, in one query unless there are none. It returns
 // outings.ErrNotFound unless userID is an accepted participant.
 func (s *Service) List(ctx context.Context, userID, outingID uuid.UUID) ([]EntryDetail, error) {
 	db := s.db.WithContext(ctx)
-	var entries []EntryDetail
-	if err := db.Raw(listSQL, outingID, userID).Find(&entries).Error; err != nil {
+	entries, err := queryDetails(db, listSQL, map[string]any{"outingID": outingID, "userID": userID})
+	if err != nil {
 		return nil, fmt.Errorf("list entries: %w", err)
 	}
 	if len(entries) > 0 {
 		return entries, nil
 	}
-	_, err := findJoinedOuting(db, userID, outingID)
+	_, err = findJoinedOuting(db, userID, outingID)
 	return nil, err
 }
 
