@@ -28,9 +28,10 @@ const (
 )
 
 // detailColumns computes the counts on read, so that a suspension, block or purge never leaves one stale.
+// Without FILTER, PostgreSQL merges each post's likes with all inactive users.
 const detailColumns = `posts.*,
-	(SELECT count(*) FROM post_likes WHERE post_id = posts.id
-		AND NOT EXISTS (SELECT FROM inactive_users WHERE inactive_users.id = post_likes.user_id)) AS like_count,
+	(SELECT count(*) FILTER (WHERE NOT EXISTS (SELECT FROM inactive_users WHERE inactive_users.id = post_likes.user_id))
+		FROM post_likes WHERE post_id = posts.id) AS like_count,
 	(SELECT count(*) FROM comments WHERE post_id = posts.id AND ` + isCommentVisible + `) AS comment_count,
 	EXISTS (SELECT FROM post_likes WHERE post_id = posts.id AND user_id = @viewer) AS is_liked,
 	(SELECT id FROM outings WHERE outings.id = posts.outing_id AND (visibility = 'open' OR EXISTS (

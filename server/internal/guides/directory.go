@@ -126,6 +126,7 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListG
 	if err != nil {
 		return api.GuidePage{}, err
 	}
+	limit := api.GetOrDefault(params.Limit, defaultPageSize)
 	query := queryVisible(db, viewerID)
 	if params.Specialty != nil {
 		query = query.Where("specialties @> to_jsonb(CAST(? AS text))", *params.Specialty)
@@ -133,9 +134,11 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListG
 	if origin.Lat == nil {
 		query = orderByName(query, after)
 	} else {
-		query = orderByDistance(query, origin, after)
+		// The distance index cannot break ties, so the outer query orders the nearest guides by id.
+		nearest := orderByDistance(query, origin, after).Clauses(database.FastStartLimit{RowCount: limit + 1, WithTies: true})
+		query = db.Table("(?) AS nearest", nearest).Select("*").Order("chord_length, user_id")
 	}
-	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(guide listing) listingKey {
+	page, err := paging.FindPageInIndexOrder(query, limit, func(guide listing) listingKey {
 		return listingKey{ChordLength: api.GetOrDefault(guide.ChordLength, 0), SortName: guide.SortName, UserID: guide.UserID}
 	})
 	return api.GuidePage{Items: api.MapSlice(page.Rows, listing.toAPI), NextCursor: api.ToNullable(page.NextCursor)}, err
@@ -152,7 +155,7 @@ func orderByDistance(query *gorm.DB, origin position, after *listingKey) *gorm.D
 	if after != nil {
 		query = query.Where("("+chordLengthSQL+", users.id) > (?, ?)", origin.Lat, origin.Lng, after.ChordLength, after.UserID)
 	}
-	return selectWithDistance(query, origin).Order("chord_length, guide_profiles.user_id")
+	return selectWithDistance(query, origin).Order("chord_length")
 }
 
 // ListPins returns the guides in box that are nearest to its center.

@@ -104,7 +104,7 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListO
 		query = queryOpen(db, viewerID, now).Where(isOutsider, viewerID)
 		query = orderSoonestFirst(query, after)
 	}
-	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(detail Detail) paging.TimeKey {
+	page, err := paging.FindPageInIndexOrder(query, api.GetOrDefault(params.Limit, defaultPageSize), func(detail Detail) paging.TimeKey {
 		return paging.TimeKey{Time: detail.StartAt, ID: detail.ID}
 	})
 	if err != nil {

@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm"
 
 	"firnline/internal/apperror"
+	"firnline/internal/database"
 )
 
 var errInvalidCursor = apperror.New(http.StatusBadRequest, "invalid_cursor", "This list is out of date. Reload it.")
@@ -48,8 +49,18 @@ func DecodeCursor[Key any](cursor *string) (*Key, error) {
 
 // FindPage returns up to limit rows of query, which must be ordered by the key that getKey returns.
 func FindPage[Row, Key any](query *gorm.DB, limit int, getKey func(Row) Key) (Page[Row], error) {
+	return findLimitedPage(query.Limit(limit+1), limit, getKey)
+}
+
+// FindPageInIndexOrder is FindPage for a query whose matches PostgreSQL underestimates. See database.FastStartLimit.
+func FindPageInIndexOrder[Row, Key any](query *gorm.DB, limit int, getKey func(Row) Key) (Page[Row], error) {
+	return findLimitedPage(query.Clauses(database.FastStartLimit{RowCount: limit + 1}), limit, getKey)
+}
+
+// findLimitedPage expects query to return at most limit + 1 rows. The extra one shows that a next page exists.
+func findLimitedPage[Row, Key any](query *gorm.DB, limit int, getKey func(Row) Key) (Page[Row], error) {
 	var rows []Row
-	if err := query.Limit(limit + 1).Find(&rows).Error; err != nil {
+	if err := query.Find(&rows).Error; err != nil {
 		return Page[Row]{}, fmt.Errorf("query page: %w", err)
 	}
 	if len(rows) <= limit {

@@ -11,6 +11,7 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/apperror"
+	"firnline/internal/database"
 	"firnline/internal/geocode"
 )
 
@@ -51,7 +52,7 @@ func (s *Service) ListInViewport(ctx context.Context, params api.ListViewportSum
 			query = query.Where("difficulty IN ?", *params.Difficulty)
 		}
 		var rows []Summit
-		if err := query.Order(highestFirstOrder).Limit(maxViewportSummitCount + 1).Find(&rows).Error; err != nil {
+		if err := query.Order(highestFirstOrder).Clauses(database.FastStartLimit{RowCount: maxViewportSummitCount + 1}).Find(&rows).Error; err != nil {
 			return nil, false, fmt.Errorf("query viewport: %w", err)
 		}
 		summits = append(summits, rows...)
