@@ -1,4 +1,4 @@
-// Renders the PNG files in assets/. Run: npx tsx scripts/generate-icons.ts
+// Renders the PNG files in assets/. Run: npm run icons
 import { chromium } from '@playwright/test';
 
 import { findChromium } from '../e2e/support/chromium';

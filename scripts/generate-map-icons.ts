@@ -1,4 +1,4 @@
-// Renders the PNG files in assets/map/. Run: npx tsx scripts/generate-map-icons.ts
+// Renders the PNG files in assets/map/. Run: npm run icons
 import { chromium } from '@playwright/test';
 
 import { findChromium } from '../e2e/support/chromium';
