@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
   },
   cell: { flexGrow: 1 },
-  half: { minWidth: '45%' },
+  half: { flexBasis: '45%' },
   third: { minWidth: '29%' },
 });

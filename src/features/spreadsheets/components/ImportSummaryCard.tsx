@@ -33,7 +33,7 @@ export function ImportSummaryCard({
         <StatColumn
           isOnSummary
           style={styles.column}
-          label="Rows read"
+          label="Rows"
           value={formatNumber(rows.length)}
         />
         <StatColumn
