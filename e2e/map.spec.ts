@@ -23,6 +23,19 @@ test('opens a summit from its pin', async ({ device, page, user, context }) => {
   await expect(page.getByRole('heading', { name: 'Mount Fuji' })).toBeVisible();
 });
 
+test('opens a guide from their pin', async ({ device, page, user }) => {
+  await device.open('/', user);
+  await searchMap(page, 'Saas-Fee', /^Saas-Fee, Valais/);
+  await expectMapCenter(page, '46.11,7.93');
+
+  await expect(async () => {
+    await page.mouse.click(195, 328);
+    await expect(page.getByRole('heading', { name: 'Ingrid Zurbriggen' })).toBeVisible({
+      timeout: 3000,
+    });
+  }).toPass();
+});
+
 test('opens a loaded summit after an offline restart', async ({ device, page, user }) => {
   await device.open('/', user);
   await page.getByRole('button', { name: /^Dufourspitze/ }).waitFor();

@@ -1,5 +1,6 @@
 import { test } from '../support';
 import { fillApplication, GUIDE_EMAIL, MODERATOR_EMAIL } from '../support/guides';
+import { waitForMap } from '../support/map';
 
 test('guides list and profile', async ({ capture, device, page, signInSeeded }) => {
   const releaseRequests = await device.holdRequests('/guides');
@@ -12,6 +13,7 @@ test('guides list and profile', async ({ capture, device, page, signInSeeded }) 
 
   await page.getByRole('button', { name: /^Ingrid/ }).click();
   await page.getByText('Certified guide').waitFor();
+  await waitForMap(page);
   await capture('guide-profile');
 });
 
