@@ -1,6 +1,13 @@
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  ScrollView,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -15,17 +22,16 @@ interface DialogProps {
   children: ReactNode;
 }
 
+/** Moves the screen reader's focus to the event's view. Its tag, `target`, is documented but not typed. */
+function focusLaidOutView({ nativeEvent }: LayoutChangeEvent): void {
+  if ('target' in nativeEvent && typeof nativeEvent.target === 'number') {
+    AccessibilityInfo.setAccessibilityFocus(nativeEvent.target);
+  }
+}
+
 /** A centered dialog above every screen and sheet, shown while it is mounted. */
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
-
-  const headingRef = useRef<View>(null);
-
-  /** Moves the screen reader's focus off the covered control. A browser has no such call. */
-  function focusHeading(): void {
-    if (Platform.OS === 'web' || !headingRef.current) return;
-    AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
-  }
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -49,7 +55,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
           style={styles.dialog}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <View ref={headingRef} accessible role="heading" onLayout={focusHeading}>
+            <View accessible role="heading" onLayout={focusLaidOutView}>
               <Text variant="section" align="center">
                 {title}
               </Text>
