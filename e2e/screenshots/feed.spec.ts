@@ -5,6 +5,10 @@ test('feed and post', async ({ device, page, signInSeeded, capture }) => {
   await device.open('/feed', await signInSeeded());
   await page.getByText(/^Firm snow all the way/).waitFor();
   await capture('feed');
+  await device.goOffline();
+  await page.getByText(/^Offline/).waitFor();
+  await capture('feed-offline');
+  await device.goOnline();
 
   await page.getByRole('button', { name: 'View photo 1 of 4, Dom' }).click();
   await page.getByRole('button', { name: 'Next photo' }).click();
@@ -102,3 +106,21 @@ isolatedTest('report queue', async ({ device, page, signInSeeded, capture }) => 
   await page.getByRole('button', { name: /^Lift/ }).waitFor();
   await capture('reports-suspended');
 });
+
+for (const [name, path] of [
+  ['moderation', '/moderation'],
+  ['reports', '/moderation/reports'],
+]) {
+  test(`${name} while loading and failed`, async ({ device, page, signInSeeded, capture }) => {
+    const releaseRequests = await device.holdRequests(/^\/moderation\//);
+    await device.open(path, await signInSeeded('moderator@example.com'));
+    await page.getByRole('button', { name: 'Back' }).waitFor();
+    await capture(`${name}-loading`);
+
+    await device.failRequests(/^\/moderation\//);
+    await page.reload();
+    releaseRequests();
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+    await capture(`${name}-error`);
+  });
+}

@@ -16,14 +16,15 @@ import (
 )
 
 var (
-	kindRequested   = newKind("join_requested", api.NotificationCategoryJoinRequests, "{actor} asked to join {subject}")
-	kindLeft        = newKind("participant_left", api.NotificationCategoryOutingChanges, "{actor} left your {subject} outing")
-	kindAccepted    = newKind("join_accepted", api.NotificationCategoryRequestAnswers, "{actor} accepted your request to join {subject}")
-	kindDeclined    = newKind("join_declined", api.NotificationCategoryRequestAnswers, "{actor} declined your request to join {subject}")
-	kindRemoved     = newKind("participant_removed", api.NotificationCategoryOutingChanges, "{actor} removed you from the {subject} outing")
-	kindRescheduled = newKind("outing_rescheduled", api.NotificationCategoryOutingChanges, "{actor} rescheduled the {subject} outing")
-	kindMoved       = newKind("outing_moved", api.NotificationCategoryOutingChanges, "{actor} changed your outing's summit to {subject}")
-	kindCancelled   = newKind("outing_cancelled", api.NotificationCategoryOutingChanges, "{actor} cancelled the {subject} outing")
+	kindRequested           = newKind("join_requested", api.NotificationCategoryJoinRequests, "{actor} asked to join {subject}")
+	kindLeft                = newKind("participant_left", api.NotificationCategoryOutingChanges, "{actor} left your {subject} outing")
+	kindAccepted            = newKind("join_accepted", api.NotificationCategoryRequestAnswers, "{actor} accepted your request to join {subject}")
+	kindDeclined            = newKind("join_declined", api.NotificationCategoryRequestAnswers, "{actor} declined your request to join {subject}")
+	kindRemoved             = newKind("participant_removed", api.NotificationCategoryOutingChanges, "{actor} removed you from the {subject} outing")
+	kindRescheduled         = newKind("outing_rescheduled", api.NotificationCategoryOutingChanges, "{actor} rescheduled the {subject} outing")
+	kindMoved               = newKind("outing_moved", api.NotificationCategoryOutingChanges, "{actor} changed your outing's summit to {subject}")
+	kindMeetingPointChanged = newKind("meeting_point_changed", api.NotificationCategoryOutingChanges, "{actor} changed the meeting point for {subject}")
+	kindCancelled           = newKind("outing_cancelled", api.NotificationCategoryOutingChanges, "{actor} cancelled the {subject} outing")
 )
 
 func newKind(name string, category api.NotificationCategory, template string) notifications.Kind {
@@ -64,17 +65,28 @@ func (n Notifier) HandleParticipationChange(tx *gorm.DB, outing outings.Outing, 
 	}
 }
 
-// HandleUpdate is the outings.UpdateHook that notifies participants and requesters of a new date or summit.
+// HandleUpdate is the outings.UpdateHook that notifies participants and requesters of a new date
+// or summit, and accepted participants of a new meeting point.
 func (n Notifier) HandleUpdate(tx *gorm.DB, previous, current outings.Outing) error {
 	userIDs, err := n.publishChange(tx, current)
-	if err != nil || !outings.IsRescheduled(previous, current) {
+	if err != nil {
 		return err
 	}
-	kind := kindRescheduled
-	if previous.SummitID != current.SummitID {
-		kind = kindMoved
+	organizerID := api.GetOrDefault(current.OrganizerID, uuid.Nil)
+	switch {
+	case previous.SummitID != current.SummitID:
+		return n.notify(tx, kindMoved, current, organizerID, userIDs...)
+	case outings.IsRescheduled(previous, current):
+		return n.notify(tx, kindRescheduled, current, organizerID, userIDs...)
+	case previous.MeetingPoint != current.MeetingPoint:
+		acceptedIDs, err := outings.ListAcceptedUserIDs(tx, current.ID)
+		if err != nil {
+			return err
+		}
+		return n.notify(tx, kindMeetingPointChanged, current, organizerID, acceptedIDs...)
+	default:
+		return nil
 	}
-	return n.notify(tx, kind, current, api.GetOrDefault(current.OrganizerID, uuid.Nil), userIDs...)
 }
 
 // HandleClose is the outings.CloseHook that notifies participants and requesters of a cancellation.

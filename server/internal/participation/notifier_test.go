@@ -73,6 +73,19 @@ func TestReschedulingStatesTheNewTimeInTheSummitsZone(t *testing.T) {
 	assert.Contains(t, messages[0].Body, "Sat 17 Jul 2027, 04:30 local time, until Sun 18 Jul")
 }
 
+func TestNewMeetingPointNotifiesOnlyAcceptedParticipants(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+	requester := p.server.SignUp()
+	p.join(requester).RequireStatus(http.StatusCreated)
+
+	p.lena.Patch(p.path, testkit.JSON{"meetingPoint": "Hut terrace"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Lena changed the meeting point for Mönch"}, getMailSubjects(p.jonas))
+	assert.Empty(t, requester.GetMail())
+}
+
 func TestEditingNotesRefreshesParticipantsWithoutANotification(t *testing.T) {
 	t.Parallel()
 	p := newParty(t)
