@@ -107,17 +107,19 @@ isolatedTest('report queue', async ({ device, page, signInSeeded, capture }) => 
   await capture('reports-suspended');
 });
 
+const MODERATION_PATHS = /^\/(moderation\/|guide-applications)/;
+
 for (const [name, path] of [
   ['moderation', '/moderation'],
   ['reports', '/moderation/reports'],
 ]) {
   test(`${name} while loading and failed`, async ({ device, page, signInSeeded, capture }) => {
-    const releaseRequests = await device.holdRequests(/^\/moderation\//);
+    const releaseRequests = await device.holdRequests(MODERATION_PATHS);
     await device.open(path, await signInSeeded('moderator@example.com'));
     await page.getByRole('button', { name: 'Back' }).waitFor();
     await capture(`${name}-loading`);
 
-    await device.failRequests(/^\/moderation\//);
+    await device.failRequests(MODERATION_PATHS);
     await page.reload();
     releaseRequests();
     await page.getByRole('button', { name: 'Retry' }).waitFor();
