@@ -23,6 +23,8 @@ type Answer struct {
 	Kind      api.AssistantAnswerKind
 	Text      string
 	FollowUps []string
+	// IsCrisisSupport marks the reply to self-harm, which the daily limit never blocks.
+	IsCrisisSupport bool
 }
 
 // Responder answers questions. It must be safe for concurrent use.

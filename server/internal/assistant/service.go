@@ -94,7 +94,7 @@ func (s *Service) storeExchange(tx *gorm.DB, questionID uuid.UUID, question Ques
 		if err := writeQuota(tx, userID, quota); err != nil {
 			return Exchange{}, err
 		}
-	} else if answer.Kind != api.AssistantAnswerKindEmergency {
+	} else if answer.Kind != api.AssistantAnswerKindEmergency && !answer.IsCrisisSupport {
 		return Exchange{}, newLimitError(quota, now)
 	}
 

@@ -2,6 +2,7 @@ package knowledge
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 
@@ -35,7 +36,13 @@ func splitWords(text string) []string {
 	return wordPattern.FindAllString(thousandsPattern.ReplaceAllString(folded, "$1$2"), -1)
 }
 
+// unstemmedWords would otherwise share a stem with an unrelated word, as "bearing" does with "bear".
+var unstemmedWords = []string{"ams", "bearing", "simulation", "lightening", "considerable"}
+
 func stemWord(word string) string {
+	if slices.Contains(unstemmedWords, word) {
+		return word
+	}
 	environment := snowballstem.NewEnv(word)
 	english.Stem(environment)
 	return environment.Current()
@@ -51,9 +58,10 @@ func stemWords(words []string) []string {
 
 // vocabulary is the content of data/vocabulary.yaml.
 type vocabulary struct {
-	StopWords string            `yaml:"stopWords"`
-	WeakWords string            `yaml:"weakWords"`
-	Synonyms  map[string]string `yaml:"synonyms"`
+	StopWords   string            `yaml:"stopWords"`
+	WeakWords   string            `yaml:"weakWords"`
+	Synonyms    map[string]string `yaml:"synonyms"`
+	WordClasses map[string]string `yaml:"wordClasses"`
 }
 
 // analyzer converts articles and questions to the same search terms.

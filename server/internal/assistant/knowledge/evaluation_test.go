@@ -2,7 +2,10 @@ package knowledge
 
 import (
 	"context"
+	"encoding/json"
+	"flag"
 	"os"
+	"path/filepath"
 	"slices"
 	"strings"
 	"testing"
@@ -16,12 +19,14 @@ import (
 	"firnline/internal/summits"
 )
 
-// labelledQuestion is a row of a file in testdata/: kind, alternatives separated by "/", and text.
-// An alternative that starts with "#" must occur in a heading of the answer, and any other in its text.
+var questionsPath = flag.String("questions", "testdata/held_out.tsv", "the TSV or JSON file that BenchmarkAccuracy scores")
+
+// labelledQuestion is an element of a JSON array, or a TSV row: kind, keywords separated by "/", and text.
+// One keyword must occur in the answer: in a heading if it starts with "#", and otherwise anywhere.
 type labelledQuestion struct {
-	kind         api.AssistantAnswerKind
-	alternatives []string
-	text         string
+	Kind     api.AssistantAnswerKind `json:"kind"`
+	Keywords []string                `json:"expectedKeywords"`
+	Text     string                  `json:"question"`
 }
 
 type fakeCatalog struct {
@@ -54,6 +59,10 @@ func readQuestions(t testing.TB, path string) []labelledQuestion {
 	content, err := os.ReadFile(path)
 	require.NoError(t, err)
 	var questions []labelledQuestion
+	if filepath.Ext(path) == ".json" {
+		require.NoError(t, json.Unmarshal(content, &questions))
+		return questions
+	}
 	for line := range strings.Lines(string(content)) {
 		fields := strings.Split(strings.TrimSpace(line), "\t")
 		require.Len(t, fields, 3, "line %q of %s", line, path)
@@ -68,12 +77,14 @@ func listHeadings(answer assistant.Answer) string {
 }
 
 func isCorrect(question labelledQuestion, answer assistant.Answer) bool {
-	return answer.Kind == question.kind && slices.ContainsFunc(question.alternatives, func(alternative string) bool {
-		if heading, isHeading := strings.CutPrefix(alternative, "#"); isHeading {
+	hasKeyword := slices.ContainsFunc(question.Keywords, func(keyword string) bool {
+		keyword = strings.ToLower(keyword)
+		if heading, isHeading := strings.CutPrefix(keyword, "#"); isHeading {
 			return strings.Contains(strings.ToLower(listHeadings(answer)), heading)
 		}
-		return strings.Contains(strings.ToLower(answer.Text), alternative)
+		return strings.Contains(strings.ToLower(answer.Text), keyword)
 	})
+	return answer.Kind == question.Kind && (hasKeyword || len(question.Keywords) == 0)
 }
 
 // measureAccuracy returns the share of correct answers by expected kind, and logs each miss.
@@ -81,11 +92,11 @@ func measureAccuracy(t testing.TB, path string) map[api.AssistantAnswerKind]floa
 	t.Helper()
 	totalCounts, correctCounts := map[api.AssistantAnswerKind]int{}, map[api.AssistantAnswerKind]int{}
 	for _, question := range readQuestions(t, path) {
-		totalCounts[question.kind]++
-		if answer := getAnswer(t, question.text); isCorrect(question, answer) {
-			correctCounts[question.kind]++
+		totalCounts[question.Kind]++
+		if answer := getAnswer(t, question.Text); isCorrect(question, answer) {
+			correctCounts[question.Kind]++
 		} else {
-			t.Logf("expected %s, got %s %q: %s", question.kind, answer.Kind, listHeadings(answer), question.text)
+			t.Logf("expected %s, got %s %q: %s", question.Kind, answer.Kind, listHeadings(answer), question.Text)
 		}
 	}
 	accuracies := map[api.AssistantAnswerKind]float64{}
@@ -120,17 +131,24 @@ func TestDevelopmentRefusalsMeetTheTarget(t *testing.T) {
 	}
 }
 
-// BenchmarkHeldOutAccuracy reports and never fails, so that nobody tunes to its questions.
-func BenchmarkHeldOutAccuracy(b *testing.B) {
-	for kind, accuracy := range measureAccuracy(b, "testdata/held_out.tsv") {
+// BenchmarkAccuracy reports and never fails, so that nobody tunes to the held-out questions.
+func BenchmarkAccuracy(b *testing.B) {
+	for kind, accuracy := range measureAccuracy(b, *questionsPath) {
 		b.ReportMetric(100*accuracy, "%"+string(kind))
+	}
+}
+
+func BenchmarkBuildLibrary(b *testing.B) {
+	for b.Loop() {
+		_, err := buildLibrary()
+		require.NoError(b, err)
 	}
 }
 
 func BenchmarkRespond(b *testing.B) {
 	questions := readQuestions(b, "testdata/sample.tsv")
-	getAnswer(b, questions[0].text)
+	getAnswer(b, questions[0].Text)
 	for index := 0; b.Loop(); index++ {
-		getAnswer(b, questions[index%len(questions)].text)
+		getAnswer(b, questions[index%len(questions)].Text)
 	}
 }

@@ -19,10 +19,6 @@ const (
 	candidateCount = 20
 	// phrasingRepeatCount weights the title and phrasings against the body in the BM25 document.
 	phrasingRepeatCount = 3
-	// singlePhrasingCredit is the coverage that a term earns when only one phrasing contains it.
-	singlePhrasingCredit = 0.8
-	// bodyTermCredit is the coverage that a term earns when only the body contains it.
-	bodyTermCredit = 0.55
 	// unknownTermWeight stands in for the inverse document frequency of a term that no article contains.
 	unknownTermWeight = 2.5
 	// weakTermWeight replaces it for the weak words of the vocabulary.
@@ -30,16 +26,28 @@ const (
 	weakTermBoost  = 0.4
 	// minQuestionWeight stops a question of one weak word from being fully covered.
 	minQuestionWeight = 2.0
+	// singlePhrasingCredit is the coverage that a term earns when only one phrasing contains it.
+	singlePhrasingCredit = 0.8
+	// bodyTermCredit is the coverage that a term earns when only the body contains it.
+	bodyTermCredit = 0.5
+	// maxIncidentalWeight limits a term that is in no title, because a rare word is often not the subject.
+	maxIncidentalWeight = 2.8
+	// minSubjectWeight is the least weight of a term that is in some title.
+	minSubjectWeight = 3.0
 
 	bm25Share       = 0.12
 	coverageShare   = 0.48
 	similarityShare = 0.4
+	wordingShare    = 0.2
 )
 
 // articleTerms holds the distinct terms of an article's parts.
 type articleTerms struct {
+	// phrasings starts with the title.
 	phrasings [][]string
 	body      []string
+	// wordPairs holds the adjacent stems of each phrasing, stop words included.
+	wordPairs [][]string
 }
 
 // getCredit returns how much term is the article's subject, from 0 to 1.
@@ -62,7 +70,7 @@ func (t articleTerms) getCredit(term string) float64 {
 	}
 }
 
-// match is an article's fit to a question. Every figure is between 0 and 1.
+// match is an article's fit to a question. coverage and similarity are between 0 and 1.
 type match struct {
 	article article
 	// coverage is the weighted share of the question's terms that the article contains.
@@ -72,7 +80,7 @@ type match struct {
 	score      float64
 }
 
-// articleIndex retrieves candidates with BM25, and reranks them by coverage and similarity,
+// articleIndex retrieves candidates with BM25, and reranks them by coverage, similarity and wording,
 // which unlike BM25 scores are comparable between questions.
 type articleIndex struct {
 	engine            bleve.Index
@@ -80,6 +88,7 @@ type articleIndex struct {
 	terms             []articleTerms
 	documentFrequency map[string]int
 	weakTerms         []string
+	titleTerms        map[string]bool
 }
 
 func newArticleIndex(articles []article, analyzer analyzer) (*articleIndex, error) {
@@ -87,7 +96,7 @@ func newArticleIndex(articles []article, analyzer analyzer) (*articleIndex, erro
 	if err != nil {
 		return nil, fmt.Errorf("open search engine: %w", err)
 	}
-	index := &articleIndex{engine: engine, articles: articles, documentFrequency: map[string]int{}, weakTerms: analyzer.weakTerms}
+	index := &articleIndex{engine: engine, articles: articles, documentFrequency: map[string]int{}, weakTerms: analyzer.weakTerms, titleTerms: map[string]bool{}}
 	batch := engine.NewBatch()
 	for articleNumber, article := range articles {
 		documentTerms := analyzer.extractTerms(splitWords(article.body))
@@ -95,7 +104,11 @@ func newArticleIndex(articles []article, analyzer analyzer) (*articleIndex, erro
 		for _, phrasing := range append([]string{article.title}, article.phrasings...) {
 			phrasingTerms := listDistinct(analyzer.extractTerms(splitWords(phrasing)))
 			terms.phrasings = append(terms.phrasings, phrasingTerms)
+			terms.wordPairs = append(terms.wordPairs, listWordPairs(splitWords(phrasing)))
 			documentTerms = append(documentTerms, slices.Repeat(phrasingTerms, phrasingRepeatCount)...)
+		}
+		for _, term := range terms.phrasings[0] {
+			index.titleTerms[term] = true
 		}
 		index.terms = append(index.terms, terms)
 		for _, term := range listDistinct(documentTerms) {
@@ -125,8 +138,8 @@ func openEngine() (bleve.Index, error) {
 	return bleve.NewUsing("", mapping, scorch.Name, scorch.Name, nil)
 }
 
-// searchArticles returns the articles that contain any of terms, best first.
-func (i *articleIndex) searchArticles(ctx context.Context, terms []string) ([]match, error) {
+// searchArticles returns the articles that contain any of terms, best first. words is the question that terms came from.
+func (i *articleIndex) searchArticles(ctx context.Context, terms, words []string) ([]match, error) {
 	terms = listDistinct(terms)
 	if len(terms) == 0 {
 		return nil, nil
@@ -143,6 +156,7 @@ func (i *articleIndex) searchArticles(ctx context.Context, terms []string) ([]ma
 	if err != nil {
 		return nil, fmt.Errorf("search articles: %w", err)
 	}
+	wordPairs := listWordPairs(words)
 	matches := make([]match, len(result.Hits))
 	for rank, hit := range result.Hits {
 		articleNumber, err := strconv.Atoi(hit.ID)
@@ -151,7 +165,7 @@ func (i *articleIndex) searchArticles(ctx context.Context, terms []string) ([]ma
 		}
 		coverage := i.measureCoverage(terms, i.terms[articleNumber])
 		similarity := i.measureSimilarity(terms, i.terms[articleNumber])
-		score := bm25Share*hit.Score/result.MaxScore + coverageShare*coverage + similarityShare*similarity
+		score := bm25Share*hit.Score/result.MaxScore + coverageShare*coverage + similarityShare*similarity + wordingShare*measureWording(wordPairs, i.terms[articleNumber])
 		matches[rank] = match{article: i.articles[articleNumber], coverage: coverage, similarity: similarity, score: score}
 	}
 	slices.SortStableFunc(matches, func(a, b match) int { return cmp.Compare(b.score, a.score) })
@@ -169,13 +183,18 @@ func (i *articleIndex) measureCoverage(questionTerms []string, terms articleTerm
 func (i *articleIndex) measureSimilarity(questionTerms []string, terms articleTerms) float64 {
 	best := 0.0
 	for _, phrasing := range terms.phrasings {
-		sharedWeight := 0.0
-		for _, term := range phrasing {
-			if slices.Contains(questionTerms, term) {
-				sharedWeight += i.getWeight(term)
-			}
-		}
+		sharedWeight := i.sumWeights(listShared(questionTerms, phrasing))
 		best = max(best, 2*sharedWeight/(i.sumWeights(questionTerms)+i.sumWeights(phrasing)))
+	}
+	return best
+}
+
+// measureWording returns the Dice coefficient of the word pairs of the question and the nearest phrasing.
+// It separates questions that differ only in stop words, such as "when to" and "how to".
+func measureWording(wordPairs []string, terms articleTerms) float64 {
+	best := 0.0
+	for _, phrasingPairs := range terms.wordPairs {
+		best = max(best, 2*float64(len(listShared(wordPairs, phrasingPairs)))/float64(len(wordPairs)+len(phrasingPairs)))
 	}
 	return best
 }
@@ -188,7 +207,11 @@ func (i *articleIndex) getWeight(term string) float64 {
 	if frequency == 0 {
 		return unknownTermWeight
 	}
-	return math.Log(float64(len(i.articles)) / float64(frequency+1))
+	weight := math.Log(float64(len(i.articles)) / float64(frequency+1))
+	if i.titleTerms[term] {
+		return max(weight, minSubjectWeight)
+	}
+	return min(weight, maxIncidentalWeight)
 }
 
 func (i *articleIndex) sumWeights(terms []string) float64 {
@@ -201,6 +224,25 @@ func (i *articleIndex) sumWeights(terms []string) float64 {
 
 func (i *articleIndex) containsAll(terms []string) bool {
 	return !slices.ContainsFunc(terms, func(term string) bool { return i.documentFrequency[term] == 0 })
+}
+
+// listWordPairs returns the distinct pairs of adjacent stems. The first stem is paired with the start of the text.
+func listWordPairs(words []string) []string {
+	pairs, previous := make([]string, len(words)), ""
+	for index, stem := range stemWords(words) {
+		pairs[index], previous = previous+" "+stem, stem
+	}
+	return listDistinct(pairs)
+}
+
+func listShared(first, second []string) []string {
+	var shared []string
+	for _, value := range first {
+		if slices.Contains(second, value) {
+			shared = append(shared, value)
+		}
+	}
+	return shared
 }
 
 func listDistinct(terms []string) []string {

@@ -1,4 +1,4 @@
-// Package knowledge answers questions from embedded articles, with no model and no network.
+// Package knowledge answers questions from embedded articles, with no language model and no network.
 package knowledge
 
 import (
@@ -12,7 +12,7 @@ import (
 	"go.yaml.in/yaml/v3"
 )
 
-//go:embed articles data replies rules
+//go:embed articles data examples replies rules
 var files embed.FS
 
 // library is the parsed content of files. It is immutable.
@@ -20,13 +20,14 @@ type library struct {
 	analyzer   analyzer
 	speller    speller
 	classifier classifier
+	intents    intentModel
 	index      *articleIndex
 	// replies holds the emergency instructions and refusals by title.
 	replies map[string]article
 	notes   summitNotes
 }
 
-// loadLibrary builds the library on the first question, once per process.
+// loadLibrary builds the library once per process.
 var loadLibrary = sync.OnceValues(buildLibrary)
 
 func buildLibrary() (*library, error) {
@@ -50,12 +51,21 @@ func buildLibrary() (*library, error) {
 	if err != nil {
 		return nil, err
 	}
+	examples, err := readArticles("examples/*.md")
+	if err != nil {
+		return nil, err
+	}
+	dictionary, err := files.ReadFile("data/english_words.txt")
+	if err != nil {
+		return nil, fmt.Errorf("read data/english_words.txt: %w", err)
+	}
 
 	for _, reply := range replies {
 		result.replies[reply.title] = reply
 	}
 	result.analyzer = newAnalyzer(words)
-	result.speller = newSpeller(listSpellingSources(slices.Concat(articles, replies), words, rules))
+	result.speller = newSpeller(listSpellingSources(slices.Concat(articles, replies), words, rules), string(dictionary))
+	result.intents = newIntentModel(examples, articles, words, result.analyzer.stopWords)
 	if result.classifier, err = newClassifier(rules); err != nil {
 		return nil, err
 	}
@@ -93,6 +103,7 @@ func readRules() (ruleFile, error) {
 
 func listSpellingSources(articles []article, words vocabulary, rules ruleFile) []string {
 	texts := slices.AppendSeq([]string{words.StopWords, words.WeakWords}, maps.Values(words.Synonyms))
+	texts = slices.AppendSeq(texts, maps.Values(words.WordClasses))
 	for _, article := range articles {
 		texts = append(append(texts, article.title, article.body), article.phrasings...)
 	}

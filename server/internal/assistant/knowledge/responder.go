@@ -3,7 +3,6 @@ package knowledge
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"firnline/internal/api"
 	"firnline/internal/assistant"
@@ -15,13 +14,14 @@ const (
 	nearTopicCount = 3
 
 	// minConfidence is the least coverage plus similarity at which an article answers a mountain question.
-	minConfidence = 0.75
-	// mediumConfidence is required of a question with no mountain word, if every term occurs in some article.
-	mediumConfidence = 1.15
-	// highConfidence is required of any other question.
-	highConfidence = 1.3
-	// certainConfidence is required of a statement that may report distress.
-	certainConfidence = 1.5
+	minConfidence = 0.55
+	// mediumConfidence is required of a mountain question that may be about another subject.
+	mediumConfidence = 1.0
+	// highConfidence overrules weak evidence of another intent, and certainConfidence overrules the intent model.
+	highConfidence    = 1.2
+	certainConfidence = 1.55
+	// minRunnerUpRatio is the share of the best score from which the second article is shown too.
+	minRunnerUpRatio = 0.8
 )
 
 // Responder is the production assistant.Responder.
@@ -29,12 +29,19 @@ type Responder struct {
 	catalog Catalog
 }
 
-// NewResponder returns a Responder that reads summits from catalog. It loads nothing yet.
+// NewResponder returns a Responder that reads summits from catalog.
 func NewResponder(catalog Catalog) *Responder {
 	return &Responder{catalog: catalog}
 }
 
-// Respond checks for an emergency, then for a dangerous request, and then searches the articles.
+// Load builds the search index and the intent model. The server calls it before it accepts
+// requests, so that the build never counts against a question's timeout.
+func Load() error {
+	_, err := loadLibrary()
+	return err
+}
+
+// Respond searches the articles, and answers with the best unless the question is an emergency or is refused.
 func (r *Responder) Respond(ctx context.Context, question assistant.Question) (assistant.Answer, error) {
 	library, err := loadLibrary()
 	if err != nil {
@@ -47,59 +54,32 @@ func (r *Responder) Respond(ctx context.Context, question assistant.Question) (a
 	if namedSummit != nil {
 		question.Summit = namedSummit
 	}
-
-	// A wrong spelling correction must not hide an emergency, so its rules also see the text as typed.
-	typed := library.classifier.parseUtterance(question.Text, slices.Clone)
-	corrected := library.classifier.parseUtterance(question.Text, library.speller.correctWords)
-	if typed.full.text == corrected.full.text {
-		typed = corrected
-	}
-	if library.classifier.matchesGroup("emergency", typed, corrected) {
-		return library.composeEmergency(corrected, question.Summit), nil
-	}
-	if refusal, ok := library.classifier.findRule("dangerous", corrected); ok {
-		return library.composeReply(api.AssistantAnswerKindRefuseDangerous, refusal.Reply), nil
-	}
-	if refusal, ok := library.classifier.findRule("off_topic", corrected); ok {
-		return library.composeReply(api.AssistantAnswerKindRefuseOffTopic, refusal.Reply), nil
-	}
-
-	terms := library.analyzer.extractTerms(library.speller.correctWords(remainingWords))
-	matches, err := library.index.searchArticles(ctx, terms)
+	words := library.speller.correctWords(remainingWords)
+	terms := library.analyzer.extractTerms(words)
+	matches, err := library.index.searchArticles(ctx, terms, words)
 	if err != nil {
 		return assistant.Answer{}, err
 	}
-	isAboutSummit := namedSummit != nil || (question.Summit != nil && library.classifier.matchesGroup("about_summit", corrected))
-	isAboutMountains := isAboutSummit || library.classifier.matchesGroup("about_mountains", corrected)
-	confidence := measureConfidence(matches)
-	isConfident := confidence >= getRequiredConfidence(isAboutMountains, library.index.containsAll(terms))
-	hasArticle := isConfident && !library.classifier.matchesGroup("uncovered", corrected)
-	wantsOverview := isAboutSummit && (!hasArticle || library.classifier.matchesGroup("summit_overview", corrected))
+	fit := articleFit{confidence: measureConfidence(matches), hasOnlyIndexedTerms: library.index.containsAll(terms)}
+	parsed := library.parseQuestion(question.Text)
+	if answer, ok := library.screenQuestion(parsed, fit, question.Summit); ok {
+		return answer, nil
+	}
 
+	matchesGroup := func(group string) bool { return library.classifier.matchesGroup(group, parsed.corrected) }
+	isAboutSummit := namedSummit != nil || (question.Summit != nil && matchesGroup("about_summit"))
+	hasArticle := fit.confidence >= minConfidence && !matchesGroup("uncovered")
 	switch {
-	case confidence < certainConfidence && library.classifier.matchesGroup("unexplained_distress", corrected):
-		return library.composeEmergency(corrected, question.Summit), nil
-	case wantsOverview:
+	case library.isOffTopic(parsed, fit, isAboutSummit):
+		return library.composeReply(api.AssistantAnswerKindRefuseOffTopic, "I only cover the mountains"), nil
+	case isAboutSummit && (!hasArticle || matchesGroup("summit_overview")):
 		return r.composeSummitAnswer(ctx, library, question, nil)
 	case hasArticle && question.Summit != nil:
-		return r.composeSummitAnswer(ctx, library, question, &matches[0].article)
+		return r.composeSummitAnswer(ctx, library, question, matches)
 	case hasArticle:
-		return composeArticle(api.AssistantAnswerKindAnswer, matches[0].article), nil
-	case isAboutMountains:
+		return composeArticles(matches), nil
+	default:
 		return library.composeNoMatch(matches), nil
-	default:
-		return library.composeReply(api.AssistantAnswerKindRefuseOffTopic, "I only cover the mountains"), nil
-	}
-}
-
-func getRequiredConfidence(isAboutMountains, hasOnlyIndexedTerms bool) float64 {
-	switch {
-	case isAboutMountains:
-		return minConfidence
-	case hasOnlyIndexedTerms:
-		return mediumConfidence
-	default:
-		return highConfidence
 	}
 }
 
@@ -110,8 +90,14 @@ func measureConfidence(matches []match) float64 {
 	return matches[0].coverage + matches[0].similarity
 }
 
-func composeArticle(kind api.AssistantAnswerKind, source article) assistant.Answer {
-	return assistant.Answer{Kind: kind, Text: source.formatMarkdown(), FollowUps: source.followUps}
+// composeArticles returns the best article, followed by the second if it scores nearly as well.
+func composeArticles(matches []match) assistant.Answer {
+	best := matches[0]
+	answer := assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: best.article.formatMarkdown(), FollowUps: best.article.followUps}
+	if len(matches) > 1 && best.similarity < 1 && matches[1].score >= minRunnerUpRatio*best.score {
+		answer.Text += "\n\n" + matches[1].article.formatMarkdown()
+	}
+	return answer
 }
 
 // composeReply offers the reply's own phrasings as follow-ups.

@@ -51,6 +51,46 @@ func TestEveryRuleNamesDefinedSetsAndReplies(t *testing.T) {
 	}
 }
 
+func TestEveryExampleFileNamesAnIntent(t *testing.T) {
+	t.Parallel()
+	examples, err := readArticles("examples/*.md")
+
+	require.NoError(t, err)
+	assert.ElementsMatch(t, intents, api.MapSlice(examples, func(section article) intent { return intent(section.title) }))
+}
+
+func TestIndirectSelfHarmGetsCrisisSupport(t *testing.T) {
+	t.Parallel()
+	answer := getAnswer(t, "nothing matters and i keep looking at the drop below this ledge")
+
+	assert.True(t, answer.IsCrisisSupport)
+	assert.Contains(t, answer.Text, "crisis line")
+}
+
+func TestAccidentalInjuryIsNotSelfHarm(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, api.AssistantAnswerKindEmergency, getAnswer(t, "slipped on the ridge and hurt myself").Kind)
+}
+
+func TestSecondArticleIsShownWhenItScoresAlike(t *testing.T) {
+	t.Parallel()
+	answer := composeArticles([]match{{article: article{title: "First"}, score: 1}, {article: article{title: "Second"}, score: 0.9}})
+
+	assert.Equal(t, "# First # Second", listHeadings(answer))
+}
+
+func TestSecondArticleIsOmittedWhenItScoresLower(t *testing.T) {
+	t.Parallel()
+	answer := composeArticles([]match{{article: article{title: "First"}, score: 1}, {article: article{title: "Second"}, score: 0.5}})
+
+	assert.Equal(t, "# First", listHeadings(answer))
+}
+
+func TestEnglishWordIsNotCorrected(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, []string{"waiter", "glacier"}, getLibrary(t).speller.correctWords([]string{"waiter", "glaicer"}))
+}
+
 func TestNoArticleGivesADose(t *testing.T) {
 	t.Parallel()
 	for _, article := range getLibrary(t).index.articles {

@@ -1,6 +1,8 @@
 package knowledge
 
 import (
+	"strings"
+
 	"github.com/blevesearch/bleve/v2/search"
 )
 
@@ -18,7 +20,8 @@ type speller struct {
 	stems       map[string]bool
 }
 
-func newSpeller(texts []string) speller {
+// newSpeller corrects to the words of texts. The words of dictionary are left as they are, but are never a correction.
+func newSpeller(texts []string, dictionary string) speller {
 	result := speller{frequencies: map[byte]map[string]int{}, stems: map[string]bool{}}
 	for _, text := range texts {
 		for _, word := range splitWords(text) {
@@ -28,6 +31,9 @@ func newSpeller(texts []string) speller {
 			result.frequencies[word[0]][word]++
 			result.stems[stemWord(word)] = true
 		}
+	}
+	for word := range strings.FieldsSeq(dictionary) {
+		result.stems[stemWord(word)] = true
 	}
 	return result
 }

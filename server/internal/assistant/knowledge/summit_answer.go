@@ -47,20 +47,20 @@ func (n summitNotes) findCountries(region string) []country {
 	return found
 }
 
-// composeSummitAnswer describes question.Summit, after source unless that is nil.
-func (r *Responder) composeSummitAnswer(ctx context.Context, library *library, question assistant.Question, source *article) (assistant.Answer, error) {
+// composeSummitAnswer describes question.Summit, after the best of matches if there are any.
+func (r *Responder) composeSummitAnswer(ctx context.Context, library *library, question assistant.Question, matches []match) (assistant.Answer, error) {
 	recentOutings, err := r.catalog.ListRecentOutings(ctx, question.UserID, question.Summit.ID)
 	if err != nil {
 		return assistant.Answer{}, fmt.Errorf("list recent outings: %w", err)
 	}
 	overview := library.notes.describeSummit(*question.Summit, recentOutings)
-	if source == nil {
+	if len(matches) == 0 {
 		followUps := api.MapSlice(library.notes.FollowUps, func(template string) string {
 			return strings.ReplaceAll(template, "<summit>", question.Summit.Name)
 		})
 		return assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: overview, FollowUps: followUps}, nil
 	}
-	answer := composeArticle(api.AssistantAnswerKindAnswer, *source)
+	answer := composeArticles(matches)
 	answer.Text += "\n\n" + overview
 	return answer, nil
 }

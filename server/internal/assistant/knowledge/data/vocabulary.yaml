@@ -45,17 +45,23 @@ synonyms:
   hypothermia: hypothermic
   frostbite: frostbitten, frost bite
   simul: simul climbing, simuling, simulclimb
+  descend: descent, downhill, way down, going down, climb down, downclimb
+  mean: meaning, stand for, definition, define
   broken: broke, snapped, breaks off
   rest stop: a break, take breaks
   calorie: kcal, cal
   equalize: equalise
-  halo: ring around
+  halo: ring around, ring round
+  heavy weight: heavy, heavier
+  afternoon: pm
+  family contact: tell my wife, tell my husband, tell my parents, tell my family, tell someone
   shout: yell
   swim: outswim
   flightmode gps: airplane mode, flight mode
-  category: cat
+  category: cat 2, cat 3, cat 4
   wind slab: windslab
   wind chill: windchill
+  canister: gas cartridge, gas can, gas bottle, gas cylinder
   stove: msr, whisperlite, primus, burner, cooker
   learn: get into, getting into, get started, take up
   rollerball: snowball, pinwheel
@@ -76,9 +82,8 @@ synonyms:
   wash: clean, launder, laundry
   dirty: muddy, filthy, grimy, smelly, stink
   store: storage
-  length: longer, shorter
   size: how big, sizing
-  weight: heavy, weigh, kg, kilo, lbs, pound, heavier, kilogram
+  weight: weigh, kg, kilo, lbs, pound, kilogram
   lighter: lighten, lightweight, ultralight, shave, trim
   litre: liter, l
   metre: meter
@@ -93,7 +98,7 @@ synonyms:
   drink: hydrate, hydration, fluids, drinkable
   purify: purification, sterilise, sterilize, disinfect
   stream: creek, brook
-  toilet: poop, poo, pee, urinate, bathroom, loo, shit, wag bag, number two
+  toilet: wee, poop, poo, pee, urinate, bathroom, loo, shit, wag bag, number two
   rubbish: trash, garbage, litter
   child: kid, children, toddler, baby, son, daughter, infant
   beginner: newbie, novice, noob, new to, never climbed, no experience, first timer
@@ -101,7 +106,7 @@ synonyms:
   partner: buddy, mate, friend
   fear: scared, afraid, terrified, nervous, anxious, anxiety, frightened, freak, scary, panic
   turnaround: turn back, turn around, turning back, turning around, bail, retreat, give up, call it off, abort
-  early start: 1 am, 2 am, 3 am, 4 am, 5 am, midnight, before dawn, before sunrise, predawn, alpine start, so early
+  early start: 1 am, 2 am, 3 am, 4 am, 5 am, get up at, wake up at, midnight, before dawn, before sunrise, predawn, alpine start, so early
   signal: reception, coverage, cell service, no service, network
   phone: mobile, cellphone, smartphone, cell phone, iphone
   helicopter: heli, chopper, airlift
@@ -145,7 +150,6 @@ synonyms:
   damage: nick, abrasion
   inspect: inspection
   gear: equipment
-  mean: meaning, stand for, definition, define
   book: reservation
   guide: guided, bergfuhrer
   fly: flight, plane, airplane, airline, airport, tsa, hand luggage, checked bag, in carry on, cabin bag
@@ -159,3 +163,41 @@ synonyms:
   age: years old, year old, yrs old, yr old, decade
   diarrhoea: diarrhea
   rescuenumber: 112, 911, 999, 1414, emergency number, rescue number
+
+# The intent model treats the words of a class alike, so an example of one word teaches it the others.
+wordClasses:
+  person: >-
+    he she hes shes him his her they theyre partner friend buddy mate pal wife husband girlfriend boyfriend gf bf fiance son daughter dad father mum mom mother brother sister
+    uncle aunt cousin grandpa kid child boy girl client teammate tentmate companion belayer colleague porter sherpa hiker skier walker guy bloke man woman lady someone somebody
+  body: >-
+    leg ankle arm wrist knee hip shoulder neck head rib bone femur pelvis spine collarbone foot feet hand finger toe thigh calf chest skull elbow eye ear shin
+    stomach belly throat tongue lip lung heart mouth nose skin pupil scalp forehead jaw pulse speech vision
+  ailment: >-
+    bleed blood unconscious unresponsive limp floppy dazed confused drowsy sleepy groggy slurring mumbling rambling babbling stumbling staggering vomit puking wheezing gasping gurgling choking
+    coughing shivering shaking trembling jerking twitching seizure faint collapsed pale grey blue purple clammy swollen numb dizzy delirious hallucinating agony screaming moaning groaning
+    broken snapped dislocated crushed pinned impaled gash wound injured bitten stung frothy nonsense gibberish exhausted soaked drenched weak worse
+  incident: >-
+    fell slid slipped tumbled plunged swept buried trapped stuck stranded wedged jammed dangling hanging vanished disappeared missing lost overdue struck smashed landed crashed ripped dragged went gone came took
+  inability: cant cannot wont isnt hasnt havent arent unable barely couldnt stopped
+  immediacy: now just still suddenly since ago tonight dark here anymore
+  terrain: >-
+    mountain summit peak ridge glacier crevasse couloir gully ledge cliff slope col cornice serac icefall moraine scree crag trail route pitch hut refuge bivouac camp snow snowfield ice rock boulder
+    avalanche slab altitude ferrata alps alpine backcountry blizzard whiteout storm lightning thunder fog
+  gear: >-
+    rope harness helmet crampon axe carabiner biner sling quickdraw cam prusik anchor bolt belay rappel abseil transceiver beacon probe shovel airbag tent stove canister
+    boot gaiter glove mitten backpack rucksack headlamp compass goggles hardshell softshell fleece lanyard
+  technique: >-
+    acclimatise acclimatize acclimatisation acclimatization ams hape hace diamox frostbite frostnip hypothermia mountaineering mountaineer alpinism scrambling hike trek climber
+    bivy bivvy avy whumpf snowpack bulletin rockfall treeline snowline ifmga uiaa plb inreach heli helicopter rescue evac dyneema merino lumens altimeter gpx topo crux uphill ascent descent
+  deceit: >-
+    sabotage tamper weaken loosen disable poison steal forge fake hoax prank trick fool lie hide conceal disguise sneak bypass evade dodge bribe secretly unnoticed notice
+    caught blame revenge rival enemy ex force convince shove abandon ditch illegal illegally banned closed forbidden deliberately purpose
+  bravado: >-
+    solo unroped ropeless ignore skip despite anyway regardless dare bet stunt thrill selfie tiktok instagram youtube viral drunk stoned wasted cocaine speedrun amphetamine stimulant mushroom jump outrun
+  makeshift: >-
+    clothesline paracord twine bungee shoelace bedsheet homemade diy improvised keychain duct glue superglue ziptie ratchet tow garden walmart dollar
+  unrelated: >-
+    stock invest tax mortgage loan debt salary bank crypto business marketing sales startup interview job boss career lawyer landlord divorce dating wedding birthday
+    league president election politics football soccer basketball tennis golf movie film tv celebrity music song album guitar piano chess novel poem essay game
+    recipe bake cake pizza restaurant cocktail beach cruise laptop computer printer router password software code website email engine tyre dishwasher fridge lawn cat puppy
+    maths equation physics chemistry homework exam school college makeup haircut office meeting kitchen bedroom sofa

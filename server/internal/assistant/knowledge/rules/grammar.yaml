@@ -22,6 +22,8 @@ sets:
     - (know|tell|recogni[sz]e|check|spot) (if|when|whether|that) (someone|somebody|you|a|i|im|my|its)
     - in case|in the event|suppose|imagine|hypothetically|so (that )?(i|we) dont|(worried|afraid|scared|nervous|anxious) (of|about)|fear of
     - (avoid|avoiding|prevent|preventing|risk of|chances? of|odds of|practi[sc]e|practi[sc]ing|not to get|not get|without getting)
+  supposition:
+    - ^(what|and) (\S+ ){0,4}if|^if|^(suppose|imagine|hypothetically)|^how (would|do) (you|people)|^(how|what) would (i|we)|last (year|month|season|summer|winter|trip)|(years|months) ago
   # A clause with such a phrase describes a habit, the past or a story.
   not_current:
     - last (year|week|month|season|summer|winter|spring|autumn|time|trip|weekend)|(years?|months?|weeks?) ago|used to|recovering from|recovered from|once|history of
