@@ -82,12 +82,13 @@ func NewServerOnDatabase(t testing.TB, databaseConfig *pgtestdb.Config, options 
 		RedisNamespace: databaseConfig.Database,
 	}
 	dependencies := app.Dependencies{
-		DB:               db,
-		Redis:            redisClient,
-		Clock:            clock,
-		MailSender:       &fakes.Mailbox{},
-		PaymentProcessor: fakes.NewProcessor(),
-		Logger:           slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		DB:                 db,
+		Redis:              redisClient,
+		Clock:              clock,
+		MailSender:         &fakes.Mailbox{},
+		PaymentProcessor:   fakes.NewProcessor(),
+		AssistantResponder: fakes.Responder{},
+		Logger:             slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	for _, option := range options {
 		option(&config, &dependencies)
