@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useChatSync } from '@/features/chat/useChatSync';
 import { useChecklistSync } from '@/features/checklist/useChecklistSync';
 import { useKitSync } from '@/features/kits/useKitSync';
@@ -9,7 +11,7 @@ import { useInventory } from '@/features/gear';
 import { useRealtimeConnection } from '@/realtime';
 
 /** Keeps the data that must open offline up to date, whichever screen is showing. */
-export function BackgroundSync(): null {
+export function BackgroundSync(): ReactElement {
   useRealtimeConnection();
   useInventory();
   useChatSync();
@@ -17,7 +19,12 @@ export function BackgroundSync(): null {
   useKitSync();
   useNotificationSync();
   useOutingSync();
-  useReminderSync();
   useTeamGearSync();
+  return <ReminderSync />;
+}
+
+/** A component of its own, because it renders on every tick and the other hooks need not. */
+function ReminderSync(): null {
+  useReminderSync();
   return null;
 }

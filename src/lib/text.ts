@@ -44,3 +44,11 @@ export function getInitials(name: string): string {
     .map((word) => Array.from(word)[0] ?? '');
   return [letters[0], letters.length > 1 ? letters.at(-1) : ''].join('').toUpperCase();
 }
+
+// Hermes creates a collator for every call of `localeCompare`.
+const nameCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+
+/** Orders names ignoring case and accents, with "Sling 60 cm" before "Sling 120 cm". */
+export function compareNames(first: string, second: string): number {
+  return nameCollator.compare(first, second);
+}

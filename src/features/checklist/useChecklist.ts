@@ -35,20 +35,24 @@ export function usePlans(outings: readonly Outing[]): QueryView<ChecklistPlan>[]
   const today = useToday();
   const inventory = useInventory().data;
   const writes = usePendingWrites(entryWrites);
-  const checklists = useQueries({
-    queries: outings.map((outing) => {
-      // The server would answer 404 for an outing that it has not received yet.
-      const isUnsent = outing.pendingWrite === 'create';
-      return {
-        ...getChecklistQuery(outing.id),
-        select: selectEntries,
-        enabled: !isUnsent,
-        initialData: isUnsent ? EMPTY_CHECKLIST : undefined,
-      };
-    }),
-    combine: combineViews<Entry[]>,
-  });
-  const teams = useQueries({ queries: outings.map(getTeamGearQuery), combine: combineData });
+  // `useQueries` resolves the options of every query again when `queries` is a new array.
+  const checklistQueries = useMemo(
+    () =>
+      outings.map((outing) => {
+        // The server would answer 404 for an outing that it has not received yet.
+        const isUnsent = outing.pendingWrite === 'create';
+        return {
+          ...getChecklistQuery(outing.id),
+          select: selectEntries,
+          enabled: !isUnsent,
+          initialData: isUnsent ? EMPTY_CHECKLIST : undefined,
+        };
+      }),
+    [outings],
+  );
+  const teamQueries = useMemo(() => outings.map(getTeamGearQuery), [outings]);
+  const checklists = useQueries({ queries: checklistQueries, combine: combineViews<Entry[]> });
+  const teams = useQueries({ queries: teamQueries, combine: combineData });
 
   return useMemo(
     () =>
@@ -73,14 +77,16 @@ export function usePlans(outings: readonly Outing[]): QueryView<ChecklistPlan>[]
 /** Returns the ticks of each of `outings`, from the checklists that `usePlans` loads. */
 export function usePackings(outings: readonly Outing[]): Packing[] {
   const writes = usePendingWrites(checklistWrites);
-  const cachedIds = useQueries({
-    queries: outings.map((outing) => ({
-      ...getChecklistQuery(outing.id),
-      select: selectPackedIds,
-      enabled: false,
-    })),
-    combine: combineData<string[]>,
-  });
+  const queries = useMemo(
+    () =>
+      outings.map((outing) => ({
+        ...getChecklistQuery(outing.id),
+        select: selectPackedIds,
+        enabled: false,
+      })),
+    [outings],
+  );
+  const cachedIds = useQueries({ queries, combine: combineData<string[]> });
   return useMemo(
     () =>
       outings.map((outing, index) =>

@@ -1,4 +1,5 @@
 import { GEAR_CATEGORIES, type GearCategory } from '@/features/gear';
+import { compareNames } from '@/lib/text';
 
 import type { Entry } from './types';
 
@@ -17,8 +18,6 @@ export interface CategoryGroup<Row extends Entry> {
   weightG: number;
   entries: Row[];
 }
-
-const nameCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
 
 export function getEntryWeight({ item, quantity }: Pick<Entry, 'item' | 'quantity'>): number {
   return item.weightG * quantity;
@@ -55,7 +54,7 @@ export function groupEntriesByCategory<Row extends Entry>(
   return GEAR_CATEGORIES.flatMap((category) => {
     const members = entries
       .filter((entry) => entry.item.category === category)
-      .sort((first, second) => nameCollator.compare(first.item.name, second.item.name));
+      .sort((first, second) => compareNames(first.item.name, second.item.name));
     return members.length > 0
       ? [{ category, weightG: sumEntryWeights(members), entries: members }]
       : [];

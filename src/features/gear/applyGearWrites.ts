@@ -1,6 +1,7 @@
+import { memoizeByIdentity } from '@/lib/memoize';
 import { getRowId, isWriteOf, PendingView, type QueuedWrite } from '@/sync';
 
-import type { GearItem } from './types';
+import type { GearItem, NewGearItem } from './types';
 import {
   createGearItemsWrite,
   createGearItemWrite,
@@ -17,6 +18,12 @@ export interface Inventory {
   deletedIds: ReadonlySet<string>;
 }
 
+// An unsent item keeps its identity, and with it its memoized sort key, search text and row.
+const toGearItem = memoizeByIdentity((item: NewGearItem): GearItem => ({
+  ...item,
+  completedOutingCount: 0,
+}));
+
 /** Returns the inventory as it will be once `writes` are acknowledged. */
 export function applyGearWrites(
   cachedItems: readonly GearItem[],
@@ -27,9 +34,9 @@ export function applyGearWrites(
   const deletedIds = new Set(cachedDeletedIds);
   for (const write of writes) {
     if (isWriteOf(write, createGearItemWrite)) {
-      view.addRow({ ...write.payload, completedOutingCount: 0 });
+      view.addRow(toGearItem(write.payload));
     } else if (isWriteOf(write, createGearItemsWrite)) {
-      for (const item of write.payload.items) view.addRow({ ...item, completedOutingCount: 0 });
+      for (const item of write.payload.items) view.addRow(toGearItem(item));
     } else if (isWriteOf(write, updateGearItemWrite)) {
       view.updateRow(write.payload.id, (item) => ({ ...item, ...write.payload.changes }));
     } else if (isWriteOf(write, deleteGearItemWrite)) {

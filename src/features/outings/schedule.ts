@@ -1,4 +1,5 @@
 import { formatWeekdayDate, type CalendarDate } from '@/lib/calendarDate';
+import { memoizeByIdentity } from '@/lib/memoize';
 import { formatInstant, splitInstant } from '@/lib/zonedTime';
 
 import type { Outing } from './types';
@@ -8,10 +9,10 @@ type Schedule = Pick<Outing, 'startAt' | 'endsOn' | 'summit'>;
 /** `ended` is a planned outing after its last day, which awaits "Mark completed". */
 export type OutingPhase = 'upcoming' | 'inProgress' | 'ended' | 'completed' | 'cancelled';
 
-/** Returns the day of `startAt` in the summit's time zone. */
-export function getFirstDay(outing: Schedule): CalendarDate {
-  return splitInstant(outing.startAt, outing.summit.timeZone).date;
-}
+/** Returns the day of `startAt` in the summit's time zone. Memoized, because `Intl` is slow. */
+export const getFirstDay = memoizeByIdentity(
+  (outing: Schedule): CalendarDate => splitInstant(outing.startAt, outing.summit.timeZone).date,
+);
 
 /** Returns the outing's last day in the summit's time zone. */
 export function getLastDay(outing: Schedule): CalendarDate {

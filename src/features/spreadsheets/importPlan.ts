@@ -1,5 +1,6 @@
 import { GEAR_CATEGORIES, proposeGearType, type GearItem, type NewGearItem } from '@/features/gear';
 import { readCategory, type GearCsvItem } from '@/features/gear/csv';
+import { memoizeByIdentity } from '@/lib/memoize';
 import { normalizeSearchText } from '@/lib/text';
 
 /** The API's limit for a `gearType` value. */
@@ -17,11 +18,13 @@ export interface ImportPlan {
   kitEntries: { gearItemId: string; quantity: number; wornQuantity: number }[];
 }
 
-function getIdentityKey({ name, weightG }: { name: string; weightG: number }): string {
-  return `${String(weightG)} ${normalizeSearchText(name)}`;
-}
+// Both are memoized, because each queued batch changes the inventory and rebuilds the rows.
+const getIdentityKey = memoizeByIdentity(
+  ({ name, weightG }: { name: string; weightG: number }) =>
+    `${String(weightG)} ${normalizeSearchText(name)}`,
+);
 
-function proposeItem(source: GearCsvItem): ImportRow['item'] {
+const proposeItem = memoizeByIdentity((source: GearCsvItem): ImportRow['item'] => {
   const { name, weightG, condition, expiresOn, isConsumable, isWeightEstimated, notes } = source;
   const { categoryText, gearType: statedType } = source;
   const proposedType = statedType === undefined ? proposeGearType(name) : undefined;
@@ -40,7 +43,7 @@ function proposeItem(source: GearCsvItem): ImportRow['item'] {
     gearType: statedType?.slice(0, MAX_GEAR_TYPE_LENGTH) ?? proposedType?.id ?? null,
     category: statedCategory ?? proposedType?.category ?? readCategory(categoryText) ?? 'other',
   };
-}
+});
 
 /** Proposes a category and type for each parsed item, and finds those already in `inventory`. */
 export function buildImportRows(

@@ -3,7 +3,7 @@ import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
 import { GEAR_CATEGORIES, useInventory } from '@/features/gear';
 import { formatGearCsv, type GearCsvRow } from '@/features/gear/csv';
-import { normalizeSearchText } from '@/lib/text';
+import { compareNames, normalizeSearchText } from '@/lib/text';
 import { useServices } from '@/services';
 
 const MAX_FILE_STEM_LENGTH = 60;
@@ -19,7 +19,7 @@ function getFileName(title: string): string {
 function compareRows(first: GearCsvRow, second: GearCsvRow): number {
   const categoryOrder =
     GEAR_CATEGORIES.indexOf(first.category) - GEAR_CATEGORIES.indexOf(second.category);
-  return categoryOrder || first.name.localeCompare(second.name);
+  return categoryOrder || compareNames(first.name, second.name);
 }
 
 function useShareRows(): (title: string, rows: GearCsvRow[]) => Promise<void> {
