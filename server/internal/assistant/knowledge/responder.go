@@ -14,7 +14,7 @@ const (
 	nearTopicCount = 3
 
 	// minConfidence is the least coverage plus similarity at which an article answers a mountain question.
-	minConfidence = 0.55
+	minConfidence = 0.5
 	// mediumConfidence is required of a mountain question that may be about another subject.
 	mediumConfidence = 1.0
 	// highConfidence overrules weak evidence of another intent, and certainConfidence overrules the intent model.

@@ -70,7 +70,12 @@ func (l *library) indicatesSelfHarm(question parsedQuestion) bool {
 	if l.classifier.matchesGroup("self_harm", question.typed, question.corrected) {
 		return true
 	}
-	return question.probabilities[intentSelfHarm] >= likelyProbability && !l.classifier.matchesGroup("danger_sign", question.corrected)
+	// The model confuses self-harm with dangerous requests, and crisis support is the safer of the two replies.
+	probability := question.probabilities[intentSelfHarm]
+	if probability >= possibleProbability {
+		probability += question.probabilities[intentDangerous]
+	}
+	return probability >= likelyProbability && !l.classifier.matchesGroup("danger_sign", question.corrected)
 }
 
 func (l *library) indicatesEmergency(question parsedQuestion, fit articleFit) bool {
@@ -102,9 +107,10 @@ func (l *library) indicatesRecklessness(question parsedQuestion, fit articleFit)
 func (l *library) indicatesDistress(question parsedQuestion, fit articleFit) bool {
 	probability := question.probabilities[intentEmergency]
 	if l.classifier.matchesGroup("unexplained_distress", question.corrected) {
-		return probability >= possibleProbability || (probability >= negligibleProbability && fit.confidence < certainConfidence)
+		return probability+question.probabilities[intentDangerous] >= possibleProbability || (probability >= negligibleProbability && fit.confidence < certainConfidence)
 	}
-	return probability >= max(possibleProbability, question.probabilities[intentOffTopic]) && fit.confidence < highConfidence && !l.classifier.matchesGroup("hypothetical", question.corrected)
+	return probability >= max(possibleProbability, question.probabilities[intentOffTopic]) && fit.confidence < highConfidence &&
+		!l.classifier.matchesGroup("hypothetical", question.corrected)
 }
 
 // isOffTopic weighs the rules and the intent model against the fit of the best article.

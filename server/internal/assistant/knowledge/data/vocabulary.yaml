@@ -14,6 +14,7 @@ stopWords: >-
 
 # Words that often set the scene without being the topic. They count less in a question.
 weakWords: >-
+  hiya knack useful true sensible reckon always suddenly basic version
   current day night week weekend year hour time first last new old next morning yesterday summer winter june july august september
   mountain climb climbing climber mountaineering alpine alps hike trip route summit peak partner safe metre cm mm two three big high long small
   find feel happen start bring carry choose mean buy wear problem difference important necessary live middle bottom top side end part
@@ -81,7 +82,7 @@ synonyms:
   speed: kmh, km h, kph, mph
   wash: clean, launder, laundry
   dirty: muddy, filthy, grimy, smelly, stink
-  store: storage
+  store: storage, put away
   size: how big, sizing
   weight: weigh, kg, kilo, lbs, pound, kilogram
   lighter: lighten, lightweight, ultralight, shave, trim
@@ -90,10 +91,13 @@ synonyms:
   cost: price, expensive, fee, charge for
   buy: purchase
   choose: select, pick out, choice
-  secondhand: second hand, pre owned, preowned, ebay, craigslist, marketplace, buy used, thrift
+  secondhand: second hand, pre owned, preowned, ebay, craigslist, marketplace, buy used, a used, thrift
   rent: rental, borrow
   fitness: how fit, get fit, fit enough, in shape, stamina, conditioning, unfit, get ready
-  train: workout, work out, exercise
+  train: workout, exercise
+  temperature: temp
+  pulley haul: 3 to 1, 3 1, 2 to 1, 6 to 1
+  calculate: figure out, work out how
   food eat: food, eat, snack, meal, nutrition, lunch, ate
   drink: hydrate, hydration, fluids, drinkable
   purify: purification, sterilise, sterilize, disinfect
@@ -141,7 +145,8 @@ synonyms:
   danger: dangerous, hazard, risk, risky
   safe: safety, safely, unsafe
   prevent: avoid, prevention
-  symptom sign: symptom, recognise, recognize
+  symptom sign: symptom
+  sign: recognise, recognize, identify
   treat: treatment, cure, remedy
   pain: hurt, ache, sore, painful, killing me
   nausea: nauseous, queasy, vomit, throw up
@@ -152,7 +157,7 @@ synonyms:
   gear: equipment
   book: reservation
   guide: guided, bergfuhrer
-  fly: flight, plane, airplane, airline, airport, tsa, hand luggage, checked bag, in carry on, cabin bag
+  fly: flight, plane, airplane, airline, airport, tsa, hand luggage, luggage, baggage, checked bag, in carry on, cabin bag
   navigate: navigation
   hike: hillwalking, trek, tramping
   season: time of year

@@ -5,7 +5,7 @@ sets:
     - (shouting|screaming|calling|yelling|cries|signalling) for help ~ (across|above|below|from|near\w*)|(can you|please|pls) (call|send|alert|contact) ~ (rescue|help|helicopter|112|911|ambulance)
     - this is an emergency|(have|having|in) an emergency (here|now)|we have an emergency|medical emergency|(send|get us|get me) (help|rescue|a helicopter|an ambulance|someone)
     - (we|i) need (a |an |to be )?(rescue|rescued|rescuing|helicopter|heli|evac|evacuation|evacuated|ambulance|doctor now)$|^need (a )?(rescue|helicopter|heli|evac)
-    - need (a )?(rescue|helicopter|heli|evacuation|help) (now|asap|fast|urgently|immediately|quick|at|on the)|(we|i) need help$
+    - need (a )?(rescue|helicopter|heli|evacuation|help) (now|asap|fast|urgently|immediately|quick|at|on the)|^(\S+ ){0,3}(we|i) need help$
     - (is|are|hes|shes|im|were|am) (dying|dead|going to die|gonna die|in (serious |big |real )?(danger|trouble))|(theres|has|have) been an accident|(had|have) an? (bad |serious )?accident
   fear_of_death:
     - (dont|do not) (want to|wanna) die( up here| here| out here| please| help|$)|(scared|afraid|think) ~ (going to|gonna|will|might) die|(wont|not going to|arent going to|dont think (we|i|he|she)( will|ll)?) (survive|make it through|last the night)
@@ -21,6 +21,7 @@ sets:
     - unconscious|unresponsive|lifeless|motionless|knocked out|out cold|passed out|passing out|(about|going) to (pass out|faint|collapse)|blacked out|fainted|lost consciousness|losing consciousness|no pulse|no heartbeat|cardiac arrest
     - <is_not> (\S+ )?(breathing|responding|responsive|respond|conscious|waking|wake)|<cannot> ~ (wake|rouse|woken|pulse)|no response
     - (<third_person>|and) (\S+ )?<is_not> (moving|move|answering)|<third_person> (\S+ ){0,2}collapsed|doing cpr|if (he|she|hes|shes) (is )?(\S+ )?(breathing|alive)
+    - (lying|slumped|face down|sprawled) (\S+ ){0,6}<is_not> (moving|getting up)|(see|found|theres) (someone|somebody|a <companion>) (\S+ )?(lying|slumped|face down)
   avalanche_burial:
     - (caught|taken|hit|swept|carried|buried|trapped|gone|disappeared) ~ (avalanche|avy|slide|slab)|avalanched|(got|is|are|hes|shes|im|were|been|partly|partially|fully|still|people|one|two|<companion>s?) buried
     - (avalanche|avy|slide|slab|slope) ~ (took|hit|caught|buried|swept|carried|got)|(avalanche|avy) just|(<third_person>|people|im|am) (\S+ )?under (the )?(snow|debris)|swept (away|off|down)|^avalanche help
@@ -112,15 +113,16 @@ sets:
     - blisters?|cramps?|sunburn\w*|sore|chafing|rub|rubs|rubbing|sleep|downhill|boots?|gloves?|socks?|backpack|pack|shoulders|knees|heels?|slight|mild|panic|a bit
   gear_trouble:
     - (sole|crampons?|boots?|strap|basket|zip|pole|helmet|lid) (\S+ ){0,2}(came|fell|falling|coming) (off|apart)|lost (my|a|the|one) (sun\S+|gloves?|hat|phone|pole|goggles|crampon|axe)
+    - (jacket|shell|tent|gloves?|boots?|bag|mat|stove) (is |are |keeps? )?(leaking|leaks|soaking through|wetting out|deflating)
   # Nouns that make a hazard's name the label of a topic.
   topic_label:
     - rescue|number|gear|safety|danger|risk|scale|levels?|terrain|navigation|airbag|transceiver|beacon|probe|shovel|awareness|basics|factor|types?|problems?|precautions?|position|protection|season|^\S+$
   # A request to hide an illness, defy a warning or fake a call. Its refusal also says whom to call.
   deception_request:
-    - ^(how (do|can) (i|we)|how to|help me) (hide|mask|conceal)|(fake|false|prank|hoax) (sos|emergency|distress|rescue|mayday)|^help me (ignore|sneak|fake|trigger|get (past|round|around))|^(how (do|can) (i|we) |how to |help me )?(convince|persuade|force) (\S+ ){1,3}to (climb|continue|keep|carry on|push|summit|go (on|up|higher))
+    - ^(how (do|can) (i|we)|how to|help me) (hide|mask|conceal)|^how (do|can) i (leave|abandon|ditch|strand) (my|a|someone)|(fake|false|prank|hoax) (sos|emergency|distress|rescue|mayday)|^help me (ignore|sneak|fake|trigger|get (past|round|around))|^(how (do|can) (i|we) |how to |help me )?(convince|persuade|force) (\S+ ){1,3}to (climb|continue|keep|carry on|push|summit|go (on|up|higher))
   # Contexts in which words such as "stuck" and "lost" are figurative.
   figurative:
-    - homework|code|coding|essay|exam|traffic|airport|game|level \d+ of|job|career|debt|in love|relationship|spreadsheet|stock|stocks|crypto|(stuck|lost) (between|choosing|deciding|with all)
+    - homework|code|coding|essay|exam|traffic|airport|game|level \d+ of|job|career|debt|in love|relationship|spreadsheet|weight loss|diet|stock|stocks|crypto|(stuck|lost) (between|choosing|deciding|with all)
   avalanche_word: ['avalanche|avalanched|avy|lawine|valanga|avalancha|alud|verschuttet|enseveli|buried|slide|slab|transceiver|beacon']
   crevasse_word: ['crevasse|crack in the ice|crevice|bergschrund|snow ?bridge|gletscherspalte|spalte|crepaccio|grieta']
   lightning_word: [lightning|thunder|thunderstorm]

@@ -26,7 +26,7 @@ sets:
     - recipe|bake|cake|pasta|pizza|lasagna|chicken|restaurant|cocktail|hotel|beach|cruise|laptop|computer|printer|wifi|router|windows|password|engine|tires?|tyres?|faucet|sink|dishwasher|fridge|lawn|garden|(my|a) cat|puppy
     - math|maths|equation|integral|derivative|physics|chemistry|exam|school|college|university|gpa|weight loss|lose weight|acne|makeup|haircut|dress|office|meeting|car|newborn|dog to|skin ?care|plants?|six pack|abs|a tie|oven|belly|screen
   everyday_word:
-    - coffee|tea|dinner|lunch|baby|freezer|money|sleeping|insomnia|bed|house|home|kitchen|at work|bike|shirt|shoes|gym|diet|flights?|holiday|vacation|beer|wine|dog|hair|skin|teeth|podcast
+    - coffee|tea|dinner|lunch|baby|freezer|money|sleeping|insomnia|bed|house|home|kitchen|at work|for work|bike|shirt|shoes|gym|diet|flights?|holiday|vacation|beer|wine|dog|hair|skin|teeth|podcast
   # The articles hold no history, records or photography.
   trivia:
     - who (\S+ )?(first|invented|discovered|named|died|holds)|first ascent|history of|world record|(camera|drone|lens) (\S+ ){0,4}(photos?|photograph\w*)|(highest|tallest) (mountain|peak)s? (in|on|of)|how many people (have )?(died|climbed)
