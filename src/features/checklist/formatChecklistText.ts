@@ -1,9 +1,10 @@
+import { formatItemWeight } from '@/features/gear';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import type { UnitSystem } from '@/lib/preferences';
 import { formatWeight } from '@/lib/weight';
 
 import { countPacked, type ChecklistPlan, type PlannedEntry } from './plan';
-import { getEntryWeight, groupEntriesByCategory } from './weights';
+import { groupEntriesByCategory } from './weights';
 import { formatOutingTitle, formatQuantity } from './wording';
 
 /** Returns the checklist as plain text for a message. It lists nothing of the partners'. */
@@ -15,7 +16,7 @@ export function formatChecklistText(
   function formatEntry(entry: PlannedEntry): string {
     const box = packedIds.has(entry.gearItemId) ? '[x]' : '[ ]';
     const title = [box, entry.item.name, formatQuantity(entry.quantity)].filter(Boolean).join(' ');
-    const weight = formatWeight(getEntryWeight(entry), unitSystem);
+    const weight = formatItemWeight({ ...entry, weightG: entry.item.weightG }, unitSystem);
     return [title, weight, entry.warning?.label].filter(Boolean).join(' · ');
   }
 

@@ -105,3 +105,9 @@ test('the shared text has ticks, quantities, subtotals and warnings', () => {
     '[ ] Rope · 2.40 kg · Marked retire',
   ]);
 });
+
+test('the shared text marks an estimated weight', () => {
+  const plan = buildTestPlan({ cachedEntries, ownedItems: [{ ...rope, isWeightEstimated: true }] });
+
+  expect(formatChecklistText(plan, new Set(), 'metric')).toContain('Rope · ~2.40 kg');
+});
