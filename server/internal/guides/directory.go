@@ -129,7 +129,8 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListG
 	limit := api.GetOrDefault(params.Limit, defaultPageSize)
 	query := queryVisible(db, viewerID)
 	if params.Specialty != nil {
-		query = query.Where("specialties @> to_jsonb(CAST(? AS text))", *params.Specialty)
+		// With @>, a generic plan expects one match, and sorts all of them.
+		query = query.Where("jsonb_exists(specialties, ?)", *params.Specialty)
 	}
 	if origin.Lat == nil {
 		query = orderByName(query, after)
