@@ -44,8 +44,15 @@ func queryVisiblePosts(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 
 // queryDetails selects the Details that viewerID may see.
 func queryDetails(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return joinDetails(db, selectDetailColumns(db, viewerID))
+}
+
+func selectDetailColumns(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	columns := clause.NamedExpr{SQL: detailColumns, Vars: []any{sql.Named("viewer", viewerID)}}
-	visiblePosts := queryVisiblePosts(db, viewerID).Select("?", columns)
+	return queryVisiblePosts(db, viewerID).Select("?", columns)
+}
+
+func joinDetails(db, visiblePosts *gorm.DB) *gorm.DB {
 	return db.Model(&Detail{}).Table("(?) AS posts", visiblePosts).Select([]string{"posts.*"}).
 		InnerJoins("Author").InnerJoins("Summit").Preload("Photos", OrderPhotos)
 }
@@ -77,14 +84,17 @@ func (s *Service) GetPost(ctx context.Context, viewerID, postID uuid.UUID) (Deta
 
 // ListPosts returns a page of the posts that viewerID may see, newest first.
 func (s *Service) ListPosts(ctx context.Context, viewerID uuid.UUID, params api.ListPostsParams) (paging.Page[Detail], error) {
-	query, err := orderNewestFirst(queryDetails(s.db.WithContext(ctx), viewerID), "posts", params.Cursor)
+	db, limit := s.db.WithContext(ctx), api.GetOrDefault(params.Limit, defaultPostPageSize)
+	query, err := orderNewestFirst(selectDetailColumns(db, viewerID), "posts", params.Cursor)
 	if err != nil {
 		return paging.Page[Detail]{}, err
 	}
 	if params.AuthorID != nil {
 		query = query.Where("posts.author_id = ?", *params.AuthorID)
 	}
-	return paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPostPageSize), func(detail Detail) paging.TimeKey {
+	// The limit precedes the joins, for which PostgreSQL would allocate caches sized for all posts.
+	query = joinDetails(db, query.Limit(limit+1)).Order("posts.created_at DESC, posts.id DESC")
+	return paging.FindPage(query, limit, func(detail Detail) paging.TimeKey {
 		return paging.TimeKey{Time: detail.CreatedAt, ID: detail.ID}
 	})
 }
