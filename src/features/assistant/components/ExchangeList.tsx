@@ -29,6 +29,7 @@ export function ExchangeList({
   onOpenEmergencyCard,
 }: ExchangeListProps): ReactElement {
   const listRef = useRef<FlashListRef<Exchange>>(null);
+  const isFollowingRef = useRef(false);
   const latest = exchanges.at(-1);
   const [storedQuestionId] = useState(
     latest?.status === 'complete' ? latest.question.id : undefined,
@@ -36,12 +37,24 @@ export function ExchangeList({
   const hasAsked = latest?.question.id !== storedQuestionId || latest?.status !== 'complete';
 
   // The newest question goes to the top, so that a long answer is read from its first line.
-  const scrollToLatest = useEffectEvent(() => {
+  function scrollToLatest(): void {
     if (hasAsked) void listRef.current?.scrollToIndex({ index: exchanges.length - 1 });
+  }
+  const handleLatestChange = useEffectEvent(() => {
+    scrollToLatest();
+    isFollowingRef.current = latest?.status !== 'complete';
   });
   useEffect(() => {
-    scrollToLatest();
+    handleLatestChange();
   }, [latest?.question.id, latest?.status]);
+
+  // A refusal and its notice can be laid out after that scroll, and push the question out of view.
+  function followLatest(): void {
+    if (isFollowingRef.current) scrollToLatest();
+  }
+  function stopFollowing(): void {
+    isFollowingRef.current = false;
+  }
 
   const prompts =
     summit && !hasAsked
@@ -59,6 +72,9 @@ export function ExchangeList({
         prompts.prompts.length > 0 ? <PromptList {...prompts} onSelect={onAsk} /> : null
       }
       initialScrollIndex={exchanges.length - 1}
+      onLayout={followLatest}
+      onContentSizeChange={followLatest}
+      onScrollBeginDrag={stopFollowing}
       onStartReached={onLoadOlder}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
