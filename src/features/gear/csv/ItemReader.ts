@@ -2,6 +2,7 @@ import { formatNumber } from '@/lib/numbers';
 import { countCodePoints } from '@/lib/text';
 import { roundToGrams } from '@/lib/weightUnits';
 
+import { GEAR_LIMITS } from '../limits';
 import { detectDateOrder, readDateCell } from './dateCell';
 import { readWeightHeader } from './header';
 import type { ColumnRole } from './headerSynonyms';
@@ -19,10 +20,6 @@ import { readConditionCell, readFlagCell, readQuantityCell } from './valueCells'
 import { createWeightReader, type RowWeight } from './weightReader';
 import { isBlankCell } from './words';
 
-const MAX_WEIGHT_G = 50_000;
-const MAX_QUANTITY = 999;
-const MAX_NAME_LENGTH = 120;
-const MAX_NOTES_LENGTH = 1_000;
 const NAME_ROLES: ColumnRole[] = ['name', 'product', 'description'];
 const NOTE_ROLES: ColumnRole[] = ['brand', 'product', 'description', 'notes'];
 
@@ -121,15 +118,15 @@ export class ItemReader {
 
     const conditionCell = this.getCell(cells, 'condition');
     const condition = readConditionCell(conditionCell);
-    const shortName = Array.from(name).slice(0, MAX_NAME_LENGTH).join('').trim();
+    const shortName = Array.from(name).slice(0, GEAR_LIMITS.nameLength).join('').trim();
     const noteParts = [
       shortName === name ? '' : name,
       ...NOTE_ROLES.filter((role) => role !== nameRole).map((role) => this.getCell(cells, role)),
       condition ? '' : conditionCell,
     ];
     const notes = [noteParts.filter((part) => part !== '').join(' · '), ...extraCells].join(', ');
-    if (countCodePoints(notes) > MAX_NOTES_LENGTH) {
-      return { problem: `The notes are over ${formatNumber(MAX_NOTES_LENGTH)} characters.` };
+    if (countCodePoints(notes) > GEAR_LIMITS.notesLength) {
+      return { problem: `The notes are over ${formatNumber(GEAR_LIMITS.notesLength)} characters.` };
     }
 
     const isSet = (role: ColumnRole): boolean => readFlagCell(this.getCell(cells, role));
@@ -173,12 +170,13 @@ function readAmount(
   if (isCellProblem(weight)) return weight;
   const count = readQuantityCell(quantityCell);
   if (isCellProblem(count)) return count;
-  if (count > MAX_QUANTITY) return { problem: `The quantity is over ${String(MAX_QUANTITY)}.` };
+  if (count > GEAR_LIMITS.quantity)
+    return { problem: `The quantity is over ${String(GEAR_LIMITS.quantity)}.` };
 
   const unitWeightG = weight.isTotal && count > 0 ? weight.weightG / count : weight.weightG;
   // 1.5 of something becomes one item of the same total weight.
   const isWhole = Number.isInteger(count);
   const weightG = roundToGrams(isWhole ? unitWeightG : unitWeightG * count);
-  if (weightG > MAX_WEIGHT_G) return { problem: 'The weight is over 50 kg.' };
+  if (weightG > GEAR_LIMITS.weightG) return { problem: 'The weight is over 50 kg.' };
   return { weightG, quantity: isWhole ? count : 1 };
 }
