@@ -21,7 +21,7 @@ const IMPORT_RULES = {
     message: "Only a feature's api.ts and src/sync call the HTTP client.",
   },
   featureInternals: {
-    regex: '^@/features/(?!gear/csv$)[^/]+/',
+    regex: '^@/features/[^/]+/',
     message: "Import another feature through its index.ts, and this feature's files by path.",
   },
   features: { regex: '^@/features/', message: 'Shared directories import no feature.' },

@@ -7,7 +7,7 @@ import { kitWrites } from '@/features/kits/writes';
 import { notificationWrites } from '@/features/notifications/writes';
 import { outingWrites } from '@/features/outings/writes';
 import { profileWrites } from '@/features/profile/writes';
-import { safetyWrites } from '@/features/safety/writes';
+import { safetyWrites } from '@/features/moderation/writes';
 import type { WriteDefinition } from '@/sync';
 
 /** Every kind of queued write. The queue needs them at start, before any screen has mounted. */

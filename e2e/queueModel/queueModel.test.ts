@@ -92,7 +92,7 @@ async function restartDevice(device) {
 }
 
 /** Updates the expected state, and returns the write that makes the same edit. */
-function chooseEdit(device) {
+function generateEdit(device) {
   const item = pickOne([...getVisibleState(device).items.values()]);
   if (!item || getRandom() < 0.12) {
     const newItem = createNewGearItem({ id: randomUUID() });
@@ -111,10 +111,10 @@ function chooseEdit(device) {
     expectedEntries.delete(id);
     return [gear.deleteGearItemWrite, { id, name }];
   }
-  return chooseChecklistEdit(item);
+  return generateChecklistEdit(item);
 }
 
-function chooseChecklistEdit(item) {
+function generateChecklistEdit(item) {
   const entry = expectedEntries.get(item.id);
   const target = { outingId, gearItemId: item.id, name: item.name };
   if (!entry) {
@@ -164,7 +164,7 @@ test(`two devices and the server agree after ${EDIT_COUNT} edits over a faulty n
     if (device.unauthorizedCount > 0 || getRandom() < 0.03) await restartDevice(device);
     if (getRandom() < 0.05) device.isOnline = !device.isOnline;
     if (getRandom() < 0.1) void refetchQueries(device);
-    await device.store.writeQueue.enqueue(...chooseEdit(device));
+    await device.store.writeQueue.enqueue(...generateEdit(device));
     const flush = device.store.writeQueue.flush();
     await (getRandom() < 0.5 ? flush : yieldToNetwork());
 

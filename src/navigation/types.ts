@@ -1,37 +1,73 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AccountParams } from './routes/account';
-import type { AssistantParams } from './routes/assistant';
-import type { ChatParams } from './routes/chat';
-import type { ChecklistParams } from './routes/checklist';
-import type { FeedParams } from './routes/feed';
-import type { GearParams } from './routes/gear';
-import type { GuideParams } from './routes/guides';
-import type { ModerationParams } from './routes/moderation';
-import type { NotificationParams } from './routes/notifications';
-import type { OutingParams } from './routes/outings';
-import type { SettingsParams } from './routes/settings';
-import type { SpreadsheetParams } from './routes/spreadsheets';
-import type { SummitParams } from './routes/summits';
-
 export type TabParams = Record<'Map' | 'Outings' | 'Gear' | 'Feed' | 'Messages', undefined>;
 
+/** What an outing passes along to the booking form. */
+type BookingPreset = { outingId?: string; summitId?: string; date?: string };
+
+/** The parameters of every screen, grouped like the files in routes/. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-} & AccountParams &
-  AssistantParams &
-  ChatParams &
-  ChecklistParams &
-  FeedParams &
-  GearParams &
-  GuideParams &
-  ModerationParams &
-  NotificationParams &
-  OutingParams &
-  SettingsParams &
-  SpreadsheetParams &
-  SummitParams;
+
+  SignIn: undefined;
+  SignUp: undefined;
+  PasswordReset: { email?: string } | undefined;
+  NewPassword: { email: string };
+
+  Assistant: { summitId?: string } | undefined;
+  EmergencyCard: undefined;
+
+  Thread: { threadId: string } | { userId: string } | { outingId: string };
+
+  Checklist: { outingId: string; view?: 'mine' | 'team' };
+
+  Post: { postId: string };
+  /** `writeId` names a refused draft to correct. */
+  Composer: { outingId?: string; summitId?: string; writeId?: string } | undefined;
+  BlockList: undefined;
+  ReportQueue: undefined;
+
+  StarterList: undefined;
+  GearRevision: { writeId: string };
+  KitEditor: { kitId?: string; writeId?: string } | undefined;
+
+  Guides: BookingPreset | undefined;
+  Guide: { guideId: string } & BookingPreset;
+  BookingForm: { guideId: string } & BookingPreset;
+  Booking: { bookingId: string };
+  Bookings: undefined;
+  GuideApplication: undefined;
+  GuideDashboard: undefined;
+  GuideProfileEditor: undefined;
+
+  Moderation: undefined;
+  GuideReview: { userId: string };
+
+  Activity: undefined;
+  NotificationSettings: undefined;
+
+  Outing: { outingId: string };
+  /** `writeId` names a refused write to correct. */
+  OutingEditor: { outingId?: string; summitId?: string; writeId?: string } | undefined;
+  Invitation: { code?: string } | undefined;
+
+  Profile: undefined;
+  EditProfile: undefined;
+  Climber: { userId: string };
+  Settings: undefined;
+  ChangePassword: undefined;
+  UnsentChanges: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
+
+  GearImport: undefined;
+
+  Summit: { summitId: string };
+  HomeArea: undefined;
+  SummitCatalog: undefined;
+  SummitEditor: { summitId?: string } | undefined;
+};
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
   RootStackParams,

@@ -1,5 +1,6 @@
 export * from './AvatarStack';
 export * from './GradeBadge';
+export { MiniMap } from './MiniMap';
 export * from './SummitArtwork';
 export * from './UserAvatar';
 export * from './RouteRow';

@@ -1,5 +1,4 @@
 export { currentUserQuery } from './api';
-export { AccountButton } from './components/AccountButton';
 export { SessionContext, useSessionManager, useSessionState } from './sessionContext';
 export { SessionManager } from './SessionManager';
 export { useCurrentUser } from './useCurrentUser';

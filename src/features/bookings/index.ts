@@ -4,4 +4,4 @@ export { OutingBookingRow } from './components/OutingBookingRow';
 export { RequestCard } from './components/RequestCard';
 export type { Booking } from './types';
 export { useBookingEvents } from './useBookingEvents';
-export { useOutingRefundWording } from './useOutingRefundWording';
+export { useOutingRefundMessage } from './useOutingRefundMessage';

@@ -5,7 +5,7 @@ import { formatWeight } from '@/lib/weight';
 
 import { countPacked, type ChecklistPlan, type PlannedEntry } from './plan';
 import { groupEntriesByCategory } from './weights';
-import { formatOutingTitle, formatQuantity } from './wording';
+import { formatOutingTitle, formatQuantity } from './formatters';
 
 /** Returns the checklist as plain text for a message. It lists nothing of the partners'. */
 export function formatChecklistText(

@@ -9,7 +9,7 @@ import { getEssentialId, listEssentials } from './essentials';
 import {
   buildSuggestionReport,
   listReplacements,
-  listTeamGaps,
+  listMissingTeamGear,
   type Suggestion,
 } from './suggestions';
 
@@ -186,28 +186,28 @@ describe('team gaps', () => {
       teamGear: buildPartnerGear({ ...rope, expiresOn: '2100-05-02' }),
     });
 
-    expect(findByType(listTeamGaps(plan, []), 'rope')).toBeDefined();
+    expect(findByType(listMissingTeamGear(plan, []), 'rope')).toBeDefined();
   });
 
   test('a rope listed as personal is the one offered to the team', () => {
     const lighterRope = createTypedItem('rope', { weightG: 1 });
     const plan = buildTestPlan({ cachedEntries: [createEntry(rope, { isTeam: false })] });
 
-    expect(findByType(listTeamGaps(plan, [lighterRope, rope]), 'rope')?.item).toBe(rope);
+    expect(findByType(listMissingTeamGear(plan, [lighterRope, rope]), 'rope')?.item).toBe(rope);
   });
 
   test('three people need a second bivouac bag', () => {
     const teamGear = buildPartnerGear(createTypedItem('bivouac-bag'));
     const plan = buildTestPlan({ outing: buildOuting({ participantCount: 3 }), teamGear });
 
-    expect(findByType(listTeamGaps(plan, []), 'bivouac-bag')).toMatchObject({
+    expect(findByType(listMissingTeamGear(plan, []), 'bivouac-bag')).toMatchObject({
       coveredQuantity: 1,
       quantity: 1,
     });
   });
 });
 
-test('replacements are the sound, unlisted items of the same type', () => {
+test('replacements are the unlisted items of the same type without a warning', () => {
   const retired = createTypedItem('rope', { condition: 'retire' });
   const expiring = createTypedItem('rope', { expiresOn: '2100-07-16' });
   const [listed, spare] = [createTypedItem('rope'), createTypedItem('rope')];

@@ -7,11 +7,11 @@ import type { ChecklistItem } from './types';
 /** An essential that is not satisfied, and how the user can satisfy it. */
 export interface Suggestion {
   essential: Essential;
-  /** The owned item to list. Undefined when the user has no sound item to spare. */
+  /** The owned item to list. Undefined when the user has no spare item without a warning. */
   item: GearItem | undefined;
   /** The quantity that the entry should have. */
   quantity: number;
-  /** How many sound items already count toward the essential. */
+  /** How many items without a warning already count toward the essential. */
   coveredQuantity: number;
   /** True when the user owns an item of the type, which has a warning or is already counted. */
   isTypeOwned: boolean;
@@ -97,7 +97,7 @@ export function buildSuggestionReport(
 }
 
 /** Returns the team essentials that team entries do not cover, which are the same for every member. */
-export function listTeamGaps(
+export function listMissingTeamGear(
   plan: ChecklistPlan,
   inventoryItems: readonly GearItem[],
 ): Suggestion[] {

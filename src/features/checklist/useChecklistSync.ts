@@ -7,7 +7,7 @@ import { useRealtimeEvent } from '@/realtime';
 import { useIsOnline } from '@/sync';
 
 import { CHECKLIST_QUERY_KEY, getChecklistQuery } from './api';
-import { usePlans } from './useChecklist';
+import { useChecklists } from './useChecklists';
 
 const NO_OUTINGS: Outing[] = [];
 const COPY_SOURCE_COUNT = 5;
@@ -22,7 +22,7 @@ export function useChecklistSync(): void {
   const isOnline = useIsOnline();
   const outings = useUpcomingOutings().data;
   const pastOutings = usePastOutings().data ?? NO_OUTINGS;
-  usePlans(outings ?? NO_OUTINGS);
+  useChecklists(outings ?? NO_OUTINGS);
   useQueries({
     queries: pastOutings
       .slice(0, COPY_SOURCE_COUNT)

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { usePastOutings, useUpcomingOutings, type Outing } from '@/features/outings';
 
-import { summarizeChecklist, usePackings, usePlans } from './useChecklist';
+import { summarizeChecklist, usePackings, useChecklists } from './useChecklists';
 
 const NO_OUTINGS: Outing[] = [];
 
@@ -16,7 +16,7 @@ export interface UpcomingPacking {
 /** Returns the counts of each upcoming outing whose checklist is on this phone. */
 export function useUpcomingPacking(): UpcomingPacking[] | undefined {
   const outings = useUpcomingOutings().data;
-  const plans = usePlans(outings ?? NO_OUTINGS);
+  const plans = useChecklists(outings ?? NO_OUTINGS);
   const packings = usePackings(outings ?? NO_OUTINGS);
   return useMemo(
     () =>
@@ -39,7 +39,7 @@ export function useOutingsUsingItem(itemId: string | undefined): Outing[] {
     () => [...pastOutings.filter((outing) => outing.status === 'planned'), ...upcomingOutings],
     [pastOutings, upcomingOutings],
   );
-  return usePlans(plannedOutings).flatMap(({ data: plan }) =>
+  return useChecklists(plannedOutings).flatMap(({ data: plan }) =>
     plan?.entries.some((entry) => entry.gearItemId === itemId) ? [plan.outing] : [],
   );
 }

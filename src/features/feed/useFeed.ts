@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useBlocking } from '@/features/safety';
+import { useBlocking } from '@/features/moderation';
 import {
   isWriteOf,
   usePagedView,

@@ -1,3 +1,2 @@
-export { MiniMap } from './components/MiniMap';
 export { PlacePickerSheet } from './components/PlacePickerSheet';
 export { useLastKnownPosition, useRequestPosition } from './usePosition';

@@ -1,43 +1,34 @@
-import {
-  infiniteQueryOptions,
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { apiClient } from '@/api/client';
 import { cursorPaging } from '@/api/pagination';
 import type { Schemas } from '@/api/types';
+import { keepOffline } from '@/sync';
 
-// The keys start with "guides", so that `refreshGuides` covers them.
+export const blockedUsersQuery = queryOptions({
+  queryKey: ['safety', 'blockedUsers'],
+  queryFn: async ({ signal }) => (await apiClient.get('/blocks', { signal })).items,
+  ...keepOffline('always'),
+});
 
-export function useApplicationPages(
-  status: Schemas['GuideStatus'],
-): UseInfiniteQueryResult<InfiniteData<Schemas['GuideApplicationPage']>> {
-  return useInfiniteQuery(
-    infiniteQueryOptions({
-      queryKey: ['guides', 'applications', status],
-      queryFn: ({ pageParam: cursor, signal }) =>
-        apiClient.get('/guide-applications', { query: { status, cursor }, signal }),
-      ...cursorPaging,
-    }),
-  );
+export const reportCasesQuery = infiniteQueryOptions({
+  queryKey: ['safety', 'reportCases'],
+  queryFn: ({ pageParam, signal }) =>
+    apiClient.get('/moderation/reports', { query: { cursor: pageParam }, signal }),
+  ...cursorPaging,
+});
+
+export const suspensionsQuery = infiniteQueryOptions({
+  queryKey: ['safety', 'suspensions'],
+  queryFn: ({ pageParam, signal }) =>
+    apiClient.get('/moderation/suspensions', { query: { cursor: pageParam }, signal }),
+  ...cursorPaging,
+});
+
+export function resolveReportCase(id: string, action: Schemas['ReportAction']): Promise<undefined> {
+  return apiClient.post('/moderation/reports/{id}/resolution', { path: { id }, body: { action } });
 }
 
-export function useApplication(id: string): UseQueryResult<Schemas['GuideApplication']> {
-  return useQuery({
-    queryKey: ['guides', 'application', id],
-    queryFn: ({ signal }) => apiClient.get('/guide-applications/{id}', { path: { id }, signal }),
-    // A decision must not rest on a cached certificate.
-    gcTime: 0,
-  });
-}
-
-export function reviewApplication(
-  id: string,
-  body: Schemas['GuideReview'],
-): Promise<Schemas['GuideApplication']> {
-  return apiClient.post('/guide-applications/{id}/review', { path: { id }, body });
+export function liftSuspension(userId: string): Promise<undefined> {
+  return apiClient.delete('/moderation/suspensions/{id}', { path: { id: userId } });
 }

@@ -14,7 +14,7 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
   account: 'shield-checkmark-outline',
 };
 
-export const CATEGORY_WORDING: Record<OptionalCategory, { title: string; subtitle: string }> = {
+export const CATEGORY_LABELS: Record<OptionalCategory, { title: string; subtitle: string }> = {
   join_requests: { title: 'Join requests', subtitle: 'Someone asks to join your outing' },
   request_answers: { title: 'Answers to your requests', subtitle: 'You’re accepted or declined' },
   outing_changes: { title: 'Changes of plan', subtitle: 'An outing is moved or cancelled' },
@@ -23,4 +23,4 @@ export const CATEGORY_WORDING: Record<OptionalCategory, { title: string; subtitl
   comments: { title: 'Comments', subtitle: 'Someone comments on your climb' },
 };
 
-export const OPTIONAL_CATEGORIES = Object.keys(CATEGORY_WORDING) as OptionalCategory[];
+export const OPTIONAL_CATEGORIES = Object.keys(CATEGORY_LABELS) as OptionalCategory[];

@@ -1,1 +1,2 @@
+export { AccountButton } from './components/AccountButton';
 export { useUnreadActivityCount } from './useActivity';

@@ -2,7 +2,7 @@ import type { Schemas } from '@/api/types';
 import { defineWrite, updateCachedData, type WriteDefinition } from '@/sync';
 
 import { activityQuery, mailSettingsQuery } from './api';
-import { CATEGORY_WORDING, type OptionalCategory } from './categories';
+import { CATEGORY_LABELS, type OptionalCategory } from './categories';
 import { markPagesRead } from './markPagesRead';
 
 export const markActivityReadWrite = defineWrite({
@@ -21,7 +21,7 @@ export const markActivityReadWrite = defineWrite({
 export const setMailSettingWrite = defineWrite({
   type: 'notifications.setMailSetting',
   describe: ({ category, isEnabled }: { category: OptionalCategory; isEnabled: boolean }) =>
-    `Switch “${CATEGORY_WORDING[category].title}” ${isEnabled ? 'on' : 'off'}`,
+    `Switch “${CATEGORY_LABELS[category].title}” ${isEnabled ? 'on' : 'off'}`,
   send: (client, { category, isEnabled }) =>
     client.put('/me/mail-settings/{category}', { path: { category }, body: { isEnabled } }),
   acknowledge: (queryClient, _payload, settings) => {

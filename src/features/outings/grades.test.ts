@@ -1,4 +1,4 @@
-import { isWellAboveLevel } from './grades';
+import { exceedsUserLevel } from './grades';
 
 test.each([
   ['PD', 'beginner', false],
@@ -8,5 +8,5 @@ test.each([
   ['TD', 'advanced', true],
   ['ED', 'expert', false],
 ])('grade %s is well above %s: %s', (difficulty, level, expected) => {
-  expect(isWellAboveLevel(difficulty, level)).toBe(expected);
+  expect(exceedsUserLevel(difficulty, level)).toBe(expected);
 });

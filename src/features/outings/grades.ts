@@ -10,7 +10,7 @@ const USUAL_GRADES: Record<Schemas['Level'], Schemas['Difficulty']> = {
 };
 
 /** Reports whether `difficulty` is at least two grades above what is usual for `level`. */
-export function isWellAboveLevel(
+export function exceedsUserLevel(
   difficulty: Schemas['Difficulty'],
   level: Schemas['Level'],
 ): boolean {

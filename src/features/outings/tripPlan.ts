@@ -4,7 +4,7 @@ import { formatAltitude } from '@/lib/length';
 import { splitInstant, type ZonedDateTime } from '@/lib/zonedTime';
 
 import type { Outing } from './types';
-import { formatParty } from './wording';
+import { formatParty } from './formatters';
 
 function formatDateTime({ date, time }: ZonedDateTime): string {
   return `${formatWeekdayDate(date)}, ${time}`;

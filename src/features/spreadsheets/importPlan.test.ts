@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { parseGearCsv } from '@/features/gear/csv';
+import { parseGearCsv } from './csv';
 
 import { buildImportPlan, buildImportRows } from './importPlan';
 

@@ -1,5 +1,5 @@
 import { GEAR_CATEGORIES, proposeGearType, type GearItem, type NewGearItem } from '@/features/gear';
-import { readCategory, type GearCsvItem } from '@/features/gear/csv';
+import { readCategory, type GearCsvItem } from './csv';
 import { memoizeByIdentity } from '@/lib/memoize';
 import { normalizeSearchText } from '@/lib/text';
 

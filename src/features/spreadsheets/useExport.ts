@@ -2,7 +2,7 @@ import type { Schemas } from '@/api/types';
 import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
 import { GEAR_CATEGORIES, useInventory } from '@/features/gear';
-import { formatGearCsv, type GearCsvRow } from '@/features/gear/csv';
+import { formatGearCsv, type GearCsvRow } from './csv';
 import { compareNames, normalizeSearchText } from '@/lib/text';
 import { useServices } from '@/services';
 

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
 import { createGearItemsWrite, GEAR_LIMITS, type GearItem } from '@/features/gear';
-import type { GearCsvItem } from '@/features/gear/csv';
+import type { GearCsvItem } from './csv';
 import { createKitWrite, getKitLimitError, kitNameSchema, useKits } from '@/features/kits';
 import { createId } from '@/lib/id';
 import { formatCount } from '@/lib/text';

@@ -7,7 +7,7 @@ import {
   parseGearCsv,
   type GearCsvOptions,
   type GearCsvResult,
-} from '@/features/gear/csv';
+} from './csv';
 import { useServices } from '@/services';
 
 /** Android reports a CSV file under any of these, depending on the app that saved it. */

@@ -87,7 +87,7 @@ export function createViewportQuery(bounds: MapBounds | null, filter: SummitFilt
   });
 }
 
-export function createSurroundingsQuery(position: Coordinates | null) {
+export function createNearbyPlaceAndSummitsQuery(position: Coordinates | null) {
   return queryOptions({
     queryKey: ['summits', 'list', 'surroundings', position],
     queryFn: position

@@ -5,13 +5,6 @@ import { PasswordResetScreen } from '@/features/account/screens/PasswordResetScr
 
 import { Stack } from '../stack';
 
-export type AccountParams = {
-  SignIn: undefined;
-  SignUp: undefined;
-  PasswordReset: { email?: string } | undefined;
-  NewPassword: { email: string };
-};
-
 export const signedOutPaths = { SignIn: 'sign-in', SignUp: 'sign-up' };
 
 export const signedOutRoutes = (

@@ -3,11 +3,6 @@ import { EmergencyCardScreen } from '@/features/assistant/screens/EmergencyCardS
 
 import { Stack } from '../stack';
 
-export type AssistantParams = {
-  Assistant: { summitId?: string } | undefined;
-  EmergencyCard: undefined;
-};
-
 export const assistantPaths = { Assistant: 'assistant', EmergencyCard: 'emergency' };
 
 export const assistantRoutes = (

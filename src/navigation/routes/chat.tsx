@@ -2,10 +2,6 @@ import { ThreadScreen } from '@/features/chat/screens/ThreadScreen';
 
 import { Stack } from '../stack';
 
-export type ChatParams = {
-  Thread: { threadId: string } | { userId: string } | { outingId: string };
-};
-
 export const chatPaths = { Thread: 'messages/:threadId' };
 
 export const chatRoutes = <Stack.Screen name="Thread" component={ThreadScreen} />;

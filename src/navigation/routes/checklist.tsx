@@ -2,10 +2,6 @@ import { ChecklistScreen } from '@/features/checklist/screens/ChecklistScreen';
 
 import { Stack } from '../stack';
 
-export type ChecklistParams = {
-  Checklist: { outingId: string; view?: 'mine' | 'team' };
-};
-
 export const checklistPaths = { Checklist: 'outings/:outingId/checklist' };
 
 export const checklistRoutes = <Stack.Screen name="Checklist" component={ChecklistScreen} />;

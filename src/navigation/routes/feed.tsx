@@ -1,17 +1,9 @@
 import { ComposerScreen } from '@/features/feed/screens/ComposerScreen';
 import { PostScreen } from '@/features/feed/screens/PostScreen';
-import { BlockedUsersScreen } from '@/features/safety/screens/BlockedUsersScreen';
-import { ReportQueueScreen } from '@/features/safety/screens/ReportQueueScreen';
+import { BlockedUsersScreen } from '@/features/moderation/screens/BlockedUsersScreen';
+import { ReportQueueScreen } from '@/features/moderation/screens/ReportQueueScreen';
 
 import { Stack } from '../stack';
-
-export type FeedParams = {
-  Post: { postId: string };
-  /** `writeId` names a refused draft to correct. */
-  Composer: { outingId?: string; summitId?: string; writeId?: string } | undefined;
-  BlockList: undefined;
-  ReportQueue: undefined;
-};
 
 export const feedPaths = {
   Post: 'posts/:postId',

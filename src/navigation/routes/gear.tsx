@@ -4,12 +4,6 @@ import { KitEditorScreen } from '@/features/kits/screens/KitEditorScreen';
 
 import { Stack } from '../stack';
 
-export type GearParams = {
-  StarterList: undefined;
-  GearRevision: { writeId: string };
-  KitEditor: { kitId?: string; writeId?: string } | undefined;
-};
-
 export const gearPaths = {};
 
 export const gearRoutes = (

@@ -9,20 +9,6 @@ import { GuidesScreen } from '@/features/guides/screens/GuidesScreen';
 
 import { Stack } from '../stack';
 
-/** What an outing passes along to the booking form. */
-type BookingPreset = { outingId?: string; summitId?: string; date?: string };
-
-export type GuideParams = {
-  Guides: BookingPreset | undefined;
-  Guide: { guideId: string } & BookingPreset;
-  BookingForm: { guideId: string } & BookingPreset;
-  Booking: { bookingId: string };
-  Bookings: undefined;
-  GuideApplication: undefined;
-  GuideDashboard: undefined;
-  GuideProfileEditor: undefined;
-};
-
 export const guidePaths = {
   Guides: 'guides',
   Guide: 'guides/:guideId',

@@ -1,12 +1,7 @@
-import { GuideReviewScreen } from '@/features/moderation/screens/GuideReviewScreen';
-import { ModerationScreen } from '@/features/moderation/screens/ModerationScreen';
+import { GuideReviewScreen } from '@/features/guideReview/screens/GuideReviewScreen';
+import { ModerationScreen } from '@/features/guideReview/screens/ModerationScreen';
 
 import { Stack } from '../stack';
-
-export type ModerationParams = {
-  Moderation: undefined;
-  GuideReview: { userId: string };
-};
 
 export const moderationPaths = {
   Moderation: 'moderation',

@@ -3,11 +3,6 @@ import { NotificationSettingsScreen } from '@/features/notifications/screens/Not
 
 import { Stack } from '../stack';
 
-export type NotificationParams = {
-  Activity: undefined;
-  NotificationSettings: undefined;
-};
-
 export const notificationPaths = {
   Activity: 'activity',
   NotificationSettings: 'settings/notifications',

@@ -4,13 +4,6 @@ import { OutingScreen } from '@/features/outings/screens/OutingScreen';
 
 import { Stack } from '../stack';
 
-export type OutingParams = {
-  Outing: { outingId: string };
-  /** `writeId` names a refused write to correct. */
-  OutingEditor: { outingId?: string; summitId?: string; writeId?: string } | undefined;
-  Invitation: { code?: string } | undefined;
-};
-
 export const outingPaths = {
   Outing: 'outings/:outingId',
   OutingEditor: 'outing-editor',

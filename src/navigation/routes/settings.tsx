@@ -9,17 +9,6 @@ import { UnsentChangesScreen } from '@/features/settings/screens/UnsentChangesSc
 
 import { Stack } from '../stack';
 
-export type SettingsParams = {
-  Profile: undefined;
-  EditProfile: undefined;
-  Climber: { userId: string };
-  Settings: undefined;
-  ChangePassword: undefined;
-  UnsentChanges: undefined;
-  About: undefined;
-  DeleteAccount: undefined;
-};
-
 export const settingsPaths = {
   Profile: 'profile',
   EditProfile: 'profile/edit',

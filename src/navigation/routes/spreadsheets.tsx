@@ -2,10 +2,6 @@ import { GearImportScreen } from '@/features/spreadsheets/screens/GearImportScre
 
 import { Stack } from '../stack';
 
-export type SpreadsheetParams = {
-  GearImport: undefined;
-};
-
 export const spreadsheetPaths = { GearImport: 'gear/import' };
 
 export const spreadsheetRoutes = <Stack.Screen name="GearImport" component={GearImportScreen} />;

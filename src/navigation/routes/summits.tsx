@@ -5,13 +5,6 @@ import { SummitScreen } from '@/features/summits/screens/SummitScreen';
 
 import { Stack } from '../stack';
 
-export type SummitParams = {
-  Summit: { summitId: string };
-  HomeArea: undefined;
-  SummitCatalog: undefined;
-  SummitEditor: { summitId?: string } | undefined;
-};
-
 export const summitPaths = {
   Summit: 'summits/:summitId',
   HomeArea: 'settings/home-area',

@@ -49,10 +49,10 @@ export function ExchangeList({
   }, [latest?.question.id, latest?.status]);
 
   // A refusal and its notice can be laid out after that scroll, and push the question out of view.
-  function followLatest(): void {
+  function scrollToLatestExchange(): void {
     if (isFollowingRef.current) scrollToLatest();
   }
-  function stopFollowing(): void {
+  function stopAutoScroll(): void {
     isFollowingRef.current = false;
   }
 
@@ -72,9 +72,9 @@ export function ExchangeList({
         prompts.prompts.length > 0 ? <PromptList {...prompts} onSelect={onAsk} /> : null
       }
       initialScrollIndex={exchanges.length - 1}
-      onLayout={followLatest}
-      onContentSizeChange={followLatest}
-      onScrollBeginDrag={stopFollowing}
+      onLayout={scrollToLatestExchange}
+      onContentSizeChange={scrollToLatestExchange}
+      onScrollBeginDrag={stopAutoScroll}
       onStartReached={onLoadOlder}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"

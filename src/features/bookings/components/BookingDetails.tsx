@@ -8,7 +8,7 @@ import { LEVEL_LABELS } from '@/lib/labels';
 import { formatMoney } from '@/lib/money';
 
 import type { Booking } from '../types';
-import { getOtherName, getOtherUser } from '../wording';
+import { getOtherName, getOtherUser } from '../formatters';
 import { PersonAvatar } from './PersonAvatar';
 
 export function BookingDetails({ booking }: { booking: Booking }): ReactElement {

@@ -7,7 +7,7 @@ import { formatWeekdayDate } from '@/lib/calendarDate';
 import { formatShortMoney } from '@/lib/money';
 
 import type { Booking } from '../types';
-import { getOtherName, STATUS_BADGES } from '../wording';
+import { getOtherName, STATUS_BADGES } from '../formatters';
 
 interface BookingRowProps {
   booking: Booking;

@@ -8,7 +8,7 @@ import { formatWeekdayDate } from '@/lib/calendarDate';
 
 import { useOpenBookings } from '../api';
 import { useBookingEvents } from '../useBookingEvents';
-import { getOtherName, STATUS_BADGES } from '../wording';
+import { getOtherName, STATUS_BADGES } from '../formatters';
 import { PersonAvatar } from './PersonAvatar';
 
 /** The guide booked for a planned outing, or the way to book one. Only its organizer sees it. */

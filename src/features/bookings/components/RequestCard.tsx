@@ -11,7 +11,7 @@ import { spacing } from '@/theme';
 
 import type { Booking } from '../types';
 import { useBookingActions } from '../useBookingActions';
-import { formatTimeLeft, getOtherName } from '../wording';
+import { formatTimeLeft, getOtherName } from '../formatters';
 import { AnswerButtons } from './AnswerButtons';
 import { PersonAvatar } from './PersonAvatar';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Checkbox, Icon, ListGroup, ListRow } from '@/components/ui';
 
-import type { TimelineStep } from '../wording';
+import type { TimelineStep } from '../formatters';
 
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
   return (

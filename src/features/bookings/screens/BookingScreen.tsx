@@ -30,7 +30,7 @@ import { describeRefundTerms } from '../refunds';
 import type { Booking } from '../types';
 import { useBookingActions } from '../useBookingActions';
 import { useBookingEvents } from '../useBookingEvents';
-import { buildTimeline, describeStatus } from '../wording';
+import { buildTimeline, describeStatus } from '../formatters';
 
 /** The endings that leave the client without a guide against their will. */
 const GUIDE_CLOSE_REASONS: Booking['closeReason'][] = ['guide', 'guide_unavailable', 'expired'];

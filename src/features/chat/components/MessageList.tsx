@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 
 import type { MessageRow } from '../buildMessageRows';
 import type { Message, Thread } from '../types';
-import { formatDay } from '../wording';
+import { formatDay } from '../formatters';
 import { StoredMessage } from './StoredMessage';
 import { TypingIndicator } from './TypingIndicator';
 import { UnsentMessage } from './UnsentMessage';

@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 
 import type { StoredMessageRow } from '../buildMessageRows';
 import type { Thread } from '../types';
-import { formatReadState, getShortName } from '../wording';
+import { formatReadState, getShortName } from '../formatters';
 import { Bubble } from './Bubble';
 import { MessagePhoto } from './MessagePhoto';
 import { AVATAR_SIZE, messageStyles } from './messageStyles';

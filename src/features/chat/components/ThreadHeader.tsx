@@ -6,7 +6,7 @@ import { LEVEL_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
 
 import type { Thread } from '../types';
-import { getPartner, getThreadTitle } from '../wording';
+import { getPartner, getThreadTitle } from '../formatters';
 
 export function ThreadHeader({ thread, userId }: { thread: Thread; userId: string }): ReactElement {
   const navigation = useNavigation();

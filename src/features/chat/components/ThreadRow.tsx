@@ -17,7 +17,7 @@ import { useQueuedWrites } from '@/sync';
 import { spacing } from '@/theme';
 
 import type { Thread } from '../types';
-import { formatListTime, formatPreview, getPartner, getThreadTitle } from '../wording';
+import { formatListTime, formatPreview, getPartner, getThreadTitle } from '../formatters';
 import { isMessageWrite } from '../writes';
 
 export const THREAD_PICTURE_SIZE = 50;

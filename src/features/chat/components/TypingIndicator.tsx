@@ -6,7 +6,7 @@ import { createStyles, radius, spacing } from '@/theme';
 
 import type { Thread } from '../types';
 import { useTypingUserIds } from '../useTypingUserIds';
-import { formatTyping } from '../wording';
+import { formatTyping } from '../formatters';
 import { messageStyles } from './messageStyles';
 
 const DOT_OPACITIES = [1, 0.65, 0.35];

@@ -14,7 +14,8 @@ import {
   TabHeader,
   VirtualList,
 } from '@/components/ui';
-import { AccountButton, useCurrentUser } from '@/features/account';
+import { useCurrentUser } from '@/features/account';
+import { AccountButton } from '@/features/notifications';
 import { spacing } from '@/theme';
 
 import { THREAD_PICTURE_SIZE, ThreadRow } from '../components/ThreadRow';

@@ -12,7 +12,7 @@ import { getDirectThreadIdQuery } from '../api';
 import { Conversation } from '../components/Conversation';
 import { ThreadSkeleton } from '../components/ThreadSkeleton';
 import { useThread, useThreads } from '../useThreads';
-import { getPartner } from '../wording';
+import { getPartner } from '../formatters';
 
 export function ThreadScreen({ route: { params } }: RootScreenProps<'Thread'>): ReactElement {
   if ('userId' in params) return <DirectThread partnerId={params.userId} />;

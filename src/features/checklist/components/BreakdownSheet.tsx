@@ -10,7 +10,7 @@ import { categoryColors, radius, spacing } from '@/theme';
 
 import type { ChecklistPlan } from '../plan';
 import { getEntryWeight, getHeaviestEntries, groupEntriesByCategory } from '../weights';
-import { formatQuantity } from '../wording';
+import { formatQuantity } from '../formatters';
 
 const HEAVIEST_ENTRY_COUNT = 5;
 

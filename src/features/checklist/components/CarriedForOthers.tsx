@@ -7,7 +7,7 @@ import { useWeightFormatter } from '@/lib/weight';
 
 import type { ChecklistPlan } from '../plan';
 import { sumEntryWeights } from '../weights';
-import { describeOwnership } from '../wording';
+import { describeOwnership } from '../formatters';
 
 /** The partners' items that the user carries. Their owners bring and tick them. */
 export const CarriedForOthers = memo(function CarriedForOthers({

@@ -10,7 +10,7 @@ import { useChecklistActions } from '../ChecklistActions';
 import { formatChecklistText } from '../formatChecklistText';
 import { countPacked, type ChecklistPlan } from '../plan';
 import type { OpenSheet } from '../types';
-import { formatOutingTitle } from '../wording';
+import { formatOutingTitle } from '../formatters';
 
 interface ChecklistMenuProps {
   plan: ChecklistPlan;

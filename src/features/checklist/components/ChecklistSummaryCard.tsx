@@ -7,8 +7,8 @@ import type { Outing } from '@/features/outings';
 import { useWeightFormatter } from '@/lib/weight';
 import { radius, spacing } from '@/theme';
 
-import { useChecklistSummary } from '../useChecklist';
-import { formatAttentionCount } from '../wording';
+import { useChecklistSummary } from '../useChecklists';
+import { formatAttentionCount } from '../formatters';
 import { PackedRing } from './PackedRing';
 
 const CARD_HEIGHT = 96;

@@ -10,9 +10,9 @@ import { useWeightFormatter } from '@/lib/weight';
 import { useChecklistActions } from '../ChecklistActions';
 import { createEntriesFrom } from '../entries';
 import type { ChecklistPlan } from '../plan';
-import { usePlans } from '../useChecklist';
+import { useChecklists } from '../useChecklists';
 import { getEntryWeight, groupEntriesByCategory, sumEntryWeights } from '../weights';
-import { formatOutingTitle, formatQuantity } from '../wording';
+import { formatOutingTitle, formatQuantity } from '../formatters';
 
 interface CopyPreviewSheetProps {
   plan: ChecklistPlan;
@@ -26,7 +26,7 @@ export function CopyPreviewSheet({ plan, source, onClose }: CopyPreviewSheetProp
   const { formatWeight } = useWeightFormatter();
   const actions = useChecklistActions(plan);
   const inventory = useInventory();
-  const [sourcePlan] = usePlans(useMemo(() => (source ? [source] : []), [source]));
+  const [sourcePlan] = useChecklists(useMemo(() => (source ? [source] : []), [source]));
   const newEntries = createEntriesFrom(sourcePlan?.data?.entries ?? [], inventory.data).filter(
     (entry) => !plan.listedIds.has(entry.gearItemId),
   );

@@ -12,7 +12,7 @@ import type { ChecklistActions } from '../ChecklistActions';
 import type { ChecklistPlan, PlannedEntry } from '../plan';
 import type { OpenSheet } from '../types';
 import { getEntryWeight } from '../weights';
-import { describeEntry, describeTeamRole, formatQuantity } from '../wording';
+import { describeEntry, describeTeamRole, formatQuantity } from '../formatters';
 
 /** A write that the server acknowledges sooner than this is never marked as pending. */
 const PENDING_DELAY_MS = 600;

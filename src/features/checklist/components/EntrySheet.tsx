@@ -20,7 +20,7 @@ import { applyEntryChanges } from '../entries';
 import { allowsPartners, getCarrierId, type ChecklistPlan, type PlannedEntry } from '../plan';
 import type { Entry, EntryChanges, OpenSheet } from '../types';
 import { getEntryWeight } from '../weights';
-import { describeShortage } from '../wording';
+import { describeShortage } from '../formatters';
 import { ReplacementCard } from './ReplacementCard';
 
 interface EntrySheetProps {

@@ -9,7 +9,7 @@ import { formatWeekdayDate } from '@/lib/calendarDate';
 import { formatCount } from '@/lib/text';
 import { radius, spacing } from '@/theme';
 
-import { useChecklistSummary } from '../useChecklist';
+import { useChecklistSummary } from '../useChecklists';
 import { PackingFigures } from './PackingFigures';
 
 /** Opens the checklist of the soonest upcoming outing. Renders nothing when there is none. */

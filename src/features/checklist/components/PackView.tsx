@@ -11,7 +11,7 @@ import { useChecklistActions } from '../ChecklistActions';
 import { buildPackRows, type PackRow } from '../packRows';
 import { countPacked, type ChecklistPlan } from '../plan';
 import type { OpenSheet } from '../types';
-import { usePacking } from '../useChecklist';
+import { usePacking } from '../useChecklists';
 import { groupEntriesByCategory } from '../weights';
 import { CarriedForOthers } from './CarriedForOthers';
 import { EntryRow } from './EntryRow';

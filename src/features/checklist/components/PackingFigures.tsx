@@ -4,7 +4,7 @@ import { Text } from '@/components/ui';
 import { useWeightFormatter } from '@/lib/weight';
 import type { ColorName } from '@/theme';
 
-import type { ChecklistSummary } from '../useChecklist';
+import type { ChecklistSummary } from '../useChecklists';
 
 const NO_BREAK_SPACE = '\u00a0';
 

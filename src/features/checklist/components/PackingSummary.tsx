@@ -6,7 +6,7 @@ import type { Outing } from '@/features/outings';
 import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme';
 
-import { useChecklistSummary } from '../useChecklist';
+import { useChecklistSummary } from '../useChecklists';
 import { PackingFigures } from './PackingFigures';
 
 /** The foot of an outing's card, for an accepted participant. */

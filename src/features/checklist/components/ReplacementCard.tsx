@@ -19,7 +19,7 @@ interface ReplacementCardProps {
   onReplace: () => void;
 }
 
-/** The sound items that can replace an entry with a warning. */
+/** The items without a warning that can replace an entry that has one. */
 export function ReplacementCard({
   plan,
   entry,

@@ -24,7 +24,7 @@ import type { ChecklistPlan } from '../plan';
 import type { Suggestion } from '../suggestions';
 import type { ChecklistItem } from '../types';
 import { useSuggestions } from '../useSuggestions';
-import { formatQuantity, formatSuggestionsTitle } from '../wording';
+import { formatQuantity, formatSuggestionsTitle } from '../formatters';
 
 interface SuggestionsSheetProps {
   plan: ChecklistPlan;
@@ -48,7 +48,7 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
   const report = useSuggestions(plan);
   const owned = report?.suggestions.filter((suggestion) => suggestion.item) ?? [];
   const unowned = report?.suggestions.filter((suggestion) => !suggestion.item) ?? [];
-  // Accepting in bulk must not invent a sound rope for a user whose only rope has expired.
+  // Accepting in bulk must not create a rope without a warning for a user whose only rope has expired.
   const missing = unowned.filter((suggestion) => !suggestion.isTypeOwned);
   const exhausted = unowned.filter((suggestion) => suggestion.isTypeOwned);
   const ownedWeightG = owned.reduce(

@@ -19,10 +19,10 @@ import { spacing } from '@/theme';
 
 import { findPartnerName, listTeamEntries, type ChecklistPlan } from '../plan';
 import type { OpenSheet } from '../types';
-import { summarizeChecklist, usePacking } from '../useChecklist';
+import { summarizeChecklist, usePacking } from '../useChecklists';
 import { sumEntryWeights } from '../weights';
-import { describeOwnership } from '../wording';
-import { TeamGaps } from './TeamGaps';
+import { describeOwnership } from '../formatters';
+import { MissingTeamGear } from './MissingTeamGear';
 import { WarningBanner } from './WarningBanner';
 
 interface TeamViewProps {
@@ -90,7 +90,7 @@ function TeamList({
             </View>
           )}
           <WarningBanner plan={plan} openSheet={openSheet} />
-          {!plan.isReadOnly && <TeamGaps plan={plan} />}
+          {!plan.isReadOnly && <MissingTeamGear plan={plan} />}
           <GroupLabel label="Team gear" trailing={formatWeight(sumEntryWeights(entries))} />
         </View>
       }

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui';
 
 import type { ChecklistPlan } from '../plan';
 import type { OpenSheet } from '../types';
-import { describeWarnings, formatAttentionCount } from '../wording';
+import { describeWarnings, formatAttentionCount } from '../formatters';
 
 interface WarningBannerProps {
   plan: ChecklistPlan;

@@ -6,7 +6,7 @@ import { TeamEntryRow } from '@/features/teamGear';
 
 import { useChecklistActions } from '../ChecklistActions';
 import type { ChecklistPlan } from '../plan';
-import { describeOwnership } from '../wording';
+import { describeOwnership } from '../formatters';
 import { ReplacementCard } from './ReplacementCard';
 
 interface WarningsSheetProps {

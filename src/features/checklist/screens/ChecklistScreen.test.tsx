@@ -106,7 +106,7 @@ test('Undo restores a removed entry with its tick', async () => {
   expect(await findEntry('Harness')).toBeChecked();
 });
 
-test('Replace swaps an expired rope for a sound one', async () => {
+test('Replace swaps an expired rope for one without a warning', async () => {
   await renderChecklist({ listedItems: [expiredRope], spareItems: [rope] });
   await pressButton('1 item needs attention. Old rope: expired');
 
@@ -188,7 +188,7 @@ test('a tick on 500 entries renders one row and rebuilds no plan', async () => {
   expect(buildPlan).not.toHaveBeenCalled();
 });
 
-test('“I have all” does not invent a sound rope beside an expired one', async () => {
+test('“I have all” does not create a rope without a warning beside an expired one', async () => {
   await renderChecklist({ listedItems: [], spareItems: [expiredRope] });
   await pressButton('Start with the essentials');
 

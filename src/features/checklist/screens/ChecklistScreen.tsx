@@ -19,8 +19,8 @@ import { PackView } from '../components/PackView';
 import { TeamView } from '../components/TeamView';
 import { allowsPartners, type ChecklistPlan } from '../plan';
 import type { ChecklistSheet } from '../types';
-import { usePlans } from '../useChecklist';
-import { formatOutingTitle } from '../wording';
+import { useChecklists } from '../useChecklists';
+import { formatOutingTitle } from '../formatters';
 
 const VIEW_OPTIONS = [
   { value: 'mine', label: 'My pack' },
@@ -33,7 +33,7 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
   const [sheet, setSheet] = useState<ChecklistSheet | null>(null);
   const outingQuery = useOuting(outingId);
   const outing = outingQuery.data;
-  const [planQuery] = usePlans(useMemo(() => (outing ? [outing] : []), [outing]));
+  const [planQuery] = useChecklists(useMemo(() => (outing ? [outing] : []), [outing]));
   const query = planQuery ?? { ...outingQuery, data: undefined };
   const plan = isNotFoundError(query.error) ? undefined : query.data;
 

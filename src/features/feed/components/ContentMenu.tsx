@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { showErrorToast } from '@/components/query';
 import { MenuSheet, useConfirm, type MenuAction } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { ReportSheet, useBlocking, type ReportTarget } from '@/features/safety';
+import { ReportSheet, useBlocking, type ReportTarget } from '@/features/moderation';
 import { useWriteQueue } from '@/sync';
 
 import type { Comment, Post } from '../types';

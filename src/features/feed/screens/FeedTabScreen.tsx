@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NextPageButton, QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
 import { Button, EmptyState, IconButton, Screen, TabHeader, VirtualList } from '@/components/ui';
-import { AccountButton } from '@/features/account';
+import { AccountButton } from '@/features/notifications';
 import { useNow } from '@/lib/clock';
 import { getRowId } from '@/sync';
 import { spacing } from '@/theme';

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
 import { Button, EmptyState, GroupLabel, SearchField, Text, VirtualList } from '@/components/ui';
-import { ReminderPrompt } from '@/features/reminders';
 import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
@@ -27,6 +26,8 @@ interface InventoryListProps {
   inventory: Inventory;
   /** Scrolls with the list, and gives way to the results during a search. */
   header: ReactElement;
+  /** Follows the rows while the filter shows the items that need attention. */
+  attentionFooter: ReactElement;
   onRefresh: () => Promise<unknown>;
   onPressItem: (item: GearItem) => void;
 }
@@ -34,6 +35,7 @@ interface InventoryListProps {
 export function InventoryList({
   inventory: { items, pendingIds },
   header,
+  attentionFooter,
   onRefresh,
   onPressItem,
 }: InventoryListProps): ReactElement {
@@ -104,7 +106,7 @@ export function InventoryList({
               {`${formatCount(shownItems.length, 'item')} · ${formatWeight(sumWeight(shownItems))}`}
             </Text>
           )}
-          {filter === 'attention' && <ReminderPrompt kind="expiry" />}
+          {filter === 'attention' && attentionFooter}
         </View>
       }
       renderItem={({ item: row }) =>

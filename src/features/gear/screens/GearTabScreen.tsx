@@ -12,9 +12,10 @@ import {
   SkeletonList,
   TabHeader,
 } from '@/components/ui';
-import { AccountButton } from '@/features/account';
 import { NextOutingCard } from '@/features/checklist';
 import { KitList } from '@/features/kits';
+import { AccountButton } from '@/features/notifications';
+import { ReminderPrompt } from '@/features/reminders';
 import { useExportInventory } from '@/features/spreadsheets';
 import { createOptions } from '@/lib/labels';
 import { radius, spacing } from '@/theme';
@@ -86,6 +87,7 @@ export function GearTabScreen(): ReactElement {
             <InventoryList
               inventory={data}
               header={listHeader}
+              attentionFooter={<ReminderPrompt kind="expiry" />}
               onRefresh={inventory.refetch}
               onPressItem={editItem}
             />

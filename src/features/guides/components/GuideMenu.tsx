@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { MenuSheet } from '@/components/ui';
-import { ReportSheet, useBlocking } from '@/features/safety';
+import { ReportSheet, useBlocking } from '@/features/moderation';
 
 interface GuideMenuProps {
   user: Schemas['PublicUser'];

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary } from '@/components/query';
-import { ProfileScrollView } from '@/components/shared';
+import { MiniMap, ProfileScrollView } from '@/components/shared';
 import {
   Badge,
   Button,
@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { MiniMap, useLastKnownPosition } from '@/features/map';
+import { useLastKnownPosition } from '@/features/map';
 import { useLengthFormatter } from '@/lib/length';
 import type { RootScreenProps } from '@/navigation/types';
 import { radius, spacing } from '@/theme';

@@ -75,13 +75,13 @@ export function KitEditor({
     entryCount: items.length,
     async saveKit(name) {
       await saveKit({ ...draft, name });
-      leaveScreen();
+      navigateBack();
     },
   });
   const hasEntryChanges = Object.keys(getKitPatch(initialKit, draft)).length > 0;
   const { allowRemoval } = useDiscardGuard(form.formState.isDirty || hasEntryChanges);
 
-  function leaveScreen(): void {
+  function navigateBack(): void {
     allowRemoval();
     navigation.goBack();
   }
@@ -96,7 +96,7 @@ export function KitEditor({
       label="Delete kit"
       color="danger"
       onPress={() => {
-        leaveScreen();
+        navigateBack();
         return deleteKit();
       }}
     />

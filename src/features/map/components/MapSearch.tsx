@@ -15,7 +15,7 @@ import {
   SearchField,
   SkeletonList,
 } from '@/components/ui';
-import { AccountButton } from '@/features/account';
+import { AccountButton } from '@/features/notifications';
 import { SummitRow, useSummitSearch, type Summit } from '@/features/summits';
 import { normalizeSearchText } from '@/lib/text';
 import type { QueryView } from '@/sync';

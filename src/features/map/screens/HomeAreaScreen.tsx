@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { PendingBadge, showErrorToast, SyncNotice } from '@/components/query';
+import { MiniMap } from '@/components/shared';
 import {
   Button,
   EmptyState,
@@ -18,7 +19,6 @@ import { isWriteOf, usePendingWrites, useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
 
 import type { Place } from '../api';
-import { MiniMap } from '../components/MiniMap';
 import { PlacePickerSheet } from '../components/PlacePickerSheet';
 import { ZOOM_LEVELS } from '../useMapCamera';
 

@@ -15,12 +15,12 @@ import type { Place } from '../api';
 import { FilterChips, type MapLayers } from '../components/FilterChips';
 import { FilterSheet } from '../components/FilterSheet';
 import { MapSearch, SEARCH_BAR_HEIGHT } from '../components/MapSearch';
-import { ResidentSheet } from '../components/ResidentSheet';
+import { PersistentSheet } from '../components/PersistentSheet';
 import { formatSheetTitle, SummitsInView } from '../components/SummitsInView';
 import { EMPTY_FILTER, isFilterActive } from '../filters';
 import { useMapCamera, ZOOM_LEVELS } from '../useMapCamera';
 import { useLastKnownPosition } from '../usePosition';
-import { useSettledBounds } from '../useSettledBounds';
+import { useDebouncedBounds } from '../useDebouncedBounds';
 
 const COLLAPSED_SHEET_SHARE = 0.28;
 
@@ -39,7 +39,7 @@ function MapExplorer(): ReactElement {
   const { formatAltitude } = useLengthFormatter();
   const { camera, moveCamera, locateUser, isLocating } = useMapCamera();
   const userPosition = useLastKnownPosition();
-  const [bounds, reportBounds] = useSettledBounds();
+  const [bounds, reportBounds] = useDebouncedBounds();
   const [layers, setLayers] = useState<MapLayers>({ summits: true, guides: true });
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [place, setPlace] = useState<Place | null>(null);
@@ -146,7 +146,7 @@ function MapExplorer(): ReactElement {
             onPress={() => locateUser(place)}
           />
         </View>
-        <ResidentSheet
+        <PersistentSheet
           title={formatSheetTitle(inView.data, isTruncated)}
           action={
             <Button
@@ -174,7 +174,7 @@ function MapExplorer(): ReactElement {
               moveCamera(center, ZOOM_LEVELS.range);
             }}
           />
-        </ResidentSheet>
+        </PersistentSheet>
       </View>
       <MapSearch
         isOpen={isSearchOpen}

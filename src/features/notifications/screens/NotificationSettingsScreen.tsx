@@ -14,7 +14,7 @@ import {
 import { useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
 
-import { CATEGORY_ICONS, CATEGORY_WORDING, OPTIONAL_CATEGORIES } from '../categories';
+import { CATEGORY_ICONS, CATEGORY_LABELS, OPTIONAL_CATEGORIES } from '../categories';
 import { AlertPermissionRow } from '../components/AlertPermissionRow';
 import { useDisabledCategories } from '../useDisabledCategories';
 import { setMailSettingWrite } from '../writes';
@@ -34,7 +34,7 @@ export function NotificationSettingsScreen(): ReactElement {
               {OPTIONAL_CATEGORIES.map((category) => (
                 <SwitchRow
                   key={category}
-                  {...CATEGORY_WORDING[category]}
+                  {...CATEGORY_LABELS[category]}
                   leading={<IconTile icon={CATEGORY_ICONS[category]} size={34} />}
                   value={!disabledCategories.has(category)}
                   onChange={(isEnabled) => {

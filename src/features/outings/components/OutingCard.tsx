@@ -10,7 +10,7 @@ import { createStyles, sizes, spacing } from '@/theme';
 
 import { formatStart, getPhase, isUpcoming } from '../schedule';
 import type { Outing } from '../types';
-import { describeOccupancy, formatOccupancy, formatOrganizer } from '../wording';
+import { describeOccupancy, formatOccupancy, formatOrganizer } from '../formatters';
 import { PHASE_LABELS, PhaseBadge } from './PhaseBadge';
 
 interface OutingCardProps {
@@ -22,7 +22,7 @@ interface OutingCardProps {
 }
 
 /** Returns what the user has to know or do about joining, if anything. */
-function getJoiningNote(outing: Outing, now: Date): string | undefined {
+function getJoinStatusMessage(outing: Outing, now: Date): string | undefined {
   if (getPhase(outing, now) !== 'upcoming') return undefined;
   if (outing.participationStatus === 'accepted') {
     const requestCount = outing.joinRequests.length;
@@ -39,7 +39,7 @@ export function OutingCard({ outing, currentUserId, now, footer }: OutingCardPro
   const { id, name, difficulty, altitudeM } = outing.summit;
   const phase = getPhase(outing, now);
   const organizerText = formatOrganizer(outing, currentUserId);
-  const joiningNote = getJoiningNote(outing, now);
+  const joiningNote = getJoinStatusMessage(outing, now);
   const labelParts = [
     name,
     `grade ${difficulty}`,

@@ -17,7 +17,7 @@ import { SummitPickerField } from '@/features/summits';
 import { ACTIVITY_TYPE_LABELS, createOptions } from '@/lib/labels';
 import { spacing } from '@/theme';
 
-import { isWellAboveLevel } from '../grades';
+import { exceedsUserLevel } from '../grades';
 import {
   getDefaultActivityType,
   MAX_NOTES_LENGTH,
@@ -26,7 +26,7 @@ import {
   type OutingFormValues,
 } from '../outingForm';
 import type { Summit } from '../types';
-import { VISIBILITY_HINTS, VISIBILITY_LABELS } from '../wording';
+import { VISIBILITY_HINTS, VISIBILITY_LABELS } from '../formatters';
 
 const ACTIVITY_TYPE_OPTIONS = createOptions(ACTIVITY_TYPE_LABELS);
 const VISIBILITY_OPTIONS = createOptions(VISIBILITY_LABELS);
@@ -64,7 +64,7 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
           />
         )}
       />
-      {summit && isWellAboveLevel(summit.difficulty, level) && (
+      {summit && exceedsUserLevel(summit.difficulty, level) && (
         <Notice
           tone="warning"
           title={`Grade ${summit.difficulty} is well above your level`}

@@ -8,7 +8,7 @@ import { useLengthFormatter } from '@/lib/length';
 import { spacing } from '@/theme';
 
 import type { Outing } from '../types';
-import { VISIBILITY_HINTS, VISIBILITY_LABELS } from '../wording';
+import { VISIBILITY_HINTS, VISIBILITY_LABELS } from '../formatters';
 
 /** The summit, visibility and notes. */
 export function OutingPlan({ outing }: { outing: Outing }): ReactElement {

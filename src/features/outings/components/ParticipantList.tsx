@@ -20,7 +20,7 @@ import { spacing } from '@/theme';
 import type { OutingPhase } from '../schedule';
 import type { Outing, PublicUser } from '../types';
 import type { OutingActions } from '../useOutingActions';
-import { formatOccupancy } from '../wording';
+import { formatOccupancy } from '../formatters';
 
 interface ParticipantListProps {
   outing: Outing;

@@ -28,7 +28,7 @@ import {
   formatOrganizer,
   formatParty,
   FORMER_MEMBER_NAME,
-} from '../wording';
+} from '../formatters';
 
 const MAX_RELATIVE_DAY_COUNT = 6;
 

@@ -19,7 +19,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { OutingBookingRow, useOutingRefundWording } from '@/features/bookings';
+import { OutingBookingRow, useOutingRefundMessage } from '@/features/bookings';
 import { ChecklistSummaryCard } from '@/features/checklist';
 import { useNow } from '@/lib/clock';
 import type { RootScreenProps } from '@/navigation/types';
@@ -78,7 +78,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const actions = useOutingActions(outing);
-  const refundWording = useOutingRefundWording(outing.id);
+  const refundMessage = useOutingRefundMessage(outing.id);
   const refreshProps = usePullToRefresh(refetch);
   const [openSheet, setOpenSheet] = useState<'menu' | 'invitation' | 'tripPlan' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -162,7 +162,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
             label: 'Cancel outing',
             icon: 'close-circle-outline',
             isDestructive: true,
-            onPress: () => actions.cancel(refundWording),
+            onPress: () => actions.cancel(refundMessage),
           },
         ]}
       />

@@ -14,8 +14,9 @@ import {
   SegmentedControl,
   TabHeader,
 } from '@/components/ui';
-import { AccountButton, useCurrentUser } from '@/features/account';
+import { useCurrentUser } from '@/features/account';
 import { PackingSummary } from '@/features/checklist';
+import { AccountButton } from '@/features/notifications';
 import { createOptions } from '@/lib/labels';
 import { spacing } from '@/theme';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { IconButton, MenuSheet } from '@/components/ui';
-import { ReportSheet, useBlocking } from '@/features/safety';
+import { ReportSheet, useBlocking } from '@/features/moderation';
 
 export function ClimberMenu({ user }: { user: Schemas['PublicUser'] }): ReactElement {
   const { blockedUserIds, blockUser } = useBlocking();

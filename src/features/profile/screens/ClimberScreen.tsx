@@ -4,7 +4,7 @@ import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary } from '@/components/query';
 import { Button, ButtonRow, EmptyState, Screen, StackHeader } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { useBlocking } from '@/features/safety';
+import { useBlocking } from '@/features/moderation';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { useClimberProfile } from '../api';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ListGroup, Notice, Screen, SwitchRow, TextField } from '@/components/ui';
 import type { GearItem } from '@/features/gear';
-import type { GearCsvItem, InvalidRow } from '@/features/gear/csv';
+import type { GearCsvItem, InvalidRow } from '../csv';
 import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChipGroup, type SelectOption } from '@/components/ui';
-import type { DateOrder } from '@/features/gear/csv';
+import type { DateOrder } from '../csv';
 import type { WeightUnit } from '@/lib/weightUnits';
 
 import type { SpreadsheetFile } from '../useSpreadsheetFile';

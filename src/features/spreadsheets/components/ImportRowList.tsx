@@ -11,7 +11,7 @@ import {
   type RowPosition,
 } from '@/components/ui';
 import { GearIcon, GearWarningBadge, getGearWarning } from '@/features/gear';
-import type { InvalidRow } from '@/features/gear/csv';
+import type { InvalidRow } from '../csv';
 import { formatDate } from '@/lib/calendarDate';
 import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';

@@ -3,13 +3,13 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 
+import { MiniMap } from '@/components/shared';
 import { FormTextField, Icon, Notice, Text } from '@/components/ui';
-import { MiniMap } from '@/features/map';
 import { useLengthFormatter } from '@/lib/length';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { createSurroundingsQuery } from '../api';
+import { createNearbyPlaceAndSummitsQuery } from '../api';
 import { parsePosition, type SummitFormInput, type SummitFormOutput } from '../summitForm';
 import type { Summit } from '../types';
 
@@ -30,7 +30,7 @@ export function PositionFields({ form, summit }: PositionFieldsProps): ReactElem
   const { control, getValues, setValue, getFieldState } = form;
   const [lat, lng, difficulty] = useWatch({ control, name: ['lat', 'lng', 'difficulty'] });
   const position = useDebouncedValue(useMemo(() => parsePosition(lat, lng), [lat, lng]));
-  const { data: surroundings } = useQuery(createSurroundingsQuery(position));
+  const { data: surroundings } = useQuery(createNearbyPlaceAndSummitsQuery(position));
   const nearestPlace = surroundings?.nearestPlace;
   const duplicate = surroundings?.summits.find(({ id }) => id !== summit?.id);
   const hasMoved = position?.lat !== summit?.lat || position?.lng !== summit?.lng;

@@ -4,7 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
-import { GradeBadge, SummitArtwork } from '@/components/shared';
+import { GradeBadge, MiniMap, SummitArtwork } from '@/components/shared';
 import {
   Button,
   GroupLabel,
@@ -18,7 +18,6 @@ import {
   Text,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { MiniMap } from '@/features/map';
 import { SummitOutings } from '@/features/outings';
 import { formatCoordinates } from '@/lib/geo';
 import { useLengthFormatter } from '@/lib/length';

@@ -5,7 +5,7 @@ import type { MapBounds } from '@/lib/geo';
 const SETTLE_DELAY_MS = 250;
 
 /** Returns the bounds once they stop changing. The frames of a moving map cause no render. */
-export function useSettledBounds(): [MapBounds | null, (bounds: MapBounds) => void] {
+export function useDebouncedBounds(): [MapBounds | null, (bounds: MapBounds) => void] {
   const [settledBounds, setSettledBounds] = useState<MapBounds | null>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 

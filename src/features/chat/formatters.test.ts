@@ -1,7 +1,7 @@
 import { createMessage, createThread } from '@/testing/chatFixtures';
 import { TEST_CLIMBER } from '@/testing/outingFixtures';
 
-import { formatReadState, getShortName, getThreadTitle } from './wording';
+import { formatReadState, getShortName, getThreadTitle } from './formatters';
 
 const createMember = (displayName, readSequence = 0) => ({
   user: { ...TEST_CLIMBER, id: displayName, displayName },

@@ -8,21 +8,21 @@ import { useWeightFormatter } from '@/lib/weight';
 import { useChecklistActions } from '../ChecklistActions';
 import { getEssentialId } from '../essentials';
 import type { ChecklistPlan } from '../plan';
-import { listTeamGaps, type Suggestion } from '../suggestions';
+import { listMissingTeamGear, type Suggestion } from '../suggestions';
 
-/** "Nobody is bringing": the team essentials that no sound team entry covers. */
-export function TeamGaps({ plan }: { plan: ChecklistPlan }): ReactElement | null {
+/** "Nobody is bringing": the team essentials for which no item without a warning is listed. */
+export function MissingTeamGear({ plan }: { plan: ChecklistPlan }): ReactElement | null {
   const { formatWeight } = useWeightFormatter();
   const confirm = useConfirm();
   const actions = useChecklistActions(plan);
   const inventory = useInventory().data;
   const gaps = useMemo(
-    () => (inventory ? listTeamGaps(plan, inventory.items) : []),
+    () => (inventory ? listMissingTeamGear(plan, inventory.items) : []),
     [plan, inventory],
   );
   if (gaps.length === 0) return null;
 
-  async function coverGap(gap: Suggestion): Promise<void> {
+  async function addMissingTeamItem(gap: Suggestion): Promise<void> {
     const { name, weightG } = getGearType(getEssentialId(gap.essential));
     const isConfirmed =
       gap.item !== undefined ||
@@ -57,7 +57,7 @@ export function TeamGaps({ plan }: { plan: ChecklistPlan }): ReactElement | null
                   accessibilityLabel={`I’ll bring it: ${name}`}
                   variant="secondary"
                   size="small"
-                  onPress={() => coverGap(gap)}
+                  onPress={() => addMissingTeamItem(gap)}
                 />
               }
             />

@@ -30,7 +30,7 @@ function combineData<Data>(results: UseQueryResult<Data>[]): (Data | undefined)[
 }
 
 /** Loads the checklist and team gear of each of `outings`. A tick does not change the result. */
-export function usePlans(outings: readonly Outing[]): QueryView<ChecklistPlan>[] {
+export function useChecklists(outings: readonly Outing[]): QueryView<ChecklistPlan>[] {
   const userId = useCurrentUser().id;
   const today = useToday();
   const inventory = useInventory().data;
@@ -74,7 +74,7 @@ export function usePlans(outings: readonly Outing[]): QueryView<ChecklistPlan>[]
   );
 }
 
-/** Returns the ticks of each of `outings`, from the checklists that `usePlans` loads. */
+/** Returns the ticks of each of `outings`, from the checklists that `useChecklists` loads. */
 export function usePackings(outings: readonly Outing[]): Packing[] {
   const writes = usePendingWrites(checklistWrites);
   const queries = useMemo(
@@ -96,9 +96,9 @@ export function usePackings(outings: readonly Outing[]): Packing[] {
   );
 }
 
-export function usePlan(outing: Outing): QueryView<ChecklistPlan> {
-  const [plan] = usePlans(useMemo(() => [outing], [outing]));
-  if (!plan) throw new Error(`usePlans returned no result for outing ${outing.id}`);
+export function useChecklist(outing: Outing): QueryView<ChecklistPlan> {
+  const [plan] = useChecklists(useMemo(() => [outing], [outing]));
+  if (!plan) throw new Error(`useChecklists returned no result for outing ${outing.id}`);
   return plan;
 }
 
@@ -129,7 +129,7 @@ export function summarizeChecklist(
 }
 
 export function useChecklistSummary(outing: Outing): QueryView<ChecklistSummary> {
-  const plan = usePlan(outing);
+  const plan = useChecklist(outing);
   const packing = usePacking(outing);
   return { ...plan, data: plan.data && summarizeChecklist(plan.data, packing) };
 }

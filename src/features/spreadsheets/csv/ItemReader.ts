@@ -2,7 +2,7 @@ import { formatNumber } from '@/lib/numbers';
 import { countCodePoints } from '@/lib/text';
 import { roundToGrams } from '@/lib/weightUnits';
 
-import { GEAR_LIMITS } from '../limits';
+import { GEAR_LIMITS } from '@/features/gear';
 import { detectDateOrder, readDateCell } from './dateCell';
 import { readWeightHeader } from './header';
 import type { ColumnRole } from './headerSynonyms';

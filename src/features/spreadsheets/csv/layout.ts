@@ -105,7 +105,9 @@ function buildLayout(titles: string[], dataRows: TableRow[]): Layout {
     const [best] = titles
       .flatMap((title, index) => {
         const rank = usedIndexes.has(index) ? undefined : rankHeaderTitle(title, role);
-        return rank !== undefined && fitsRole(role, title, dataRows, index) ? { index, rank } : [];
+        return rank !== undefined && matchesColumnRole(role, title, dataRows, index)
+          ? { index, rank }
+          : [];
       })
       .sort((first, second) => first.rank - second.rank);
     if (!best) continue;
@@ -131,7 +133,12 @@ function rankWeightColumn({ isTotal, unit }: WeightHeader): number {
   return (isTotal ? 10 : 0) + ['g', 'oz', 'kg', 'lb', undefined].indexOf(unit);
 }
 
-function fitsRole(role: ColumnRole, title: string, rows: TableRow[], index: number): boolean {
+function matchesColumnRole(
+  role: ColumnRole,
+  title: string,
+  rows: TableRow[],
+  index: number,
+): boolean {
   const phrase = normalizePhrase(title);
   const isAmbiguousTitle = /^(nombre|item|units?|number|num|numero|no|nr|n|#|amount|kit)$/.test(
     phrase,

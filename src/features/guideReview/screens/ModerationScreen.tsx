@@ -16,7 +16,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { useOpenReportCount } from '@/features/safety';
+import { useOpenReportCount } from '@/features/moderation';
 import { useNow } from '@/lib/clock';
 import { createOptions } from '@/lib/labels';
 import { formatRelativeTime } from '@/lib/relativeTime';

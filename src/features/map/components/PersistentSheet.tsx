@@ -17,7 +17,7 @@ const FLING_PROJECTION_S = 0.15;
 const DRAG_THRESHOLD = 8;
 const TIMING = { duration: motion.progressMs };
 
-interface ResidentSheetProps {
+interface PersistentSheetProps {
   title: string;
   action: ReactNode;
   collapsedHeight: number;
@@ -26,13 +26,13 @@ interface ResidentSheetProps {
 }
 
 /** A sheet that stays on screen. It is in the view tree, since a native one covers the tab bar. */
-export function ResidentSheet({
+export function PersistentSheet({
   title,
   action,
   collapsedHeight,
   expandedHeight,
   children,
-}: ResidentSheetProps): ReactElement {
+}: PersistentSheetProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   /** From 0, collapsed, to 1, expanded. */

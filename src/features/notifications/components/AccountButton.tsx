@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { UserAvatar } from '@/components/shared';
 import { CountBadge, Touchable } from '@/components/ui';
-import { useUnreadActivityCount } from '@/features/notifications';
+import { useCurrentUser } from '@/features/account';
 import { sizes } from '@/theme';
 
-import { useCurrentUser } from '../useCurrentUser';
+import { useUnreadActivityCount } from '../useActivity';
 
 /** The avatar in each tab's header, which opens the user's profile. */
 export function AccountButton(): ReactElement {
