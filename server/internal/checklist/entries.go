@@ -27,7 +27,7 @@ func (s *Service) PutEntry(ctx context.Context, key EntryKey, request api.Checkl
 		IsTeam:       api.GetOrDefault(request.IsTeam, false),
 	}
 	if entry.IsTeam {
-		entry.CarrierID = getOtherCarrier(key, api.FromNullable(request.CarrierID))
+		entry.CarrierID = normalizeCarrierID(key, api.FromNullable(request.CarrierID))
 	}
 
 	var detail EntryDetail
@@ -49,7 +49,7 @@ func (s *Service) PutEntry(ctx context.Context, key EntryKey, request api.Checkl
 		if err := checkEntryCount(tx, key.UserID, key.OutingID); err != nil {
 			return err
 		}
-		return tx.Take(&detail, entryKeyCondition, key.OutingID, key.UserID, key.GearItemID).Error
+		return tx.Scopes(WithItems).Take(&detail, entryKeyCondition, key.OutingID, key.UserID, key.GearItemID).Error
 	})
 	return detail, err
 }
@@ -57,7 +57,7 @@ func (s *Service) PutEntry(ctx context.Context, key EntryKey, request api.Checkl
 // UpdateEntry sets the fields in patch. A tick is one statement; only naming a carrier
 // takes the outing's lock, so that the carrier cannot leave meanwhile.
 func (s *Service) UpdateEntry(ctx context.Context, key EntryKey, patch api.ChecklistEntryPatch) (EntryDetail, error) {
-	carrierID := getOtherCarrier(key, api.FromNullable(patch.CarrierID))
+	carrierID := normalizeCarrierID(key, api.FromNullable(patch.CarrierID))
 	if carrierID != nil {
 		var detail EntryDetail
 		err := s.editChecklist(ctx, key.UserID, key.OutingID, func(tx *gorm.DB) (err error) {
@@ -85,7 +85,7 @@ func (s *Service) UpdateEntry(ctx context.Context, key EntryKey, patch api.Check
 	return detail, nil
 }
 
-// updateEntrySQL needs no lock on the outing: closing it sets is_frozen on this same row.
+// updateEntrySQL needs no lock on the outing: closing it sets item_snapshot on this same row.
 const updateEntrySQL = `
 	UPDATE checklist_entries entry SET
 		quantity = COALESCE(@quantity, entry.quantity),
@@ -98,13 +98,14 @@ const updateEntrySQL = `
 			ELSE carrier_id END
 	FROM gear_items item, participations participation
 	WHERE entry.outing_id = @outingID AND entry.user_id = @userID AND entry.gear_item_id = @gearItemID
-		AND NOT entry.is_frozen AND item.id = entry.gear_item_id
+		AND entry.item_snapshot IS NULL AND item.id = entry.gear_item_id
 		AND participation.outing_id = entry.outing_id AND participation.user_id = entry.user_id
 		AND participation.status = 'accepted'
-	RETURNING ` + detailColumns
+	RETURNING entry.*, to_item_snapshot(item) AS item`
 
 func applyPatch(db *gorm.DB, key EntryKey, patch api.ChecklistEntryPatch, carrierID *uuid.UUID) (EntryDetail, error) {
-	details, err := queryDetails(db, updateEntrySQL, map[string]any{
+	var detail EntryDetail
+	result := db.Raw(updateEntrySQL, map[string]any{
 		"outingID":     key.OutingID,
 		"userID":       key.UserID,
 		"gearItemID":   key.GearItemID,
@@ -114,14 +115,14 @@ func applyPatch(db *gorm.DB, key EntryKey, patch api.ChecklistEntryPatch, carrie
 		"isTeam":       patch.IsTeam,
 		"hasCarrierID": patch.CarrierID.IsSpecified(),
 		"carrierID":    carrierID,
-	})
-	if err != nil {
-		return EntryDetail{}, fmt.Errorf("update entry: %w", err)
+	}).Find(&detail)
+	if result.Error != nil {
+		return EntryDetail{}, fmt.Errorf("update entry: %w", result.Error)
 	}
-	if len(details) == 0 {
+	if result.RowsAffected == 0 {
 		return EntryDetail{}, errEntryNotFound
 	}
-	return details[0], nil
+	return detail, nil
 }
 
 // DeleteEntry removes an entry. It succeeds if there is none.
@@ -131,8 +132,8 @@ func (s *Service) DeleteEntry(ctx context.Context, key EntryKey) error {
 	})
 }
 
-// getOtherCarrier maps the owner to nil, which is how "carried by its owner" is stored.
-func getOtherCarrier(key EntryKey, carrierID *uuid.UUID) *uuid.UUID {
+// normalizeCarrierID maps the owner to nil, which is how "carried by its owner" is stored.
+func normalizeCarrierID(key EntryKey, carrierID *uuid.UUID) *uuid.UUID {
 	if carrierID != nil && *carrierID == key.UserID {
 		return nil
 	}

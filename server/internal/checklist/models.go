@@ -5,6 +5,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+	"gorm.io/gorm"
 
 	"firnline/internal/api"
 )
@@ -16,7 +18,7 @@ type EntryKey struct {
 	GearItemID uuid.UUID `gorm:"primaryKey"`
 }
 
-// Entry is a row of checklist_entries, without its frozen columns.
+// Entry is a row of checklist_entries, without its item_snapshot.
 type Entry struct {
 	EntryKey
 	Quantity     int
@@ -32,21 +34,43 @@ func (Entry) TableName() string {
 	return "checklist_entries"
 }
 
-// EntryDetail is a row of the view checklist_entry_details: an entry with its live or frozen item.
-type EntryDetail struct {
-	Entry
-	Name         string
-	Category     api.GearCategory
-	WeightG      int
-	GearType     *string
-	IsConsumable bool
-	Condition    api.GearCondition
-	ExpiresOn    *time.Time
+// ItemSnapshot is a gear item as the SQL function to_item_snapshot encodes it. The JSON keys are
+// columns of gear_items. A snapshot stored before a column existed decodes with its zero value.
+type ItemSnapshot struct {
+	Name         string            `json:"name"`
+	Category     api.GearCategory  `json:"category"`
+	WeightG      int               `json:"weight_g"`
+	GearType     *string           `json:"gear_type"`
+	IsConsumable bool              `json:"is_consumable"`
+	Condition    api.GearCondition `json:"condition"`
+	ExpiresOn    *types.Date       `json:"expires_on"`
 }
 
-// TableName implements GORM's schema.Tabler.
-func (EntryDetail) TableName() string {
-	return "checklist_entry_details"
+// ToAPI returns the item's response.
+func (i ItemSnapshot) ToAPI() api.ChecklistItem {
+	return api.ChecklistItem{
+		Name:         i.Name,
+		Category:     i.Category,
+		WeightG:      i.WeightG,
+		GearType:     api.ToNullable(i.GearType),
+		IsConsumable: i.IsConsumable,
+		Condition:    i.Condition,
+		ExpiresOn:    api.ToNullable(i.ExpiresOn),
+	}
+}
+
+// EntryDetail is an entry with its item. Query it with the scope WithItems.
+type EntryDetail struct {
+	Entry
+	Item ItemSnapshot `gorm:"serializer:json"`
+}
+
+// WithItems is the scope that selects EntryDetail rows in checklist order. Item is the current
+// gear item while the outing is planned, and the stored snapshot afterwards.
+func WithItems(db *gorm.DB) *gorm.DB {
+	return db.Select("checklist_entries.*, COALESCE(item_snapshot, to_item_snapshot(gear_items)) AS item").
+		Joins("JOIN gear_items ON gear_items.id = checklist_entries.gear_item_id").
+		Order("checklist_entries.created_at, gear_item_id")
 }
 
 // ToAPI returns the entry's response.
@@ -58,14 +82,6 @@ func (d EntryDetail) ToAPI() api.ChecklistEntry {
 		WornQuantity: d.WornQuantity,
 		IsTeam:       d.IsTeam,
 		CarrierID:    api.ToNullable(d.CarrierID),
-		Item: api.ChecklistItem{
-			Name:         d.Name,
-			Category:     d.Category,
-			WeightG:      d.WeightG,
-			GearType:     api.ToNullable(d.GearType),
-			IsConsumable: d.IsConsumable,
-			Condition:    d.Condition,
-			ExpiresOn:    api.ToNullableDate(d.ExpiresOn),
-		},
+		Item:         d.Item.ToAPI(),
 	}
 }

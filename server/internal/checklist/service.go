@@ -47,17 +47,14 @@ func (s *Service) runChangeHooks(outingID, userID uuid.UUID) {
 	}
 }
 
-const listSQL = `
-	SELECT ` + detailColumns + ` FROM checklist_entry_details entry
-	WHERE outing_id = @outingID AND user_id = @userID
-		AND EXISTS (SELECT FROM participations WHERE outing_id = @outingID AND user_id = @userID AND status = 'accepted')
-	ORDER BY entry.created_at, entry.gear_item_id`
-
 // List returns userID's entries, in one query unless there are none. It returns
 // outings.ErrNotFound unless userID is an accepted participant.
 func (s *Service) List(ctx context.Context, userID, outingID uuid.UUID) ([]EntryDetail, error) {
 	db := s.db.WithContext(ctx)
-	entries, err := queryDetails(db, listSQL, map[string]any{"outingID": outingID, "userID": userID})
+	participation := db.Table("participations").
+		Where("outing_id = ? AND user_id = ? AND status = ?", outingID, userID, api.ParticipationStatusAccepted)
+	var entries []EntryDetail
+	err := db.Scopes(WithItems).Find(&entries, "outing_id = ? AND user_id = ? AND EXISTS (?)", outingID, userID, participation).Error
 	if err != nil {
 		return nil, fmt.Errorf("list entries: %w", err)
 	}

@@ -4,7 +4,10 @@ import (
 	_ "embed"
 	"net/http"
 	"testing"
+	"time"
 
+	"github.com/oapi-codegen/nullable"
+	"github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -13,13 +16,20 @@ import (
 	"firnline/internal/database"
 )
 
-const firstReleaseVersion = 100
+const (
+	firstReleaseVersion = 100
+
+	plannedOutingID   = "00000000-0000-4000-8000-000000000006"
+	completedOutingID = "00000000-0000-4000-8000-000000000007"
+	postID            = "00000000-0000-4000-8000-000000000009"
+)
 
 //go:embed testdata/first_release.sql
 var firstReleaseRows string
 
-// startServerOnFirstReleaseData loads firstReleaseRows at their schema version, and migrates to the latest.
-func startServerOnFirstReleaseData(t *testing.T) *testkit.Server {
+// signInOnFirstReleaseData loads firstReleaseRows and runs statements at their schema version,
+// migrates to the latest, and signs in as Lena.
+func signInOnFirstReleaseData(t *testing.T, statements ...string) *testkit.Client {
 	databaseConfig := testkit.CreateUnmigratedDatabase(t)
 	pool, err := database.Connect(t.Context(), databaseConfig.URL(), 2)
 	require.NoError(t, err)
@@ -28,8 +38,10 @@ func startServerOnFirstReleaseData(t *testing.T) *testkit.Server {
 	require.NoError(t, err)
 	_, err = provider.UpTo(t.Context(), firstReleaseVersion)
 	require.NoError(t, err)
-	_, err = pool.ExecContext(t.Context(), firstReleaseRows)
-	require.NoError(t, err)
+	for _, statement := range append([]string{firstReleaseRows}, statements...) {
+		_, err = pool.ExecContext(t.Context(), statement)
+		require.NoError(t, err)
+	}
 
 	var emptyTables string
 	require.NoError(t, pool.QueryRowContext(t.Context(),
@@ -37,22 +49,39 @@ func startServerOnFirstReleaseData(t *testing.T) *testkit.Server {
 	require.Empty(t, emptyTables, "first_release.sql must fill every table")
 
 	require.NoError(t, database.Migrate(t.Context(), pool))
-	return testkit.NewServerOnDatabase(t, databaseConfig)
-}
-
-func TestFirstReleaseDataSurvivesAllMigrations(t *testing.T) {
-	t.Parallel()
-	const (
-		plannedOutingID   = "00000000-0000-4000-8000-000000000006"
-		completedOutingID = "00000000-0000-4000-8000-000000000007"
-		postID            = "00000000-0000-4000-8000-000000000009"
-	)
-	server := startServerOnFirstReleaseData(t)
+	server := testkit.NewServerOnDatabase(t, databaseConfig)
 
 	credentials := testkit.JSON{"email": "lena@example.com", "password": testkit.Password}
 	session := testkit.Decode[api.Session](server.NewClient("").Post("/auth/login", credentials), http.StatusOK)
 	lena := server.NewClient(session.Token)
 	lena.User = session.User
+	return lena
+}
+
+func TestEveryFrozenColumnMigratesIntoTheItemSnapshot(t *testing.T) {
+	t.Parallel()
+	lena := signInOnFirstReleaseData(t, `
+		UPDATE checklist_entries SET frozen_name = 'Gas "230"', frozen_category = 'camping', frozen_weight_g = 380,
+			frozen_gear_type = 'fuel', frozen_is_consumable = true, frozen_condition = 'worn', frozen_expires_on = '2028-02-29'
+		WHERE is_frozen`)
+
+	checklist := testkit.Decode[api.Checklist](lena.Get("/outings/"+completedOutingID+"/gear"), http.StatusOK)
+
+	require.Len(t, checklist.Items, 1)
+	assert.Equal(t, api.ChecklistItem{
+		Name:         `Gas "230"`,
+		Category:     api.GearCategoryCamping,
+		WeightG:      380,
+		GearType:     nullable.NewNullableWithValue("fuel"),
+		IsConsumable: true,
+		Condition:    api.GearConditionWorn,
+		ExpiresOn:    nullable.NewNullableWithValue(types.Date{Time: time.Date(2028, 2, 29, 0, 0, 0, 0, time.UTC)}),
+	}, checklist.Items[0].Item)
+}
+
+func TestFirstReleaseDataSurvivesAllMigrations(t *testing.T) {
+	t.Parallel()
+	lena := signInOnFirstReleaseData(t)
 
 	for path, expectedTexts := range map[string][]string{
 		"/me":                 {"Grindelwald", "moderator"},
@@ -72,10 +101,11 @@ func TestFirstReleaseDataSurvivesAllMigrations(t *testing.T) {
 		"/assistant/turns":    {"How do I fit crampons?", "Which boots?"},
 		"/assistant/quota":    {`"remainingCount":29`},
 
-		"/outings/" + plannedOutingID + "/gear":      {"Half rope", `"packed":true`},
-		"/outings/" + plannedOutingID + "/team-gear": {`"totalWeightG":4800`},
-		"/outings/" + completedOutingID + "/gear":    {"New half rope", `"weightG":2350`},
-		"/posts/" + postID + "/comments":             {"Well done!"},
+		"/outings/" + plannedOutingID + "/gear":        {"Half rope", `"packed":true`},
+		"/outings/" + plannedOutingID + "/team-gear":   {`"totalWeightG":4800`},
+		"/outings/" + completedOutingID + "/gear":      {"New half rope", `"weightG":2350`},
+		"/outings/" + completedOutingID + "/team-gear": {`"totalWeightG":2350`},
+		"/posts/" + postID + "/comments":               {"Well done!"},
 	} {
 		body := string(lena.Get(path).Body)
 		for _, expectedText := range expectedTexts {

@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm"
 
 	"firnline/internal/api"
+	"firnline/internal/checklist"
 	"firnline/internal/realtime"
 )
 
@@ -107,8 +108,8 @@ func (b *Broadcaster) flushChanges(ctx context.Context) error {
 	keys, itemIDs := b.takeChanges()
 	for batch := range slices.Chunk(itemIDs, maxBatchSize) {
 		var itemKeys []checklistKey
-		err := db.Table("checklist_entries").Distinct("outing_id", "user_id").
-			Find(&itemKeys, "gear_item_id IN ? AND NOT is_frozen", batch).Error
+		err := db.Model(&checklist.Entry{}).Distinct("outing_id", "user_id").
+			Find(&itemKeys, "gear_item_id IN ? AND item_snapshot IS NULL", batch).Error
 		if err != nil {
 			return fmt.Errorf("find checklists of changed items: %w", err)
 		}

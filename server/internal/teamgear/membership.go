@@ -29,11 +29,11 @@ type Membership struct {
 
 // HandleAccept is the outings.ParticipantHook for a new member.
 func (m Membership) HandleAccept(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
-	m.announceChange(tx, outing.ID, userID)
+	m.markChangedAfterCommit(tx, outing.ID, userID)
 	return nil
 }
 
-// HandleLeave is the outings.ParticipantHook that ends every hand-over to or from userID, and
+// HandleLeave is the outings.ParticipantHook that ends every carrier assignment to or from userID, and
 // tells the organizer if userID was bringing team gear. Their entries stay, hidden, in case they rejoin.
 func (m Membership) HandleLeave(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
 	err := tx.Model(&checklist.Entry{}).
@@ -42,7 +42,7 @@ func (m Membership) HandleLeave(tx *gorm.DB, outing outings.Outing, userID uuid.
 	if err != nil {
 		return fmt.Errorf("return entries to their owners: %w", err)
 	}
-	m.announceChange(tx, outing.ID, userID)
+	m.markChangedAfterCommit(tx, outing.ID, userID)
 
 	var teamEntryCount int64
 	err = tx.Model(&checklist.Entry{}).
@@ -65,6 +65,6 @@ func (m Membership) HandleLeave(tx *gorm.DB, outing outings.Outing, userID uuid.
 	})
 }
 
-func (m Membership) announceChange(tx *gorm.DB, outingID, userID uuid.UUID) {
+func (m Membership) markChangedAfterCommit(tx *gorm.DB, outingID, userID uuid.UUID) {
 	database.AfterCommit(tx, func() { m.Broadcaster.MarkChecklistChanged(outingID, userID) })
 }

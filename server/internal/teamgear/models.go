@@ -50,6 +50,6 @@ func (t Team) toAPIEntry(entry checklist.EntryDetail) api.TeamEntry {
 		GearItemID: entry.GearItemID,
 		Quantity:   entry.Quantity,
 		Packed:     entry.Packed,
-		Item:       entry.ToAPI().Item,
+		Item:       entry.Item.ToAPI(),
 	}
 }

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"firnline/internal/api"
+	"firnline/internal/checklist"
 	"firnline/internal/outings"
 )
 
@@ -29,8 +30,9 @@ const listMembersSQL = `
 	JOIN users ON users.id = participations.user_id
 	CROSS JOIN LATERAL (
 		SELECT count(*) AS entry_count, count(*) FILTER (WHERE packed) AS packed_count,
-			COALESCE(sum(weight_g * quantity), 0) AS total_weight_g
-		FROM checklist_entry_details entry
+			COALESCE(sum(COALESCE((item_snapshot->>'weight_g')::integer, item.weight_g) * entry.quantity), 0) AS total_weight_g
+		FROM checklist_entries entry
+		JOIN gear_items item ON item.id = entry.gear_item_id
 		WHERE entry.outing_id = participations.outing_id AND entry.user_id = users.id
 	) totals
 	WHERE participations.outing_id = ? AND participations.status = 'accepted'
@@ -50,7 +52,7 @@ func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (Team, 
 		if !slices.Contains(memberIDs, viewerID) {
 			return outings.ErrNotFound
 		}
-		return tx.Order("created_at, gear_item_id").
+		return tx.Scopes(checklist.WithItems).
 			Find(&team.Entries, "outing_id = ? AND user_id IN ? AND is_team", outingID, memberIDs).Error
 	}, options)
 	return team, err
