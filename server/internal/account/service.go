@@ -48,6 +48,10 @@ var (
 	failuresPerEmail      = ratelimit.Rule{Name: "login_email", MaxAttempts: 100, Window: 15 * time.Minute}
 )
 
+// WithdrawFunc ends a user's sessions, sockets, upcoming outings and open bookings, in the
+// transaction that deletes or suspends their account.
+type WithdrawFunc func(tx *gorm.DB, userID uuid.UUID) error
+
 // Config holds the secrets and costs of authentication.
 type Config struct {
 	JWTSecret  string
@@ -56,16 +60,16 @@ type Config struct {
 
 // Service owns users and sessions.
 type Service struct {
-	db          *gorm.DB
-	clock       clock.Clock
-	limiter     *ratelimit.Limiter
-	config      Config
-	logOutHooks []LogOutHook
+	db       *gorm.DB
+	clock    clock.Clock
+	limiter  *ratelimit.Limiter
+	config   Config
+	onLogOut LogOutHook
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, config Config) *Service {
-	return &Service{db: db, clock: clock, limiter: limiter, config: config}
+func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, config Config, onLogOut LogOutHook) *Service {
+	return &Service{db: db, clock: clock, limiter: limiter, config: config, onLogOut: onLogOut}
 }
 
 // NormalizeEmail returns the form in which addresses are stored and compared.

@@ -24,11 +24,6 @@ const (
 // LogOutHook runs after caller's session is deleted.
 type LogOutHook func(ctx context.Context, caller auth.Caller)
 
-// OnLogOut registers hook. Call it only while wiring.
-func (s *Service) OnLogOut(hook LogOutHook) {
-	s.logOutHooks = append(s.logOutHooks, hook)
-}
-
 // CreateSession stores a session for user and signs its token.
 func (s *Service) CreateSession(ctx context.Context, user User) (api.Session, error) {
 	session := Session{ID: uuid.New(), UserID: user.ID, ExpiresAt: s.clock.Now().Add(sessionLifetime)}
@@ -82,9 +77,7 @@ func (s *Service) LogOut(ctx context.Context, caller auth.Caller) error {
 	if err := s.db.WithContext(ctx).Delete(&Session{ID: caller.SessionID}).Error; err != nil {
 		return fmt.Errorf("delete session: %w", err)
 	}
-	for _, hook := range s.logOutHooks {
-		hook(ctx, caller)
-	}
+	s.onLogOut(ctx, caller)
 	return nil
 }
 

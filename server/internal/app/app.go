@@ -11,8 +11,13 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
-	"firnline/internal/httpserver"
-	"firnline/internal/ratelimit"
+	"firnline/internal/chat"
+	"firnline/internal/jobs"
+	"firnline/internal/media"
+	"firnline/internal/notifications"
+	"firnline/internal/outings"
+	"firnline/internal/realtime"
+	"firnline/internal/summits"
 )
 
 const shutdownTimeout = 20 * time.Second
@@ -20,9 +25,8 @@ const shutdownTimeout = 20 * time.Second
 // App is one server instance.
 type App struct {
 	Dependencies
-	features
-	Config  Config
-	Limiter *ratelimit.Limiter
+	Services
+	Config Config
 	// Router takes routes outside the contract, which are neither authenticated nor validated.
 	Router *fiber.App
 
@@ -30,35 +34,28 @@ type App struct {
 	shutdownHooks []func(context.Context) error
 }
 
-// New wires the features and routes. It starts no background work.
-func New(config Config, dependencies Dependencies) (*App, error) {
-	a := &App{
-		Dependencies: dependencies,
-		Config:       config,
-		Limiter:      ratelimit.NewLimiter(dependencies.DB, dependencies.Clock),
-		Router:       httpserver.NewRouter(dependencies.Logger, config.TrustedProxies),
-	}
-	for _, middleware := range dependencies.Middleware {
-		a.Router.Use(middleware)
-	}
-	if err := a.wireFeatures(); err != nil {
-		return nil, fmt.Errorf("wire features: %w", err)
-	}
-	if err := httpserver.RegisterOperations(a.Router, a, a.Accounts.Authenticate); err != nil {
-		return nil, err
-	}
-	return a, nil
+// Services holds the services that the seed and the tests call directly.
+type Services struct {
+	Chat          *chat.Service
+	Jobs          *jobs.Queue
+	Media         *media.Service
+	Notifications *notifications.Service
+	Outings       *outings.Service
+	Realtime      *realtime.Hub
+	Summits       *summits.Service
 }
 
-// OnStart registers a hook that Serve runs before accepting requests. The hook must not block;
-// its context is cancelled once requests have drained, before the shutdown hooks run.
-func (a *App) OnStart(hook func(ctx context.Context) error) {
-	a.startHooks = append(a.startHooks, hook)
+// backgroundTask runs while Serve does.
+type backgroundTask interface {
+	// Start must not block. Its context is cancelled once requests have drained.
+	Start(ctx context.Context) error
+	// Shutdown runs after that, in reverse order of registration.
+	Shutdown(ctx context.Context) error
 }
 
-// OnShutdown registers a hook that Serve runs after requests have drained, in reverse order of registration.
-func (a *App) OnShutdown(hook func(ctx context.Context) error) {
-	a.shutdownHooks = append(a.shutdownHooks, hook)
+func (a *App) addBackgroundTask(task backgroundTask) {
+	a.startHooks = append(a.startHooks, task.Start)
+	a.shutdownHooks = append(a.shutdownHooks, task.Shutdown)
 }
 
 // Serve starts background work and answers requests on listener until ctx is cancelled.

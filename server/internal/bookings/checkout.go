@@ -30,7 +30,7 @@ var (
 // Authorize places a hold with cardToken, unless the booking has one. The first hold sends the
 // request to the guide.
 func (s *Service) Authorize(ctx context.Context, clientID, bookingID uuid.UUID, cardToken string) (api.Booking, error) {
-	if err := s.Limiter.Consume(ctx, authorizeRule, clientID.String()); err != nil {
+	if err := s.limiter.Consume(ctx, authorizeRule, clientID.String()); err != nil {
 		return api.Booking{}, err
 	}
 	_, err := s.runPaymentStep(ctx, clientID, bookingID, func(tx *gorm.DB, b *booking, current *payment) (*payment, error) {
@@ -78,7 +78,7 @@ func (s *Service) planCaptureStep(tx *gorm.DB, b *booking, current *payment) (*p
 	case current.Status == paymentLapsed:
 		return s.startAuthorization(tx, b, current, current.CardToken)
 	case current.Status == paymentAuthorized:
-		current.setStatus(paymentCapturing, s.Clock.Now())
+		current.setStatus(paymentCapturing, s.clock.Now())
 		return current, tx.Save(current).Error
 	default:
 		return current, nil
@@ -92,7 +92,7 @@ type stepPlanner func(tx *gorm.DB, b *booking, current *payment) (*payment, erro
 // runPaymentStep commits the operation that plan chooses, performs it, and returns the booking
 // after it. A declined card, an unknown answer and a booking closed meanwhile are errors.
 func (s *Service) runPaymentStep(ctx context.Context, clientID, bookingID uuid.UUID, plan stepPlanner) (booking, error) {
-	if s.Processor == nil {
+	if s.processor == nil {
 		return booking{}, errPaymentsUnavailable
 	}
 	var planned booking
@@ -131,7 +131,7 @@ func (s *Service) runPaymentStep(ctx context.Context, clientID, bookingID uuid.U
 // startAuthorization makes a new payment the booking's current one, in place of previous. If
 // previous is still authorizing, recordAnswer voids its hold.
 func (s *Service) startAuthorization(tx *gorm.DB, b *booking, previous *payment, cardToken string) (*payment, error) {
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	if previous != nil && previous.Status == paymentLapsed {
 		previous.setStatus(paymentVoided, now)
 		if err := tx.Save(previous).Error; err != nil {

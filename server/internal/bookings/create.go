@@ -36,16 +36,16 @@ var (
 // Create stores a draft at the guide's current day rate. A repeat returns the stored booking to
 // its client, and a 404 error to anyone else.
 func (s *Service) Create(ctx context.Context, clientID uuid.UUID, request api.BookingCreate) (api.Booking, error) {
-	if s.Processor == nil {
+	if s.processor == nil {
 		return api.Booking{}, errPaymentsUnavailable
 	}
 	if request.GuideID == clientID {
 		return api.Booking{}, errSelfBooking
 	}
-	if err := s.Limiter.Consume(ctx, createRule, clientID.String()); err != nil {
+	if err := s.limiter.Consume(ctx, createRule, clientID.String()); err != nil {
 		return api.Booking{}, err
 	}
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A retry that overlaps the first attempt waits here, and then finds its row.
 		if err := account.LockUser(tx, clientID); err != nil {
 			return err
@@ -119,7 +119,7 @@ func (s *Service) scheduleDraft(tx *gorm.DB, draft *booking) error {
 	if err != nil {
 		return fmt.Errorf("load summit time zone: %w", err)
 	}
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	draft.StartsAt, draft.EndsAt = getDayStart(draft.Date, location), getDayStart(draft.Date.AddDate(0, 0, 1), location)
 	draft.DueAt = new(getEarlier(now.Add(draftLifetime), draft.StartsAt))
 	if !draft.StartsAt.After(now) {
@@ -142,7 +142,7 @@ func getDayStart(date time.Time, location *time.Location) time.Time {
 }
 
 func (s *Service) checkConflicts(tx *gorm.DB, draft booking) error {
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	for _, conflict := range []struct {
 		condition string
 		arguments []any

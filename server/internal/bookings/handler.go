@@ -19,7 +19,7 @@ func NewHandler(service *Service) Handler {
 
 // GetPaymentAvailability serves GET /payments/availability.
 func (h Handler) GetPaymentAvailability(context.Context, api.GetPaymentAvailabilityRequestObject) (api.GetPaymentAvailabilityResponseObject, error) {
-	return api.GetPaymentAvailability200JSONResponse{IsAvailable: h.service.Processor != nil}, nil
+	return api.GetPaymentAvailability200JSONResponse{IsAvailable: h.service.processor != nil}, nil
 }
 
 // ListBookings serves GET /bookings.

@@ -38,12 +38,8 @@ func (s *Service) CancelUserBookings(tx *gorm.DB, userID uuid.UUID) error {
 	return s.cancelMatching(tx, api.BookingCloseReasonClient, "client_id = ?", userID)
 }
 
-// WithdrawUser prepares an account's deletion. It cancels the user's open bookings, and erases
-// the messages that they wrote.
-func (s *Service) WithdrawUser(tx *gorm.DB, userID uuid.UUID) error {
-	if err := s.CancelUserBookings(tx, userID); err != nil {
-		return err
-	}
+// EraseMessages erases the booking messages that userID wrote.
+func EraseMessages(tx *gorm.DB, userID uuid.UUID) error {
 	return tx.Model(&booking{}).Where("client_id = ?", userID).Update("message", "").Error
 }
 

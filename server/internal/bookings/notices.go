@@ -46,7 +46,7 @@ func (s *Service) notifySide(tx *gorm.DB, b booking, side api.BookingSide, kind 
 	if strings.Contains(kind.Template, "{actor}") {
 		notice.ActorID = b.getUserID(getOtherSide(side))
 	}
-	return s.Notifications.Notify(tx, notice)
+	return s.notifications.Notify(tx, notice)
 }
 
 func (s *Service) notifyClosure(tx *gorm.DB, b booking, p payment) error {

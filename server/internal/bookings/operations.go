@@ -62,14 +62,14 @@ func (s *Service) callProcessor(ctx context.Context, b booking, p payment) answe
 	switch p.Status {
 	case paymentAuthorizing:
 		hold := payments.Hold{CardToken: p.CardToken, AmountCents: b.AmountCents, Currency: string(b.Currency)}
-		reference, err := s.Processor.Authorize(ctx, key, hold)
+		reference, err := s.processor.Authorize(ctx, key, hold)
 		return answer{reference: reference, err: err}
 	case paymentCapturing:
-		return answer{err: s.Processor.Capture(ctx, key, p.Reference)}
+		return answer{err: s.processor.Capture(ctx, key, p.Reference)}
 	case paymentVoiding:
-		return answer{err: s.Processor.Void(ctx, key, p.Reference)}
+		return answer{err: s.processor.Void(ctx, key, p.Reference)}
 	case paymentRefunding:
-		return answer{err: s.Processor.Refund(ctx, key, p.Reference)}
+		return answer{err: s.processor.Refund(ctx, key, p.Reference)}
 	default:
 		return answer{err: fmt.Errorf("payment status %s names no operation", p.Status)}
 	}
@@ -77,7 +77,7 @@ func (s *Service) callProcessor(ctx context.Context, b booking, p payment) answe
 
 // recordAnswer is the payment's state machine. The caller saves p.
 func (s *Service) recordAnswer(tx *gorm.DB, b *booking, p *payment, response answer) error {
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	isDeclined, isLapsed := errors.Is(response.err, payments.ErrDeclined), errors.Is(response.err, payments.ErrLapsed)
 	switch {
 	case response.err == nil:
@@ -93,7 +93,7 @@ func (s *Service) recordAnswer(tx *gorm.DB, b *booking, p *payment, response ans
 	case (p.Status == paymentCapturing || p.Status == paymentVoiding) && isLapsed:
 		p.setStatus(paymentVoided, now)
 	default:
-		s.Logger.Warn("payment operation failed", "idempotencyKey", p.getIdempotencyKey(), "failureCount", p.FailureCount+1, "error", response.err)
+		s.logger.Warn("payment operation failed", "idempotencyKey", p.getIdempotencyKey(), "failureCount", p.FailureCount+1, "error", response.err)
 		if isDeclined {
 			// The void or refund is still owed, and its key would only replay the refusal.
 			p.KeyVersion++
@@ -106,7 +106,7 @@ func (s *Service) recordAnswer(tx *gorm.DB, b *booking, p *payment, response ans
 
 // recordSuccess reverses a hold or a charge that arrives after the booking has stopped needing it.
 func (s *Service) recordSuccess(tx *gorm.DB, b *booking, p *payment, reference string) error {
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	switch p.Status {
 	case paymentAuthorizing:
 		p.Reference = reference
@@ -137,9 +137,9 @@ func (s *Service) recordSuccess(tx *gorm.DB, b *booking, p *payment, reference s
 // returnFunds makes the first attempt at the voids and refunds that a booking owes. A failure is
 // only logged, since RetryPayments repeats them.
 func (s *Service) returnFunds(ctx context.Context, bookingID uuid.UUID) {
-	query := s.DB.Where("booking_id = ? AND status IN ?", bookingID, []paymentStatus{paymentVoiding, paymentRefunding})
+	query := s.db.Where("booking_id = ? AND status IN ?", bookingID, []paymentStatus{paymentVoiding, paymentRefunding})
 	if err := s.performDueOperations(ctx, query); err != nil {
-		s.Logger.Error("cannot return funds", "bookingId", bookingID, "error", err)
+		s.logger.Error("cannot return funds", "bookingId", bookingID, "error", err)
 	}
 }
 
@@ -147,22 +147,22 @@ func (s *Service) returnFunds(ctx context.Context, bookingID uuid.UUID) {
 func (s *Service) RetryPayments(ctx context.Context) error {
 	ctx, cancel := context.WithTimeout(ctx, retryRunDuration)
 	defer cancel()
-	return s.performDueOperations(ctx, s.DB)
+	return s.performDueOperations(ctx, s.db)
 }
 
 func (s *Service) performDueOperations(ctx context.Context, query *gorm.DB) error {
-	if s.Processor == nil {
+	if s.processor == nil {
 		return nil
 	}
 	var duePayments []payment
-	err := query.WithContext(ctx).Where("retry_at <= ?", s.Clock.Now()).Order("retry_at").Limit(batchSize).Find(&duePayments).Error
+	err := query.WithContext(ctx).Where("retry_at <= ?", s.clock.Now()).Order("retry_at").Limit(batchSize).Find(&duePayments).Error
 	if err != nil {
 		return fmt.Errorf("query due payments: %w", err)
 	}
 	var errs []error
 	for _, p := range duePayments {
 		var b booking
-		if err := s.DB.WithContext(ctx).Take(&b, "id = ?", p.BookingID).Error; err != nil {
+		if err := s.db.WithContext(ctx).Take(&b, "id = ?", p.BookingID).Error; err != nil {
 			return errors.Join(append(errs, err)...)
 		}
 		_, _, err := s.performOperation(ctx, b, p)

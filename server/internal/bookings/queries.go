@@ -87,12 +87,12 @@ func getPublicPaymentStatus(p *payment, side api.BookingSide) api.PaymentStatus 
 }
 
 func (s *Service) queryDetails(ctx context.Context) *gorm.DB {
-	return s.DB.WithContext(ctx).Model(&detail{}).InnerJoins("Summit").Joins("Guide").Joins("Client").Joins("Payment")
+	return s.db.WithContext(ctx).Model(&detail{}).InnerJoins("Summit").Joins("Guide").Joins("Client").Joins("Payment")
 }
 
 // Get returns a booking to its client, or to its guide once the card is authorized.
 func (s *Service) Get(ctx context.Context, userID, bookingID uuid.UUID) (api.Booking, error) {
-	if err := s.applyDeadlines(ctx, s.DB.Where("id = ?", bookingID)); err != nil {
+	if err := s.applyDeadlines(ctx, s.db.Where("id = ?", bookingID)); err != nil {
 		return api.Booking{}, err
 	}
 	var row detail
@@ -114,7 +114,7 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListBoo
 	}
 	side := api.GetOrDefault(params.Side, api.BookingSideClient)
 	userCondition := userColumns[side] + " = ?"
-	if err := s.applyDeadlines(ctx, s.DB.Where(userCondition, userID)); err != nil {
+	if err := s.applyDeadlines(ctx, s.db.Where(userCondition, userID)); err != nil {
 		return api.BookingPage{}, err
 	}
 
@@ -135,12 +135,12 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListBoo
 
 // ApplyDeadlines expires, cancels or completes the bookings that are due.
 func (s *Service) ApplyDeadlines(ctx context.Context) error {
-	return s.applyDeadlines(ctx, s.DB)
+	return s.applyDeadlines(ctx, s.db)
 }
 
 func (s *Service) applyDeadlines(ctx context.Context, query *gorm.DB) error {
 	var dueIDs []uuid.UUID
-	if err := query.WithContext(ctx).Model(&booking{}).Where("due_at <= ?", s.Clock.Now()).Pluck("id", &dueIDs).Error; err != nil {
+	if err := query.WithContext(ctx).Model(&booking{}).Where("due_at <= ?", s.clock.Now()).Pluck("id", &dueIDs).Error; err != nil {
 		return fmt.Errorf("query due bookings: %w", err)
 	}
 	var errs []error

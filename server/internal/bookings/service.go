@@ -25,18 +25,22 @@ var (
 
 // Service owns bookings and their payments.
 type Service struct {
-	DB            *gorm.DB
-	Clock         clock.Clock
-	Logger        *slog.Logger
-	Limiter       *ratelimit.Limiter
-	Notifications *notifications.Service
-	// Processor is nil in a deployment that takes no cards.
-	Processor payments.Processor
+	db            *gorm.DB
+	clock         clock.Clock
+	logger        *slog.Logger
+	limiter       *ratelimit.Limiter
+	notifications *notifications.Service
+	processor     payments.Processor
+}
+
+// NewService returns a Service. processor is nil in a deployment that takes no cards.
+func NewService(db *gorm.DB, clock clock.Clock, logger *slog.Logger, limiter *ratelimit.Limiter, notifications *notifications.Service, processor payments.Processor) *Service {
+	return &Service{db: db, clock: clock, logger: logger, limiter: limiter, notifications: notifications, processor: processor}
 }
 
 // updateLocked calls update under the booking's row lock, after applying a deadline that has passed.
 func (s *Service) updateLocked(ctx context.Context, bookingID uuid.UUID, update func(tx *gorm.DB, b *booking) error) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var b booking
 		if err := tx.Clauses(database.ForUpdate).Take(&b, "id = ?", bookingID).Error; err != nil {
 			return database.MapNotFound(err, errNotFound)
@@ -105,7 +109,7 @@ func (s *Service) Cancel(ctx context.Context, userID, bookingID uuid.UUID, expec
 			return errNotFound
 		case b.Status == api.BookingStatusCancelled:
 			return nil
-		case expectsRefund && b.Status == api.BookingStatusPaid && !isRefundDue(*b, reason, s.Clock.Now()):
+		case expectsRefund && b.Status == api.BookingStatusPaid && !isRefundDue(*b, reason, s.clock.Now()):
 			return errRefundUnavailable
 		}
 		return s.closeBooking(tx, b, api.BookingStatusCancelled, reason)

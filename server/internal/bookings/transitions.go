@@ -45,7 +45,7 @@ func saveStatus(tx *gorm.DB, b *booking, status api.BookingStatus, setFields fun
 
 // sendRequest shows a draft to the guide, once its card is authorized.
 func (s *Service) sendRequest(tx *gorm.DB, b *booking) error {
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	b.AuthorizedAt, b.DueAt = &now, new(getEarlier(now.Add(requestLifetime), b.StartsAt))
 	if err := tx.Save(b).Error; err != nil {
 		return fmt.Errorf("send booking request: %w", err)
@@ -54,7 +54,7 @@ func (s *Service) sendRequest(tx *gorm.DB, b *booking) error {
 }
 
 func (s *Service) markAccepted(tx *gorm.DB, b *booking) error {
-	err := saveStatus(tx, b, api.BookingStatusAccepted, func() { b.AcceptedAt, b.DueAt = new(s.Clock.Now()), new(b.StartsAt) })
+	err := saveStatus(tx, b, api.BookingStatusAccepted, func() { b.AcceptedAt, b.DueAt = new(s.clock.Now()), new(b.StartsAt) })
 	if err != nil {
 		return err
 	}
@@ -62,7 +62,7 @@ func (s *Service) markAccepted(tx *gorm.DB, b *booking) error {
 }
 
 func (s *Service) markPaid(tx *gorm.DB, b *booking) error {
-	err := saveStatus(tx, b, api.BookingStatusPaid, func() { b.PaidAt, b.DueAt = new(s.Clock.Now()), new(b.EndsAt) })
+	err := saveStatus(tx, b, api.BookingStatusPaid, func() { b.PaidAt, b.DueAt = new(s.clock.Now()), new(b.EndsAt) })
 	if err != nil {
 		return err
 	}
@@ -75,7 +75,7 @@ func (s *Service) markPaid(tx *gorm.DB, b *booking) error {
 // applyDeadline makes the timed transition of b if it is due.
 func (s *Service) applyDeadline(tx *gorm.DB, b *booking) error {
 	switch {
-	case !b.isDue(s.Clock.Now()):
+	case !b.isDue(s.clock.Now()):
 		return nil
 	case b.Status == api.BookingStatusRequested:
 		return s.closeBooking(tx, b, api.BookingStatusDeclined, api.BookingCloseReasonExpired)
@@ -89,7 +89,7 @@ func (s *Service) applyDeadline(tx *gorm.DB, b *booking) error {
 // closeBooking declines or cancels b, and schedules the void or refund that it owes. An operation
 // in flight is left alone: recordAnswer reverses it when it finds the booking closed.
 func (s *Service) closeBooking(tx *gorm.DB, b *booking, status api.BookingStatus, reason api.BookingCloseReason) error {
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	err := saveStatus(tx, b, status, func() { b.CloseReason, b.ClosedAt, b.DueAt = &reason, new(getEarlier(now, *b.DueAt)), nil })
 	if err != nil {
 		return err

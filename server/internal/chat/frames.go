@@ -10,8 +10,7 @@ import (
 	"firnline/internal/realtime"
 )
 
-// RegisterFrames serves the app's chat frames on the hub.
-func (s *Service) RegisterFrames() {
+func (s *Service) registerFrames() {
 	realtime.Register(s.hub, "join_thread", s.handleJoinThread)
 	realtime.Register(s.hub, "message", s.handleMessage)
 	realtime.Register(s.hub, "read", s.handleRead)

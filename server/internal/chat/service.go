@@ -30,9 +30,11 @@ type Service struct {
 	hub     *realtime.Hub
 }
 
-// NewService returns a Service.
+// NewService returns a Service and registers its frames on hub.
 func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, hub *realtime.Hub) *Service {
-	return &Service{db: db, clock: clock, limiter: limiter, hub: hub}
+	s := &Service{db: db, clock: clock, limiter: limiter, hub: hub}
+	s.registerFrames()
+	return s
 }
 
 const membersSQL = `

@@ -7,17 +7,6 @@ import (
 	"gorm.io/gorm"
 )
 
-// WithCommitHooks returns a handle on the pool of db whose transactions support AfterCommit.
-func WithCommitHooks(db *gorm.DB) (*gorm.DB, error) {
-	pool, err := db.DB()
-	if err != nil {
-		return nil, err
-	}
-	session := db.Session(&gorm.Session{NewDB: true, Context: context.Background()})
-	session.Statement.ConnPool = hookedPool{pool}
-	return session, nil
-}
-
 // AfterCommit runs hook once tx has committed, and never if it rolls back.
 // Outside a transaction it runs hook at once. The hook must not block.
 func AfterCommit(tx *gorm.DB, hook func()) {

@@ -71,10 +71,10 @@ func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 	return nil
 }
 
-// NewGORM wraps pool. GORM's logger is off because statements carry personal data;
-// the request log reports errors.
+// NewGORM wraps pool, with transactions that support AfterCommit. GORM's logger is off because
+// statements carry personal data; the request log reports errors.
 func NewGORM(pool *sql.DB, clock clock.Clock) (*gorm.DB, error) {
-	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	return gorm.Open(postgres.New(postgres.Config{Conn: hookedPool{pool}}), &gorm.Config{
 		TranslateError:         true,
 		SkipDefaultTransaction: true,
 		NowFunc:                clock.Now,

@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"firnline/internal/account"
+	"firnline/internal/bookings"
 	"firnline/internal/clock"
 	"firnline/internal/mail"
 	"firnline/internal/media"
@@ -23,52 +24,45 @@ const confirmationBody = `Your Firnline account is closed. Your profile, posts a
 
 All of your records and files will be erased within 30 days. You can sign up again with this address at any time.`
 
-// Hook runs in the transaction that records userID's deletion request.
-type Hook func(tx *gorm.DB, userID uuid.UUID) error
-
-// Dependencies holds the services that a deletion uses.
-type Dependencies struct {
-	DB       *gorm.DB
-	Clock    clock.Clock
-	Accounts *account.Service
-	Media    *media.Service
-	Mail     *mail.Outbox
-	Hooks    []Hook
-}
-
 // Service deletes accounts.
 type Service struct {
-	dependencies Dependencies
+	db           *gorm.DB
+	clock        clock.Clock
+	accounts     *account.Service
+	media        *media.Service
+	outbox       *mail.Outbox
+	withdrawUser account.WithdrawFunc
 }
 
 // NewService returns a Service.
-func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies}
+func NewService(db *gorm.DB, clock clock.Clock, accounts *account.Service, media *media.Service, outbox *mail.Outbox, withdrawUser account.WithdrawFunc) *Service {
+	return &Service{db: db, clock: clock, accounts: accounts, media: media, outbox: outbox, withdrawUser: withdrawUser}
 }
 
 // RequestDeletion closes userID's account, or returns a 422 error if password is wrong.
 func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID, password string) error {
-	user, err := s.dependencies.Accounts.ConfirmPassword(ctx, userID, "password", password)
+	user, err := s.accounts.ConfirmPassword(ctx, userID, "password", password)
 	if err != nil {
 		return err
 	}
-	return s.dependencies.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		return s.closeAccount(tx, user)
 	})
 }
 
 func (s *Service) closeAccount(tx *gorm.DB, user account.User) error {
 	update := tx.Model(&account.User{ID: user.ID}).Where("deletion_requested_at IS NULL").
-		Update("deletion_requested_at", s.dependencies.Clock.Now())
+		Update("deletion_requested_at", s.clock.Now())
 	if update.Error != nil || update.RowsAffected == 0 {
 		return update.Error
 	}
-	for _, hook := range s.dependencies.Hooks {
-		if err := hook(tx, user.ID); err != nil {
-			return err
-		}
+	if err := s.withdrawUser(tx, user.ID); err != nil {
+		return err
 	}
-	return s.dependencies.Mail.Enqueue(tx, mail.Message{
+	if err := bookings.EraseMessages(tx, user.ID); err != nil {
+		return fmt.Errorf("erase booking messages: %w", err)
+	}
+	return s.outbox.Enqueue(tx, mail.Message{
 		To:      user.Email,
 		Subject: "Your Firnline account is deleted",
 		Body:    confirmationBody,
@@ -79,8 +73,8 @@ func (s *Service) closeAccount(tx *gorm.DB, user account.User) error {
 // so the next run resumes an interrupted purge, and one failure does not delay the others.
 func (s *Service) PurgeDueAccounts(ctx context.Context) error {
 	var userIDs []uuid.UUID
-	err := s.dependencies.DB.WithContext(ctx).Model(&account.User{}).
-		Where("deletion_requested_at <= ?", s.dependencies.Clock.Now().Add(-purgeDelay)).Pluck("id", &userIDs).Error
+	err := s.db.WithContext(ctx).Model(&account.User{}).
+		Where("deletion_requested_at <= ?", s.clock.Now().Add(-purgeDelay)).Pluck("id", &userIDs).Error
 	if err != nil {
 		return fmt.Errorf("list accounts to purge: %w", err)
 	}
@@ -103,10 +97,10 @@ var purgeStatements = []string{
 }
 
 func (s *Service) purgeAccount(ctx context.Context, userID uuid.UUID) error {
-	if err := s.dependencies.Media.DeleteUserFiles(ctx, userID); err != nil {
+	if err := s.media.DeleteUserFiles(ctx, userID); err != nil {
 		return err
 	}
-	return s.dependencies.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		for _, statement := range purgeStatements {
 			if err := tx.Exec(statement, map[string]any{"userID": userID}).Error; err != nil {
 				return err

@@ -107,5 +107,5 @@ func (s *Service) RemoveComment(tx *gorm.DB, commentID uuid.UUID) error {
 	if err := tx.Model(&Comment{ID: commentID}).Updates(database.Changes{"deleted_at": tx.NowFunc(), "body": ""}).Error; err != nil {
 		return fmt.Errorf("delete comment: %w", err)
 	}
-	return s.runDeleteHooks(tx, api.ReportTargetTypeComment, commentID)
+	return s.onDelete(tx, api.ReportTargetTypeComment, commentID)
 }

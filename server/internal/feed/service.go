@@ -39,17 +39,12 @@ type Service struct {
 	db            *gorm.DB
 	limiter       *ratelimit.Limiter
 	notifications *notifications.Service
-	deleteHooks   []DeleteHook
+	onDelete      DeleteHook
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, limiter *ratelimit.Limiter, notifications *notifications.Service) *Service {
-	return &Service{db: db, limiter: limiter, notifications: notifications}
-}
-
-// OnDelete registers hook. Call it only while wiring.
-func (s *Service) OnDelete(hook DeleteHook) {
-	s.deleteHooks = append(s.deleteHooks, hook)
+func NewService(db *gorm.DB, limiter *ratelimit.Limiter, notifications *notifications.Service, onDelete DeleteHook) *Service {
+	return &Service{db: db, limiter: limiter, notifications: notifications, onDelete: onDelete}
 }
 
 // CreatePost stores a post and attaches its photos. A repeat returns the stored post, or
@@ -148,16 +143,7 @@ func (s *Service) RemovePost(tx *gorm.DB, postID uuid.UUID) error {
 			return fmt.Errorf("delete rows of %T: %w", model, err)
 		}
 	}
-	return s.runDeleteHooks(tx, api.ReportTargetTypePost, postID)
-}
-
-func (s *Service) runDeleteHooks(tx *gorm.DB, targetType api.ReportTargetType, targetID uuid.UUID) error {
-	for _, hook := range s.deleteHooks {
-		if err := hook(tx, targetType, targetID); err != nil {
-			return err
-		}
-	}
-	return nil
+	return s.onDelete(tx, api.ReportTargetTypePost, postID)
 }
 
 // HidePost hides a post from everyone but its author.

@@ -31,35 +31,24 @@ var (
 // DeleteHook runs in the transaction that deletes an item. An error rolls the deletion back.
 type DeleteHook func(tx *gorm.DB, itemID uuid.UUID) error
 
-// ChangeListener runs after an item's update or deletion is committed. It must not block.
-type ChangeListener func(itemID uuid.UUID)
+// ChangeHook runs after an item's update or deletion is committed. It must not block.
+type ChangeHook func(itemID uuid.UUID)
 
 // Service owns gear items.
 type Service struct {
-	db              *gorm.DB
-	deleteHooks     []DeleteHook
-	changeListeners []ChangeListener
+	db          *gorm.DB
+	deleteHooks []DeleteHook
+	onChange    ChangeHook
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB) *Service {
-	return &Service{db: db}
+func NewService(db *gorm.DB, onChange ChangeHook) *Service {
+	return &Service{db: db, onChange: onChange}
 }
 
-// OnDelete registers hook. Call it only while wiring.
-func (s *Service) OnDelete(hook DeleteHook) {
-	s.deleteHooks = append(s.deleteHooks, hook)
-}
-
-// OnChange registers listener. Call it only while wiring.
-func (s *Service) OnChange(listener ChangeListener) {
-	s.changeListeners = append(s.changeListeners, listener)
-}
-
-func (s *Service) notifyChange(itemID uuid.UUID) {
-	for _, listener := range s.changeListeners {
-		listener(itemID)
-	}
+// OnDelete registers hooks. Call it only while wiring.
+func (s *Service) OnDelete(hooks ...DeleteHook) {
+	s.deleteHooks = append(s.deleteHooks, hooks...)
 }
 
 const itemColumns = `gear_items.*, (
@@ -158,7 +147,7 @@ func (s *Service) Update(ctx context.Context, ownerID, itemID uuid.UUID, patch a
 	}
 	item, err := s.Get(ctx, ownerID, itemID)
 	if err == nil {
-		s.notifyChange(itemID)
+		s.onChange(itemID)
 	}
 	return item, err
 }
@@ -182,7 +171,7 @@ func (s *Service) Delete(ctx context.Context, ownerID, itemID uuid.UUID) error {
 		return nil
 	})
 	if err == nil {
-		s.notifyChange(itemID)
+		s.onChange(itemID)
 	}
 	return err
 }

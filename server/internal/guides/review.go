@@ -103,10 +103,8 @@ func (s *Service) applyTransition(tx *gorm.DB, applicantID uuid.UUID, change tra
 		return fmt.Errorf("set role to %s: %w", change.role, err)
 	}
 	if change.from == api.GuideStatusVerified {
-		for _, hook := range s.revokeHooks {
-			if err := hook(tx, applicantID); err != nil {
-				return err
-			}
+		if err := s.onRevoke(tx, applicantID); err != nil {
+			return err
 		}
 	}
 	return s.notifications.Notify(tx, notifications.Notice{

@@ -31,17 +31,12 @@ type Service struct {
 	db            *gorm.DB
 	clock         clock.Clock
 	notifications *notifications.Service
-	revokeHooks   []RevokeHook
+	onRevoke      RevokeHook
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, notifications *notifications.Service) *Service {
-	return &Service{db: db, clock: clock, notifications: notifications}
-}
-
-// OnRevoke registers hook. Call it only while wiring.
-func (s *Service) OnRevoke(hook RevokeHook) {
-	s.revokeHooks = append(s.revokeHooks, hook)
+func NewService(db *gorm.DB, clock clock.Clock, notifications *notifications.Service, onRevoke RevokeHook) *Service {
+	return &Service{db: db, clock: clock, notifications: notifications, onRevoke: onRevoke}
 }
 
 func queryApplications(db *gorm.DB) *gorm.DB {

@@ -27,11 +27,6 @@ type File struct {
 	ContentType string
 }
 
-// SetAuthorizer registers the download rule of purpose. Call it only while wiring.
-func (s *Service) SetAuthorizer(purpose api.MediaPurpose, authorize Authorizer) {
-	s.authorizers[purpose] = authorize
-}
-
 // Open returns an upload that caller may download, or ErrNotFound.
 func (s *Service) Open(ctx context.Context, caller auth.Caller, mediaID uuid.UUID, isThumbnail bool) (File, error) {
 	var upload Media

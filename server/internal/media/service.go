@@ -3,6 +3,7 @@ package media
 import (
 	"context"
 	"fmt"
+	"maps"
 	"runtime"
 	"time"
 
@@ -31,8 +32,8 @@ type Service struct {
 }
 
 // NewService returns a Service that authorizes profile photos and certificates.
-// The features that own the other purposes call SetAuthorizer.
-func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, storage Storage) *Service {
+// authorizers holds the download rules of the other purposes.
+func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, storage Storage, authorizers map[api.MediaPurpose]Authorizer) *Service {
 	s := &Service{
 		db:          db,
 		clock:       clock,
@@ -44,6 +45,7 @@ func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, stor
 		api.MediaPurposeProfile:     s.authorizeProfilePhoto,
 		api.MediaPurposeCertificate: authorizeCertificate,
 	}
+	maps.Copy(s.authorizers, authorizers)
 	return s
 }
 

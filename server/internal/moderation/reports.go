@@ -17,7 +17,6 @@ import (
 	"firnline/internal/feed"
 	"firnline/internal/mail"
 	"firnline/internal/ratelimit"
-	"firnline/internal/realtime"
 )
 
 // hideThreshold is the number of reporters that hides a post.
@@ -31,18 +30,16 @@ var (
 
 // Service owns reports and suspensions.
 type Service struct {
-	db       *gorm.DB
-	limiter  *ratelimit.Limiter
-	feed     *feed.Service
-	mail     *mail.Outbox
-	realtime *realtime.Hub
-
-	suspendHooks []SuspendHook
+	db           *gorm.DB
+	limiter      *ratelimit.Limiter
+	feed         *feed.Service
+	outbox       *mail.Outbox
+	withdrawUser account.WithdrawFunc
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, limiter *ratelimit.Limiter, feed *feed.Service, mail *mail.Outbox, realtime *realtime.Hub) *Service {
-	return &Service{db: db, limiter: limiter, feed: feed, mail: mail, realtime: realtime}
+func NewService(db *gorm.DB, limiter *ratelimit.Limiter, feed *feed.Service, outbox *mail.Outbox, withdrawUser account.WithdrawFunc) *Service {
+	return &Service{db: db, limiter: limiter, feed: feed, outbox: outbox, withdrawUser: withdrawUser}
 }
 
 // CreateReport adds a report to the target's open case, and hides a post at hideThreshold reporters.

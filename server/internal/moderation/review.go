@@ -130,5 +130,5 @@ func (s *Service) sendMail(tx *gorm.DB, user account.User, subject, body string)
 	if user.DeletionRequestedAt != nil {
 		return nil
 	}
-	return s.mail.Enqueue(tx, mail.Message{To: user.Email, Subject: subject, Body: body})
+	return s.outbox.Enqueue(tx, mail.Message{To: user.Email, Subject: subject, Body: body})
 }

@@ -16,15 +16,7 @@ import (
 
 var errModeratorSuspension = apperror.Forbidden("A moderator can't be suspended.")
 
-// SuspendHook runs in the transaction that suspends a user. An error rolls the suspension back.
-type SuspendHook func(tx *gorm.DB, userID uuid.UUID) error
-
-// OnSuspend registers hook. Call it only while wiring.
-func (s *Service) OnSuspend(hook SuspendHook) {
-	s.suspendHooks = append(s.suspendHooks, hook)
-}
-
-// suspendUser ends the sessions and sockets of user, whose row tx has locked.
+// suspendUser withdraws and suspends user, whose row tx has locked.
 func (s *Service) suspendUser(tx *gorm.DB, user account.User) error {
 	if user.Role == api.RoleModerator {
 		return errModeratorSuspension
@@ -32,18 +24,12 @@ func (s *Service) suspendUser(tx *gorm.DB, user account.User) error {
 	if user.SuspendedAt != nil {
 		return nil
 	}
-	for _, hook := range s.suspendHooks {
-		if err := hook(tx, user.ID); err != nil {
-			return err
-		}
+	if err := s.withdrawUser(tx, user.ID); err != nil {
+		return err
 	}
 	if err := tx.Model(&user).Update("suspended_at", tx.NowFunc()).Error; err != nil {
 		return fmt.Errorf("suspend user: %w", err)
 	}
-	if err := account.RevokeSessions(tx, user.ID); err != nil {
-		return fmt.Errorf("revoke sessions: %w", err)
-	}
-	s.realtime.DisconnectUser(tx, user.ID)
 	return s.sendMail(tx, user, "Your account is suspended",
 		"A moderator suspended your Firnline account after reviewing reports. You can't sign in, and your posts and comments are hidden, until the suspension is lifted. "+
 			"The outings that you planned and your open bookings are cancelled, and you have left the outings that you joined.")

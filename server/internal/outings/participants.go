@@ -23,30 +23,20 @@ type ParticipationHook func(tx *gorm.DB, outing Outing, change ParticipationChan
 // ParticipantHook is a ParticipationHook for one kind of change.
 type ParticipantHook func(tx *gorm.DB, outing Outing, userID uuid.UUID) error
 
-// OnParticipationChange registers hook. Call it only while wiring.
-func (s *Service) OnParticipationChange(hook ParticipationHook) {
-	s.participationHooks = append(s.participationHooks, hook)
+// OnParticipationChange registers hooks for every change. Call it only while wiring.
+func (s *Service) OnParticipationChange(hooks ...ParticipationHook) {
+	s.participationHooks = append(s.participationHooks, hooks...)
 }
 
-// OnParticipantLeave registers a hook for an accepted participant who leaves, is removed or
-// deletes their account. Call it only while wiring.
-func (s *Service) OnParticipantLeave(hook ParticipantHook) {
-	s.OnParticipationChange(func(tx *gorm.DB, outing Outing, change ParticipationChange) error {
-		if change.Previous != api.ParticipationStatusAccepted {
-			return nil
-		}
-		return hook(tx, outing, change.UserID)
-	})
+// OnParticipantAccept registers hooks for an accepted request. Call it only while wiring.
+func (s *Service) OnParticipantAccept(hooks ...ParticipantHook) {
+	s.acceptHooks = append(s.acceptHooks, hooks...)
 }
 
-// OnParticipantAccept registers a hook for an accepted request. Call it only while wiring.
-func (s *Service) OnParticipantAccept(hook ParticipantHook) {
-	s.OnParticipationChange(func(tx *gorm.DB, outing Outing, change ParticipationChange) error {
-		if change.Current != api.ParticipationStatusAccepted {
-			return nil
-		}
-		return hook(tx, outing, change.UserID)
-	})
+// OnParticipantLeave registers hooks for an accepted participant who leaves, is removed or
+// loses their account. Call it only while wiring.
+func (s *Service) OnParticipantLeave(hooks ...ParticipantHook) {
+	s.leaveHooks = append(s.leaveHooks, hooks...)
 }
 
 // FindParticipationStatus returns userID's status, which is empty if they never asked to join.
@@ -70,6 +60,17 @@ func (s *Service) ChangeParticipation(tx *gorm.DB, outing Outing, change Partici
 			return err
 		}
 	}
+	var participantHooks []ParticipantHook
+	if change.Current == api.ParticipationStatusAccepted {
+		participantHooks = s.acceptHooks
+	} else if change.Previous == api.ParticipationStatusAccepted {
+		participantHooks = s.leaveHooks
+	}
+	for _, hook := range participantHooks {
+		if err := hook(tx, outing, change.UserID); err != nil {
+			return err
+		}
+	}
 	return nil
 }
 
@@ -80,7 +81,7 @@ func (s *Service) LockUpcoming(tx *gorm.DB, userID uuid.UUID) error {
 }
 
 // WithdrawUser cancels the future outings that userID organizes, and gives up their requests and
-// seats in other people's upcoming outings. Account deletion calls it.
+// seats in other people's upcoming outings.
 func (s *Service) WithdrawUser(tx *gorm.DB, userID uuid.UUID) error {
 	upcomingOutings, err := s.findUpcomingForUpdate(tx, userID)
 	if err != nil {

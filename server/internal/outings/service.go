@@ -40,24 +40,21 @@ type CloseHook func(tx *gorm.DB, outing Outing) error
 type Service struct {
 	db                 *gorm.DB
 	clock              clock.Clock
-	updateHooks        []UpdateHook
+	onUpdate           UpdateHook
 	closeHooks         []CloseHook
 	participationHooks []ParticipationHook
+	acceptHooks        []ParticipantHook
+	leaveHooks         []ParticipantHook
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, clock clock.Clock, onUpdate UpdateHook) *Service {
+	return &Service{db: db, clock: clock, onUpdate: onUpdate}
 }
 
-// OnUpdate registers hook. Call it only while wiring.
-func (s *Service) OnUpdate(hook UpdateHook) {
-	s.updateHooks = append(s.updateHooks, hook)
-}
-
-// OnClose registers hook. Call it only while wiring.
-func (s *Service) OnClose(hook CloseHook) {
-	s.closeHooks = append(s.closeHooks, hook)
+// OnClose registers hooks. Call it only while wiring.
+func (s *Service) OnClose(hooks ...CloseHook) {
+	s.closeHooks = append(s.closeHooks, hooks...)
 }
 
 // Create stores an outing with its organizer as an accepted participant. A repeat returns the
@@ -137,12 +134,7 @@ func (s *Service) Update(ctx context.Context, organizerID, outingID uuid.UUID, p
 		if err := tx.Save(&current).Error; err != nil {
 			return fmt.Errorf("update outing: %w", err)
 		}
-		for _, hook := range s.updateHooks {
-			if err := hook(tx, previous.Outing, current); err != nil {
-				return err
-			}
-		}
-		return nil
+		return s.onUpdate(tx, previous.Outing, current)
 	})
 	if err != nil {
 		return api.Outing{}, err

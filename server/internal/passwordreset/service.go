@@ -54,29 +54,30 @@ type passwordReset struct {
 	ExpiresAt    time.Time
 }
 
-// Dependencies holds what a Service needs.
-type Dependencies struct {
-	DB         *gorm.DB
-	Clock      clock.Clock
-	Limiter    *ratelimit.Limiter
-	Accounts   *account.Service
-	Queue      *jobs.Queue
-	Outbox     *mail.Outbox
-	MailSender mail.Sender
-	Hub        *realtime.Hub
-	// HashKey keys the stored hashes, which a code's few digits would otherwise not protect.
-	HashKey string
-}
-
 // Service owns reset codes.
 type Service struct {
-	Dependencies
+	db         *gorm.DB
+	clock      clock.Clock
+	limiter    *ratelimit.Limiter
+	accounts   *account.Service
+	queue      *jobs.Queue
+	outbox     *mail.Outbox
+	mailSender mail.Sender
+	hub        *realtime.Hub
+	// hashKey keys the stored hashes, which a code's few digits would otherwise not protect.
+	hashKey string
 }
 
 // NewService returns a Service and registers its job.
-func NewService(dependencies Dependencies) *Service {
-	s := &Service{dependencies}
-	jobs.Register(s.Queue, sendCodeJobKind, s.sendCode)
+func NewService(
+	db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, accounts *account.Service,
+	queue *jobs.Queue, outbox *mail.Outbox, mailSender mail.Sender, hub *realtime.Hub, hashKey string,
+) *Service {
+	s := &Service{
+		db: db, clock: clock, limiter: limiter, accounts: accounts,
+		queue: queue, outbox: outbox, mailSender: mailSender, hub: hub, hashKey: hashKey,
+	}
+	jobs.Register(s.queue, sendCodeJobKind, s.sendCode)
 	return s
 }
 
@@ -84,18 +85,18 @@ func NewService(dependencies Dependencies) *Service {
 // nor its timing reveals whether an account exists.
 func (s *Service) RequestCode(ctx context.Context, clientIP, email string) error {
 	email = account.NormalizeEmail(email)
-	if err := s.Limiter.Consume(ctx, requestsPerIP, clientIP); err != nil {
+	if err := s.limiter.Consume(ctx, requestsPerIP, clientIP); err != nil {
 		return err
 	}
-	if err := s.Limiter.Consume(ctx, requestsPerEmail, email); err != nil {
+	if err := s.limiter.Consume(ctx, requestsPerEmail, email); err != nil {
 		return err
 	}
-	return s.Queue.Enqueue(s.DB.WithContext(ctx), sendCodeJobKind, email)
+	return s.queue.Enqueue(s.db.WithContext(ctx), sendCodeJobKind, email)
 }
 
 // sendCode bypasses the outbox, which would store the code in a job's payload.
 func (s *Service) sendCode(ctx context.Context, email string) error {
-	user, err := s.Accounts.GetByEmail(ctx, email)
+	user, err := s.accounts.GetByEmail(ctx, email)
 	if errors.Is(err, account.ErrNotFound) || user.SuspendedAt != nil {
 		return nil
 	}
@@ -107,11 +108,11 @@ func (s *Service) sendCode(ctx context.Context, email string) error {
 		return fmt.Errorf("generate code: %w", err)
 	}
 	code := fmt.Sprintf("%08d", number)
-	reset := passwordReset{UserID: user.ID, CodeHash: s.hashCode(code), ExpiresAt: s.Clock.Now().Add(codeLifetime)}
-	if err := s.DB.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
+	reset := passwordReset{UserID: user.ID, CodeHash: s.hashCode(code), ExpiresAt: s.clock.Now().Add(codeLifetime)}
+	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
 		return fmt.Errorf("store code: %w", err)
 	}
-	return s.MailSender.Send(ctx, mail.Message{
+	return s.mailSender.Send(ctx, mail.Message{
 		To: user.Email, Subject: "Your Firnline password reset code", Body: fmt.Sprintf(codeMailBody, user.DisplayName, code),
 	})
 }
@@ -126,21 +127,21 @@ const countAttemptSQL = `
 // ResetPassword sets the password, revokes all sessions and returns a new one. A wrong, used
 // or expired code and an unknown address all give the same 422 error.
 func (s *Service) ResetPassword(ctx context.Context, clientIP string, request api.PasswordResetConfirmation) (api.Session, error) {
-	if err := s.Limiter.Consume(ctx, confirmationsPerIP, clientIP); err != nil {
+	if err := s.limiter.Consume(ctx, confirmationsPerIP, clientIP); err != nil {
 		return api.Session{}, err
 	}
-	passwordHash, err := s.Accounts.HashPassword("password", request.Password)
+	passwordHash, err := s.accounts.HashPassword("password", request.Password)
 	if err != nil {
 		return api.Session{}, err
 	}
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	// The attempt is counted first and outside the transaction, so that concurrent guesses cannot exceed the limit.
 	var userID uuid.UUID
-	err = db.Raw(countAttemptSQL, account.NormalizeEmail(request.Email), maxAttemptCount, s.Clock.Now()).Row().Scan(&userID)
+	err = db.Raw(countAttemptSQL, account.NormalizeEmail(request.Email), maxAttemptCount, s.clock.Now()).Row().Scan(&userID)
 	if err != nil {
 		return api.Session{}, database.MapNotFound(err, errInvalidCode)
 	}
-	user, err := s.Accounts.Get(ctx, userID)
+	user, err := s.accounts.Get(ctx, userID)
 	if err != nil {
 		return api.Session{}, err
 	}
@@ -153,7 +154,7 @@ func (s *Service) ResetPassword(ctx context.Context, clientIP string, request ap
 	if err != nil {
 		return api.Session{}, err
 	}
-	return s.Accounts.CreateSession(ctx, user)
+	return s.accounts.CreateSession(ctx, user)
 }
 
 func (s *Service) consumeCode(tx *gorm.DB, userID uuid.UUID, code string) error {
@@ -171,14 +172,14 @@ func (s *Service) replacePassword(tx *gorm.DB, user account.User, passwordHash s
 	if err := account.RevokeSessions(tx, user.ID); err != nil {
 		return fmt.Errorf("revoke sessions: %w", err)
 	}
-	s.Hub.DisconnectUser(tx, user.ID)
-	return s.Outbox.Enqueue(tx, mail.Message{
+	s.hub.DisconnectUser(tx, user.ID)
+	return s.outbox.Enqueue(tx, mail.Message{
 		To: user.Email, Subject: "Your Firnline password was changed", Body: fmt.Sprintf(changedMailBody, user.DisplayName),
 	})
 }
 
 func (s *Service) hashCode(code string) string {
-	hash := hmac.New(sha256.New, []byte(s.HashKey))
+	hash := hmac.New(sha256.New, []byte(s.hashKey))
 	hash.Write([]byte("password reset:" + code))
 	return hex.EncodeToString(hash.Sum(nil))
 }

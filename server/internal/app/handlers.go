@@ -1,0 +1,76 @@
+package app
+
+import (
+	"firnline/internal/account"
+	"firnline/internal/assistant"
+	"firnline/internal/blocks"
+	"firnline/internal/bookings"
+	"firnline/internal/chat"
+	"firnline/internal/checklist"
+	"firnline/internal/deletion"
+	"firnline/internal/feed"
+	"firnline/internal/gear"
+	"firnline/internal/geocode"
+	"firnline/internal/guides"
+	"firnline/internal/kits"
+	"firnline/internal/media"
+	"firnline/internal/moderation"
+	"firnline/internal/notifications"
+	"firnline/internal/outings"
+	"firnline/internal/participation"
+	"firnline/internal/passwordreset"
+	"firnline/internal/profile"
+	"firnline/internal/summits"
+	"firnline/internal/teamgear"
+)
+
+// handlers implements api.StrictServerInterface.
+type handlers struct {
+	accountHandler
+	assistantHandler
+	blocksHandler
+	bookingsHandler
+	chatHandler
+	checklistHandler
+	deletionHandler
+	feedHandler
+	gearHandler
+	geocodeHandler
+	guidesHandler
+	healthHandler
+	kitsHandler
+	mediaHandler
+	moderationHandler
+	notificationsHandler
+	outingsHandler
+	participationHandler
+	passwordResetHandler
+	profileHandler
+	summitsHandler
+	teamGearHandler
+}
+
+// A struct cannot embed two types named Handler, so each has an alias.
+type (
+	accountHandler       = account.Handler
+	assistantHandler     = assistant.Handler
+	blocksHandler        = blocks.Handler
+	bookingsHandler      = bookings.Handler
+	chatHandler          = chat.Handler
+	checklistHandler     = checklist.Handler
+	deletionHandler      = deletion.Handler
+	feedHandler          = feed.Handler
+	gearHandler          = gear.Handler
+	geocodeHandler       = geocode.Handler
+	guidesHandler        = guides.Handler
+	kitsHandler          = kits.Handler
+	mediaHandler         = media.Handler
+	moderationHandler    = moderation.Handler
+	notificationsHandler = notifications.Handler
+	outingsHandler       = outings.Handler
+	participationHandler = participation.Handler
+	passwordResetHandler = passwordreset.Handler
+	profileHandler       = profile.Handler
+	summitsHandler       = summits.Handler
+	teamGearHandler      = teamgear.Handler
+)

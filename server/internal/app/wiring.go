@@ -1,0 +1,188 @@
+package app
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/assistant"
+	"firnline/internal/assistant/knowledge"
+	"firnline/internal/blocks"
+	"firnline/internal/bookings"
+	"firnline/internal/chat"
+	"firnline/internal/checklist"
+	"firnline/internal/deletion"
+	"firnline/internal/feed"
+	"firnline/internal/gear"
+	"firnline/internal/geocode"
+	"firnline/internal/guides"
+	"firnline/internal/httpserver"
+	"firnline/internal/jobs"
+	"firnline/internal/kits"
+	"firnline/internal/mail"
+	"firnline/internal/media"
+	"firnline/internal/moderation"
+	"firnline/internal/notifications"
+	"firnline/internal/outings"
+	"firnline/internal/participation"
+	"firnline/internal/passwordreset"
+	"firnline/internal/profile"
+	"firnline/internal/ratelimit"
+	"firnline/internal/realtime"
+	"firnline/internal/summits"
+	"firnline/internal/teamgear"
+)
+
+// New wires the services and routes. It starts no background work.
+func New(config Config, dependencies Dependencies) (*App, error) {
+	db, clock, logger := dependencies.DB, dependencies.Clock, dependencies.Logger
+	a := &App{Config: config, Dependencies: dependencies}
+
+	// Infrastructure.
+	limiter := ratelimit.NewLimiter(db, clock)
+	queue := jobs.NewQueue(db, clock, logger)
+	outbox := mail.NewOutbox(queue, dependencies.MailSender)
+	hub := realtime.NewHub(db, dependencies.Redis, config.RedisNamespace+":events", logger)
+	notificationService := notifications.NewService(db, clock, hub, outbox)
+
+	// Accounts.
+	accountConfig := account.Config{JWTSecret: config.JWTSecret, BcryptCost: config.BcryptCost}
+	accountService := account.NewService(db, clock, limiter, accountConfig, hub.DisconnectSession)
+	profileService := profile.NewService(db, accountService, hub)
+	passwordResetService := passwordreset.NewService(db, clock, limiter, accountService, queue, outbox, dependencies.MailSender, hub, config.JWTSecret)
+
+	// Gear.
+	broadcaster := teamgear.NewBroadcaster(db, hub, logger)
+	gearService := gear.NewService(db, broadcaster.MarkItemChanged)
+	kitService := kits.NewService(db)
+	checklistService := checklist.NewService(db)
+	teamGearService := teamgear.NewService(db)
+	teamMembership := teamgear.Membership{Notifications: notificationService, Broadcaster: broadcaster}
+
+	// Outings.
+	summitService := summits.NewService(db)
+	outingNotifier := participation.NewNotifier(notificationService, hub)
+	outingService := outings.NewService(db, clock, outingNotifier.HandleUpdate)
+	participationService := participation.NewService(db, clock, limiter, outingService)
+
+	// Guides.
+	bookingService := bookings.NewService(db, clock, logger, limiter, notificationService, dependencies.PaymentProcessor)
+	guideService := guides.NewService(db, clock, notificationService, bookingService.CancelGuideBookings)
+
+	// Chat, feed and their photos.
+	chatService := chat.NewService(db, clock, limiter, hub)
+	feedService := feed.NewService(db, limiter, notificationService, moderation.CloseCase)
+	mediaService := media.NewService(db, clock, limiter, media.DiskStorage{Directory: config.MediaDirectory}, map[api.MediaPurpose]media.Authorizer{
+		api.MediaPurposeChat: chatService.AuthorizePhoto,
+		api.MediaPurposePost: feedService.AuthorizePhoto,
+	})
+
+	// Assistant.
+	responder := dependencies.AssistantResponder
+	if responder == nil {
+		responder = knowledge.NewResponder(knowledge.NewDatabaseCatalog(db, outingService))
+		a.startHooks = append(a.startHooks, func(context.Context) error { return knowledge.Load() })
+	}
+	assistantService := assistant.NewService(db, clock, responder)
+
+	// Blocking, suspension and deletion.
+	withdrawUser := newWithdrawUser(hub, outingService, bookingService)
+	blockService := blocks.NewService(db)
+	moderationService := moderation.NewService(db, limiter, feedService, outbox, withdrawUser)
+	deletionService := deletion.NewService(db, clock, accountService, mediaService, outbox, withdrawUser)
+
+	// Subscriptions. The hooks of one event run in this order.
+	checklistService.OnChange(broadcaster.MarkChecklistChanged)
+	gearService.OnDelete(kits.RemoveItem, checklistService.RemoveItem)
+	outingService.OnClose(outingNotifier.HandleClose, checklist.FreezeEntries, bookingService.CancelOutingBooking)
+	outingService.OnParticipationChange(outingNotifier.HandleParticipationChange)
+	outingService.OnParticipantAccept(teamMembership.HandleAccept, chatService.PublishMemberChange)
+	outingService.OnParticipantLeave(teamMembership.HandleLeave, chatService.PublishMemberChange)
+
+	// Recurring work.
+	queue.Schedule("delete expired rate limits", time.Hour, limiter.DeleteExpired)
+	queue.Schedule("delete expired sessions", time.Hour, accountService.DeleteExpiredSessions)
+	queue.Schedule("delete expired notifications", time.Hour, notificationService.DeleteExpired)
+	queue.Schedule("delete expired uploads", time.Hour, mediaService.DeleteExpired)
+	queue.Schedule("apply booking deadlines", time.Minute, bookingService.ApplyDeadlines)
+	queue.Schedule("retry payments", 15*time.Second, bookingService.RetryPayments)
+	queue.Schedule("purge deleted accounts", time.Hour, deletionService.PurgeDueAccounts)
+
+	// Background tasks.
+	if config.RunsWorker {
+		a.addBackgroundTask(jobs.NewWorker(queue, dependencies.Redis, config.RedisNamespace))
+	}
+	a.addBackgroundTask(hub)
+	a.addBackgroundTask(broadcaster)
+
+	// Routes. The literal has no field names, so that a missing handler does not compile.
+	operations := handlers{
+		account.NewHandler(accountService),
+		assistant.NewHandler(assistantService),
+		blocks.NewHandler(blockService),
+		bookings.NewHandler(bookingService),
+		chat.NewHandler(chatService),
+		checklist.NewHandler(checklistService),
+		deletion.NewHandler(deletionService),
+		feed.NewHandler(feedService),
+		gear.NewHandler(gearService),
+		geocode.Handler{},
+		guides.NewHandler(guideService),
+		healthHandler{db},
+		kits.NewHandler(kitService),
+		media.NewHandler(mediaService),
+		moderation.NewHandler(moderationService),
+		notifications.NewHandler(notificationService),
+		outings.NewHandler(outingService),
+		participation.NewHandler(participationService),
+		passwordreset.NewHandler(passwordResetService),
+		profile.NewHandler(profileService),
+		summits.NewHandler(summitService),
+		teamgear.NewHandler(teamGearService),
+	}
+	a.Router = httpserver.NewRouter(logger, config.TrustedProxies)
+	for _, middleware := range dependencies.Middleware {
+		a.Router.Use(middleware)
+	}
+	a.Router.Get("/socket", hub.NewEndpoint(accountService.Authenticate))
+	if err := httpserver.RegisterOperations(a.Router, operations, accountService.Authenticate); err != nil {
+		return nil, err
+	}
+
+	a.Services = Services{
+		Chat:          chatService,
+		Jobs:          queue,
+		Media:         mediaService,
+		Notifications: notificationService,
+		Outings:       outingService,
+		Realtime:      hub,
+		Summits:       summitService,
+	}
+	return a, nil
+}
+
+// newWithdrawUser returns the sequence that deletion and suspension share.
+func newWithdrawUser(hub *realtime.Hub, outingService *outings.Service, bookingService *bookings.Service) account.WithdrawFunc {
+	steps := []account.WithdrawFunc{
+		account.RevokeSessions,
+		// Cancelling an outing also locks its booking. Taking all locks first keeps the order
+		// outings, then bookings, so two withdrawals that share records cannot deadlock.
+		outingService.LockUpcoming,
+		bookings.LockOpen,
+		outingService.WithdrawUser,
+		bookingService.CancelUserBookings,
+	}
+	return func(tx *gorm.DB, userID uuid.UUID) error {
+		hub.DisconnectUser(tx, userID)
+		for _, step := range steps {
+			if err := step(tx, userID); err != nil {
+				return err
+			}
+		}
+		return nil
+	}
+}
