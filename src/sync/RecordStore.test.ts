@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { StorageError } from '@/api/errors';
 import { MemoryStorage } from '@/testing/MemoryStorage';
 
+import { createRecordFormat } from './migrations/recordFormat';
 import { RecordStore } from './RecordStore';
 
 let storage;
-const openStore = () => new RecordStore(storage, 'test:', randomUUID);
+const openStore = () =>
+  new RecordStore(storage, 'test:', randomUUID, createRecordFormat('local', []));
 
 beforeEach(() => {
   storage = new MemoryStorage();

@@ -13,7 +13,20 @@ const RECORD_SEGMENT = 'record:';
 const CHUNK_SEGMENT = 'chunk:';
 
 /** A stored record: its JSON inline, or the keys of the chunks that hold it. */
-type Envelope = { value: unknown } | { chunkKeys: string[] };
+type Envelope = ({ value: unknown } | { chunkKeys: string[] }) & { version?: number };
+
+interface DecodedRecord {
+  value: unknown;
+  version: number;
+  chunkKeys: string[];
+}
+
+export interface RecordFormat {
+  /** Stored with each record. A record without one is in format 1. */
+  version: number;
+  /** Returns `record` in format `version`, or `undefined` to remove it. */
+  migrateRecord: (name: string, record: unknown, storedVersion: number) => unknown;
+}
 
 /**
  * Named JSON records under one key prefix. Operations run in call order, and a record is replaced
@@ -28,9 +41,13 @@ export class RecordStore {
     private readonly storage: KeyValueStorage,
     private readonly prefix: string,
     private readonly createId: () => string,
+    private readonly format: RecordFormat,
   ) {}
 
-  /** Returns every readable record, and removes unreadable records and unreferenced chunks. */
+  /**
+   * Returns every readable record in the current format, and removes unreadable records and
+   * unreferenced chunks.
+   */
   async readAll(): Promise<Map<string, unknown>> {
     const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
     const textByKey = new Map(await this.storage.multiGet(keys));
@@ -41,8 +58,9 @@ export class RecordStore {
       const record = decodeRecord(key, textByKey);
       if (!record) continue;
       const name = key.slice(recordPrefix.length);
-      records.set(name, record.value);
       this.chunkKeysByName.set(name, record.chunkKeys);
+      const value = this.migrateRecord(name, record);
+      if (value !== undefined) records.set(name, value);
       for (const usedKey of [key, ...record.chunkKeys]) unusedKeys.delete(usedKey);
     }
     await this.removeUnusedKeys([...unusedKeys]);
@@ -59,7 +77,9 @@ export class RecordStore {
         chunk,
       ]);
       const chunkKeys = pairs.map(([key]) => key);
-      const envelope = chunks.length > 0 ? JSON.stringify({ chunkKeys }) : `{"value":${json}}`;
+      const content =
+        chunks.length > 0 ? `"chunkKeys":${JSON.stringify(chunkKeys)}` : `"value":${json}`;
+      const envelope = `{${content},"version":${String(this.format.version)}}`;
       try {
         if (pairs.length > 0) await this.storage.multiSet(pairs);
         await this.storage.multiSet([[this.prefix + RECORD_SEGMENT + name, envelope]]);
@@ -87,6 +107,14 @@ export class RecordStore {
     await this.lastOperation;
   }
 
+  /** Ignores a failure to store the result, because the next `readAll` migrates the record again. */
+  private migrateRecord(name: string, record: DecodedRecord): unknown {
+    if (record.version >= this.format.version) return record.value;
+    const value = this.format.migrateRecord(name, record.value, record.version);
+    (value === undefined ? this.remove(name) : this.write(name, value)).catch(() => undefined);
+    return value;
+  }
+
   private runInOrder(operation: () => Promise<void>): Promise<void> {
     if (this.isClosed) {
       return Promise.reject(new StorageError(new Error(`store ${this.prefix} is closed`)));
@@ -104,16 +132,14 @@ export class RecordStore {
   }
 }
 
-function decodeRecord(
-  key: string,
-  textByKey: Map<string, string | null>,
-): { value: unknown; chunkKeys: string[] } | null {
+function decodeRecord(key: string, textByKey: Map<string, string | null>): DecodedRecord | null {
   try {
     const envelope = JSON.parse(textByKey.get(key) ?? '') as Envelope;
-    if ('value' in envelope) return { value: envelope.value, chunkKeys: [] };
+    const version = envelope.version ?? 1;
+    if ('value' in envelope) return { value: envelope.value, version, chunkKeys: [] };
     const chunks = envelope.chunkKeys.map((chunkKey) => textByKey.get(chunkKey));
     if (chunks.some((chunk) => typeof chunk !== 'string')) return null;
-    return { value: JSON.parse(chunks.join('')), chunkKeys: envelope.chunkKeys };
+    return { value: JSON.parse(chunks.join('')), version, chunkKeys: envelope.chunkKeys };
   } catch {
     return null;
   }

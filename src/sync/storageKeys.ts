@@ -1,25 +1,24 @@
 import type { KeyValueStorage } from './RecordStore';
 
-/** Changing a stored shape (query key, cached data, write payload) needs a migration from this. */
-const FORMAT_VERSION = 1;
+/** The version of the key layout. A record carries the version of its own format. */
+const KEY_PREFIX = 'firnline:v1:';
+const ANY_KEY_PREFIX_PATTERN = /^firnline:v\d+:/;
 
 export type StorageArea = 'cache' | 'queue' | 'local';
 
-function getUserPrefix(userId: string): string {
-  return `firnline:v${String(FORMAT_VERSION)}:${userId}:`;
-}
-
 export function getAreaPrefix(userId: string, area: StorageArea): string {
-  return `${getUserPrefix(userId)}${area}:`;
+  return `${KEY_PREFIX}${userId}:${area}:`;
 }
 
-/** Removes what is stored for `userId`: one `area`, or all of them. */
+/** Removes what any release stored for `userId`: one `area`, or all of them. */
 export async function eraseUserStorage(
   storage: KeyValueStorage,
   userId: string,
   area?: StorageArea,
 ): Promise<void> {
-  const prefix = area ? getAreaPrefix(userId, area) : getUserPrefix(userId);
+  const prefix = area ? `${userId}:${area}:` : `${userId}:`;
   const keys = await storage.getAllKeys();
-  await storage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+  await storage.multiRemove(
+    keys.filter((key) => key.replace(ANY_KEY_PREFIX_PATTERN, '').startsWith(prefix)),
+  );
 }

@@ -6,6 +6,8 @@ import { getErrorMessage } from '@/api/errors';
 
 import { CachePersister } from './CachePersister';
 import { LocalValues } from './LocalValues';
+import { storageMigrations } from './migrations';
+import { createRecordFormat } from './migrations/recordFormat';
 import { createQueryClient } from './queryCache';
 import { RecordStore, type KeyValueStorage } from './RecordStore';
 import { getAreaPrefix, type StorageArea } from './storageKeys';
@@ -31,11 +33,16 @@ export interface UserStoreOptions extends Pick<
   storage: KeyValueStorage;
 }
 
-/** Loads the cache, queue and local values of `userId` from storage. It makes no request. */
+/** Loads and migrates the cache, queue and local values of `userId`. It makes no request. */
 export async function openUserStore(options: UserStoreOptions): Promise<UserStore> {
   const { userId, connection, storage, ...queueOptions } = options;
   const createRecordStore = (area: StorageArea): RecordStore =>
-    new RecordStore(storage, getAreaPrefix(userId, area), options.createId);
+    new RecordStore(
+      storage,
+      getAreaPrefix(userId, area),
+      options.createId,
+      createRecordFormat(area, storageMigrations),
+    );
 
   const queryClient = createQueryClient();
   const persister = new CachePersister(queryClient, createRecordStore('cache'), (error) => {
