@@ -6,6 +6,17 @@ info:
     Instants are RFC 3339 and calendar dates are YYYY-MM-DD. Text limits count Unicode code points. The client generates
     the id of what it creates, so repeating a create returns the stored resource. A resource that the caller may not see
     answers 404.
+# Limits that the server and the app share, and that no field's schema can state.
+x-limits:
+  maxInventoryItemCount: 5000
+  maxKitCount: 100
+  maxKitEntryCount: 1000
+  maxChecklistEntryCount: 1000
+  maxOutingDurationDays: 120
+  maxPhotoBytes: 2097152
+  maxCertificateBytes: 8388608
+  # A booking's refundDeadline is this long before its day begins.
+  refundNoticeHours: 48
 security: [ { bearerAuth: [] } ]
 paths:
   /health:
@@ -1677,6 +1688,17 @@ components:
       required: [ isEnabled ]
       properties:
         isEnabled: { type: boolean }
+    SocketEvents:
+      type: object
+      description: Maps the type of each event that the server publishes to the schema of its data.
+      properties:
+        outing_changed: { $ref: '#/components/schemas/OutingChange' }
+        team_gear_changed: { $ref: '#/components/schemas/TeamGearChange' }
+        notification: { $ref: '#/components/schemas/Notification' }
+        message: { $ref: '#/components/schemas/Message' }
+        read: { $ref: '#/components/schemas/ReadEvent' }
+        typing: { $ref: '#/components/schemas/TypingEvent' }
+        thread_changed: { $ref: '#/components/schemas/ThreadReference' }
     SocketError:
       type: object
       description: The data of the socket's error event. status is the HTTP status of the same refusal.

@@ -1,5 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
+import { API_LIMITS } from '@/api/limits.gen';
+
 import { createPhotos } from './photos';
 
 const mockResize = jest.fn();
@@ -68,7 +70,9 @@ test('does not enlarge a small photo', async () => {
 });
 
 test('lowers the quality until the file fits 2 MB', async () => {
-  getFileSize.mockResolvedValueOnce(2_000_001).mockResolvedValueOnce(2_000_000);
+  getFileSize
+    .mockResolvedValueOnce(API_LIMITS.maxPhotoBytes + 1)
+    .mockResolvedValueOnce(API_LIMITS.maxPhotoBytes);
 
   expect(await photos.compressPhoto(portrait)).toMatchObject({ uri: 'quality-0.6', size: 2e6 });
 });

@@ -1,9 +1,10 @@
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import type { CameraResult, CompressedPhoto, Photo, Photos, PhotoSelection } from '@/services';
 
-const MAX_PHOTO_BYTES = 2_000_000;
+const MAX_PHOTO_BYTES = API_LIMITS.maxPhotoBytes;
 
 /** Tried in order until the result fits MAX_PHOTO_BYTES. `maxEdge` is in pixels. */
 const JPEG_ENCODINGS = [

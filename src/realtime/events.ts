@@ -1,16 +1,9 @@
 import type { Schemas } from '@/api/types';
 
 /** The data of each event that `useRealtimeEvent` can listen for. */
-export interface RealtimeEvents {
+export interface RealtimeEvents extends Required<Schemas['SocketEvents']> {
   /** The socket has opened, or the server may have dropped events: reload what they would update. */
   connected: undefined;
-  outing_changed: Schemas['OutingChange'];
-  message: Schemas['Message'];
-  read: Schemas['ReadEvent'];
-  typing: Schemas['TypingEvent'];
-  thread_changed: Schemas['ThreadReference'];
-  notification: Schemas['Notification'];
-  team_gear_changed: Schemas['TeamGearChange'];
 }
 
 export type RealtimeEventType = keyof RealtimeEvents;

@@ -3,6 +3,7 @@
 package api
 
 //go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config oapi-codegen.yaml ../../api/openapi.yaml
+//go:generate go run ../../dev/limits -output limits.gen.go
 
 import (
 	"time"

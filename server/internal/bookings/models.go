@@ -14,7 +14,7 @@ import (
 const (
 	draftLifetime   = time.Hour
 	requestLifetime = 72 * time.Hour
-	refundNotice    = 48 * time.Hour
+	refundNotice    = api.RefundNoticeHours * time.Hour
 )
 
 type booking struct {

@@ -14,8 +14,6 @@ import (
 	"firnline/internal/outings"
 )
 
-const maxEntryCount = 1000
-
 var (
 	errEntryNotFound  = apperror.NotFound("This item is no longer on the checklist.")
 	errChecklistFull  = apperror.Conflict("checklist_full", "A checklist can hold up to 1,000 items.")
@@ -148,7 +146,7 @@ func checkEntryCount(tx *gorm.DB, userID, outingID uuid.UUID) error {
 	if err := queryEntries(tx, userID, outingID).Count(&entryCount).Error; err != nil {
 		return fmt.Errorf("count entries: %w", err)
 	}
-	if entryCount > maxEntryCount {
+	if entryCount > api.MaxChecklistEntryCount {
 		return errChecklistFull
 	}
 	return nil

@@ -16,10 +16,7 @@ import (
 	"firnline/internal/paging"
 )
 
-const (
-	maxItemCount    = 5000
-	defaultPageSize = 500
-)
+const defaultPageSize = 500
 
 var (
 	// ErrNotFound answers an item that is unknown, deleted or another user's.
@@ -112,7 +109,7 @@ func (s *Service) CreateBatch(ctx context.Context, ownerID uuid.UUID, requests [
 		if err := tx.Model(&Item{}).Where("owner_id = ?", ownerID).Count(&itemCount).Error; err != nil {
 			return fmt.Errorf("count items: %w", err)
 		}
-		if itemCount > maxItemCount {
+		if itemCount > api.MaxInventoryItemCount {
 			return errInventoryFull
 		}
 		return nil

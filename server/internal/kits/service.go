@@ -20,11 +20,7 @@ import (
 	"firnline/internal/paging"
 )
 
-const (
-	maxKitCount   = 100
-	maxEntryCount = 1000
-	pageSize      = 20
-)
+const pageSize = 20
 
 var (
 	errNotFound    = apperror.NotFound("This kit no longer exists.")
@@ -82,7 +78,7 @@ func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, request api.Kit
 		if err := tx.Model(&Kit{}).Where("owner_id = ?", ownerID).Count(&kitCount).Error; err != nil {
 			return fmt.Errorf("count kits: %w", err)
 		}
-		if kitCount > maxKitCount {
+		if kitCount > api.MaxKitCount {
 			return errTooManyKits
 		}
 		return upsertEntries(tx, kit, request.Entries)
@@ -117,7 +113,7 @@ func (s *Service) Update(ctx context.Context, ownerID, kitID uuid.UUID, patch ap
 		if err := tx.Model(&Entry{}).Where("kit_id = ?", kitID).Count(&entryCount).Error; err != nil {
 			return fmt.Errorf("count entries: %w", err)
 		}
-		if entryCount > maxEntryCount {
+		if entryCount > api.MaxKitEntryCount {
 			return errKitFull
 		}
 		return nil

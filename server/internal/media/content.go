@@ -15,8 +15,6 @@ import (
 )
 
 const (
-	maxPhotoBytes       = 2 << 20
-	maxCertificateBytes = 8 << 20
 	// maxPixelCount admits a 24-megapixel photo, and bounds the memory of a decode.
 	maxPixelCount = 25_000_000
 	// maxSourceEdge bounds the resampling tables, which grow with the edge and not with the area.
@@ -49,9 +47,9 @@ func validateFile(purpose api.MediaPurpose, data []byte) (string, error) {
 	isCertificate := purpose == api.MediaPurposeCertificate
 	contentType := http.DetectContentType(data)
 	switch {
-	case isCertificate && len(data) > maxCertificateBytes:
+	case isCertificate && len(data) > api.MaxCertificateBytes:
 		return "", errCertificateTooLarge
-	case !isCertificate && len(data) > maxPhotoBytes:
+	case !isCertificate && len(data) > api.MaxPhotoBytes:
 		return "", errPhotoTooLarge
 	case contentType == ContentTypeJPEG || contentType == "image/png":
 		return contentType, validateDimensions(data)

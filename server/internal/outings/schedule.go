@@ -4,10 +4,9 @@ import (
 	"fmt"
 	"time"
 
+	"firnline/internal/api"
 	"firnline/internal/apperror"
 )
-
-const maxDurationDays = 120
 
 var (
 	errStartNotInFuture = apperror.InvalidField("startAt", "Choose a date and time in the future.")
@@ -31,7 +30,7 @@ func computeEndsAt(startAt time.Time, endsOn *time.Time, timeZone string) (time.
 	if lastDay.Before(firstDay) {
 		return time.Time{}, errEndsBeforeStart
 	}
-	if lastDay.After(firstDay.AddDate(0, 0, maxDurationDays)) {
+	if lastDay.After(firstDay.AddDate(0, 0, api.MaxOutingDurationDays)) {
 		return time.Time{}, errTooLong
 	}
 

@@ -1,10 +1,11 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import { formatWeekdayDate, getToday, type CalendarDate } from '@/lib/calendarDate';
 import { formatMoney } from '@/lib/money';
 import { composeInstant, splitInstant } from '@/lib/zonedTime';
 
 import type { Booking } from './types';
 
-const REFUND_NOTICE_MS = 48 * 3_600_000;
+const REFUND_NOTICE_MS = API_LIMITS.refundNoticeHours * 3_600_000;
 
 /** The deadline of a booking that is not stored yet. A stored one carries the server's. */
 export function getRefundDeadline(date: CalendarDate, timeZone: string): string {

@@ -1,10 +1,10 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import { useNow } from '@/lib/clock';
 
 import { useOpenBookings } from './api';
 import { describeCancellation } from './refunds';
 
-const UNKNOWN_BOOKING_MESSAGE =
-  'A guide booked for it is cancelled too, with a refund only up to 48 hours before the day begins.';
+const UNKNOWN_BOOKING_MESSAGE = `A guide booked for it is cancelled too, with a refund only up to ${API_LIMITS.refundNoticeHours} hours before the day begins.`;
 
 /** Words what cancelling an outing does to its booking. Returns undefined if it has none. */
 export function useOutingRefundMessage(outingId: string): string | undefined {

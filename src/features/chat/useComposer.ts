@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
@@ -13,7 +14,7 @@ import { sendTyping } from './api';
 import { enqueueMessage } from './enqueueMessage';
 import { TYPING_INTERVAL_MS } from './useTypingUserIds';
 
-const MAX_BODY_LENGTH = 4_000;
+const MAX_BODY_LENGTH = API_LIMITS.MessageCreate.body.maxLength;
 const MAX_PHOTO_COUNT = 10;
 
 interface Composer {

@@ -1,8 +1,9 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import { findGearType, type Inventory, type NewGearItem } from '@/features/gear';
 
 import type { ChecklistItem, Entry, EntryChanges } from './types';
 
-export const MAX_ENTRY_COUNT = 1_000;
+export const MAX_ENTRY_COUNT = API_LIMITS.maxChecklistEntryCount;
 
 export function getEntryId(entry: Pick<Entry, 'gearItemId'>): string {
   return entry.gearItemId;

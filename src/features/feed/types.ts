@@ -1,3 +1,4 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import type { Schemas } from '@/api/types';
 import type { CompressedPhoto } from '@/services';
 
@@ -20,4 +21,8 @@ export interface PostDraft {
   photos: DraftPhoto[];
 }
 
-export const FEED_LIMITS = { photoCount: 10, captionLength: 2000, commentLength: 1000 } as const;
+export const FEED_LIMITS = {
+  photoCount: API_LIMITS.PostCreate.photoIds.maxItems,
+  captionLength: API_LIMITS.PostCreate.caption.maxLength,
+  commentLength: API_LIMITS.CommentCreate.body.maxLength,
+} as const;

@@ -1,12 +1,13 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import { formatNumber } from '@/lib/numbers';
 
 /** The API's limits for gear. */
 export const GEAR_LIMITS = {
-  itemCount: 5_000,
-  nameLength: 120,
-  notesLength: 1_000,
-  quantity: 999,
-  weightG: 50_000,
+  itemCount: API_LIMITS.maxInventoryItemCount,
+  nameLength: API_LIMITS.GearItemCreate.name.maxLength,
+  notesLength: API_LIMITS.GearItemCreate.notes.maxLength,
+  quantity: API_LIMITS.GearItemCreate.quantity.maximum,
+  weightG: API_LIMITS.GearItemCreate.weightG.maximum,
 } as const;
 
 export const INVENTORY_FULL_MESSAGE = `Your gear list can hold up to ${formatNumber(GEAR_LIMITS.itemCount)} items. Delete some to add more.`;

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
+import { API_LIMITS } from '@/api/limits.gen';
 import type { Schemas } from '@/api/types';
 import { useServices } from '@/services';
 
 import { uploadCertificate } from './api';
 
 const MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
-const MAX_SIZE_BYTES = 8 * 2 ** 20;
+const MAX_SIZE_BYTES = API_LIMITS.maxCertificateBytes;
 
 interface Certificate {
   id: string;
@@ -36,7 +37,7 @@ export function useCertificatePicker(previous: Schemas['Media'] | undefined): Ce
       const file = await files.pickDocument(MIME_TYPES);
       if (!file) return;
       if (file.size > MAX_SIZE_BYTES) {
-        setError('Choose a file of at most 8 MB.');
+        setError(`Choose a file of at most ${MAX_SIZE_BYTES / 2 ** 20} MB.`);
         return;
       }
       setError(undefined);

@@ -1,8 +1,13 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import { createTextSchema } from '@/lib/forms';
 import { formatNumber } from '@/lib/numbers';
 
 /** The API's limits for kits. */
-export const KIT_LIMITS = { kitCount: 100, entryCount: 1_000, nameLength: 80 } as const;
+export const KIT_LIMITS = {
+  kitCount: API_LIMITS.maxKitCount,
+  entryCount: API_LIMITS.maxKitEntryCount,
+  nameLength: API_LIMITS.KitCreate.name.maxLength,
+} as const;
 
 export const kitNameSchema = createTextSchema(KIT_LIMITS.nameLength, 'Enter a name.');
 

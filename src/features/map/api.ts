@@ -1,11 +1,12 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { apiClient } from '@/api/client';
+import { API_LIMITS } from '@/api/limits.gen';
 import type { Schemas } from '@/api/types';
 
 export type Place = Schemas['Place'];
 
-const MAX_SEARCH_LENGTH = 100;
+const MAX_SEARCH_LENGTH = API_LIMITS.searchPlaces.q.maxLength;
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- TanStack infers the option types.
 export function createPlaceSearchQuery(text: string) {

@@ -1,10 +1,11 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import { GEAR_CATEGORIES, proposeGearType, type GearItem, type NewGearItem } from '@/features/gear';
 import { readCategory, type GearCsvItem } from './csv';
 import { memoizeByIdentity } from '@/lib/memoize';
 import { normalizeSearchText } from '@/lib/text';
 
 /** The API's limit for a `gearType` value. */
-const MAX_GEAR_TYPE_LENGTH = 60;
+const MAX_GEAR_TYPE_LENGTH = API_LIMITS.GearItemCreate.gearType.maxLength;
 
 export interface ImportRow {
   source: GearCsvItem;

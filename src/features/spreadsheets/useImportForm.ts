@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
 import { createGearItemsWrite, GEAR_LIMITS, type GearItem } from '@/features/gear';
@@ -12,7 +13,7 @@ import { useWriteQueue } from '@/sync';
 import { buildImportPlan, buildImportRows, type ImportRow } from './importPlan';
 
 /** The API's limit for one batch. */
-const BATCH_ITEM_COUNT = 1_000;
+const BATCH_ITEM_COUNT = API_LIMITS.GearItemBatchCreate.items.maxItems;
 
 export interface ImportForm {
   rows: ImportRow[];

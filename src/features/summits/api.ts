@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { apiClient } from '@/api/client';
+import { API_LIMITS } from '@/api/limits.gen';
 import { cursorPaging } from '@/api/pagination';
 import type { Schemas } from '@/api/types';
 import type { Coordinates, MapBounds } from '@/lib/geo';
@@ -17,7 +18,7 @@ import type { Summit, SummitFilter } from './types';
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- TanStack infers the option types. */
 
-const MAX_SEARCH_LENGTH = 100;
+const MAX_SEARCH_LENGTH = API_LIMITS.listSummits.q.maxLength;
 /** The summits of these answers live on in `loadedSummitsQuery`. */
 const LIST_GC_TIME_MS = 60_000;
 

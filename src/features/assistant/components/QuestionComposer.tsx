@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { MessageInput } from '@/components/shared/MessageInput';
 import { IconButton, Notice } from '@/components/ui';
+import { formatNumber } from '@/lib/numbers';
 import { countCodePoints } from '@/lib/text';
 
-const MAX_QUESTION_LENGTH = 1000;
+const MAX_QUESTION_LENGTH = API_LIMITS.AssistantQuestion.text.maxLength;
 
 interface QuestionComposerProps {
   text: string;
@@ -27,7 +29,10 @@ export function QuestionComposer({
   return (
     <>
       {isTooLong ? (
-        <Notice tone="danger" message="Shorten your question to 1,000 characters." />
+        <Notice
+          tone="danger"
+          message={`Shorten your question to ${formatNumber(MAX_QUESTION_LENGTH)} characters.`}
+        />
       ) : null}
       <MessageInput
         label="Ask a question"

@@ -1,8 +1,8 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import { formatNumber } from '@/lib/numbers';
 import { countCodePoints } from '@/lib/text';
 import { roundToGrams } from '@/lib/weightUnits';
 
-import { GEAR_LIMITS } from '@/features/gear';
 import { detectDateOrder, readDateCell } from './dateCell';
 import { readWeightHeader } from './header';
 import type { ColumnRole } from './headerSynonyms';
@@ -19,6 +19,8 @@ import {
 import { readConditionCell, readFlagCell, readQuantityCell } from './valueCells';
 import { createWeightReader, type RowWeight } from './weightReader';
 import { isBlankCell } from './words';
+
+const ITEM_LIMITS = API_LIMITS.GearItemCreate;
 
 const NAME_ROLES: ColumnRole[] = ['name', 'product', 'description'];
 const NOTE_ROLES: ColumnRole[] = ['brand', 'product', 'description', 'notes'];
@@ -118,15 +120,17 @@ export class ItemReader {
 
     const conditionCell = this.getCell(cells, 'condition');
     const condition = readConditionCell(conditionCell);
-    const shortName = Array.from(name).slice(0, GEAR_LIMITS.nameLength).join('').trim();
+    const shortName = Array.from(name).slice(0, ITEM_LIMITS.name.maxLength).join('').trim();
     const noteParts = [
       shortName === name ? '' : name,
       ...NOTE_ROLES.filter((role) => role !== nameRole).map((role) => this.getCell(cells, role)),
       condition ? '' : conditionCell,
     ];
     const notes = [noteParts.filter((part) => part !== '').join(' · '), ...extraCells].join(', ');
-    if (countCodePoints(notes) > GEAR_LIMITS.notesLength) {
-      return { problem: `The notes are over ${formatNumber(GEAR_LIMITS.notesLength)} characters.` };
+    if (countCodePoints(notes) > ITEM_LIMITS.notes.maxLength) {
+      return {
+        problem: `The notes are over ${formatNumber(ITEM_LIMITS.notes.maxLength)} characters.`,
+      };
     }
 
     const isSet = (role: ColumnRole): boolean => readFlagCell(this.getCell(cells, role));
@@ -170,13 +174,14 @@ function readAmount(
   if (isCellProblem(weight)) return weight;
   const count = readQuantityCell(quantityCell);
   if (isCellProblem(count)) return count;
-  if (count > GEAR_LIMITS.quantity)
-    return { problem: `The quantity is over ${String(GEAR_LIMITS.quantity)}.` };
+  if (count > ITEM_LIMITS.quantity.maximum)
+    return { problem: `The quantity is over ${String(ITEM_LIMITS.quantity.maximum)}.` };
 
   const unitWeightG = weight.isTotal && count > 0 ? weight.weightG / count : weight.weightG;
   // 1.5 of something becomes one item of the same total weight.
   const isWhole = Number.isInteger(count);
   const weightG = roundToGrams(isWhole ? unitWeightG : unitWeightG * count);
-  if (weightG > GEAR_LIMITS.weightG) return { problem: 'The weight is over 50 kg.' };
+  if (weightG > ITEM_LIMITS.weightG.maximum)
+    return { problem: `The weight is over ${ITEM_LIMITS.weightG.maximum / 1000} kg.` };
   return { weightG, quantity: isWhole ? count : 1 };
 }

@@ -1,3 +1,4 @@
+import { API_LIMITS } from '@/api/limits.gen';
 import { formatNumber } from '@/lib/numbers';
 
 import { findHeader } from './header';
@@ -13,7 +14,7 @@ import {
 } from './types';
 
 export const MAX_FILE_BYTES = 2 * 1024 * 1024;
-const MAX_ITEM_ROW_COUNT = 5_000;
+const MAX_ITEM_ROW_COUNT = API_LIMITS.maxInventoryItemCount;
 /** Leaves room for titles, headings and totals, and bounds the work on a larger file. */
 const MAX_TABLE_ROW_COUNT = 2 * MAX_ITEM_ROW_COUNT;
 

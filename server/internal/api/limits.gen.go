@@ -1,0 +1,15 @@
+// Code generated from openapi.yaml by server/dev/limits. DO NOT EDIT.
+
+package api
+
+// The x-limits of openapi.yaml.
+const (
+	MaxCertificateBytes    = 8388608
+	MaxChecklistEntryCount = 1000
+	MaxInventoryItemCount  = 5000
+	MaxKitCount            = 100
+	MaxKitEntryCount       = 1000
+	MaxOutingDurationDays  = 120
+	MaxPhotoBytes          = 2097152
+	RefundNoticeHours      = 48
+)
