@@ -208,7 +208,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /map/surroundings:
     get:
-      operationId: getSurroundings
+      operationId: getNearbyPlaceAndSummits
       summary: The place nearest to a position, and the summits within 200 m of it. Moderators only.
       parameters:
         - { name: lat, in: query, required: true, schema: { type: number, format: double, minimum: -90, maximum: 90 } }
@@ -216,8 +216,8 @@ paths:
       responses:
         '200':
           {
-            description: The surroundings.,
-            content: { application/json: { schema: { $ref: '#/components/schemas/Surroundings' } } }
+            description: The nearest place and summits.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/NearbyPlaceAndSummits' } } }
           }
         default: { $ref: '#/components/responses/Error' }
   /geocode:
@@ -1247,7 +1247,7 @@ components:
       properties:
         lat: { type: number, format: double }
         lng: { type: number, format: double }
-    Surroundings:
+    NearbyPlaceAndSummits:
       type: object
       required: [ nearestPlace, summits ]
       properties:

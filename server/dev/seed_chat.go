@@ -75,7 +75,7 @@ func (s *seeder) markOlderActivityRead(ctx context.Context, user *seedUser) erro
 	if err != nil {
 		return err
 	}
-	return s.app.Notifications.MarkRead(ctx, user.ID, page.Items[len(page.Items)-1].ID)
+	return s.app.Notifications.MarkRead(ctx, user.ID, page.Rows[len(page.Rows)-1].ID)
 }
 
 // createThread calls the service, because messages have no HTTP route.

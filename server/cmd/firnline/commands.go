@@ -41,7 +41,7 @@ func importSummits(ctx context.Context, db *gorm.DB, path string, output io.Writ
 func grantModerator(ctx context.Context, db *gorm.DB, email string, output io.Writer) error {
 	db = db.WithContext(ctx)
 	var user account.User
-	if err := db.Take(&user, "email = ? AND deletion_requested_at IS NULL", account.NormalizeEmail(email)).Error; err != nil {
+	if err := db.Scopes(account.WhereNotDeleted).Take(&user, "email = ?", account.NormalizeEmail(email)).Error; err != nil {
 		return database.MapNotFound(err, fmt.Errorf("no account has the email %q: sign up in the app first", email))
 	}
 	if user.Role == api.RoleGuide {

@@ -23,7 +23,7 @@ func (h Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (a
 	if err != nil {
 		return nil, err
 	}
-	return api.SignUp201JSONResponse(session), nil
+	return api.SignUp201JSONResponse(session.ToAPI()), nil
 }
 
 // LogIn serves POST /auth/login.
@@ -32,7 +32,7 @@ func (h Handler) LogIn(ctx context.Context, request api.LogInRequestObject) (api
 	if err != nil {
 		return nil, err
 	}
-	return api.LogIn200JSONResponse(session), nil
+	return api.LogIn200JSONResponse(session.ToAPI()), nil
 }
 
 // LogOut serves POST /auth/logout.

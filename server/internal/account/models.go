@@ -72,3 +72,14 @@ type Session struct {
 	CreatedAt time.Time
 	ExpiresAt time.Time
 }
+
+// SignedSession is a new session's token and its user.
+type SignedSession struct {
+	Token string
+	User  User
+}
+
+// ToAPI returns the session's response.
+func (s SignedSession) ToAPI() api.Session {
+	return api.Session{Token: s.Token, User: s.User.ToAPI()}
+}

@@ -78,17 +78,17 @@ func NormalizeEmail(email string) string {
 }
 
 // SignUp creates a climber with a first session. It returns a 409 error if the email is taken.
-func (s *Service) SignUp(ctx context.Context, clientIP string, request api.SignUpRequest) (api.Session, error) {
+func (s *Service) SignUp(ctx context.Context, clientIP string, request api.SignUpRequest) (SignedSession, error) {
 	email := NormalizeEmail(request.Email)
 	if address, err := mail.ParseAddress(email); err != nil || address.Address != email {
-		return api.Session{}, errInvalidEmail
+		return SignedSession{}, errInvalidEmail
 	}
 	if err := s.limiter.Consume(ctx, signUpsPerIP, clientIP); err != nil {
-		return api.Session{}, err
+		return SignedSession{}, err
 	}
 	passwordHash, err := s.HashPassword("password", request.Password)
 	if err != nil {
-		return api.Session{}, err
+		return SignedSession{}, err
 	}
 	user := User{
 		ID:           uuid.New(),
@@ -100,17 +100,17 @@ func (s *Service) SignUp(ctx context.Context, clientIP string, request api.SignU
 	}
 	err = s.db.WithContext(ctx).Create(&user).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return api.Session{}, errEmailTaken
+		return SignedSession{}, errEmailTaken
 	}
 	if err != nil {
-		return api.Session{}, fmt.Errorf("insert user: %w", err)
+		return SignedSession{}, fmt.Errorf("insert user: %w", err)
 	}
 	return s.CreateSession(ctx, user)
 }
 
 // LogIn creates a session. Attempts are counted before the password check, so that
 // concurrent guesses cannot exceed a limit, and refunded if the password is right.
-func (s *Service) LogIn(ctx context.Context, clientIP string, request api.LogInRequest) (api.Session, error) {
+func (s *Service) LogIn(ctx context.Context, clientIP string, request api.LogInRequest) (SignedSession, error) {
 	email := NormalizeEmail(request.Email)
 	limits := []struct {
 		rule    ratelimit.Rule
@@ -122,25 +122,25 @@ func (s *Service) LogIn(ctx context.Context, clientIP string, request api.LogInR
 	}
 	for _, limit := range limits {
 		if err := s.limiter.Consume(ctx, limit.rule, limit.subject); err != nil {
-			return api.Session{}, err
+			return SignedSession{}, err
 		}
 	}
 
 	user, err := s.GetByEmail(ctx, email)
 	if err != nil && !errors.Is(err, ErrNotFound) {
-		return api.Session{}, err
+		return SignedSession{}, err
 	}
 	if !s.MatchPassword(user, request.Password) {
-		return api.Session{}, errInvalidCredentials
+		return SignedSession{}, errInvalidCredentials
 	}
 
 	for _, limit := range limits {
 		if err := s.limiter.Refund(ctx, limit.rule, limit.subject); err != nil {
-			return api.Session{}, err
+			return SignedSession{}, err
 		}
 	}
 	if user.SuspendedAt != nil {
-		return api.Session{}, errSuspended
+		return SignedSession{}, errSuspended
 	}
 	return s.CreateSession(ctx, user)
 }
@@ -148,14 +148,14 @@ func (s *Service) LogIn(ctx context.Context, clientIP string, request api.LogInR
 // Get returns a user, or ErrNotFound.
 func (s *Service) Get(ctx context.Context, userID uuid.UUID) (User, error) {
 	var user User
-	err := s.db.WithContext(ctx).Take(&user, "id = ? AND deletion_requested_at IS NULL", userID).Error
+	err := s.db.WithContext(ctx).Scopes(WhereNotDeleted).Take(&user, "id = ?", userID).Error
 	return user, database.MapNotFound(err, ErrNotFound)
 }
 
 // GetByEmail returns a user, or ErrNotFound.
 func (s *Service) GetByEmail(ctx context.Context, email string) (User, error) {
 	var user User
-	err := s.db.WithContext(ctx).Take(&user, "email = ? AND deletion_requested_at IS NULL", NormalizeEmail(email)).Error
+	err := s.db.WithContext(ctx).Scopes(WhereNotDeleted).Take(&user, "email = ?", NormalizeEmail(email)).Error
 	return user, database.MapNotFound(err, ErrNotFound)
 }
 

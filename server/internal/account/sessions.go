@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"firnline/internal/api"
 	"firnline/internal/auth"
 	"firnline/internal/database"
 )
@@ -25,10 +24,10 @@ const (
 type LogOutHook func(ctx context.Context, caller auth.Caller)
 
 // CreateSession stores a session for user and signs its token.
-func (s *Service) CreateSession(ctx context.Context, user User) (api.Session, error) {
+func (s *Service) CreateSession(ctx context.Context, user User) (SignedSession, error) {
 	session := Session{ID: uuid.New(), UserID: user.ID, ExpiresAt: s.clock.Now().Add(sessionLifetime)}
 	if err := s.db.WithContext(ctx).Create(&session).Error; err != nil {
-		return api.Session{}, fmt.Errorf("insert session: %w", err)
+		return SignedSession{}, fmt.Errorf("insert session: %w", err)
 	}
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
 		ID:        session.ID.String(),
@@ -38,15 +37,15 @@ func (s *Service) CreateSession(ctx context.Context, user User) (api.Session, er
 		ExpiresAt: jwt.NewNumericDate(session.ExpiresAt),
 	}).SignedString([]byte(s.config.JWTSecret))
 	if err != nil {
-		return api.Session{}, fmt.Errorf("sign token: %w", err)
+		return SignedSession{}, fmt.Errorf("sign token: %w", err)
 	}
-	return api.Session{Token: token, User: user.ToAPI()}, nil
+	return SignedSession{Token: token, User: user}, nil
 }
 
-const authenticateSQL = `
-	SELECT users.id, users.role
-	FROM sessions JOIN users ON users.id = sessions.user_id
-	WHERE sessions.id = ? AND users.suspended_at IS NULL AND users.deletion_requested_at IS NULL`
+// QueryActiveSessions selects the sessions of active users, joined with users.
+func QueryActiveSessions(db *gorm.DB) *gorm.DB {
+	return db.Table("sessions").Joins("JOIN users ON users.id = sessions.user_id").Scopes(WhereActive)
+}
 
 // Authenticate resolves token with one query, or returns auth.ErrUnauthenticated.
 // A database failure is a different error, so an outage signs nobody out.
@@ -68,7 +67,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (auth.Caller, 
 		return auth.Caller{}, auth.ErrUnauthenticated
 	}
 	caller := auth.Caller{SessionID: sessionID}
-	err = s.db.WithContext(ctx).Raw(authenticateSQL, sessionID).Row().Scan(&caller.UserID, &caller.Role)
+	err = QueryActiveSessions(s.db.WithContext(ctx)).Select("users.id AS user_id, users.role").
+		Where("sessions.id = ?", sessionID).Take(&caller).Error
 	return caller, database.MapNotFound(err, auth.ErrUnauthenticated)
 }
 

@@ -38,7 +38,7 @@ func (h Handler) GetAssistantQuota(ctx context.Context, _ api.GetAssistantQuotaR
 	if err != nil {
 		return nil, err
 	}
-	return api.GetAssistantQuota200JSONResponse(quota), nil
+	return api.GetAssistantQuota200JSONResponse(quota.ToAPI()), nil
 }
 
 // ListAssistantTurns implements GET /assistant/turns.

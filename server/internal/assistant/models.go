@@ -40,7 +40,7 @@ func (t Turn) ToAPI() api.AssistantTurn {
 type Exchange struct {
 	Question Turn
 	Answer   Turn
-	Quota    api.AssistantQuota
+	Quota    Quota
 }
 
 // deriveAnswerID lets a repeated question find its answer by primary key.

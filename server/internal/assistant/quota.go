@@ -17,38 +17,36 @@ const (
 	quotaPeriod        = 24 * time.Hour
 )
 
-func readQuota(tx *gorm.DB, userID uuid.UUID, now time.Time) (api.AssistantQuota, error) {
-	dayStart := now.UTC().Truncate(quotaPeriod)
-	var questionCount int
-	err := tx.Raw("SELECT question_count FROM assistant_usages WHERE user_id = ? AND day_start = ?", userID, dayStart).
-		Scan(&questionCount).Error
-	if err != nil {
-		return api.AssistantQuota{}, fmt.Errorf("read assistant usage: %w", err)
-	}
-	return api.AssistantQuota{
-		Limit:          dailyQuestionLimit,
-		RemainingCount: dailyQuestionLimit - questionCount,
-		ResetsAt:       dayStart.Add(quotaPeriod),
-	}, nil
+// Quota is a row of assistant_usages: the questions that a user asked on one UTC day.
+type Quota struct {
+	UserID        uuid.UUID `gorm:"primaryKey"`
+	DayStart      time.Time
+	QuestionCount int
 }
 
-// writeQuota requires the user's row lock, held since readQuota.
-func writeQuota(tx *gorm.DB, userID uuid.UUID, quota api.AssistantQuota) error {
-	err := tx.Exec(`
-		INSERT INTO assistant_usages (user_id, day_start, question_count) VALUES (?, ?, ?)
-		ON CONFLICT (user_id) DO UPDATE SET day_start = excluded.day_start, question_count = excluded.question_count`,
-		userID, quota.ResetsAt.Add(-quotaPeriod), quota.Limit-quota.RemainingCount).Error
-	if err != nil {
-		return fmt.Errorf("write assistant usage: %w", err)
-	}
-	return nil
+// TableName implements GORM's schema.Tabler.
+func (Quota) TableName() string {
+	return "assistant_usages"
 }
 
-func newLimitError(quota api.AssistantQuota, now time.Time) error {
+// ToAPI returns the quota's response.
+func (q Quota) ToAPI() api.AssistantQuota {
+	return api.AssistantQuota{Limit: dailyQuestionLimit, RemainingCount: dailyQuestionLimit - q.QuestionCount, ResetsAt: q.DayStart.Add(quotaPeriod)}
+}
+
+func readQuota(tx *gorm.DB, userID uuid.UUID, now time.Time) (Quota, error) {
+	quota := Quota{UserID: userID, DayStart: now.UTC().Truncate(quotaPeriod)}
+	if err := tx.Find(&quota, "user_id = ? AND day_start = ?", userID, quota.DayStart).Error; err != nil {
+		return Quota{}, fmt.Errorf("read assistant usage: %w", err)
+	}
+	return quota, nil
+}
+
+func newLimitError(quota Quota, now time.Time) error {
 	return &apperror.Error{
 		Status:     http.StatusTooManyRequests,
 		Code:       "assistant_limit",
-		Message:    fmt.Sprintf("You’ve reached today’s limit of %d questions. It resets at 00:00 UTC.", quota.Limit),
-		RetryAfter: quota.ResetsAt.Sub(now),
+		Message:    fmt.Sprintf("You’ve reached today’s limit of %d questions. It resets at 00:00 UTC.", dailyQuestionLimit),
+		RetryAfter: quota.DayStart.Add(quotaPeriod).Sub(now),
 	}
 }

@@ -89,10 +89,10 @@ func (s *Service) storeExchange(tx *gorm.DB, questionID uuid.UUID, question Ques
 		return Exchange{}, errIDInUse
 	}
 
-	if quota.RemainingCount > 0 {
-		quota.RemainingCount--
-		if err := writeQuota(tx, userID, quota); err != nil {
-			return Exchange{}, err
+	if quota.QuestionCount < dailyQuestionLimit {
+		quota.QuestionCount++
+		if err := tx.Save(&quota).Error; err != nil {
+			return Exchange{}, fmt.Errorf("write assistant usage: %w", err)
 		}
 	} else if answer.Kind != api.AssistantAnswerKindEmergency && !answer.IsCrisisSupport {
 		return Exchange{}, newLimitError(quota, now)
@@ -112,7 +112,7 @@ func (s *Service) storeExchange(tx *gorm.DB, questionID uuid.UUID, question Ques
 }
 
 // GetQuota returns the user's quota for the current UTC day.
-func (s *Service) GetQuota(ctx context.Context, userID uuid.UUID) (api.AssistantQuota, error) {
+func (s *Service) GetQuota(ctx context.Context, userID uuid.UUID) (Quota, error) {
 	return readQuota(s.db.WithContext(ctx), userID, s.clock.Now())
 }
 

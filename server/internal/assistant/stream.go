@@ -29,7 +29,7 @@ func (r streamResponse) VisitAskAssistantResponse(c fiber.Ctx) error {
 
 func (r streamResponse) writeEvents(writer *bufio.Writer) error {
 	answer := r.exchange.Answer
-	if err := writeEvent(writer, "start", api.AssistantStartEvent{Kind: *answer.Kind, Quota: r.exchange.Quota}); err != nil {
+	if err := writeEvent(writer, "start", api.AssistantStartEvent{Kind: *answer.Kind, Quota: r.exchange.Quota.ToAPI()}); err != nil {
 		return err
 	}
 	for line := range strings.Lines(answer.Text) {

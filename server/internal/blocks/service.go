@@ -31,10 +31,7 @@ type Block struct {
 
 // ExistsBetween reports whether either user has blocked the other. Lists use the view block_pairs.
 func ExistsBetween(db *gorm.DB, userID, otherUserID uuid.UUID) (bool, error) {
-	var exists bool
-	err := db.Raw("SELECT EXISTS (SELECT FROM block_pairs WHERE user_id = ? AND other_user_id = ?)", userID, otherUserID).
-		Row().Scan(&exists)
-	return exists, err
+	return database.Exists(db.Table("block_pairs").Where("user_id = ? AND other_user_id = ?", userID, otherUserID))
 }
 
 // Service owns blocks.
@@ -52,7 +49,7 @@ func (s *Service) ListBlockedUsers(ctx context.Context, blockerID uuid.UUID) ([]
 	var users []account.PublicUser
 	err := s.db.WithContext(ctx).
 		Joins("JOIN blocks ON blocks.blocked_id = users.id AND blocks.blocker_id = ?", blockerID).
-		Where("users.deletion_requested_at IS NULL AND users.suspended_at IS NULL").
+		Scopes(account.WhereActive).
 		Order("lower(users.display_name), users.id").Find(&users).Error
 	return users, err
 }

@@ -29,9 +29,9 @@ var (
 
 // Authorize places a hold with cardToken, unless the booking has one. The first hold sends the
 // request to the guide.
-func (s *Service) Authorize(ctx context.Context, clientID, bookingID uuid.UUID, cardToken string) (api.Booking, error) {
+func (s *Service) Authorize(ctx context.Context, clientID, bookingID uuid.UUID, cardToken string) (Detail, error) {
 	if err := s.limiter.Consume(ctx, authorizeRule, clientID.String()); err != nil {
-		return api.Booking{}, err
+		return Detail{}, err
 	}
 	_, err := s.runPaymentStep(ctx, clientID, bookingID, func(tx *gorm.DB, b *booking, current *payment) (*payment, error) {
 		switch {
@@ -48,23 +48,23 @@ func (s *Service) Authorize(ctx context.Context, clientID, bookingID uuid.UUID, 
 		}
 	})
 	if err != nil {
-		return api.Booking{}, err
+		return Detail{}, err
 	}
 	return s.Get(ctx, clientID, bookingID)
 }
 
 // Capture charges the hold of an accepted booking. A repeat charges nothing.
-func (s *Service) Capture(ctx context.Context, clientID, bookingID uuid.UUID) (api.Booking, error) {
+func (s *Service) Capture(ctx context.Context, clientID, bookingID uuid.UUID) (Detail, error) {
 	for range maxCaptureSteps {
 		b, err := s.runPaymentStep(ctx, clientID, bookingID, s.planCaptureStep)
 		if err != nil {
-			return api.Booking{}, err
+			return Detail{}, err
 		}
 		if b.PaidAt != nil {
 			return s.Get(ctx, clientID, bookingID)
 		}
 	}
-	return api.Booking{}, errPaymentUnconfirmed
+	return Detail{}, errPaymentUnconfirmed
 }
 
 func (s *Service) planCaptureStep(tx *gorm.DB, b *booking, current *payment) (*payment, error) {
@@ -90,7 +90,7 @@ func (s *Service) planCaptureStep(tx *gorm.DB, b *booking, current *payment) (*p
 type stepPlanner func(tx *gorm.DB, b *booking, current *payment) (*payment, error)
 
 // runPaymentStep commits the operation that plan chooses, performs it, and returns the booking
-// after it. A declined card, an unknown answer and a booking closed meanwhile are errors.
+// after it. A declined card, an unknown result and a booking closed meanwhile are errors.
 func (s *Service) runPaymentStep(ctx context.Context, clientID, bookingID uuid.UUID, plan stepPlanner) (booking, error) {
 	if s.processor == nil {
 		return booking{}, errPaymentsUnavailable
@@ -129,7 +129,7 @@ func (s *Service) runPaymentStep(ctx context.Context, clientID, bookingID uuid.U
 }
 
 // startAuthorization makes a new payment the booking's current one, in place of previous. If
-// previous is still authorizing, recordAnswer voids its hold.
+// previous is still authorizing, recordResult voids its hold.
 func (s *Service) startAuthorization(tx *gorm.DB, b *booking, previous *payment, cardToken string) (*payment, error) {
 	now := s.clock.Now()
 	if previous != nil && previous.Status == paymentLapsed {

@@ -13,6 +13,8 @@ import (
 	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/apperror"
+	"firnline/internal/clock"
+	"firnline/internal/database"
 	"firnline/internal/guides"
 	"firnline/internal/outings"
 	"firnline/internal/ratelimit"
@@ -35,32 +37,32 @@ var (
 
 // Create stores a draft at the guide's current day rate. A repeat returns the stored booking to
 // its client, and a 404 error to anyone else.
-func (s *Service) Create(ctx context.Context, clientID uuid.UUID, request api.BookingCreate) (api.Booking, error) {
+func (s *Service) Create(ctx context.Context, clientID uuid.UUID, request api.BookingCreate) (Detail, error) {
 	if s.processor == nil {
-		return api.Booking{}, errPaymentsUnavailable
+		return Detail{}, errPaymentsUnavailable
 	}
 	if request.GuideID == clientID {
-		return api.Booking{}, errSelfBooking
+		return Detail{}, errSelfBooking
 	}
 	if err := s.limiter.Consume(ctx, createRule, clientID.String()); err != nil {
-		return api.Booking{}, err
+		return Detail{}, err
 	}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A retry that overlaps the first attempt waits here, and then finds its row.
 		if err := account.LockUser(tx, clientID); err != nil {
 			return err
 		}
-		isRepeat, err := hasBooking(tx, "id = ? AND client_id = ?", request.ID, clientID)
+		isRepeat, err := database.Exists(tx.Model(&booking{}).Where("id = ? AND client_id = ?", request.ID, clientID))
 		if err != nil || isRepeat {
 			return err
 		}
 		return s.insertDraft(tx, clientID, request)
 	})
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return api.Booking{}, errNotFound
+		return Detail{}, errNotFound
 	}
 	if err != nil {
-		return api.Booking{}, err
+		return Detail{}, err
 	}
 	return s.Get(ctx, clientID, request.ID)
 }
@@ -120,7 +122,7 @@ func (s *Service) scheduleDraft(tx *gorm.DB, draft *booking) error {
 		return fmt.Errorf("load summit time zone: %w", err)
 	}
 	now := s.clock.Now()
-	draft.StartsAt, draft.EndsAt = getDayStart(draft.Date, location), getDayStart(draft.Date.AddDate(0, 0, 1), location)
+	draft.StartsAt, draft.EndsAt = clock.GetDayStart(draft.Date, location), clock.GetDayStart(draft.Date.AddDate(0, 0, 1), location)
 	draft.DueAt = new(getEarlier(now.Add(draftLifetime), draft.StartsAt))
 	if !draft.StartsAt.After(now) {
 		return errDateTooEarly
@@ -129,16 +131,6 @@ func (s *Service) scheduleDraft(tx *gorm.DB, draft *booking) error {
 		return errDateTooLate
 	}
 	return nil
-}
-
-// getDayStart returns the first instant of date in location.
-func getDayStart(date time.Time, location *time.Location) time.Time {
-	start := time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, location)
-	// Where daylight saving skips midnight, as in Chile, time.Date returns the evening before.
-	if start.Day() != date.Day() {
-		_, start = start.ZoneBounds()
-	}
-	return start.UTC()
 }
 
 func (s *Service) checkConflicts(tx *gorm.DB, draft booking) error {
@@ -152,7 +144,7 @@ func (s *Service) checkConflicts(tx *gorm.DB, draft booking) error {
 		{"guide_id = ? AND date = ? AND status IN ('accepted', 'paid')", []any{draft.GuideID, draft.Date}, errGuideBusy},
 		{"outing_id = ? AND due_at > ?", []any{draft.OutingID, now}, errOutingHasBooking},
 	} {
-		hasConflict, err := hasBooking(tx, conflict.condition, conflict.arguments...)
+		hasConflict, err := database.Exists(tx.Model(&booking{}).Where(conflict.condition, conflict.arguments...))
 		if err != nil {
 			return err
 		}
@@ -161,10 +153,4 @@ func (s *Service) checkConflicts(tx *gorm.DB, draft booking) error {
 		}
 	}
 	return nil
-}
-
-func hasBooking(tx *gorm.DB, condition string, arguments ...any) (bool, error) {
-	var exists bool
-	err := tx.Raw("SELECT EXISTS (SELECT FROM bookings WHERE "+condition+")", arguments...).Scan(&exists).Error
-	return exists, err
 }

@@ -28,7 +28,7 @@ func (h Handler) ListBookings(ctx context.Context, request api.ListBookingsReque
 	if err != nil {
 		return nil, err
 	}
-	return api.ListBookings200JSONResponse(page), nil
+	return api.ListBookings200JSONResponse{Items: api.MapSlice(page.Rows, Detail.ToAPI), NextCursor: api.ToNullable(page.NextCursor)}, nil
 }
 
 // CreateBooking serves POST /bookings.
@@ -37,7 +37,7 @@ func (h Handler) CreateBooking(ctx context.Context, request api.CreateBookingReq
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateBooking201JSONResponse(booking), nil
+	return api.CreateBooking201JSONResponse(booking.ToAPI()), nil
 }
 
 // GetBooking serves GET /bookings/{id}.
@@ -46,7 +46,7 @@ func (h Handler) GetBooking(ctx context.Context, request api.GetBookingRequestOb
 	if err != nil {
 		return nil, err
 	}
-	return api.GetBooking200JSONResponse(booking), nil
+	return api.GetBooking200JSONResponse(booking.ToAPI()), nil
 }
 
 // AuthorizeBooking serves POST /bookings/{id}/authorize.
@@ -55,7 +55,7 @@ func (h Handler) AuthorizeBooking(ctx context.Context, request api.AuthorizeBook
 	if err != nil {
 		return nil, err
 	}
-	return api.AuthorizeBooking200JSONResponse(booking), nil
+	return api.AuthorizeBooking200JSONResponse(booking.ToAPI()), nil
 }
 
 // CaptureBooking serves POST /bookings/{id}/capture.
@@ -64,7 +64,7 @@ func (h Handler) CaptureBooking(ctx context.Context, request api.CaptureBookingR
 	if err != nil {
 		return nil, err
 	}
-	return api.CaptureBooking200JSONResponse(booking), nil
+	return api.CaptureBooking200JSONResponse(booking.ToAPI()), nil
 }
 
 // AcceptBooking serves POST /bookings/{id}/accept.
@@ -73,7 +73,7 @@ func (h Handler) AcceptBooking(ctx context.Context, request api.AcceptBookingReq
 	if err != nil {
 		return nil, err
 	}
-	return api.AcceptBooking200JSONResponse(booking), nil
+	return api.AcceptBooking200JSONResponse(booking.ToAPI()), nil
 }
 
 // DeclineBooking serves POST /bookings/{id}/decline.
@@ -82,7 +82,7 @@ func (h Handler) DeclineBooking(ctx context.Context, request api.DeclineBookingR
 	if err != nil {
 		return nil, err
 	}
-	return api.DeclineBooking200JSONResponse(booking), nil
+	return api.DeclineBooking200JSONResponse(booking.ToAPI()), nil
 }
 
 // CancelBooking serves POST /bookings/{id}/cancel.
@@ -91,5 +91,5 @@ func (h Handler) CancelBooking(ctx context.Context, request api.CancelBookingReq
 	if err != nil {
 		return nil, err
 	}
-	return api.CancelBooking200JSONResponse(booking), nil
+	return api.CancelBooking200JSONResponse(booking.ToAPI()), nil
 }

@@ -23,18 +23,18 @@ const (
 	batchSize        = 200
 )
 
-// answer is the processor's response to one operation.
-type answer struct {
+// processorResult is the processor's response to one operation.
+type processorResult struct {
 	reference string
 	err       error
 }
 
 // performOperation sends the committed operation of pending to the processor, with no lock held,
-// and returns the booking and the payment once the answer is committed.
+// and returns the booking and the payment once the result is committed.
 func (s *Service) performOperation(ctx context.Context, b booking, pending payment) (booking, payment, error) {
-	response := s.callProcessor(ctx, b, pending)
+	result := s.callProcessor(ctx, b, pending)
 	var p payment
-	// The answer is recorded even if the request has timed out meanwhile.
+	// The result is recorded even if the request has timed out meanwhile.
 	err := s.updateLocked(context.WithoutCancel(ctx), b.ID, func(tx *gorm.DB, locked *booking) error {
 		defer func() { b = *locked }()
 		if err := tx.Take(&p, "id = ?", pending.ID).Error; err != nil {
@@ -44,18 +44,18 @@ func (s *Service) performOperation(ctx context.Context, b booking, pending payme
 		if isRecorded {
 			return nil
 		}
-		if err := s.recordAnswer(tx, locked, &p, response); err != nil {
+		if err := s.recordResult(tx, locked, &p, result); err != nil {
 			return err
 		}
 		return tx.Save(&p).Error
 	})
 	if err != nil {
-		return booking{}, payment{}, fmt.Errorf("record answer to %s: %w", pending.getIdempotencyKey(), err)
+		return booking{}, payment{}, fmt.Errorf("record result of %s: %w", pending.getIdempotencyKey(), err)
 	}
 	return b, p, nil
 }
 
-func (s *Service) callProcessor(ctx context.Context, b booking, p payment) answer {
+func (s *Service) callProcessor(ctx context.Context, b booking, p payment) processorResult {
 	ctx, cancel := context.WithTimeout(ctx, processorTimeout)
 	defer cancel()
 	key := p.getIdempotencyKey()
@@ -63,25 +63,25 @@ func (s *Service) callProcessor(ctx context.Context, b booking, p payment) answe
 	case paymentAuthorizing:
 		hold := payments.Hold{CardToken: p.CardToken, AmountCents: b.AmountCents, Currency: string(b.Currency)}
 		reference, err := s.processor.Authorize(ctx, key, hold)
-		return answer{reference: reference, err: err}
+		return processorResult{reference: reference, err: err}
 	case paymentCapturing:
-		return answer{err: s.processor.Capture(ctx, key, p.Reference)}
+		return processorResult{err: s.processor.Capture(ctx, key, p.Reference)}
 	case paymentVoiding:
-		return answer{err: s.processor.Void(ctx, key, p.Reference)}
+		return processorResult{err: s.processor.Void(ctx, key, p.Reference)}
 	case paymentRefunding:
-		return answer{err: s.processor.Refund(ctx, key, p.Reference)}
+		return processorResult{err: s.processor.Refund(ctx, key, p.Reference)}
 	default:
-		return answer{err: fmt.Errorf("payment status %s names no operation", p.Status)}
+		return processorResult{err: fmt.Errorf("payment status %s names no operation", p.Status)}
 	}
 }
 
-// recordAnswer is the payment's state machine. The caller saves p.
-func (s *Service) recordAnswer(tx *gorm.DB, b *booking, p *payment, response answer) error {
+// recordResult is the payment's state machine. The caller saves p.
+func (s *Service) recordResult(tx *gorm.DB, b *booking, p *payment, result processorResult) error {
 	now := s.clock.Now()
-	isDeclined, isLapsed := errors.Is(response.err, payments.ErrDeclined), errors.Is(response.err, payments.ErrLapsed)
+	isDeclined, isLapsed := errors.Is(result.err, payments.ErrDeclined), errors.Is(result.err, payments.ErrLapsed)
 	switch {
-	case response.err == nil:
-		return s.recordSuccess(tx, b, p, response.reference)
+	case result.err == nil:
+		return s.recordSuccess(tx, b, p, result.reference)
 	case p.Status == paymentAuthorizing && isDeclined:
 		p.IsDeclined = true
 		p.setStatus(paymentDeclined, now)
@@ -93,7 +93,7 @@ func (s *Service) recordAnswer(tx *gorm.DB, b *booking, p *payment, response ans
 	case (p.Status == paymentCapturing || p.Status == paymentVoiding) && isLapsed:
 		p.setStatus(paymentVoided, now)
 	default:
-		s.logger.Warn("payment operation failed", "idempotencyKey", p.getIdempotencyKey(), "failureCount", p.FailureCount+1, "error", response.err)
+		s.logger.Warn("payment operation failed", "idempotencyKey", p.getIdempotencyKey(), "failureCount", p.FailureCount+1, "error", result.err)
 		if isDeclined {
 			// The void or refund is still owed, and its key would only replay the refusal.
 			p.KeyVersion++
@@ -143,7 +143,7 @@ func (s *Service) returnFunds(ctx context.Context, bookingID uuid.UUID) {
 	}
 }
 
-// RetryPayments performs the operations that still await an answer. It never gives one up.
+// RetryPayments performs the operations that still await a result. It has no retry limit.
 func (s *Service) RetryPayments(ctx context.Context) error {
 	ctx, cancel := context.WithTimeout(ctx, retryRunDuration)
 	defer cancel()

@@ -32,25 +32,28 @@ var publicPaymentStatuses = map[paymentStatus]api.PaymentStatus{
 	paymentLapsed:      api.PaymentStatusLapsed,
 }
 
-// detail is a booking with the rows that its response needs.
-type detail struct {
+// Detail is a booking with the rows that its response needs.
+type Detail struct {
 	Booking booking             `gorm:"embedded"`
 	Summit  summits.Summit      `gorm:"foreignKey:SummitID"`
 	Guide   *account.PublicUser `gorm:"foreignKey:GuideID"`
 	Client  *account.PublicUser `gorm:"foreignKey:ClientID"`
 	Payment *payment            `gorm:"foreignKey:PaymentID;belongsTo"`
+	// Side is the viewer's.
+	Side api.BookingSide `gorm:"-"`
 }
 
 // TableName implements GORM's schema.Tabler.
-func (detail) TableName() string {
+func (Detail) TableName() string {
 	return "bookings"
 }
 
-func (d detail) toAPI(side api.BookingSide) api.Booking {
+// ToAPI returns the booking as d.Side sees it.
+func (d Detail) ToAPI() api.Booking {
 	b := d.Booking
 	response := api.Booking{
 		ID:             b.ID,
-		Side:           side,
+		Side:           d.Side,
 		Guide:          d.Guide.ToAPI(),
 		Client:         d.Client.ToAPI(),
 		Summit:         d.Summit.ToAPI(),
@@ -61,7 +64,7 @@ func (d detail) toAPI(side api.BookingSide) api.Booking {
 		Currency:       b.Currency,
 		Status:         b.Status,
 		CloseReason:    b.CloseReason,
-		PaymentStatus:  getPublicPaymentStatus(d.Payment, side),
+		PaymentStatus:  getPublicPaymentStatus(d.Payment, d.Side),
 		RefundDeadline: b.getRefundDeadline(),
 		DueAt:          b.DueAt,
 		AuthorizedAt:   b.AuthorizedAt,
@@ -69,7 +72,7 @@ func (d detail) toAPI(side api.BookingSide) api.Booking {
 		PaidAt:         b.PaidAt,
 		ClosedAt:       b.ClosedAt,
 	}
-	if side == api.BookingSideClient {
+	if d.Side == api.BookingSideClient {
 		response.OutingID = b.OutingID
 	}
 	return response
@@ -87,35 +90,36 @@ func getPublicPaymentStatus(p *payment, side api.BookingSide) api.PaymentStatus 
 }
 
 func (s *Service) queryDetails(ctx context.Context) *gorm.DB {
-	return s.db.WithContext(ctx).Model(&detail{}).InnerJoins("Summit").Joins("Guide").Joins("Client").Joins("Payment")
+	return s.db.WithContext(ctx).Model(&Detail{}).InnerJoins("Summit").Joins("Guide").Joins("Client").Joins("Payment")
 }
 
 // Get returns a booking to its client, or to its guide once the card is authorized.
-func (s *Service) Get(ctx context.Context, userID, bookingID uuid.UUID) (api.Booking, error) {
+func (s *Service) Get(ctx context.Context, userID, bookingID uuid.UUID) (Detail, error) {
 	if err := s.applyDeadlines(ctx, s.db.Where("id = ?", bookingID)); err != nil {
-		return api.Booking{}, err
+		return Detail{}, err
 	}
-	var row detail
+	var row Detail
 	if err := s.queryDetails(ctx).Take(&row, "bookings.id = ?", bookingID).Error; err != nil {
-		return api.Booking{}, database.MapNotFound(err, errNotFound)
+		return Detail{}, database.MapNotFound(err, errNotFound)
 	}
 	side, isVisible := row.Booking.getSide(userID)
 	if !isVisible {
-		return api.Booking{}, errNotFound
+		return Detail{}, errNotFound
 	}
-	return row.toAPI(side), nil
+	row.Side = side
+	return row, nil
 }
 
 // List returns a page of the user's bookings on one side, without drafts.
-func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListBookingsParams) (api.BookingPage, error) {
+func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListBookingsParams) (paging.Page[Detail], error) {
 	after, err := paging.DecodeCursor[paging.TimeKey](params.Cursor)
 	if err != nil {
-		return api.BookingPage{}, err
+		return paging.Page[Detail]{}, err
 	}
 	side := api.GetOrDefault(params.Side, api.BookingSideClient)
 	userCondition := userColumns[side] + " = ?"
 	if err := s.applyDeadlines(ctx, s.db.Where(userCondition, userID)); err != nil {
-		return api.BookingPage{}, err
+		return paging.Page[Detail]{}, err
 	}
 
 	scopeCondition, order, comparison := "due_at IS NOT NULL", "starts_at, bookings.id", ">"
@@ -126,11 +130,13 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListBoo
 	if after != nil {
 		query = query.Where("(starts_at, bookings.id) "+comparison+" (?, ?)", after.Time, after.ID)
 	}
-	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(row detail) paging.TimeKey {
+	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(row Detail) paging.TimeKey {
 		return paging.TimeKey{Time: row.Booking.StartsAt, ID: row.Booking.ID}
 	})
-	items := api.MapSlice(page.Rows, func(row detail) api.Booking { return row.toAPI(side) })
-	return api.BookingPage{Items: items, NextCursor: api.ToNullable(page.NextCursor)}, err
+	for index := range page.Rows {
+		page.Rows[index].Side = side
+	}
+	return page, err
 }
 
 // ApplyDeadlines expires, cancels or completes the bookings that are due.

@@ -67,7 +67,7 @@ func (s *Service) updateAs(ctx context.Context, userID, bookingID uuid.UUID, exp
 }
 
 // Accept accepts a request. A repeat changes nothing.
-func (s *Service) Accept(ctx context.Context, guideID, bookingID uuid.UUID) (api.Booking, error) {
+func (s *Service) Accept(ctx context.Context, guideID, bookingID uuid.UUID) (Detail, error) {
 	err := s.updateAs(ctx, guideID, bookingID, api.BookingSideGuide, func(tx *gorm.DB, b *booking) error {
 		if b.isOpen() && b.AcceptedAt != nil {
 			return nil
@@ -75,16 +75,16 @@ func (s *Service) Accept(ctx context.Context, guideID, bookingID uuid.UUID) (api
 		return s.markAccepted(tx, b)
 	})
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return api.Booking{}, errDayTaken
+		return Detail{}, errDayTaken
 	}
 	if err != nil {
-		return api.Booking{}, err
+		return Detail{}, err
 	}
 	return s.Get(ctx, guideID, bookingID)
 }
 
 // Decline declines a request and releases its hold. A repeat changes nothing.
-func (s *Service) Decline(ctx context.Context, guideID, bookingID uuid.UUID) (api.Booking, error) {
+func (s *Service) Decline(ctx context.Context, guideID, bookingID uuid.UUID) (Detail, error) {
 	err := s.updateAs(ctx, guideID, bookingID, api.BookingSideGuide, func(tx *gorm.DB, b *booking) error {
 		if b.Status == api.BookingStatusDeclined {
 			return nil
@@ -92,7 +92,7 @@ func (s *Service) Decline(ctx context.Context, guideID, bookingID uuid.UUID) (ap
 		return s.closeBooking(tx, b, api.BookingStatusDeclined, api.BookingCloseReasonGuide)
 	})
 	if err != nil {
-		return api.Booking{}, err
+		return Detail{}, err
 	}
 	s.returnFunds(ctx, bookingID)
 	return s.Get(ctx, guideID, bookingID)
@@ -100,7 +100,7 @@ func (s *Service) Decline(ctx context.Context, guideID, bookingID uuid.UUID) (ap
 
 // Cancel cancels for either side. With expectsRefund it refuses to keep a payment, which
 // protects a client whose confirmation crossed the deadline. A repeat changes nothing.
-func (s *Service) Cancel(ctx context.Context, userID, bookingID uuid.UUID, expectsRefund bool) (api.Booking, error) {
+func (s *Service) Cancel(ctx context.Context, userID, bookingID uuid.UUID, expectsRefund bool) (Detail, error) {
 	err := s.updateLocked(ctx, bookingID, func(tx *gorm.DB, b *booking) error {
 		side, isVisible := b.getSide(userID)
 		reason := getCloseReason(side)
@@ -115,7 +115,7 @@ func (s *Service) Cancel(ctx context.Context, userID, bookingID uuid.UUID, expec
 		return s.closeBooking(tx, b, api.BookingStatusCancelled, reason)
 	})
 	if err != nil {
-		return api.Booking{}, err
+		return Detail{}, err
 	}
 	s.returnFunds(ctx, bookingID)
 	return s.Get(ctx, userID, bookingID)

@@ -87,7 +87,7 @@ func (s *Service) applyDeadline(tx *gorm.DB, b *booking) error {
 }
 
 // closeBooking declines or cancels b, and schedules the void or refund that it owes. An operation
-// in flight is left alone: recordAnswer reverses it when it finds the booking closed.
+// in flight is left alone: recordResult reverses it when it finds the booking closed.
 func (s *Service) closeBooking(tx *gorm.DB, b *booking, status api.BookingStatus, reason api.BookingCloseReason) error {
 	now := s.clock.Now()
 	err := saveStatus(tx, b, status, func() { b.CloseReason, b.ClosedAt, b.DueAt = &reason, new(getEarlier(now, *b.DueAt)), nil })

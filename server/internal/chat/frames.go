@@ -32,7 +32,7 @@ func (s *Service) handleMessage(ctx context.Context, sender realtime.Sender, dat
 	if err != nil {
 		return nil, err
 	}
-	return &realtime.Event{Type: "message_ack", Data: stored}, nil
+	return &realtime.Event{Type: "message_ack", Data: stored.ToAPI()}, nil
 }
 
 func (s *Service) handleRead(ctx context.Context, sender realtime.Sender, data api.ThreadRead) (*realtime.Event, error) {
@@ -40,7 +40,7 @@ func (s *Service) handleRead(ctx context.Context, sender realtime.Sender, data a
 	if err != nil {
 		return nil, err
 	}
-	return &realtime.Event{Type: "read_ack", Data: position}, nil
+	return &realtime.Event{Type: "read_ack", Data: position.ToAPI()}, nil
 }
 
 func (s *Service) handleTyping(ctx context.Context, sender realtime.Sender, data api.ThreadReference) (*realtime.Event, error) {

@@ -25,7 +25,11 @@ func (h Handler) ListThreads(ctx context.Context, request api.ListThreadsRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.ListThreads200JSONResponse(page), nil
+	return api.ListThreads200JSONResponse{
+		Items:            api.MapSlice(page.Rows, ThreadDetail.ToAPI),
+		NextCursor:       api.ToNullable(page.NextCursor),
+		OlderUnreadCount: page.OlderUnreadCount,
+	}, nil
 }
 
 // OpenDirectThread serves POST /threads.
@@ -34,7 +38,7 @@ func (h Handler) OpenDirectThread(ctx context.Context, request api.OpenDirectThr
 	if err != nil {
 		return nil, err
 	}
-	return api.OpenDirectThread200JSONResponse(thread), nil
+	return api.OpenDirectThread200JSONResponse(thread.ToAPI()), nil
 }
 
 // GetThread serves GET /threads/{id}.
@@ -43,7 +47,7 @@ func (h Handler) GetThread(ctx context.Context, request api.GetThreadRequestObje
 	if err != nil {
 		return nil, err
 	}
-	return api.GetThread200JSONResponse(thread), nil
+	return api.GetThread200JSONResponse(thread.ToAPI()), nil
 }
 
 // ListMessages serves GET /threads/{id}/messages.
@@ -52,5 +56,5 @@ func (h Handler) ListMessages(ctx context.Context, request api.ListMessagesReque
 	if err != nil {
 		return nil, err
 	}
-	return api.ListMessages200JSONResponse(page), nil
+	return api.ListMessages200JSONResponse{Items: api.MapSlice(page.Rows, Message.ToAPI), NextCursor: api.ToNullable(page.NextCursor)}, nil
 }

@@ -14,6 +14,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/database"
@@ -37,40 +38,38 @@ var (
 )
 
 func selectVisibleMessages(db *gorm.DB) *gorm.DB {
-	return db.InnerJoins("Author").Joins("Media").
-		Where(`"Author".suspended_at IS NULL AND "Author".deletion_requested_at IS NULL`)
+	return db.InnerJoins("Author").Joins("Media").Scopes(account.WhereActiveAs("Author"))
 }
 
 // ListMessages returns a page of a thread's history, newest first.
-func (s *Service) ListMessages(ctx context.Context, userID, threadID uuid.UUID, cursor *string, limit int) (api.MessagePage, error) {
+func (s *Service) ListMessages(ctx context.Context, userID, threadID uuid.UUID, cursor *string, limit int) (paging.Page[Message], error) {
 	beforeSequence, err := paging.DecodeCursor[int32](cursor)
 	if err != nil {
-		return api.MessagePage{}, err
+		return paging.Page[Message]{}, err
 	}
 	db := s.db.WithContext(ctx)
 	if _, err := authorizeMember(db, userID, threadID); err != nil {
-		return api.MessagePage{}, err
+		return paging.Page[Message]{}, err
 	}
 	query := selectVisibleMessages(db).
 		Where("thread_id = ? AND sequence < ?", threadID, api.GetOrDefault(beforeSequence, math.MaxInt32)).Order("sequence DESC")
-	page, err := paging.FindPage(query, limit, func(row message) int { return row.Sequence })
-	return api.MessagePage{Items: api.MapSlice(page.Rows, message.toAPI), NextCursor: api.ToNullable(page.NextCursor)}, err
+	return paging.FindPage(query, limit, func(row Message) int { return row.Sequence })
 }
 
 // SendMessage stores a message and publishes it to the thread's members.
 // Repeating an id returns the stored message and publishes nothing.
-func (s *Service) SendMessage(ctx context.Context, authorID uuid.UUID, request api.MessageCreate) (api.Message, error) {
+func (s *Service) SendMessage(ctx context.Context, authorID uuid.UUID, request api.MessageCreate) (Message, error) {
 	row, err := parseMessage(authorID, request)
 	if err != nil {
-		return api.Message{}, err
+		return Message{}, err
 	}
 	if err := s.limiter.Consume(ctx, messagesPerUser, authorID.String()); err != nil {
-		return api.Message{}, err
+		return Message{}, err
 	}
 	db := s.db.WithContext(ctx)
 	members, err := authorizeMember(db, authorID, row.ThreadID)
 	if err != nil {
-		return api.Message{}, err
+		return Message{}, err
 	}
 	if !members.canSend() {
 		// The message may have been stored before the block, with its acknowledgement lost.
@@ -83,31 +82,31 @@ func (s *Service) SendMessage(ctx context.Context, authorID uuid.UUID, request a
 		if err := s.insertMessage(tx, &row); err != nil {
 			return err
 		}
-		s.hub.Publish(tx, members.getUserIDs(), realtime.Event{Type: "message", Data: row.toAPI()})
+		s.hub.Publish(tx, members.getUserIDs(), realtime.Event{Type: "message", Data: row.ToAPI()})
 		return nil
 	})
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return findOwnMessage(db, row, errMessageNotFound)
 	}
-	return row.toAPI(), err
+	return row, err
 }
 
-func parseMessage(authorID uuid.UUID, request api.MessageCreate) (message, error) {
-	row := message{ID: request.ID, ThreadID: request.ThreadID, AuthorID: authorID, Body: strings.TrimSpace(request.Body)}
+func parseMessage(authorID uuid.UUID, request api.MessageCreate) (Message, error) {
+	row := Message{ID: request.ID, ThreadID: request.ThreadID, AuthorID: authorID, Body: strings.TrimSpace(request.Body)}
 	if request.MediaURL != nil {
 		mediaID, err := uuid.Parse(path.Base(*request.MediaURL))
 		if err != nil || media.GetURL(mediaID) != *request.MediaURL {
-			return message{}, errInvalidMediaURL
+			return Message{}, errInvalidMediaURL
 		}
 		row.MediaID = &mediaID
 	}
 	switch {
 	case row.ID == uuid.Nil:
-		return message{}, errMissingID
+		return Message{}, errMissingID
 	case row.Body == "" && row.MediaID == nil:
-		return message{}, errEmptyMessage
+		return Message{}, errEmptyMessage
 	case utf8.RuneCountInString(row.Body) > maxBodyLength:
-		return message{}, errBodyTooLong
+		return Message{}, errBodyTooLong
 	}
 	return row, nil
 }
@@ -117,7 +116,7 @@ const nextSequenceSQL = `
 	UPDATE threads SET last_sequence = last_sequence + 1, last_message_at = greatest(last_message_at, ?)
 	WHERE id = ? RETURNING last_sequence, last_message_at`
 
-func (s *Service) insertMessage(tx *gorm.DB, row *message) error {
+func (s *Service) insertMessage(tx *gorm.DB, row *Message) error {
 	if row.MediaID != nil {
 		uploads, err := media.Attach(tx, row.AuthorID, api.MediaPurposeChat, *row.MediaID)
 		if err != nil {
@@ -131,13 +130,10 @@ func (s *Service) insertMessage(tx *gorm.DB, row *message) error {
 	return tx.Omit(clause.Associations).Create(row).Error
 }
 
-func findOwnMessage(db *gorm.DB, row message, notFoundError error) (api.Message, error) {
-	var stored message
+func findOwnMessage(db *gorm.DB, row Message, notFoundError error) (Message, error) {
+	var stored Message
 	err := selectVisibleMessages(db).Take(&stored, "messages.id = ? AND thread_id = ? AND author_id = ?", row.ID, row.ThreadID, row.AuthorID).Error
-	if err != nil {
-		return api.Message{}, database.MapNotFound(err, notFoundError)
-	}
-	return stored.toAPI(), nil
+	return stored, database.MapNotFound(err, notFoundError)
 }
 
 const markReadSQL = `
@@ -147,23 +143,23 @@ const markReadSQL = `
 	RETURNING read_sequence`
 
 // MarkRead moves a member's read position forward, never back or past the last message.
-func (s *Service) MarkRead(ctx context.Context, userID uuid.UUID, request api.ThreadRead) (api.ReadEvent, error) {
+func (s *Service) MarkRead(ctx context.Context, userID uuid.UUID, request api.ThreadRead) (ReadPosition, error) {
 	if request.Sequence < 0 || request.Sequence > math.MaxInt32 {
-		return api.ReadEvent{}, errInvalidSequence
+		return ReadPosition{}, errInvalidSequence
 	}
 	db := s.db.WithContext(ctx)
 	members, err := authorizeMember(db, userID, request.ThreadID)
 	if err != nil {
-		return api.ReadEvent{}, err
+		return ReadPosition{}, err
 	}
-	event := api.ReadEvent{ThreadID: request.ThreadID, UserID: userID}
-	if err := db.Raw(markReadSQL, userID, request.Sequence, request.ThreadID).Row().Scan(&event.Sequence); err != nil {
-		return api.ReadEvent{}, fmt.Errorf("store read position: %w", err)
+	position := ReadPosition{ThreadID: request.ThreadID, UserID: userID}
+	if err := db.Raw(markReadSQL, userID, request.Sequence, request.ThreadID).Row().Scan(&position.Sequence); err != nil {
+		return ReadPosition{}, fmt.Errorf("store read position: %w", err)
 	}
 	recipientIDs := []uuid.UUID{userID}
 	if members.canSend() {
 		recipientIDs = members.getUserIDs()
 	}
-	s.hub.Publish(db, recipientIDs, realtime.Event{Type: "read", Data: event})
-	return event, nil
+	s.hub.Publish(db, recipientIDs, realtime.Event{Type: "read", Data: position.ToAPI()})
+	return position, nil
 }

@@ -58,7 +58,8 @@ func (l memberList) canSend() bool {
 	return true
 }
 
-type message struct {
+// Message is a row of messages.
+type Message struct {
 	ID       uuid.UUID
 	ThreadID uuid.UUID
 	Sequence int
@@ -70,8 +71,8 @@ type message struct {
 	SentAt   time.Time
 }
 
-// toAPI requires an active author.
-func (m message) toAPI() api.Message {
+// ToAPI requires an active author.
+func (m Message) ToAPI() api.Message {
 	response := api.Message{
 		ID: m.ID, ThreadID: m.ThreadID, Sequence: m.Sequence, Author: *m.Author.ToAPI(), Body: m.Body, SentAt: m.SentAt,
 	}
@@ -79,4 +80,16 @@ func (m message) toAPI() api.Message {
 		response.Media = new(m.Media.ToAPI())
 	}
 	return response
+}
+
+// ReadPosition is the last message of a thread that a member has read.
+type ReadPosition struct {
+	ThreadID uuid.UUID
+	UserID   uuid.UUID
+	Sequence int
+}
+
+// ToAPI returns the position's event.
+func (p ReadPosition) ToAPI() api.ReadEvent {
+	return api.ReadEvent{ThreadID: p.ThreadID, UserID: p.UserID, Sequence: p.Sequence}
 }

@@ -7,10 +7,12 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/auth"
 	"firnline/internal/clock"
+	"firnline/internal/database"
 	"firnline/internal/media"
 	"firnline/internal/outings"
 	"firnline/internal/ratelimit"
@@ -48,7 +50,7 @@ const membersSQL = `
 	JOIN threads ON threads.id = thread_members.thread_id
 	JOIN users ON users.id = thread_members.user_id
 	LEFT JOIN thread_reads USING (thread_id, user_id)
-	WHERE thread_members.thread_id IN ? AND users.suspended_at IS NULL AND users.deletion_requested_at IS NULL
+	WHERE thread_members.thread_id IN ? AND ` + account.ActiveCondition + `
 	ORDER BY users.display_name, users.id`
 
 func findMembers(db *gorm.DB, viewerID uuid.UUID, threadIDs ...uuid.UUID) (memberList, error) {
@@ -61,7 +63,7 @@ func findMembers(db *gorm.DB, viewerID uuid.UUID, threadIDs ...uuid.UUID) (membe
 
 const createOutingThreadSQL = `
 	INSERT INTO threads (id, outing_id)
-	SELECT outing_id, outing_id FROM participations WHERE outing_id = ? AND user_id = ? AND status = 'accepted'
+	SELECT outing_id, outing_id FROM participations WHERE outing_id = ? AND user_id = ? AND ` + outings.AcceptedCondition + `
 	ON CONFLICT DO NOTHING`
 
 // authorizeMember returns the members of a thread, or a 404 error unless userID is one.
@@ -83,19 +85,11 @@ func authorizeMember(db *gorm.DB, userID, threadID uuid.UUID) (memberList, error
 	return members, nil
 }
 
-const photoAccessSQL = `
-	SELECT EXISTS (
-		SELECT FROM messages
-		WHERE media_id = ?
-			AND EXISTS (SELECT FROM thread_members WHERE thread_id = messages.thread_id AND user_id = ?)
-			AND NOT EXISTS (SELECT FROM inactive_users WHERE id = messages.author_id)
-	)`
-
 // AuthorizePhoto is the media.Authorizer of chat photos, which the members of their thread may see.
 func (s *Service) AuthorizePhoto(ctx context.Context, caller auth.Caller, upload media.Media) (bool, error) {
-	var isAuthorized bool
-	err := s.db.WithContext(ctx).Raw(photoAccessSQL, upload.ID, caller.UserID).Row().Scan(&isAuthorized)
-	return isAuthorized, err
+	return database.Exists(s.db.WithContext(ctx).Model(&Message{}).Where("media_id = ?", upload.ID).
+		Where("EXISTS (SELECT FROM thread_members WHERE thread_id = messages.thread_id AND user_id = ?)", caller.UserID).
+		Where("NOT EXISTS (SELECT FROM inactive_users WHERE id = messages.author_id)"))
 }
 
 // PublishMemberChange is an outings.ParticipantHook. It tells the members, and userID who has

@@ -49,15 +49,42 @@ func (threadOuting) TableName() string {
 	return "outings"
 }
 
-// loadThreadDetails builds the responses of rows with a fixed number of queries.
-func loadThreadDetails(db *gorm.DB, userID uuid.UUID, rows []thread) ([]api.Thread, error) {
-	threads := api.MapSlice(rows, func(row thread) api.Thread {
-		return api.Thread{ID: row.ID, Kind: api.ThreadKindDirect, LastSequence: row.LastSequence}
-	})
+// ThreadDetail is a thread as one member sees it.
+type ThreadDetail struct {
+	thread
+	members     memberList
+	outing      *threadOuting
+	lastMessage *Message
+	unreadCount int
+}
+
+// ToAPI returns the thread's response.
+func (d ThreadDetail) ToAPI() api.Thread {
+	response := api.Thread{
+		ID:           d.ID,
+		Kind:         api.ThreadKindDirect,
+		LastSequence: d.LastSequence,
+		Members:      api.MapSlice(d.members, member.toAPI),
+		CanSend:      d.members.canSend(),
+		UnreadCount:  d.unreadCount,
+	}
+	if d.outing != nil {
+		response.Kind = api.ThreadKindOuting
+		response.Outing = &api.ThreadOuting{ID: d.outing.ID, StartAt: d.outing.StartAt, Summit: d.outing.Summit.ToAPI()}
+	}
+	if d.lastMessage != nil {
+		response.LastMessage = new(d.lastMessage.ToAPI())
+	}
+	return response
+}
+
+// loadThreadDetails completes rows with a fixed number of queries.
+func loadThreadDetails(db *gorm.DB, userID uuid.UUID, rows []thread) ([]ThreadDetail, error) {
+	threads := api.MapSlice(rows, func(row thread) ThreadDetail { return ThreadDetail{thread: row} })
 	if len(threads) == 0 {
 		return threads, nil
 	}
-	threadsByID := map[uuid.UUID]*api.Thread{}
+	threadsByID := map[uuid.UUID]*ThreadDetail{}
 	for index := range threads {
 		threadsByID[threads[index].ID] = &threads[index]
 	}
@@ -70,36 +97,31 @@ func loadThreadDetails(db *gorm.DB, userID uuid.UUID, rows []thread) ([]api.Thre
 	return threads, addActivity(db, userID, rows, threadsByID)
 }
 
-func addMembers(db *gorm.DB, userID uuid.UUID, rows []thread, threadsByID map[uuid.UUID]*api.Thread) error {
+func addMembers(db *gorm.DB, userID uuid.UUID, rows []thread, threadsByID map[uuid.UUID]*ThreadDetail) error {
 	members, err := findMembers(db, userID, api.MapSlice(rows, func(row thread) uuid.UUID { return row.ID })...)
 	if err != nil {
 		return err
 	}
-	membersByThread := map[uuid.UUID]memberList{}
 	for _, member := range members {
-		membersByThread[member.ThreadID] = append(membersByThread[member.ThreadID], member)
-	}
-	for threadID, thread := range threadsByID {
-		thread.Members = api.MapSlice(membersByThread[threadID], member.toAPI)
-		thread.CanSend = membersByThread[threadID].canSend()
+		detail := threadsByID[member.ThreadID]
+		detail.members = append(detail.members, member)
 	}
 	return nil
 }
 
-func addOutings(db *gorm.DB, rows []thread, threadsByID map[uuid.UUID]*api.Thread) error {
+func addOutings(db *gorm.DB, rows []thread, threadsByID map[uuid.UUID]*ThreadDetail) error {
 	var outings []threadOuting
 	outingIDs := api.MapSlice(rows, func(row thread) *uuid.UUID { return row.OutingID })
 	if err := db.InnerJoins("Summit").Find(&outings, "outings.id IN ?", outingIDs).Error; err != nil {
 		return fmt.Errorf("query outings of threads: %w", err)
 	}
 	for _, outing := range outings {
-		threadsByID[outing.ID].Kind = api.ThreadKindOuting
-		threadsByID[outing.ID].Outing = &api.ThreadOuting{ID: outing.ID, StartAt: outing.StartAt, Summit: outing.Summit.ToAPI()}
+		threadsByID[outing.ID].outing = &outing
 	}
 	return nil
 }
 
-func addActivity(db *gorm.DB, userID uuid.UUID, rows []thread, threadsByID map[uuid.UUID]*api.Thread) error {
+func addActivity(db *gorm.DB, userID uuid.UUID, rows []thread, threadsByID map[uuid.UUID]*ThreadDetail) error {
 	encodedRows, err := json.Marshal(api.MapSlice(rows, func(row thread) map[string]any {
 		return map[string]any{"id": row.ID, "last_sequence": row.LastSequence}
 	}))
@@ -113,15 +135,15 @@ func addActivity(db *gorm.DB, userID uuid.UUID, rows []thread, threadsByID map[u
 	}
 	var lastMessageIDs []*uuid.UUID
 	for _, activity := range activities {
-		threadsByID[activity.ThreadID].UnreadCount = activity.UnreadCount
+		threadsByID[activity.ThreadID].unreadCount = activity.UnreadCount
 		lastMessageIDs = append(lastMessageIDs, activity.LastMessageID)
 	}
-	var lastMessages []message
+	var lastMessages []Message
 	if err := selectVisibleMessages(db).Find(&lastMessages, "messages.id IN ?", lastMessageIDs).Error; err != nil {
 		return fmt.Errorf("query last messages: %w", err)
 	}
 	for _, lastMessage := range lastMessages {
-		threadsByID[lastMessage.ThreadID].LastMessage = new(lastMessage.toAPI())
+		threadsByID[lastMessage.ThreadID].lastMessage = &lastMessage
 	}
 	return nil
 }

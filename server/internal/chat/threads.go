@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"firnline/internal/account"
-	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/blocks"
 	"firnline/internal/database"
@@ -22,11 +21,17 @@ var (
 	errSelfThread = apperror.InvalidField("userId", "You can't message yourself.")
 )
 
+// ThreadPage is a page of threads. OlderUnreadCount covers the later pages, and is nil on the last one.
+type ThreadPage struct {
+	paging.Page[ThreadDetail]
+	OlderUnreadCount *int
+}
+
 // ListThreads returns a page of a user's threads that have a message, most recently active first.
-func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, cursor *string, limit int) (api.ThreadPage, error) {
+func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, cursor *string, limit int) (ThreadPage, error) {
 	after, err := paging.DecodeCursor[paging.TimeKey](cursor)
 	if err != nil {
-		return api.ThreadPage{}, err
+		return ThreadPage{}, err
 	}
 	db := s.db.WithContext(ctx)
 	query := db.Where("id IN (SELECT thread_id FROM thread_members WHERE user_id = ?) AND last_sequence > 0", userID).
@@ -38,31 +43,31 @@ func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, cursor *str
 		return paging.TimeKey{Time: row.LastMessageAt, ID: row.ID}
 	})
 	if err != nil {
-		return api.ThreadPage{}, err
+		return ThreadPage{}, err
 	}
-	items, err := loadThreadDetails(db, userID, page.Rows)
-	response := api.ThreadPage{Items: items, NextCursor: api.ToNullable(page.NextCursor)}
+	result := ThreadPage{Page: paging.Page[ThreadDetail]{NextCursor: page.NextCursor}}
+	result.Rows, err = loadThreadDetails(db, userID, page.Rows)
 	if err != nil || page.NextCursor == nil {
-		return response, err
+		return result, err
 	}
 	olderUnreadCount, err := countOlderUnread(db, userID, page.Rows[len(page.Rows)-1])
-	response.OlderUnreadCount = &olderUnreadCount
-	return response, err
+	result.OlderUnreadCount = &olderUnreadCount
+	return result, err
 }
 
 // GetThread returns a thread, or a 404 error unless userID is a member.
-func (s *Service) GetThread(ctx context.Context, userID, threadID uuid.UUID) (api.Thread, error) {
+func (s *Service) GetThread(ctx context.Context, userID, threadID uuid.UUID) (ThreadDetail, error) {
 	db := s.db.WithContext(ctx)
 	if _, err := authorizeMember(db, userID, threadID); err != nil {
-		return api.Thread{}, err
+		return ThreadDetail{}, err
 	}
 	var row thread
 	if err := db.Take(&row, "id = ?", threadID).Error; err != nil {
-		return api.Thread{}, database.MapNotFound(err, errThreadNotFound)
+		return ThreadDetail{}, database.MapNotFound(err, errThreadNotFound)
 	}
 	threads, err := loadThreadDetails(db, userID, []thread{row})
 	if err != nil {
-		return api.Thread{}, err
+		return ThreadDetail{}, err
 	}
 	return threads[0], nil
 }
@@ -70,7 +75,6 @@ func (s *Service) GetThread(ctx context.Context, userID, threadID uuid.UUID) (ap
 const (
 	pairSQL = `least(CAST(@userID AS uuid), @otherUserID), greatest(CAST(@userID AS uuid), @otherUserID)`
 
-	findDirectThreadSQL = `SELECT id FROM threads WHERE (first_user_id, second_user_id) = (` + pairSQL + `)`
 	// The update makes RETURNING yield the row of a concurrent insert.
 	createDirectThreadSQL = `
 		INSERT INTO threads (id, first_user_id, second_user_id) VALUES (gen_random_uuid(), ` + pairSQL + `)
@@ -79,22 +83,22 @@ const (
 )
 
 // OpenDirectThread returns the thread of two users. Creating it is a 403 error across a block.
-func (s *Service) OpenDirectThread(ctx context.Context, userID, otherUserID uuid.UUID) (api.Thread, error) {
+func (s *Service) OpenDirectThread(ctx context.Context, userID, otherUserID uuid.UUID) (ThreadDetail, error) {
 	if userID == otherUserID {
-		return api.Thread{}, errSelfThread
+		return ThreadDetail{}, errSelfThread
 	}
 	db := s.db.WithContext(ctx)
 	pair := map[string]any{"userID": userID, "otherUserID": otherUserID}
 	var row thread
-	if err := db.Raw(findDirectThreadSQL, pair).Scan(&row).Error; err != nil {
-		return api.Thread{}, fmt.Errorf("query direct thread: %w", err)
+	if err := db.Where("(first_user_id, second_user_id) = ("+pairSQL+")", pair).Find(&row).Error; err != nil {
+		return ThreadDetail{}, fmt.Errorf("query direct thread: %w", err)
 	}
 	if row.ID == uuid.Nil {
 		if err := s.authorizeNewThread(ctx, userID, otherUserID); err != nil {
-			return api.Thread{}, err
+			return ThreadDetail{}, err
 		}
 		if err := db.Raw(createDirectThreadSQL, pair).Scan(&row).Error; err != nil {
-			return api.Thread{}, fmt.Errorf("insert direct thread: %w", err)
+			return ThreadDetail{}, fmt.Errorf("insert direct thread: %w", err)
 		}
 	}
 	return s.GetThread(ctx, userID, row.ID)
@@ -102,7 +106,7 @@ func (s *Service) OpenDirectThread(ctx context.Context, userID, otherUserID uuid
 
 func (s *Service) authorizeNewThread(ctx context.Context, userID, otherUserID uuid.UUID) error {
 	db := s.db.WithContext(ctx)
-	err := db.Take(&account.PublicUser{}, "id = ? AND suspended_at IS NULL AND deletion_requested_at IS NULL", otherUserID).Error
+	err := db.Scopes(account.WhereActive).Take(&account.PublicUser{}, "id = ?", otherUserID).Error
 	if err != nil {
 		return database.MapNotFound(err, account.ErrNotFound)
 	}

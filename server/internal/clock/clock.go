@@ -19,3 +19,13 @@ type System struct{}
 func (System) Now() time.Time {
 	return time.Now().UTC().Truncate(time.Microsecond)
 }
+
+// GetDayStart returns, in UTC, the first instant of date's calendar day in location.
+func GetDayStart(date time.Time, location *time.Location) time.Time {
+	start := time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, location)
+	// Where daylight saving time skips midnight, as in Chile, time.Date returns the evening before.
+	if start.Day() != date.Day() {
+		_, start = start.ZoneBounds()
+	}
+	return start.UTC()
+}

@@ -15,6 +15,7 @@ import (
 	"firnline/internal/clock"
 	"firnline/internal/mail"
 	"firnline/internal/media"
+	"firnline/internal/outings"
 )
 
 // purgeDelay lets refunds and notices finish, and leaves 23 days of retries before the promised 30.
@@ -51,7 +52,7 @@ func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID, passwor
 }
 
 func (s *Service) closeAccount(tx *gorm.DB, user account.User) error {
-	update := tx.Model(&account.User{ID: user.ID}).Where("deletion_requested_at IS NULL").
+	update := tx.Model(&account.User{ID: user.ID}).Scopes(account.WhereNotDeleted).
 		Update("deletion_requested_at", s.clock.Now())
 	if update.Error != nil || update.RowsAffected == 0 {
 		return update.Error
@@ -90,7 +91,7 @@ func (s *Service) PurgeDueAccounts(ctx context.Context) error {
 // purgeStatements run in order. The foreign keys' ON DELETE rules do the rest.
 var purgeStatements = []string{
 	`DELETE FROM outings WHERE organizer_id = @userID AND NOT EXISTS (
-		SELECT FROM participations WHERE outing_id = outings.id AND user_id <> @userID AND status = 'accepted')`,
+		SELECT FROM participations WHERE outing_id = outings.id AND user_id <> @userID AND ` + outings.AcceptedCondition + `)`,
 	// Partners keep the outing, without the text that its organizer wrote.
 	`UPDATE outings SET meeting_point = '', notes = '', invitation_code = NULL WHERE organizer_id = @userID`,
 	`DELETE FROM users WHERE id = @userID`,

@@ -8,10 +8,12 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/auth"
 	"firnline/internal/database"
 	"firnline/internal/media"
+	"firnline/internal/outings"
 	"firnline/internal/paging"
 )
 
@@ -35,7 +37,7 @@ const detailColumns = `posts.*,
 	(SELECT count(*) FROM comments WHERE post_id = posts.id AND ` + isCommentVisible + `) AS comment_count,
 	EXISTS (SELECT FROM post_likes WHERE post_id = posts.id AND user_id = @viewer) AS is_liked,
 	(SELECT id FROM outings WHERE outings.id = posts.outing_id AND (visibility = 'open' OR EXISTS (
-		SELECT FROM participations WHERE outing_id = outings.id AND user_id = @viewer AND status = 'accepted'
+		SELECT FROM participations WHERE outing_id = outings.id AND user_id = @viewer AND ` + outings.AcceptedCondition + `
 	))) AS visible_outing_id`
 
 func queryVisiblePosts(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
@@ -105,9 +107,7 @@ func (s *Service) AuthorizePhoto(ctx context.Context, caller auth.Caller, upload
 	db := s.db.WithContext(ctx)
 	posts := queryVisiblePosts(db, caller.UserID)
 	if caller.Role == api.RoleModerator {
-		posts = db.Model(&Post{}).Joins("JOIN users ON users.id = posts.author_id AND users.deletion_requested_at IS NULL")
+		posts = db.Model(&Post{}).Joins("JOIN users ON users.id = posts.author_id").Scopes(account.WhereNotDeleted)
 	}
-	var postCount int64
-	err := posts.Where("posts.id = (SELECT post_id FROM post_photos WHERE media_id = ?)", upload.ID).Count(&postCount).Error
-	return postCount > 0, err
+	return database.Exists(posts.Where("posts.id = (SELECT post_id FROM post_photos WHERE media_id = ?)", upload.ID))
 }

@@ -80,8 +80,7 @@ func (s *Service) CreatePost(ctx context.Context, authorID uuid.UUID, request ap
 
 func linkOuting(tx *gorm.DB, post Post, outingID uuid.UUID) error {
 	var outing outings.Outing
-	err := tx.Joins("JOIN participations ON participations.outing_id = outings.id AND participations.status = 'accepted'").
-		Take(&outing, "outings.id = ? AND participations.user_id = ?", outingID, post.AuthorID).Error
+	err := tx.Scopes(outings.WhereParticipant(post.AuthorID)).Take(&outing, "outings.id = ?", outingID).Error
 	switch {
 	case err != nil:
 		return database.MapNotFound(err, errForeignOuting)

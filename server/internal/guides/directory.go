@@ -33,8 +33,8 @@ var (
 	errPartialPosition = apperror.InvalidField("lat", "Give both a latitude and a longitude.")
 )
 
-// listing is a verified guide as other people see them.
-type listing struct {
+// Listing is a verified guide as other people see them.
+type Listing struct {
 	Profile
 	DisplayName string
 	Level       api.Level
@@ -55,7 +55,8 @@ type position struct {
 	Lng *float64
 }
 
-func (l listing) toAPI() api.Guide {
+// ToAPI returns the guide's response.
+func (l Listing) ToAPI() api.Guide {
 	guide := api.Guide{
 		User:    api.PublicUser{ID: l.UserID, DisplayName: l.DisplayName, Level: l.Level, PhotoURL: api.ToNullable(l.PhotoURL)},
 		Profile: l.getPublicFields(),
@@ -66,11 +67,15 @@ func (l listing) toAPI() api.Guide {
 	return guide
 }
 
+func (l Listing) toAPIPin() api.GuidePin {
+	return api.GuidePin{ID: l.UserID, DisplayName: l.DisplayName, PhotoURL: api.ToNullable(l.PhotoURL), Lat: l.Lat, Lng: l.Lng}
+}
+
 // queryVisible selects the verified guides that viewerID may see and book.
 func queryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Table("guide_profiles").Joins("JOIN users ON users.id = guide_profiles.user_id").
 		Where("guide_profiles.status = 'verified' AND users.role <> 'climber'").
-		Where("users.deletion_requested_at IS NULL AND users.suspended_at IS NULL").
+		Scopes(account.WhereActive).
 		Where("NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = users.id)", viewerID)
 }
 
@@ -104,27 +109,27 @@ func selectWithDistance(query *gorm.DB, origin position) *gorm.DB {
 }
 
 // Get returns a guide that viewerID may see, or ErrNotFound.
-func (s *Service) Get(ctx context.Context, viewerID, guideID uuid.UUID, params api.GetGuideParams) (api.Guide, error) {
+func (s *Service) Get(ctx context.Context, viewerID, guideID uuid.UUID, params api.GetGuideParams) (Listing, error) {
 	db := s.db.WithContext(ctx)
 	origin, err := findOrigin(db, viewerID, position{Lat: params.Lat, Lng: params.Lng})
 	if err != nil {
-		return api.Guide{}, err
+		return Listing{}, err
 	}
-	var guide listing
+	var guide Listing
 	err = selectWithDistance(queryVisible(db, viewerID), origin).Take(&guide, "users.id = ?", guideID).Error
-	return guide.toAPI(), database.MapNotFound(err, ErrNotFound)
+	return guide, database.MapNotFound(err, ErrNotFound)
 }
 
 // List returns a page of guides by distance, or by name if there is no origin.
-func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListGuidesParams) (api.GuidePage, error) {
+func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListGuidesParams) (paging.Page[Listing], error) {
 	db := s.db.WithContext(ctx)
 	after, err := paging.DecodeCursor[listingKey](params.Cursor)
 	if err != nil {
-		return api.GuidePage{}, err
+		return paging.Page[Listing]{}, err
 	}
 	origin, err := findOrigin(db, viewerID, position{Lat: params.Lat, Lng: params.Lng})
 	if err != nil {
-		return api.GuidePage{}, err
+		return paging.Page[Listing]{}, err
 	}
 	limit := api.GetOrDefault(params.Limit, defaultPageSize)
 	query := queryVisible(db, viewerID)
@@ -139,10 +144,9 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListG
 		nearest := orderByDistance(query, origin, after).Clauses(database.FastStartLimit{RowCount: limit + 1, WithTies: true})
 		query = db.Table("(?) AS nearest", nearest).Select("*").Order("chord_length, user_id")
 	}
-	page, err := paging.FindPageInIndexOrder(query, limit, func(guide listing) listingKey {
+	return paging.FindPageInIndexOrder(query, limit, func(guide Listing) listingKey {
 		return listingKey{ChordLength: api.GetOrDefault(guide.ChordLength, 0), SortName: guide.SortName, UserID: guide.UserID}
 	})
-	return api.GuidePage{Items: api.MapSlice(page.Rows, listing.toAPI), NextCursor: api.ToNullable(page.NextCursor)}, err
 }
 
 func orderByName(query *gorm.DB, after *listingKey) *gorm.DB {
@@ -160,7 +164,7 @@ func orderByDistance(query *gorm.DB, origin position, after *listingKey) *gorm.D
 }
 
 // ListPins returns the guides in box that are nearest to its center.
-func (s *Service) ListPins(ctx context.Context, viewerID uuid.UUID, box api.ListGuidePinsParams) ([]api.GuidePin, error) {
+func (s *Service) ListPins(ctx context.Context, viewerID uuid.UUID, box api.ListGuidePinsParams) ([]Listing, error) {
 	query := queryVisible(s.db.WithContext(ctx), viewerID).Where("lat BETWEEN ? AND ?", box.South, box.North)
 	centerLng := (box.West + box.East) / 2
 	if box.West <= box.East {
@@ -169,11 +173,9 @@ func (s *Service) ListPins(ctx context.Context, viewerID uuid.UUID, box api.List
 		query = query.Where("lng >= ? OR lng <= ?", box.West, box.East)
 		centerLng += 180
 	}
-	var guides []listing
+	var guides []Listing
 	err := query.
 		Select("user_id, lat, lng, display_name, photo_url, "+chordLengthSQL+" AS chord_length", (box.South+box.North)/2, centerLng).
 		Order("chord_length").Limit(maxPinCount).Find(&guides).Error
-	return api.MapSlice(guides, func(guide listing) api.GuidePin {
-		return api.GuidePin{ID: guide.UserID, DisplayName: guide.DisplayName, PhotoURL: api.ToNullable(guide.PhotoURL), Lat: guide.Lat, Lng: guide.Lng}
-	}), err
+	return guides, err
 }

@@ -24,7 +24,7 @@ func (h Handler) ListGuides(ctx context.Context, request api.ListGuidesRequestOb
 	if err != nil {
 		return nil, err
 	}
-	return api.ListGuides200JSONResponse(page), nil
+	return api.ListGuides200JSONResponse{Items: api.MapSlice(page.Rows, Listing.ToAPI), NextCursor: api.ToNullable(page.NextCursor)}, nil
 }
 
 // GetGuide serves GET /guides/{id}.
@@ -33,16 +33,16 @@ func (h Handler) GetGuide(ctx context.Context, request api.GetGuideRequestObject
 	if err != nil {
 		return nil, err
 	}
-	return api.GetGuide200JSONResponse(guide), nil
+	return api.GetGuide200JSONResponse(guide.ToAPI()), nil
 }
 
 // ListGuidePins serves GET /guide-pins.
 func (h Handler) ListGuidePins(ctx context.Context, request api.ListGuidePinsRequestObject) (api.ListGuidePinsResponseObject, error) {
-	pins, err := h.service.ListPins(ctx, auth.GetUserID(ctx), request.Params)
+	guides, err := h.service.ListPins(ctx, auth.GetUserID(ctx), request.Params)
 	if err != nil {
 		return nil, err
 	}
-	return api.ListGuidePins200JSONResponse{Items: pins}, nil
+	return api.ListGuidePins200JSONResponse{Items: api.MapSlice(guides, Listing.toAPIPin)}, nil
 }
 
 // GetOwnGuideApplication serves GET /me/guide-application.
@@ -54,7 +54,7 @@ func (h Handler) GetOwnGuideApplication(ctx context.Context, _ api.GetOwnGuideAp
 	if err != nil {
 		return nil, err
 	}
-	return api.GetOwnGuideApplication200JSONResponse{Application: &application}, nil
+	return api.GetOwnGuideApplication200JSONResponse{Application: new(application.ToAPI())}, nil
 }
 
 // SubmitGuideApplication serves PUT /me/guide-application.
@@ -63,7 +63,7 @@ func (h Handler) SubmitGuideApplication(ctx context.Context, request api.SubmitG
 	if err != nil {
 		return nil, err
 	}
-	return api.SubmitGuideApplication200JSONResponse(application), nil
+	return api.SubmitGuideApplication200JSONResponse(application.ToAPI()), nil
 }
 
 // UpdateGuideProfile serves PUT /me/guide-profile.
@@ -72,7 +72,7 @@ func (h Handler) UpdateGuideProfile(ctx context.Context, request api.UpdateGuide
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateGuideProfile200JSONResponse(application), nil
+	return api.UpdateGuideProfile200JSONResponse(application.ToAPI()), nil
 }
 
 // ListGuideApplications serves GET /guide-applications.
@@ -84,7 +84,7 @@ func (h Handler) ListGuideApplications(ctx context.Context, request api.ListGuid
 	if err != nil {
 		return nil, err
 	}
-	return api.ListGuideApplications200JSONResponse(page), nil
+	return api.ListGuideApplications200JSONResponse{Items: api.MapSlice(page.Rows, Application.ToAPI), NextCursor: api.ToNullable(page.NextCursor)}, nil
 }
 
 // GetGuideApplication serves GET /guide-applications/{id}.
@@ -96,7 +96,7 @@ func (h Handler) GetGuideApplication(ctx context.Context, request api.GetGuideAp
 	if err != nil {
 		return nil, err
 	}
-	return api.GetGuideApplication200JSONResponse(application), nil
+	return api.GetGuideApplication200JSONResponse(application.ToAPI()), nil
 }
 
 // ReviewGuideApplication serves POST /guide-applications/{id}/review.
@@ -108,5 +108,5 @@ func (h Handler) ReviewGuideApplication(ctx context.Context, request api.ReviewG
 	if err != nil {
 		return nil, err
 	}
-	return api.ReviewGuideApplication200JSONResponse(application), nil
+	return api.ReviewGuideApplication200JSONResponse(application.ToAPI()), nil
 }

@@ -57,14 +57,15 @@ func (p Profile) getPublicFields() api.GuideProfile {
 	}
 }
 
-// application is a profile as its owner and moderators see it.
-type application struct {
+// Application is a profile as its owner and moderators see it.
+type Application struct {
 	Profile
 	User        account.PublicUser `gorm:"foreignKey:UserID;references:ID"`
 	Certificate *media.Media       `gorm:"foreignKey:CertificateID"`
 }
 
-func (a application) toAPI() api.GuideApplication {
+// ToAPI returns the application's response.
+func (a Application) ToAPI() api.GuideApplication {
 	response := api.GuideApplication{
 		User:            *a.User.ToAPI(),
 		Profile:         a.getPublicFields(),

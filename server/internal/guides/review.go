@@ -50,37 +50,36 @@ func newKind(name, template string) notifications.Kind {
 }
 
 // ListApplications returns a page of the applications with a status, oldest first.
-func (s *Service) ListApplications(ctx context.Context, params api.ListGuideApplicationsParams) (api.GuideApplicationPage, error) {
+func (s *Service) ListApplications(ctx context.Context, params api.ListGuideApplicationsParams) (paging.Page[Application], error) {
 	after, err := paging.DecodeCursor[paging.TimeKey](params.Cursor)
 	if err != nil {
-		return api.GuideApplicationPage{}, err
+		return paging.Page[Application]{}, err
 	}
 	query := queryApplications(s.db.WithContext(ctx)).Where("status = ?", params.Status).Order("submitted_at, user_id")
 	if after != nil {
 		query = query.Where("(submitted_at, user_id) > (?, ?)", after.Time, after.ID)
 	}
-	page, err := paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(row application) paging.TimeKey {
+	return paging.FindPage(query, api.GetOrDefault(params.Limit, defaultPageSize), func(row Application) paging.TimeKey {
 		return paging.TimeKey{Time: row.SubmittedAt, ID: row.UserID}
 	})
-	return api.GuideApplicationPage{Items: api.MapSlice(page.Rows, application.toAPI), NextCursor: api.ToNullable(page.NextCursor)}, err
 }
 
 // Review applies a moderator's decision. A repeat changes nothing.
-func (s *Service) Review(ctx context.Context, moderatorID, applicantID uuid.UUID, review api.GuideReview) (api.GuideApplication, error) {
+func (s *Service) Review(ctx context.Context, moderatorID, applicantID uuid.UUID, review api.GuideReview) (Application, error) {
 	if moderatorID == applicantID {
-		return api.GuideApplication{}, errOwnApplication
+		return Application{}, errOwnApplication
 	}
 	var reason string
 	if review.Decision != api.GuideDecisionVerify {
 		if reason = strings.TrimSpace(api.GetOrDefault(review.Reason, "")); reason == "" {
-			return api.GuideApplication{}, errReasonRequired
+			return Application{}, errReasonRequired
 		}
 	}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		return s.applyTransition(tx, applicantID, transitions[review.Decision], reason)
 	})
 	if err != nil {
-		return api.GuideApplication{}, err
+		return Application{}, err
 	}
 	return s.GetApplication(ctx, applicantID)
 }

@@ -40,17 +40,14 @@ func NewService(db *gorm.DB, clock clock.Clock, notifications *notifications.Ser
 }
 
 func queryApplications(db *gorm.DB) *gorm.DB {
-	return db.Model(&application{}).InnerJoins("User").Joins("Certificate").
-		Where(`"User".deletion_requested_at IS NULL AND "User".suspended_at IS NULL`)
+	return db.Model(&Application{}).InnerJoins("User").Joins("Certificate").Scopes(account.WhereActiveAs("User"))
 }
 
 // GetApplication returns the application of userID, or a 404 error. It checks no permission.
-func (s *Service) GetApplication(ctx context.Context, userID uuid.UUID) (api.GuideApplication, error) {
-	var row application
-	if err := queryApplications(s.db.WithContext(ctx)).Take(&row, "user_id = ?", userID).Error; err != nil {
-		return api.GuideApplication{}, database.MapNotFound(err, errApplicationNotFound)
-	}
-	return row.toAPI(), nil
+func (s *Service) GetApplication(ctx context.Context, userID uuid.UUID) (Application, error) {
+	var row Application
+	err := queryApplications(s.db.WithContext(ctx)).Take(&row, "user_id = ?", userID).Error
+	return row, database.MapNotFound(err, errApplicationNotFound)
 }
 
 // lockProfile locks the user first, which also serializes a first application.
@@ -65,7 +62,7 @@ func lockProfile(tx *gorm.DB, userID uuid.UUID) (Profile, error) {
 
 // Apply stores a first application, or one that follows a rejection. A pending application cannot
 // be replaced, so a moderator verifies the certificate that they saw.
-func (s *Service) Apply(ctx context.Context, userID uuid.UUID, submission api.GuideApplicationSubmission) (api.GuideApplication, error) {
+func (s *Service) Apply(ctx context.Context, userID uuid.UUID, submission api.GuideApplicationSubmission) (Application, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		previous, err := lockProfile(tx, userID)
 		if err != nil && !errors.Is(err, errApplicationNotFound) {
@@ -91,13 +88,13 @@ func (s *Service) Apply(ctx context.Context, userID uuid.UUID, submission api.Gu
 		return tx.Save(&profile).Error
 	})
 	if err != nil {
-		return api.GuideApplication{}, err
+		return Application{}, err
 	}
 	return s.GetApplication(ctx, userID)
 }
 
 // UpdateProfile replaces the public fields of a verified guide.
-func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, fields api.GuideProfile) (api.GuideApplication, error) {
+func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, fields api.GuideProfile) (Application, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		profile, err := lockProfile(tx, userID)
 		if err != nil {
@@ -110,7 +107,7 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, fields ap
 		return tx.Save(&profile).Error
 	})
 	if err != nil {
-		return api.GuideApplication{}, err
+		return Application{}, err
 	}
 	return s.GetApplication(ctx, userID)
 }

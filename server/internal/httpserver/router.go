@@ -12,8 +12,9 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/helmet"
 	"github.com/gofiber/fiber/v3/middleware/recover"
-	"github.com/google/uuid"
+	"github.com/gofiber/fiber/v3/middleware/requestid"
 
 	"firnline/internal/api"
 	"firnline/internal/apperror"
@@ -57,17 +58,17 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		config.EnableIPValidation = true
 	}
 	router := fiber.New(config)
-	router.Use(newRequestLogger(logger), setSecurityHeaders, recover.New(recover.Config{
+	router.Use(requestid.New(), newRequestLogger(logger), helmet.New(), disableCaching)
+	router.Use(recover.New(recover.Config{
 		EnableStackTrace: true,
 		StackTraceHandler: func(c fiber.Ctx, value any) {
-			logger.Error("handler panicked", "requestId", c.GetRespHeader(fiber.HeaderXRequestID), "panic", fmt.Sprint(value), "stack", string(debug.Stack()))
+			logger.Error("handler panicked", "requestId", requestid.FromContext(c), "panic", fmt.Sprint(value), "stack", string(debug.Stack()))
 		},
 	}))
 	return router
 }
 
-func setSecurityHeaders(c fiber.Ctx) error {
-	c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
+func disableCaching(c fiber.Ctx) error {
 	c.Set(fiber.HeaderCacheControl, "no-store")
 	return c.Next()
 }
@@ -76,9 +77,6 @@ func setSecurityHeaders(c fiber.Ctx) error {
 func newRequestLogger(logger *slog.Logger) fiber.Handler {
 	return func(c fiber.Ctx) error {
 		startedAt := time.Now()
-		requestID := uuid.NewString()
-		c.Set(fiber.HeaderXRequestID, requestID)
-
 		handlerError := c.Next()
 		if handlerError != nil {
 			if err := writeError(c, handlerError); err != nil {
@@ -89,7 +87,7 @@ func newRequestLogger(logger *slog.Logger) fiber.Handler {
 		status := c.Response().StatusCode()
 		level := slog.LevelInfo
 		attributes := []slog.Attr{
-			slog.String("requestId", requestID),
+			slog.String("requestId", requestid.FromContext(c)),
 			slog.String("method", c.Method()),
 			slog.String("route", c.Route().Path),
 			slog.Int("status", status),

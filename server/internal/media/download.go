@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/auth"
@@ -67,11 +68,11 @@ func (s *Service) authorizeDownload(ctx context.Context, caller auth.Caller, upl
 
 // authorizeProfilePhoto admits every signed-in user, but only moderators while the owner is suspended.
 func (s *Service) authorizeProfilePhoto(ctx context.Context, caller auth.Caller, upload Media) (bool, error) {
-	var isAllowed bool
-	err := s.db.WithContext(ctx).Raw(
-		"SELECT EXISTS (SELECT FROM users WHERE id = ? AND deletion_requested_at IS NULL AND (suspended_at IS NULL OR ?))",
-		upload.OwnerID, caller.Role == api.RoleModerator).Row().Scan(&isAllowed)
-	return isAllowed, err
+	ownerScope := account.WhereActive
+	if caller.Role == api.RoleModerator {
+		ownerScope = account.WhereNotDeleted
+	}
+	return database.Exists(s.db.WithContext(ctx).Model(&account.User{}).Scopes(ownerScope).Where("id = ?", upload.OwnerID))
 }
 
 func authorizeCertificate(_ context.Context, caller auth.Caller, _ Media) (bool, error) {

@@ -101,11 +101,8 @@ func findReportedUserID(tx *gorm.DB, request api.ReportCreate) (uuid.UUID, error
 // hasReportedContent also counts closed cases, so that the same reporters cannot hide a restored
 // post again. A user, whose conduct can change, can be reported anew.
 func hasReportedContent(tx *gorm.DB, reporterID uuid.UUID, request api.ReportCreate) (bool, error) {
-	var reportCount int64
-	err := tx.Model(&Report{}).Joins("JOIN report_cases ON report_cases.id = reports.case_id").
-		Where("reporter_id = ? AND target_type = ? AND ? IN (post_id, comment_id)", reporterID, request.TargetType, request.TargetID).
-		Count(&reportCount).Error
-	return reportCount > 0, err
+	return database.Exists(tx.Model(&Report{}).Joins("JOIN report_cases ON report_cases.id = reports.case_id").
+		Where("reporter_id = ? AND target_type = ? AND ? IN (post_id, comment_id)", reporterID, request.TargetType, request.TargetID))
 }
 
 func queryOpenCase(tx *gorm.DB, targetType api.ReportTargetType, targetID uuid.UUID) *gorm.DB {

@@ -59,7 +59,7 @@ func (s *Service) ListSuspensions(ctx context.Context, params api.ListSuspension
 		return paging.Page[Suspension]{}, err
 	}
 	query := s.db.WithContext(ctx).Model(&Suspension{}).
-		Where("suspended_at IS NOT NULL AND deletion_requested_at IS NULL").Order("suspended_at DESC, id DESC")
+		Scopes(account.WhereNotDeleted).Where("suspended_at IS NOT NULL").Order("suspended_at DESC, id DESC")
 	if after != nil {
 		query = query.Where("(suspended_at, id) < (?, ?)", after.Time, after.ID)
 	}

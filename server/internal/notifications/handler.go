@@ -25,7 +25,15 @@ func (h Handler) ListNotifications(ctx context.Context, request api.ListNotifica
 	if err != nil {
 		return nil, err
 	}
-	return api.ListNotifications200JSONResponse(page), nil
+	unreadCount, err := h.service.CountUnread(ctx, auth.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return api.ListNotifications200JSONResponse{
+		Items:       api.MapSlice(page.Rows, Notification.ToAPI),
+		NextCursor:  api.ToNullable(page.NextCursor),
+		UnreadCount: unreadCount,
+	}, nil
 }
 
 // MarkNotificationsRead serves POST /notifications/read.
@@ -38,11 +46,11 @@ func (h Handler) MarkNotificationsRead(ctx context.Context, request api.MarkNoti
 
 // GetMailSettings serves GET /me/mail-settings.
 func (h Handler) GetMailSettings(ctx context.Context, _ api.GetMailSettingsRequestObject) (api.GetMailSettingsResponseObject, error) {
-	settings, err := h.service.GetMailSettings(ctx, auth.GetUserID(ctx))
+	categories, err := h.service.ListMailOptOuts(ctx, auth.GetUserID(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.GetMailSettings200JSONResponse(settings), nil
+	return api.GetMailSettings200JSONResponse{DisabledCategories: categories}, nil
 }
 
 // SetMailSetting serves PUT /me/mail-settings/{category}.
@@ -51,9 +59,9 @@ func (h Handler) SetMailSetting(ctx context.Context, request api.SetMailSettingR
 	if err := h.service.SetMailEnabled(ctx, userID, request.Category, request.Body.IsEnabled); err != nil {
 		return nil, err
 	}
-	settings, err := h.service.GetMailSettings(ctx, userID)
+	categories, err := h.service.ListMailOptOuts(ctx, userID)
 	if err != nil {
 		return nil, err
 	}
-	return api.SetMailSetting200JSONResponse(settings), nil
+	return api.SetMailSetting200JSONResponse{DisabledCategories: categories}, nil
 }

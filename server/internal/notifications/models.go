@@ -40,7 +40,8 @@ type Notice struct {
 	Detail string
 }
 
-type notification struct {
+// Notification is a row of notifications.
+type Notification struct {
 	ID          uuid.UUID
 	RecipientID uuid.UUID
 	ActorID     *uuid.UUID
@@ -56,7 +57,7 @@ type notification struct {
 	CreatedAt   time.Time
 }
 
-func (n notification) formatText() string {
+func (n Notification) formatText() string {
 	actorName := formerActorName
 	if actor := n.Actor.ToAPI(); actor != nil {
 		actorName = actor.DisplayName
@@ -64,7 +65,8 @@ func (n notification) formatText() string {
 	return strings.NewReplacer("{actor}", actorName, "{subject}", n.SubjectName).Replace(n.Template)
 }
 
-func (n notification) toAPI() api.Notification {
+// ToAPI returns the notification's response.
+func (n Notification) ToAPI() api.Notification {
 	return api.Notification{
 		ID:          n.ID,
 		Kind:        n.Kind,

@@ -21,15 +21,15 @@ type recipient struct {
 	IsMailEnabled bool
 }
 
-const recipientsSQL = `
-	SELECT id, email, display_name,
-		NOT EXISTS (SELECT FROM mail_opt_outs WHERE user_id = users.id AND category = ?) AS is_mail_enabled
-	FROM users WHERE id IN ? AND id <> ? AND deletion_requested_at IS NULL`
+const recipientColumns = `id, email, display_name,
+	NOT EXISTS (SELECT FROM mail_opt_outs WHERE user_id = users.id AND category = ?) AS is_mail_enabled`
 
 // Notify stores notice for each recipient in tx. The event and the mail follow the commit.
 func (s *Service) Notify(tx *gorm.DB, notice Notice) error {
 	var recipients []recipient
-	if err := tx.Raw(recipientsSQL, notice.Kind.Category, notice.RecipientIDs, notice.ActorID).Scan(&recipients).Error; err != nil {
+	err := tx.Table("users").Select(recipientColumns, notice.Kind.Category).Scopes(account.WhereNotDeleted).
+		Find(&recipients, "id IN ? AND id <> ?", notice.RecipientIDs, notice.ActorID).Error
+	if err != nil {
 		return fmt.Errorf("query recipients of %s: %w", notice.Kind.Name, err)
 	}
 	if len(recipients) == 0 {
@@ -45,7 +45,7 @@ func (s *Service) Notify(tx *gorm.DB, notice Notice) error {
 		if err := tx.Omit(clause.Associations).Create(&row).Error; err != nil {
 			return fmt.Errorf("insert %s notification: %w", notice.Kind.Name, err)
 		}
-		s.hub.Publish(tx, []uuid.UUID{recipient.ID}, realtime.Event{Type: "notification", Data: row.toAPI()})
+		s.hub.Publish(tx, []uuid.UUID{recipient.ID}, realtime.Event{Type: "notification", Data: row.ToAPI()})
 		if recipient.IsMailEnabled {
 			if err := s.outbox.Enqueue(tx, composeMail(recipient, row)); err != nil {
 				return err
@@ -55,8 +55,8 @@ func (s *Service) Notify(tx *gorm.DB, notice Notice) error {
 	return nil
 }
 
-func newNotification(tx *gorm.DB, notice Notice) (notification, error) {
-	row := notification{
+func newNotification(tx *gorm.DB, notice Notice) (Notification, error) {
+	row := Notification{
 		Kind:        notice.Kind.Name,
 		Category:    notice.Kind.Category,
 		Template:    notice.Kind.Template,
@@ -70,12 +70,12 @@ func newNotification(tx *gorm.DB, notice Notice) (notification, error) {
 	}
 	row.ActorID, row.Actor = &notice.ActorID, &account.PublicUser{}
 	if err := tx.Take(row.Actor, "id = ?", notice.ActorID).Error; err != nil {
-		return notification{}, fmt.Errorf("query actor of %s: %w", notice.Kind.Name, err)
+		return Notification{}, fmt.Errorf("query actor of %s: %w", notice.Kind.Name, err)
 	}
 	return row, nil
 }
 
-func composeMail(to recipient, row notification) mail.Message {
+func composeMail(to recipient, row Notification) mail.Message {
 	text := row.formatText()
 	paragraphs := []string{"Hello " + to.DisplayName + ",", text + "."}
 	if row.Detail != "" {

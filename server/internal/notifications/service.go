@@ -2,7 +2,6 @@ package notifications
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -35,10 +34,10 @@ func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, outbox *mail.
 }
 
 // List returns a page of a user's notifications, newest first.
-func (s *Service) List(ctx context.Context, userID uuid.UUID, cursor *string, limit int) (api.NotificationPage, error) {
+func (s *Service) List(ctx context.Context, userID uuid.UUID, cursor *string, limit int) (paging.Page[Notification], error) {
 	after, err := paging.DecodeCursor[paging.TimeKey](cursor)
 	if err != nil {
-		return api.NotificationPage{}, err
+		return paging.Page[Notification]{}, err
 	}
 	db := s.db.WithContext(ctx)
 	query := db.Joins("Actor", db.Where(`"Actor".suspended_at IS NULL`)).
@@ -46,21 +45,16 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, cursor *string, li
 	if after != nil {
 		query = query.Where("(notifications.created_at, notifications.id) < (?, ?)", after.Time, after.ID)
 	}
-	page, err := paging.FindPage(query, limit, func(row notification) paging.TimeKey {
+	return paging.FindPage(query, limit, func(row Notification) paging.TimeKey {
 		return paging.TimeKey{Time: row.CreatedAt, ID: row.ID}
 	})
-	if err != nil {
-		return api.NotificationPage{}, err
-	}
+}
+
+// CountUnread returns the number of a user's unread notifications.
+func (s *Service) CountUnread(ctx context.Context, userID uuid.UUID) (int, error) {
 	var unreadCount int64
-	if err := db.Model(&notification{}).Where("recipient_id = ? AND NOT is_read", userID).Count(&unreadCount).Error; err != nil {
-		return api.NotificationPage{}, fmt.Errorf("count unread notifications: %w", err)
-	}
-	return api.NotificationPage{
-		Items:       api.MapSlice(page.Rows, notification.toAPI),
-		NextCursor:  api.ToNullable(page.NextCursor),
-		UnreadCount: int(unreadCount),
-	}, nil
+	err := s.db.WithContext(ctx).Model(&Notification{}).Where("recipient_id = ? AND NOT is_read", userID).Count(&unreadCount).Error
+	return int(unreadCount), err
 }
 
 const markReadSQL = `
@@ -73,11 +67,11 @@ func (s *Service) MarkRead(ctx context.Context, userID, throughID uuid.UUID) err
 	return s.db.WithContext(ctx).Exec(markReadSQL, map[string]any{"userID": userID, "throughID": throughID}).Error
 }
 
-// GetMailSettings returns the categories whose mail the user has switched off.
-func (s *Service) GetMailSettings(ctx context.Context, userID uuid.UUID) (api.MailSettings, error) {
+// ListMailOptOuts returns the categories whose mail the user has switched off.
+func (s *Service) ListMailOptOuts(ctx context.Context, userID uuid.UUID) ([]api.NotificationCategory, error) {
 	categories := []api.NotificationCategory{}
 	err := s.db.WithContext(ctx).Model(&mailOptOut{}).Where("user_id = ?", userID).Order("category").Pluck("category", &categories).Error
-	return api.MailSettings{DisabledCategories: categories}, err
+	return categories, err
 }
 
 // SetMailEnabled switches the mail of category. It returns a 422 error for the account category.
@@ -94,5 +88,5 @@ func (s *Service) SetMailEnabled(ctx context.Context, userID uuid.UUID, category
 
 // DeleteExpired removes the notifications that are past their retention.
 func (s *Service) DeleteExpired(ctx context.Context) error {
-	return s.db.WithContext(ctx).Delete(&notification{}, "created_at <= ?", s.clock.Now().Add(-retention)).Error
+	return s.db.WithContext(ctx).Delete(&Notification{}, "created_at <= ?", s.clock.Now().Add(-retention)).Error
 }

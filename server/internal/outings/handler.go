@@ -24,7 +24,7 @@ func (h Handler) ListOutings(ctx context.Context, request api.ListOutingsRequest
 		return nil, err
 	}
 	return api.ListOutings200JSONResponse{
-		Items:      page.Rows,
+		Items:      api.MapSlice(page.Rows, View.ToAPI),
 		NextCursor: api.ToNullable(page.NextCursor),
 	}, nil
 }
@@ -35,7 +35,7 @@ func (h Handler) CreateOuting(ctx context.Context, request api.CreateOutingReque
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateOuting201JSONResponse(outing), nil
+	return api.CreateOuting201JSONResponse(outing.ToAPI()), nil
 }
 
 // GetOuting serves GET /outings/{id}.
@@ -44,7 +44,7 @@ func (h Handler) GetOuting(ctx context.Context, request api.GetOutingRequestObje
 	if err != nil {
 		return nil, err
 	}
-	return api.GetOuting200JSONResponse(outing), nil
+	return api.GetOuting200JSONResponse(outing.ToAPI()), nil
 }
 
 // UpdateOuting serves PATCH /outings/{id}.
@@ -53,7 +53,7 @@ func (h Handler) UpdateOuting(ctx context.Context, request api.UpdateOutingReque
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateOuting200JSONResponse(outing), nil
+	return api.UpdateOuting200JSONResponse(outing.ToAPI()), nil
 }
 
 // CancelOuting serves POST /outings/{id}/cancel.
@@ -62,7 +62,7 @@ func (h Handler) CancelOuting(ctx context.Context, request api.CancelOutingReque
 	if err != nil {
 		return nil, err
 	}
-	return api.CancelOuting200JSONResponse(outing), nil
+	return api.CancelOuting200JSONResponse(outing.ToAPI()), nil
 }
 
 // CompleteOuting serves POST /outings/{id}/complete.
@@ -71,7 +71,7 @@ func (h Handler) CompleteOuting(ctx context.Context, request api.CompleteOutingR
 	if err != nil {
 		return nil, err
 	}
-	return api.CompleteOuting200JSONResponse(outing), nil
+	return api.CompleteOuting200JSONResponse(outing.ToAPI()), nil
 }
 
 // ListSummitOutings serves GET /summits/{id}/outings.
@@ -80,5 +80,8 @@ func (h Handler) ListSummitOutings(ctx context.Context, request api.ListSummitOu
 	if err != nil {
 		return nil, err
 	}
-	return api.ListSummitOutings200JSONResponse(lists), nil
+	return api.ListSummitOutings200JSONResponse{
+		Open:   api.MapSlice(lists.Open, View.ToAPI),
+		Recent: api.MapSlice(lists.Recent, RecentOuting.ToAPI),
+	}, nil
 }

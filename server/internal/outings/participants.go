@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"firnline/internal/api"
 	"firnline/internal/database"
@@ -48,10 +49,10 @@ func FindParticipationStatus(db *gorm.DB, outingID, userID uuid.UUID) (api.Parti
 
 // ChangeParticipation stores change on an outing that tx has locked, and runs the hooks. It checks no rule.
 func (s *Service) ChangeParticipation(tx *gorm.DB, outing Outing, change ParticipationChange) error {
-	err := tx.Exec(`
-		INSERT INTO participations (outing_id, user_id, status, created_at) VALUES (?, ?, ?, ?)
-		ON CONFLICT (outing_id, user_id) DO UPDATE SET status = excluded.status`,
-		outing.ID, change.UserID, change.Current, s.clock.Now()).Error
+	err := tx.Clauses(clause.OnConflict{
+		Columns:   []clause.Column{{Name: "outing_id"}, {Name: "user_id"}},
+		DoUpdates: clause.AssignmentColumns([]string{"status"}),
+	}).Create(&Participation{OutingID: outing.ID, UserID: change.UserID, Status: change.Current}).Error
 	if err != nil {
 		return fmt.Errorf("set participation status to %s: %w", change.Current, err)
 	}
@@ -80,8 +81,8 @@ func (s *Service) LockUpcoming(tx *gorm.DB, userID uuid.UUID) error {
 	return err
 }
 
-// WithdrawUser cancels the future outings that userID organizes, and gives up their requests and
-// seats in other people's upcoming outings.
+// WithdrawUser cancels the future outings that userID organizes, and ends their requests and
+// participations in other people's upcoming outings.
 func (s *Service) WithdrawUser(tx *gorm.DB, userID uuid.UUID) error {
 	upcomingOutings, err := s.findUpcomingForUpdate(tx, userID)
 	if err != nil {
@@ -99,7 +100,7 @@ func (s *Service) findUpcomingForUpdate(tx *gorm.DB, userID uuid.UUID) ([]Outing
 	var upcomingOutings []Outing
 	err := tx.Clauses(database.ForUpdate).
 		Joins("JOIN participations ON participations.outing_id = outings.id").
-		Where("participations.user_id = ? AND participations.status IN ('requested', 'accepted')", userID).
+		Where("participations.user_id = ?", userID).Scopes(WhereRequestedOrAccepted).
 		Where("outings.status = 'planned' AND outings.ends_at > ?", s.clock.Now()).
 		Order("outings.id").Find(&upcomingOutings).Error
 	if err != nil {

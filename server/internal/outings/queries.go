@@ -15,14 +15,8 @@ import (
 const defaultPageSize = 50
 
 const participantCountColumn = `(
-	SELECT count(*) FROM participations WHERE outing_id = outings.id AND status = 'accepted'
+	SELECT count(*) FROM participations WHERE outing_id = outings.id AND ` + AcceptedCondition + `
 ) AS participant_count`
-
-// ReachableOrganizerCondition holds for the outings whose organizer is active and has no block
-// with the user whose id is its one parameter.
-const ReachableOrganizerCondition = `outings.organizer_id IS NOT NULL
-	AND NOT EXISTS (SELECT FROM inactive_users WHERE inactive_users.id = outings.organizer_id)
-	AND NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = outings.organizer_id)`
 
 // QueryVisible selects the Details that viewerID may see. It is the one visibility rule for
 // lists and details. Further conditions can use "viewer", the viewer's participation row.
@@ -61,30 +55,29 @@ func LockVisible(tx *gorm.DB, viewerID, outingID uuid.UUID) (Detail, error) {
 // ListAcceptedUserIDs returns the organizer and the accepted participants.
 func ListAcceptedUserIDs(db *gorm.DB, outingID uuid.UUID) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID
-	err := db.Model(&Participation{}).
-		Where("outing_id = ? AND status = 'accepted'", outingID).Pluck("user_id", &userIDs).Error
+	err := db.Model(&Participation{}).Scopes(WhereAccepted).Where("outing_id = ?", outingID).Pluck("user_id", &userIDs).Error
 	return userIDs, err
 }
 
 // Get returns an outing that viewerID may see, or ErrNotFound.
-func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (api.Outing, error) {
+func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (View, error) {
 	db := s.db.WithContext(ctx)
 	detail, err := FindVisible(db, viewerID, outingID)
 	if err != nil {
-		return api.Outing{}, err
+		return View{}, err
 	}
-	responses, err := buildResponses(db, viewerID, []Detail{detail})
+	views, err := loadViews(db, viewerID, []Detail{detail})
 	if err != nil {
-		return api.Outing{}, err
+		return View{}, err
 	}
-	return responses[0], nil
+	return views[0], nil
 }
 
 // List returns a page of the outings in params.Scope.
-func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListOutingsParams) (paging.Page[api.Outing], error) {
+func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListOutingsParams) (paging.Page[View], error) {
 	after, err := paging.DecodeCursor[paging.TimeKey](params.Cursor)
 	if err != nil {
-		return paging.Page[api.Outing]{}, err
+		return paging.Page[View]{}, err
 	}
 	db, now := s.db.WithContext(ctx), s.clock.Now()
 	const isUpcoming = "outings.status = 'planned' AND outings.ends_at > ?"
@@ -108,17 +101,17 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListO
 		return paging.TimeKey{Time: detail.StartAt, ID: detail.ID}
 	})
 	if err != nil {
-		return paging.Page[api.Outing]{}, err
+		return paging.Page[View]{}, err
 	}
-	responses, err := buildResponses(db, viewerID, page.Rows)
-	return paging.Page[api.Outing]{Rows: responses, NextCursor: page.NextCursor}, err
+	views, err := loadViews(db, viewerID, page.Rows)
+	return paging.Page[View]{Rows: views, NextCursor: page.NextCursor}, err
 }
 
 // queryOpen selects the open outings that have not started and whose organizer can answer viewerID's request.
 func queryOpen(db *gorm.DB, viewerID uuid.UUID, now time.Time) *gorm.DB {
 	return QueryVisible(db, viewerID).
 		Where("outings.visibility = 'open' AND outings.status = 'planned' AND outings.start_at > ?", now).
-		Where(ReachableOrganizerCondition, viewerID)
+		Scopes(WhereOrganizerReachable(viewerID))
 }
 
 func orderSoonestFirst(query *gorm.DB, after *paging.TimeKey) *gorm.DB {

@@ -6,6 +6,7 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/apperror"
+	"firnline/internal/clock"
 )
 
 var (
@@ -33,11 +34,5 @@ func computeEndsAt(startAt time.Time, endsOn *time.Time, timeZone string) (time.
 	if lastDay.After(firstDay.AddDate(0, 0, api.MaxOutingDurationDays)) {
 		return time.Time{}, errTooLong
 	}
-
-	endsAt := time.Date(lastDay.Year(), lastDay.Month(), lastDay.Day()+1, 0, 0, 0, 0, location)
-	// Where daylight saving time skips midnight, as in Chile, time.Date can land on the last day.
-	if endsAt.Day() == lastDay.Day() {
-		_, endsAt = endsAt.ZoneBounds()
-	}
-	return endsAt.UTC(), nil
+	return clock.GetDayStart(lastDay.AddDate(0, 0, 1), location), nil
 }

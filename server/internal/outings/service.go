@@ -59,7 +59,7 @@ func (s *Service) OnClose(hooks ...CloseHook) {
 
 // Create stores an outing with its organizer as an accepted participant. A repeat returns the
 // stored outing, even after its start, and ErrNotFound to anyone but the organizer.
-func (s *Service) Create(ctx context.Context, organizerID uuid.UUID, request api.OutingCreate) (api.Outing, error) {
+func (s *Service) Create(ctx context.Context, organizerID uuid.UUID, request api.OutingCreate) (View, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A retry that overlaps the first attempt waits here, and then finds its row.
 		if err := account.LockUser(tx, organizerID); err != nil {
@@ -78,7 +78,7 @@ func (s *Service) Create(ctx context.Context, organizerID uuid.UUID, request api
 		}
 	})
 	if err != nil {
-		return api.Outing{}, err
+		return View{}, err
 	}
 	return s.Get(ctx, organizerID, request.ID)
 }
@@ -118,7 +118,7 @@ func (s *Service) insertOuting(tx *gorm.DB, organizerID uuid.UUID, request api.O
 }
 
 // Update sets the fields in patch on a planned outing.
-func (s *Service) Update(ctx context.Context, organizerID, outingID uuid.UUID, patch api.OutingPatch) (api.Outing, error) {
+func (s *Service) Update(ctx context.Context, organizerID, outingID uuid.UUID, patch api.OutingPatch) (View, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		previous, err := LockAsOrganizer(tx, organizerID, outingID)
 		if err != nil {
@@ -137,7 +137,7 @@ func (s *Service) Update(ctx context.Context, organizerID, outingID uuid.UUID, p
 		return s.onUpdate(tx, previous.Outing, current)
 	})
 	if err != nil {
-		return api.Outing{}, err
+		return View{}, err
 	}
 	return s.Get(ctx, organizerID, outingID)
 }
@@ -174,7 +174,7 @@ func (s *Service) applyPatch(tx *gorm.DB, previous Detail, patch api.OutingPatch
 }
 
 // Close gives an outing its final status, completed or cancelled. A repeat changes nothing.
-func (s *Service) Close(ctx context.Context, organizerID, outingID uuid.UUID, status api.OutingStatus) (api.Outing, error) {
+func (s *Service) Close(ctx context.Context, organizerID, outingID uuid.UUID, status api.OutingStatus) (View, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		detail, err := LockAsOrganizer(tx, organizerID, outingID)
 		if err != nil {
@@ -183,7 +183,7 @@ func (s *Service) Close(ctx context.Context, organizerID, outingID uuid.UUID, st
 		return s.CloseLocked(tx, detail.Outing, status)
 	})
 	if err != nil {
-		return api.Outing{}, err
+		return View{}, err
 	}
 	return s.Get(ctx, organizerID, outingID)
 }

@@ -16,14 +16,30 @@ import (
 
 const summitListLength = 20
 
-// recentRow is a row of recentSQL. The embedded user is the climber that the row names.
-type recentRow struct {
-	account.PublicUser
-	HasClimber       bool
+// SummitLists holds the outings that a summit's page shows.
+type SummitLists struct {
+	Open   []View
+	Recent []RecentOuting
+}
+
+// RecentOuting is a row of recentSQL.
+type RecentOuting struct {
+	// Climber is zero if that account is inactive.
+	Climber account.PublicUser `gorm:"embedded"`
+	// StartAt is in the summit's time zone.
 	StartAt          time.Time
 	OutingID         *uuid.UUID
 	ParticipantCount *int
 	PostID           *uuid.UUID
+}
+
+// ToAPI returns the row's response.
+func (r RecentOuting) ToAPI() api.RecentOuting {
+	response := api.RecentOuting{Date: types.Date{Time: r.StartAt}, OutingID: r.OutingID, ParticipantCount: r.ParticipantCount, PostID: r.PostID}
+	if r.Climber.ID != uuid.Nil {
+		response.Climber = r.Climber.ToAPI()
+	}
+	return response
 }
 
 // recentSQL lists the completed outings that the viewer may open, and the started ones that a
@@ -34,7 +50,7 @@ const recentSQL = `
 		FROM outings
 		CROSS JOIN LATERAL (
 			SELECT outings.visibility = 'open' OR (
-				SELECT count(*) FROM participations WHERE outing_id = outings.id AND user_id = @viewerID AND status = 'accepted'
+				SELECT count(*) FROM participations WHERE outing_id = outings.id AND user_id = @viewerID AND ` + AcceptedCondition + `
 			) > 0 AS can_open
 		) access
 		LEFT JOIN LATERAL (
@@ -50,54 +66,46 @@ const recentSQL = `
 	)
 	SELECT start_at,
 		CASE WHEN can_open THEN recent.id END AS outing_id,
-		CASE WHEN can_open THEN (SELECT count(*) FROM participations WHERE outing_id = recent.id AND status = 'accepted') END AS participant_count,
+		CASE WHEN can_open THEN (SELECT count(*) FROM participations WHERE outing_id = recent.id AND ` + AcceptedCondition + `) END AS participant_count,
 		CASE WHEN NOT can_open THEN post_id END AS post_id,
-		climber.id IS NOT NULL AS has_climber, climber.id, climber.display_name, climber.level, climber.photo_url
+		users.id, users.display_name, users.level, users.photo_url
 	FROM recent
-	LEFT JOIN users climber ON climber.id = CASE WHEN can_open THEN organizer_id ELSE author_id END
-		AND climber.deletion_requested_at IS NULL AND climber.suspended_at IS NULL
+	LEFT JOIN users ON users.id = CASE WHEN can_open THEN organizer_id ELSE author_id END
+		AND ` + account.ActiveCondition + `
 	ORDER BY start_at DESC, recent.id DESC`
 
 // ListForSummit returns a summit's open and recent outings, or summits.ErrNotFound.
-func (s *Service) ListForSummit(ctx context.Context, viewerID, summitID uuid.UUID) (api.SummitOutings, error) {
+func (s *Service) ListForSummit(ctx context.Context, viewerID, summitID uuid.UUID) (SummitLists, error) {
 	db := s.db.WithContext(ctx)
 	summit, err := summits.Find(db, summitID)
 	if err != nil {
-		return api.SummitOutings{}, err
+		return SummitLists{}, err
 	}
 	var details []Detail
 	openQuery := queryOpen(db, viewerID, s.clock.Now()).Where("outings.summit_id = ?", summitID)
 	if err := orderSoonestFirst(openQuery, nil).Limit(summitListLength).Find(&details).Error; err != nil {
-		return api.SummitOutings{}, fmt.Errorf("list open outings: %w", err)
+		return SummitLists{}, fmt.Errorf("list open outings: %w", err)
 	}
-	open, err := buildResponses(db, viewerID, details)
+	open, err := loadViews(db, viewerID, details)
 	if err != nil {
-		return api.SummitOutings{}, err
+		return SummitLists{}, err
 	}
 	recent, err := s.listRecent(db, viewerID, summit)
-	return api.SummitOutings{Open: open, Recent: recent}, err
+	return SummitLists{Open: open, Recent: recent}, err
 }
 
-func (s *Service) listRecent(db *gorm.DB, viewerID uuid.UUID, summit summits.Summit) ([]api.RecentOuting, error) {
+func (s *Service) listRecent(db *gorm.DB, viewerID uuid.UUID, summit summits.Summit) ([]RecentOuting, error) {
 	location, err := time.LoadLocation(summit.TimeZone)
 	if err != nil {
 		return nil, fmt.Errorf("load summit time zone: %w", err)
 	}
-	var rows []recentRow
+	var rows []RecentOuting
 	arguments := map[string]any{"viewerID": viewerID, "summitID": summit.ID, "now": s.clock.Now(), "limit": summitListLength}
 	if err := db.Raw(recentSQL, arguments).Scan(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list recent outings: %w", err)
 	}
-	return api.MapSlice(rows, func(row recentRow) api.RecentOuting {
-		response := api.RecentOuting{
-			Date:             types.Date{Time: row.StartAt.In(location)},
-			OutingID:         row.OutingID,
-			ParticipantCount: row.ParticipantCount,
-			PostID:           row.PostID,
-		}
-		if row.HasClimber {
-			response.Climber = row.ToAPI()
-		}
-		return response
-	}), nil
+	for index := range rows {
+		rows[index].StartAt = rows[index].StartAt.In(location)
+	}
+	return rows, nil
 }

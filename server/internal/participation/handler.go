@@ -23,7 +23,7 @@ func (h Handler) CreateParticipation(ctx context.Context, request api.CreatePart
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateParticipation201JSONResponse(participation), nil
+	return api.CreateParticipation201JSONResponse(participation.ToAPI()), nil
 }
 
 // UpdateParticipation serves PATCH /outings/{id}/participations/{userId}.
@@ -32,7 +32,7 @@ func (h Handler) UpdateParticipation(ctx context.Context, request api.UpdatePart
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateParticipation200JSONResponse(participation), nil
+	return api.UpdateParticipation200JSONResponse(participation.ToAPI()), nil
 }
 
 // CreateInvitation serves PUT /outings/{id}/invitation.
@@ -41,7 +41,7 @@ func (h Handler) CreateInvitation(ctx context.Context, request api.CreateInvitat
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateInvitation200JSONResponse(outing), nil
+	return api.CreateInvitation200JSONResponse(outing.ToAPI()), nil
 }
 
 // RevokeInvitation serves DELETE /outings/{id}/invitation.
@@ -50,7 +50,7 @@ func (h Handler) RevokeInvitation(ctx context.Context, request api.RevokeInvitat
 	if err != nil {
 		return nil, err
 	}
-	return api.RevokeInvitation200JSONResponse(outing), nil
+	return api.RevokeInvitation200JSONResponse(outing.ToAPI()), nil
 }
 
 // RedeemInvitation serves POST /invitations/redeem.
@@ -59,5 +59,5 @@ func (h Handler) RedeemInvitation(ctx context.Context, request api.RedeemInvitat
 	if err != nil {
 		return nil, err
 	}
-	return api.RedeemInvitation200JSONResponse(outing), nil
+	return api.RedeemInvitation200JSONResponse(outing.ToAPI()), nil
 }

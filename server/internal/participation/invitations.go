@@ -11,7 +11,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/auth"
 	"firnline/internal/database"
@@ -33,7 +32,7 @@ var (
 )
 
 // CreateInvitation gives the outing a code, unless it has one.
-func (s *Service) CreateInvitation(ctx context.Context, organizerID, outingID uuid.UUID) (api.Outing, error) {
+func (s *Service) CreateInvitation(ctx context.Context, organizerID, outingID uuid.UUID) (outings.View, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		detail, err := outings.LockAsOrganizer(tx, organizerID, outingID)
 		if err != nil || detail.InvitationCode != nil {
@@ -45,13 +44,13 @@ func (s *Service) CreateInvitation(ctx context.Context, organizerID, outingID uu
 		return tx.Model(&detail.Outing).Update("invitation_code", rand.Text()[:codeLength]).Error
 	})
 	if err != nil {
-		return api.Outing{}, err
+		return outings.View{}, err
 	}
 	return s.outings.Get(ctx, organizerID, outingID)
 }
 
 // RevokeInvitation removes the outing's code.
-func (s *Service) RevokeInvitation(ctx context.Context, organizerID, outingID uuid.UUID) (api.Outing, error) {
+func (s *Service) RevokeInvitation(ctx context.Context, organizerID, outingID uuid.UUID) (outings.View, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		detail, err := outings.LockAsOrganizer(tx, organizerID, outingID)
 		if err != nil {
@@ -60,19 +59,19 @@ func (s *Service) RevokeInvitation(ctx context.Context, organizerID, outingID uu
 		return tx.Model(&detail.Outing).Update("invitation_code", nil).Error
 	})
 	if err != nil {
-		return api.Outing{}, err
+		return outings.View{}, err
 	}
 	return s.outings.Get(ctx, organizerID, outingID)
 }
 
-// RedeemInvitation asks for a seat in the outing that has code. It returns a 422 error for an
+// RedeemInvitation asks to join the outing that has code. It returns a 422 error for an
 // unknown code, and a 429 error after too many of those.
-func (s *Service) RedeemInvitation(ctx context.Context, userID uuid.UUID, code string) (api.Outing, error) {
+func (s *Service) RedeemInvitation(ctx context.Context, userID uuid.UUID, code string) (outings.View, error) {
 	if err := s.limiter.Consume(ctx, userCodeRule, userID.String()); err != nil {
-		return api.Outing{}, err
+		return outings.View{}, err
 	}
 	if err := s.limiter.Consume(ctx, addressCodeRule, auth.GetClientIP(ctx)); err != nil {
-		return api.Outing{}, err
+		return outings.View{}, err
 	}
 	var outing outings.Outing
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
@@ -89,7 +88,7 @@ func (s *Service) RedeemInvitation(ctx context.Context, userID uuid.UUID, code s
 		err = errors.Join(err, s.limiter.Refund(ctx, userCodeRule, userID.String()), s.limiter.Refund(ctx, addressCodeRule, auth.GetClientIP(ctx)))
 	}
 	if err != nil {
-		return api.Outing{}, err
+		return outings.View{}, err
 	}
 	return s.outings.Get(ctx, userID, outing.ID)
 }

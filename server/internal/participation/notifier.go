@@ -51,15 +51,15 @@ func (n Notifier) HandleParticipationChange(tx *gorm.DB, outing outings.Outing, 
 	wasAccepted := change.Previous == api.ParticipationStatusAccepted
 	switch {
 	case change.Current == api.ParticipationStatusRequested:
-		return n.notify(tx, kindRequested, outing, change.UserID, organizerID)
+		return n.sendNotice(tx, kindRequested, outing, change.UserID, organizerID)
 	case change.Current == api.ParticipationStatusAccepted:
-		return n.notify(tx, kindAccepted, outing, organizerID, change.UserID)
+		return n.sendNotice(tx, kindAccepted, outing, organizerID, change.UserID)
 	case change.Current == api.ParticipationStatusDeclined && wasAccepted:
-		return n.notify(tx, kindRemoved, outing, organizerID, change.UserID)
+		return n.sendNotice(tx, kindRemoved, outing, organizerID, change.UserID)
 	case change.Current == api.ParticipationStatusDeclined:
-		return n.notify(tx, kindDeclined, outing, organizerID, change.UserID)
+		return n.sendNotice(tx, kindDeclined, outing, organizerID, change.UserID)
 	case change.Current == api.ParticipationStatusLeft && wasAccepted:
-		return n.notify(tx, kindLeft, outing, change.UserID, organizerID)
+		return n.sendNotice(tx, kindLeft, outing, change.UserID, organizerID)
 	default:
 		return nil
 	}
@@ -75,15 +75,15 @@ func (n Notifier) HandleUpdate(tx *gorm.DB, previous, current outings.Outing) er
 	organizerID := api.GetOrDefault(current.OrganizerID, uuid.Nil)
 	switch {
 	case previous.SummitID != current.SummitID:
-		return n.notify(tx, kindMoved, current, organizerID, userIDs...)
+		return n.sendNotice(tx, kindMoved, current, organizerID, userIDs...)
 	case outings.IsRescheduled(previous, current):
-		return n.notify(tx, kindRescheduled, current, organizerID, userIDs...)
+		return n.sendNotice(tx, kindRescheduled, current, organizerID, userIDs...)
 	case previous.MeetingPoint != current.MeetingPoint:
 		acceptedIDs, err := outings.ListAcceptedUserIDs(tx, current.ID)
 		if err != nil {
 			return err
 		}
-		return n.notify(tx, kindMeetingPointChanged, current, organizerID, acceptedIDs...)
+		return n.sendNotice(tx, kindMeetingPointChanged, current, organizerID, acceptedIDs...)
 	default:
 		return nil
 	}
@@ -95,14 +95,14 @@ func (n Notifier) HandleClose(tx *gorm.DB, outing outings.Outing) error {
 	if err != nil || outing.Status != api.OutingStatusCancelled {
 		return err
 	}
-	return n.notify(tx, kindCancelled, outing, api.GetOrDefault(outing.OrganizerID, uuid.Nil), userIDs...)
+	return n.sendNotice(tx, kindCancelled, outing, api.GetOrDefault(outing.OrganizerID, uuid.Nil), userIDs...)
 }
 
 // publishChange sends outing_changed to the participants and requesters, whose ids it returns, and to otherUserIDs.
 func (n Notifier) publishChange(tx *gorm.DB, outing outings.Outing, otherUserIDs ...uuid.UUID) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID
-	err := tx.Model(&outings.Participation{}).
-		Where("outing_id = ? AND status IN ('requested', 'accepted')", outing.ID).Pluck("user_id", &userIDs).Error
+	err := tx.Model(&outings.Participation{}).Scopes(outings.WhereRequestedOrAccepted).
+		Where("outing_id = ?", outing.ID).Pluck("user_id", &userIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list participants and requesters: %w", err)
 	}
@@ -116,7 +116,7 @@ func (n Notifier) publishChange(tx *gorm.DB, outing outings.Outing, otherUserIDs
 	return userIDs, nil
 }
 
-func (n Notifier) notify(tx *gorm.DB, kind notifications.Kind, outing outings.Outing, actorID uuid.UUID, recipientIDs ...uuid.UUID) error {
+func (n Notifier) sendNotice(tx *gorm.DB, kind notifications.Kind, outing outings.Outing, actorID uuid.UUID, recipientIDs ...uuid.UUID) error {
 	summit, err := summits.Find(tx, outing.SummitID)
 	if err != nil {
 		return err

@@ -11,20 +11,38 @@ import (
 	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/clock"
+	"firnline/internal/database"
 	"firnline/internal/outings"
 	"firnline/internal/ratelimit"
 )
 
 var (
-	errFull            = apperror.Conflict("outing_full", "Outing full")
-	errStarted         = apperror.Conflict("outing_started", "This outing has already started.")
-	errDeclined        = apperror.Conflict("request_declined", "The organizer declined. You can ask again with an invitation code.")
-	errNoRequest       = apperror.Conflict("no_request", "This climber is no longer asking to join.")
-	errOrganizerStays  = apperror.Conflict("organizer_cannot_leave", "The organizer can't leave. Cancel the outing instead.")
-	errUnavailable     = apperror.Forbidden("You can't join this outing.")
-	errOwnOnly         = apperror.Forbidden("Only the climber can leave or withdraw.")
-	errStatusRequested = apperror.InvalidField("status", "Ask to join the outing instead.")
+	errFull                 = apperror.Conflict("outing_full", "Outing full")
+	errStarted              = apperror.Conflict("outing_started", "This outing has already started.")
+	errDeclined             = apperror.Conflict("request_declined", "The organizer declined. You can ask again with an invitation code.")
+	errNoRequest            = apperror.Conflict("no_request", "This climber is no longer asking to join.")
+	errOrganizerCannotLeave = apperror.Conflict("organizer_cannot_leave", "The organizer can't leave. Cancel the outing instead.")
+	errUnavailable          = apperror.Forbidden("You can't join this outing.")
+	errNotOwnParticipation  = apperror.Forbidden("Only the climber can leave or withdraw.")
+	errStatusRequested      = apperror.InvalidField("status", "Ask to join the outing instead.")
 )
+
+// Detail is a participation with its outing, which is nil if the caller may no longer see it.
+type Detail struct {
+	OutingID uuid.UUID
+	UserID   uuid.UUID
+	Status   api.ParticipationStatus
+	Outing   *outings.View
+}
+
+// ToAPI returns the participation's response.
+func (d Detail) ToAPI() api.Participation {
+	response := api.Participation{OutingID: d.OutingID, UserID: d.UserID, Status: d.Status}
+	if d.Outing != nil {
+		response.Outing = new(d.Outing.ToAPI())
+	}
+	return response
+}
 
 // Service applies the rules of joining and leaving, each under the outing's row lock.
 type Service struct {
@@ -39,8 +57,8 @@ func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, outi
 	return &Service{db: db, clock: clock, limiter: limiter, outings: outingService}
 }
 
-// Join asks for a seat in an outing that userID may see. A repeat changes nothing.
-func (s *Service) Join(ctx context.Context, userID, outingID uuid.UUID) (api.Participation, error) {
+// Join asks to join an outing that userID may see. A repeat changes nothing.
+func (s *Service) Join(ctx context.Context, userID, outingID uuid.UUID) (Detail, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		detail, err := outings.LockVisible(tx, userID, outingID)
 		if err != nil {
@@ -53,19 +71,19 @@ func (s *Service) Join(ctx context.Context, userID, outingID uuid.UUID) (api.Par
 		return s.addRequest(tx, detail.Outing, userID, status)
 	})
 	if err != nil {
-		return api.Participation{}, err
+		return Detail{}, err
 	}
-	return s.get(ctx, userID, outingID, userID)
+	return s.getDetail(ctx, userID, outingID, userID)
 }
 
 func (s *Service) addRequest(tx *gorm.DB, outing outings.Outing, userID uuid.UUID, status api.ParticipationStatus) error {
-	if isActive(status) {
+	if isRequestedOrAccepted(status) {
 		return nil
 	}
 	if err := requireReachableOrganizer(tx, outing, userID); err != nil {
 		return err
 	}
-	if err := s.requireFreeSeat(tx, outing); err != nil {
+	if err := s.requireCapacity(tx, outing); err != nil {
 		return err
 	}
 	return s.outings.ChangeParticipation(tx, outing, outings.ParticipationChange{UserID: userID, Previous: status, Current: api.ParticipationStatusRequested})
@@ -74,9 +92,7 @@ func (s *Service) addRequest(tx *gorm.DB, outing outings.Outing, userID uuid.UUI
 // requireReachableOrganizer returns one 403 error for a deleted or suspended organizer and for a
 // block, so that the answer does not reveal a block.
 func requireReachableOrganizer(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
-	var isReachable bool
-	err := tx.Raw(`SELECT EXISTS (SELECT FROM outings WHERE id = ? AND `+outings.ReachableOrganizerCondition+`)`, outing.ID, userID).
-		Scan(&isReachable).Error
+	isReachable, err := database.Exists(tx.Model(&outings.Outing{}).Scopes(outings.WhereOrganizerReachable(userID)).Where("id = ?", outing.ID))
 	if err == nil && !isReachable {
 		return errUnavailable
 	}
@@ -84,27 +100,27 @@ func requireReachableOrganizer(tx *gorm.DB, outing outings.Outing, userID uuid.U
 }
 
 // SetStatus answers userID's request, removes them, or lets them leave. A repeat changes nothing.
-func (s *Service) SetStatus(ctx context.Context, callerID, outingID, userID uuid.UUID, status api.ParticipationStatus) (api.Participation, error) {
+func (s *Service) SetStatus(ctx context.Context, callerID, outingID, userID uuid.UUID, status api.ParticipationStatus) (Detail, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		switch {
 		case status == api.ParticipationStatusRequested:
 			return errStatusRequested
 		case status != api.ParticipationStatusLeft:
-			return s.decide(tx, callerID, outingID, userID, status)
+			return s.decideRequest(tx, callerID, outingID, userID, status)
 		case callerID != userID:
-			return errOwnOnly
+			return errNotOwnParticipation
 		default:
-			return s.leave(tx, outingID, userID)
+			return s.leaveOuting(tx, outingID, userID)
 		}
 	})
 	if err != nil {
-		return api.Participation{}, err
+		return Detail{}, err
 	}
-	return s.get(ctx, callerID, outingID, userID)
+	return s.getDetail(ctx, callerID, outingID, userID)
 }
 
-// decide sets accepted or declined on behalf of the organizer.
-func (s *Service) decide(tx *gorm.DB, organizerID, outingID, userID uuid.UUID, status api.ParticipationStatus) error {
+// decideRequest sets accepted or declined on behalf of the organizer.
+func (s *Service) decideRequest(tx *gorm.DB, organizerID, outingID, userID uuid.UUID, status api.ParticipationStatus) error {
 	detail, err := outings.LockAsOrganizer(tx, organizerID, outingID)
 	if err != nil {
 		return err
@@ -116,24 +132,24 @@ func (s *Service) decide(tx *gorm.DB, organizerID, outingID, userID uuid.UUID, s
 	case previous == status:
 		return nil
 	case userID == organizerID:
-		return errOrganizerStays
+		return errOrganizerCannotLeave
 	case previous == api.ParticipationStatusLeft && status == api.ParticipationStatusDeclined:
 		return nil
-	case !isActive(previous):
+	case !isRequestedOrAccepted(previous):
 		return errNoRequest
 	case detail.Status != api.OutingStatusPlanned:
 		return outings.ErrClosed
 	}
 	if status == api.ParticipationStatusAccepted {
-		if err := s.requireFreeSeat(tx, detail.Outing); err != nil {
+		if err := s.requireCapacity(tx, detail.Outing); err != nil {
 			return err
 		}
 	}
 	return s.outings.ChangeParticipation(tx, detail.Outing, outings.ParticipationChange{UserID: userID, Previous: previous, Current: status})
 }
 
-// leave skips the visibility check, because a repeat comes from someone who may no longer see the outing.
-func (s *Service) leave(tx *gorm.DB, outingID, userID uuid.UUID) error {
+// leaveOuting skips the visibility check, because a repeat comes from someone who may no longer see the outing.
+func (s *Service) leaveOuting(tx *gorm.DB, outingID, userID uuid.UUID) error {
 	outing, err := outings.Lock(tx, outingID)
 	if err != nil {
 		return err
@@ -144,10 +160,10 @@ func (s *Service) leave(tx *gorm.DB, outingID, userID uuid.UUID) error {
 		return err
 	case previous == "":
 		return outings.ErrNotFound
-	case !isActive(previous):
+	case !isRequestedOrAccepted(previous):
 		return nil
 	case outing.IsOrganizer(userID):
-		return errOrganizerStays
+		return errOrganizerCannotLeave
 	case previous == api.ParticipationStatusAccepted && outing.Status != api.OutingStatusPlanned:
 		return outings.ErrClosed
 	}
@@ -165,8 +181,8 @@ func (s *Service) requireJoinable(outing outings.Outing) error {
 	return nil
 }
 
-// requireFreeSeat is requireJoinable plus the capacity check, for an outing that tx has locked.
-func (s *Service) requireFreeSeat(tx *gorm.DB, outing outings.Outing) error {
+// requireCapacity is requireJoinable plus the capacity check, for an outing that tx has locked.
+func (s *Service) requireCapacity(tx *gorm.DB, outing outings.Outing) error {
 	if err := s.requireJoinable(outing); err != nil {
 		return err
 	}
@@ -177,20 +193,20 @@ func (s *Service) requireFreeSeat(tx *gorm.DB, outing outings.Outing) error {
 	return err
 }
 
-func (s *Service) get(ctx context.Context, callerID, outingID, userID uuid.UUID) (api.Participation, error) {
+func (s *Service) getDetail(ctx context.Context, callerID, outingID, userID uuid.UUID) (Detail, error) {
 	status, err := outings.FindParticipationStatus(s.db.WithContext(ctx), outingID, userID)
 	if err != nil {
-		return api.Participation{}, err
+		return Detail{}, err
 	}
-	response := api.Participation{OutingID: outingID, UserID: userID, Status: status}
+	detail := Detail{OutingID: outingID, UserID: userID, Status: status}
 	outing, err := s.outings.Get(ctx, callerID, outingID)
 	if errors.Is(err, outings.ErrNotFound) {
-		return response, nil
+		return detail, nil
 	}
-	response.Outing = &outing
-	return response, err
+	detail.Outing = &outing
+	return detail, err
 }
 
-func isActive(status api.ParticipationStatus) bool {
+func isRequestedOrAccepted(status api.ParticipationStatus) bool {
 	return status == api.ParticipationStatusRequested || status == api.ParticipationStatusAccepted
 }

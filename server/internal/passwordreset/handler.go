@@ -31,5 +31,5 @@ func (h Handler) ConfirmPasswordReset(ctx context.Context, request api.ConfirmPa
 	if err != nil {
 		return nil, err
 	}
-	return api.ConfirmPasswordReset200JSONResponse(session), nil
+	return api.ConfirmPasswordReset200JSONResponse(session.ToAPI()), nil
 }

@@ -120,30 +120,30 @@ func (s *Service) sendCode(ctx context.Context, email string) error {
 const countAttemptSQL = `
 	UPDATE password_resets SET attempt_count = attempt_count + 1
 	FROM users
-	WHERE users.id = user_id AND users.email = ? AND users.suspended_at IS NULL AND users.deletion_requested_at IS NULL
+	WHERE users.id = user_id AND users.email = ? AND ` + account.ActiveCondition + `
 		AND attempt_count < ? AND expires_at > ?
 	RETURNING user_id`
 
 // ResetPassword sets the password, revokes all sessions and returns a new one. A wrong, used
 // or expired code and an unknown address all give the same 422 error.
-func (s *Service) ResetPassword(ctx context.Context, clientIP string, request api.PasswordResetConfirmation) (api.Session, error) {
+func (s *Service) ResetPassword(ctx context.Context, clientIP string, request api.PasswordResetConfirmation) (account.SignedSession, error) {
 	if err := s.limiter.Consume(ctx, confirmationsPerIP, clientIP); err != nil {
-		return api.Session{}, err
+		return account.SignedSession{}, err
 	}
 	passwordHash, err := s.accounts.HashPassword("password", request.Password)
 	if err != nil {
-		return api.Session{}, err
+		return account.SignedSession{}, err
 	}
 	db := s.db.WithContext(ctx)
 	// The attempt is counted first and outside the transaction, so that concurrent guesses cannot exceed the limit.
 	var userID uuid.UUID
 	err = db.Raw(countAttemptSQL, account.NormalizeEmail(request.Email), maxAttemptCount, s.clock.Now()).Row().Scan(&userID)
 	if err != nil {
-		return api.Session{}, database.MapNotFound(err, errInvalidCode)
+		return account.SignedSession{}, database.MapNotFound(err, errInvalidCode)
 	}
 	user, err := s.accounts.Get(ctx, userID)
 	if err != nil {
-		return api.Session{}, err
+		return account.SignedSession{}, err
 	}
 	err = db.Transaction(func(tx *gorm.DB) error {
 		if err := s.consumeCode(tx, userID, request.Code); err != nil {
@@ -152,7 +152,7 @@ func (s *Service) ResetPassword(ctx context.Context, clientIP string, request ap
 		return s.replacePassword(tx, user, passwordHash)
 	})
 	if err != nil {
-		return api.Session{}, err
+		return account.SignedSession{}, err
 	}
 	return s.accounts.CreateSession(ctx, user)
 }

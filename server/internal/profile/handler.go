@@ -23,7 +23,7 @@ func (h Handler) GetClimberProfile(ctx context.Context, request api.GetClimberPr
 	if err != nil {
 		return nil, err
 	}
-	return api.GetClimberProfile200JSONResponse(profile), nil
+	return api.GetClimberProfile200JSONResponse(profile.ToAPI()), nil
 }
 
 // SetProfilePhoto serves PUT /me/photo.

@@ -32,51 +32,34 @@ func NewService(db *gorm.DB, accounts *account.Service, hub *realtime.Hub) *Serv
 }
 
 // GetProfile returns userID's profile as viewerID sees it, or account.ErrNotFound.
-func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (api.ClimberProfile, error) {
+func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (Profile, error) {
 	user, err := s.accounts.Get(ctx, userID)
 	if err != nil {
-		return api.ClimberProfile{}, err
+		return Profile{}, err
 	}
 	if user.SuspendedAt != nil {
-		return api.ClimberProfile{}, account.ErrNotFound
+		return Profile{}, account.ErrNotFound
 	}
 
 	db := s.db.WithContext(ctx)
-	var totals struct {
-		OutingCount      int
-		SummitCount      int
-		HighestAltitudeM *int
-	}
+	profile := Profile{User: user}
 	err = db.Table("(?) AS climbs", queryClimbs(db, viewerID, userID)).
 		Select(`count(*) AS outing_count, count(DISTINCT summit_id) AS summit_count,
 			max("Summit__altitude_m") AS highest_altitude_m`).
-		Scan(&totals).Error
+		Scan(&profile.Totals).Error
 	if err != nil {
-		return api.ClimberProfile{}, fmt.Errorf("count climbs: %w", err)
+		return Profile{}, fmt.Errorf("count climbs: %w", err)
 	}
-	var climbs []outings.Detail
-	err = queryClimbs(db, viewerID, userID).Order("outings.start_at DESC").Limit(recentClimbCount).Find(&climbs).Error
+	err = queryClimbs(db, viewerID, userID).Order("outings.start_at DESC").Limit(recentClimbCount).Find(&profile.RecentClimbs).Error
 	if err != nil {
-		return api.ClimberProfile{}, fmt.Errorf("list climbs: %w", err)
+		return Profile{}, fmt.Errorf("list climbs: %w", err)
 	}
-
-	return api.ClimberProfile{
-		User:                 api.PublicUser{ID: user.ID, DisplayName: user.DisplayName, Level: user.Level, PhotoURL: api.ToNullable(user.PhotoURL)},
-		IsGuide:              user.Role == api.RoleGuide,
-		CompletedOutingCount: totals.OutingCount,
-		SummitCount:          totals.SummitCount,
-		HighestAltitudeM:     api.ToNullable(totals.HighestAltitudeM),
-		RecentClimbs: api.MapSlice(climbs, func(climb outings.Detail) api.Climb {
-			return api.Climb{OutingID: climb.ID, StartAt: climb.StartAt, Summit: climb.Summit.ToAPI()}
-		}),
-	}, nil
+	return profile, nil
 }
 
 // queryClimbs selects the completed outings of userID that viewerID may see.
 func queryClimbs(db *gorm.DB, viewerID, userID uuid.UUID) *gorm.DB {
-	return outings.QueryVisible(db, viewerID).
-		Joins("JOIN participations climber ON climber.outing_id = outings.id AND climber.user_id = ?", userID).
-		Where("climber.status = 'accepted' AND outings.status = 'completed'")
+	return outings.QueryVisible(db, viewerID).Scopes(outings.WhereParticipant(userID)).Where("outings.status = 'completed'")
 }
 
 // SetPhoto makes an upload the user's photo, or removes the photo if mediaID is nil.

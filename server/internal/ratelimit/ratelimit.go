@@ -34,6 +34,12 @@ func NewLimiter(db *gorm.DB, clock clock.Clock) *Limiter {
 	return &Limiter{db: db, clock: clock}
 }
 
+type rateLimit struct {
+	KeyHash      string
+	AttemptCount int
+	ResetsAt     time.Time
+}
+
 const consumeSQL = `
 	INSERT INTO rate_limits AS counter (key_hash, attempt_count, resets_at) VALUES (@key, 1, @resetsAt)
 	ON CONFLICT (key_hash) DO UPDATE SET
@@ -45,16 +51,15 @@ const consumeSQL = `
 // It takes its own connection, so call it outside a transaction.
 func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error {
 	now := l.clock.Now()
-	var attemptCount int
-	var resetsAt time.Time
+	var counter rateLimit
 	arguments := map[string]any{"key": hashKey(rule, subject), "now": now, "resetsAt": now.Add(rule.Window)}
-	if err := l.db.WithContext(ctx).Raw(consumeSQL, arguments).Row().Scan(&attemptCount, &resetsAt); err != nil {
+	if err := l.db.WithContext(ctx).Raw(consumeSQL, arguments).Scan(&counter).Error; err != nil {
 		return fmt.Errorf("count attempt for rule %s: %w", rule.Name, err)
 	}
-	if attemptCount <= rule.MaxAttempts {
+	if counter.AttemptCount <= rule.MaxAttempts {
 		return nil
 	}
-	retryAfter := resetsAt.Sub(now)
+	retryAfter := counter.ResetsAt.Sub(now)
 	return &apperror.Error{
 		Status:     http.StatusTooManyRequests,
 		Code:       "rate_limited",
@@ -65,14 +70,13 @@ func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error 
 
 // Refund takes back one attempt, for rules that count only failures.
 func (l *Limiter) Refund(ctx context.Context, rule Rule, subject string) error {
-	return l.db.WithContext(ctx).Exec(
-		"UPDATE rate_limits SET attempt_count = attempt_count - 1 WHERE key_hash = ? AND attempt_count > 0",
-		hashKey(rule, subject)).Error
+	return l.db.WithContext(ctx).Model(&rateLimit{}).Where("key_hash = ? AND attempt_count > 0", hashKey(rule, subject)).
+		Update("attempt_count", gorm.Expr("attempt_count - 1")).Error
 }
 
 // DeleteExpired removes the counters whose window has ended.
 func (l *Limiter) DeleteExpired(ctx context.Context) error {
-	return l.db.WithContext(ctx).Exec("DELETE FROM rate_limits WHERE resets_at <= ?", l.clock.Now()).Error
+	return l.db.WithContext(ctx).Delete(&rateLimit{}, "resets_at <= ?", l.clock.Now()).Error
 }
 
 // hashKey keeps email addresses, IP addresses and user ids out of the table.

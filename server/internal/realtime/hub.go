@@ -16,6 +16,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
+	"firnline/internal/account"
 	"firnline/internal/auth"
 	"firnline/internal/database"
 	"firnline/internal/httpserver"
@@ -177,11 +178,6 @@ func (h *Hub) removeSocket(removed *socket) {
 	h.openSockets.Done()
 }
 
-const activeSessionsSQL = `
-	SELECT sessions.id FROM sessions JOIN users ON users.id = sessions.user_id
-	WHERE sessions.id IN (SELECT value::uuid FROM json_array_elements_text(?))
-		AND users.suspended_at IS NULL AND users.deletion_requested_at IS NULL`
-
 // CloseRevokedSockets closes the local sockets whose session has ended, with one query.
 func (h *Hub) CloseRevokedSockets(ctx context.Context) error {
 	socketsBySession := map[uuid.UUID][]*socket{}
@@ -195,7 +191,9 @@ func (h *Hub) CloseRevokedSockets(ctx context.Context) error {
 		return err
 	}
 	var activeIDs []uuid.UUID
-	if err := h.db.WithContext(ctx).Raw(activeSessionsSQL, string(encodedIDs)).Scan(&activeIDs).Error; err != nil {
+	err = account.QueryActiveSessions(h.db.WithContext(ctx)).
+		Where("sessions.id IN (SELECT value::uuid FROM json_array_elements_text(?))", string(encodedIDs)).Pluck("sessions.id", &activeIDs).Error
+	if err != nil {
 		return fmt.Errorf("query active sessions: %w", err)
 	}
 	for _, sessionID := range activeIDs {

@@ -122,7 +122,7 @@ func TestUpdateRestoresAnArchivedSummit(t *testing.T) {
 	assert.Equal(t, []string{"Mönch"}, listNames(moderator.Get("/summits")))
 }
 
-func TestSurroundingsListTheSummitsWithin200Meters(t *testing.T) {
+func TestNearbySummitsAreWithin200Meters(t *testing.T) {
 	t.Parallel()
 	preloadGazetteer(t)
 	server := testkit.NewServer(t)
@@ -131,8 +131,8 @@ func TestSurroundingsListTheSummitsWithin200Meters(t *testing.T) {
 
 	response := server.SignUpWithRole(api.RoleModerator).Get("/map/surroundings?lat=46&lng=7.75")
 
-	surroundings := testkit.Decode[api.Surroundings](response, http.StatusOK)
-	require.Len(t, surroundings.Summits, 1)
-	assert.Equal(t, "193 m east", surroundings.Summits[0].Name)
-	assert.Equal(t, "Zermatt", surroundings.NearestPlace.Name)
+	nearby := testkit.Decode[api.NearbyPlaceAndSummits](response, http.StatusOK)
+	require.Len(t, nearby.Summits, 1)
+	assert.Equal(t, "193 m east", nearby.Summits[0].Name)
+	assert.Equal(t, "Zermatt", nearby.NearestPlace.Name)
 }

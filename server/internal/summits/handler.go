@@ -98,8 +98,8 @@ func (h Handler) GetCatalogCenter(ctx context.Context, _ api.GetCatalogCenterReq
 	return api.GetCatalogCenter200JSONResponse{Center: api.ToNullable((*api.MapCenter)(center))}, nil
 }
 
-// GetSurroundings serves GET /map/surroundings.
-func (h Handler) GetSurroundings(ctx context.Context, request api.GetSurroundingsRequestObject) (api.GetSurroundingsResponseObject, error) {
+// GetNearbyPlaceAndSummits serves GET /map/surroundings.
+func (h Handler) GetNearbyPlaceAndSummits(ctx context.Context, request api.GetNearbyPlaceAndSummitsRequestObject) (api.GetNearbyPlaceAndSummitsResponseObject, error) {
 	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
 		return nil, err
 	}
@@ -112,5 +112,5 @@ func (h Handler) GetSurroundings(ctx context.Context, request api.GetSurrounding
 	if err != nil {
 		return nil, err
 	}
-	return api.GetSurroundings200JSONResponse{NearestPlace: nearestPlace, Summits: api.MapSlice(summits, Summit.ToAPI)}, nil
+	return api.GetNearbyPlaceAndSummits200JSONResponse{NearestPlace: nearestPlace, Summits: api.MapSlice(summits, Summit.ToAPI)}, nil
 }

@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"firnline/internal/api"
 	"firnline/internal/outings"
 	"firnline/internal/summits"
 )
@@ -17,7 +16,7 @@ type Catalog interface {
 	// FindSummits returns the listed summits whose SearchName is one of searchNames, highest first.
 	FindSummits(ctx context.Context, searchNames []string) ([]summits.Summit, error)
 	// ListRecentOutings returns the summit's past outings that the viewer may see, newest first.
-	ListRecentOutings(ctx context.Context, viewerID, summitID uuid.UUID) ([]api.RecentOuting, error)
+	ListRecentOutings(ctx context.Context, viewerID, summitID uuid.UUID) ([]outings.RecentOuting, error)
 }
 
 const maxNamesakeCount = 50
@@ -42,7 +41,7 @@ func (c databaseCatalog) FindSummits(ctx context.Context, searchNames []string) 
 	return found, nil
 }
 
-func (c databaseCatalog) ListRecentOutings(ctx context.Context, viewerID, summitID uuid.UUID) ([]api.RecentOuting, error) {
+func (c databaseCatalog) ListRecentOutings(ctx context.Context, viewerID, summitID uuid.UUID) ([]outings.RecentOuting, error) {
 	lists, err := c.outings.ListForSummit(ctx, viewerID, summitID)
 	return lists.Recent, err
 }

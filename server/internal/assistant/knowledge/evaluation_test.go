@@ -16,6 +16,7 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/assistant"
+	"firnline/internal/outings"
 	"firnline/internal/summits"
 )
 
@@ -30,7 +31,7 @@ type labelledQuestion struct {
 }
 
 type fakeCatalog struct {
-	recentOutings []api.RecentOuting
+	recentOutings []outings.RecentOuting
 }
 
 func (fakeCatalog) FindSummits(_ context.Context, searchNames []string) ([]summits.Summit, error) {
@@ -43,7 +44,7 @@ func (fakeCatalog) FindSummits(_ context.Context, searchNames []string) ([]summi
 	return found, nil
 }
 
-func (c fakeCatalog) ListRecentOutings(context.Context, uuid.UUID, uuid.UUID) ([]api.RecentOuting, error) {
+func (c fakeCatalog) ListRecentOutings(context.Context, uuid.UUID, uuid.UUID) ([]outings.RecentOuting, error) {
 	return c.recentOutings, nil
 }
 

@@ -5,12 +5,12 @@ import (
 	"testing"
 	"time"
 
-	"github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"firnline/internal/api"
 	"firnline/internal/assistant"
+	"firnline/internal/outings"
 )
 
 func getLibrary(t *testing.T) *library {
@@ -138,8 +138,8 @@ func TestEmergencyOnASummitGivesTheLocalNumber(t *testing.T) {
 
 func TestSummitAnswerMentionsRecentOutings(t *testing.T) {
 	t.Parallel()
-	latestDate := types.Date{Time: time.Date(2027, time.June, 20, 0, 0, 0, 0, time.UTC)}
-	responder := NewResponder(fakeCatalog{recentOutings: []api.RecentOuting{{Date: latestDate}, {}}})
+	latestDate := time.Date(2027, time.June, 20, 0, 0, 0, 0, time.UTC)
+	responder := NewResponder(fakeCatalog{recentOutings: []outings.RecentOuting{{StartAt: latestDate}, {}}})
 
 	answer, err := responder.Respond(t.Context(), assistant.Question{Text: "tell me about rainier"})
 

@@ -10,6 +10,7 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/assistant"
+	"firnline/internal/outings"
 	"firnline/internal/summits"
 )
 
@@ -65,7 +66,7 @@ func (r *Responder) composeSummitAnswer(ctx context.Context, library *library, q
 	return answer, nil
 }
 
-func (n summitNotes) describeSummit(summit summits.Summit, recentOutings []api.RecentOuting) string {
+func (n summitNotes) describeSummit(summit summits.Summit, recentOutings []outings.RecentOuting) string {
 	altitude := message.NewPrinter(language.English).Sprintf("%d m", summit.AltitudeM)
 	lines := []string{
 		"# " + summit.Name + "\n",
@@ -86,11 +87,11 @@ func (n summitNotes) describeSummit(summit summits.Summit, recentOutings []api.R
 	return strings.Join(lines, "\n")
 }
 
-func describeOutings(recentOutings []api.RecentOuting) string {
+func describeOutings(recentOutings []outings.RecentOuting) string {
 	if len(recentOutings) == 0 {
 		return "No recent outings here are shared on Firnline."
 	}
-	latestDate := recentOutings[0].Date.Format("2 January 2006")
+	latestDate := recentOutings[0].StartAt.Format("2 January 2006")
 	if len(recentOutings) == 1 {
 		return fmt.Sprintf("Firnline has 1 recent outing here, on %s. Conditions may have changed since.", latestDate)
 	}

@@ -10,26 +10,33 @@ import (
 	"firnline/internal/api"
 )
 
-// member is an accepted participant, or someone whose request awaits an answer.
-type member struct {
+// View is a Detail with the members that ViewerID may see.
+type View struct {
+	Detail
+	ViewerID uuid.UUID
+	Members  []Member
+}
+
+// Member is an accepted participant, or someone whose request awaits an answer.
+type Member struct {
 	account.PublicUser
 	OutingID uuid.UUID
 	Status   api.ParticipationStatus
 }
 
-// buildResponses converts details, and loads the members of all of them in one query.
-func buildResponses(db *gorm.DB, viewerID uuid.UUID, details []Detail) ([]api.Outing, error) {
+// loadViews loads the members of all details in one query.
+func loadViews(db *gorm.DB, viewerID uuid.UUID, details []Detail) ([]View, error) {
 	if len(details) == 0 {
-		return []api.Outing{}, nil
+		return nil, nil
 	}
-	var members []member
+	var members []Member
 	err := db.Table("participations").
 		Select("participations.outing_id, participations.status, users.id, users.display_name, users.level, users.photo_url").
 		Joins("JOIN outings ON outings.id = participations.outing_id").
 		Joins("JOIN users ON users.id = participations.user_id").
 		Where("participations.outing_id IN ?", api.MapSlice(details, func(detail Detail) uuid.UUID { return detail.ID })).
-		Where("users.deletion_requested_at IS NULL AND users.suspended_at IS NULL").
-		Where(`participations.status = 'accepted' OR (
+		Scopes(account.WhereActive).
+		Where(AcceptedCondition+` OR (
 			participations.status = 'requested' AND outings.status = 'planned' AND outings.organizer_id = ?
 			AND NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = users.id))`, viewerID, viewerID).
 		Order("users.id = outings.organizer_id DESC, participations.created_at, users.id").
@@ -37,50 +44,50 @@ func buildResponses(db *gorm.DB, viewerID uuid.UUID, details []Detail) ([]api.Ou
 	if err != nil {
 		return nil, fmt.Errorf("list outing members: %w", err)
 	}
-	membersByOutingID := map[uuid.UUID][]member{}
+	membersByOutingID := map[uuid.UUID][]Member{}
 	for _, member := range members {
 		membersByOutingID[member.OutingID] = append(membersByOutingID[member.OutingID], member)
 	}
-	return api.MapSlice(details, func(detail Detail) api.Outing {
-		return buildResponse(detail, viewerID, membersByOutingID[detail.ID])
+	return api.MapSlice(details, func(detail Detail) View {
+		return View{Detail: detail, ViewerID: viewerID, Members: membersByOutingID[detail.ID]}
 	}), nil
 }
 
-// buildResponse gives the meeting point and notes only to accepted participants, and the
+// ToAPI gives the meeting point and notes only to accepted participants, and the
 // invitation code only to the organizer.
-func buildResponse(detail Detail, viewerID uuid.UUID, members []member) api.Outing {
+func (v View) ToAPI() api.Outing {
 	response := api.Outing{
-		ID:                  detail.ID,
-		SummitID:            detail.SummitID,
-		Summit:              detail.Summit.ToAPI(),
-		StartAt:             detail.StartAt,
-		EndsOn:              api.ToNullableDate(detail.EndsOn),
-		ActivityType:        detail.ActivityType,
-		MaxParticipants:     detail.MaxParticipants,
-		ParticipantCount:    detail.ParticipantCount,
+		ID:                  v.ID,
+		SummitID:            v.SummitID,
+		Summit:              v.Summit.ToAPI(),
+		StartAt:             v.StartAt,
+		EndsOn:              api.ToNullableDate(v.EndsOn),
+		ActivityType:        v.ActivityType,
+		MaxParticipants:     v.MaxParticipants,
+		ParticipantCount:    v.ParticipantCount,
 		Participants:        []api.PublicUser{},
 		JoinRequests:        []api.PublicUser{},
-		ParticipationStatus: detail.ParticipationStatus,
-		Visibility:          detail.Visibility,
-		Status:              detail.Status,
+		ParticipationStatus: v.ParticipationStatus,
+		Visibility:          v.Visibility,
+		Status:              v.Status,
 	}
-	for _, member := range members {
+	for _, member := range v.Members {
 		user := member.ToAPI()
 		if member.Status == api.ParticipationStatusRequested {
 			response.JoinRequests = append(response.JoinRequests, *user)
 			continue
 		}
 		response.Participants = append(response.Participants, *user)
-		if detail.IsOrganizer(user.ID) {
+		if v.IsOrganizer(user.ID) {
 			response.Organizer = user
 		}
 	}
-	if detail.IsViewerAccepted() {
-		response.MeetingPoint = detail.MeetingPoint
-		response.Notes = detail.Notes
+	if v.IsViewerAccepted() {
+		response.MeetingPoint = v.MeetingPoint
+		response.Notes = v.Notes
 	}
-	if detail.IsOrganizer(viewerID) {
-		response.InvitationCode = detail.InvitationCode
+	if v.IsOrganizer(v.ViewerID) {
+		response.InvitationCode = v.InvitationCode
 	}
 	return response
 }
