@@ -13,7 +13,7 @@ export interface SummitMarker extends Coordinates {
   altitudeLabel: string;
   /** The higher summit keeps its label when two collide. */
   altitudeM: number;
-  difficulty: Schemas['Difficulty'];
+  difficulty: Schemas['Difficulty'] | null;
 }
 
 export interface GuideMarker extends Coordinates {

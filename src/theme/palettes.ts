@@ -96,6 +96,9 @@ export const gradeColors = {
   ED: '#3B2A3F',
 } as const;
 
+/** The pin of a summit that has no grade. */
+export const ungradedColor = '#66686C';
+
 /** Segment and icon colors, by gear category. Not for text. */
 export const categoryColors = {
   protection: '#D9823B',

@@ -51,8 +51,8 @@ func (s *Server) SignUpWithRole(role api.Role) *Client {
 func (s *Server) CreateSummit(edits ...func(*summits.Summit)) summits.Summit {
 	s.t.Helper()
 	summit := summits.Summit{
-		ID: uuid.New(), Name: "Mönch", AltitudeM: 4110, Difficulty: api.DifficultyPD, Lat: 46.5586, Lng: 7.9972,
-		Region: "Bernese Alps", TimeZone: "Europe/Zurich", RouteType: api.RouteTypeMountaineering,
+		ID: uuid.New(), Name: "Mönch", AltitudeM: 4110, Difficulty: new(api.DifficultyPD), Lat: 46.5586, Lng: 7.9972,
+		Region: "Bernese Alps", TimeZone: "Europe/Zurich", RouteType: new(api.RouteTypeMountaineering), CountryCode: new("CH"),
 	}
 	for _, edit := range edits {
 		edit(&summit)

@@ -21,6 +21,7 @@ import (
 	"gorm.io/gorm/logger"
 
 	"firnline/internal/clock"
+	"firnline/internal/database/migrations"
 )
 
 const (
@@ -92,7 +93,8 @@ func NewMigrationProvider(pool *sql.DB) (*goose.Provider, error) {
 	if err != nil {
 		return nil, err
 	}
-	return goose.NewProvider(goose.DialectPostgres, pool, files, goose.WithSessionLocker(locker))
+	return goose.NewProvider(goose.DialectPostgres, pool, files, goose.WithSessionLocker(locker),
+		goose.WithGoMigrations(migrations.NewSummitCountryCodes()))
 }
 
 // Migrate applies pending migrations.

@@ -63,7 +63,7 @@ type Summit struct {
 	ID         uuid.UUID
 	Name       string
 	AltitudeM  int
-	Difficulty api.Difficulty
+	Difficulty *api.Difficulty
 }
 
 // Detail is a post as one viewer sees it.
@@ -87,7 +87,7 @@ func (d Detail) ToAPI() api.Post {
 	response := api.Post{
 		ID:           d.ID,
 		Author:       *d.Author.ToAPI(),
-		Summit:       api.PostSummit{ID: d.Summit.ID, Name: d.Summit.Name, AltitudeM: d.Summit.AltitudeM, Difficulty: d.Summit.Difficulty},
+		Summit:       api.PostSummit{ID: d.Summit.ID, Name: d.Summit.Name, AltitudeM: d.Summit.AltitudeM, Difficulty: api.ToNullable(d.Summit.Difficulty)},
 		OutingID:     api.ToNullable(d.VisibleOutingID),
 		Caption:      d.Caption,
 		PhotoUrls:    d.GetPhotoURLs(),

@@ -50,7 +50,7 @@ func TestActivityTypeDefaultsFromRouteType(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
 	lena := server.SignUp()
-	hike := server.CreateSummit(func(summit *summits.Summit) { summit.RouteType = api.RouteTypeExposedHike })
+	hike := server.CreateSummit(func(summit *summits.Summit) { summit.RouteType = new(api.RouteTypeExposedHike) })
 
 	assert.Equal(t, api.ActivityTypeAlpinism, lena.CreateOuting().ActivityType)
 	assert.Equal(t, api.ActivityTypeHiking, lena.CreateOuting(testkit.JSON{"summitId": hike.ID}).ActivityType)

@@ -228,7 +228,7 @@ func findAvailableSummit(tx *gorm.DB, summitID uuid.UUID) (summits.Summit, error
 }
 
 func getDefaultActivityType(summit summits.Summit) api.ActivityType {
-	if summit.RouteType == api.RouteTypeMountaineering {
+	if api.GetOrDefault(summit.RouteType, "") == api.RouteTypeMountaineering {
 		return api.ActivityTypeAlpinism
 	}
 	return api.ActivityTypeHiking

@@ -1,6 +1,7 @@
 package summits
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -28,16 +29,14 @@ func isTimeZone(name string) bool {
 	return err == nil && name != "" && name != "Local"
 }
 
-// newSummit fills in a missing time zone from the nearest place, or returns errUnknownTimeZone.
+// newSummit takes the country, and a missing region or time zone, from the position.
+// It returns errUnknownTimeZone.
 func newSummit(request api.SummitCreate) (Summit, error) {
-	timeZone := strings.TrimSpace(api.GetOrDefault(request.TimeZone, ""))
-	if timeZone == "" {
-		place, err := geocode.FindNearestPlace(geocode.Position{Lat: request.Lat, Lng: request.Lng})
-		if err != nil {
-			return Summit{}, err
-		}
-		timeZone = place.TimeZone
+	location, err := geocode.Locate(geocode.Position{Lat: request.Lat, Lng: request.Lng})
+	if err != nil {
+		return Summit{}, err
 	}
+	timeZone := cmp.Or(strings.TrimSpace(api.GetOrDefault(request.TimeZone, "")), location.TimeZone)
 	if !isTimeZone(timeZone) {
 		return Summit{}, errUnknownTimeZone
 	}
@@ -45,13 +44,14 @@ func newSummit(request api.SummitCreate) (Summit, error) {
 		ID:          api.GetOrDefault(request.ID, uuid.New()),
 		Name:        strings.TrimSpace(request.Name),
 		AltitudeM:   request.AltitudeM,
-		Difficulty:  request.Difficulty,
+		Difficulty:  api.FromNullable(request.Difficulty),
 		Lat:         request.Lat,
 		Lng:         request.Lng,
-		Region:      strings.TrimSpace(request.Region),
+		Region:      cmp.Or(strings.TrimSpace(api.GetOrDefault(request.Region, "")), location.Region),
+		CountryCode: location.CountryCode,
 		Description: strings.TrimSpace(api.GetOrDefault(request.Description, "")),
 		TimeZone:    timeZone,
-		RouteType:   request.RouteType,
+		RouteType:   api.FromNullable(request.RouteType),
 	}, nil
 }
 
@@ -76,13 +76,13 @@ func (s *Service) Update(ctx context.Context, summitID uuid.UUID, patch api.Summ
 	changes := database.Changes{}
 	database.SetTrimmedField(changes, "name", patch.Name)
 	database.SetField(changes, "altitude_m", patch.AltitudeM)
-	database.SetField(changes, "difficulty", patch.Difficulty)
+	database.SetNullableField(changes, "difficulty", patch.Difficulty)
 	database.SetField(changes, "lat", patch.Lat)
 	database.SetField(changes, "lng", patch.Lng)
 	database.SetTrimmedField(changes, "region", patch.Region)
 	database.SetTrimmedField(changes, "description", patch.Description)
 	database.SetField(changes, "time_zone", patch.TimeZone)
-	database.SetField(changes, "route_type", patch.RouteType)
+	database.SetNullableField(changes, "route_type", patch.RouteType)
 	if patch.IsArchived != nil {
 		changes["archived_at"] = nil
 		if *patch.IsArchived {

@@ -65,11 +65,11 @@ func parseRow(row csvRow, schema *openapi3.Schema) (Summit, error) {
 	request := api.SummitCreate{
 		Name:        strings.Join(strings.Fields(cells["name"]), " "),
 		AltitudeM:   altitudeM,
-		Difficulty:  api.Difficulty(strings.ToUpper(cells["difficulty"])),
+		Difficulty:  api.ToNullable(new(api.Difficulty(strings.ToUpper(cells["difficulty"])))),
 		Lat:         lat,
 		Lng:         lng,
-		Region:      strings.Join(strings.Fields(cells["region"]), " "),
-		RouteType:   api.RouteType(strings.Join(geocode.SplitWords(cells["route_type"]), "_")),
+		Region:      new(strings.Join(strings.Fields(cells["region"]), " ")),
+		RouteType:   api.ToNullable(new(api.RouteType(strings.Join(geocode.SplitWords(cells["route_type"]), "_")))),
 		TimeZone:    new(cells["time_zone"]),
 		Description: new(cmp.Or(cells["description"], cells["normal_route"])),
 	}
@@ -83,11 +83,11 @@ func parseRow(row csvRow, schema *openapi3.Schema) (Summit, error) {
 	if err := errors.Join(
 		validateCell("name", "name", request.Name),
 		validateCell("altitude_m", "altitudeM", float64(altitudeM)),
-		validateCell("difficulty", "difficulty", string(request.Difficulty)),
+		validateCell("difficulty", "difficulty", string(request.Difficulty.MustGet())),
 		validateCell("lat", "lat", lat),
 		validateCell("lng", "lng", lng),
-		validateCell("region", "region", request.Region),
-		validateCell("route_type", "routeType", string(request.RouteType)),
+		validateCell("region", "region", *request.Region),
+		validateCell("route_type", "routeType", string(request.RouteType.MustGet())),
 		validateCell("description", "description", *request.Description),
 	); err != nil {
 		return Summit{}, err

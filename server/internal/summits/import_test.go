@@ -33,8 +33,8 @@ func TestParseCSVReadsTheFormsThatPeopleSave(t *testing.T) {
 	utf16Content, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String(clean)
 	require.NoError(t, err)
 	expected := summits.Summit{
-		Name: "Huascarán", AltitudeM: 6768, Difficulty: api.DifficultyAD, Lat: -9.1217, Lng: -77.6042, Region: "Cordillera Blanca, Peru",
-		TimeZone: "America/Lima", RouteType: api.RouteTypeHighAltitudeHike, Description: "Garganta",
+		Name: "Huascarán", AltitudeM: 6768, Difficulty: new(api.DifficultyAD), Lat: -9.1217, Lng: -77.6042, Region: "Cordillera Blanca, Peru",
+		TimeZone: "America/Lima", RouteType: new(api.RouteTypeHighAltitudeHike), CountryCode: new("PE"), Description: "Garganta",
 	}
 	for name, content := range map[string]string{
 		"clean":                clean,

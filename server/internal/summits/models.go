@@ -15,16 +15,19 @@ type Summit struct {
 	Name        string
 	SearchName  string `gorm:"->"`
 	AltitudeM   int
-	Difficulty  api.Difficulty
+	Difficulty  *api.Difficulty
 	Lat         float64
 	Lng         float64
 	Region      string
 	Description string
 	TimeZone    string
-	RouteType   api.RouteType
-	CreatedBy   *uuid.UUID
-	CreatedAt   time.Time
-	ArchivedAt  *time.Time
+	CountryCode *string
+	RouteType   *api.RouteType
+	// IsPersonal is set on a summit that belongs to CreatedBy and is not in the catalog.
+	IsPersonal bool
+	CreatedBy  *uuid.UUID
+	CreatedAt  time.Time
+	ArchivedAt *time.Time
 }
 
 // ToAPI returns the summit's response.
@@ -33,16 +36,20 @@ func (s Summit) ToAPI() api.Summit {
 		ID:          s.ID,
 		Name:        s.Name,
 		AltitudeM:   s.AltitudeM,
-		Difficulty:  s.Difficulty,
+		Difficulty:  api.ToNullable(s.Difficulty),
 		Lat:         s.Lat,
 		Lng:         s.Lng,
 		Region:      s.Region,
 		Description: s.Description,
 		TimeZone:    s.TimeZone,
-		RouteType:   s.RouteType,
+		RouteType:   api.ToNullable(s.RouteType),
+		CountryCode: s.CountryCode,
 	}
 	if s.ArchivedAt != nil {
 		summit.IsArchived = new(true)
+	}
+	if s.IsPersonal {
+		summit.IsPersonal = new(true)
 	}
 	return summit
 }

@@ -25,7 +25,7 @@ func withPosition(lat, lng float64) func(*summits.Summit) {
 }
 
 func withProfile(altitudeM int, difficulty api.Difficulty) func(*summits.Summit) {
-	return func(summit *summits.Summit) { summit.AltitudeM, summit.Difficulty = altitudeM, difficulty }
+	return func(summit *summits.Summit) { summit.AltitudeM, summit.Difficulty = altitudeM, &difficulty }
 }
 
 func archiveSummit(summit *summits.Summit) { summit.ArchivedAt = &testkit.StartTime }

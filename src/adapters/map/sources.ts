@@ -3,7 +3,7 @@ import type { Feature, FeatureCollection } from 'geojson';
 
 import { createCircleRing, type Coordinates } from '@/lib/geo';
 import type { MapContent } from '@/services';
-import { gradeColors, type Palette } from '@/theme';
+import { gradeColors, ungradedColor, type Palette } from '@/theme';
 
 import guideIcon from '../../../assets/map/guide.png';
 import summitIcon from '../../../assets/map/summit.png';
@@ -114,9 +114,9 @@ function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
 function createSummitLayers(colors: Palette, fonts: LabelFonts): Layer[] {
   const gradeColor: CircleLayerStyle['circleColor'] = [
     'match',
-    ['get', 'difficulty'],
+    ['to-string', ['get', 'difficulty']],
     ...Object.entries(gradeColors).flat(),
-    colors.mapCluster,
+    ungradedColor,
   ];
   const labelStyle: SymbolLayerStyle = {
     ...createLabelStyle(colors, fonts, 1.6),

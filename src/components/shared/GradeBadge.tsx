@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
+import { NOT_GRADED_LABEL } from '@/lib/difficulties';
 import { fonts, gradeColors, radius, spacing } from '@/theme';
 
 interface GradeBadgeProps {
-  difficulty: Schemas['Difficulty'];
+  difficulty: Schemas['Difficulty'] | null;
 }
 
 export function GradeBadge({ difficulty }: GradeBadgeProps): ReactElement {
+  if (difficulty === null) return <Badge label={NOT_GRADED_LABEL} />;
   return (
     <View accessible role="img" aria-label={`Grade ${difficulty}`} style={styles.container}>
       <View style={[styles.badge, { backgroundColor: gradeColors[difficulty] }]}>

@@ -14,8 +14,8 @@ const CIRCLE_HEIGHT_SHARE = 0.8;
 interface MiniMapProps extends Coordinates {
   /** The accessible name, such as "Map of the Matterhorn". */
   label: string;
-  /** Makes the pin a summit in its grade's color. Otherwise it is a dot. */
-  difficulty?: Schemas['Difficulty'];
+  /** Makes the pin a summit in its grade's color, or ungraded if null. Otherwise it is a dot. */
+  difficulty?: Schemas['Difficulty'] | null;
   /** Draws a circle around the dot, and zooms to fit it. */
   radiusKm?: number;
   zoom?: number;
@@ -47,7 +47,7 @@ export function MiniMap({
   );
   const content = useMemo<MapContent>(
     () =>
-      difficulty
+      difficulty !== undefined
         ? {
             summits: [
               { id: 'summit', label: '', altitudeLabel: '', altitudeM: 0, difficulty, lat, lng },

@@ -15,7 +15,7 @@ import {
 
 interface SummitArtworkProps {
   id: string;
-  difficulty?: Schemas['Difficulty'];
+  difficulty?: Schemas['Difficulty'] | null;
   altitudeM?: number;
   /** Overrides the palette that `id` and `altitudeM` select. */
   palette?: ArtworkPaletteName;
@@ -32,7 +32,7 @@ interface SummitArtworkProps {
 /** The decorative illustration of a summit. One `id` always gives the same picture. */
 export const SummitArtwork = memo(function SummitArtwork({
   id,
-  difficulty = 'AD',
+  difficulty,
   altitudeM = 4000,
   palette,
   hasScrim = false,
@@ -43,7 +43,7 @@ export const SummitArtwork = memo(function SummitArtwork({
 }: SummitArtworkProps): ReactElement {
   const instanceId = useId().replace(/\W/g, '');
   const geometry = useMemo(
-    () => createSummitGeometry(id, difficulty, altitudeM),
+    () => createSummitGeometry(id, difficulty ?? 'AD', altitudeM),
     [id, difficulty, altitudeM],
   );
   const colors = artworkPalettes[palette ?? selectArtworkPalette(id, altitudeM)];

@@ -82,7 +82,7 @@ const ESSENTIALS: readonly Essential[] = [
 ];
 
 export function listEssentials(outing: Outing): Essential[] {
-  const gradeIndex = GRADES.indexOf(outing.summit.difficulty);
+  const gradeIndex = GRADES.indexOf(outing.summit.difficulty ?? 'PD');
   const isOvernight = getLastDay(outing) > getFirstDay(outing);
   return ESSENTIALS.filter(
     ({ activityTypes, minimumGrade = 'F', isOvernightOnly }) =>

@@ -79,7 +79,7 @@ export function describeEntry(entry: PlannedEntry): string | undefined {
 
 /** Returns "Usual for alpinism at PD". The grade is named only where it changes the essentials. */
 export function formatSuggestionsTitle({ activityType, summit }: Outing): string {
-  const grade = activityType === 'alpinism' ? ` at ${summit.difficulty}` : '';
+  const grade = activityType === 'alpinism' && summit.difficulty ? ` at ${summit.difficulty}` : '';
   const suffix = activityType === 'rock' || activityType === 'ice' ? ' climbing' : '';
   return `Usual for ${ACTIVITY_TYPE_LABELS[activityType].toLowerCase()}${suffix}${grade}`;
 }

@@ -1,4 +1,5 @@
 import { formatWeekdayDate } from '@/lib/calendarDate';
+import { formatGrade } from '@/lib/difficulties';
 import { ACTIVITY_TYPE_LABELS } from '@/lib/labels';
 import { formatAltitude } from '@/lib/length';
 import { splitInstant, type ZonedDateTime } from '@/lib/zonedTime';
@@ -19,7 +20,7 @@ export function formatTripPlan(outing: Outing, expectedReturn: ZonedDateTime): s
     `Trip plan: ${summit.name}, ${formatAltitude(summit.altitudeM)}`,
     summit.region,
     `Summit position: ${summit.lat.toFixed(4)}, ${summit.lng.toFixed(4)}`,
-    `Activity: ${ACTIVITY_TYPE_LABELS[outing.activityType]}, grade ${summit.difficulty}`,
+    `Activity: ${ACTIVITY_TYPE_LABELS[outing.activityType]}, ${formatGrade(summit.difficulty)}`,
     `Party of ${participantCount}: ${formatParty(names, unnamedCount + 1)}`,
     `Meeting point: ${outing.meetingPoint || 'not set'}`,
     `Start: ${formatDateTime(splitInstant(outing.startAt, summit.timeZone))}`,

@@ -7,7 +7,8 @@ export const MAX_LOADED_SUMMIT_COUNT = 1000;
 
 export function matchesFilter({ difficulty, altitudeM }: Summit, filter: SummitFilter): boolean {
   const { difficulties, minAltitudeM = 0, maxAltitudeM = Infinity } = filter;
-  const hasDifficulty = difficulties.length === 0 || difficulties.includes(difficulty);
+  const hasDifficulty =
+    difficulties.length === 0 || difficulties.some((grade) => grade === difficulty);
   return hasDifficulty && altitudeM >= minAltitudeM && altitudeM <= maxAltitudeM;
 }
 

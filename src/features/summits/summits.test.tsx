@@ -80,11 +80,7 @@ describe('Summit editor', () => {
   test('shows each missing value under its field', async () => {
     await openAsModerator(NEW_SUMMIT_PATH);
     await pressButton('Save summit');
-    for (const message of [
-      'Enter the summit’s name.',
-      'Enter degrees from -90 to 90.',
-      'Choose a grade.',
-    ]) {
+    for (const message of ['Enter the summit’s name.', 'Enter degrees from -90 to 90.']) {
       expect(await screen.findByText(message)).toBeTruthy();
     }
   });

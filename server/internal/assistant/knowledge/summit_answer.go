@@ -68,10 +68,13 @@ func (r *Responder) composeSummitAnswer(ctx context.Context, library *library, q
 
 func (n summitNotes) describeSummit(summit summits.Summit, recentOutings []outings.RecentOuting) string {
 	altitude := message.NewPrinter(language.English).Sprintf("%d m", summit.AltitudeM)
-	lines := []string{
-		"# " + summit.Name + "\n",
-		fmt.Sprintf("%s high, and graded %s by its normal route: %s.\n", altitude, summit.Difficulty, n.Grades[summit.Difficulty]),
-		"- " + n.RouteTypes[summit.RouteType],
+	grade := "not graded, so look its route up before you go"
+	if summit.Difficulty != nil {
+		grade = fmt.Sprintf("graded %s by its normal route: %s", *summit.Difficulty, n.Grades[*summit.Difficulty])
+	}
+	lines := []string{"# " + summit.Name + "\n", fmt.Sprintf("%s high, and %s.\n", altitude, grade)}
+	if summit.RouteType != nil {
+		lines = append(lines, "- "+n.RouteTypes[*summit.RouteType])
 	}
 	if summit.AltitudeM >= altitudeSicknessThresholdM {
 		lines = append(lines, "- Altitude sickness is a risk at this height, so acclimatise first.")

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { GradeBadge } from '@/components/shared';
 import { Text, Touchable } from '@/components/ui';
 import { MediaImage, PhotoPager, PhotoViewer } from '@/features/media';
+import { formatGrade } from '@/lib/difficulties';
 import { useLengthFormatter } from '@/lib/length';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
@@ -50,7 +51,7 @@ export function PhotoCarousel({ post }: { post: Post }): ReactElement {
         </View>
       )}
       <Touchable
-        label={`${summit.name}, ${altitude}, grade ${summit.difficulty}`}
+        label={`${summit.name}, ${altitude}, ${formatGrade(summit.difficulty)}`}
         onPress={() => navigation.navigate('Summit', { summitId: summit.id })}
         style={styles.summitTarget}
       >

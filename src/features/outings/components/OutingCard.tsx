@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PendingBadge } from '@/components/query';
 import { AvatarStack, GradeBadge, SummitArtwork } from '@/components/shared';
 import { Badge, Card, Text, Touchable, useIsCompact } from '@/components/ui';
+import { formatGrade } from '@/lib/difficulties';
 import { formatCount } from '@/lib/text';
 import { createStyles, sizes, spacing } from '@/theme';
 
@@ -42,7 +43,7 @@ export function OutingCard({ outing, currentUserId, now, footer }: OutingCardPro
   const joiningNote = getJoinStatusMessage(outing, now);
   const labelParts = [
     name,
-    `grade ${difficulty}`,
+    formatGrade(difficulty),
     formatStart(outing),
     organizerText,
     describeOccupancy(outing),

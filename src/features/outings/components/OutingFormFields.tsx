@@ -64,7 +64,7 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
           />
         )}
       />
-      {summit && exceedsUserLevel(summit.difficulty, level) && (
+      {summit?.difficulty && exceedsUserLevel(summit.difficulty, level) && (
         <Notice
           tone="warning"
           title={`Grade ${summit.difficulty} is well above your level`}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GradeBadge } from '@/components/shared';
 import { IconTile, ListGroup, ListRow, Sheet, Text } from '@/components/ui';
-import { DIFFICULTIES } from '@/lib/difficulties';
+import { DIFFICULTIES, NOT_GRADED_LABEL } from '@/lib/difficulties';
 
 import { GRADE_DESCRIPTIONS, ROUTE_TYPE_DESCRIPTIONS, ROUTE_TYPE_LABELS } from '../grades';
 import type { Difficulty, Summit } from '../types';
@@ -37,26 +37,36 @@ function GradeRow({
 /** Explains a summit's grade and route type, and opens the whole scale. */
 export function GradeCard({ summit: { difficulty, routeType } }: { summit: Summit }): ReactElement {
   const [isScaleOpen, setIsScaleOpen] = useState(false);
+  const openScale = (): void => {
+    setIsScaleOpen(true);
+  };
   return (
     <>
       <ListGroup>
-        <GradeRow
-          difficulty={difficulty}
-          onPress={() => {
-            setIsScaleOpen(true);
-          }}
-        />
-        <ListRow
-          title={ROUTE_TYPE_LABELS[routeType]}
-          subtitle={ROUTE_TYPE_DESCRIPTIONS[routeType]}
-          leading={
-            <IconTile
-              icon={routeType === 'mountaineering' ? 'terrain' : 'hiking'}
-              tone="accent"
-              size={LEADING_SIZE}
-            />
-          }
-        />
+        {difficulty ? (
+          <GradeRow difficulty={difficulty} onPress={openScale} />
+        ) : (
+          <ListRow
+            title={NOT_GRADED_LABEL}
+            subtitle="That doesn’t mean easy. Look the route up before you go."
+            leading={<IconTile icon="help" size={LEADING_SIZE} />}
+            hasChevron
+            onPress={openScale}
+          />
+        )}
+        {routeType && (
+          <ListRow
+            title={ROUTE_TYPE_LABELS[routeType]}
+            subtitle={ROUTE_TYPE_DESCRIPTIONS[routeType]}
+            leading={
+              <IconTile
+                icon={routeType === 'mountaineering' ? 'terrain' : 'hiking'}
+                tone="accent"
+                size={LEADING_SIZE}
+              />
+            }
+          />
+        )}
       </ListGroup>
       <Sheet
         isOpen={isScaleOpen}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { GradeBadge, SummitArtwork } from '@/components/shared';
 import { ListRow, Text, type RowPosition } from '@/components/ui';
+import { formatGrade } from '@/lib/difficulties';
 import { useLengthFormatter } from '@/lib/length';
 
 import type { Summit } from '../types';
@@ -19,7 +20,7 @@ export function SummitRow({ summit, position, onPress }: SummitRowProps): ReactE
   return (
     <ListRow
       title={name}
-      label={`${name}, ${altitude}, grade ${difficulty}, ${region}`}
+      label={`${name}, ${altitude}, ${formatGrade(difficulty)}, ${region}`}
       leading={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} size={44} />}
       subtitle={
         <Text variant="secondary" numberOfLines={1} style={styles.subtitle}>

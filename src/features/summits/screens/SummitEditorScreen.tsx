@@ -163,7 +163,7 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
             options={DIFFICULTY_OPTIONS}
             value={value}
             onChange={onChange}
-            hint={value && GRADE_DESCRIPTIONS[value].meaning}
+            hint={value ? GRADE_DESCRIPTIONS[value].meaning : undefined}
             error={fieldState.error?.message}
           />
         )}

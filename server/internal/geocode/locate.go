@@ -1,0 +1,52 @@
+package geocode
+
+import (
+	"strings"
+	"sync"
+
+	"golang.org/x/text/language"
+	"golang.org/x/text/language/display"
+)
+
+// maxPlaceDistanceM is the distance beyond which the nearest place does not tell a position's country.
+const maxPlaceDistanceM = 300_000
+
+// Location is what a position takes from the nearest place.
+// Beyond maxPlaceDistanceM, as in Antarctica, Region is empty and CountryCode is nil.
+type Location struct {
+	// Region is a text such as "Valais, Switzerland".
+	Region string
+	// CountryCode is an ISO 3166-1 alpha-2 code.
+	CountryCode *string
+	TimeZone    string
+}
+
+// getCountryCodes returns the codes by the English names under which the gazetteer lists countries.
+var getCountryCodes = sync.OnceValue(func() map[string]*string {
+	codes := map[string]*string{}
+	for first := 'A'; first <= 'Z'; first++ {
+		for second := 'A'; second <= 'Z'; second++ {
+			if region, err := language.ParseRegion(string([]rune{first, second})); err == nil {
+				region = region.Canonicalize()
+				codes[display.English.Regions().Name(region)] = new(region.String())
+			}
+		}
+	}
+	return codes
+})
+
+// Locate returns the region, country and time zone of position.
+func Locate(position Position) (Location, error) {
+	place, err := FindNearestPlace(position)
+	if err != nil {
+		return Location{}, err
+	}
+	if position.GetDistanceM(Position{Lat: place.Lat, Lng: place.Lng}) > maxPlaceDistanceM {
+		return Location{TimeZone: place.TimeZone}, nil
+	}
+	return Location{
+		Region:      strings.TrimPrefix(place.Region+", "+place.Country, ", "),
+		CountryCode: getCountryCodes()[place.Country],
+		TimeZone:    place.TimeZone,
+	}, nil
+}

@@ -1,0 +1,47 @@
+package geocode
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func TestLocate(t *testing.T) {
+	t.Parallel()
+	for name, scenario := range map[string]struct {
+		position Position
+		expected Location
+	}{
+		"Ben Nevis":      {Position{Lat: 56.7969, Lng: -5.0036}, Location{"Scotland, United Kingdom", new("GB"), "Europe/London"}},
+		"Mount Audubon":  {Position{Lat: 40.099, Lng: -105.616}, Location{"Colorado, United States", new("US"), "America/Denver"}},
+		"Aiguille Verte": {Position{Lat: 45.9346, Lng: 6.97}, Location{"Auvergne-Rhône-Alpes, France", new("FR"), "Europe/Paris"}},
+		"Watzmann":       {Position{Lat: 47.5545, Lng: 12.922}, Location{"Bavaria, Germany", new("DE"), "Europe/Berlin"}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			location, err := Locate(scenario.position)
+
+			require.NoError(t, err)
+			assert.Equal(t, scenario.expected, location)
+		})
+	}
+}
+
+func TestLocateNamesNoCountryFarFromAnyPlace(t *testing.T) {
+	t.Parallel()
+	location, err := Locate(Position{Lat: -78.525, Lng: -85.617})
+
+	require.NoError(t, err)
+	assert.Nil(t, location.CountryCode)
+}
+
+func TestEveryCountryOfTheGazetteerHasACode(t *testing.T) {
+	t.Parallel()
+	g, err := getGazetteer()
+	require.NoError(t, err)
+
+	for _, place := range g.places {
+		require.NotNil(t, getCountryCodes()[place.area.country], place.area.country)
+	}
+}
