@@ -74,7 +74,7 @@ test('an alpinist imports a list and packs with two partners, partly offline', a
   await pressButton(jonas.page, 'I’ll bring it: Rope');
   await pressButton(jonas.page, 'Add and bring it');
 
-  await page.getByRole('button', { name: /^1 item needs attention/ }).click();
+  await page.getByTestId('warning-banner').click();
   await pressButton(page, 'Remove Glacier rope');
   await page.getByRole('tab', { name: 'Team' }).click();
   await expect(page.getByRole('button', { name: 'I’ll bring it: Rope' })).toBeHidden();

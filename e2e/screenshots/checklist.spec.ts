@@ -31,12 +31,12 @@ async function closeSheet(page: Page): Promise<void> {
 test('my pack and its sheets', async ({ device, page, signInSeeded, capture }) => {
   const lena = await signInSeeded();
   await device.open(getChecklistPath(await findOuting(lena, 'upcoming', 'Mönch')), lena);
-  await page.getByText('Carrying for others').first().waitFor();
+  await page.getByText(/^My load/).waitFor();
   await capture('checklist');
 
   for (const [name, buttonName] of [
     ['checklist-breakdown', /^Total weight/],
-    ['checklist-warnings', /needs? attention/],
+    ['checklist-warnings', /needs? attention|: expire/],
     ['checklist-suggestions', /suggestions?$/],
     ['checklist-menu', /^Checklist options/],
   ] as const) {

@@ -1,4 +1,5 @@
 export * from './artworkPalettes';
+export * from './chartColors';
 export * from './createStyles';
 export * from './palettes';
 export { useTheme, type Theme } from './themeContext';

@@ -10,13 +10,15 @@ interface ProgressBarProps {
   progress: number;
   label: string;
   color?: ColorName;
+  isOnSummary?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function ProgressBar({
   progress,
   label,
-  color = 'accent',
+  isOnSummary = false,
+  color = isOnSummary ? 'summaryAccent' : 'accent',
   style,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
@@ -30,7 +32,11 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      style={[styles.track, { backgroundColor: colors.fill }, style]}
+      style={[
+        styles.track,
+        { backgroundColor: isOnSummary ? colors.summaryTrack : colors.fill },
+        style,
+      ]}
     >
       <Animated.View
         style={{

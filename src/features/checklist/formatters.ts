@@ -21,7 +21,9 @@ export function formatAttentionCount(warningCount: number): string {
   return `${formatCount(warningCount, 'item needs', 'items need')} attention`;
 }
 
-const NAMED_WARNING_COUNT = 3;
+export function formatUnweighedCount(unweighedCount: number): string {
+  return `${formatCount(unweighedCount, 'item has', 'items have')} no weight yet`;
+}
 
 const WARNING_PHRASES: Record<GearWarning['kind'], string> = {
   retire: 'marked retire',
@@ -30,13 +32,9 @@ const WARNING_PHRASES: Record<GearWarning['kind'], string> = {
   expiresSoon: 'expires soon',
 };
 
-/** Returns a line such as "Glacier rope: expired" for the first warnings, and counts the rest. */
-export function describeWarnings(warnings: ChecklistPlan['warnings']): string {
-  const lines = warnings
-    .slice(0, NAMED_WARNING_COUNT)
-    .map(({ itemName, kind }) => `${itemName}: ${WARNING_PHRASES[kind]}`);
-  const remainingCount = warnings.length - lines.length;
-  return [...lines, ...(remainingCount > 0 ? [`and ${remainingCount} more`] : [])].join('\n');
+/** Returns "Glacier rope: expired". */
+export function describeWarning({ itemName, kind }: ChecklistPlan['warnings'][number]): string {
+  return `${itemName}: ${WARNING_PHRASES[kind]}`;
 }
 
 /** Returns "Jonas", "You, carried by Jonas" or "Jonas, carried by you". */

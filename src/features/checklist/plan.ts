@@ -1,12 +1,15 @@
 import { getGearWarning, type GearWarning, type Inventory } from '@/features/gear';
 import { getFirstDay, getLastDay, type Outing } from '@/features/outings';
 import {
+  computeLoad,
   selectPartnerGear,
+  type Load,
   type TeamEntry,
   type TeamGear,
   type TeamMember,
 } from '@/features/teamGear';
 import type { CalendarDate } from '@/lib/calendarDate';
+import { memoizeByIdentity } from '@/lib/memoize';
 import type { QueuedWrite } from '@/sync';
 
 import { applyEntryWrites } from './applyChecklistWrites';
@@ -133,6 +136,11 @@ export function listTeamEntries(
     }));
   return [...ownEntries, ...plan.partnerEntries];
 }
+
+/** Returns what the user carries on the climb. Memoized, because a tick does not change it. */
+export const getOwnLoad = memoizeByIdentity((plan: ChecklistPlan): Load =>
+  computeLoad(plan.userId, plan.weights.totalG, listTeamEntries(plan, new Set())),
+);
 
 /** Reports whether the outing has a seat for anyone else, without which team gear has no meaning. */
 export function allowsPartners(outing: Outing): boolean {

@@ -1,16 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, GroupLabel, ListGroup, ListRow, Sheet, StatColumn, Text } from '@/components/ui';
+import {
+  Card,
+  GroupLabel,
+  ListGroup,
+  ListRow,
+  Sheet,
+  StackedBar,
+  StatColumn,
+  Text,
+} from '@/components/ui';
 import { GearIcon } from '@/features/gear';
-import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
-import { formatNumber } from '@/lib/numbers';
 import { formatCount } from '@/lib/text';
-import { categoryColors, radius, spacing } from '@/theme';
+import { useWeightFormatter } from '@/lib/weight';
+import { radius, spacing, weightGroupColors } from '@/theme';
 
-import type { ChecklistPlan } from '../plan';
-import { getEntryWeight, getHeaviestEntries, groupEntriesByCategory } from '../weights';
-import { formatQuantity } from '../formatters';
+import { listWeightShares, WEIGHT_GROUP_LABELS } from '../breakdown';
+import { formatQuantity, formatUnweighedCount } from '../formatters';
+import { getOwnLoad, type ChecklistPlan } from '../plan';
+import { getEntryWeight, getHeaviestEntries } from '../weights';
 
 const HEAVIEST_ENTRY_COUNT = 5;
 
@@ -20,13 +29,9 @@ interface BreakdownSheetProps {
   onClose: () => void;
 }
 
-function formatGrams(weightG: number): string {
-  return `${formatNumber(weightG)} g`;
-}
-
-/** Shows the stored whole grams, which the rest of the screen rounds. */
 export function BreakdownSheet({ plan, isOpen, onClose }: BreakdownSheetProps): ReactElement {
-  const subtitle = `${formatGrams(plan.weights.totalG)} in ${formatCount(plan.entries.length, 'item')}`;
+  const { formatWeight } = useWeightFormatter();
+  const subtitle = `${formatWeight(plan.weights.totalG)} in ${formatCount(plan.entries.length, 'item')}`;
   return (
     <Sheet
       isOpen={isOpen}
@@ -40,36 +45,60 @@ export function BreakdownSheet({ plan, isOpen, onClose }: BreakdownSheetProps): 
   );
 }
 
-function Breakdown({ plan: { entries, weights } }: { plan: ChecklistPlan }): ReactElement {
-  const groups = groupEntriesByCategory(entries).sort(
-    (first, second) => second.weightG - first.weightG,
-  );
+function Breakdown({ plan }: { plan: ChecklistPlan }): ReactElement {
+  const { formatWeight } = useWeightFormatter();
+  const { entries, weights } = plan;
+  const shares = listWeightShares(entries);
   const heaviestEntries = getHeaviestEntries(entries, HEAVIEST_ENTRY_COUNT);
-  const renderFigures = (weightG: number): ReactElement => (
+  const estimateCount = entries.filter((entry) => entry.isWeightEstimated).length;
+  const renderFigures = (weightG: number, isEstimated = false): ReactElement => (
     <View style={styles.figures}>
       <Text variant="figureSmall" color="textSecondary">
         {weights.totalG > 0 ? Math.round((weightG / weights.totalG) * 100) : 0}%
       </Text>
-      <Text variant="figure" align="right" style={styles.grams}>
-        {formatGrams(weightG)}
+      <Text variant="figure" align="right" style={styles.weight}>
+        {(isEstimated ? '~' : '') + formatWeight(weightG)}
       </Text>
     </View>
   );
   return (
     <View>
-      <Card style={styles.columns}>
-        <StatColumn label="Base" value={formatGrams(weights.baseG)} />
-        <StatColumn label="Wearing" value={formatGrams(weights.wornG)} />
-        <StatColumn label="Consumable" value={formatGrams(weights.consumableG)} />
+      <Card style={styles.summary}>
+        <View style={styles.columns}>
+          <StatColumn label="Base" value={formatWeight(weights.baseG)} />
+          <StatColumn label="Wearing" value={formatWeight(weights.wornG)} />
+          <StatColumn label="Consumable" value={formatWeight(weights.consumableG)} />
+        </View>
+        <StackedBar
+          label={shares
+            .map(({ group, weightG }) => `${WEIGHT_GROUP_LABELS[group]} ${formatWeight(weightG)}`)
+            .join(', ')}
+          segments={shares.map(({ group, weightG }) => ({
+            key: group,
+            value: weightG,
+            color: weightGroupColors[group],
+          }))}
+        />
+        {weights.unweighedCount > 0 && (
+          <Text variant="secondary" color="warning">
+            {formatUnweighedCount(weights.unweighedCount)}
+          </Text>
+        )}
+        {estimateCount > 0 && (
+          <Text variant="secondary">
+            {formatCount(estimateCount, 'weight is an estimate', 'weights are estimates')}
+          </Text>
+        )}
       </Card>
+      <LoadGroup plan={plan} />
       <GroupLabel label="By category" />
       <ListGroup>
-        {groups.map(({ category, weightG }) => (
+        {shares.map(({ group, weightG }) => (
           <ListRow
-            key={category}
-            title={GEAR_CATEGORY_LABELS[category]}
+            key={group}
+            title={WEIGHT_GROUP_LABELS[group]}
             leading={
-              <View style={[styles.swatch, { backgroundColor: categoryColors[category] }]} />
+              <View style={[styles.swatch, { backgroundColor: weightGroupColors[group] }]} />
             }
             trailing={renderFigures(weightG)}
           />
@@ -85,7 +114,7 @@ function Breakdown({ plan: { entries, weights } }: { plan: ChecklistPlan }): Rea
                 title={entry.item.name}
                 titleSuffix={formatQuantity(entry.quantity)}
                 leading={<GearIcon gearType={entry.item.gearType} category={entry.item.category} />}
-                trailing={renderFigures(getEntryWeight(entry))}
+                trailing={renderFigures(getEntryWeight(entry), entry.isWeightEstimated)}
               />
             ))}
           </ListGroup>
@@ -95,9 +124,30 @@ function Breakdown({ plan: { entries, weights } }: { plan: ChecklistPlan }): Rea
   );
 }
 
+/** How team gear that changes hands turns the total into the load. */
+function LoadGroup({ plan }: { plan: ChecklistPlan }): ReactElement | null {
+  const { formatWeight } = useWeightFormatter();
+  const { loadG, receivedG, handedOverG } = getOwnLoad(plan);
+  if (receivedG === 0 && handedOverG === 0) return null;
+  return (
+    <>
+      <GroupLabel label="My load on the climb" trailing={formatWeight(loadG)} />
+      <ListGroup>
+        {receivedG > 0 && (
+          <ListRow title="Carrying for others" trailing={`+${formatWeight(receivedG)}`} />
+        )}
+        {handedOverG > 0 && (
+          <ListRow title="Carried by others" trailing={`−${formatWeight(handedOverG)}`} />
+        )}
+      </ListGroup>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   swatch: { width: 12, height: 12, borderRadius: radius.pill },
   figures: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  grams: { minWidth: 68 },
+  weight: { minWidth: 68 },
 });

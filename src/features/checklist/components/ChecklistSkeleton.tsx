@@ -7,7 +7,7 @@ import { radius, spacing } from '@/theme';
 export function ChecklistSkeleton(): ReactElement {
   return (
     <View style={styles.container}>
-      <Skeleton height={172} radius={radius.card} />
+      <Skeleton height={82} radius={radius.card} />
       <SkeletonList leading="avatar" />
     </View>
   );

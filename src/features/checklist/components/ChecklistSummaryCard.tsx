@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Skeleton, Text } from '@/components/ui';
 import type { Outing } from '@/features/outings';
+import { formatCount } from '@/lib/text';
 import { useWeightFormatter } from '@/lib/weight';
 import { radius, spacing } from '@/theme';
 
 import { useChecklistSummary } from '../useChecklists';
-import { formatAttentionCount } from '../formatters';
-import { PackedRing } from './PackedRing';
 
-const CARD_HEIGHT = 96;
+const CARD_HEIGHT = 70;
 
 /** Opens the checklist from Outing detail, for an accepted participant. */
 export function ChecklistSummaryCard({ outing }: { outing: Outing }): ReactElement {
@@ -26,38 +25,32 @@ export function ChecklistSummaryCard({ outing }: { outing: Outing }): ReactEleme
   const emptyHeadline = isPlanned ? 'Plan your gear' : 'Nothing was listed';
   const loadedHeadline = hasEntries ? formatWeight(summary.totalWeightG) : emptyHeadline;
   const headline = summary ? loadedHeadline : 'Not loaded yet';
-  const attention =
-    isPlanned && summary && summary.warningCount > 0 && formatAttentionCount(summary.warningCount);
+  const warningCount = isPlanned ? (summary?.warningCount ?? 0) : 0;
+  const warnings = warningCount > 0 && formatCount(warningCount, 'warning');
   const progress = hasEntries && `${summary.packedCount} of ${summary.entryCount} packed`;
   return (
     <Card
       variant="summary"
-      label={['Gear checklist', headline, progress, attention].filter(Boolean).join(', ')}
+      label={['Gear checklist', headline, progress, warnings].filter(Boolean).join(', ')}
       onPress={() => {
         navigation.navigate('Checklist', { outingId: outing.id });
       }}
       style={styles.card}
     >
-      {hasEntries ? (
-        <PackedRing packedCount={summary.packedCount} entryCount={summary.entryCount} />
-      ) : (
-        <Icon name="bag-personal-outline" size={36} color="summaryAccent" />
-      )}
       <View style={styles.texts}>
         <Text variant="label" color="onSummarySecondary">
           Gear checklist
         </Text>
-        <Text variant={hasEntries ? 'figureLarge' : 'section'} color="onSummary">
-          {headline}
-        </Text>
-        {attention && (
-          <View style={styles.attention}>
-            <Icon name="warning" size={13} color="summaryDanger" />
-            <Text variant="secondary" color="summaryDanger" style={styles.texts}>
-              {attention}
+        <View style={styles.figures}>
+          <Text variant={hasEntries ? 'figureLarge' : 'section'} color="onSummary">
+            {headline}
+          </Text>
+          {(warnings || progress) && (
+            <Text variant="secondary" color={warnings ? 'summaryDanger' : 'onSummarySecondary'}>
+              {warnings || progress}
             </Text>
-          </View>
-        )}
+          )}
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} color="onSummary" />
     </Card>
@@ -68,10 +61,15 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
+    gap: spacing.md,
     minHeight: CARD_HEIGHT,
-    paddingVertical: 14,
+    paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  attention: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

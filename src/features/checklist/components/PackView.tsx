@@ -68,7 +68,6 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
     <View style={styles.header}>
       <WeightCard
         plan={plan}
-        groups={groups}
         packedCount={packedCount}
         onPress={() => openSheet({ name: 'breakdown' })}
       />
@@ -132,11 +131,10 @@ const getRowType = (row: PackRow): string => row.type;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
-  header: { gap: spacing.gap },
+  header: { gap: spacing.sm },
   filters: {
     flexDirection: 'row',
     gap: spacing.sm,
-    marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
   },
   footer: { gap: spacing.gap, paddingTop: spacing.gap },

@@ -1,25 +1,29 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/ui';
+import { Notice, useIsCompact } from '@/components/ui';
 
+import { describeWarning, formatAttentionCount } from '../formatters';
 import type { ChecklistPlan } from '../plan';
 import type { OpenSheet } from '../types';
-import { describeWarnings, formatAttentionCount } from '../formatters';
 
 interface WarningBannerProps {
   plan: ChecklistPlan;
   openSheet: OpenSheet;
 }
 
-/** Counts the warnings of a planned outing, and opens their list. */
+/** Names the only warning of a planned outing or counts them all, and opens their list. */
 export function WarningBanner({ plan, openSheet }: WarningBannerProps): ReactElement | null {
-  if (plan.isReadOnly || plan.warnings.length === 0) return null;
+  const isCompact = useIsCompact();
+  const [firstWarning] = plan.warnings;
+  if (plan.isReadOnly || !firstWarning) return null;
+  const warningCount = plan.warnings.length;
+  const isNamed = warningCount === 1 && !isCompact;
   return (
     <Notice
       tone="danger"
-      title={formatAttentionCount(plan.warnings.length)}
-      message={describeWarnings(plan.warnings)}
+      title={isNamed ? describeWarning(firstWarning) : formatAttentionCount(warningCount)}
       onPress={() => openSheet({ name: 'warnings' })}
+      testID="warning-banner"
     />
   );
 }

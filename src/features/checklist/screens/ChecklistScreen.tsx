@@ -111,5 +111,5 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
 }
 
 const styles = StyleSheet.create({
-  views: { marginHorizontal: spacing.margin, marginBottom: spacing.gap },
+  views: { marginHorizontal: spacing.margin, marginBottom: spacing.sm },
 });
