@@ -30,6 +30,10 @@ const IMPORT_RULES = {
     allowTypeImports: true,
     message: 'Use VirtualList from @/components/ui.',
   },
+  zod: {
+    regex: '^(zod(/v4.*|/mini)?|@hookform/resolvers/zod)$',
+    message: "Use zod/v3 and standardSchemaResolver: Zod 4's entry points bundle every locale.",
+  },
   barrels: {
     regex: '^(date-fns|@expo/vector-icons|@expo-google-fonts/[^/]+)$',
     allowTypeImports: true,
@@ -93,6 +97,10 @@ module.exports = defineConfig([
       ],
       'max-lines': ['error', 350],
     },
+  },
+  {
+    files: ['src/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   restrictImports(['src/**'], []),
   restrictImports(['index.ts'], ['adapters']),

@@ -1,5 +1,5 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ApiError, getErrorMessage } from '@/api/errors';
 
@@ -7,15 +7,15 @@ import { formatNumber } from './numbers';
 import { countCodePoints } from './text';
 
 /** Trimmed text of at most `maxLength` code points. With `requiredMessage` it cannot be empty. */
-export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
-  const schema = z
+export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodType<string> {
+  return z
     .string()
     .trim()
+    .min(requiredMessage === undefined ? 0 : 1, requiredMessage)
     .refine(
       (text) => countCodePoints(text) <= maxLength,
       `Use at most ${formatNumber(maxLength)} characters.`,
     );
-  return requiredMessage === undefined ? schema : schema.min(1, requiredMessage);
 }
 
 /** Shows a failed save under the fields that the server names, or else as `errors.root`. */

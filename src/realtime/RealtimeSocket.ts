@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/connection';

@@ -1,5 +1,5 @@
 import { hashKey, type Query, type QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { keepOffline } from './queryCache';
 import type { RecordStore } from './RecordStore';

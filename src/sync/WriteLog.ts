@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand';
 
 import type { RecordStore } from './RecordStore';
@@ -9,7 +9,7 @@ const storedWriteSchema = z.object({
   id: z.string(),
   sequence: z.number(),
   type: z.string(),
-  payload: z.unknown(),
+  payload: z.custom<object>(),
   createdAt: z.number(),
   serverErrorCount: z.number(),
   failure: z.object({ message: z.string(), blockedBy: z.string().optional() }).optional(),

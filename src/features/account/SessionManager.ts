@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand';
 
 import { useApiConnection } from '@/api/connection';
@@ -36,9 +36,9 @@ export interface SessionDependencies {
   onProblem: (message: string) => void;
 }
 
-const storedSessionSchema = z.looseObject({
+const storedSessionSchema = z.object({
   token: z.string(),
-  user: z.looseObject({ id: z.string() }),
+  user: z.object({ id: z.string() }).passthrough(),
 });
 
 /** Holds the signed-in user's token, and opens and closes that user's local data with it. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createTextSchema } from '@/lib/forms';
 import { countCodePoints } from '@/lib/text';
@@ -11,8 +11,8 @@ export const NEW_PASSWORD_HINT = `At least ${String(MIN_PASSWORD_LENGTH)} charac
 
 export const displayNameSchema = createTextSchema(60, 'Enter the name your partners know you by.');
 
-export const emailSchema = createTextSchema(254, 'Enter your email address.').regex(
-  /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
+export const emailSchema = createTextSchema(254, 'Enter your email address.').refine(
+  (email) => /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email),
   'Enter an address like you@example.com.',
 );
 
@@ -30,5 +30,5 @@ export const newPasswordSchema = z
   );
 
 export const levelSchema = z.enum(['beginner', 'intermediate', 'advanced', 'expert'], {
-  error: 'Choose your level.',
+  message: 'Choose your level.',
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { storePhoto } from '@/features/media';
 import { createTextSchema } from '@/lib/forms';

@@ -1,5 +1,5 @@
 import type { DefaultValues } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api/types';
 import { createTextSchema } from '@/lib/forms';

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { setSubmitError } from '@/lib/forms';
 
@@ -30,7 +30,7 @@ export function useKitForm({
 }: KitFormOptions): KitForm {
   const kitCount = (useKits().data?.length ?? 0) + (isNewKit ? 1 : 0);
   const form = useForm({
-    resolver: zodResolver(kitFormSchema),
+    resolver: standardSchemaResolver(kitFormSchema),
     defaultValues: { name: defaultName },
   });
   const submitForm = form.handleSubmit(async ({ name }) => {

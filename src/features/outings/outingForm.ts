@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api/types';
 import { countDaysBetween, type CalendarDate } from '@/lib/calendarDate';
@@ -70,7 +70,7 @@ function getStartAt(date: CalendarDate, time: string, summit: Summit, stored?: O
 export function createOutingSchema(
   getNow: () => Date,
   stored?: Outing,
-): z.ZodType<OutingDraft, OutingFormValues> {
+): z.ZodType<OutingDraft, z.ZodTypeDef, OutingFormValues> {
   return z
     .object({
       summit: z.custom<Summit | null>(),

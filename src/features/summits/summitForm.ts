@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DIFFICULTIES } from '@/lib/difficulties';
 import { createTextSchema } from '@/lib/forms';
@@ -26,12 +26,12 @@ function createNumberSchema(
   minimum: number,
   maximum: number,
   message: string,
-): z.ZodType<number, string> {
+): z.ZodType<number, z.ZodTypeDef, string> {
   return z
     .string()
     .trim()
     .transform(parse)
-    .pipe(z.number(message).min(minimum, message).max(maximum, message));
+    .pipe(z.number({ message }).min(minimum, message).max(maximum, message));
 }
 
 const positionSchema = z.object({

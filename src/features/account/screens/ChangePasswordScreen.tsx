@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
 import { Button, FormScreen, FormTextField, showToast, StackHeader, Text } from '@/components/ui';
@@ -21,7 +21,7 @@ export function ChangePasswordScreen({
   navigation,
 }: RootScreenProps<'ChangePassword'>): ReactElement {
   const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+    resolver: standardSchemaResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ConnectionRequiredNotice, showErrorToast, SubmitErrorNotice } from '@/components/query';
 import {
@@ -56,7 +56,10 @@ export function DeleteAccountScreen(): ReactElement {
   const confirm = useConfirm();
   const sessionManager = useSessionManager();
   const exportInventory = useExportInventory();
-  const form = useForm({ resolver: zodResolver(deletionSchema), defaultValues: { password: '' } });
+  const form = useForm({
+    resolver: standardSchemaResolver(deletionSchema),
+    defaultValues: { password: '' },
+  });
 
   const submitForm = form.handleSubmit(async (deletion) => {
     const isConfirmed = await confirm({

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { showErrorToast, SubmitErrorNotice } from '@/components/query';
 import {
@@ -34,7 +34,7 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>): Re
   const sessionManager = useSessionManager();
   const [isResending, setIsResending] = useState(false);
   const form = useForm({
-    resolver: zodResolver(confirmationSchema),
+    resolver: standardSchemaResolver(confirmationSchema),
     defaultValues: { code: '', password: '' },
   });
 

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormScreen, FormTextField, IconTile, StackHeader, Text } from '@/components/ui';
@@ -19,7 +19,7 @@ export function PasswordResetScreen({
   route,
 }: RootScreenProps<'PasswordReset'>): ReactElement {
   const form = useForm({
-    resolver: zodResolver(requestSchema),
+    resolver: standardSchemaResolver(requestSchema),
     defaultValues: { email: route.params?.email ?? '' },
   });
 

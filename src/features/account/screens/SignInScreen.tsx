@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SubmitErrorNotice } from '@/components/query';
 import { SummitArtwork } from '@/components/shared';
@@ -27,7 +27,7 @@ export function SignInScreen(): ReactElement {
   const sessionState = useSessionState();
   const expiredEmail = sessionState.status === 'signedOut' ? sessionState.expiredEmail : undefined;
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
   const { isSubmitting } = form.formState;

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormScreen, FormTextField, StackHeader, Text } from '@/components/ui';
@@ -29,7 +29,7 @@ const signUpSchema = z.object({
 export function SignUpScreen(): ReactElement {
   const sessionManager = useSessionManager();
   const form = useForm({
-    resolver: zodResolver(signUpSchema),
+    resolver: standardSchemaResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
 

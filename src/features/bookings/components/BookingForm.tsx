@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api/types';
 import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
@@ -34,7 +34,7 @@ import { CardEntryHost } from './CardEntryHost';
 const MAX_MESSAGE_LENGTH = 1000;
 
 const bookingSchema = z.object({
-  date: z.string({ error: 'Choose a day.' }),
+  date: z.string({ message: 'Choose a day.' }),
   summit: z.custom<Summit>(Boolean, 'Choose a summit.'),
   partySize: z.number(),
   message: createTextSchema(MAX_MESSAGE_LENGTH),
@@ -53,7 +53,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
   const now = useNow();
   const sendRequest = useBookingRequest(cardEntry, guide.profile);
   const form = useForm({
-    resolver: zodResolver(bookingSchema),
+    resolver: standardSchemaResolver(bookingSchema),
     defaultValues: { date: preset.date, partySize: 1, message: '' },
   });
   const { control, formState, getValues, setValue } = form;

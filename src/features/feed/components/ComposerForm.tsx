@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -48,7 +48,7 @@ export function ComposerForm({ initialValues, refusedWrite }: ComposerFormProps)
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const form = useForm({
-    resolver: zodResolver(composerSchema),
+    resolver: standardSchemaResolver(composerSchema),
     defaultValues: { photos: [], caption: '', summit: null, outing: null, ...initialValues },
   });
   const { control, formState } = form;

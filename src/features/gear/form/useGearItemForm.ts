@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { setSubmitError } from '@/lib/forms';
@@ -18,7 +18,7 @@ export function useGearItemForm(
   submitForm: (onSaved?: (fields: GearItemFields) => void) => Promise<void>;
 } {
   const form = useForm({
-    resolver: zodResolver(gearItemSchema),
+    resolver: standardSchemaResolver(gearItemSchema),
     defaultValues: createFormValues(initialFields, useUnitSystem()),
   });
 

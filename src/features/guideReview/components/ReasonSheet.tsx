@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormTextField, Notice, Sheet } from '@/components/ui';
@@ -25,7 +25,10 @@ export function ReasonSheet({
   onClose,
   onSubmit,
 }: ReasonSheetProps): ReactElement {
-  const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { reason: '' } });
+  const form = useForm({
+    resolver: standardSchemaResolver(reasonSchema),
+    defaultValues: { reason: '' },
+  });
   const title = decision === 'reject' ? 'Reject application' : 'Revoke verification';
 
   const submitForm = form.handleSubmit(async ({ reason }) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -30,7 +30,7 @@ export function ApplicationForm({ rejectedApplication }: ApplicationFormProps): 
   const queryClient = useQueryClient();
   const picker = useCertificatePicker(rejectedApplication?.certificate);
   const form = useForm<ProfileValues, unknown, Schemas['GuideProfile']>({
-    resolver: zodResolver(profileSchema),
+    resolver: standardSchemaResolver(profileSchema),
     defaultValues: getProfileValues(rejectedApplication?.profile),
   });
   useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);

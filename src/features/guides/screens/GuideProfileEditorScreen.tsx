@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -37,7 +37,7 @@ function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): React
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const form = useForm<ProfileValues, unknown, Schemas['GuideProfile']>({
-    resolver: zodResolver(profileSchema),
+    resolver: standardSchemaResolver(profileSchema),
     defaultValues: getProfileValues(profile),
   });
   const { allowRemoval } = useDiscardGuard(form.formState.isDirty);

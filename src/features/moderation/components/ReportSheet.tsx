@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api/types';
 import { SubmitErrorNotice } from '@/components/query';
@@ -43,7 +43,7 @@ interface ReportSheetProps {
 export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
   const queue = useWriteQueue();
   const form = useForm({
-    resolver: zodResolver(reportSchema),
+    resolver: standardSchemaResolver(reportSchema),
     defaultValues: { category: '', details: '' },
   });
   const { control, formState } = form;

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SubmitErrorNotice } from '@/components/query';
 import { SummitArtwork } from '@/components/shared';
@@ -32,7 +32,7 @@ export function InvitationScreen({
   const isOnline = useIsOnline();
   const linkedCode = route.params?.code;
   const form = useForm({
-    resolver: zodResolver(invitationSchema),
+    resolver: standardSchemaResolver(invitationSchema),
     values: { code: linkedCode ? formatInvitationCode(linkedCode) : '' },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -108,7 +108,7 @@ function Editor({ initialValues, outing, refusedWrite }: EditorProps): ReactElem
   const [shouldBookGuide, setShouldBookGuide] = useState(false);
   const saveOuting = useSaveOuting(stored, refusedWrite);
   const form = useForm({
-    resolver: zodResolver(createOutingSchema(() => new Date(), stored)),
+    resolver: standardSchemaResolver(createOutingSchema(() => new Date(), stored)),
     defaultValues: initialValues,
   });
   const { errors, isDirty, isSubmitting } = form.formState;

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SubmitErrorNotice } from '@/components/query';
 import {
@@ -31,7 +31,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   const user = useCurrentUser();
   const writeQueue = useWriteQueue();
   const form = useForm({
-    resolver: zodResolver(profileSchema),
+    resolver: standardSchemaResolver(profileSchema),
     defaultValues: { displayName: user.displayName, level: user.level },
   });
   const { isDirty, isSubmitting, defaultValues } = form.formState;

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -63,7 +63,7 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
   const [summit] = useState(initialSummit);
   const [newSummitId] = useState(createId);
   const form = useForm<SummitFormInput, unknown, SummitFormOutput>({
-    resolver: zodResolver(summitFormSchema),
+    resolver: standardSchemaResolver(summitFormSchema),
     defaultValues: createFormValues(summit),
   });
   const { control, formState } = form;
