@@ -123,7 +123,7 @@ func (s *Service) scheduleDraft(tx *gorm.DB, draft *booking) error {
 	}
 	now := s.clock.Now()
 	draft.StartsAt, draft.EndsAt = clock.GetDayStart(draft.Date, location), clock.GetDayStart(draft.Date.AddDate(0, 0, 1), location)
-	draft.DueAt = new(getEarlier(now.Add(draftLifetime), draft.StartsAt))
+	draft.DueAt = new(getEarlierTime(now.Add(draftLifetime), draft.StartsAt))
 	if !draft.StartsAt.After(now) {
 		return errDateTooEarly
 	}

@@ -46,7 +46,7 @@ func saveStatus(tx *gorm.DB, b *booking, status api.BookingStatus, setFields fun
 // sendRequest shows a draft to the guide, once its card is authorized.
 func (s *Service) sendRequest(tx *gorm.DB, b *booking) error {
 	now := s.clock.Now()
-	b.AuthorizedAt, b.DueAt = &now, new(getEarlier(now.Add(requestLifetime), b.StartsAt))
+	b.AuthorizedAt, b.DueAt = &now, new(getEarlierTime(now.Add(requestLifetime), b.StartsAt))
 	if err := tx.Save(b).Error; err != nil {
 		return fmt.Errorf("send booking request: %w", err)
 	}
@@ -90,7 +90,7 @@ func (s *Service) applyDeadline(tx *gorm.DB, b *booking) error {
 // in flight is left alone: recordResult reverses it when it finds the booking closed.
 func (s *Service) closeBooking(tx *gorm.DB, b *booking, status api.BookingStatus, reason api.BookingCloseReason) error {
 	now := s.clock.Now()
-	err := saveStatus(tx, b, status, func() { b.CloseReason, b.ClosedAt, b.DueAt = &reason, new(getEarlier(now, *b.DueAt)), nil })
+	err := saveStatus(tx, b, status, func() { b.CloseReason, b.ClosedAt, b.DueAt = &reason, new(getEarlierTime(now, *b.DueAt)), nil })
 	if err != nil {
 		return err
 	}
@@ -121,7 +121,7 @@ func isRefundDue(b booking, reason api.BookingCloseReason, now time.Time) bool {
 	return isCausedByGuide || !now.After(b.getRefundDeadline())
 }
 
-func getEarlier(first, second time.Time) time.Time {
+func getEarlierTime(first, second time.Time) time.Time {
 	if first.Before(second) {
 		return first
 	}

@@ -79,7 +79,7 @@ func queryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 		Where("NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = users.id)", viewerID)
 }
 
-// LockBookable returns a guide that clientID may book, or ErrNotFound. It holds off a change of
+// LockBookable returns a guide that clientID may book, or ErrNotFound. It blocks a change of
 // the profile, such as a revocation, until tx ends.
 func LockBookable(tx *gorm.DB, clientID, guideID uuid.UUID) (Profile, error) {
 	var profile Profile

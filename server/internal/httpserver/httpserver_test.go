@@ -102,3 +102,12 @@ func TestRequestLogHasRoutePatternAndNotTheURL(t *testing.T) {
 	assert.NotContains(t, log.String(), itemID)
 	assert.NotContains(t, log.String(), "Zermatt")
 }
+
+func TestResponsesForbidSniffingAndCaching(t *testing.T) {
+	t.Parallel()
+
+	header := testkit.NewServer(t).SignUp().Get("/me").Header
+
+	assert.Equal(t, "nosniff", header.Get("X-Content-Type-Options"))
+	assert.Equal(t, "no-store", header.Get("Cache-Control"))
+}
