@@ -51,7 +51,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Firnline uses your location to show the summits and guides near you.',
+          'Firnline uses your location to show the summits and guides near you, and your position in an emergency.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

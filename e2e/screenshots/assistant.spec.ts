@@ -52,12 +52,3 @@ test('loading and error', async ({ device, page, user, capture }) => {
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('assistant-error');
 });
-
-test('emergency card', async ({ device, page, user, capture }) => {
-  await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude: 46.12765, longitude: 8.01204 });
-  await device.open('/emergency', user);
-  await page.getByRole('button', { name: 'Show my coordinates' }).click();
-  await page.getByText('46.12765 N').waitFor();
-  await capture('assistant-emergency-card');
-});

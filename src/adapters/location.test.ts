@@ -5,28 +5,57 @@ import { location } from './location';
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   requestForegroundPermissionsAsync: jest.fn(),
-  getLastKnownPositionAsync: jest.fn().mockResolvedValue(null),
+  getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
 const requestPermission = ExpoLocation.requestForegroundPermissionsAsync as jest.Mock;
 const getCurrentPosition = ExpoLocation.getCurrentPositionAsync as jest.Mock;
+const getLastKnownPosition = ExpoLocation.getLastKnownPositionAsync as jest.Mock;
+
+const FIX = { coords: { latitude: 46.5, longitude: 8, accuracy: 12 }, timestamp: 1000 };
 
 beforeEach(() => {
+  getLastKnownPosition.mockResolvedValue(null);
+  getCurrentPosition.mockResolvedValue(FIX);
   jest.useFakeTimers();
   requestPermission.mockResolvedValue({ granted: true });
 });
 
-test('returns the current position', async () => {
-  getCurrentPosition.mockResolvedValue({ coords: { latitude: 46.5, longitude: 8 } });
-
-  expect(await location.requestPosition()).toEqual({ status: 'granted', lat: 46.5, lng: 8 });
+test('returns the current position with its accuracy and timestamp', async () => {
+  expect(await location.requestPosition()).toEqual({
+    status: 'granted',
+    lat: 46.5,
+    lng: 8,
+    accuracyM: 12,
+    timestamp: 1000,
+    isApproximate: false,
+  });
 });
 
-test('asks for the accuracy that turns on GPS', async () => {
+test('requests GPS without the Location Accuracy dialog', async () => {
   await location.requestPosition();
 
-  expect(getCurrentPosition).toHaveBeenCalledWith({ accuracy: ExpoLocation.Accuracy.High });
+  expect(getCurrentPosition).toHaveBeenCalledWith({
+    accuracy: ExpoLocation.Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  });
+});
+
+test.each([{ ios: { accuracy: 'reduced' } }, { android: { accuracy: 'coarse' } }])(
+  'reports the permission %j as approximate',
+  async (details) => {
+    requestPermission.mockResolvedValue({ granted: true, ...details });
+
+    expect(await location.requestPosition()).toMatchObject({ isApproximate: true });
+  },
+);
+
+test('returns an old position if no new fix arrives', async () => {
+  getCurrentPosition.mockRejectedValue(new Error('Current location is unavailable'));
+  getLastKnownPosition.mockImplementation(async (limits) => (limits ? null : FIX));
+
+  expect(await location.requestPosition()).toMatchObject({ status: 'granted', timestamp: 1000 });
 });
 
 test('reports a refused permission as denied', async () => {

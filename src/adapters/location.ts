@@ -3,10 +3,10 @@ import * as ExpoLocation from 'expo-location';
 import type { Location, PositionResult } from '@/services';
 
 const POSITION_TIMEOUT_MS = 30_000;
-/** The emergency card reads the position out to rescuers, so a stale or coarse one is not reused. */
-const LAST_POSITION_LIMITS = { maxAge: 60_000, requiredAccuracy: 50 };
+/** A last known position within these limits is returned without waiting for a new fix. */
+const RECENT_POSITION_LIMITS = { maxAge: 30_000, requiredAccuracy: 50 };
 
-/** Resolves to null after POSITION_TIMEOUT_MS, since expo-location has no timeout of its own. */
+/** Resolves to null on failure, or after POSITION_TIMEOUT_MS: expo-location has no timeout. */
 async function readCurrentPosition(): Promise<ExpoLocation.LocationObject | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<null>((resolve) => {
@@ -15,9 +15,16 @@ async function readCurrentPosition(): Promise<ExpoLocation.LocationObject | null
     }, POSITION_TIMEOUT_MS);
   });
   try {
-    // Below High, Android uses only Wi-Fi and cell towers, and finds nothing without a signal.
-    const accuracy = ExpoLocation.Accuracy.High;
-    return await Promise.race([ExpoLocation.getCurrentPositionAsync({ accuracy }), timeout]);
+    const position = ExpoLocation.getCurrentPositionAsync({
+      // Below High, Android uses only Wi-Fi and cell towers, and finds nothing without a signal.
+      accuracy: ExpoLocation.Accuracy.High,
+      // Declining Google's Location Accuracy dialog rejects the request, although GPS works.
+      mayShowUserSettingsDialog: false,
+    });
+    return await Promise.race([position, timeout]);
+  } catch {
+    // expo-location rejects when location services are off or no provider has a fix.
+    return null;
   } finally {
     clearTimeout(timer);
   }
@@ -30,14 +37,22 @@ async function requestPosition(): Promise<PositionResult> {
       return { status: 'denied' };
     }
     const position =
-      (await ExpoLocation.getLastKnownPositionAsync(LAST_POSITION_LIMITS)) ??
-      (await readCurrentPosition());
+      (await ExpoLocation.getLastKnownPositionAsync(RECENT_POSITION_LIMITS)) ??
+      (await readCurrentPosition()) ??
+      (await ExpoLocation.getLastKnownPositionAsync());
     if (position === null) {
       return { status: 'unavailable' };
     }
-    return { status: 'granted', lat: position.coords.latitude, lng: position.coords.longitude };
+    return {
+      status: 'granted',
+      lat: position.coords.latitude,
+      lng: position.coords.longitude,
+      accuracyM: position.coords.accuracy,
+      timestamp: position.timestamp,
+      isApproximate:
+        permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse',
+    };
   } catch {
-    // expo-location rejects when location services are off or no provider has a fix.
     return { status: 'unavailable' };
   }
 }

@@ -12,6 +12,7 @@ export interface Country {
   name: string;
   forecast?: CountryService;
   avalancheBulletin?: CountryService;
+  /** The first is the one to try first: 112 wherever it works, because it also does across a border. */
   rescueNumbers: { number: string; note?: string }[];
 }
 
@@ -20,4 +21,12 @@ const COUNTRIES: Partial<Record<string, Country>> = countriesByCode;
 /** Returns the country with the upper-case ISO 3166-1 alpha-2 `code`, if it is listed. */
 export function findCountry(code: string | null | undefined): Country | undefined {
   return code ? COUNTRIES[code] : undefined;
+}
+
+/** Returns the listed countries in the order of their names. */
+export function listCountries(): Country[] {
+  const getSortKey = ({ name }: Country): string => name.replace(/^the /, '');
+  return Object.values<Country>(countriesByCode).sort((first, second) =>
+    getSortKey(first).localeCompare(getSortKey(second)),
+  );
 }

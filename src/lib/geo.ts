@@ -38,6 +38,17 @@ export function formatCoordinates({ lat, lng }: Coordinates, decimalCount = 3): 
   return `${latText} ${Math.abs(lng).toFixed(decimalCount)} ${lng < 0 ? 'W' : 'E'}`;
 }
 
+/** Returns the great-circle distance, by the haversine formula. */
+export function getDistanceKm(first: Coordinates, second: Coordinates): number {
+  const getHaversine = (degrees: number): number =>
+    Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+  const latitudeFactor =
+    Math.cos(first.lat * RADIANS_PER_DEGREE) * Math.cos(second.lat * RADIANS_PER_DEGREE);
+  const haversine =
+    getHaversine(second.lat - first.lat) + latitudeFactor * getHaversine(second.lng - first.lng);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+}
+
 /** Returns a closed ring of [lng, lat] positions at `radiusKm` around `center`. */
 export function createCircleRing(center: Coordinates, radiusKm: number): number[][] {
   const latRadius = radiusKm / EARTH_RADIUS_KM / RADIANS_PER_DEGREE;

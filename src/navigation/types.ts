@@ -16,11 +16,14 @@ export type RootStackParams = {
   NewPassword: { email: string };
 
   Assistant: { summitId?: string } | undefined;
-  EmergencyCard: undefined;
 
   Thread: { threadId: string } | { userId: string } | { outingId: string };
 
   Checklist: { outingId: string; view?: 'mine' | 'team' };
+
+  /** `summitId` selects the rescue number while the position is unknown. */
+  EmergencyCard: { summitId?: string } | undefined;
+  Situation: { situationId: string; summitId?: string };
 
   Post: { postId: string };
   /** `writeId` names a refused draft to correct. */

@@ -7,6 +7,7 @@ import { createErrorResponse, createPage, type FakeRoutes } from '@/testing/fake
 import type { ServiceOverrides } from '@/testing/fakeServices';
 import { TEST_PLACE } from '@/testing/mapFixtures';
 import { TEST_SUMMIT } from '@/testing/outingFixtures';
+import { buildPosition } from '@/testing/positionFixtures';
 import { renderApp, TEST_USER } from '@/testing/renderApp';
 
 const ALPS = { west: 5, south: 44, east: 10, north: 48 };
@@ -105,7 +106,7 @@ describe('Map', () => {
   test('centers on the phone after Near me', async () => {
     await openMap({
       services: {
-        location: { requestPosition: async () => ({ status: 'granted', lat: 47, lng: 11 }) },
+        location: { requestPosition: async () => buildPosition({ lat: 47, lng: 11 }) },
       },
     });
     await pressButton('Near me');

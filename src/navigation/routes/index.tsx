@@ -1,6 +1,7 @@
 import { assistantPaths, assistantRoutes } from './assistant';
 import { chatPaths, chatRoutes } from './chat';
 import { checklistPaths, checklistRoutes } from './checklist';
+import { emergencyPaths, emergencyRoutes } from './emergency';
 import { feedPaths, feedRoutes } from './feed';
 import { gearPaths, gearRoutes } from './gear';
 import { guidePaths, guideRoutes } from './guides';
@@ -16,6 +17,7 @@ export const signedInPaths = {
   ...assistantPaths,
   ...chatPaths,
   ...checklistPaths,
+  ...emergencyPaths,
   ...feedPaths,
   ...gearPaths,
   ...guidePaths,
@@ -32,6 +34,7 @@ export const signedInRoutes = (
     {assistantRoutes}
     {chatRoutes}
     {checklistRoutes}
+    {emergencyRoutes}
     {feedRoutes}
     {gearRoutes}
     {guideRoutes}

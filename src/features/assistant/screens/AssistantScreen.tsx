@@ -40,7 +40,7 @@ export function AssistantScreen({ navigation, route }: RootScreenProps<'Assistan
   }
 
   function openEmergencyCard(): void {
-    navigation.navigate('EmergencyCard');
+    navigation.navigate('EmergencyCard', { summitId });
   }
 
   return (

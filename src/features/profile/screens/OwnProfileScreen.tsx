@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { RouteRow } from '@/components/shared';
 import { IconButton, ListGroup } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
+import { EmergencyCardRow } from '@/features/emergency';
 import { useUnreadActivityCount } from '@/features/notifications';
 
 import { useClimberProfile } from '../api';
@@ -34,6 +35,7 @@ export function OwnProfileScreen(): ReactElement {
       }
     >
       <ListGroup>
+        <EmergencyCardRow />
         <RouteRow
           route="Activity"
           icon="notifications-outline"

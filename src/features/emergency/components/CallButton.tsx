@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { lightPalette, radius, spacing } from '@/theme';
+
+import { dialNumber } from '../dialNumber';
+
+export function CallButton({ number }: { number: string }): ReactElement {
+  const label = `Call ${number}`;
+  return (
+    <Touchable label={label} onPress={() => void dialNumber(number)} style={styles.button}>
+      <Icon name="call" size={21} color="onImage" />
+      <Text variant="section" color="onImage">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: 60,
+    borderRadius: radius.pill,
+    // The same red in both color schemes.
+    backgroundColor: lightPalette.danger,
+  },
+});

@@ -1,0 +1,1 @@
+export { EmergencyCardRow } from './components/EmergencyCardRow';
