@@ -26,7 +26,9 @@ export function EmergencyLayout({ context, children }: EmergencyLayoutProps): Re
       icon="share-outline"
       label="Share my position"
       onPress={() =>
-        sharing.shareText(formatSharedPosition(positionResult, nearbySummit, unitSystem, new Date()))
+        sharing.shareText(
+          formatSharedPosition(positionResult, nearbySummit, unitSystem, new Date()),
+        )
       }
     />
   );

@@ -19,7 +19,9 @@ export function SituationRow({ situation, summitId }: SituationRowProps): ReactE
       title={situation.title}
       hasChevron
       onPress={() => {
-        navigation.dispatch(StackActions.push('Situation', { situationId: situation.id, summitId }));
+        navigation.dispatch(
+          StackActions.push('Situation', { situationId: situation.id, summitId }),
+        );
       }}
     />
   );
