@@ -9,6 +9,7 @@ info:
 # Limits that the server and the app share, and that no field's schema can state.
 x-limits:
   maxInventoryItemCount: 5000
+  maxGearEventCount: 200
   maxKitCount: 100
   maxKitEntryCount: 1000
   maxChecklistEntryCount: 1000
@@ -284,6 +285,26 @@ paths:
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       responses:
         '204': { description: The item is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /gear/{id}/events:
+    post:
+      operationId: addGearEvent
+      summary: An item holds up to 200 events. A repeat changes nothing, and never revives a deleted event.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearEvent' } } } }
+      responses:
+        '201':
+          { description: The item with its events., content: { application/json: { schema: { $ref: '#/components/schemas/GearItem' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /gear/{id}/events/{eventId}:
+    delete:
+      operationId: deleteGearEvent
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: eventId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          { description: The item with its events., content: { application/json: { schema: { $ref: '#/components/schemas/GearItem' } } } }
         default: { $ref: '#/components/responses/Error' }
   /kits:
     get:
@@ -1274,8 +1295,28 @@ components:
         nextCursor: { type: string, nullable: true, description: Always null. }
     GearCategory: { type: string, enum: [ protection, rope, clothing, camping, navigation, other ] }
     GearCondition: { type: string, enum: [ new, good, worn, retire ] }
+    UsageFrequency: { type: string, enum: [ rarely, monthly, several_times_a_month, weekly ] }
+    GearEventKind:
+      type: string
+      description: inspection_requested asks for an inspection without naming a cause, as when an imported status is unclear.
+      enum: [ fall, damage, inspection_passed, inspection_failed, repair, inspection_requested ]
+    GearEvent:
+      type: object
+      additionalProperties: false
+      required: [ id, kind, occurredOn ]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/GearEventKind' }
+        occurredOn: { type: string, format: date, description: Not in the future. }
+        note: { type: string, maxLength: 500 }
+        clearedEventIds:
+          type: array
+          maxItems: 200
+          items: { type: string, format: uuid }
+          description: A passed inspection clears the incidents of earlier days, and of its own day only those named here.
     GearItem:
       type: object
+      description: An optional field is left out while it is unset, false or empty.
       required:
         [
           id,
@@ -1303,7 +1344,18 @@ components:
         isConsumable: { type: boolean }
         isWeightEstimated: { type: boolean }
         notes: { type: string }
-        completedOutingCount: { type: integer, description: Completed outings with the item on the checklist. Read only. }
+        manufacturedOn: { type: string, format: date, nullable: true }
+        firstUsedOn: { type: string, format: date, nullable: true }
+        usageFrequency: { allOf: [ { $ref: '#/components/schemas/UsageFrequency' } ], nullable: true }
+        serialNumber: { type: string, nullable: true }
+        lentTo: { type: string, nullable: true }
+        lentUntil: { type: string, format: date, nullable: true, description: Set while the item is lent out. }
+        needsInspection: { type: boolean, description: An incident has no passed inspection after it. Read only. }
+        events:
+          type: array
+          items: { $ref: '#/components/schemas/GearEvent' }
+          description: Oldest first. While one is a failed inspection, condition reads retire.
+        completedOutingCount: { type: integer, description: Completed outings for which the item was packed. Read only. }
     GearItemCreate:
       type: object
       additionalProperties: false
@@ -1325,6 +1377,13 @@ components:
         isConsumable: { type: boolean }
         isWeightEstimated: { type: boolean }
         notes: { type: string, maxLength: 1000 }
+        manufacturedOn: { type: string, format: date, nullable: true }
+        firstUsedOn: { type: string, format: date, nullable: true }
+        usageFrequency: { allOf: [ { $ref: '#/components/schemas/UsageFrequency' } ], nullable: true }
+        serialNumber: { type: string, nullable: true, maxLength: 60 }
+        lentTo: { type: string, nullable: true, maxLength: 60 }
+        lentUntil: { type: string, format: date, nullable: true }
+        events: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/GearEvent' } }
     GearItemBatchCreate:
       type: object
       additionalProperties: false
@@ -1345,6 +1404,12 @@ components:
         isConsumable: { type: boolean }
         isWeightEstimated: { type: boolean }
         notes: { type: string, maxLength: 1000 }
+        manufacturedOn: { type: string, format: date, nullable: true }
+        firstUsedOn: { type: string, format: date, nullable: true }
+        usageFrequency: { allOf: [ { $ref: '#/components/schemas/UsageFrequency' } ], nullable: true }
+        serialNumber: { type: string, nullable: true, maxLength: 60 }
+        lentTo: { type: string, nullable: true, maxLength: 60 }
+        lentUntil: { type: string, format: date, nullable: true }
     GearItemPage:
       type: object
       required: [ items, nextCursor ]
@@ -1552,6 +1617,11 @@ components:
         isConsumable: { type: boolean }
         condition: { $ref: '#/components/schemas/GearCondition' }
         expiresOn: { type: string, format: date, nullable: true }
+        manufacturedOn: { type: string, format: date, nullable: true }
+        firstUsedOn: { type: string, format: date, nullable: true }
+        usageFrequency: { allOf: [ { $ref: '#/components/schemas/UsageFrequency' } ], nullable: true }
+        lentUntil: { type: string, format: date, nullable: true }
+        needsInspection: { type: boolean }
     ChecklistEntry:
       type: object
       description: Entries change only while the outing is planned. A write after that answers 409.

@@ -31,6 +31,13 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return serializeAsUtc(new Date(parseAsUtc(date).getTime() + dayCount * MS_PER_DAY));
 }
 
+/** In a common year, 29 February becomes 28 February. */
+export function addCalendarYears(date: CalendarDate, yearCount: number): CalendarDate {
+  const laterDate = `${Number(date.slice(0, 4)) + yearCount}${date.slice(4)}`;
+  const isMissingDay = date.endsWith('-02-29') && !isCalendarDate(laterDate);
+  return isMissingDay ? laterDate.replace(/29$/, '28') : laterDate;
+}
+
 /** Returns the days from `start` to `end`; negative when `end` is earlier. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return (parseAsUtc(end).getTime() - parseAsUtc(start).getTime()) / MS_PER_DAY;

@@ -47,6 +47,39 @@ func FromNullableDate(field nullable.Nullable[types.Date]) *time.Time {
 	return &date.Time
 }
 
+// OmitNil is ToNullable for an optional field, which the response leaves out when value is nil.
+func OmitNil[T any](value *T) nullable.Nullable[T] {
+	if value == nil {
+		return nil
+	}
+	return ToNullable(value)
+}
+
+// OmitNilDate is OmitNil for a date column.
+func OmitNilDate(date *time.Time) nullable.Nullable[types.Date] {
+	if date == nil {
+		return nil
+	}
+	return ToNullableDate(date)
+}
+
+// OmitZero returns an optional field that the response leaves out when value is the zero value.
+func OmitZero[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}
+
+// OmitEmpty is OmitZero for a slice.
+func OmitEmpty[T any](values []T) *[]T {
+	if len(values) == 0 {
+		return nil
+	}
+	return &values
+}
+
 // GetOrDefault returns the value of an optional field, or defaultValue if it is absent.
 func GetOrDefault[T any](field *T, defaultValue T) T {
 	if field == nil {

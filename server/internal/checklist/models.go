@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"firnline/internal/api"
+	"firnline/internal/gear"
 )
 
 // EntryKey identifies an entry. UserID owns both the entry and the item.
@@ -37,25 +38,36 @@ func (Entry) TableName() string {
 // ItemSnapshot is a gear item as the SQL function to_item_snapshot encodes it. The JSON keys are
 // columns of gear_items. A snapshot stored before a column existed decodes with its zero value.
 type ItemSnapshot struct {
-	Name         string            `json:"name"`
-	Category     api.GearCategory  `json:"category"`
-	WeightG      int               `json:"weight_g"`
-	GearType     *string           `json:"gear_type"`
-	IsConsumable bool              `json:"is_consumable"`
-	Condition    api.GearCondition `json:"condition"`
-	ExpiresOn    *types.Date       `json:"expires_on"`
+	Name                string              `json:"name"`
+	Category            api.GearCategory    `json:"category"`
+	WeightG             int                 `json:"weight_g"`
+	GearType            *string             `json:"gear_type"`
+	IsConsumable        bool                `json:"is_consumable"`
+	Condition           api.GearCondition   `json:"condition"`
+	ExpiresOn           *types.Date         `json:"expires_on"`
+	ManufacturedOn      *types.Date         `json:"manufactured_on"`
+	FirstUsedOn         *types.Date         `json:"first_used_on"`
+	UsageFrequency      *api.UsageFrequency `json:"usage_frequency"`
+	LentUntil           *types.Date         `json:"lent_until"`
+	NeedsInspection     bool                `json:"needs_inspection"`
+	HasFailedInspection bool                `json:"has_failed_inspection"`
 }
 
 // ToAPI returns the item's response.
 func (i ItemSnapshot) ToAPI() api.ChecklistItem {
 	return api.ChecklistItem{
-		Name:         i.Name,
-		Category:     i.Category,
-		WeightG:      i.WeightG,
-		GearType:     api.ToNullable(i.GearType),
-		IsConsumable: i.IsConsumable,
-		Condition:    i.Condition,
-		ExpiresOn:    api.ToNullable(i.ExpiresOn),
+		Name:            i.Name,
+		Category:        i.Category,
+		WeightG:         i.WeightG,
+		GearType:        api.ToNullable(i.GearType),
+		IsConsumable:    i.IsConsumable,
+		Condition:       gear.ResolveCondition(i.Condition, i.HasFailedInspection),
+		ExpiresOn:       api.ToNullable(i.ExpiresOn),
+		ManufacturedOn:  api.OmitNil(i.ManufacturedOn),
+		FirstUsedOn:     api.OmitNil(i.FirstUsedOn),
+		UsageFrequency:  api.OmitNil(i.UsageFrequency),
+		LentUntil:       api.OmitNil(i.LentUntil),
+		NeedsInspection: api.OmitZero(i.NeedsInspection),
 	}
 }
 

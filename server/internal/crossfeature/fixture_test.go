@@ -111,7 +111,8 @@ func (f *fixture) addOutingRows(summitID uuid.UUID) {
 }
 
 func (f *fixture) addGearRows() {
-	f.item = f.owner.CreateGearItem(testkit.JSON{"name": privateText, "notes": privateText})
+	events := []testkit.JSON{{"id": uuid.New(), "kind": "repair", "occurredOn": "2024-06-15", "note": privateText}}
+	f.item = f.owner.CreateGearItem(testkit.JSON{"name": privateText, "notes": privateText, "events": events})
 	kitBody := testkit.JSON{"id": uuid.New(), "name": privateText, "entries": []testkit.JSON{{"gearItemId": f.item.ID, "quantity": 1}}}
 	f.kit = testkit.Decode[api.Kit](f.owner.Post("/kits", kitBody), http.StatusCreated)
 	f.addTeamEntry(f.owner, f.item, f.partner)

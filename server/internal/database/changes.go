@@ -4,6 +4,7 @@ import (
 	"strings"
 
 	"github.com/oapi-codegen/nullable"
+	"github.com/oapi-codegen/runtime/types"
 
 	"firnline/internal/api"
 )
@@ -30,5 +31,12 @@ func SetTrimmedField(changes Changes, column string, field *string) {
 func SetNullableField[T any](changes Changes, column string, field nullable.Nullable[T]) {
 	if field.IsSpecified() {
 		changes[column] = api.FromNullable(field)
+	}
+}
+
+// SetNullableDate is SetNullableField for a date column.
+func SetNullableDate(changes Changes, column string, field nullable.Nullable[types.Date]) {
+	if field.IsSpecified() {
+		changes[column] = api.FromNullableDate(field)
 	}
 }

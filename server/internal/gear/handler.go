@@ -75,3 +75,21 @@ func (h Handler) DeleteGearItem(ctx context.Context, request api.DeleteGearItemR
 	}
 	return api.DeleteGearItem204Response{}, nil
 }
+
+// AddGearEvent serves POST /gear/{id}/events.
+func (h Handler) AddGearEvent(ctx context.Context, request api.AddGearEventRequestObject) (api.AddGearEventResponseObject, error) {
+	item, err := h.service.AddEvent(ctx, auth.GetUserID(ctx), request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.AddGearEvent201JSONResponse(item.ToAPI()), nil
+}
+
+// DeleteGearEvent serves DELETE /gear/{id}/events/{eventId}.
+func (h Handler) DeleteGearEvent(ctx context.Context, request api.DeleteGearEventRequestObject) (api.DeleteGearEventResponseObject, error) {
+	item, err := h.service.DeleteEvent(ctx, auth.GetUserID(ctx), request.ID, request.EventID)
+	if err != nil {
+		return nil, err
+	}
+	return api.DeleteGearEvent200JSONResponse(item.ToAPI()), nil
+}

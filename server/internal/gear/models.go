@@ -25,6 +25,15 @@ type Item struct {
 	IsConsumable         bool
 	IsWeightEstimated    bool
 	Notes                string
+	ManufacturedOn       *time.Time
+	FirstUsedOn          *time.Time
+	UsageFrequency       *api.UsageFrequency
+	SerialNumber         *string
+	LentTo               *string
+	LentUntil            *time.Time
+	NeedsInspection      bool
+	HasFailedInspection  bool
+	Events               []Event `gorm:"foreignKey:GearItemID"`
 	CreatedAt            time.Time
 	DeletedAt            gorm.DeletedAt
 	CompletedOutingCount int `gorm:"->"`
@@ -36,20 +45,40 @@ func (Item) TableName() string {
 }
 
 func newItem(ownerID uuid.UUID, request api.GearItemCreate) Item {
+	itemID := api.GetOrDefault(request.ID, uuid.New())
+	events := api.MapSlice(api.GetOrDefault(request.Events, nil), func(event api.GearEvent) Event { return newEvent(itemID, event) })
 	return Item{
-		ID:                api.GetOrDefault(request.ID, uuid.New()),
-		OwnerID:           ownerID,
-		Name:              strings.TrimSpace(request.Name),
-		Category:          request.Category,
-		WeightG:           request.WeightG,
-		Quantity:          request.Quantity,
-		Condition:         request.Condition,
-		ExpiresOn:         api.FromNullableDate(request.ExpiresOn),
-		GearType:          api.FromNullable(request.GearType),
-		IsConsumable:      api.GetOrDefault(request.IsConsumable, false),
-		IsWeightEstimated: api.GetOrDefault(request.IsWeightEstimated, false),
-		Notes:             api.GetOrDefault(request.Notes, ""),
+		ID:                  itemID,
+		OwnerID:             ownerID,
+		Name:                strings.TrimSpace(request.Name),
+		Category:            request.Category,
+		WeightG:             request.WeightG,
+		Quantity:            request.Quantity,
+		Condition:           request.Condition,
+		ExpiresOn:           api.FromNullableDate(request.ExpiresOn),
+		GearType:            api.FromNullable(request.GearType),
+		IsConsumable:        api.GetOrDefault(request.IsConsumable, false),
+		IsWeightEstimated:   api.GetOrDefault(request.IsWeightEstimated, false),
+		Notes:               api.GetOrDefault(request.Notes, ""),
+		ManufacturedOn:      api.FromNullableDate(request.ManufacturedOn),
+		FirstUsedOn:         api.FromNullableDate(request.FirstUsedOn),
+		UsageFrequency:      api.FromNullable(request.UsageFrequency),
+		SerialNumber:        api.FromNullable(request.SerialNumber),
+		LentTo:              api.FromNullable(request.LentTo),
+		LentUntil:           api.FromNullableDate(request.LentUntil),
+		NeedsInspection:     hasOpenIncident(events),
+		HasFailedInspection: hasFailedInspection(events),
+		Events:              events,
 	}
+}
+
+// ResolveCondition returns the condition that responses show. A failed inspection overrides the
+// stored condition without replacing it, so that deleting a mistaken one restores it.
+func ResolveCondition(stored api.GearCondition, hasFailedInspection bool) api.GearCondition {
+	if hasFailedInspection {
+		return api.GearConditionRetire
+	}
+	return stored
 }
 
 // ToAPI returns the item's response.
@@ -60,12 +89,20 @@ func (i Item) ToAPI() api.GearItem {
 		Category:             i.Category,
 		WeightG:              i.WeightG,
 		Quantity:             i.Quantity,
-		Condition:            i.Condition,
+		Condition:            ResolveCondition(i.Condition, i.HasFailedInspection),
 		ExpiresOn:            api.ToNullableDate(i.ExpiresOn),
 		GearType:             api.ToNullable(i.GearType),
 		IsConsumable:         i.IsConsumable,
 		IsWeightEstimated:    i.IsWeightEstimated,
 		Notes:                i.Notes,
+		ManufacturedOn:       api.OmitNilDate(i.ManufacturedOn),
+		FirstUsedOn:          api.OmitNilDate(i.FirstUsedOn),
+		UsageFrequency:       api.OmitNil(i.UsageFrequency),
+		SerialNumber:         api.OmitNil(i.SerialNumber),
+		LentTo:               api.OmitNil(i.LentTo),
+		LentUntil:            api.OmitNilDate(i.LentUntil),
+		NeedsInspection:      api.OmitZero(i.NeedsInspection),
+		Events:               api.OmitEmpty(api.MapSlice(i.Events, Event.ToAPI)),
 		CompletedOutingCount: i.CompletedOutingCount,
 	}
 }

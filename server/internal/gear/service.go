@@ -50,11 +50,12 @@ func (s *Service) OnDelete(hooks ...DeleteHook) {
 
 const itemColumns = `gear_items.*, (
 	SELECT count(*) FROM checklist_entries JOIN outings ON outings.id = checklist_entries.outing_id
-	WHERE checklist_entries.gear_item_id = gear_items.id AND outings.status = 'completed'
+	WHERE checklist_entries.gear_item_id = gear_items.id AND packed AND outings.status = 'completed'
 ) AS completed_outing_count`
 
 func (s *Service) queryInventory(ctx context.Context, ownerID uuid.UUID) *gorm.DB {
-	return s.db.WithContext(ctx).Model(&Item{}).Select(itemColumns).Where("owner_id = ?", ownerID)
+	return s.db.WithContext(ctx).Model(&Item{}).Select(itemColumns).Where("owner_id = ?", ownerID).
+		Preload("Events", func(db *gorm.DB) *gorm.DB { return db.Order("occurred_on, id") })
 }
 
 // List returns a page of the owner's inventory in id order.
@@ -99,8 +100,8 @@ func (s *Service) CreateBatch(ctx context.Context, ownerID uuid.UUID, requests [
 		if err := account.LockUser(tx, ownerID); err != nil {
 			return err
 		}
-		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&items).Error; err != nil {
-			return fmt.Errorf("insert items: %w", err)
+		if err := insertNewItems(tx, items, itemIDs); err != nil {
+			return err
 		}
 		if err := rejectForeignItems(tx, ownerID, itemIDs); err != nil {
 			return err
@@ -123,8 +124,46 @@ func (s *Service) CreateBatch(ctx context.Context, ownerID uuid.UUID, requests [
 	return storedItems, err
 }
 
+// insertNewItems inserts, with their events, the items whose ids are not stored yet.
+func insertNewItems(tx *gorm.DB, items []Item, itemIDs []uuid.UUID) error {
+	var storedIDs []uuid.UUID
+	if err := tx.Unscoped().Model(&Item{}).Where("id IN ?", itemIDs).Pluck("id", &storedIDs).Error; err != nil {
+		return fmt.Errorf("list stored items: %w", err)
+	}
+	isTaken := make(map[uuid.UUID]bool, len(items))
+	for _, itemID := range storedIDs {
+		isTaken[itemID] = true
+	}
+	var newItems []Item
+	var events []Event
+	for _, item := range items {
+		if isTaken[item.ID] {
+			continue
+		}
+		if err := rejectFutureAge(tx, item.ManufacturedOn, item.FirstUsedOn); err != nil {
+			return err
+		}
+		isTaken[item.ID] = true
+		newItems, events = append(newItems, item), append(events, item.Events...)
+	}
+	if len(newItems) == 0 {
+		return nil
+	}
+	if err := tx.Omit(clause.Associations).Clauses(clause.OnConflict{DoNothing: true}).Create(&newItems).Error; err != nil {
+		return fmt.Errorf("insert items: %w", err)
+	}
+	insertedCount, err := insertEvents(tx, events)
+	if err == nil && insertedCount < len(events) {
+		return errEventIDUsed
+	}
+	return err
+}
+
 // Update sets only the fields in patch, so that edits of different fields from two devices both survive.
 func (s *Service) Update(ctx context.Context, ownerID, itemID uuid.UUID, patch api.GearItemPatch) (Item, error) {
+	if err := rejectFutureAge(s.db, api.FromNullableDate(patch.ManufacturedOn), api.FromNullableDate(patch.FirstUsedOn)); err != nil {
+		return Item{}, err
+	}
 	changes := database.Changes{}
 	database.SetTrimmedField(changes, "name", patch.Name)
 	database.SetField(changes, "category", patch.Category)
@@ -135,9 +174,13 @@ func (s *Service) Update(ctx context.Context, ownerID, itemID uuid.UUID, patch a
 	database.SetField(changes, "is_consumable", patch.IsConsumable)
 	database.SetField(changes, "is_weight_estimated", patch.IsWeightEstimated)
 	database.SetField(changes, "notes", patch.Notes)
-	if patch.ExpiresOn.IsSpecified() {
-		changes["expires_on"] = api.FromNullableDate(patch.ExpiresOn)
-	}
+	database.SetNullableDate(changes, "expires_on", patch.ExpiresOn)
+	database.SetNullableDate(changes, "manufactured_on", patch.ManufacturedOn)
+	database.SetNullableDate(changes, "first_used_on", patch.FirstUsedOn)
+	database.SetNullableField(changes, "usage_frequency", patch.UsageFrequency)
+	database.SetNullableField(changes, "serial_number", patch.SerialNumber)
+	database.SetNullableField(changes, "lent_to", patch.LentTo)
+	database.SetNullableDate(changes, "lent_until", patch.LentUntil)
 	err := s.db.WithContext(ctx).Model(&Item{}).Where("id = ? AND owner_id = ?", itemID, ownerID).Updates(changes).Error
 	if err != nil {
 		return Item{}, fmt.Errorf("update item: %w", err)

@@ -9,9 +9,21 @@ export function getEntryId(entry: Pick<Entry, 'gearItemId'>): string {
   return entry.gearItemId;
 }
 
-export function toChecklistItem(item: NewGearItem): ChecklistItem {
-  const { name, category, weightG, gearType, isConsumable, condition, expiresOn } = item;
-  return { name, category, weightG, gearType, isConsumable, condition, expiresOn };
+export function toChecklistItem(item: ChecklistItem): ChecklistItem {
+  return {
+    name: item.name,
+    category: item.category,
+    weightG: item.weightG,
+    gearType: item.gearType,
+    isConsumable: item.isConsumable,
+    condition: item.condition,
+    expiresOn: item.expiresOn,
+    manufacturedOn: item.manufacturedOn,
+    firstUsedOn: item.firstUsedOn,
+    usageFrequency: item.usageFrequency,
+    lentUntil: item.lentUntil,
+    needsInspection: item.needsInspection,
+  };
 }
 
 /** By default an entry plans all that is owned, and is team gear if its type usually is. */

@@ -30,6 +30,9 @@ const WARNING_PHRASES: Record<GearWarning['kind'], string> = {
   expired: 'expired',
   expiresBeforeOutingEnds: 'expires before the outing ends',
   expiresSoon: 'expires soon',
+  inspect: 'inspect before use',
+  overdue: 'not returned yet',
+  lent: 'lent out',
 };
 
 /** Returns "Glacier rope: expired". */

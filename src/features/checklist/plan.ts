@@ -1,4 +1,9 @@
-import { getGearWarning, type GearWarning, type Inventory } from '@/features/gear';
+import {
+  getGearWarning,
+  type GearWarning,
+  type Inventory,
+  type WarningDates,
+} from '@/features/gear';
 import { getFirstDay, getLastDay, type Outing } from '@/features/outings';
 import {
   computeLoad,
@@ -36,7 +41,7 @@ export interface ChecklistPlan {
   userId: string;
   /** True once the outing is completed or cancelled. */
   isReadOnly: boolean;
-  warningDates: { today: CalendarDate; lastDay: CalendarDate };
+  warningDates: Required<WarningDates>;
   entries: PlannedEntry[];
   listedIds: ReadonlySet<string>;
   weights: WeightSummary;
@@ -66,9 +71,10 @@ export function buildPlan(sources: PlanSources): ChecklistPlan {
   // The server copies the items when it learns that the outing is closed, and not before.
   const isFrozen = isReadOnly && outing.pendingWrite === undefined;
   const inventory = isFrozen ? undefined : sources.inventory;
+  const firstDay = getFirstDay(outing);
   const lastDay = getLastDay(outing);
   // Gear that was valid on a past outing must not turn expired on that outing's list.
-  const warningDates = { today: today > lastDay ? getFirstDay(outing) : today, lastDay };
+  const warningDates = { today: today > lastDay ? firstDay : today, firstDay, lastDay };
 
   const view = applyEntryWrites(sources.cachedEntries, sources.writes);
   const entries = view.rows
@@ -79,7 +85,7 @@ export function buildPlan(sources: PlanSources): ChecklistPlan {
       return {
         ...entry,
         item,
-        warning: getGearWarning(item, warningDates),
+        warning: getGearWarning(liveItem ?? item, warningDates),
         ownedQuantity: liveItem?.quantity,
         isWeightEstimated: liveItem?.isWeightEstimated ?? false,
         isPending: view.pendingKeys.has(entry.gearItemId),

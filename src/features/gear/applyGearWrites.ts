@@ -1,10 +1,13 @@
 import { memoizeByIdentity } from '@/lib/memoize';
-import { getRowId, isWriteOf, PendingView, type QueuedWrite } from '@/sync';
+import { getRowId, isWriteOf, PendingView, upsertRows, type QueuedWrite } from '@/sync';
 
-import type { GearItem, NewGearItem } from './types';
+import { applyEventEffects } from './incidents';
+import type { GearEvent, GearItem, NewGearItem } from './types';
 import {
+  addGearEventWrite,
   createGearItemsWrite,
   createGearItemWrite,
+  deleteGearEventWrite,
   deleteGearItemWrite,
   updateGearItemWrite,
 } from './writes';
@@ -24,6 +27,14 @@ const toGearItem = memoizeByIdentity((item: NewGearItem): GearItem => ({
   completedOutingCount: 0,
 }));
 
+function removeEvent(item: GearItem, eventId: string): GearItem {
+  return { ...item, events: item.events?.filter(({ id }) => id !== eventId) };
+}
+
+function addEvent(item: GearItem, event: GearEvent): GearItem {
+  return { ...item, events: upsertRows(item.events ?? [], [event], getRowId) };
+}
+
 /** Returns the inventory as it will be once `writes` are acknowledged. */
 export function applyGearWrites(
   cachedItems: readonly GearItem[],
@@ -39,12 +50,18 @@ export function applyGearWrites(
       for (const item of write.payload.items) view.addRow(toGearItem(item));
     } else if (isWriteOf(write, updateGearItemWrite)) {
       view.updateRow(write.payload.id, (item) => ({ ...item, ...write.payload.changes }));
+    } else if (isWriteOf(write, addGearEventWrite)) {
+      view.updateRow(write.payload.id, (item) => addEvent(item, write.payload.event));
+    } else if (isWriteOf(write, deleteGearEventWrite)) {
+      view.updateRow(write.payload.id, (item) => removeEvent(item, write.payload.eventId));
     } else if (isWriteOf(write, deleteGearItemWrite)) {
       view.removeRow(write.payload.id);
       deletedIds.add(write.payload.id);
     }
   }
-  const items = view.rows;
+  const items = view.rows.map((item) =>
+    view.pendingKeys.has(item.id) ? applyEventEffects(item) : item,
+  );
   const itemsById = new Map(items.map((item) => [item.id, item]));
   return { items, itemsById, pendingIds: view.pendingKeys, deletedIds };
 }

@@ -12,10 +12,20 @@ export { proposeGearType } from './catalog/proposeGearType';
 export { GearIcon } from './components/GearIcon';
 export { GearWarningBadge } from './components/GearWarningBadge';
 export { GEAR_LIMITS } from './limits';
-export type { GearCategory, GearItem, NewGearItem } from './types';
+export { createGearEvent } from './events';
+export { applyEventEffects, findLastInspectionDate } from './incidents';
+export { getRetirement } from './retirement';
+export { isLoadBearing } from './typeQuestion';
+export type { GearCategory, GearEvent, GearItem, NewGearItem } from './types';
 export { useInventory } from './useInventory';
-export { getGearWarning, isAgeUnknown, type GearWarning } from './warnings';
-export { createGearItemsWrite, createGearItemWrite, gearWrites } from './writes';
+export { getGearWarning, isAgeUnknown, type GearWarning, type WarningDates } from './warnings';
+export {
+  addGearEventWrite,
+  createGearItemsWrite,
+  createGearItemWrite,
+  gearWrites,
+  updateGearItemWrite,
+} from './writes';
 export { GearPickerSheet } from './components/GearPickerSheet';
 export { GearItemSheet } from './form/GearItemSheet';
 export {

@@ -9,8 +9,13 @@ export type InventoryFilter = 'all' | 'attention' | GearCategory;
 export interface InventoryOverview {
   /** The filters that match at least one item, in display order. */
   filters: InventoryFilter[];
-  /** Items with a warning. */
+  /** Items with a warning, other than a loan that is not due yet. */
   attentionIds: ReadonlySet<string>;
+}
+
+function needsAttention(item: GearItem, today: CalendarDate): boolean {
+  const warning = getGearWarning(item, { today });
+  return warning !== null && warning.kind !== 'lent';
 }
 
 export function getInventoryOverview(
@@ -18,7 +23,7 @@ export function getInventoryOverview(
   today: CalendarDate,
 ): InventoryOverview {
   const attentionIds = new Set(
-    items.filter((item) => getGearWarning(item, { today })).map((item) => item.id),
+    items.filter((item) => needsAttention(item, today)).map((item) => item.id),
   );
   const categories = new Set(items.map((item) => item.category));
   const filters: InventoryFilter[] = attentionIds.size > 0 ? ['all', 'attention'] : ['all'];

@@ -4,6 +4,10 @@ import { formatNumber } from '@/lib/numbers';
 /** The API's limits for gear. */
 export const GEAR_LIMITS = {
   itemCount: API_LIMITS.maxInventoryItemCount,
+  eventCount: API_LIMITS.maxGearEventCount,
+  eventNoteLength: API_LIMITS.GearEvent.note.maxLength,
+  borrowerLength: API_LIMITS.GearItemCreate.lentTo.maxLength,
+  serialNumberLength: API_LIMITS.GearItemCreate.serialNumber.maxLength,
   nameLength: API_LIMITS.GearItemCreate.name.maxLength,
   notesLength: API_LIMITS.GearItemCreate.notes.maxLength,
   quantity: API_LIMITS.GearItemCreate.quantity.maximum,

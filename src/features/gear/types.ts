@@ -1,11 +1,15 @@
 import type { Schemas } from '@/api/types';
 
 export type GearCategory = Schemas['GearCategory'];
+export type GearEvent = Schemas['GearEvent'];
+export type GearEventKind = Schemas['GearEventKind'];
+export type UsageFrequency = Schemas['UsageFrequency'];
 export type GearItem = Schemas['GearItem'];
 export type GearItemPatch = Schemas['GearItemPatch'];
 
-/** Every field of an item to create, including its client-generated id. */
-export type NewGearItem = Required<Schemas['GearItemCreate']>;
+/** An item to create, with its client-generated id and every field that a stored item always has. */
+export type NewGearItem = Schemas['GearItemCreate'] &
+  Omit<GearItem, 'completedOutingCount' | 'needsInspection'>;
 
 /** What the form edits. */
-export type GearItemFields = Omit<NewGearItem, 'id'>;
+export type GearItemFields = Omit<NewGearItem, 'id' | 'events'>;

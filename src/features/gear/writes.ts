@@ -5,7 +5,8 @@ import { defineWrite, getResourceKey, getRowId, updateCachedData, upsertRows } f
 import type { RootNavigation } from '@/sync/writeDefinition';
 
 import { deletedItemIdsQuery, inventoryQuery } from './api';
-import type { GearItem, GearItemPatch, NewGearItem } from './types';
+import { GEAR_EVENT_LABELS } from './labels';
+import type { GearEvent, GearItem, GearItemPatch, NewGearItem } from './types';
 
 const MAX_DELETED_ID_COUNT = 1_000;
 
@@ -68,9 +69,34 @@ export const deleteGearItemWrite = defineWrite({
   },
 });
 
+export const addGearEventWrite = defineWrite({
+  type: 'gear.addEvent',
+  describe: ({ name, event }: { id: string; name: string; event: GearEvent }) =>
+    `${name}: ${GEAR_EVENT_LABELS[event.kind].toLowerCase()}`,
+  requires: ({ id }) => [getResourceKey('gear', id)],
+  send: (client, { id, event }) => client.post('/gear/{id}/events', { path: { id }, body: event }),
+  acknowledge: (queryClient, _payload, storedItem) => {
+    cacheItems(queryClient, [storedItem]);
+  },
+});
+
+export const deleteGearEventWrite = defineWrite({
+  type: 'gear.deleteEvent',
+  describe: ({ name }: { id: string; name: string; eventId: string }) =>
+    `Delete an event of ${name}`,
+  requires: ({ id }) => [getResourceKey('gear', id)],
+  send: (client, { id, eventId }) =>
+    client.delete('/gear/{id}/events/{eventId}', { path: { id, eventId } }),
+  acknowledge: (queryClient, _payload, storedItem) => {
+    cacheItems(queryClient, [storedItem]);
+  },
+});
+
 export const gearWrites = [
   createGearItemWrite,
   createGearItemsWrite,
   updateGearItemWrite,
   deleteGearItemWrite,
+  addGearEventWrite,
+  deleteGearEventWrite,
 ];

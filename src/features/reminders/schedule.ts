@@ -1,4 +1,4 @@
-import type { Schemas } from '@/api/types';
+import { getRetirement, type GearItem } from '@/features/gear';
 import { addCalendarDays, formatWeekdayDate, type CalendarDate } from '@/lib/calendarDate';
 import { createDeepLink } from '@/lib/deepLinks';
 import { formatCount } from '@/lib/text';
@@ -15,8 +15,6 @@ export interface Reminder extends LocalNotification {
   time: string;
 }
 
-type ExpiringItem = Pick<Schemas['GearItem'], 'name' | 'condition' | 'expiresOn'>;
-
 export interface OutingPacking {
   outingId: string;
   summitName: string;
@@ -31,17 +29,15 @@ function listNames(names: string[]): string {
   return otherCount > 0 ? `${namedText} and ${otherCount} more` : namedText;
 }
 
-/** Returns one reminder for each expiry date, unless its day has passed. Retired items get none. */
-export function getExpiryReminders(
-  items: readonly ExpiringItem[],
-  today: CalendarDate,
-): Reminder[] {
+/** Returns one reminder for each retirement date, unless its day has passed. Retired items get none. */
+export function getExpiryReminders(items: readonly GearItem[], today: CalendarDate): Reminder[] {
   const earliestExpiry = addCalendarDays(today, EXPIRY_LEAD_DAY_COUNT);
   const namesByExpiry = new Map<CalendarDate, string[]>();
-  for (const { name, condition, expiresOn } of items) {
-    if (expiresOn === null || expiresOn < earliestExpiry || condition === 'retire') continue;
+  for (const item of items) {
+    const expiresOn = getRetirement(item)?.date;
+    if (!expiresOn || expiresOn < earliestExpiry || item.condition === 'retire') continue;
     const names = namesByExpiry.get(expiresOn) ?? [];
-    names.push(name);
+    names.push(item.name);
     namesByExpiry.set(expiresOn, names);
   }
   return [...namesByExpiry].map(([expiresOn, names]) => {

@@ -57,11 +57,12 @@ export function ChecklistSheets({
       <GearPickerSheet
         {...getSheetProps('picker')}
         excludedIds={plan.listedIds}
-        lastDay={plan.warningDates.lastDay}
+        warningDates={plan.warningDates}
         onPick={(items) => actions.addEntries(items.map((item) => createEntry(item)))}
       />
       <KitPickerSheet
         {...getSheetProps('kit')}
+        warningDates={plan.warningDates}
         onPick={(kit) => actions.addEntries(createEntriesFrom(kit.entries, inventory))}
       />
       <SaveKitSheet

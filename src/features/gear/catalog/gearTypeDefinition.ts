@@ -11,8 +11,8 @@ export interface GearTypeDefinition {
   /** One serves the whole party. */
   isTeam?: boolean;
   isConsumable?: boolean;
-  /** Years from manufacture. Absent for gear with no age limit, such as metal. */
-  maxLifetimeYears?: number;
+  /** A life can depend on its strength, so it is inspected every year. */
+  isLoadBearing?: boolean;
   /**
    * Comma-separated English, German, French, Italian and Spanish names, in lower case without
    * accents. A leading hyphen also matches the end of a compound: `-helm` matches "Kletterhelm".

@@ -21,10 +21,9 @@ export type GearTypeId = {
   [Category in GearCategory]: keyof (typeof DEFINITIONS_BY_CATEGORY)[Category];
 }[GearCategory];
 
-export interface GearType extends Required<Omit<GearTypeDefinition, 'terms' | 'maxLifetimeYears'>> {
+export interface GearType extends Required<Omit<GearTypeDefinition, 'terms'>> {
   id: GearTypeId;
   category: GearCategory;
-  maxLifetimeYears: number | null;
   terms: string[];
 }
 
@@ -38,7 +37,7 @@ export const GEAR_TYPES: readonly GearType[] = GEAR_CATEGORIES.flatMap((category
     quantity: 1,
     isTeam: false,
     isConsumable: false,
-    maxLifetimeYears: null,
+    isLoadBearing: false,
     ...definition,
     terms: definition.terms.split(', '),
   })),

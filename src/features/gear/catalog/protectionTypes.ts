@@ -5,7 +5,7 @@ export const PROTECTION_TYPES = {
     name: 'Harness',
     icon: 'harness',
     weightG: 350,
-    maxLifetimeYears: 10,
+    isLoadBearing: true,
     terms:
       'harness, gurt, -klettergurt, huftgurt, sitzgurt, anseilgurt, hochtourengurt, baudrier, harnais, imbrago, imbragatura, imbracatura, arnes',
   },
@@ -13,7 +13,7 @@ export const PROTECTION_TYPES = {
     name: 'Helmet',
     icon: 'helmet',
     weightG: 330,
-    maxLifetimeYears: 10,
+    isLoadBearing: true,
     terms: 'helmet, -helm, casque, casco, caschetto',
   },
   'locking-carabiner': {
@@ -21,6 +21,7 @@ export const PROTECTION_TYPES = {
     icon: 'carabiner',
     weightG: 48,
     quantity: 3,
+    isLoadBearing: true,
     terms:
       'locking carabiner, locking, locking biner, locker, screwgate, screwgate carabiner, screw gate, screw gate carabiner, hms, hms carabiner, hms karabiner, schraubkarabiner, verschlusskarabiner, schrauber, karabiner mit schraubverschluss, mousqueton a vis, mousqueton hms, moschettone a ghiera, moschettone hms, mosqueton de seguridad, mosqueton hms',
   },
@@ -29,6 +30,7 @@ export const PROTECTION_TYPES = {
     icon: 'carabiner',
     weightG: 30,
     quantity: 2,
+    isLoadBearing: true,
     terms:
       'carabiner, -karabiner, biner, wiregate, snapgate, schnapper, mousqueton, moschettone, moschettoni, mosqueton, mosquetones',
   },
@@ -36,6 +38,7 @@ export const PROTECTION_TYPES = {
     name: 'Belay device',
     icon: 'link-variant',
     weightG: 62,
+    isLoadBearing: true,
     terms:
       'belay device, belay plate, descender, atc, reverso, grigri, sicherungsgerat, abseilgerat, assureur, descendeur, assicuratore, discensore, secchiello, asegurador',
   },
@@ -43,12 +46,14 @@ export const PROTECTION_TYPES = {
     name: 'Pulley',
     icon: 'circle-double',
     weightG: 51,
+    isLoadBearing: true,
     terms: 'pulley, traxion, -seilrolle, umlenkrolle, poulie, carrucola, polea',
   },
   ascender: {
     name: 'Ascender',
     icon: 'arrow-up-bold-box-outline',
     weightG: 34,
+    isLoadBearing: true,
     terms: 'ascender, tibloc, jumar, ropeman, -klemme, bloqueur, bloccante, bloqueador',
   },
   quickdraw: {
@@ -57,7 +62,7 @@ export const PROTECTION_TYPES = {
     weightG: 100,
     quantity: 6,
     isTeam: true,
-    maxLifetimeYears: 10,
+    isLoadBearing: true,
     terms:
       'quickdraw, quick draw, alpine draw, expressset, express set, expressschlinge, expressschlingen, exe, exen, degaine, rinvio, rinvii, cinta express',
   },
@@ -67,6 +72,7 @@ export const PROTECTION_TYPES = {
     weightG: 120,
     quantity: 3,
     isTeam: true,
+    isLoadBearing: true,
     terms: 'cam, camalot, friend, klemmgerat, coinceur mecanique',
   },
   nuts: {
@@ -74,6 +80,7 @@ export const PROTECTION_TYPES = {
     icon: 'hexagon-outline',
     weightG: 400,
     isTeam: true,
+    isLoadBearing: true,
     terms:
       'nut, stopper, wallnut, hexes, -keil, coinceur, dadi, fisurero, empotrador, empotradores',
   },
@@ -90,12 +97,14 @@ export const PROTECTION_TYPES = {
     weightG: 80,
     quantity: 2,
     isTeam: true,
+    isLoadBearing: true,
     terms: 'piton, felshaken, normalhaken, chiodo, chiodi, clavo',
   },
   'ice-screw': {
     name: 'Ice screw',
     icon: 'ice-screw',
     weightG: 101,
+    isLoadBearing: true,
     terms:
       'ice screw, -eisschraube, broche, vite da ghiaccio, viti da ghiaccio, chiodo da ghiaccio, chiodi da ghiaccio, tornillo de hielo',
   },
@@ -110,6 +119,7 @@ export const PROTECTION_TYPES = {
     name: 'Ice axe',
     icon: 'ice-axe',
     weightG: 450,
+    isLoadBearing: true,
     terms: 'ice axe, ice ax, axe, -pickel, piolet, piccozza, picozza',
   },
   'ice-tool': {
@@ -117,6 +127,7 @@ export const PROTECTION_TYPES = {
     icon: 'ice-axe',
     weightG: 568,
     quantity: 2,
+    isLoadBearing: true,
     terms:
       'ice tool, technical axe, technical ice axe, -eisgerat, piolet traction, piolet technique, piccozza tecnica, piolet tecnico',
   },
@@ -124,6 +135,7 @@ export const PROTECTION_TYPES = {
     name: 'Crampons',
     icon: 'crampons',
     weightG: 991,
+    isLoadBearing: true,
     terms: 'crampon, -steigeisen, ramponi, crampones',
   },
   microspikes: {
@@ -136,7 +148,7 @@ export const PROTECTION_TYPES = {
     name: 'Via ferrata set',
     icon: 'sling',
     weightG: 480,
-    maxLifetimeYears: 10,
+    isLoadBearing: true,
     terms:
       'via ferrata set, via ferrata kit, via ferrata lanyard, klettersteigset, longe via ferrata, set ferrata, set da ferrata, disipador',
   },

@@ -6,7 +6,7 @@ export const ROPE_TYPES = {
     icon: 'rope',
     weightG: 2430,
     isTeam: true,
-    maxLifetimeYears: 10,
+    isLoadBearing: true,
     terms:
       'rope, half rope, twin rope, glacier line, rad line, -seil, corde, corda, mezza corda, cuerda',
   },
@@ -15,7 +15,7 @@ export const ROPE_TYPES = {
     icon: 'sling',
     weightG: 37,
     quantity: 2,
-    maxLifetimeYears: 10,
+    isLoadBearing: true,
     terms:
       'sling, runner, webbing, lanyard, daisy chain, -schlinge, sangle, longe, fettuccia, cinta, anillo',
   },
@@ -24,7 +24,7 @@ export const ROPE_TYPES = {
     icon: 'lasso',
     weightG: 30,
     quantity: 2,
-    maxLifetimeYears: 10,
+    isLoadBearing: true,
     terms:
       'prusik, prussik, prusik cord, prusik sling, hollowblock, prusikschlinge, autobloquant, machard',
   },
@@ -33,7 +33,7 @@ export const ROPE_TYPES = {
     icon: 'rope',
     weightG: 160,
     isTeam: true,
-    maxLifetimeYears: 10,
+    isLoadBearing: true,
     terms: 'accessory cord, abseil cord, cordelette, tat, reepschnur, cordino',
   },
 } as const satisfies Record<string, GearTypeDefinition>;

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary } from '@/components/query';
 import { Button, EmptyState, GroupLabel, ListSheet, SearchField } from '@/components/ui';
-import type { CalendarDate } from '@/lib/calendarDate';
 import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
@@ -22,6 +21,7 @@ import {
 import type { GearItem } from '../types';
 import { useInventory } from '../useInventory';
 import { useSelection } from '../useSelection';
+import type { WarningDates } from '../warnings';
 import { SelectableItemRow } from './SelectableItemRow';
 
 interface GearPickerSheetProps {
@@ -29,8 +29,8 @@ interface GearPickerSheetProps {
   onClose: () => void;
   /** Items that are on the list already. */
   excludedIds: ReadonlySet<string>;
-  /** The last day of the outing, for warnings. */
-  lastDay?: CalendarDate;
+  /** The outing's dates, for warnings. */
+  warningDates?: WarningDates;
   /** Receives at least one item. The sheet then closes. */
   onPick: (items: GearItem[]) => unknown;
 }
@@ -44,7 +44,7 @@ function GearPickerSheetContent({
   isOpen,
   onClose,
   excludedIds,
-  lastDay,
+  warningDates,
   onPick,
 }: GearPickerSheetProps): ReactElement {
   const inventory = useInventory();
@@ -119,7 +119,7 @@ function GearPickerSheetContent({
               isSelected={selectedIds.has(row.key)}
               onToggle={toggleId}
               today={today}
-              lastDay={lastDay}
+              {...warningDates}
             />
           )
         }

@@ -4,12 +4,12 @@ import { Checkbox, ListRow, type RowPosition } from '@/components/ui';
 import { useUnitSystem } from '@/lib/preferences';
 
 import { formatItemWeight, formatQuantitySuffix, getItemRowLabel } from '../itemText';
-import type { NewGearItem } from '../types';
+import type { GearItem } from '../types';
 import { getGearWarning, type WarningDates } from '../warnings';
 import { GearWarningBadge } from './GearWarningBadge';
 
 interface SelectableItemRowProps extends WarningDates {
-  item: NewGearItem;
+  item: GearItem;
   position: RowPosition;
   isSelected: boolean;
   onToggle: (id: string) => void;

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { DateField, Notice } from '@/components/ui';
 import type { CalendarDate } from '@/lib/calendarDate';
 
-import { findGearType } from '../catalog/gearTypes';
+import { getAgeLimits } from '../retirement';
 import { LifetimeSheet } from './LifetimeSheet';
 import type { GearItemForm } from './useGearItemForm';
 
@@ -15,7 +15,7 @@ export function ExpiryField({ form }: { form: GearItemForm }): ReactElement {
     name: ['expiresOn', 'gearType'],
   });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const maxLifetimeYears = findGearType(gearTypeId)?.maxLifetimeYears ?? null;
+  const maxLifetimeYears = getAgeLimits(gearTypeId).yearsFromManufacture ?? null;
 
   function setExpiry(date: CalendarDate | null): void {
     form.setValue('expiresOn', date, { shouldDirty: true });

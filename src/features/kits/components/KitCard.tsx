@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PendingBadge } from '@/components/query';
 import { Badge, Card, Text } from '@/components/ui';
-import { GearIcon, getGearWarning } from '@/features/gear';
+import { GearIcon, getGearWarning, type WarningDates } from '@/features/gear';
 import { useToday } from '@/lib/clock';
 import { formatCount } from '@/lib/text';
 import { useWeightFormatter } from '@/lib/weight';
@@ -15,14 +15,18 @@ const MAX_ICON_COUNT = 6;
 
 interface KitCardProps {
   kit: KitSummary;
+  /** The dates of the outing that the kit is picked for. */
+  warningDates?: WarningDates;
   onPress: () => void;
 }
 
-export function KitCard({ kit, onPress }: KitCardProps): ReactElement {
+export function KitCard({ kit, warningDates, onPress }: KitCardProps): ReactElement {
   const today = useToday();
   const weight = useWeightFormatter().formatWeight(kit.weightG);
   const itemCount = formatCount(kit.items.length, 'item');
-  const warnings = kit.items.flatMap((item) => getGearWarning(item, { today }) ?? []);
+  const warnings = kit.items.flatMap(
+    (item) => getGearWarning(item, warningDates ?? { today }) ?? [],
+  );
   const warningText = warnings.length > 0 && formatCount(warnings.length, 'warning');
   const heaviestItems = [...kit.items]
     .sort((a, b) => b.weightG * b.quantity - a.weightG * a.quantity)

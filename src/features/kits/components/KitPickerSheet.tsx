@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/query';
 import { EmptyState, ListSheet } from '@/components/ui';
+import type { WarningDates } from '@/features/gear';
 import { getRowId } from '@/sync';
 
 import type { KitSummary } from '../kitSummaries';
@@ -11,11 +12,17 @@ import { KitCard } from './KitCard';
 interface KitPickerSheetProps {
   isOpen: boolean;
   onClose: () => void;
+  warningDates: WarningDates;
   /** The sheet closes after it. */
   onPick: (kit: KitSummary) => unknown;
 }
 
-export function KitPickerSheet({ isOpen, onClose, onPick }: KitPickerSheetProps): ReactElement {
+export function KitPickerSheet({
+  isOpen,
+  onClose,
+  warningDates,
+  onPick,
+}: KitPickerSheetProps): ReactElement {
   const kits = useKits();
   return (
     <ListSheet
@@ -39,6 +46,7 @@ export function KitPickerSheet({ isOpen, onClose, onPick }: KitPickerSheetProps)
       renderItem={({ item: kit }) => (
         <KitCard
           kit={kit}
+          warningDates={warningDates}
           onPress={() => {
             onPick(kit);
             onClose();
