@@ -36,7 +36,8 @@ type seeder struct {
 // seedUser is a signed-in account with what has been seeded for it.
 type seedUser struct {
 	api.User
-	token string
+	password string
+	token    string
 	// gear is keyed by item name.
 	gear map[string]api.GearItem
 	// outings holds those that the user organizes, keyed by summit name.

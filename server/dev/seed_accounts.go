@@ -41,10 +41,11 @@ func (s *seeder) seedAccounts(ctx context.Context) error {
 		session.User.Role = entry.Role
 		name, _, _ := strings.Cut(entry.Email, "@")
 		s.users[name] = &seedUser{
-			User:    session.User,
-			token:   session.Token,
-			gear:    map[string]api.GearItem{},
-			outings: map[string]api.Outing{},
+			User:     session.User,
+			password: entry.Password,
+			token:    session.Token,
+			gear:     map[string]api.GearItem{},
+			outings:  map[string]api.Outing{},
 		}
 	}
 	home := map[string]any{"homeName": "Brig", "homeLat": 46.32, "homeLng": 7.99}

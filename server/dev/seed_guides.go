@@ -69,7 +69,7 @@ func (s *seeder) seedGuides(ctx context.Context) error {
 func (s *seeder) seedGuide(ctx context.Context, guide seedGuide) error {
 	if guide.displayName != "" {
 		var session api.Session
-		request := api.SignUpRequest{Email: guide.name + "@example.com", Password: "firnline-dev", DisplayName: guide.displayName, Level: api.LevelExpert}
+		request := api.SignUpRequest{Email: guide.name + "@example.com", Password: s.users["lena"].password, DisplayName: guide.displayName, Level: api.LevelExpert}
 		if err := s.send(ctx, nil, http.MethodPost, "/auth/signup", request, &session); err != nil {
 			return err
 		}

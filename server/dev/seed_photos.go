@@ -10,7 +10,7 @@ import (
 	"firnline/internal/media"
 )
 
-// photoFiles holds the output of the landscapes command.
+// photoFiles holds computer-rendered landscapes and a certificate.
 //
 //go:embed photos/*.jpg
 var photoFiles embed.FS

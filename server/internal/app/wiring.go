@@ -59,9 +59,9 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	broadcaster := teamgear.NewBroadcaster(db, hub, logger)
 	gearService := gear.NewService(db, broadcaster.MarkItemChanged)
 	kitService := kits.NewService(db)
-	checklistService := checklist.NewService(db)
+	checklistService := checklist.NewService(db, broadcaster.MarkChecklistChanged)
 	teamGearService := teamgear.NewService(db)
-	teamMembership := teamgear.Membership{Notifications: notificationService, Broadcaster: broadcaster}
+	teamMembership := teamgear.NewMembership(notificationService, broadcaster)
 
 	// Outings.
 	summitService := summits.NewService(db)
@@ -96,7 +96,6 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	deletionService := deletion.NewService(db, clock, accountService, mediaService, outbox, withdrawUser)
 
 	// Subscriptions. The hooks of one event run in this order.
-	checklistService.OnChange(broadcaster.MarkChecklistChanged)
 	gearService.OnDelete(kits.RemoveItem, checklistService.RemoveItem)
 	outingService.OnClose(outingNotifier.HandleClose, checklist.FreezeEntries, bookingService.CancelOutingBooking)
 	outingService.OnParticipationChange(outingNotifier.HandleParticipationChange)

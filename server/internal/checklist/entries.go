@@ -81,7 +81,7 @@ func (s *Service) UpdateEntry(ctx context.Context, key EntryKey, patch api.Check
 	if err != nil {
 		return EntryDetail{}, err
 	}
-	s.runChangeHooks(key.OutingID, key.UserID)
+	s.onChange(key.OutingID, key.UserID)
 	return detail, nil
 }
 

@@ -39,7 +39,7 @@ func (s *Service) RemoveItem(tx *gorm.DB, itemID uuid.UUID) error {
 	}
 	database.AfterCommit(tx, func() {
 		for _, entry := range removedEntries {
-			s.runChangeHooks(entry.OutingID, entry.UserID)
+			s.onChange(entry.OutingID, entry.UserID)
 		}
 	})
 	return nil

@@ -20,29 +20,18 @@ var (
 	errInvalidCarrier = apperror.InvalidField("carrierId", "Only someone on this outing can carry team gear.")
 )
 
-// ChangeHook runs after a request that wrote to userID's checklist has committed.
-type ChangeHook func(outingID, userID uuid.UUID)
+// ChangeListener runs after a write to userID's checklist is committed. It must not block.
+type ChangeListener func(outingID, userID uuid.UUID)
 
 // Service owns checklist entries.
 type Service struct {
-	db          *gorm.DB
-	changeHooks []ChangeHook
+	db       *gorm.DB
+	onChange ChangeListener
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB) *Service {
-	return &Service{db: db}
-}
-
-// OnChange registers hook, which runs on every tick and so must be fast. Call it only while wiring.
-func (s *Service) OnChange(hook ChangeHook) {
-	s.changeHooks = append(s.changeHooks, hook)
-}
-
-func (s *Service) runChangeHooks(outingID, userID uuid.UUID) {
-	for _, hook := range s.changeHooks {
-		hook(outingID, userID)
-	}
+func NewService(db *gorm.DB, onChange ChangeListener) *Service {
+	return &Service{db: db, onChange: onChange}
 }
 
 // List returns userID's entries, in one query unless there are none. It returns
@@ -121,7 +110,7 @@ func (s *Service) editChecklist(ctx context.Context, userID, outingID uuid.UUID,
 	if err != nil {
 		return err
 	}
-	s.runChangeHooks(outingID, userID)
+	s.onChange(outingID, userID)
 	return nil
 }
 

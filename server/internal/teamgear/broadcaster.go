@@ -55,7 +55,7 @@ func NewBroadcaster(db *gorm.DB, hub *realtime.Hub, logger *slog.Logger) *Broadc
 	}
 }
 
-// MarkChecklistChanged is a checklist.ChangeHook.
+// MarkChecklistChanged is a checklist.ChangeListener.
 func (b *Broadcaster) MarkChecklistChanged(outingID, userID uuid.UUID) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()

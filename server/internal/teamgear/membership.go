@@ -23,19 +23,24 @@ var teamGearWithdrawn = notifications.Kind{
 
 // Membership keeps team gear consistent when an outing's participants change.
 type Membership struct {
-	Notifications *notifications.Service
-	Broadcaster   *Broadcaster
+	notifications *notifications.Service
+	broadcaster   *Broadcaster
+}
+
+// NewMembership returns a Membership.
+func NewMembership(notificationService *notifications.Service, broadcaster *Broadcaster) *Membership {
+	return &Membership{notifications: notificationService, broadcaster: broadcaster}
 }
 
 // HandleAccept is the outings.ParticipantHook for a new member.
-func (m Membership) HandleAccept(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
+func (m *Membership) HandleAccept(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
 	m.markChangedAfterCommit(tx, outing.ID, userID)
 	return nil
 }
 
 // HandleLeave is the outings.ParticipantHook that ends every carrier assignment to or from userID, and
 // tells the organizer if userID was bringing team gear. Their entries stay, hidden, in case they rejoin.
-func (m Membership) HandleLeave(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
+func (m *Membership) HandleLeave(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
 	err := tx.Model(&checklist.Entry{}).
 		Where("outing_id = ? AND carrier_id IS NOT NULL AND ? IN (carrier_id, user_id)", outing.ID, userID).
 		Update("carrier_id", nil).Error
@@ -55,7 +60,7 @@ func (m Membership) HandleLeave(tx *gorm.DB, outing outings.Outing, userID uuid.
 		return err
 	}
 	// Item names are free text that can name their owner, so the stored notice has none.
-	return m.Notifications.Notify(tx, notifications.Notice{
+	return m.notifications.Notify(tx, notifications.Notice{
 		Kind:         teamGearWithdrawn,
 		RecipientIDs: []uuid.UUID{*outing.OrganizerID},
 		ActorID:      userID,
@@ -65,6 +70,6 @@ func (m Membership) HandleLeave(tx *gorm.DB, outing outings.Outing, userID uuid.
 	})
 }
 
-func (m Membership) markChangedAfterCommit(tx *gorm.DB, outingID, userID uuid.UUID) {
-	database.AfterCommit(tx, func() { m.Broadcaster.MarkChecklistChanged(outingID, userID) })
+func (m *Membership) markChangedAfterCommit(tx *gorm.DB, outingID, userID uuid.UUID) {
+	database.AfterCommit(tx, func() { m.broadcaster.MarkChecklistChanged(outingID, userID) })
 }
