@@ -47,18 +47,48 @@ func TestAmountIsTheDayRateAtRequestTime(t *testing.T) {
 	assert.Equal(t, api.CurrencyCHF, booking.Currency)
 }
 
-func TestCreateRefusals(t *testing.T) {
+func TestCreateRefusesASelfBooking(t *testing.T) {
 	t.Parallel()
-	f := newRequested(t, fakes.CardApprove)
-	applicant := f.SignUp()
-	applicant.ApplyAsGuide()
-	f.bookingID = uuid.New()
+	f := newFixture(t)
 
 	assert.Equal(t, "self_booking", f.create(testkit.JSON{"guideId": f.client.ID}).RequireError(http.StatusConflict).Code)
+}
+
+func TestCreateRefusesAnUnverifiedGuide(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	applicant := f.SignUp()
+	applicant.ApplyAsGuide()
+
 	f.create(testkit.JSON{"guideId": applicant.ID}).RequireStatus(http.StatusNotFound)
-	f.create(testkit.JSON{"outingId": applicant.CreateOuting().ID}).RequireStatus(http.StatusNotFound)
+}
+
+func TestCreateRefusesAnotherUsersOuting(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.create(testkit.JSON{"outingId": f.SignUp().CreateOuting().ID}).RequireStatus(http.StatusNotFound)
+}
+
+func TestCreateRefusesADateBeforeTomorrow(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
 	assert.Contains(t, f.create(testkit.JSON{"date": "2027-07-01"}).RequireFieldError("date"), "tomorrow")
+}
+
+func TestCreateRefusesADateOverTwoYearsAhead(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
 	assert.Contains(t, f.create(testkit.JSON{"date": "2030-07-01"}).RequireFieldError("date"), "two years")
+}
+
+func TestCreateRefusesASecondRequestForTheSameDay(t *testing.T) {
+	t.Parallel()
+	f := newRequested(t, fakes.CardApprove)
+	f.bookingID = uuid.New()
+
 	assert.Contains(t, f.create(nil).RequireFieldError("date"), "already asked")
 }
 

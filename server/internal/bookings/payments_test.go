@@ -136,17 +136,25 @@ func TestDeclinedAuthorizationIsHiddenFromTheGuide(t *testing.T) {
 	f.accept().RequireStatus(http.StatusNotFound)
 }
 
-func TestDeclinedCaptureStaysAcceptedAndTakesAnotherCard(t *testing.T) {
+func TestBookingStaysAcceptedAfterADeclinedCapture(t *testing.T) {
 	t.Parallel()
 	f := newAccepted(t, fakes.CardDeclineCapture)
-
 	f.capture().RequireStatus(http.StatusPaymentRequired)
+
 	booking := f.getAs(f.client)
+
 	assert.Equal(t, api.BookingStatusAccepted, booking.Status)
 	assert.Equal(t, api.PaymentStatusDeclined, booking.PaymentStatus)
+}
+
+func TestAnotherCardPaysAfterADeclinedCapture(t *testing.T) {
+	t.Parallel()
+	f := newAccepted(t, fakes.CardDeclineCapture)
+	f.capture().RequireStatus(http.StatusPaymentRequired)
 
 	f.authorize(fakes.CardApprove).RequireStatus(http.StatusOK)
 	f.capture().RequireStatus(http.StatusOK)
+
 	assert.Equal(t, fakes.Ledger{ChargeCount: 1}, f.Processor.GetLedger())
 }
 

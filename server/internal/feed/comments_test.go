@@ -21,69 +21,108 @@ func sendComment(client *testkit.Client, post api.Post, commentID uuid.UUID, bod
 	return client.Post(getPostPath(post)+"/comments", testkit.JSON{"id": commentID, "body": body})
 }
 
-func TestComments(t *testing.T) {
+func TestCommentsAreListedNewestFirstAndCounted(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
 	author, commenter := server.SignUp(), server.SignUp()
 
-	t.Run("are listed newest first and counted", func(t *testing.T) {
-		post := author.CreatePost()
-		older := commenter.CreateComment(post.ID)
-		server.Clock.Advance(time.Minute)
-		newer := author.CreateComment(post.ID)
-		assert.Equal(t, []api.Comment{newer, older}, listComments(author, post))
-		assert.Equal(t, 2, getPost(author, post).CommentCount)
-	})
-	t.Run("are stored and announced once when repeated", func(t *testing.T) {
-		recipient := server.SignUp()
-		post := recipient.CreatePost()
-		comment := commenter.CreateComment(post.ID)
-		sendComment(commenter, post, comment.ID, "Changed").RequireStatus(http.StatusCreated)
-		assert.Equal(t, []api.Comment{comment}, listComments(recipient, post))
-		assert.Len(t, testkit.Decode[api.NotificationPage](recipient.Get("/notifications"), http.StatusOK).Items, 1)
-	})
-	t.Run("take 1 to 1,000 characters", func(*testing.T) {
-		post := author.CreatePost()
-		sendComment(commenter, post, uuid.New(), strings.Repeat("é", 1000)).RequireStatus(http.StatusCreated)
-		sendComment(commenter, post, uuid.New(), strings.Repeat("é", 1001)).RequireFieldError("body")
-		sendComment(commenter, post, uuid.New(), " \n").RequireFieldError("body")
-	})
-	t.Run("stay deleted after a late create", func(t *testing.T) {
-		post := author.CreatePost()
-		comment := commenter.CreateComment(post.ID)
-		commenter.Delete("/comments/" + comment.ID.String()).RequireStatus(http.StatusNoContent)
-		sendComment(commenter, post, comment.ID, comment.Body).RequireStatus(http.StatusNotFound)
-		assert.Empty(t, listComments(author, post))
-	})
-	t.Run("are deleted only by their author", func(*testing.T) {
-		comment := commenter.CreateComment(author.CreatePost().ID)
-		author.Delete("/comments/" + comment.ID.String()).RequireStatus(http.StatusNotFound)
-	})
+	post := author.CreatePost()
+	older := commenter.CreateComment(post.ID)
+	server.Clock.Advance(time.Minute)
+	newer := author.CreateComment(post.ID)
+	assert.Equal(t, []api.Comment{newer, older}, listComments(author, post))
+	assert.Equal(t, 2, getPost(author, post).CommentCount)
 }
 
-func TestBlock(t *testing.T) {
+func TestRepeatedCommentIsStoredAndNotifiedOnce(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
-	blocker, blocked, bystander := server.SignUp(), server.SignUp(), server.SignUp()
-	blockerPost, blockedPost, bystanderPost := blocker.CreatePost(), blocked.CreatePost(), bystander.CreatePost()
-	blocked.CreateComment(bystanderPost.ID)
-	blocker.BlockUser(blocked.ID)
+	commenter := server.SignUp()
 
-	t.Run("hides posts in both directions", func(t *testing.T) {
-		assert.NotContains(t, blocker.ListPosts(), blockedPost)
-		assert.NotContains(t, blocked.ListPosts(), blockerPost)
-		assert.Len(t, bystander.ListPosts(), 3)
-	})
-	t.Run("hides photos", func(*testing.T) {
-		blocked.Get(blockerPost.PhotoUrls[0]).RequireStatus(http.StatusNotFound)
-	})
-	t.Run("hides comments and leaves them out of the count", func(t *testing.T) {
-		assert.Empty(t, listComments(blocker, bystanderPost))
-		assert.Zero(t, getPost(blocker, bystanderPost).CommentCount)
-		assert.Equal(t, 1, getPost(bystander, bystanderPost).CommentCount)
-	})
-	t.Run("refuses comments and likes", func(*testing.T) {
-		sendComment(blocked, blockerPost, uuid.New(), "Hello").RequireStatus(http.StatusNotFound)
-		blocked.Put(getPostPath(blockerPost)+"/like", testkit.JSON{"isLiked": true}).RequireStatus(http.StatusNotFound)
-	})
+	recipient := server.SignUp()
+	post := recipient.CreatePost()
+	comment := commenter.CreateComment(post.ID)
+	sendComment(commenter, post, comment.ID, "Changed").RequireStatus(http.StatusCreated)
+	assert.Equal(t, []api.Comment{comment}, listComments(recipient, post))
+	assert.Len(t, testkit.Decode[api.NotificationPage](recipient.Get("/notifications"), http.StatusOK).Items, 1)
+}
+
+func TestCommentTakes1To1000Characters(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	author, commenter := server.SignUp(), server.SignUp()
+
+	post := author.CreatePost()
+	sendComment(commenter, post, uuid.New(), strings.Repeat("é", 1000)).RequireStatus(http.StatusCreated)
+	sendComment(commenter, post, uuid.New(), strings.Repeat("é", 1001)).RequireFieldError("body")
+	sendComment(commenter, post, uuid.New(), " \n").RequireFieldError("body")
+}
+
+func TestCommentStaysDeletedAfterALateCreate(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	author, commenter := server.SignUp(), server.SignUp()
+
+	post := author.CreatePost()
+	comment := commenter.CreateComment(post.ID)
+	commenter.Delete("/comments/" + comment.ID.String()).RequireStatus(http.StatusNoContent)
+	sendComment(commenter, post, comment.ID, comment.Body).RequireStatus(http.StatusNotFound)
+	assert.Empty(t, listComments(author, post))
+}
+
+func TestOnlyItsAuthorDeletesAComment(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	author, commenter := server.SignUp(), server.SignUp()
+
+	comment := commenter.CreateComment(author.CreatePost().ID)
+	author.Delete("/comments/" + comment.ID.String()).RequireStatus(http.StatusNotFound)
+}
+
+// blockFixture is three users with a post each. The blocked user has commented on the bystander's.
+type blockFixture struct {
+	blocker, blocked, bystander             *testkit.Client
+	blockerPost, blockedPost, bystanderPost api.Post
+}
+
+func newBlockFixture(t *testing.T) blockFixture {
+	server := testkit.NewServer(t)
+	f := blockFixture{blocker: server.SignUp(), blocked: server.SignUp(), bystander: server.SignUp()}
+	f.blockerPost, f.blockedPost, f.bystanderPost = f.blocker.CreatePost(), f.blocked.CreatePost(), f.bystander.CreatePost()
+	f.blocked.CreateComment(f.bystanderPost.ID)
+	f.blocker.BlockUser(f.blocked.ID)
+	return f
+}
+
+func TestBlockHidesPostsInBothDirections(t *testing.T) {
+	t.Parallel()
+	f := newBlockFixture(t)
+
+	assert.NotContains(t, f.blocker.ListPosts(), f.blockedPost)
+	assert.NotContains(t, f.blocked.ListPosts(), f.blockerPost)
+	assert.Len(t, f.bystander.ListPosts(), 3)
+}
+
+func TestBlockHidesPhotos(t *testing.T) {
+	t.Parallel()
+	f := newBlockFixture(t)
+
+	f.blocked.Get(f.blockerPost.PhotoUrls[0]).RequireStatus(http.StatusNotFound)
+}
+
+func TestBlockHidesCommentsFromListAndCount(t *testing.T) {
+	t.Parallel()
+	f := newBlockFixture(t)
+
+	assert.Empty(t, listComments(f.blocker, f.bystanderPost))
+	assert.Zero(t, getPost(f.blocker, f.bystanderPost).CommentCount)
+	assert.Equal(t, 1, getPost(f.bystander, f.bystanderPost).CommentCount)
+}
+
+func TestBlockRefusesCommentsAndLikes(t *testing.T) {
+	t.Parallel()
+	f := newBlockFixture(t)
+
+	sendComment(f.blocked, f.blockerPost, uuid.New(), "Hello").RequireStatus(http.StatusNotFound)
+	f.blocked.Put(getPostPath(f.blockerPost)+"/like", testkit.JSON{"isLiked": true}).RequireStatus(http.StatusNotFound)
 }

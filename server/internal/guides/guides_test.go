@@ -72,15 +72,25 @@ func TestVerifiedModeratorStaysAModerator(t *testing.T) {
 	assert.Equal(t, api.RoleModerator, getRole(moderator))
 }
 
-func TestRejectedApplicantSeesTheReasonAndCanReapply(t *testing.T) {
-	t.Parallel()
+func signUpRejectedApplicant(t *testing.T) *testkit.Client {
 	server := testkit.NewServer(t)
 	applicant := server.SignUp()
 	applicant.ApplyAsGuide()
-
 	server.SignUpWithRole(api.RoleModerator).ReviewGuide(applicant, api.GuideDecisionReject).RequireStatus(http.StatusOK)
+	return applicant
+}
+
+func TestRejectedApplicantSeesTheReason(t *testing.T) {
+	t.Parallel()
+	applicant := signUpRejectedApplicant(t)
 
 	assert.Equal(t, "The scan is unreadable.", getOwnApplication(applicant).RejectionReason)
+}
+
+func TestRejectedApplicantCanReapply(t *testing.T) {
+	t.Parallel()
+	applicant := signUpRejectedApplicant(t)
+
 	assert.Equal(t, api.GuideStatusPending, applicant.ApplyAsGuide().Status)
 }
 

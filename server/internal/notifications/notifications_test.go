@@ -52,16 +52,30 @@ func listNotifications(client *testkit.Client, query string) api.NotificationPag
 	return testkit.Decode[api.NotificationPage](client.Get("/notifications"+query), http.StatusOK)
 }
 
-func TestNotificationIsStoredPublishedAndMailed(t *testing.T) {
+func TestNotificationIsStored(t *testing.T) {
 	f := newFixture(t)
-	socket := f.recipient.OpenSocket()
 
 	f.sendNotice("Mönch")
 
 	page := listNotifications(f.recipient, "")
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, "Jonas asked to join Mönch", page.Items[0].Text)
-	assert.Equal(t, page.Items[0], testkit.ReadEvent[api.Notification](socket, "notification"))
+}
+
+func TestNotificationIsPublished(t *testing.T) {
+	f := newFixture(t)
+	socket := f.recipient.OpenSocket()
+
+	f.sendNotice("Mönch")
+
+	assert.Equal(t, listNotifications(f.recipient, "").Items[0], testkit.ReadEvent[api.Notification](socket, "notification"))
+}
+
+func TestNotificationIsMailed(t *testing.T) {
+	f := newFixture(t)
+
+	f.sendNotice("Mönch")
+
 	require.Len(t, f.recipient.GetMail(), 1)
 	assert.Equal(t, "Jonas asked to join Mönch", f.recipient.GetMail()[0].Subject)
 }
