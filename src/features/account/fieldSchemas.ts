@@ -1,17 +1,24 @@
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { createTextSchema } from '@/lib/forms';
 import { countCodePoints } from '@/lib/text';
 
-const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = API_LIMITS.SignUpRequest.password.minLength;
 /** bcrypt's input limit. */
-const MAX_PASSWORD_BYTES = 72;
+const MAX_PASSWORD_BYTES = API_LIMITS.SignUpRequest.password.maxLength;
 
 export const NEW_PASSWORD_HINT = `At least ${String(MIN_PASSWORD_LENGTH)} characters.`;
 
-export const displayNameSchema = createTextSchema(60, 'Enter the name your partners know you by.');
+export const displayNameSchema = createTextSchema(
+  API_LIMITS.SignUpRequest.displayName.maxLength,
+  'Enter the name your partners know you by.',
+);
 
-export const emailSchema = createTextSchema(254, 'Enter your email address.').refine(
+export const emailSchema = createTextSchema(
+  API_LIMITS.SignUpRequest.email.maxLength,
+  'Enter your email address.',
+).refine(
   (email) => /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email),
   'Enter an address like you@example.com.',
 );

@@ -1,6 +1,7 @@
 import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import type { Schemas } from '@/api/types';
 import { createTextSchema } from '@/lib/forms';
 import { CURRENCIES, formatMoneyInput, parseMoney, type Currency } from '@/lib/money';
@@ -8,9 +9,10 @@ import { CURRENCIES, formatMoneyInput, parseMoney, type Currency } from '@/lib/m
 type Profile = Schemas['GuideProfile'];
 type Area = Pick<Profile, 'areaName' | 'lat' | 'lng'>;
 
-export const MAX_BIO_LENGTH = 1000;
-const MAX_DAY_RATE_CENTS = 1_000_000_000;
-const MAX_RADIUS_KM = 500;
+export const MAX_BIO_LENGTH = API_LIMITS.GuideProfile.bio.maxLength;
+const MAX_DAY_RATE_CENTS = API_LIMITS.GuideProfile.dayRateCents.maximum;
+const MAX_LANGUAGE_COUNT = API_LIMITS.GuideProfile.languages.maxItems;
+const MAX_RADIUS_KM = API_LIMITS.GuideProfile.radiusKm.maximum;
 
 export const profileSchema = z
   .object({
@@ -19,7 +21,7 @@ export const profileSchema = z
     languages: z
       .array(z.custom<Schemas['Language']>())
       .min(1, 'Choose at least one.')
-      .max(8, 'Choose at most 8.'),
+      .max(MAX_LANGUAGE_COUNT, `Choose at most ${MAX_LANGUAGE_COUNT}.`),
     rate: z
       .object({ amount: z.string(), currency: z.custom<Currency>() })
       .transform(({ amount, currency }, context) => {

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import type { Schemas } from '@/api/types';
 import { countDaysBetween, type CalendarDate } from '@/lib/calendarDate';
 import { createTextSchema } from '@/lib/forms';
@@ -7,10 +8,10 @@ import { composeInstant, splitInstant } from '@/lib/zonedTime';
 
 import type { Outing, OutingFields, Summit } from './types';
 
-export const MAX_PARTICIPANT_COUNT = 20;
-const MAX_MEETING_POINT_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 2_000;
-const MAX_DURATION_DAYS = 120;
+export const MAX_PARTICIPANT_COUNT = API_LIMITS.OutingCreate.maxParticipants.maximum;
+const MAX_MEETING_POINT_LENGTH = API_LIMITS.OutingCreate.meetingPoint.maxLength;
+export const MAX_NOTES_LENGTH = API_LIMITS.OutingCreate.notes.maxLength;
+const MAX_DURATION_DAYS = API_LIMITS.maxOutingDurationDays;
 
 export interface OutingFormValues extends Omit<OutingFields, 'summitId' | 'startAt'> {
   summit: Summit | null;

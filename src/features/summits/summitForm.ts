@@ -1,12 +1,14 @@
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { DIFFICULTIES } from '@/lib/difficulties';
 import { createTextSchema } from '@/lib/forms';
+import { formatNumber } from '@/lib/numbers';
 import type { Coordinates } from '@/lib/geo';
 
 import type { Summit } from './types';
 
-const MAX_ALTITUDE_M = 9000;
+const MAX_ALTITUDE_M = API_LIMITS.SummitCreate.altitudeM.maximum;
 
 /** Reads "4478", "4,478" and "4'478". Returns NaN for anything else. */
 function parseAltitude(text: string): number {
@@ -50,18 +52,21 @@ const positionSchema = z.object({
 });
 
 export const summitFormSchema = positionSchema.extend({
-  name: createTextSchema(100, 'Enter the summit’s name.'),
+  name: createTextSchema(API_LIMITS.SummitCreate.name.maxLength, 'Enter the summit’s name.'),
   altitudeM: createNumberSchema(
     parseAltitude,
     1,
     MAX_ALTITUDE_M,
-    'Enter whole meters from 1 to 9,000.',
+    `Enter whole meters from 1 to ${formatNumber(MAX_ALTITUDE_M)}.`,
   ),
   difficulty: z.enum(DIFFICULTIES).nullable(),
   routeType: z.enum(['hike', 'exposed_hike', 'high_altitude_hike', 'mountaineering']).nullable(),
-  region: createTextSchema(120, 'Enter the range and country.'),
-  timeZone: createTextSchema(60),
-  description: createTextSchema(2000),
+  region: createTextSchema(
+    API_LIMITS.SummitCreate.region.maxLength,
+    'Enter the range and country.',
+  ),
+  timeZone: createTextSchema(API_LIMITS.SummitCreate.timeZone.maxLength),
+  description: createTextSchema(API_LIMITS.SummitCreate.description.maxLength),
 });
 
 export type SummitFormInput = z.input<typeof summitFormSchema>;

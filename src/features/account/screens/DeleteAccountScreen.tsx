@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { ConnectionRequiredNotice, showErrorToast, SubmitErrorNotice } from '@/components/query';
 import {
   Button,
@@ -42,7 +43,7 @@ const CONSEQUENCES: { icon: IconName; title: string; subtitle: string }[] = [
   {
     icon: 'card-outline',
     title: 'Open bookings are cancelled',
-    subtitle: 'A day you paid for is refunded if it starts in 48 hours or more.',
+    subtitle: `A day you paid for is refunded if it starts in ${API_LIMITS.refundNoticeHours} hours or more.`,
   },
   {
     icon: 'trash-outline',

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import type { Schemas } from '@/api/types';
 import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
 import { UserAvatar } from '@/components/shared';
@@ -31,7 +32,7 @@ import type { Booking } from '../types';
 import { useBookingRequest } from '../useBookingRequest';
 import { CardEntryHost } from './CardEntryHost';
 
-const MAX_MESSAGE_LENGTH = 1000;
+const MAX_MESSAGE_LENGTH = API_LIMITS.BookingCreate.message.maxLength;
 
 const bookingSchema = z.object({
   date: z.string({ message: 'Choose a day.' }),
@@ -137,7 +138,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
             label="Party size"
             hint="The day rate covers the whole party."
             min={1}
-            max={20}
+            max={API_LIMITS.BookingCreate.partySize.maximum}
             value={field.value}
             onChange={field.onChange}
           />

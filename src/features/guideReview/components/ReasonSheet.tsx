@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormTextField, Notice, Sheet } from '@/components/ui';
 import { createTextSchema, setSubmitError } from '@/lib/forms';
 
-const MAX_REASON_LENGTH = 500;
+const MAX_REASON_LENGTH = API_LIMITS.GuideReview.reason.maxLength;
 
 const reasonSchema = z.object({ reason: createTextSchema(MAX_REASON_LENGTH, 'Give a reason.') });
 

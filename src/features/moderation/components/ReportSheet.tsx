@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import type { Schemas } from '@/api/types';
 import { SubmitErrorNotice } from '@/components/query';
 import { Button, ChipGroup, FormTextField, Sheet, showToast } from '@/components/ui';
@@ -11,8 +12,8 @@ import { useWriteQueue } from '@/sync';
 
 import { createReportWrite } from '../writes';
 
-/** Leaves room for the category within the server's 500 characters. */
-const MAX_DETAILS_LENGTH = 400;
+/** Leaves 100 characters of the reason for the category. */
+const MAX_DETAILS_LENGTH = API_LIMITS.ReportCreate.reason.maxLength - 100;
 
 const CATEGORY_OPTIONS = [
   'Spam or advertising',

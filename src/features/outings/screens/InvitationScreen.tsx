@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { SubmitErrorNotice } from '@/components/query';
 import { SummitArtwork } from '@/components/shared';
 import { Button, FormScreen, FormTextField, Notice, StackHeader, Text } from '@/components/ui';
@@ -20,7 +21,12 @@ const invitationSchema = z.object({
   code: z
     .string()
     .transform(extractInvitationCode)
-    .pipe(createTextSchema(40, 'Enter the code from your invitation.')),
+    .pipe(
+      createTextSchema(
+        API_LIMITS.InvitationRedemption.code.maxLength,
+        'Enter the code from your invitation.',
+      ),
+    ),
 });
 
 /** A link only fills in the code: the request goes out when the user sends it. */
