@@ -74,5 +74,8 @@ test('lowers the quality until the file fits 2 MB', async () => {
     .mockResolvedValueOnce(API_LIMITS.maxPhotoBytes + 1)
     .mockResolvedValueOnce(API_LIMITS.maxPhotoBytes);
 
-  expect(await photos.compressPhoto(portrait)).toMatchObject({ uri: 'quality-0.6', size: 2e6 });
+  expect(await photos.compressPhoto(portrait)).toMatchObject({
+    uri: 'quality-0.6',
+    size: API_LIMITS.maxPhotoBytes,
+  });
 });
