@@ -14,6 +14,7 @@ x-limits:
   maxKitEntryCount: 1000
   maxChecklistEntryCount: 1000
   maxOutingDurationDays: 120
+  maxPersonalSummitCount: 200
   maxPhotoBytes: 2097152
   maxCertificateBytes: 8388608
   # A booking's refundDeadline is this long before its day begins.
@@ -146,7 +147,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createSummit
-      summary: Moderators only.
+      summary: Adds a personal summit, or a moderator's to the catalog.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SummitCreate' } } } }
       responses:
         '201': { description: The stored summit., content: { application/json: { schema: { $ref: '#/components/schemas/Summit' } } } }
@@ -154,13 +155,14 @@ paths:
   /summits/{id}:
     get:
       operationId: getSummit
+      summary: A summit that the caller may see. The id of a merged summit answers with the summit that replaced it.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       responses:
         '200': { description: The summit., content: { application/json: { schema: { $ref: '#/components/schemas/Summit' } } } }
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateSummit
-      summary: Moderators only.
+      summary: For a moderator, or the owner of a personal summit. A new time zone keeps planned outings at their local time.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SummitPatch' } } } }
       responses:
@@ -168,7 +170,8 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteSummit
-      summary: Deletes a summit, or archives it if an outing, post or booking refers to it. Moderators only.
+      summary: Deletes a summit, or archives it if an outing, post or booking refers to it. For a moderator, or the owner
+        of a personal summit.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       responses:
         '200':
@@ -176,6 +179,31 @@ paths:
             description: What became of the summit.,
             content: { application/json: { schema: { $ref: '#/components/schemas/SummitRemoval' } } }
           }
+        default: { $ref: '#/components/responses/Error' }
+  /me/summits:
+    get:
+      operationId: listPersonalSummits
+      summary: All of the caller's personal summits, by name.
+      responses:
+        '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/SummitPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/summit-proposals:
+    get:
+      operationId: listSummitProposals
+      summary: The personal summits proposed for the catalog, oldest first. Moderators only.
+      parameters: [ { $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' } ]
+      responses:
+        '200': { description: A page., content: { application/json: { schema: { $ref: '#/components/schemas/SummitPage' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /moderation/summit-proposals/{id}/decision:
+    put:
+      operationId: decideSummitProposal
+      summary: Adopts a proposed summit, merges it into one of the catalog, or declines it. Moderators only.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody:
+        { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SummitProposalDecision' } } } }
+      responses:
+        '204': { description: Decided. }
         default: { $ref: '#/components/responses/Error' }
   /map/summits:
     get:
@@ -191,6 +219,7 @@ paths:
             in: query,
             schema: { type: array, maxItems: 6, items: { $ref: '#/components/schemas/Difficulty' } }
           }
+        - { name: isHikeOnly, in: query, description: Keeps the three route types that are hikes., schema: { type: boolean } }
         - { name: minAltitudeM, in: query, schema: { type: integer, minimum: 0, maximum: 9000 } }
         - { name: maxAltitudeM, in: query, schema: { type: integer, minimum: 0, maximum: 9000 } }
       responses:
@@ -210,7 +239,7 @@ paths:
   /map/surroundings:
     get:
       operationId: getNearbyPlaceAndSummits
-      summary: The place nearest to a position, and the summits within 200 m of it. Moderators only.
+      summary: The place nearest to a position, and the 5 nearest summits within 2 km of it.
       parameters:
         - { name: lat, in: query, required: true, schema: { type: number, format: double, minimum: -90, maximum: 90 } }
         - { name: lng, in: query, required: true, schema: { type: number, format: double, minimum: -180, maximum: 180 } }
@@ -1208,6 +1237,7 @@ components:
         countryCode: { type: string, description: The ISO 3166-1 alpha-2 code of the nearest place. Absent if none is near. }
         isArchived: { type: boolean, description: Present only when true. }
         isPersonal: { type: boolean, description: 'Present only when true: a climber added it, and it is not in the catalog.' }
+        proposalStatus: { $ref: '#/components/schemas/SummitProposalStatus' }
     SummitPage:
       type: object
       required: [ items, nextCursor ]
@@ -1230,6 +1260,7 @@ components:
         routeType: { nullable: true, allOf: [ { $ref: '#/components/schemas/RouteType' } ] }
         description: { type: string, maxLength: 2000 }
         timeZone: { type: string, maxLength: 60, description: That of the nearest place if absent or empty. }
+        isPersonal: { type: boolean, description: 'Defaults to false for a moderator, and must be true for anyone else.' }
     SummitPatch:
       type: object
       additionalProperties: false
@@ -1243,7 +1274,17 @@ components:
         routeType: { nullable: true, allOf: [ { $ref: '#/components/schemas/RouteType' } ] }
         description: { type: string, maxLength: 2000 }
         timeZone: { type: string, minLength: 1, maxLength: 60 }
-        isArchived: { type: boolean }
+        isArchived: { type: boolean, description: Moderators only. }
+        isProposed: { type: boolean, description: 'Proposes a personal summit for the catalog, or withdraws it. Its owner only.' }
+    SummitProposalStatus: { type: string, enum: [ pending, declined ] }
+    SummitProposalAction: { type: string, enum: [ adopt, merge, decline ] }
+    SummitProposalDecision:
+      type: object
+      additionalProperties: false
+      required: [ action ]
+      properties:
+        action: { $ref: '#/components/schemas/SummitProposalAction' }
+        mergeIntoId: { type: string, format: uuid, description: 'The catalog summit, which a merge requires.' }
     SummitRemoval:
       type: object
       required: [ isArchived ]
@@ -1276,7 +1317,7 @@ components:
       required: [ nearestPlace, summits ]
       properties:
         nearestPlace: { $ref: '#/components/schemas/Place' }
-        summits: { type: array, description: Includes archived summits., items: { $ref: '#/components/schemas/Summit' } }
+        summits: { type: array, description: 'Nearest first, archived ones included.', items: { $ref: '#/components/schemas/Summit' } }
     Place:
       type: object
       required: [ name, region, country, lat, lng, timeZone ]

@@ -61,6 +61,17 @@ func (s *Server) CreateSummit(edits ...func(*summits.Summit)) summits.Summit {
 	return summit
 }
 
+// NewPersonalSummitBody returns the least that POST /summits needs, for a peak near Lucerne.
+func NewPersonalSummitBody(overrides ...JSON) JSON {
+	return mergeJSON(JSON{"id": uuid.New(), "name": "Pilatus", "lat": 46.9789, "lng": 8.2525, "altitudeM": 2128}, overrides)
+}
+
+// CreatePersonalSummit adds a summit that belongs to the client.
+func (c *Client) CreatePersonalSummit(overrides ...JSON) api.Summit {
+	c.server.t.Helper()
+	return Decode[api.Summit](c.Post("/summits", NewPersonalSummitBody(overrides...)), http.StatusCreated)
+}
+
 // NewGearItemBody returns a valid body for POST /gear: one harness of 600 g.
 func NewGearItemBody(overrides ...JSON) JSON {
 	return mergeJSON(JSON{

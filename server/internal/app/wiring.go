@@ -66,6 +66,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	// Outings.
 	summitService := summits.NewService(db)
 	outingNotifier := participation.NewNotifier(notificationService, hub)
+	summitEditor := summits.NewEditor(db, outingNotifier.HandleSummitChange)
 	outingService := outings.NewService(db, clock, outingNotifier.HandleUpdate)
 	participationService := participation.NewService(db, clock, limiter, outingService)
 
@@ -140,7 +141,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		participation.NewHandler(participationService),
 		passwordreset.NewHandler(passwordResetService),
 		profile.NewHandler(profileService),
-		summits.NewHandler(summitService),
+		summits.NewHandler(summitService, summitEditor),
 		teamgear.NewHandler(teamGearService),
 	}
 	a.Router = httpserver.NewRouter(logger, config.TrustedProxies)

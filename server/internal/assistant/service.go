@@ -47,7 +47,7 @@ func (s *Service) Ask(ctx context.Context, userID uuid.UUID, body api.AssistantQ
 		return Exchange{}, errBlankQuestion
 	}
 	if body.SummitID != nil {
-		summit, err := summits.Find(db, *body.SummitID)
+		summit, err := summits.FindVisible(db, userID, *body.SummitID)
 		if err != nil {
 			return Exchange{}, err
 		}

@@ -108,15 +108,16 @@ func (s *Service) insertDraft(tx *gorm.DB, clientID uuid.UUID, request api.Booki
 	return tx.Create(&draft).Error
 }
 
-// scheduleDraft sets the instants of draft, or returns a 422 error for its summit or date.
+// scheduleDraft sets the summit and instants of draft, or returns a 422 error for its summit or date.
 func (s *Service) scheduleDraft(tx *gorm.DB, draft *booking) error {
-	summit, err := summits.Find(tx, draft.SummitID)
+	summit, err := summits.FindVisible(tx, *draft.ClientID, draft.SummitID)
 	if errors.Is(err, summits.ErrNotFound) || summit.ArchivedAt != nil {
 		return errSummitUnavailable
 	}
 	if err != nil {
 		return err
 	}
+	draft.SummitID = summit.ID
 	location, err := time.LoadLocation(summit.TimeZone)
 	if err != nil {
 		return fmt.Errorf("load summit time zone: %w", err)

@@ -90,6 +90,7 @@ func (f *fixture) addAccountRecords() {
 func (f *fixture) addListRows() {
 	f.partner = f.server.SignUpGuide()
 	summitID := f.server.CreateSummit().ID
+	f.addProposedSummit()
 	f.addOutingRows(summitID)
 	f.addGearRows()
 	f.addChatRows()
@@ -97,6 +98,11 @@ func (f *fixture) addListRows() {
 	f.addModerationRows()
 	f.booking = requestBooking(f.owner, f.partner, summitID)
 	f.owner.Post("/assistant", testkit.JSON{"text": "How do I fit crampons? " + privateText}).RequireStatus(http.StatusOK)
+}
+
+func (f *fixture) addProposedSummit() {
+	personalSummit := f.owner.CreatePersonalSummit(testkit.JSON{"name": privateText})
+	f.owner.Patch("/summits/"+personalSummit.ID.String(), testkit.JSON{"isProposed": true}).RequireStatus(http.StatusOK)
 }
 
 func (f *fixture) addOutingRows(summitID uuid.UUID) {

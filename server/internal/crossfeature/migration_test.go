@@ -86,7 +86,7 @@ func TestFirstReleaseDataSurvivesAllMigrations(t *testing.T) {
 	for path, expectedTexts := range map[string][]string{
 		"/me":                 {"Grindelwald", "moderator"},
 		"/me/mail-settings":   {"team_gear"},
-		"/summits?q=monch":    {"Mönch"},
+		"/summits?q=monch":    {"Mönch", `"difficulty":"PD"`, `"countryCode":"CH"`},
 		"/gear":               {"Half rope", `"weightG":2400`, "2030-05-01", `"completedOutingCount":1`},
 		"/kits":               {"Glacier", `"quantity":2`},
 		"/outings":            {"Jungfraujoch", "Jonas"},

@@ -83,13 +83,16 @@ func (f *fixture) declareRequests() map[string]request {
 		"listSummitOutings":   {ok, summit, nil},
 
 		"listSummits":              {ok, nil, nil},
-		"createSummit":             {forbidden, nil, newSummitBody()},
+		"createSummit":             {created, nil, newSummitBody()},
 		"getSummit":                {ok, summit, nil},
 		"updateSummit":             {forbidden, summit, JSON{"altitudeM": 4159}},
 		"deleteSummit":             {forbidden, summit, nil},
+		"listPersonalSummits":      {ok, nil, nil},
+		"listSummitProposals":      {forbidden, nil, nil},
+		"decideSummitProposal":     {forbidden, summit, JSON{"action": "adopt"}},
 		"listViewportSummits":      {ok, box, nil},
 		"getCatalogCenter":         {ok, nil, nil},
-		"getNearbyPlaceAndSummits": {forbidden, position, nil},
+		"getNearbyPlaceAndSummits": {ok, position, nil},
 		"searchPlaces":             {ok, JSON{"q": "Zermatt"}, nil},
 
 		"listThreads":           {ok, nil, nil},

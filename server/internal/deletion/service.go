@@ -16,6 +16,7 @@ import (
 	"firnline/internal/mail"
 	"firnline/internal/media"
 	"firnline/internal/outings"
+	"firnline/internal/summits"
 )
 
 // purgeDelay lets refunds and notices finish, and leaves 23 days of retries before the promised 30.
@@ -107,6 +108,6 @@ func (s *Service) purgeAccount(ctx context.Context, userID uuid.UUID) error {
 				return err
 			}
 		}
-		return nil
+		return summits.PurgeOwnerless(tx)
 	})
 }

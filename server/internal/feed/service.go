@@ -18,6 +18,7 @@ import (
 	"firnline/internal/notifications"
 	"firnline/internal/outings"
 	"firnline/internal/ratelimit"
+	"firnline/internal/summits"
 )
 
 var (
@@ -50,14 +51,17 @@ func NewService(db *gorm.DB, limiter *ratelimit.Limiter, notifications *notifica
 // CreatePost stores a post and attaches its photos. A repeat returns the stored post, or
 // ErrPostNotFound if it is deleted or another user's.
 func (s *Service) CreatePost(ctx context.Context, authorID uuid.UUID, request api.PostCreate) (Detail, error) {
-	post := Post{
-		ID: request.ID, AuthorID: authorID, SummitID: request.SummitID, Caption: strings.TrimSpace(request.Caption),
-	}
+	post := Post{ID: request.ID, AuthorID: authorID, Caption: strings.TrimSpace(request.Caption)}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&post)
-		if errors.Is(result.Error, gorm.ErrForeignKeyViolated) {
+		summit, err := summits.FindVisible(tx, authorID, request.SummitID)
+		if errors.Is(err, summits.ErrNotFound) {
 			return errUnknownSummit
 		}
+		if err != nil {
+			return err
+		}
+		post.SummitID = summit.ID
+		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&post)
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
 		}

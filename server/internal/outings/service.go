@@ -84,7 +84,7 @@ func (s *Service) Create(ctx context.Context, organizerID uuid.UUID, request api
 }
 
 func (s *Service) insertOuting(tx *gorm.DB, organizerID uuid.UUID, request api.OutingCreate) error {
-	summit, err := findAvailableSummit(tx, request.SummitID)
+	summit, err := findAvailableSummit(tx, organizerID, request.SummitID)
 	if err != nil {
 		return err
 	}
@@ -165,9 +165,10 @@ func (s *Service) applyPatch(tx *gorm.DB, previous Detail, patch api.OutingPatch
 	var err error
 	summit := previous.Summit
 	if outing.SummitID != previous.SummitID {
-		if summit, err = findAvailableSummit(tx, outing.SummitID); err != nil {
+		if summit, err = findAvailableSummit(tx, *outing.OrganizerID, outing.SummitID); err != nil {
 			return Outing{}, err
 		}
+		outing.SummitID = summit.ID
 	}
 	outing.EndsAt, err = computeEndsAt(outing.StartAt, outing.EndsOn, summit.TimeZone)
 	return outing, err
@@ -219,8 +220,8 @@ func LockAsOrganizer(tx *gorm.DB, userID, outingID uuid.UUID) (Detail, error) {
 	return detail, err
 }
 
-func findAvailableSummit(tx *gorm.DB, summitID uuid.UUID) (summits.Summit, error) {
-	summit, err := summits.Find(tx, summitID)
+func findAvailableSummit(tx *gorm.DB, organizerID, summitID uuid.UUID) (summits.Summit, error) {
+	summit, err := summits.FindVisible(tx, organizerID, summitID)
 	if errors.Is(err, summits.ErrNotFound) || summit.ArchivedAt != nil {
 		return summits.Summit{}, errSummitUnavailable
 	}

@@ -77,12 +77,12 @@ const recentSQL = `
 // ListForSummit returns a summit's open and recent outings, or summits.ErrNotFound.
 func (s *Service) ListForSummit(ctx context.Context, viewerID, summitID uuid.UUID) (SummitLists, error) {
 	db := s.db.WithContext(ctx)
-	summit, err := summits.Find(db, summitID)
+	summit, err := summits.FindVisible(db, viewerID, summitID)
 	if err != nil {
 		return SummitLists{}, err
 	}
 	var details []Detail
-	openQuery := queryOpen(db, viewerID, s.clock.Now()).Where("outings.summit_id = ?", summitID)
+	openQuery := queryOpen(db, viewerID, s.clock.Now()).Where("outings.summit_id = ?", summit.ID)
 	if err := orderSoonestFirst(openQuery, nil).Limit(summitListLength).Find(&details).Error; err != nil {
 		return SummitLists{}, fmt.Errorf("list open outings: %w", err)
 	}

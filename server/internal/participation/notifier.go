@@ -89,6 +89,21 @@ func (n Notifier) HandleUpdate(tx *gorm.DB, previous, current outings.Outing) er
 	}
 }
 
+// HandleSummitChange is the summits.ChangeHook that keeps planned outings at their local time,
+// and refreshes their participants' apps.
+func (n Notifier) HandleSummitChange(tx *gorm.DB, previous, current summits.Summit) error {
+	planned, err := outings.KeepLocalTimes(tx, previous, current)
+	if err != nil {
+		return err
+	}
+	for _, outing := range planned {
+		if _, err := n.publishChange(tx, outing); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 // HandleClose is the outings.CloseHook that notifies participants and requesters of a cancellation.
 func (n Notifier) HandleClose(tx *gorm.DB, outing outings.Outing) error {
 	userIDs, err := n.publishChange(tx, outing)

@@ -11,11 +11,12 @@ import (
 // Handler implements this package's operations of api.StrictServerInterface.
 type Handler struct {
 	service *Service
+	editor  *Editor
 }
 
 // NewHandler returns a Handler.
-func NewHandler(service *Service) Handler {
-	return Handler{service: service}
+func NewHandler(service *Service, editor *Editor) Handler {
+	return Handler{service: service, editor: editor}
 }
 
 // ListSummits serves GET /summits.
@@ -25,7 +26,7 @@ func (h Handler) ListSummits(ctx context.Context, request api.ListSummitsRequest
 			return nil, err
 		}
 	}
-	page, err := h.service.List(ctx, request.Params)
+	page, err := h.service.List(ctx, auth.GetUserID(ctx), request.Params)
 	if err != nil {
 		return nil, err
 	}
@@ -37,7 +38,7 @@ func (h Handler) ListSummits(ctx context.Context, request api.ListSummitsRequest
 
 // GetSummit serves GET /summits/{id}.
 func (h Handler) GetSummit(ctx context.Context, request api.GetSummitRequestObject) (api.GetSummitResponseObject, error) {
-	summit, err := h.service.Get(ctx, request.ID)
+	summit, err := h.service.Get(ctx, auth.GetUserID(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}
@@ -46,10 +47,7 @@ func (h Handler) GetSummit(ctx context.Context, request api.GetSummitRequestObje
 
 // CreateSummit serves POST /summits.
 func (h Handler) CreateSummit(ctx context.Context, request api.CreateSummitRequestObject) (api.CreateSummitResponseObject, error) {
-	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
-		return nil, err
-	}
-	summit, err := h.service.Create(ctx, auth.GetUserID(ctx), *request.Body)
+	summit, err := h.editor.Create(ctx, auth.GetCaller(ctx), *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -58,10 +56,7 @@ func (h Handler) CreateSummit(ctx context.Context, request api.CreateSummitReque
 
 // UpdateSummit serves PATCH /summits/{id}.
 func (h Handler) UpdateSummit(ctx context.Context, request api.UpdateSummitRequestObject) (api.UpdateSummitResponseObject, error) {
-	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
-		return nil, err
-	}
-	summit, err := h.service.Update(ctx, request.ID, *request.Body)
+	summit, err := h.editor.Update(ctx, auth.GetCaller(ctx), request.ID, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -70,19 +65,48 @@ func (h Handler) UpdateSummit(ctx context.Context, request api.UpdateSummitReque
 
 // DeleteSummit serves DELETE /summits/{id}.
 func (h Handler) DeleteSummit(ctx context.Context, request api.DeleteSummitRequestObject) (api.DeleteSummitResponseObject, error) {
-	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
-		return nil, err
-	}
-	isArchived, err := h.service.Remove(ctx, request.ID)
+	isArchived, err := h.editor.Remove(ctx, auth.GetCaller(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}
 	return api.DeleteSummit200JSONResponse{IsArchived: isArchived}, nil
 }
 
+// ListPersonalSummits serves GET /me/summits.
+func (h Handler) ListPersonalSummits(ctx context.Context, _ api.ListPersonalSummitsRequestObject) (api.ListPersonalSummitsResponseObject, error) {
+	summits, err := h.service.ListPersonal(ctx, auth.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return api.ListPersonalSummits200JSONResponse{Items: api.MapSlice(summits, Summit.ToAPI), NextCursor: api.ToNullable[string](nil)}, nil
+}
+
+// ListSummitProposals serves GET /moderation/summit-proposals.
+func (h Handler) ListSummitProposals(ctx context.Context, request api.ListSummitProposalsRequestObject) (api.ListSummitProposalsResponseObject, error) {
+	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
+		return nil, err
+	}
+	page, err := h.service.ListProposals(ctx, request.Params)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListSummitProposals200JSONResponse{Items: api.MapSlice(page.Rows, Summit.ToAPI), NextCursor: api.ToNullable(page.NextCursor)}, nil
+}
+
+// DecideSummitProposal serves PUT /moderation/summit-proposals/{id}/decision.
+func (h Handler) DecideSummitProposal(ctx context.Context, request api.DecideSummitProposalRequestObject) (api.DecideSummitProposalResponseObject, error) {
+	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
+		return nil, err
+	}
+	if err := h.editor.DecideProposal(ctx, request.ID, *request.Body); err != nil {
+		return nil, err
+	}
+	return api.DecideSummitProposal204Response{}, nil
+}
+
 // ListViewportSummits serves GET /map/summits.
 func (h Handler) ListViewportSummits(ctx context.Context, request api.ListViewportSummitsRequestObject) (api.ListViewportSummitsResponseObject, error) {
-	summits, isTruncated, err := h.service.ListInViewport(ctx, request.Params)
+	summits, isTruncated, err := h.service.ListInViewport(ctx, auth.GetUserID(ctx), request.Params)
 	if err != nil {
 		return nil, err
 	}
@@ -91,7 +115,7 @@ func (h Handler) ListViewportSummits(ctx context.Context, request api.ListViewpo
 
 // GetCatalogCenter serves GET /map/center.
 func (h Handler) GetCatalogCenter(ctx context.Context, _ api.GetCatalogCenterRequestObject) (api.GetCatalogCenterResponseObject, error) {
-	center, err := h.service.FindCenter(ctx)
+	center, err := h.service.FindCenter(ctx, auth.GetUserID(ctx))
 	if err != nil {
 		return nil, err
 	}
@@ -100,15 +124,12 @@ func (h Handler) GetCatalogCenter(ctx context.Context, _ api.GetCatalogCenterReq
 
 // GetNearbyPlaceAndSummits serves GET /map/surroundings.
 func (h Handler) GetNearbyPlaceAndSummits(ctx context.Context, request api.GetNearbyPlaceAndSummitsRequestObject) (api.GetNearbyPlaceAndSummitsResponseObject, error) {
-	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
-		return nil, err
-	}
 	position := geocode.Position{Lat: request.Params.Lat, Lng: request.Params.Lng}
 	nearestPlace, err := geocode.FindNearestPlace(position)
 	if err != nil {
 		return nil, err
 	}
-	summits, err := h.service.ListNearby(ctx, position)
+	summits, err := h.service.ListNearby(ctx, auth.GetUserID(ctx), position)
 	if err != nil {
 		return nil, err
 	}

@@ -53,7 +53,7 @@ func (s *Service) Import(ctx context.Context, summits []Summit) (int, error) {
 			return fmt.Errorf("wait for other imports: %w", err)
 		}
 		for _, summit := range summits {
-			namesakes := tx.Where("search_name = normalize_search_text(?)", summit.Name)
+			namesakes := tx.Scopes(InCatalog).Where("search_name = normalize_search_text(?)", summit.Name)
 			duplicates, err := findNearby(namesakes, geocode.Position{Lat: summit.Lat, Lng: summit.Lng})
 			if err != nil {
 				return fmt.Errorf("look up summit %q: %w", summit.Name, err)

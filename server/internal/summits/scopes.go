@@ -36,3 +36,10 @@ func VisibleTo(viewerID uuid.UUID) func(*gorm.DB) *gorm.DB {
 func InCatalog(db *gorm.DB) *gorm.DB {
 	return db.Where("NOT summits.is_personal")
 }
+
+// ownedBy selects the personal summits that ownerID has not removed.
+func ownedBy(ownerID uuid.UUID) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where("is_personal AND created_by = ? AND archived_at IS NULL", ownerID)
+	}
+}

@@ -34,7 +34,7 @@ type sortKey struct {
 }
 
 // List returns summits by name: those that start with params.Q, then those that contain it.
-func (s *Service) List(ctx context.Context, params api.ListSummitsParams) (paging.Page[Summit], error) {
+func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListSummitsParams) (paging.Page[Summit], error) {
 	after, err := paging.DecodeCursor[sortKey](params.Cursor)
 	if err != nil {
 		return paging.Page[Summit]{}, err
@@ -44,7 +44,7 @@ func (s *Service) List(ctx context.Context, params api.ListSummitsParams) (pagin
 	limit := api.GetOrDefault(params.Limit, defaultPageSize)
 
 	queryMatches := func(condition string, isInfix bool) *gorm.DB {
-		query := db.Model(&Summit{}).Select("*, ?::boolean AS is_infix", isInfix).
+		query := db.Model(&Summit{}).Scopes(VisibleTo(viewerID)).Select("*, ?::boolean AS is_infix", isInfix).
 			Where(condition, map[string]any{"text": text}).Order("search_name, id").Limit(limit + 1)
 		if after != nil && after.IsInfix == isInfix {
 			query = query.Where("(search_name, id) > (?, ?)", after.SearchName, after.ID)

@@ -10,10 +10,10 @@ import (
 	"firnline/internal/database"
 )
 
-// ErrNotFound answers an unknown summit.
+// ErrNotFound answers a summit that is unknown or hidden from the caller.
 var ErrNotFound = apperror.NotFound("This summit could not be found.")
 
-// Service reads and edits the catalog.
+// Service reads summits.
 type Service struct {
 	db *gorm.DB
 }
@@ -23,12 +23,29 @@ func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
 
-// Get returns a summit, archived or not, or ErrNotFound.
-func (s *Service) Get(ctx context.Context, summitID uuid.UUID) (Summit, error) {
-	return Find(s.db.WithContext(ctx), summitID)
+// Get is FindVisible outside a transaction.
+func (s *Service) Get(ctx context.Context, viewerID, summitID uuid.UUID) (Summit, error) {
+	return FindVisible(s.db.WithContext(ctx), viewerID, summitID)
 }
 
-// Find is Get within a transaction.
+// ListPersonal returns ownerID's personal summits by name.
+func (s *Service) ListPersonal(ctx context.Context, ownerID uuid.UUID) ([]Summit, error) {
+	var summits []Summit
+	err := s.db.WithContext(ctx).Scopes(ownedBy(ownerID)).Order("search_name, id").Find(&summits).Error
+	return summits, err
+}
+
+// FindVisible returns a summit that viewerID may see, archived or not, or ErrNotFound.
+// For a merged summit it returns the one that replaced it, whose ID is not summitID.
+func FindVisible(tx *gorm.DB, viewerID, summitID uuid.UUID) (Summit, error) {
+	var summit Summit
+	err := tx.Scopes(VisibleTo(viewerID)).
+		Take(&summit, "id = coalesce((SELECT merged_into_id FROM removed_summits WHERE id = ?), ?)", summitID, summitID).Error
+	return summit, database.MapNotFound(err, ErrNotFound)
+}
+
+// Find returns the summit of a stored outing, post or booking, which whoever sees that record may see.
+// An id from a request goes to FindVisible.
 func Find(tx *gorm.DB, summitID uuid.UUID) (Summit, error) {
 	var summit Summit
 	err := tx.Take(&summit, "id = ?", summitID).Error

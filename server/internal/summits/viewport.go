@@ -7,6 +7,7 @@ import (
 	"math"
 	"slices"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"firnline/internal/api"
@@ -17,6 +18,9 @@ import (
 
 const (
 	maxViewportSummitCount = 200
+	maxNearbySummitCount   = 5
+	nearbyRadiusM          = 2000
+	centerSampleSize       = 1000
 	maxAltitudeM           = 9000
 	// duplicateRadiusM is the distance within which two summits may be the same one.
 	duplicateRadiusM = 200
@@ -29,8 +33,10 @@ const (
 	highestFirstOrder = positionExpression + " ~> -6"
 )
 
+var hikeRouteTypes = []api.RouteType{api.RouteTypeHike, api.RouteTypeExposedHike, api.RouteTypeHighAltitudeHike}
+
 // ListInViewport returns the highest unarchived summits that match params, and whether lower ones were left out.
-func (s *Service) ListInViewport(ctx context.Context, params api.ListViewportSummitsParams) ([]Summit, bool, error) {
+func (s *Service) ListInViewport(ctx context.Context, viewerID uuid.UUID, params api.ListViewportSummitsParams) ([]Summit, bool, error) {
 	minAltitude := api.GetOrDefault(params.MinAltitudeM, 0)
 	maxAltitude := api.GetOrDefault(params.MaxAltitudeM, maxAltitudeM)
 	if params.South > params.North {
@@ -46,10 +52,13 @@ func (s *Service) ListInViewport(ctx context.Context, params api.ListViewportSum
 
 	var summits []Summit
 	for _, longitudes := range longitudeRanges {
-		query := s.db.WithContext(ctx).Where("archived_at IS NULL").
+		query := s.db.WithContext(ctx).Scopes(VisibleTo(viewerID)).Where("archived_at IS NULL").
 			Where(insideBoxCondition, longitudes[0], params.South, minAltitude, longitudes[1], params.North, maxAltitude)
 		if params.Difficulty != nil {
 			query = query.Where("difficulty IN ?", *params.Difficulty)
+		}
+		if api.GetOrDefault(params.IsHikeOnly, false) {
+			query = query.Where("route_type IN ?", hikeRouteTypes)
 		}
 		var rows []Summit
 		if err := query.Order(highestFirstOrder).Clauses(database.FastStartLimit{RowCount: maxViewportSummitCount + 1}).Find(&rows).Error; err != nil {
@@ -61,28 +70,32 @@ func (s *Service) ListInViewport(ctx context.Context, params api.ListViewportSum
 	return summits[:min(len(summits), maxViewportSummitCount)], len(summits) > maxViewportSummitCount, nil
 }
 
-// densestCellQuery groups by one-degree cells. Ids are random, so the first 1,000 are a uniform sample.
-const densestCellQuery = `
-	SELECT avg(lat) AS lat, avg(lng) AS lng
-	FROM (SELECT lat, lng FROM summits WHERE archived_at IS NULL ORDER BY id LIMIT 1000) AS sample
-	GROUP BY round(lat), round(lng)
-	ORDER BY count(*) DESC, 1
-	LIMIT 1`
-
-// FindCenter returns the middle of the densest part of the catalog, or nil if the catalog is empty.
-func (s *Service) FindCenter(ctx context.Context) (*geocode.Position, error) {
+// FindCenter returns the middle of the one-degree cell that has the most summits, or nil if there are none.
+func (s *Service) FindCenter(ctx context.Context, viewerID uuid.UUID) (*geocode.Position, error) {
+	db := s.db.WithContext(ctx)
+	// Ids are random, so the first ones are a uniform sample.
+	sample := db.Model(&Summit{}).Select("lat, lng").Scopes(VisibleTo(viewerID)).Where("archived_at IS NULL").Order("id").Limit(centerSampleSize)
 	var center *geocode.Position
-	err := s.db.WithContext(ctx).Raw(densestCellQuery).Scan(&center).Error
+	err := db.Table("(?) AS sample", sample).Select("avg(lat) AS lat, avg(lng) AS lng").
+		Group("round(lat), round(lng)").Order("count(*) DESC, 1").Limit(1).Scan(&center).Error
 	return center, err
 }
 
-// ListNearby returns the summits, archived or not, within duplicateRadiusM of position.
-func (s *Service) ListNearby(ctx context.Context, position geocode.Position) ([]Summit, error) {
-	return findNearby(s.db.WithContext(ctx), position)
+// ListNearby returns the summits, archived or not, within nearbyRadiusM of position, nearest first.
+func (s *Service) ListNearby(ctx context.Context, viewerID uuid.UUID, position geocode.Position) ([]Summit, error) {
+	summits, err := findWithinRadius(s.db.WithContext(ctx).Scopes(VisibleTo(viewerID)), position, nearbyRadiusM)
+	slices.SortFunc(summits, func(first, second Summit) int {
+		return cmp.Compare(position.GetDistanceM(first.getPosition()), position.GetDistanceM(second.getPosition()))
+	})
+	return summits[:min(len(summits), maxNearbySummitCount)], err
 }
 
 func findNearby(query *gorm.DB, position geocode.Position) ([]Summit, error) {
-	latMargin := float64(duplicateRadiusM) / metersPerDegree
+	return findWithinRadius(query, position, duplicateRadiusM)
+}
+
+func findWithinRadius(query *gorm.DB, position geocode.Position, radiusM float64) ([]Summit, error) {
+	latMargin := radiusM / metersPerDegree
 	lngMargin := latMargin / math.Cos(position.Lat*math.Pi/180)
 	west, east := position.Lng-lngMargin, position.Lng+lngMargin
 	if west < -180 || east > 180 {
@@ -91,6 +104,6 @@ func findNearby(query *gorm.DB, position geocode.Position) ([]Summit, error) {
 	var candidates []Summit
 	err := query.Where(insideBoxCondition, west, position.Lat-latMargin, 0, east, position.Lat+latMargin, maxAltitudeM).Find(&candidates).Error
 	return slices.DeleteFunc(candidates, func(summit Summit) bool {
-		return position.GetDistanceM(geocode.Position{Lat: summit.Lat, Lng: summit.Lng}) > duplicateRadiusM
+		return position.GetDistanceM(summit.getPosition()) > radiusM
 	}), err
 }

@@ -13,8 +13,8 @@ import (
 
 // Catalog provides the summits and outings that answers mention.
 type Catalog interface {
-	// FindSummits returns the listed summits whose SearchName is one of searchNames, highest first.
-	FindSummits(ctx context.Context, searchNames []string) ([]summits.Summit, error)
+	// FindSummits returns the listed summits that the viewer may see and whose SearchName is one of searchNames, highest first.
+	FindSummits(ctx context.Context, viewerID uuid.UUID, searchNames []string) ([]summits.Summit, error)
 	// ListRecentOutings returns the summit's past outings that the viewer may see, newest first.
 	ListRecentOutings(ctx context.Context, viewerID, summitID uuid.UUID) ([]outings.RecentOuting, error)
 }
@@ -31,9 +31,9 @@ func NewDatabaseCatalog(db *gorm.DB, outingService *outings.Service) Catalog {
 	return databaseCatalog{db: db, outings: outingService}
 }
 
-func (c databaseCatalog) FindSummits(ctx context.Context, searchNames []string) ([]summits.Summit, error) {
+func (c databaseCatalog) FindSummits(ctx context.Context, viewerID uuid.UUID, searchNames []string) ([]summits.Summit, error) {
 	var found []summits.Summit
-	err := c.db.WithContext(ctx).Where("archived_at IS NULL AND search_name IN ?", searchNames).
+	err := c.db.WithContext(ctx).Scopes(summits.VisibleTo(viewerID)).Where("archived_at IS NULL AND search_name IN ?", searchNames).
 		Order("altitude_m DESC, id").Limit(maxNamesakeCount).Find(&found).Error
 	if err != nil {
 		return nil, fmt.Errorf("find summits by name: %w", err)

@@ -34,7 +34,7 @@ type fakeCatalog struct {
 	recentOutings []outings.RecentOuting
 }
 
-func (fakeCatalog) FindSummits(_ context.Context, searchNames []string) ([]summits.Summit, error) {
+func (fakeCatalog) FindSummits(_ context.Context, _ uuid.UUID, searchNames []string) ([]summits.Summit, error) {
 	var found []summits.Summit
 	for _, name := range []string{"Mont Blanc", "Mont Blanc du Tacul", "Matterhorn", "Mount Rainier", "Mount Hood", "Kilimanjaro"} {
 		if searchName := strings.ToLower(name); slices.Contains(searchNames, searchName) {

@@ -47,7 +47,7 @@ func (r *Responder) Respond(ctx context.Context, question assistant.Question) (a
 	if err != nil {
 		return assistant.Answer{}, err
 	}
-	namedSummit, remainingWords, err := r.findNamedSummit(ctx, library, splitWords(question.Text))
+	namedSummit, remainingWords, err := r.findNamedSummit(ctx, question.UserID, library, splitWords(question.Text))
 	if err != nil {
 		return assistant.Answer{}, err
 	}

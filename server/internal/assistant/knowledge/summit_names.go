@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"firnline/internal/summits"
 )
 
@@ -17,12 +19,12 @@ type wordSpan struct {
 }
 
 // findNamedSummit returns the summit with the longest name in words, or nil, and the words outside that name.
-func (r *Responder) findNamedSummit(ctx context.Context, library *library, words []string) (*summits.Summit, []string, error) {
+func (r *Responder) findNamedSummit(ctx context.Context, viewerID uuid.UUID, library *library, words []string) (*summits.Summit, []string, error) {
 	spans := library.listNameCandidates(words)
 	if len(spans) == 0 {
 		return nil, words, nil
 	}
-	found, err := r.catalog.FindSummits(ctx, slices.Collect(maps.Keys(spans)))
+	found, err := r.catalog.FindSummits(ctx, viewerID, slices.Collect(maps.Keys(spans)))
 	if err != nil || len(found) == 0 {
 		return nil, words, err
 	}
