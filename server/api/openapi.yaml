@@ -126,10 +126,12 @@ paths:
   /summits:
     get:
       operationId: listSummits
-      summary: Summits by name. With q, those that contain it, ignoring case, accents and punctuation; names that start with
-        it come first. A q under 3 characters matches only the start.
+      summary: With q, the best matches by name or alternate name, or the summits around pasted coordinates. Without q, the
+        summits nearest to lat and lng, or else all summits by name.
       parameters:
         - { name: q, in: query, allowEmptyValue: true, schema: { type: string, maxLength: 100 } }
+        - { $ref: '#/components/parameters/OriginLat' }
+        - { $ref: '#/components/parameters/OriginLng' }
         - {
             name: isArchived,
             in: query,
@@ -253,9 +255,11 @@ paths:
   /geocode:
     get:
       operationId: searchPlaces
-      summary: Up to 8 towns and villages, best match first. Text after a comma narrows by region or country.
+      summary: Up to 8 towns and villages, best match first. q may add a region or country, or be coordinates.
       parameters:
         - { name: q, in: query, required: true, allowEmptyValue: true, schema: { type: string, maxLength: 100 } }
+        - { $ref: '#/components/parameters/OriginLat' }
+        - { $ref: '#/components/parameters/OriginLng' }
       responses:
         '200':
           {
@@ -1075,6 +1079,12 @@ components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
   parameters:
+    OriginLat:
+      name: lat
+      in: query
+      description: With lng, the position that results should be near, such as the map's center. It is not stored.
+      schema: { type: number, format: double, minimum: -90, maximum: 90 }
+    OriginLng: { name: lng, in: query, schema: { type: number, format: double, minimum: -180, maximum: 180 } }
     Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
     Cursor:
       {
@@ -1226,6 +1236,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
+        alternateNames: { type: array, items: { type: string }, description: Absent if there are none. }
         altitudeM: { type: integer }
         difficulty: { nullable: true, allOf: [ { $ref: '#/components/schemas/Difficulty' } ] }
         lat: { type: number, format: double }
@@ -1238,12 +1249,18 @@ components:
         isArchived: { type: boolean, description: Present only when true. }
         isPersonal: { type: boolean, description: 'Present only when true: a climber added it, and it is not in the catalog.' }
         proposalStatus: { $ref: '#/components/schemas/SummitProposalStatus' }
+    MatchQuality:
+      type: string
+      enum: [ exact, equivalent, partial, approximate ]
+      description: How the first result of a search matches its text. By a whole name, by one but for word order and
+        words such as "Mount", by a part of one, or with a typo.
     SummitPage:
       type: object
       required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Summit' } }
         nextCursor: { type: string, nullable: true }
+        matchQuality: { $ref: '#/components/schemas/MatchQuality' }
     SummitCreate:
       type: object
       additionalProperties: false
@@ -1334,6 +1351,7 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Place' } }
         nextCursor: { type: string, nullable: true, description: Always null. }
+        matchQuality: { $ref: '#/components/schemas/MatchQuality' }
     GearCategory: { type: string, enum: [ protection, rope, clothing, camping, navigation, other ] }
     GearCondition: { type: string, enum: [ new, good, worn, retire ] }
     UsageFrequency: { type: string, enum: [ rarely, monthly, several_times_a_month, weekly ] }

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"firnline/internal/summits"
+	"firnline/internal/summits/peaklist"
 )
 
 // summitsCSV has positions and altitudes from the public sources in its last column.
@@ -16,12 +17,16 @@ import (
 var summitsCSV string
 
 func (s *seeder) seedSummits(ctx context.Context) error {
-	catalog, rowErrors, err := summits.ParseCSV(strings.NewReader(summitsCSV))
+	list, err := peaklist.Read(strings.NewReader(summitsCSV))
 	if err != nil {
 		return fmt.Errorf("read summits.csv: %w", err)
 	}
-	if len(rowErrors) > 0 {
-		return fmt.Errorf("read summits.csv: %w", rowErrors[0])
+	if len(list.EntryErrors) > 0 {
+		return fmt.Errorf("read summits.csv: %w", list.EntryErrors[0])
+	}
+	catalog, err := summits.ConvertPeaks(list.Peaks)
+	if err != nil {
+		return err
 	}
 	for _, summit := range catalog {
 		s.summits[summit.Name] = summit

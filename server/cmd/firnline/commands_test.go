@@ -27,8 +27,16 @@ Eiger,high,AD,46.5776,8.0053,Bernese Alps,Europe/Zurich,mountaineering
 
 	err := importSummits(t.Context(), server.DB, path, &output)
 
-	assert.EqualError(t, err, `row 3: altitude_m "high" is not a whole number of meters`)
+	assert.EqualError(t, err, `row 3 "Eiger": altitude_m "high" is not a number of meters or feet`)
 	assert.Equal(t, "1 added, 0 already in the catalog and left unchanged, 1 refused\n", output.String())
+}
+
+func TestImportSummitsFailsForAFileWithoutPeaks(t *testing.T) {
+	t.Parallel()
+	path := filepath.Join(t.TempDir(), "summits.csv")
+	require.NoError(t, os.WriteFile(path, []byte("name,altitude_m,lat,lng\n"), 0o600))
+
+	assert.ErrorContains(t, importSummits(t.Context(), testkit.NewServer(t).DB, path, io.Discard), "has no peaks")
 }
 
 func TestGrantModeratorChangesTheRole(t *testing.T) {

@@ -22,7 +22,7 @@ const usage = `usage: firnline COMMAND
 
   serve                   answer API requests
   migrate                 apply pending database migrations
-  import-summits FILE     add the summits of a CSV file to the catalog
+  import-summits FILE     add the peaks of a GeoJSON, GeoNames or CSV file to the catalog
   grant-moderator EMAIL   make an existing account a moderator`
 
 func main() {

@@ -34,6 +34,7 @@ const (
 type area struct {
 	country, region, timeZone string
 	countryKey, regionKey     string
+	countryCode               string
 }
 
 type place struct {
@@ -63,6 +64,8 @@ type gazetteer struct {
 	places []place
 	// index is sorted by key.
 	index []indexEntry
+	// latitudeIndex has the indexes of places from south to north.
+	latitudeIndex []int32
 }
 
 // getGazetteer loads the gazetteer on first use, so that it does not delay start-up.
@@ -81,7 +84,7 @@ func loadGazetteer() (*gazetteer, error) {
 		case areaFieldCount:
 			currentArea = &area{
 				country: fields[0], region: fields[1], timeZone: fields[2],
-				countryKey: CreateKey(fields[0]), regionKey: CreateKey(fields[1]),
+				countryKey: CreateKey(fields[0]), regionKey: CreateKey(fields[1]), countryCode: FindCountryCode(fields[0]),
 			}
 		case placeFieldCount:
 			if err := g.addPlace(fields, currentArea); err != nil {
@@ -92,6 +95,7 @@ func loadGazetteer() (*gazetteer, error) {
 		}
 	}
 	slices.SortFunc(g.index, func(first, second indexEntry) int { return strings.Compare(first.key, second.key) })
+	g.latitudeIndex = sortByLatitude(g.places)
 	return g, scanner.Err()
 }
 
@@ -131,24 +135,4 @@ func (g *gazetteer) addPlace(fields []string, placeArea *area) error {
 
 func (p place) toAPI() api.Place {
 	return api.Place{Name: p.name, Region: p.area.region, Country: p.area.country, Lat: p.Lat, Lng: p.Lng, TimeZone: p.area.timeZone}
-}
-
-// FindNearestPlace returns the place nearest to position.
-func FindNearestPlace(position Position) (api.Place, error) {
-	g, err := getGazetteer()
-	if err != nil {
-		return api.Place{}, err
-	}
-	var nearest place
-	nearestDistanceM := math.Inf(1)
-	for _, candidate := range g.places {
-		// The difference in latitude is a lower bound of the distance, and needs no trigonometry.
-		if math.Abs(candidate.Lat-position.Lat)*radiansPerDegree*earthRadiusM >= nearestDistanceM {
-			continue
-		}
-		if distanceM := position.GetDistanceM(candidate.Position); distanceM < nearestDistanceM {
-			nearest, nearestDistanceM = candidate, distanceM
-		}
-	}
-	return nearest.toAPI(), nil
 }

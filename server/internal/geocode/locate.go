@@ -1,12 +1,6 @@
 package geocode
 
-import (
-	"strings"
-	"sync"
-
-	"golang.org/x/text/language"
-	"golang.org/x/text/language/display"
-)
+import "strings"
 
 // maxPlaceDistanceM is the distance beyond which the nearest place does not tell a position's country.
 const maxPlaceDistanceM = 300_000
@@ -21,20 +15,6 @@ type Location struct {
 	TimeZone    string
 }
 
-// getCountryCodes returns the codes by the English names under which the gazetteer lists countries.
-var getCountryCodes = sync.OnceValue(func() map[string]*string {
-	codes := map[string]*string{}
-	for first := 'A'; first <= 'Z'; first++ {
-		for second := 'A'; second <= 'Z'; second++ {
-			if region, err := language.ParseRegion(string([]rune{first, second})); err == nil {
-				region = region.Canonicalize()
-				codes[display.English.Regions().Name(region)] = new(region.String())
-			}
-		}
-	}
-	return codes
-})
-
 // Locate returns the region, country and time zone of position.
 func Locate(position Position) (Location, error) {
 	place, err := FindNearestPlace(position)
@@ -46,7 +26,7 @@ func Locate(position Position) (Location, error) {
 	}
 	return Location{
 		Region:      strings.TrimPrefix(place.Region+", "+place.Country, ", "),
-		CountryCode: getCountryCodes()[place.Country],
+		CountryCode: new(FindCountryCode(place.Country)),
 		TimeZone:    place.TimeZone,
 	}, nil
 }

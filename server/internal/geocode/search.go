@@ -13,80 +13,132 @@ const (
 	minKeyLength   = 2
 	// minLeadingKeyLength keeps articles such as "La" and "San" from counting as names.
 	minLeadingKeyLength = 4
-	minTypoKeyLength    = 4
-	maxTypoKeyLength    = 30
 )
 
-// A score is a place's prominence plus these terms, so 1 point equals ten times the population.
+// A score is a place's prominence minus these terms, so 1 point equals ten times the population.
 const (
-	prefixPenalty = 3
-	// omissionPenalty is for an omitted letter or two swapped ones, which are likelier than any one wrong letter.
-	omissionPenalty    = 4
+	prefixPenalty      = 3
+	likelyTypoPenalty  = 4
 	wrongLetterPenalty = 5
+	// remotenessWeight lets a village nearby beat a town of its name on another continent, but not a metropolis.
+	remotenessWeight = 1.2
 )
 
 var kindPenalties = [...]float64{primaryName: 0, alternateName: 0.5, partialName: 0.7}
 
+// PlaceMatches is the answer to a search. Quality is that of the first place, and nil if there is none.
+type PlaceMatches struct {
+	Places  []api.Place
+	Quality *api.MatchQuality
+}
+
 type result struct {
 	placeIndex int32
 	score      float64
+	quality    api.MatchQuality
 }
 
 // search collects the best results of one query.
 type search struct {
 	*gazetteer
-	// areaKey is a prefix of the region or country that results must have.
-	areaKey string
+	origin *Position
 	// results is sorted by descending score.
 	results       []result
 	hasExactMatch bool
 }
 
-// SearchPlaces returns the places that best match text. Text after a comma narrows by region or country.
-func SearchPlaces(text string) ([]api.Place, error) {
+// SearchPlaces returns the places that best match text, and prefers those near origin, which may be nil.
+// For pasted coordinates it returns that position, named after the nearest place.
+func SearchPlaces(text string, origin *Position) (PlaceMatches, error) {
+	if position, ok := ParsePastedPosition(text); ok {
+		place, err := describePosition(position)
+		return PlaceMatches{Places: []api.Place{place}, Quality: new(api.MatchQualityExact)}, err
+	}
 	g, err := getGazetteer()
 	if err != nil {
-		return nil, err
+		return PlaceMatches{}, err
 	}
-	name, areaName, _ := strings.Cut(text, ",")
-	areaName, _, _ = strings.Cut(areaName, ",")
-	results := g.findResults(CreateKey(name), CreateKey(areaName))
-	if len(results) == 0 && areaName != "" {
-		results = g.findResults(CreateKey(name), "")
+	s := search{gazetteer: g, origin: origin}
+	readings := listReadings(text)
+	s.addReadings(readings)
+	if !s.hasExactMatch {
+		s.addTypoMatches(readings)
 	}
-	return api.MapSlice(results, func(match result) api.Place { return g.places[match.placeIndex].toAPI() }), nil
+	if name, _, hasArea := strings.Cut(text, ","); hasArea && len(s.results) == 0 {
+		return SearchPlaces(name, origin)
+	}
+	matches := PlaceMatches{Places: api.MapSlice(s.results, func(match result) api.Place { return g.places[match.placeIndex].toAPI() })}
+	if len(s.results) > 0 {
+		matches.Quality = &s.results[0].quality
+	}
+	return matches, nil
 }
 
-func (g *gazetteer) findResults(key, areaKey string) []result {
+func describePosition(position Position) (api.Place, error) {
+	place, err := FindNearestPlace(position)
+	if position.GetDistanceM(Position{Lat: place.Lat, Lng: place.Lng}) > maxPlaceDistanceM {
+		place.Name, place.Region, place.Country = "Remote position", "", ""
+	} else {
+		place.Name = "Near " + place.Name
+	}
+	place.Lat, place.Lng = position.Lat, position.Lng
+	return place, err
+}
+
+// addReadings stops after the first reading and spelling that is the whole name of a place.
+func (s *search) addReadings(readings []reading) {
+	for _, reading := range readings {
+		for _, key := range reading.listKeys() {
+			if s.addMatches(key, reading, 0); s.hasExactMatch {
+				return
+			}
+		}
+	}
+}
+
+func (s *search) addTypoMatches(readings []reading) {
+	for _, reading := range readings {
+		for _, variant := range ListTypoVariants(strings.Join(reading.words, "")) {
+			if variant.IsLikely {
+				s.addMatches(variant.Key, reading, likelyTypoPenalty)
+			} else {
+				s.addMatches(variant.Key, reading, wrongLetterPenalty)
+			}
+		}
+		if len(s.results) > 0 {
+			return
+		}
+	}
+}
+
+// addMatches adds the places in reading's area with a name that starts with key.
+func (s *search) addMatches(key string, reading reading, typoPenalty float64) {
 	if len(key) < minKeyLength {
-		return nil
+		return
 	}
-	s := search{gazetteer: g, areaKey: areaKey}
-	s.addMatches(key, 0)
-	if !s.hasExactMatch && len(key) >= minTypoKeyLength && len(key) <= maxTypoKeyLength {
-		s.addTypoMatches(key)
-	}
-	return s.results
-}
-
-// addMatches adds the places with a name that starts with key.
-func (s *search) addMatches(key string, penalty float64) {
 	start, _ := slices.BinarySearchFunc(s.index, key, func(entry indexEntry, key string) int { return strings.Compare(entry.key, key) })
 	for _, entry := range s.index[start:] {
-		if !strings.HasPrefix(entry.key, key) {
+		isWhole := entry.key == key
+		if !isWhole && (reading.needsWholeName || !strings.HasPrefix(entry.key, key)) {
 			return
 		}
 		match := &s.places[entry.placeIndex]
-		if !strings.HasPrefix(match.area.countryKey, s.areaKey) && !strings.HasPrefix(match.area.regionKey, s.areaKey) {
+		if !reading.area.Matches(match.area.countryCode, match.area.countryKey, match.area.regionKey) {
 			continue
 		}
-		score := match.prominence - kindPenalties[entry.kind] - penalty
-		if entry.key == key {
-			s.hasExactMatch = true
-		} else {
-			score -= prefixPenalty
+		candidate := result{placeIndex: entry.placeIndex, score: match.prominence - kindPenalties[entry.kind] - typoPenalty, quality: api.MatchQualityPartial}
+		if !isWhole {
+			candidate.score -= prefixPenalty
 		}
-		s.addResult(result{placeIndex: entry.placeIndex, score: score})
+		if typoPenalty > 0 {
+			candidate.quality = api.MatchQualityApproximate
+		} else if isWhole {
+			s.hasExactMatch = true
+			if entry.kind != partialName {
+				candidate.quality = api.MatchQualityExact
+			}
+		}
+		s.addResult(candidate)
 	}
 }
 
@@ -94,26 +146,12 @@ func (s *search) addResult(candidate result) {
 	if len(s.results) == maxResultCount && candidate.score <= s.results[maxResultCount-1].score {
 		return
 	}
-	if index := slices.IndexFunc(s.results, func(other result) bool { return other.placeIndex == candidate.placeIndex }); index >= 0 {
-		s.results[index].score = max(s.results[index].score, candidate.score)
-	} else {
+	candidate.score -= remotenessWeight * s.places[candidate.placeIndex].GetRemoteness(s.origin)
+	if index := slices.IndexFunc(s.results, func(other result) bool { return other.placeIndex == candidate.placeIndex }); index < 0 {
 		s.results = append(s.results, candidate)
+	} else if candidate.score > s.results[index].score {
+		s.results[index] = candidate
 	}
 	slices.SortStableFunc(s.results, func(first, second result) int { return cmp.Compare(second.score, first.score) })
 	s.results = s.results[:min(len(s.results), maxResultCount)]
-}
-
-// addTypoMatches adds the matches of each key that is one edit away from key.
-func (s *search) addTypoMatches(key string) {
-	for index := range len(key) {
-		before, after := key[:index], key[index+1:]
-		s.addMatches(before+after, wrongLetterPenalty)
-		if after != "" {
-			s.addMatches(before+after[:1]+key[index:index+1]+after[1:], omissionPenalty)
-		}
-		for letter := 'a'; letter <= 'z'; letter++ {
-			s.addMatches(before+string(letter)+after, wrongLetterPenalty)
-			s.addMatches(before+string(letter)+key[index:], omissionPenalty)
-		}
-	}
 }

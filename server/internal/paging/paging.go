@@ -66,10 +66,14 @@ func findLimitedPage[Row, Key any](query *gorm.DB, limit int, getKey func(Row) K
 	if len(rows) <= limit {
 		return Page[Row]{Rows: rows}, nil
 	}
-	encodedKey, err := json.Marshal(getKey(rows[limit-1]))
+	cursor, err := encodeCursor(getKey(rows[limit-1]))
+	return Page[Row]{Rows: rows[:limit], NextCursor: cursor}, err
+}
+
+func encodeCursor(key any) (*string, error) {
+	encodedKey, err := json.Marshal(key)
 	if err != nil {
-		return Page[Row]{}, fmt.Errorf("encode cursor: %w", err)
+		return nil, fmt.Errorf("encode cursor: %w", err)
 	}
-	cursor := base64.RawURLEncoding.EncodeToString(encodedKey)
-	return Page[Row]{Rows: rows[:limit], NextCursor: &cursor}, nil
+	return new(base64.RawURLEncoding.EncodeToString(encodedKey)), nil
 }

@@ -46,11 +46,6 @@ func NewEditor(db *gorm.DB, onChange ChangeHook) *Editor {
 	return &Editor{db: db, onChange: onChange}
 }
 
-func isTimeZone(name string) bool {
-	_, err := time.LoadLocation(name)
-	return err == nil && name != "" && name != "Local"
-}
-
 // newSummit takes the country, and a missing region or time zone, from the position.
 // It returns errUnknownTimeZone.
 func newSummit(request api.SummitCreate) (Summit, error) {
@@ -59,7 +54,7 @@ func newSummit(request api.SummitCreate) (Summit, error) {
 		return Summit{}, err
 	}
 	timeZone := cmp.Or(strings.TrimSpace(api.GetOrDefault(request.TimeZone, "")), location.TimeZone)
-	if !isTimeZone(timeZone) {
+	if !geocode.IsTimeZone(timeZone) {
 		return Summit{}, errUnknownTimeZone
 	}
 	return Summit{
@@ -152,7 +147,7 @@ func lockEditable(tx *gorm.DB, caller auth.Caller, summitID uuid.UUID) (Summit, 
 
 // Update sets the fields in patch. It returns ErrNotFound, a 403 error or errUnknownTimeZone.
 func (e *Editor) Update(ctx context.Context, caller auth.Caller, summitID uuid.UUID, patch api.SummitPatch) (Summit, error) {
-	if patch.TimeZone != nil && !isTimeZone(*patch.TimeZone) {
+	if patch.TimeZone != nil && !geocode.IsTimeZone(*patch.TimeZone) {
 		return Summit{}, errUnknownTimeZone
 	}
 	if patch.IsArchived != nil && caller.Role != api.RoleModerator {

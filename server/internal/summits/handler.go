@@ -31,8 +31,9 @@ func (h Handler) ListSummits(ctx context.Context, request api.ListSummitsRequest
 		return nil, err
 	}
 	return api.ListSummits200JSONResponse{
-		Items:      api.MapSlice(page.Rows, Summit.ToAPI),
-		NextCursor: api.ToNullable(page.NextCursor),
+		Items:        api.MapSlice(page.Rows, Summit.ToAPI),
+		NextCursor:   api.ToNullable(page.NextCursor),
+		MatchQuality: page.Quality,
 	}, nil
 }
 

@@ -3,70 +3,88 @@ package summits
 import (
 	"context"
 	"fmt"
-	"io"
-	"strings"
+	"slices"
 
 	"gorm.io/gorm"
 
-	contract "firnline/api"
+	"firnline/internal/api"
 	"firnline/internal/geocode"
+	"firnline/internal/summits/peaklist"
 )
 
-// RowError is the reason why a row of a CSV file was refused.
-type RowError struct {
-	RowNumber int
-	Err       error
-}
+const importBatchSize = 1000
 
-func (e RowError) Error() string {
-	return fmt.Sprintf("row %d: %s", e.RowNumber, strings.ReplaceAll(e.Err.Error(), "\n", "; "))
-}
-
-// ParseCSV returns the summits of the valid rows and an error for each other row.
-// err is set if the file as a whole cannot be read.
-func ParseCSV(file io.Reader) (summits []Summit, rowErrors []RowError, err error) {
-	document, err := contract.Load()
-	if err != nil {
-		return nil, nil, err
-	}
-	rows, err := readRows(file)
-	if err != nil {
-		return nil, nil, err
-	}
-	for _, row := range rows {
-		summit, err := parseRow(row, document.Components.Schemas["SummitCreate"].Value)
-		if err != nil {
-			rowErrors = append(rowErrors, RowError{RowNumber: row.number, Err: err})
-			continue
-		}
-		summits = append(summits, summit)
-	}
-	return summits, rowErrors, nil
-}
-
-// Import stores the summits that the catalog lacks, all or none, and returns their count.
-// A summit of the same name within duplicateRadiusM is left as it is, with its moderators' edits.
-func (s *Service) Import(ctx context.Context, summits []Summit) (int, error) {
+// Import stores the peaks that the catalog lacks, all or none, and returns their count. Those that it has
+// keep their moderators' edits. It calls reportProgress after each batch but the last.
+func (s *Service) Import(ctx context.Context, peaks []peaklist.Peak, reportProgress func(doneCount int)) (int, error) {
 	addedCount := 0
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext('import summits'))").Error; err != nil {
 			return fmt.Errorf("wait for other imports: %w", err)
 		}
-		for _, summit := range summits {
-			namesakes := tx.Scopes(InCatalog).Where("search_name = normalize_search_text(?)", summit.Name)
-			duplicates, err := findNearby(namesakes, geocode.Position{Lat: summit.Lat, Lng: summit.Lng})
-			if err != nil {
-				return fmt.Errorf("look up summit %q: %w", summit.Name, err)
-			}
-			if len(duplicates) > 0 {
-				continue
-			}
-			if err := tx.Create(&summit).Error; err != nil {
-				return fmt.Errorf("insert summit %q: %w", summit.Name, err)
-			}
-			addedCount++
+		catalog, err := loadDuplicateIndex(tx)
+		if err != nil {
+			return err
 		}
-		return nil
+		doneCount := 0
+		for batch := range slices.Chunk(peaks, importBatchSize) {
+			batchCount, err := importBatch(tx, catalog, batch)
+			if err != nil {
+				return err
+			}
+			addedCount += batchCount
+			if doneCount += len(batch); doneCount < len(peaks) {
+				reportProgress(doneCount)
+			}
+		}
+		// Without new statistics, queries would be planned for the catalog's former size.
+		return tx.Exec("ANALYZE summits, summit_search_keys").Error
 	})
 	return addedCount, err
+}
+
+func importBatch(tx *gorm.DB, catalog duplicateIndex, peaks []peaklist.Peak) (int, error) {
+	summits, err := ConvertPeaks(peaks)
+	if err != nil {
+		return 0, err
+	}
+	var newSummits []Summit
+	for _, summit := range summits {
+		if !catalog.contains(summit) {
+			catalog.add(summit)
+			newSummits = append(newSummits, summit)
+		}
+	}
+	if len(newSummits) == 0 {
+		return 0, nil
+	}
+	if err := tx.Create(&newSummits).Error; err != nil {
+		return 0, fmt.Errorf("insert %d summits: %w", len(newSummits), err)
+	}
+	return len(newSummits), nil
+}
+
+// ConvertPeaks returns unsaved summits. What a peak lacks of region, country and time zone follows from its position.
+func ConvertPeaks(peaks []peaklist.Peak) ([]Summit, error) {
+	summits := make([]Summit, len(peaks))
+	for index, peak := range peaks {
+		summit, err := newSummit(api.SummitCreate{
+			Name: peak.Name, AltitudeM: peak.AltitudeM, Lat: peak.Lat, Lng: peak.Lng,
+			Region: &peak.Region, TimeZone: &peak.TimeZone, Description: &peak.Description,
+			Difficulty: api.ToNullable(peak.Difficulty), RouteType: api.ToNullable(peak.RouteType),
+		})
+		if err != nil {
+			return nil, fmt.Errorf("convert peak %q: %w", peak.Name, err)
+		}
+		summit.AlternateNames = peak.AlternateNames
+		// The nearest place can be across a border, so the list's country wins.
+		if len(peak.CountryCodes) > 0 && !slices.Contains(peak.CountryCodes, api.GetOrDefault(summit.CountryCode, "")) {
+			summit.CountryCode = &peak.CountryCodes[0]
+			if peak.Region == "" {
+				summit.Region = geocode.GetCountryName(peak.CountryCodes[0])
+			}
+		}
+		summits[index] = summit
+	}
+	return summits, nil
 }

@@ -12,18 +12,20 @@ import (
 
 // Summit is a row of summits. An archived summit is unlisted, but its outings still show it.
 type Summit struct {
-	ID          uuid.UUID
-	Name        string
-	SearchName  string `gorm:"->"`
-	AltitudeM   int
-	Difficulty  *api.Difficulty
-	Lat         float64
-	Lng         float64
-	Region      string
-	Description string
-	TimeZone    string
-	CountryCode *string
-	RouteType   *api.RouteType
+	ID         uuid.UUID
+	Name       string
+	SearchName string `gorm:"->"`
+	// AlternateNames come from an imported list. See listAlternateNames.
+	AlternateNames []string `gorm:"serializer:json"`
+	AltitudeM      int
+	Difficulty     *api.Difficulty
+	Lat            float64
+	Lng            float64
+	Region         string
+	Description    string
+	TimeZone       string
+	CountryCode    *string
+	RouteType      *api.RouteType
 	// IsPersonal is set on a summit that belongs to CreatedBy and is not in the catalog.
 	IsPersonal     bool
 	ProposalStatus *api.SummitProposalStatus
@@ -61,6 +63,9 @@ func (s Summit) ToAPI() api.Summit {
 		RouteType:      api.ToNullable(s.RouteType),
 		CountryCode:    s.CountryCode,
 		ProposalStatus: s.ProposalStatus,
+	}
+	if names := s.listAlternateNames(); len(names) > 0 {
+		summit.AlternateNames = &names
 	}
 	if s.ArchivedAt != nil {
 		summit.IsArchived = new(true)

@@ -171,5 +171,5 @@ func TestEveryTableThatRefersToASummitIsMergedAndPurged(t *testing.T) {
 	require.NoError(t, err)
 
 	slices.Sort(tables)
-	assert.Equal(t, []string{"bookings", "outings", "posts", "removed_summits"}, tables, "add a new table to referringTables and isVisible")
+	assert.Equal(t, []string{"bookings", "outings", "posts", "removed_summits", "summit_search_keys"}, tables, "add a new table to referringTables and isVisible")
 }

@@ -3,75 +3,111 @@ package summits
 import (
 	"context"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"firnline/internal/api"
+	"firnline/internal/geocode"
 	"firnline/internal/paging"
+	"firnline/internal/summits/namematch"
 )
 
 const (
 	defaultPageSize = 50
-	// minInfixLength is the shortest text that the trigram index can find.
-	minInfixLength = 3
-	// prefixCondition is a range, so that a generic query plan uses the name index too.
-	prefixCondition = "search_name >= normalize_search_text(@text) AND search_name < normalize_search_text(@text) || chr(1114111)"
-	infixCondition  = "search_name LIKE '%' || normalize_search_text(@text) || '%' AND NOT starts_with(search_name, normalize_search_text(@text))"
+	// maxResultCount bounds a search, so that its cost does not grow with the catalog.
+	maxResultCount = 100
+	// pastedPositionRadiusM is how far from pasted coordinates a summit may be.
+	pastedPositionRadiusM = 10_000
 )
 
-// match is a search result. IsInfix is false if the name starts with the search text.
-type match struct {
-	Summit
-	IsInfix bool
+// SearchPage is a page of summits. Quality is that of the best match, and nil unless a name was found.
+type SearchPage struct {
+	paging.Page[Summit]
+	Quality *api.MatchQuality
 }
 
-type sortKey struct {
-	IsInfix    bool
+// search is one request's view of the summits.
+type search struct {
+	db         *gorm.DB
+	viewerID   uuid.UUID
+	isArchived bool
+	// origin is the position that results should be near, or nil.
+	origin *geocode.Position
+}
+
+// List returns the best matches of params.Q. Without one, it returns the summits nearest
+// to the position in params, or else all summits by name.
+func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListSummitsParams) (SearchPage, error) {
+	search := search{
+		db: s.db.WithContext(ctx), viewerID: viewerID,
+		isArchived: api.GetOrDefault(params.IsArchived, false), origin: geocode.NewOrigin(params.Lat, params.Lng),
+	}
+	text := strings.TrimSpace(api.GetOrDefault(params.Q, ""))
+	limit := api.GetOrDefault(params.Limit, defaultPageSize)
+	if text == "" && search.origin == nil {
+		page, err := search.listByName(params.Cursor, limit)
+		return SearchPage{Page: page}, err
+	}
+	summits, quality, err := search.findRanked(text)
+	if err != nil {
+		return SearchPage{}, err
+	}
+	page, err := paging.SlicePage(summits, params.Cursor, limit)
+	return SearchPage{Page: page, Quality: quality}, err
+}
+
+// querySummits selects the summits that the search may return.
+func (s search) querySummits() *gorm.DB {
+	return s.db.Model(&Summit{}).Scopes(VisibleTo(s.viewerID)).Where(s.getArchiveCondition())
+}
+
+func (s search) getArchiveCondition() string {
+	if s.isArchived {
+		return "summits.archived_at IS NOT NULL"
+	}
+	return "summits.archived_at IS NULL"
+}
+
+type nameKey struct {
 	SearchName string
 	ID         uuid.UUID
 }
 
-// List returns summits by name: those that start with params.Q, then those that contain it.
-func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListSummitsParams) (paging.Page[Summit], error) {
-	after, err := paging.DecodeCursor[sortKey](params.Cursor)
+func (s search) listByName(cursor *string, limit int) (paging.Page[Summit], error) {
+	after, err := paging.DecodeCursor[nameKey](cursor)
 	if err != nil {
 		return paging.Page[Summit]{}, err
 	}
-	db := s.db.WithContext(ctx)
-	text := strings.TrimSpace(api.GetOrDefault(params.Q, ""))
-	limit := api.GetOrDefault(params.Limit, defaultPageSize)
-
-	queryMatches := func(condition string, isInfix bool) *gorm.DB {
-		query := db.Model(&Summit{}).Scopes(VisibleTo(viewerID)).Select("*, ?::boolean AS is_infix", isInfix).
-			Where(condition, map[string]any{"text": text}).Order("search_name, id").Limit(limit + 1)
-		if after != nil && after.IsInfix == isInfix {
-			query = query.Where("(search_name, id) > (?, ?)", after.SearchName, after.ID)
-		}
-		if api.GetOrDefault(params.IsArchived, false) {
-			return query.Where("archived_at IS NOT NULL")
-		}
-		return query.Where("archived_at IS NULL")
+	query := s.querySummits().Order("search_name, id")
+	if after != nil {
+		query = query.Where("(search_name, id) > (?, ?)", after.SearchName, after.ID)
 	}
+	return paging.FindPage(query, limit, func(summit Summit) nameKey { return nameKey{SearchName: summit.SearchName, ID: summit.ID} })
+}
 
-	var query *gorm.DB
-	switch {
-	case after != nil && after.IsInfix:
-		query = queryMatches(infixCondition, true)
-	case utf8.RuneCountInString(text) < minInfixLength:
-		query = queryMatches(prefixCondition, false)
-	default:
-		// The infix search costs more, so it runs only if the prefix matches leave room on the page.
-		infixMatches := queryMatches(infixCondition, true).Where("(SELECT count(*) FROM prefix_matches) <= ?", limit)
-		query = db.Table("(WITH prefix_matches AS (?) TABLE prefix_matches UNION ALL (?)) AS matches",
-			queryMatches(prefixCondition, false), infixMatches).Select("*").Order("is_infix, search_name, id")
+// findRanked returns up to maxResultCount summits, best first.
+func (s search) findRanked(text string) ([]Summit, *api.MatchQuality, error) {
+	if text == "" {
+		summits, err := s.findNearest(*s.origin, 0)
+		return summits, nil, err
 	}
-	page, err := paging.FindPage(query, limit, func(row match) sortKey {
-		return sortKey{IsInfix: row.IsInfix, SearchName: row.SearchName, ID: row.ID}
-	})
-	return paging.Page[Summit]{
-		Rows:       api.MapSlice(page.Rows, func(row match) Summit { return row.Summit }),
-		NextCursor: page.NextCursor,
-	}, err
+	if position, ok := geocode.ParsePastedPosition(text); ok {
+		summits, err := s.findNearest(position, pastedPositionRadiusM)
+		return summits, nil, err
+	}
+	query := namematch.NewQuery(text)
+	candidates, err := s.findCandidates(text, append(query.ListKeys(), listWellKnownKeys(query)...))
+	if err != nil {
+		return nil, nil, err
+	}
+	matches := rankMatches(query, candidates, s.origin)
+	if typoKeys := query.ListTypoKeys(); len(typoKeys) > 0 && (len(matches) == 0 || matches[0].level < namematch.WordPrefix) {
+		typoCandidates, err := s.findTypoCandidates(typoKeys)
+		if err != nil {
+			return nil, nil, err
+		}
+		matches = rankMatches(query, append(candidates, typoCandidates...), s.origin)
+	}
+	return api.MapSlice(matches, func(match match) Summit { return match.Summit }), getQuality(matches), nil
 }
