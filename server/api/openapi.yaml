@@ -1528,11 +1528,13 @@ components:
     OutingScope: { type: string, enum: [ upcoming, past, open ] }
     OutingStatus: { type: string, enum: [ planned, completed, cancelled ] }
     OutingVisibility: { type: string, enum: [ private, open ] }
+    Overnight: { type: string, enum: [ none, hut, tent, bivouac ] }
     ParticipationStatus: { type: string, enum: [ requested, accepted, declined, left ] }
     Outing:
       type: object
       description: organizer is absent once that account is deleted. participationStatus is the caller's own, and absent if
-        they never asked to join.
+        they never asked to join. A null difficulty means the summit's. The app assumes a null hasSnow, hasGlacier,
+        hasAvalancheTerrain or overnight from the summit and the season.
       required:
         [
           id,
@@ -1541,6 +1543,13 @@ components:
           startAt,
           endsOn,
           activityType,
+          routeName,
+          difficulty,
+          expectedReturnTime,
+          hasSnow,
+          hasGlacier,
+          hasAvalancheTerrain,
+          overnight,
           meetingPoint,
           maxParticipants,
           participantCount,
@@ -1564,6 +1573,18 @@ components:
             description: The last day in the summit's time zone. Null means the day of startAt.
           }
         activityType: { $ref: '#/components/schemas/ActivityType' }
+        routeName: { type: string }
+        difficulty: { nullable: true, allOf: [ { $ref: '#/components/schemas/Difficulty' } ] }
+        expectedReturnTime:
+          {
+            type: string,
+            nullable: true,
+            description: HH:mm on the last day in the summit's time zone. Null unless the caller is an accepted participant.
+          }
+        hasSnow: { type: boolean, nullable: true }
+        hasGlacier: { type: boolean, nullable: true }
+        hasAvalancheTerrain: { type: boolean, nullable: true }
+        overnight: { nullable: true, allOf: [ { $ref: '#/components/schemas/Overnight' } ] }
         meetingPoint: { type: string, description: Empty unless the caller is an accepted participant. }
         maxParticipants: { type: integer }
         participantCount: { type: integer, description: 'Accepted participants, including the organizer.' }
@@ -1596,6 +1617,13 @@ components:
         startAt: { type: string, format: date-time }
         endsOn: { type: string, format: date, nullable: true }
         activityType: { $ref: '#/components/schemas/ActivityType' }
+        routeName: { type: string, maxLength: 100 }
+        difficulty: { nullable: true, allOf: [ { $ref: '#/components/schemas/Difficulty' } ] }
+        expectedReturnTime: { type: string, nullable: true, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        hasSnow: { type: boolean, nullable: true }
+        hasGlacier: { type: boolean, nullable: true }
+        hasAvalancheTerrain: { type: boolean, nullable: true }
+        overnight: { nullable: true, allOf: [ { $ref: '#/components/schemas/Overnight' } ] }
         meetingPoint: { type: string, maxLength: 200 }
         maxParticipants: { type: integer, minimum: 1, maximum: 20 }
         visibility: { $ref: '#/components/schemas/OutingVisibility' }
@@ -1608,6 +1636,13 @@ components:
         startAt: { type: string, format: date-time }
         endsOn: { type: string, format: date, nullable: true }
         activityType: { $ref: '#/components/schemas/ActivityType' }
+        routeName: { type: string, maxLength: 100 }
+        difficulty: { nullable: true, allOf: [ { $ref: '#/components/schemas/Difficulty' } ] }
+        expectedReturnTime: { type: string, nullable: true, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        hasSnow: { type: boolean, nullable: true }
+        hasGlacier: { type: boolean, nullable: true }
+        hasAvalancheTerrain: { type: boolean, nullable: true }
+        overnight: { nullable: true, allOf: [ { $ref: '#/components/schemas/Overnight' } ] }
         meetingPoint: { type: string, maxLength: 200 }
         maxParticipants: { type: integer, minimum: 1, maximum: 20 }
         visibility: { $ref: '#/components/schemas/OutingVisibility' }

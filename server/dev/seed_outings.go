@@ -23,6 +23,9 @@ type seedOuting struct {
 	maxParticipants int
 	visibility      api.OutingVisibility
 	notes           string
+	routeName       string
+	// returnTime is HH:MM on the last day, or empty.
+	returnTime string
 	// partners are accepted participants, and requesters await an answer.
 	partners, requesters []string
 	// gear names the organizer's checklist, of which the first packedCount entries are packed.
@@ -48,6 +51,7 @@ var (
 var seedOutingPlans = []seedOuting{
 	{
 		organizer: "lena", summit: "Mönch", startInDays: 6, startHour: 7, nightCount: 1,
+		routeName: "South-east ridge", returnTime: "14:30",
 		meetingPoint: "Grindelwald Terminal, ticket hall", maxParticipants: 4, visibility: "open",
 		partners: []string{"jonas", "aiko"}, requesters: []string{"rosa"},
 		notes: "Night at the Mönchsjoch hut, then the south-east ridge at first light. We turn back at 10:00.",
@@ -61,7 +65,7 @@ var seedOutingPlans = []seedOuting{
 		gear:     lenaGearWithValidRope,
 	},
 	{
-		organizer: "lena", summit: "Säntis", startInDays: 34, startHour: 8,
+		organizer: "lena", summit: "Säntis", startInDays: 34, startHour: 8, returnTime: "18:30",
 		meetingPoint: "Schwägalp bus stop", maxParticipants: 6, visibility: "open",
 	},
 	{
@@ -130,13 +134,15 @@ func (s *seeder) createOuting(ctx context.Context, plan seedOuting) error {
 	year, month, day := s.startedAt.In(location).Date()
 	startAt := time.Date(year, month, day+plan.startInDays, plan.startHour, 0, 0, 0, location)
 	request := api.OutingCreate{
-		ID:              uuid.New(),
-		SummitID:        summit.ID,
-		StartAt:         startAt,
-		MeetingPoint:    plan.meetingPoint,
-		MaxParticipants: plan.maxParticipants,
-		Visibility:      plan.visibility,
-		Notes:           &plan.notes,
+		ID:                 uuid.New(),
+		SummitID:           summit.ID,
+		StartAt:            startAt,
+		MeetingPoint:       plan.meetingPoint,
+		MaxParticipants:    plan.maxParticipants,
+		Visibility:         plan.visibility,
+		Notes:              &plan.notes,
+		RouteName:          &plan.routeName,
+		ExpectedReturnTime: api.OmitNil(api.OmitZero(plan.returnTime)),
 	}
 	if plan.nightCount > 0 {
 		request.EndsOn = api.ToNullableDate(new(startAt.AddDate(0, 0, plan.nightCount)))

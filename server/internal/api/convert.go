@@ -88,6 +88,14 @@ func GetOrDefault[T any](field *T, defaultValue T) T {
 	return *field
 }
 
+// GetNullableOrDefault returns nil for JSON null, and defaultValue if the field is absent.
+func GetNullableOrDefault[T any](field nullable.Nullable[T], defaultValue *T) *T {
+	if !field.IsSpecified() {
+		return defaultValue
+	}
+	return FromNullable(field)
+}
+
 // MapSlice converts each model. The result is never nil, so it is encoded as a JSON array.
 func MapSlice[Model, Response any](models []Model, convert func(Model) Response) []Response {
 	responses := make([]Response, len(models))

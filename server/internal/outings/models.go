@@ -28,6 +28,20 @@ type Outing struct {
 	Notes           string
 	InvitationCode  *string
 	CreatedAt       time.Time
+	RouteName       string
+	// Difficulty is nil when the summit's grade applies.
+	Difficulty *api.Difficulty
+	// ExpectedReturnTime is HH:MM on the last day, in the summit's time zone.
+	ExpectedReturnTime *string
+	Conditions
+}
+
+// Conditions holds what the organizer has set. The app assumes each nil value.
+type Conditions struct {
+	HasSnow             *bool
+	HasGlacier          *bool
+	HasAvalancheTerrain *bool
+	Overnight           *api.Overnight
 }
 
 // IsOrganizer reports whether userID organizes the outing.

@@ -10,9 +10,10 @@ import (
 )
 
 var (
-	errStartNotInFuture = apperror.InvalidField("startAt", "Choose a date and time in the future.")
-	errEndsBeforeStart  = apperror.InvalidField("endsOn", "The last day can't be before the first day.")
-	errTooLong          = apperror.InvalidField("endsOn", "An outing can last up to 120 days.")
+	errStartNotInFuture  = apperror.InvalidField("startAt", "Choose a date and time in the future.")
+	errEndsBeforeStart   = apperror.InvalidField("endsOn", "The last day can't be before the first day.")
+	errTooLong           = apperror.InvalidField("endsOn", "An outing can last up to 120 days.")
+	errReturnBeforeStart = apperror.InvalidField("expectedReturnTime", "Choose a time after the start, or a later last day.")
 )
 
 // computeEndsAt returns the midnight in timeZone that ends endsOn, or the day of startAt
@@ -35,4 +36,21 @@ func computeEndsAt(startAt time.Time, endsOn *time.Time, timeZone string) (time.
 		return time.Time{}, errTooLong
 	}
 	return clock.GetDayStart(lastDay.AddDate(0, 0, 1), location), nil
+}
+
+// validateExpectedReturn returns a 422 error if the outing's expected return is not after its start.
+func validateExpectedReturn(outing Outing, timeZone string) error {
+	if outing.ExpectedReturnTime == nil {
+		return nil
+	}
+	location, err := time.LoadLocation(timeZone)
+	if err != nil {
+		return fmt.Errorf("load summit time zone: %w", err)
+	}
+	start := outing.StartAt.In(location)
+	isSingleDay := outing.EndsOn == nil || outing.EndsOn.Format(time.DateOnly) == start.Format(time.DateOnly)
+	if isSingleDay && *outing.ExpectedReturnTime <= start.Format("15:04") {
+		return errReturnBeforeStart
+	}
+	return nil
 }

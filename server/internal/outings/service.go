@@ -89,22 +89,34 @@ func (s *Service) insertOuting(tx *gorm.DB, organizerID uuid.UUID, request api.O
 		return err
 	}
 	outing := Outing{
-		ID:              request.ID,
-		SummitID:        summit.ID,
-		OrganizerID:     &organizerID,
-		StartAt:         request.StartAt.Truncate(time.Microsecond),
-		EndsOn:          api.FromNullableDate(request.EndsOn),
-		ActivityType:    api.GetOrDefault(request.ActivityType, getDefaultActivityType(summit)),
-		MeetingPoint:    strings.TrimSpace(request.MeetingPoint),
-		MaxParticipants: request.MaxParticipants,
-		Visibility:      request.Visibility,
-		Status:          api.OutingStatusPlanned,
-		Notes:           api.GetOrDefault(request.Notes, ""),
+		ID:                 request.ID,
+		SummitID:           summit.ID,
+		OrganizerID:        &organizerID,
+		StartAt:            request.StartAt.Truncate(time.Microsecond),
+		EndsOn:             api.FromNullableDate(request.EndsOn),
+		ActivityType:       api.GetOrDefault(request.ActivityType, getDefaultActivityType(summit)),
+		MeetingPoint:       strings.TrimSpace(request.MeetingPoint),
+		MaxParticipants:    request.MaxParticipants,
+		Visibility:         request.Visibility,
+		Status:             api.OutingStatusPlanned,
+		Notes:              api.GetOrDefault(request.Notes, ""),
+		RouteName:          strings.TrimSpace(api.GetOrDefault(request.RouteName, "")),
+		Difficulty:         api.FromNullable(request.Difficulty),
+		ExpectedReturnTime: api.FromNullable(request.ExpectedReturnTime),
+		Conditions: Conditions{
+			HasSnow:             api.FromNullable(request.HasSnow),
+			HasGlacier:          api.FromNullable(request.HasGlacier),
+			HasAvalancheTerrain: api.FromNullable(request.HasAvalancheTerrain),
+			Overnight:           api.FromNullable(request.Overnight),
+		},
 	}
 	if !outing.StartAt.After(s.clock.Now()) {
 		return errStartNotInFuture
 	}
 	if outing.EndsAt, err = computeEndsAt(outing.StartAt, outing.EndsOn, summit.TimeZone); err != nil {
+		return err
+	}
+	if err := validateExpectedReturn(outing, summit.TimeZone); err != nil {
 		return err
 	}
 	err = tx.Create(&outing).Error
@@ -152,6 +164,13 @@ func (s *Service) applyPatch(tx *gorm.DB, previous Detail, patch api.OutingPatch
 	outing.MaxParticipants = api.GetOrDefault(patch.MaxParticipants, outing.MaxParticipants)
 	outing.Visibility = api.GetOrDefault(patch.Visibility, outing.Visibility)
 	outing.Notes = api.GetOrDefault(patch.Notes, outing.Notes)
+	outing.RouteName = strings.TrimSpace(api.GetOrDefault(patch.RouteName, outing.RouteName))
+	outing.Difficulty = api.GetNullableOrDefault(patch.Difficulty, outing.Difficulty)
+	outing.ExpectedReturnTime = api.GetNullableOrDefault(patch.ExpectedReturnTime, outing.ExpectedReturnTime)
+	outing.HasSnow = api.GetNullableOrDefault(patch.HasSnow, outing.HasSnow)
+	outing.HasGlacier = api.GetNullableOrDefault(patch.HasGlacier, outing.HasGlacier)
+	outing.HasAvalancheTerrain = api.GetNullableOrDefault(patch.HasAvalancheTerrain, outing.HasAvalancheTerrain)
+	outing.Overnight = api.GetNullableOrDefault(patch.Overnight, outing.Overnight)
 	if patch.EndsOn.IsSpecified() {
 		outing.EndsOn = api.FromNullableDate(patch.EndsOn)
 	}
@@ -170,8 +189,10 @@ func (s *Service) applyPatch(tx *gorm.DB, previous Detail, patch api.OutingPatch
 		}
 		outing.SummitID = summit.ID
 	}
-	outing.EndsAt, err = computeEndsAt(outing.StartAt, outing.EndsOn, summit.TimeZone)
-	return outing, err
+	if outing.EndsAt, err = computeEndsAt(outing.StartAt, outing.EndsOn, summit.TimeZone); err != nil {
+		return Outing{}, err
+	}
+	return outing, validateExpectedReturn(outing, summit.TimeZone)
 }
 
 // Close gives an outing its final status, completed or cancelled. A repeat changes nothing.

@@ -53,7 +53,7 @@ func loadViews(db *gorm.DB, viewerID uuid.UUID, details []Detail) ([]View, error
 	}), nil
 }
 
-// ToAPI gives the meeting point and notes only to accepted participants, and the
+// ToAPI gives the meeting point, notes and expected return only to accepted participants, and the
 // invitation code only to the organizer.
 func (v View) ToAPI() api.Outing {
 	response := api.Outing{
@@ -63,6 +63,13 @@ func (v View) ToAPI() api.Outing {
 		StartAt:             v.StartAt,
 		EndsOn:              api.ToNullableDate(v.EndsOn),
 		ActivityType:        v.ActivityType,
+		RouteName:           v.RouteName,
+		Difficulty:          api.ToNullable(v.Difficulty),
+		ExpectedReturnTime:  api.ToNullable[string](nil),
+		HasSnow:             api.ToNullable(v.HasSnow),
+		HasGlacier:          api.ToNullable(v.HasGlacier),
+		HasAvalancheTerrain: api.ToNullable(v.HasAvalancheTerrain),
+		Overnight:           api.ToNullable(v.Overnight),
 		MaxParticipants:     v.MaxParticipants,
 		ParticipantCount:    v.ParticipantCount,
 		Participants:        []api.PublicUser{},
@@ -85,6 +92,7 @@ func (v View) ToAPI() api.Outing {
 	if v.IsViewerAccepted() {
 		response.MeetingPoint = v.MeetingPoint
 		response.Notes = v.Notes
+		response.ExpectedReturnTime = api.ToNullable(v.ExpectedReturnTime)
 	}
 	if v.IsOrganizer(v.ViewerID) {
 		response.InvitationCode = v.InvitationCode

@@ -17,6 +17,8 @@ interface SummitArtworkProps {
   id: string;
   difficulty?: Schemas['Difficulty'] | null;
   altitudeM?: number;
+  /** Covers a low summit in snow. A high one always is. */
+  hasSnow?: boolean;
   /** Overrides the palette that `id` and `altitudeM` select. */
   palette?: ArtworkPaletteName;
   /** Darkens the lower part, for `onImage` text. */
@@ -34,6 +36,7 @@ export const SummitArtwork = memo(function SummitArtwork({
   id,
   difficulty,
   altitudeM = 4000,
+  hasSnow = false,
   palette,
   hasScrim = false,
   size,
@@ -46,7 +49,7 @@ export const SummitArtwork = memo(function SummitArtwork({
     () => createSummitGeometry(id, difficulty ?? 'AD', altitudeM),
     [id, difficulty, altitudeM],
   );
-  const colors = artworkPalettes[palette ?? selectArtworkPalette(id, altitudeM)];
+  const colors = artworkPalettes[palette ?? selectArtworkPalette(id, altitudeM, hasSnow)];
   const frameStyle = height === undefined ? StyleSheet.absoluteFill : { width: size, height };
   return (
     <View aria-hidden style={[styles.frame, frameStyle, { borderRadius: radius }, style]}>

@@ -106,8 +106,12 @@ export function createSummitGeometry(
   };
 }
 
-/** Chooses the palette for `id`: green for a low summit, snow for the others. */
-export function selectArtworkPalette(id: string, altitudeM: number): ArtworkPaletteName {
-  const names = altitudeM < LOW_SUMMIT_MAX_ALTITUDE_M ? LOW_PALETTES : HIGH_PALETTES;
+/** Chooses the palette for `id`: green for a low summit without snow, white for the others. */
+export function selectArtworkPalette(
+  id: string,
+  altitudeM: number,
+  hasSnow: boolean,
+): ArtworkPaletteName {
+  const names = altitudeM < LOW_SUMMIT_MAX_ALTITUDE_M && !hasSnow ? LOW_PALETTES : HIGH_PALETTES;
   return names[(hashText(id) >>> 8) % names.length] ?? names[0];
 }

@@ -1,5 +1,5 @@
 import { isAgeUnknown, type GearWarning } from '@/features/gear';
-import { getFirstDay, type Outing } from '@/features/outings';
+import { getConditions, getFirstDay, getOutingDifficulty, type Outing } from '@/features/outings';
 import { formatWeekdayDate } from '@/lib/calendarDate';
 import { ACTIVITY_TYPE_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
@@ -10,6 +10,13 @@ import { getWornQuantity } from './weights';
 /** Returns "Weissmies · Sat 17 Jul". */
 export function formatOutingTitle(outing: Outing): string {
   return `${outing.summit.name} · ${formatWeekdayDate(getFirstDay(outing))}`;
+}
+
+/** Returns "Sat 16 Jan · Snow", and only the date for an outing without snow or glacier. */
+export function formatOutingSubtitle(outing: Outing): string {
+  const { hasSnow, hasGlacier } = getConditions(outing);
+  const terrain = (hasGlacier && 'Glacier') || (hasSnow && 'Snow');
+  return [formatWeekdayDate(getFirstDay(outing)), terrain].filter(Boolean).join(' · ');
 }
 
 /** Returns "×4", or undefined for a single item. */
@@ -78,9 +85,11 @@ export function describeEntry(entry: PlannedEntry): string | undefined {
   return remarks.length > 0 ? remarks.join(' · ') : undefined;
 }
 
-/** Returns "Usual for alpinism at PD". The grade is named only where it changes the essentials. */
-export function formatSuggestionsTitle({ activityType, summit }: Outing): string {
-  const grade = activityType === 'alpinism' && summit.difficulty ? ` at ${summit.difficulty}` : '';
+/** Returns "Usual for alpinism at PD". Only alpinism is known by its grade. */
+export function formatSuggestionsTitle(outing: Outing): string {
+  const { activityType } = outing;
+  const difficulty = getOutingDifficulty(outing);
+  const grade = activityType === 'alpinism' && difficulty ? ` at ${difficulty}` : '';
   const suffix = activityType === 'rock' || activityType === 'ice' ? ' climbing' : '';
   return `Usual for ${ACTIVITY_TYPE_LABELS[activityType].toLowerCase()}${suffix}${grade}`;
 }

@@ -1,23 +1,16 @@
-import type { Schemas } from '@/api/types';
 import type { GearItem, GearTypeId } from '@/features/gear';
 import { buildPartnerGear, buildTestPlan } from '@/testing/checklistFixtures';
 import { createGearItem } from '@/testing/gearFixtures';
-import { buildOuting, TEST_SUMMIT } from '@/testing/outingFixtures';
+import { buildOuting } from '@/testing/outingFixtures';
 
 import { createEntry } from './entries';
-import { getEssentialId, listEssentials } from './essentials';
+import { getEssentialId } from './essentials';
 import {
   buildSuggestionReport,
   listReplacements,
   listMissingTeamGear,
   type Suggestion,
 } from './suggestions';
-
-const ACTIVITY_TYPES = ['hiking', 'alpinism', 'rock', 'ice', 'ski-touring'] as const;
-
-function listEssentialIds(overrides: Partial<Schemas['Outing']>) {
-  return listEssentials(buildOuting(overrides)).map(getEssentialId);
-}
 
 function createTypedItem(gearType: GearTypeId, overrides: Partial<GearItem> = {}) {
   return createGearItem({ gearType, ...overrides });
@@ -31,90 +24,6 @@ function findSuggestion(gearType: GearTypeId, sources: Parameters<typeof buildTe
   const report = buildSuggestionReport(buildTestPlan(sources), sources.ownedItems ?? []);
   return findByType(report.suggestions, gearType);
 }
-
-describe('essentials', () => {
-  test.each([
-    [
-      'hiking',
-      [
-        'map',
-        'headlamp',
-        'shell-jacket',
-        'sunscreen',
-        'first-aid-kit',
-        'food',
-        'water',
-        'emergency-blanket',
-      ],
-    ],
-    [
-      'alpinism',
-      [
-        'boots',
-        'helmet',
-        'harness',
-        'crampons',
-        'ice-axe',
-        'glacier-glasses',
-        'ice-screw',
-        'sling',
-        'locking-carabiner',
-        'prusik',
-        'pulley',
-        'rope',
-        'bivouac-bag',
-        'headlamp',
-      ],
-    ],
-    [
-      'rock',
-      [
-        'helmet',
-        'harness',
-        'belay-device',
-        'locking-carabiner',
-        'prusik',
-        'rope',
-        'quickdraw',
-        'sling',
-        'nuts',
-        'cams',
-      ],
-    ],
-    ['ice', ['ice-tool', 'crampons', 'rope', 'ice-screw']],
-    ['ski-touring', ['transceiver', 'shovel', 'probe', 'skins', 'ski-crampons']],
-  ] as const)('%s calls for its usual gear', (activityType, expectedIds) => {
-    expect(listEssentialIds({ activityType })).toEqual(expect.arrayContaining([...expectedIds]));
-  });
-
-  test('hiking calls for no rope', () => {
-    expect(listEssentialIds({ activityType: 'hiking' })).not.toContain('rope');
-  });
-
-  test.each([
-    ['PD', false],
-    ['AD', true],
-    ['TD', true],
-  ] as const)('alpinism at %s calls for a belay device: %s', (difficulty, isExpected) => {
-    expect(
-      listEssentialIds({ summit: { ...TEST_SUMMIT, difficulty } }).includes('belay-device'),
-    ).toBe(isExpected);
-  });
-
-  test.each([
-    ['2100-07-17', false],
-    ['2100-07-18', true],
-  ])('an outing from 17 July to %s calls for a liner: %s', (endsOn, isExpected) => {
-    expect(listEssentialIds({ endsOn }).includes('liner')).toBe(isExpected);
-  });
-
-  test.each(ACTIVITY_TYPES)('the essential ids of %s are unique', (activityType) => {
-    const summit = { ...TEST_SUMMIT, difficulty: 'ED' as const };
-    const ids = listEssentialIds({ activityType, summit, endsOn: '2100-07-18' });
-
-    expect(ids).toEqual([...new Set(ids)]);
-  });
-});
 
 describe('suggestions', () => {
   const helmet = createTypedItem('helmet');

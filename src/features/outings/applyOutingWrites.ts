@@ -21,7 +21,12 @@ function getParticipationChanges(
     participants,
     participantCount: outing.participantCount + participants.length - outing.participants.length,
     joinRequests: outing.joinRequests.filter(isOtherUser),
-    ...(status === 'left' && { participationStatus: 'left', meetingPoint: '', notes: '' }),
+    ...(status === 'left' && {
+      participationStatus: 'left',
+      meetingPoint: '',
+      notes: '',
+      expectedReturnTime: null,
+    }),
   };
 }
 

@@ -23,6 +23,8 @@ test.each([
   ['a start that is now', { date: '2027-07-01', time: '10:00' }, ['date']],
   ['a start in one minute', { date: '2027-07-01', time: '10:01' }, []],
   ['a last day before the first', { endsOn: '2027-07-16' }, ['endsOn']],
+  ['a return at the start time', { expectedReturnTime: '04:30' }, ['expectedReturnTime']],
+  ['an early return on a later day', { expectedReturnTime: '01:00', endsOn: '2027-07-18' }, []],
   ['a last day 121 days later', { endsOn: '2027-11-15' }, ['endsOn']],
 ])('%s has the expected errors', (_name, overrides, expectedFields) => {
   expect(getInvalidFields({ ...validValues, ...overrides })).toEqual(expectedFields);

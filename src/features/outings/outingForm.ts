@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { API_LIMITS } from '@/api/limits.gen';
@@ -6,9 +7,11 @@ import { countDaysBetween, type CalendarDate } from '@/lib/calendarDate';
 import { createTextSchema } from '@/lib/forms';
 import { composeInstant, splitInstant } from '@/lib/zonedTime';
 
+import { UNSET_CONDITIONS } from './conditions';
 import type { Outing, OutingFields, Summit } from './types';
 
 export const MAX_PARTICIPANT_COUNT = API_LIMITS.OutingCreate.maxParticipants.maximum;
+const MAX_ROUTE_NAME_LENGTH = API_LIMITS.OutingCreate.routeName.maxLength;
 const MAX_MEETING_POINT_LENGTH = API_LIMITS.OutingCreate.meetingPoint.maxLength;
 export const MAX_NOTES_LENGTH = API_LIMITS.OutingCreate.notes.maxLength;
 const MAX_DURATION_DAYS = API_LIMITS.maxOutingDurationDays;
@@ -25,6 +28,8 @@ export interface OutingDraft {
   fields: OutingFields;
 }
 
+export type OutingForm = UseFormReturn<OutingFormValues, unknown, OutingDraft>;
+
 export function getDefaultActivityType(summit: Summit | null): Schemas['ActivityType'] {
   return summit?.routeType === 'mountaineering' ? 'alpinism' : 'hiking';
 }
@@ -36,6 +41,10 @@ export function createEmptyValues(summit: Summit | null): OutingFormValues {
     time: '07:00',
     endsOn: null,
     activityType: getDefaultActivityType(summit),
+    routeName: '',
+    difficulty: null,
+    expectedReturnTime: null,
+    ...UNSET_CONDITIONS,
     meetingPoint: '',
     maxParticipants: 4,
     visibility: 'private',
@@ -44,17 +53,22 @@ export function createEmptyValues(summit: Summit | null): OutingFormValues {
 }
 
 export function toFormValues(summit: Summit, fields: OutingFields): OutingFormValues {
-  const { startAt, endsOn, activityType, meetingPoint, maxParticipants, visibility, notes } =
-    fields;
   return {
     summit,
-    ...splitInstant(startAt, summit.timeZone),
-    endsOn,
-    activityType,
-    meetingPoint,
-    maxParticipants,
-    visibility,
-    notes,
+    ...splitInstant(fields.startAt, summit.timeZone),
+    endsOn: fields.endsOn,
+    expectedReturnTime: fields.expectedReturnTime,
+    activityType: fields.activityType,
+    routeName: fields.routeName,
+    difficulty: fields.difficulty,
+    hasSnow: fields.hasSnow,
+    hasGlacier: fields.hasGlacier,
+    hasAvalancheTerrain: fields.hasAvalancheTerrain,
+    overnight: fields.overnight,
+    meetingPoint: fields.meetingPoint,
+    maxParticipants: fields.maxParticipants,
+    visibility: fields.visibility,
+    notes: fields.notes,
   };
 }
 
@@ -79,6 +93,13 @@ export function createOutingSchema(
       time: z.string(),
       endsOn: z.string().nullable(),
       activityType: z.custom<Schemas['ActivityType']>(),
+      routeName: createTextSchema(MAX_ROUTE_NAME_LENGTH),
+      difficulty: z.custom<Schemas['Difficulty'] | null>(),
+      expectedReturnTime: z.string().nullable(),
+      hasSnow: z.boolean().nullable(),
+      hasGlacier: z.boolean().nullable(),
+      hasAvalancheTerrain: z.boolean().nullable(),
+      overnight: z.custom<Schemas['Overnight'] | null>(),
       meetingPoint: createTextSchema(MAX_MEETING_POINT_LENGTH),
       maxParticipants: z
         .number()
@@ -97,6 +118,9 @@ export function createOutingSchema(
       if (dayCount < 0) addIssue('endsOn', 'The last day can’t be before the first day.');
       if (dayCount > MAX_DURATION_DAYS) {
         addIssue('endsOn', `An outing can last up to ${MAX_DURATION_DAYS} days.`);
+      }
+      if (dayCount === 0 && fields.expectedReturnTime && fields.expectedReturnTime <= time) {
+        addIssue('expectedReturnTime', 'Choose a time after the start, or a later last day.');
       }
       if (!summit || !date) return z.NEVER;
 

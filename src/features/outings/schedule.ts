@@ -1,6 +1,6 @@
 import { formatWeekdayDate, type CalendarDate } from '@/lib/calendarDate';
 import { memoizeByIdentity } from '@/lib/memoize';
-import { formatInstant, splitInstant } from '@/lib/zonedTime';
+import { composeInstant, formatInstant, formatLocalTime, splitInstant } from '@/lib/zonedTime';
 
 import type { Outing } from './types';
 
@@ -17,6 +17,13 @@ export const getFirstDay = memoizeByIdentity(
 /** Returns the outing's last day in the summit's time zone. */
 export function getLastDay(outing: Schedule): CalendarDate {
   return outing.endsOn ?? getFirstDay(outing);
+}
+
+/** Returns the instant of `expectedReturnTime` on the last day, or null if it is not set. */
+export function getExpectedReturnAt(outing: Outing): Date | null {
+  const { expectedReturnTime, summit } = outing;
+  if (expectedReturnTime === null) return null;
+  return new Date(composeInstant(getLastDay(outing), expectedReturnTime, summit.timeZone));
 }
 
 /** Returns the day of `now` in the summit's time zone. */
@@ -45,10 +52,22 @@ export function formatStart(outing: Schedule): string {
   return formatInstant(outing.startAt, outing.summit.timeZone);
 }
 
-/** Returns "Sat 17 Jul, 04:30 local time", followed by ", until Sun 18 Jul" for several days. */
-export function formatSchedule(outing: Schedule): string {
+function joinSchedule(outing: Schedule, timeSuffix: string): string {
   const { date, time } = splitInstant(outing.startAt, outing.summit.timeZone);
-  const start = `${formatWeekdayDate(date)}, ${time} local time`;
+  const start = `${formatWeekdayDate(date)}, ${time}${timeSuffix}`;
   const lastDay = getLastDay(outing);
   return lastDay === date ? start : `${start}, until ${formatWeekdayDate(lastDay)}`;
+}
+
+/** Returns "Sat 17 Jul, 04:30 local time", followed by ", until Sun 18 Jul" for several days. */
+export function formatSchedule(outing: Schedule): string {
+  return joinSchedule(outing, ' local time');
+}
+
+/** Like `formatSchedule`, without "local time" when the phone's clock is the summit's. */
+export function formatScheduleForDevice(outing: Schedule): string {
+  const { time } = splitInstant(outing.startAt, outing.summit.timeZone);
+  return time === formatLocalTime(outing.startAt)
+    ? joinSchedule(outing, '')
+    : formatSchedule(outing);
 }

@@ -4,8 +4,11 @@ import { ACTIVITY_TYPE_LABELS } from '@/lib/labels';
 import { formatAltitude } from '@/lib/length';
 import { splitInstant, type ZonedDateTime } from '@/lib/zonedTime';
 
-import type { Outing } from './types';
+import { formatConditions } from './conditionFormatters';
+import { getConditions } from './conditions';
 import { formatParty } from './formatters';
+import { getOutingDifficulty } from './grades';
+import type { Outing } from './types';
 
 function formatDateTime({ date, time }: ZonedDateTime): string {
   return `${formatWeekdayDate(date)}, ${time}`;
@@ -20,7 +23,9 @@ export function formatTripPlan(outing: Outing, expectedReturn: ZonedDateTime): s
     `Trip plan: ${summit.name}, ${formatAltitude(summit.altitudeM)}`,
     summit.region,
     `Summit position: ${summit.lat.toFixed(4)}, ${summit.lng.toFixed(4)}`,
-    `Activity: ${ACTIVITY_TYPE_LABELS[outing.activityType]}, ${formatGrade(summit.difficulty)}`,
+    `Activity: ${ACTIVITY_TYPE_LABELS[outing.activityType]}, ${formatGrade(getOutingDifficulty(outing))}`,
+    ...(outing.routeName ? [`Route: ${outing.routeName}`] : []),
+    `Expected conditions: ${formatConditions(getConditions(outing))}`,
     `Party of ${participantCount}: ${formatParty(names, unnamedCount + 1)}`,
     `Meeting point: ${outing.meetingPoint || 'not set'}`,
     `Start: ${formatDateTime(splitInstant(outing.startAt, summit.timeZone))}`,

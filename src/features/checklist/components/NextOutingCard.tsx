@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SummitArtwork } from '@/components/shared';
 import { Card, Icon, Text } from '@/components/ui';
-import { getFirstDay, useUpcomingOutings, type Outing } from '@/features/outings';
+import { getFirstDay, OutingArtwork, useUpcomingOutings, type Outing } from '@/features/outings';
 import { formatWeekdayDate } from '@/lib/calendarDate';
 import { formatCount } from '@/lib/text';
 import { radius, spacing } from '@/theme';
@@ -34,13 +33,7 @@ function PackingCard({ outing }: { outing: Outing }): ReactElement {
       }}
       style={styles.card}
     >
-      <SummitArtwork
-        id={summit.id}
-        difficulty={summit.difficulty}
-        altitudeM={summit.altitudeM}
-        size={56}
-        radius={radius.field}
-      />
+      <OutingArtwork outing={outing} size={56} radius={radius.field} />
       <View style={styles.texts}>
         <Text variant="label">{heading}</Text>
         <Text variant="button" numberOfLines={2}>

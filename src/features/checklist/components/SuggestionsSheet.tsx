@@ -14,6 +14,7 @@ import {
   useIsCompact,
 } from '@/components/ui';
 import { GearIcon, getGearType, useInventory } from '@/features/gear';
+import { OutingConditions } from '@/features/outings';
 import { formatCount } from '@/lib/text';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
@@ -122,7 +123,9 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
       <QueryBoundary isInline query={{ ...inventory, data: report }}>
         {({ satisfiedCount, essentialCount, dismissedSuggestions }) => (
           <View>
+            <OutingConditions outing={plan.outing} />
             <Notice
+              style={styles.coverage}
               tone={satisfiedCount === essentialCount ? 'success' : 'accent'}
               icon={satisfiedCount === essentialCount ? 'checkmark-circle' : 'list'}
               title={`${satisfiedCount} of ${essentialCount} essentials are covered`}
@@ -203,6 +206,7 @@ function SuggestionRow({
 }
 
 const styles = StyleSheet.create({
+  coverage: { marginTop: spacing.gap },
   hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm, marginTop: -spacing.xs },
   dismiss: { marginLeft: -spacing.xs, marginRight: -spacing.md },
 });

@@ -20,7 +20,7 @@ import { TeamView } from '../components/TeamView';
 import { allowsPartners, type ChecklistPlan } from '../plan';
 import type { ChecklistSheet } from '../types';
 import { useChecklists } from '../useChecklists';
-import { formatOutingTitle } from '../formatters';
+import { formatOutingSubtitle } from '../formatters';
 
 const VIEW_OPTIONS = [
   { value: 'mine', label: 'My pack' },
@@ -66,8 +66,8 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
     <Screen
       header={
         <StackHeader
-          title="Gear checklist"
-          subtitle={outing && formatOutingTitle(outing)}
+          title={outing?.summit.name ?? 'Gear checklist'}
+          subtitle={outing && formatOutingSubtitle(outing)}
           actions={
             hasMenu && (
               <IconButton

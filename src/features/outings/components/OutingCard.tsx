@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PendingBadge } from '@/components/query';
-import { AvatarStack, GradeBadge, SummitArtwork } from '@/components/shared';
+import { AvatarStack, GradeBadge } from '@/components/shared';
 import { Badge, Card, Text, Touchable, useIsCompact } from '@/components/ui';
 import { formatGrade } from '@/lib/difficulties';
 import { formatCount } from '@/lib/text';
 import { createStyles, sizes, spacing } from '@/theme';
 
+import { getOutingDifficulty } from '../grades';
 import { formatStart, getPhase, isUpcoming } from '../schedule';
 import type { Outing } from '../types';
 import { describeOccupancy, formatOccupancy, formatOrganizer } from '../formatters';
+import { OutingArtwork } from './OutingArtwork';
 import { PHASE_LABELS, PhaseBadge } from './PhaseBadge';
 
 interface OutingCardProps {
@@ -37,7 +39,8 @@ export function OutingCard({ outing, currentUserId, now, footer }: OutingCardPro
   const navigation = useNavigation();
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const { id, name, difficulty, altitudeM } = outing.summit;
+  const { name } = outing.summit;
+  const difficulty = getOutingDifficulty(outing);
   const phase = getPhase(outing, now);
   const organizerText = formatOrganizer(outing, currentUserId);
   const joiningNote = getJoinStatusMessage(outing, now);
@@ -62,7 +65,7 @@ export function OutingCard({ outing, currentUserId, now, footer }: OutingCardPro
       >
         <View style={[styles.banner, !isUpcoming(outing, now) && styles.pastBanner]}>
           <View style={StyleSheet.absoluteFill}>
-            <SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} hasScrim />
+            <OutingArtwork outing={outing} hasScrim />
           </View>
           <View style={styles.badges}>
             {outing.pendingWrite && <PendingBadge />}

@@ -6,8 +6,10 @@ import { GradeBadge } from '@/components/shared';
 import { Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
-import { formatSchedule } from '../schedule';
+import { getOutingDifficulty } from '../grades';
+import { formatScheduleForDevice } from '../schedule';
 import type { Outing } from '../types';
+import { ConditionBadges } from './ConditionBadges';
 import { PhaseBadge } from './PhaseBadge';
 
 export function OutingHeading({ outing, now }: { outing: Outing; now: Date }): ReactElement {
@@ -18,25 +20,30 @@ export function OutingHeading({ outing, now }: { outing: Outing; now: Date }): R
           <Text variant="heading" role="heading" style={styles.name}>
             {outing.summit.name}
           </Text>
-          <GradeBadge difficulty={outing.summit.difficulty} />
+          <GradeBadge difficulty={getOutingDifficulty(outing)} />
         </View>
         <View style={styles.group}>
           {outing.pendingWrite && <PendingBadge />}
           <PhaseBadge outing={outing} now={now} />
         </View>
       </View>
-      <Text color="textSecondary">{formatSchedule(outing)}</Text>
+      <Text color="textSecondary">
+        {[outing.routeName, formatScheduleForDevice(outing)].filter(Boolean).join(' · ')}
+      </Text>
       {outing.meetingPoint !== '' && (
         <Text color="textSecondary" selectable>
           Meeting point: {outing.meetingPoint}
         </Text>
       )}
+      <View style={styles.conditions}>
+        <ConditionBadges outing={outing} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xxs, paddingHorizontal: spacing.xs, paddingBottom: spacing.gap },
+  heading: { gap: spacing.xxs, paddingHorizontal: spacing.xs },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -46,5 +53,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
   },
   group: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
+  conditions: { paddingTop: 6 },
   name: { flexShrink: 1 },
 });

@@ -10,11 +10,11 @@ import { spacing } from '@/theme';
 import type { Outing } from '../types';
 import { VISIBILITY_HINTS, VISIBILITY_LABELS } from '../formatters';
 
-/** The summit, visibility and notes. */
+/** The route, visibility and notes. */
 export function OutingPlan({ outing }: { outing: Outing }): ReactElement {
   const navigation = useNavigation();
   const { formatAltitude } = useLengthFormatter();
-  const { summit, notes, visibility } = outing;
+  const { summit, routeName, notes, visibility } = outing;
   const isAccepted = outing.participationStatus === 'accepted';
   const isPlanned = outing.status === 'planned';
   return (
@@ -30,7 +30,7 @@ export function OutingPlan({ outing }: { outing: Outing }): ReactElement {
         )}
         <ListRow
           title={`${ACTIVITY_TYPE_LABELS[outing.activityType]} to ${formatAltitude(summit.altitudeM)}`}
-          subtitle={summit.region}
+          subtitle={[routeName, summit.region].filter(Boolean).join(' · ')}
           leading={<IconTile icon="image-filter-hdr" />}
           hasChevron
           onPress={() => navigation.navigate('Summit', { summitId: summit.id })}

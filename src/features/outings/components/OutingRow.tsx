@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { GradeBadge, SummitArtwork } from '@/components/shared';
+import { GradeBadge } from '@/components/shared';
 import { ListRow, type RowPosition } from '@/components/ui';
 
+import { getOutingDifficulty } from '../grades';
 import { formatStart } from '../schedule';
 import type { Outing } from '../types';
+import { OutingArtwork } from './OutingArtwork';
 
 interface OutingRowProps {
   outing: Outing;
@@ -16,13 +18,12 @@ interface OutingRowProps {
 
 /** An outing in a grouped list or a picker. */
 export function OutingRow({ outing, onPress, subtitle, position }: OutingRowProps): ReactElement {
-  const { id, name, difficulty, altitudeM } = outing.summit;
   return (
     <ListRow
-      title={name}
+      title={outing.summit.name}
       subtitle={subtitle ?? formatStart(outing)}
-      leading={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} size={44} />}
-      trailing={<GradeBadge difficulty={difficulty} />}
+      leading={<OutingArtwork outing={outing} size={44} />}
+      trailing={<GradeBadge difficulty={getOutingDifficulty(outing)} />}
       position={position}
       onPress={onPress}
     />

@@ -12,6 +12,8 @@ import { getLastDay } from '../schedule';
 import { formatTripPlan } from '../tripPlan';
 import type { Outing } from '../types';
 
+const DEFAULT_RETURN_TIME = '18:00';
+
 interface TripPlanSheetProps {
   outing: Outing;
   isOpen: boolean;
@@ -21,7 +23,8 @@ interface TripPlanSheetProps {
 export function TripPlanSheet({ outing, isOpen, onClose }: TripPlanSheetProps): ReactElement {
   const { sharing } = useServices();
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
-  const [time, setTime] = useState('18:00');
+  const [chosenTime, setChosenTime] = useState<string | null>(null);
+  const time = chosenTime ?? outing.expectedReturnTime ?? DEFAULT_RETURN_TIME;
   const date = chosenDate ?? getLastDay(outing);
   const returnAt = composeInstant(date, time, outing.summit.timeZone);
   const isAfterStart = new Date(returnAt) > new Date(outing.startAt);
@@ -50,7 +53,7 @@ export function TripPlanSheet({ outing, isOpen, onClose }: TripPlanSheetProps): 
           error={isAfterStart ? undefined : 'Choose a time after the start.'}
           style={styles.date}
         />
-        <TimeField label="Time" value={time} onChange={setTime} style={styles.time} />
+        <TimeField label="Time" value={time} onChange={setChosenTime} style={styles.time} />
       </View>
       <Card>
         <Text selectable>{text}</Text>

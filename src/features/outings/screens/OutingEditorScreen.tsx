@@ -40,6 +40,8 @@ const FIELD_NAMES: Record<string, string> = {
   summit: 'the summit',
   date: 'the date',
   endsOn: 'the last day',
+  expectedReturnTime: 'the expected return',
+  routeName: 'the route',
   meetingPoint: 'the meeting point',
   maxParticipants: 'the maximum',
   notes: 'the notes',

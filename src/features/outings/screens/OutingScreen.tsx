@@ -4,13 +4,13 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
-import { SummitArtwork } from '@/components/shared';
 import {
   Button,
   EmptyState,
   GroupLabel,
   HeroScrollView,
   IconButton,
+  ListGroup,
   MenuSheet,
   Notice,
   Screen,
@@ -21,22 +21,29 @@ import {
 import { useCurrentUser } from '@/features/account';
 import { OutingBookingRow, useOutingRefundMessage } from '@/features/bookings';
 import { ChecklistSummaryCard } from '@/features/checklist';
+import { EmergencyCardRow } from '@/features/emergency';
 import { useNow } from '@/lib/clock';
 import type { RootScreenProps } from '@/navigation/types';
 import { radius, spacing } from '@/theme';
 
+import { DaylightCard } from '../components/DaylightCard';
+import { ForecastRow } from '../components/ForecastRow';
 import { InvitationSheet } from '../components/InvitationSheet';
+import { LevelNotice } from '../components/LevelNotice';
+import { OutingArtwork } from '../components/OutingArtwork';
 import { OutingFooter } from '../components/OutingFooter';
 import { OutingHeading } from '../components/OutingHeading';
 import { OutingPlan } from '../components/OutingPlan';
 import { ParticipantList } from '../components/ParticipantList';
 import { TripPlanSheet } from '../components/TripPlanSheet';
+import { getConditions } from '../conditions';
+import { getOutingDifficulty } from '../grades';
 import { getPhase, isUpcoming } from '../schedule';
 import type { Outing } from '../types';
 import { useOutingActions } from '../useOutingActions';
 import { useOuting } from '../useOutings';
 
-const HERO_HEIGHT = 170;
+const HERO_HEIGHT = 112;
 
 export function OutingScreen({ navigation, route }: RootScreenProps<'Outing'>): ReactElement {
   const query = useOuting(route.params.outingId);
@@ -83,7 +90,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'invitation' | 'tripPlan' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const { id, difficulty, altitudeM, name } = outing.summit;
+  const { name } = outing.summit;
   const phase = getPhase(outing, now);
   const isOrganizer = useCurrentUser().id === outing.organizer?.id;
   const isAccepted = outing.participationStatus === 'accepted';
@@ -108,7 +115,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
         refreshControl={<RefreshControl {...refreshProps} />}
         title={name}
         height={HERO_HEIGHT}
-        artwork={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} />}
+        artwork={<OutingArtwork outing={outing} />}
         actions={
           (canEdit || canShareTripPlan) && (
             <IconButton
@@ -122,23 +129,33 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
         <View style={styles.body}>
           <SyncNotice />
           <View style={styles.content}>
-            <OutingHeading outing={outing} now={now} />
-            {outing.participationStatus === 'declined' && (
-              <Notice
-                tone="neutral"
-                title="The organizer declined"
-                message="You can ask again with an invitation code."
-              />
-            )}
-            {isAccepted && <ChecklistSummaryCard outing={outing} />}
+            <View style={styles.overview}>
+              <OutingHeading outing={outing} now={now} />
+              {outing.participationStatus === 'declined' && (
+                <Notice
+                  tone="neutral"
+                  title="The organizer declined"
+                  message="You can ask again with an invitation code."
+                />
+              )}
+              {!isAccepted && phase === 'upcoming' && (
+                <LevelNotice
+                  difficulty={getOutingDifficulty(outing)}
+                  conditions={getConditions(outing)}
+                />
+              )}
+              {isAccepted && <ChecklistSummaryCard outing={outing} />}
+              {isUpcoming(outing, now) && <DaylightCard outing={outing} canEdit={canEdit} />}
+            </View>
+            {isUpcoming(outing, now) && <SafetyGroup outing={outing} />}
             <ParticipantList outing={outing} phase={phase} actions={actions} />
+            <OutingPlan outing={outing} />
             {canEdit && (
               <View>
                 <GroupLabel label="Guide" />
                 <OutingBookingRow outing={outing} />
               </View>
             )}
-            <OutingPlan outing={outing} />
           </View>
         </View>
       </HeroScrollView>
@@ -172,20 +189,34 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
   );
 }
 
+function SafetyGroup({ outing }: { outing: Outing }): ReactElement {
+  const isAccepted = outing.participationStatus === 'accepted';
+  return (
+    <View>
+      <GroupLabel label="Safety" />
+      <ListGroup>
+        <ForecastRow summit={outing.summit} />
+        {isAccepted && <EmergencyCardRow summitId={outing.summitId} />}
+      </ListGroup>
+    </View>
+  );
+}
+
 function DetailSkeleton(): ReactElement {
   return (
     <View style={[styles.content, styles.skeleton]}>
-      <Skeleton height={HERO_HEIGHT / 2} radius={radius.card} />
+      <Skeleton height={HERO_HEIGHT} radius={radius.card} />
       <Skeleton width="55%" height={28} />
       <Skeleton width="70%" height={14} />
-      <Skeleton height={96} radius={radius.card} />
+      <Skeleton height={70} radius={radius.card} />
       <SkeletonList rowCount={3} leading="avatar" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: spacing.lg, paddingBottom: spacing.xl },
+  body: { paddingTop: spacing.md, paddingBottom: spacing.xl },
   content: { paddingHorizontal: spacing.margin },
+  overview: { gap: spacing.gap },
   skeleton: { gap: spacing.gap },
 });
