@@ -10,7 +10,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"firnline/internal/database"
 	"firnline/internal/geocode"
 	"firnline/internal/summits/namematch"
 )
@@ -40,9 +39,10 @@ func (s search) findCandidates(text string, keys []string) ([]Summit, error) {
 	matches := gorm.Expr(keyMatchesQuery, prefixes, maxKeyCount)
 	if utf8.RuneCountInString(geocode.CreateKey(text)) >= namematch.MinInfixLength {
 		// The infix search costs more, so it runs only if the key matches leave room.
+		// It has no order, because sorting would read every match of a text such as "horn".
 		infixMatches := s.db.Table("summits").Select("id, 0").Where(s.getArchiveCondition()).
 			Where("search_name LIKE '%' || normalize_search_text(?) || '%'", text).
-			Where("(SELECT count(*) FROM key_matches) < ?", maxResultCount).Order("search_name, id").Limit(maxResultCount)
+			Where("(SELECT count(*) FROM key_matches) < ?", maxResultCount).Limit(maxResultCount)
 		matches = gorm.Expr("WITH key_matches AS (?) TABLE key_matches UNION ALL (?)", matches, infixMatches)
 	}
 	return s.findBestMatches(matches)
@@ -56,7 +56,7 @@ func (s search) findTypoCandidates(keys []string) ([]Summit, error) {
 func (s search) findBestMatches(matches clause.Expr) ([]Summit, error) {
 	order := gorm.Expr("weight DESC, altitude_m DESC, id")
 	if s.origin != nil {
-		order = gorm.Expr("weight DESC, point(lng, lat) <-> point(?, ?), id", s.origin.Lng, s.origin.Lat)
+		order = gorm.Expr("weight DESC, ?, id", getPlanarDistance(*s.origin))
 	}
 	// The limit keeps this a lookup by id. The planner overestimates the matches, and would read all summits instead.
 	summit := s.querySummits().Where("summits.id = matches.summit_id").Limit(1)
@@ -71,11 +71,8 @@ func (s search) findBestMatches(matches clause.Expr) ([]Summit, error) {
 
 // findNearest returns the summits nearest to position, within radiusM unless that is 0.
 func (s search) findNearest(position geocode.Position, radiusM float64) ([]Summit, error) {
-	// The index measures in degrees, to a vertical line through position. The exact order follows below.
-	order := gorm.Expr(positionExpression+" <-> cube(ARRAY[?, ?, 0]::float8[], ARRAY[?, ?, ?]::float8[])",
-		position.Lng, position.Lat, position.Lng, position.Lat, maxAltitudeM)
 	var summits []Summit
-	err := s.querySummits().Clauses(clause.OrderBy{Expression: order}, database.FastStartLimit{RowCount: maxResultCount}).Find(&summits).Error
+	err := s.querySummits().Clauses(clause.OrderBy{Expression: getPlanarDistance(position)}).Limit(maxResultCount).Find(&summits).Error
 	if err != nil {
 		return nil, fmt.Errorf("query nearest summits: %w", err)
 	}
@@ -83,4 +80,10 @@ func (s search) findNearest(position geocode.Position, radiusM float64) ([]Summi
 	summits = slices.DeleteFunc(summits, func(summit Summit) bool { return radiusM > 0 && getDistanceM(summit) > radiusM })
 	slices.SortStableFunc(summits, func(first, second Summit) int { return cmp.Compare(getDistanceM(first), getDistanceM(second)) })
 	return summits, nil
+}
+
+// getPlanarDistance returns the distance to position in degrees, which summits_point_idx can sort by.
+// It selects candidates, which are then ordered by their exact distance.
+func getPlanarDistance(position geocode.Position) clause.Expr {
+	return gorm.Expr("point(lng, lat) <-> point(?, ?)", position.Lng, position.Lat)
 }

@@ -1,6 +1,7 @@
 -- +goose Up
 -- A JSON array of names, or NULL for none.
 ALTER TABLE summits ADD COLUMN alternate_names jsonb;
+CREATE INDEX summits_point_idx ON summits USING gist (point(lng, lat));
 
 -- Each name of a summit from each of its words on, without spaces: "Mount St. Helens" has
 -- mountsthelens, sthelens and helens. A search reads a bounded range of these keys.
@@ -38,4 +39,5 @@ UPDATE summits SET name = name;
 -- +goose Down
 DROP FUNCTION store_summit_search_keys CASCADE;
 DROP TABLE summit_search_keys;
+DROP INDEX summits_point_idx;
 ALTER TABLE summits DROP COLUMN alternate_names;

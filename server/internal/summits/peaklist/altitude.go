@@ -20,10 +20,10 @@ const (
 )
 
 var (
-	// altitudePattern captures the thousands, the remaining digits, the decimals and the unit. A separator
-	// before exactly three digits groups thousands, as in "4.478". A conversion in parentheses may follow.
+	// altitudePattern captures the thousands, the remaining digits, the decimals, a number with an exponent
+	// and the unit. A separator before exactly three digits groups thousands, as in "4.478". A conversion in parentheses may follow.
 	altitudePattern = regexp.MustCompile(
-		`^(?:(\d{1,2})[,.'’ ](\d{3})|(\d+))(?:[.,](\d+))?(e\+\d+)? ?(m|meters|metres|ft\.?|feet|['′’])?(?: ?\(.*\))?$`)
+		`^(?:(?:(\d{1,2})[,.'’ ](\d{3})|(\d+))(?:[.,](\d+))?|(\d(?:[.,]\d+)?e\+\d+)) ?(m|meters|metres|ft\.?|feet|['′’])?(?: ?\(.*\))?$`)
 	// feetCountryCodes are the countries whose peak lists are often in feet.
 	feetCountryCodes = []string{"US", "GB"}
 )
@@ -34,7 +34,8 @@ func parseLength(text string) (value, metersPerUnit float64, ok bool) {
 	if groups == nil {
 		return 0, 0, false
 	}
-	value, err := strconv.ParseFloat(groups[1]+groups[2]+groups[3]+"."+groups[4]+groups[5], 64)
+	number := cmp.Or(strings.Replace(groups[5], ",", ".", 1), groups[1]+groups[2]+groups[3]+"."+groups[4])
+	value, err := strconv.ParseFloat(number, 64)
 	switch unit := groups[6]; {
 	case strings.HasPrefix(unit, "m"):
 		metersPerUnit = 1

@@ -118,6 +118,7 @@ func TestCSVNeedsOnlyANameAPositionAndAnAltitude(t *testing.T) {
 		"Mountain,Height,Lat,Long\nEiger,13015,46.5,8.25",
 		"Summit,Height,Lat,Long\nEiger,13015 ft,46.5,8.25",
 		"Name,Feet,Metres,Y,X\nEiger,13000,3966.8,46.5,8.25",
+		"name,lat,lon,elevation\nEiger,46.5,8.25,3.967E+03",
 		"Gipfel;Höhe;Breite;Länge\nEiger;3.967;46,5;8,25",
 		"Name,Elevation,Coordinates\nEiger,\"3,967 m (13,015 ft)\",46°30′N 8°15′E",
 		"name,ele,lat,lng\nEiger,3967,46°30'0\"N,8°15'0\"E",
