@@ -32,9 +32,14 @@ export function formatWeight(weightG: number, unitSystem: UnitSystem = 'metric')
   return `${value} ${unit}`;
 }
 
+/** Returns `weight` as "~840 g" if it is or includes an estimate. */
+export function markEstimate(weight: string, isEstimated = false): string {
+  return isEstimated ? `~${weight}` : weight;
+}
+
 interface WeightFormatter {
   unitSystem: UnitSystem;
-  formatWeight: (weightG: number) => string;
+  formatWeight: (weightG: number, isEstimated?: boolean) => string;
   formatWeightParts: (weightG: number) => WeightParts;
 }
 
@@ -44,7 +49,8 @@ export function useWeightFormatter(): WeightFormatter {
   return useMemo<WeightFormatter>(
     () => ({
       unitSystem,
-      formatWeight: (weightG) => formatWeight(weightG, unitSystem),
+      formatWeight: (weightG, isEstimated) =>
+        markEstimate(formatWeight(weightG, unitSystem), isEstimated),
       formatWeightParts: (weightG) => formatWeightParts(weightG, unitSystem),
     }),
     [unitSystem],

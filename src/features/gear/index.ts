@@ -11,18 +11,19 @@ export {
 export { proposeGearType } from './catalog/proposeGearType';
 export { GearIcon } from './components/GearIcon';
 export { GearWarningBadge } from './components/GearWarningBadge';
-export { GEAR_LIMITS } from './limits';
+export { GEAR_LIMITS, INVENTORY_FULL_MESSAGE } from './limits';
 export { createGearEvent } from './events';
 export { applyEventEffects, findLastInspectionDate } from './incidents';
 export { getRetirement } from './retirement';
 export { isLoadBearing } from './typeQuestion';
-export type { GearCategory, GearEvent, GearItem, NewGearItem } from './types';
+export type { GearCategory, GearEvent, GearItem, GearItemFields, NewGearItem } from './types';
 export { useInventory } from './useInventory';
 export { getGearWarning, isAgeUnknown, type GearWarning, type WarningDates } from './warnings';
 export {
   addGearEventWrite,
   createGearItemsWrite,
   createGearItemWrite,
+  deleteGearItemWrite,
   gearWrites,
   updateGearItemWrite,
 } from './writes';
@@ -32,7 +33,12 @@ export {
   getListRowKey,
   getListRowKind,
   groupByCategory,
+  hasEstimate,
   sortByName,
   sumWeight,
 } from './inventoryList';
 export { formatItemWeight, formatQuantitySuffix, getItemRowLabel } from './itemText';
+export { BLANK_ITEM_FIELDS } from './form/gearItemSchema';
+export { NameField } from './form/NameField';
+export { useGearItemForm } from './form/useGearItemForm';
+export { WeightField } from './form/WeightField';

@@ -5,10 +5,12 @@ import { normalizeSearchText } from '@/lib/text';
 import { findGearType, GEAR_CATEGORIES } from './catalog/gearTypes';
 import type { GearCategory, GearItem } from './types';
 
-type ListedItem = Pick<GearItem, 'id' | 'category' | 'weightG' | 'quantity'>;
+type ListedItem = Pick<GearItem, 'id' | 'category' | 'weightG' | 'quantity'> & {
+  isWeightEstimated?: boolean;
+};
 
 export type CategoryListRow<Item> =
-  | { kind: 'header'; key: string; category: GearCategory; weightG: number }
+  | { kind: 'header'; key: string; category: GearCategory; weightG: number; isEstimated: boolean }
   | { kind: 'item'; key: string; item: Item; position: RowPosition };
 
 // Keyed by item, so that an edit normalizes one item and not the inventory.
@@ -47,6 +49,11 @@ export function sumWeight(items: readonly Pick<GearItem, 'weightG' | 'quantity'>
   return items.reduce((totalG, item) => totalG + item.weightG * item.quantity, 0);
 }
 
+/** Reports whether the summed weight of `items` includes an estimate. */
+export function hasEstimate(items: readonly { isWeightEstimated?: boolean }[]): boolean {
+  return items.some((item) => item.isWeightEstimated);
+}
+
 /** Returns the rows of a list grouped by category, each group under a header with its subtotal. */
 export function groupByCategory<Item extends ListedItem>(
   items: readonly Item[],
@@ -55,7 +62,13 @@ export function groupByCategory<Item extends ListedItem>(
   for (const category of GEAR_CATEGORIES) {
     const group = items.filter((item) => item.category === category);
     if (group.length === 0) continue;
-    rows.push({ kind: 'header', key: category, category, weightG: sumWeight(group) });
+    rows.push({
+      kind: 'header',
+      key: category,
+      category,
+      weightG: sumWeight(group),
+      isEstimated: hasEstimate(group),
+    });
     group.forEach((item, index) => {
       rows.push({
         kind: 'item',

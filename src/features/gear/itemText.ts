@@ -1,4 +1,4 @@
-import { formatWeight } from '@/lib/weight';
+import { formatWeight, markEstimate } from '@/lib/weight';
 import type { UnitSystem } from '@/lib/preferences';
 
 import type { GearItem } from './types';
@@ -9,7 +9,7 @@ type WeighedItem = Pick<GearItem, 'weightG' | 'quantity' | 'isWeightEstimated'>;
 export function formatItemWeight(item: WeighedItem, unitSystem: UnitSystem): string {
   if (item.weightG === 0) return '–';
   const weight = formatWeight(item.weightG * item.quantity, unitSystem);
-  return item.isWeightEstimated ? `~${weight}` : weight;
+  return markEstimate(weight, item.isWeightEstimated);
 }
 
 /** Returns "×4", or nothing for one. */

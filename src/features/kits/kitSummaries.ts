@@ -1,4 +1,4 @@
-import { sumWeight, type GearItem } from '@/features/gear';
+import { hasEstimate, sumWeight, type GearItem } from '@/features/gear';
 import { getRowId, isWriteOf, PendingView, type QueuedWrite } from '@/sync';
 
 import { applyKitPatch, createKit } from './kitChanges';
@@ -11,6 +11,7 @@ export type KitItem = GearItem & Pick<KitEntry, 'wornQuantity'>;
 export interface KitSummary extends Kit {
   items: KitItem[];
   weightG: number;
+  isWeightEstimated: boolean;
   isPending: boolean;
 }
 
@@ -50,6 +51,7 @@ export function summarizeKits(
         entries: entries.filter((entry) => itemsById.has(entry.gearItemId)),
         items,
         weightG: sumWeight(items),
+        isWeightEstimated: hasEstimate(items),
         isPending: view.pendingKeys.has(id),
       };
     })

@@ -15,6 +15,7 @@ import {
   getListRowKey,
   getListRowKind,
   groupByCategory,
+  hasEstimate,
   searchItems,
   sumWeight,
 } from '../inventoryList';
@@ -31,6 +32,8 @@ interface GearPickerSheetProps {
   excludedIds: ReadonlySet<string>;
   /** The outing's dates, for warnings. */
   warningDates?: WarningDates;
+  /** Shown above the items. */
+  listHeader?: ReactElement;
   /** Receives at least one item. The sheet then closes. */
   onPick: (items: GearItem[]) => unknown;
 }
@@ -45,6 +48,7 @@ function GearPickerSheetContent({
   onClose,
   excludedIds,
   warningDates,
+  listHeader,
   onPick,
 }: GearPickerSheetProps): ReactElement {
   const inventory = useInventory();
@@ -92,7 +96,7 @@ function GearPickerSheetContent({
             label={
               selectedItems.length === 0
                 ? 'Select items to add'
-                : `Add ${formatCount(selectedItems.length, 'item')} · ${formatWeight(sumWeight(selectedItems))}`
+                : `Add ${formatCount(selectedItems.length, 'item')} · ${formatWeight(sumWeight(selectedItems), hasEstimate(selectedItems))}`
             }
             disabled={selectedItems.length === 0}
             onPress={() => {
@@ -104,6 +108,7 @@ function GearPickerSheetContent({
         data={rows}
         keyExtractor={getListRowKey}
         getItemType={getListRowKind}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={
           <QueryBoundary isInline query={inventory}>
             {(data) => <NoItemsToPick hasItems={data.items.length > 0} hasQuery={query !== ''} />}

@@ -16,6 +16,7 @@ import {
   getListRowKind,
   groupByCategory,
   searchItems,
+  hasEstimate,
   sumWeight,
 } from '../inventoryList';
 import type { GearItem } from '../types';
@@ -103,7 +104,7 @@ export function InventoryList({
         <View style={styles.footer}>
           {shownItems.length > 0 && (
             <Text variant="secondary" align="center">
-              {`${formatCount(shownItems.length, 'item')} · ${formatWeight(sumWeight(shownItems))}`}
+              {`${formatCount(shownItems.length, 'item')} · ${formatWeight(sumWeight(shownItems), hasEstimate(shownItems))}`}
             </Text>
           )}
           {filter === 'attention' && attentionFooter}
@@ -113,7 +114,7 @@ export function InventoryList({
         row.kind === 'header' ? (
           <GroupLabel
             label={GEAR_CATEGORY_LABELS[row.category]}
-            trailing={formatWeight(row.weightG)}
+            trailing={formatWeight(row.weightG, row.isEstimated)}
           />
         ) : (
           <InventoryRow

@@ -7,7 +7,6 @@ import type { CalendarDate } from '@/lib/calendarDate';
 import { GEAR_CONDITION_LABELS } from '@/lib/labels';
 import { useUnitSystem, type UnitSystem } from '@/lib/preferences';
 import { formatCount } from '@/lib/text';
-import { formatWeight } from '@/lib/weight';
 
 import { formatItemWeight, formatQuantitySuffix, getItemRowLabel } from '../itemText';
 import type { GearItem } from '../types';
@@ -28,7 +27,9 @@ function describeItem(item: GearItem, unitSystem: UnitSystem): string {
   const facts = [
     isAgeUnknown(item) && 'Age unknown',
     item.weightG === 0 && 'No weight',
-    item.weightG > 0 && item.quantity > 1 && `${formatWeight(item.weightG, unitSystem)} each`,
+    item.weightG > 0 &&
+      item.quantity > 1 &&
+      `${formatItemWeight({ ...item, quantity: 1 }, unitSystem)} each`,
     item.completedOutingCount > 0 && formatCount(item.completedOutingCount, 'outing'),
   ].filter(Boolean);
   return [GEAR_CONDITION_LABELS[item.condition], ...facts.slice(0, 2)].join(' · ');

@@ -85,7 +85,7 @@ export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>
           label={
             selectedTypes.length === 0
               ? 'Select items to add'
-              : `Add ${formatCount(selectedTypes.length, 'item')} · ${formatWeight(sumWeight(selectedTypes))}`
+              : `Add ${formatCount(selectedTypes.length, 'item')} · ${formatWeight(sumWeight(selectedTypes), true)}`
           }
           disabled={selectedTypes.length === 0}
           isLoading={isSaving}

@@ -22,7 +22,7 @@ interface KitCardProps {
 
 export function KitCard({ kit, warningDates, onPress }: KitCardProps): ReactElement {
   const today = useToday();
-  const weight = useWeightFormatter().formatWeight(kit.weightG);
+  const weight = useWeightFormatter().formatWeight(kit.weightG, kit.isWeightEstimated);
   const itemCount = formatCount(kit.items.length, 'item');
   const warnings = kit.items.flatMap(
     (item) => getGearWarning(item, warningDates ?? { today }) ?? [],

@@ -151,7 +151,7 @@ export function KitEditor({
           row.kind === 'header' ? (
             <GroupLabel
               label={GEAR_CATEGORY_LABELS[row.category]}
-              trailing={formatWeight(row.weightG)}
+              trailing={formatWeight(row.weightG, row.isEstimated)}
             />
           ) : (
             <KitItemRow

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, StackedBar, Text } from '@/components/ui';
-import { groupByCategory, sumWeight } from '@/features/gear';
+import { groupByCategory, hasEstimate, sumWeight } from '@/features/gear';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
 import { useWeightFormatter } from '@/lib/weight';
@@ -17,7 +17,7 @@ export function KitWeightCard({ items }: { items: readonly KitItem[] }): ReactEl
     <Card variant="summary" style={styles.card}>
       <View style={styles.figures}>
         <Text variant="figureLarge" color="onSummary">
-          {formatWeight(sumWeight(items))}
+          {formatWeight(sumWeight(items), hasEstimate(items))}
         </Text>
         <Text variant="label" color="onSummarySecondary">
           {formatCount(items.length, 'item')}
