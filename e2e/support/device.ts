@@ -1,6 +1,7 @@
-import type { BrowserContext, Page, Route } from '@playwright/test';
+import type { BrowserContext, Locator, Page, Route } from '@playwright/test';
 
 import { getPreviewUrl, resolvePreviewFile } from './preview';
+import { delayRepeatedClicks, doubleTap } from './taps';
 import type { TestUser } from './users';
 
 const SESSION_KEY = 'firnline.session';
@@ -16,6 +17,7 @@ export class Device {
   /** Uncaught exceptions and console errors, without failed network requests. */
   readonly errors: string[] = [];
   private readonly context: BrowserContext;
+  private clickDelayInstallation?: Promise<unknown>;
 
   constructor(
     readonly page: Page,
@@ -32,6 +34,7 @@ export class Device {
 
   /** Cold-starts the app at `path`. With `user`, first stores that user's session. */
   async open(path = '/', user?: TestUser): Promise<void> {
+    await (this.clickDelayInstallation ??= this.page.addInitScript(delayRepeatedClicks));
     const entries = [['dev.apiUrl', this.apiUrl]];
     if (user) {
       entries.push([SESSION_KEY, JSON.stringify({ token: user.token, user: user.user })]);
@@ -88,6 +91,11 @@ export class Device {
       route.fulfill({ status, json: { code, message } }),
     );
     return () => this.context.unroute(matcher);
+  }
+
+  /** Taps `target`, and 200 ms later whatever is at the same position. */
+  doubleTap(target: Locator): Promise<void> {
+    return doubleTap(this.page, target);
   }
 
   /** Answers the open date picker with YYYY-MM-DD, or the open time picker with HH:mm. */

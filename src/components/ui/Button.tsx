@@ -54,7 +54,7 @@ export function Button({
   return (
     <Touchable
       label={accessibilityLabel ?? label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled || isLoading}
       aria-busy={isLoading}
       style={[styles.target, style]}

@@ -25,6 +25,7 @@ interface IconButtonProps {
   /** A count on the corner, hidden at 0. Mention it in `label` too. */
   badge?: number;
   disabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -37,6 +38,7 @@ export function IconButton({
   color,
   badge = 0,
   disabled = false,
+  isRepeatable,
   style,
   testID,
 }: IconButtonProps): ReactElement {
@@ -44,7 +46,8 @@ export function IconButton({
   return (
     <Touchable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
+      isRepeatable={isRepeatable}
       disabled={disabled}
       style={[styles.target, style]}
       testID={testID}

@@ -57,6 +57,7 @@ export function Stepper({
         label={`Decrease ${label.toLowerCase()}`}
         variant="plain"
         color="accent"
+        isRepeatable
         disabled={value <= min}
         onPress={() => {
           stepValue(-1);
@@ -78,6 +79,7 @@ export function Stepper({
         label={`Increase ${label.toLowerCase()}`}
         variant="plain"
         color="accent"
+        isRepeatable
         disabled={value >= max}
         onPress={() => {
           stepValue(1);

@@ -1,17 +1,29 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { motion } from '@/theme';
 
+import { createRepeatedTapDetector } from './repeatedTap';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const isRepeatedTap = createRepeatedTapDetector();
 
 interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
+  'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
 > {
   /** The accessible name. It replaces the text of `children`, so include all that matters. */
   label: string;
+  onPress?: () => unknown;
+  /** Counts each tap of a double tap, as a stepper must. Otherwise the second is ignored. */
+  isRepeatable?: boolean;
   /** `opacity` suits a row of a grouped card, whose edges must stay aligned. */
   feedback?: 'scale' | 'opacity';
   style?: StyleProp<ViewStyle>;
@@ -21,6 +33,8 @@ interface TouchableProps extends Omit<
 /** The base of every pressable control. Never nest one inside another. */
 export function Touchable({
   label,
+  onPress,
+  isRepeatable = false,
   feedback = 'scale',
   role = 'button',
   disabled,
@@ -30,12 +44,21 @@ export function Touchable({
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   const isScaling = feedback === 'scale' && !isMotionReduced;
+
+  function handlePress(event?: GestureResponderEvent): void {
+    const { pageX = 0, pageY = 0, timestamp } = event?.nativeEvent ?? {};
+    // The touch's own time is unaffected by a slow render between two taps.
+    const timeMs = timestamp ?? event?.timeStamp ?? 0;
+    if (!isRepeatedTap({ pageX, pageY, timeMs }) || isRepeatable) onPress?.();
+  }
+
   return (
     <AnimatedPressable
       role={role}
       aria-label={label}
       aria-disabled={disabled ?? undefined}
       disabled={disabled}
+      onPress={handlePress}
       onPressIn={() => {
         setIsPressed(true);
       }}
