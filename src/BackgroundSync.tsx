@@ -8,11 +8,12 @@ import { useOutingSync } from '@/features/outings/useOutingSync';
 import { useReminderSync } from '@/features/reminders/useReminderSync';
 import { useTeamGearSync } from '@/features/teamGear/useTeamGearSync';
 import { useInventory } from '@/features/gear';
-import { useRealtimeConnection } from '@/realtime';
+import { useLiveRefresh, useRealtimeConnection } from '@/realtime';
 
 /** Keeps the data that must open offline up to date, whichever screen is showing. */
 export function BackgroundSync(): ReactElement {
   useRealtimeConnection();
+  useLiveRefresh();
   useInventory();
   useChatSync();
   useChecklistSync();

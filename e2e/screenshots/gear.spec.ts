@@ -64,8 +64,8 @@ test('starter list', async ({ device, page, capture, user }) => {
 });
 
 test('loading and error', async ({ device, page, capture, user }) => {
-  await device.failRequests('/gear');
-  const releaseRequests = await device.holdRequests('/gear');
+  await device.failRequests('/gear/changes');
+  const releaseRequests = await device.holdRequests('/gear/changes');
   await device.open('/gear', user);
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await capture('gear-loading');

@@ -267,6 +267,16 @@ paths:
             content: { application/json: { schema: { $ref: '#/components/schemas/PlacePage' } } }
           }
         default: { $ref: '#/components/responses/Error' }
+  /sync:
+    post:
+      operationId: findChangedResources
+      summary: Says which GET requests would now answer the caller with another ETag, or with an error. It changes nothing.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ResourceCheck' } } } }
+      responses:
+        '200':
+          description: The URLs to fetch again.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ResourceChanges' } } }
+        default: { $ref: '#/components/responses/Error' }
   /gear:
     get:
       operationId: listGearItems
@@ -286,17 +296,22 @@ paths:
       responses:
         '201': { description: The stored item., content: { application/json: { schema: { $ref: '#/components/schemas/GearItem' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /gear/changes:
+    get:
+      operationId: listGearChanges
+      summary: What changed in the caller's inventory since a version, up to 500 items at a time.
+      parameters:
+        - { name: since, in: query, description: The version of this session's last response., schema: { type: string, maxLength: 64 } }
+      responses:
+        '200': { description: The changes., content: { application/json: { schema: { $ref: '#/components/schemas/GearChanges' } } } }
+        default: { $ref: '#/components/responses/Error' }
   /gear/batch:
     post:
       operationId: createGearItems
-      summary: Creates all items or none. Stored items stay unchanged, and deleted ones are left out of the response.
+      summary: Creates all items or none. Stored and deleted items stay as they are.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearItemBatchCreate' } } } }
       responses:
-        '201':
-          {
-            description: The stored items.,
-            content: { application/json: { schema: { $ref: '#/components/schemas/GearItemPage' } } }
-          }
+        '204': { description: The items are stored. }
         default: { $ref: '#/components/responses/Error' }
   /gear/{id}:
     get:
@@ -361,7 +376,7 @@ paths:
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/KitPatch' } } } }
       responses:
-        '200': { description: The kit., content: { application/json: { schema: { $ref: '#/components/schemas/Kit' } } } }
+        '204': { description: The kit is changed. }
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteKit
@@ -491,7 +506,14 @@ paths:
       summary: The caller's entries, up to 1,000, in one page. Accepted participants only.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       responses:
-        '200': { description: The checklist., content: { application/json: { schema: { $ref: '#/components/schemas/Checklist' } } } }
+        '200':
+          description: The checklist.
+          headers:
+            ETag:
+              description: While the outing is planned, it ignores each entry's item, which the inventory has too.
+              required: true
+              schema: { type: string }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Checklist' } } }
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: addChecklistEntries
@@ -501,7 +523,7 @@ paths:
       responses:
         '200':
           {
-            description: The whole checklist.,
+            description: The listed entries of the request's items.,
             content: { application/json: { schema: { $ref: '#/components/schemas/Checklist' } } }
           }
         default: { $ref: '#/components/responses/Error' }
@@ -511,11 +533,18 @@ paths:
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistPatch' } } } }
       responses:
+        '204': { description: The entries are changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/packing:
+    patch:
+      operationId: updatePacking
+      summary: Ticks and unticks entries of the caller's checklist. An id in both lists is ticked.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PackingPatch' } } } }
+      responses:
         '200':
-          {
-            description: The whole checklist.,
-            content: { application/json: { schema: { $ref: '#/components/schemas/Checklist' } } }
-          }
+          description: The listed entries are changed.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PackingResult' } } }
         default: { $ref: '#/components/responses/Error' }
   /outings/{id}/gear/{gearItemId}:
     put:
@@ -1415,6 +1444,7 @@ components:
           items: { $ref: '#/components/schemas/GearEvent' }
           description: Oldest first. While one is a failed inspection, condition reads retire.
         completedOutingCount: { type: integer, description: Completed outings for which the item was packed. Read only. }
+        revision: { type: integer, format: int64, x-go-type: uint32, description: A hash of the other fields. Read only. }
     GearItemCreate:
       type: object
       additionalProperties: false
@@ -1469,6 +1499,16 @@ components:
         serialNumber: { type: string, nullable: true, maxLength: 60 }
         lentTo: { type: string, nullable: true, maxLength: 60 }
         lentUntil: { type: string, format: date, nullable: true }
+    GearChanges:
+      type: object
+      required: [ version, isReset, items, deletedIds, hasMore, checksum ]
+      properties:
+        version: { type: string, description: The since of the next request. }
+        isReset: { type: boolean, description: 'The version since is absent or unknown, so the changes apply to an empty list.' }
+        items: { type: array, description: The added and changed items., items: { $ref: '#/components/schemas/GearItem' } }
+        deletedIds: { type: array, items: { type: string, format: uuid } }
+        hasMore: { type: boolean }
+        checksum: { type: integer, format: int64, description: The sum of the revisions of all items once the changes are applied. }
     GearItemPage:
       type: object
       required: [ items, nextCursor ]
@@ -1761,6 +1801,18 @@ components:
       required: [ packed ]
       properties:
         packed: { type: boolean }
+    PackingPatch:
+      type: object
+      additionalProperties: false
+      required: [ packedIds, unpackedIds ]
+      properties:
+        packedIds: { type: array, maxItems: 1000, items: { type: string, format: uuid } }
+        unpackedIds: { type: array, maxItems: 1000, items: { type: string, format: uuid } }
+    PackingResult:
+      type: object
+      required: [ unlistedIds ]
+      properties:
+        unlistedIds: { type: array, description: The request's ids that are not on the checklist., items: { type: string, format: uuid } }
     ChecklistEntryPut:
       type: object
       additionalProperties: false
@@ -1855,10 +1907,32 @@ components:
       required: [ isEnabled ]
       properties:
         isEnabled: { type: boolean }
+    ResourceCheck:
+      type: object
+      additionalProperties: false
+      required: [ etags ]
+      properties:
+        etags:
+          type: object
+          description: Maps the path and query of each GET request to the ETag of its last response.
+          maxProperties: 100
+          additionalProperties: { type: string, minLength: 1, maxLength: 100 }
+    ResourceChanges:
+      type: object
+      required: [ changedUrls ]
+      properties:
+        changedUrls: { type: array, items: { type: string } }
+    OwnWrite:
+      type: object
+      description: The data of the socket event own_write, which follows each successful HTTP write of the socket's user.
+      required: [ clientId ]
+      properties:
+        clientId: { type: string, description: "The write's X-Client-Id header, by which an app recognizes its own writes." }
     SocketEvents:
       type: object
       description: Maps the type of each event that the server publishes to the schema of its data.
       properties:
+        own_write: { $ref: '#/components/schemas/OwnWrite' }
         outing_changed: { $ref: '#/components/schemas/OutingChange' }
         team_gear_changed: { $ref: '#/components/schemas/TeamGearChange' }
         notification: { $ref: '#/components/schemas/Notification' }

@@ -97,7 +97,7 @@ func serve(ctx context.Context, settings settings) error {
 		MailSender:       mailbox,
 		PaymentProcessor: fakes.NewProcessor(),
 		// The browser preview is served from another origin.
-		Middleware: []fiber.Handler{cors.New(cors.Config{ExposeHeaders: []string{fiber.HeaderRetryAfter}, MaxAge: 3600})},
+		Middleware: []fiber.Handler{cors.New(cors.Config{ExposeHeaders: []string{fiber.HeaderRetryAfter, fiber.HeaderETag}, MaxAge: 3600})},
 	}
 
 	if err := seedIfEmpty(ctx, config, dependencies, devClock, settings.repositoryDirectory); err != nil {

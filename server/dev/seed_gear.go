@@ -103,8 +103,11 @@ func (s *seeder) seedGear(ctx context.Context) error {
 	for userName, inventory := range seedInventories {
 		user := s.users[userName]
 		batch := api.GearItemBatchCreate{Items: api.MapSlice(inventory, s.toGearItemCreate)}
+		if err := s.send(ctx, user, http.MethodPost, "/gear/batch", batch, nil); err != nil {
+			return err
+		}
 		var page api.GearItemPage
-		if err := s.send(ctx, user, http.MethodPost, "/gear/batch", batch, &page); err != nil {
+		if err := s.send(ctx, user, http.MethodGet, "/gear", nil, &page); err != nil {
 			return err
 		}
 		for _, item := range page.Items {

@@ -1,17 +1,18 @@
-import { AxiosError, create as createAxios, type AxiosResponse } from 'axios';
+import { create as createAxios, type AxiosResponse } from 'axios';
 
 import {
+  CLIENT_ID,
   getAuthorizationHeaders,
-  REQUEST_TIMEOUT_MS,
   useApiConnection,
   type ApiConnection,
 } from './connection';
 import { ApiError, createResponseError, NetworkError } from './errors';
+import { recordETag } from './etags';
+import { ProgressTimeout } from './ProgressTimeout';
 import type { ApiInput, ApiOperation, ApiOutput, ApiPath, HttpMethod } from './types';
 
 interface TransportOptions {
   signal?: AbortSignal;
-  timeoutMs?: number;
   /** Receives the sent fraction of the body, from 0 to 1. */
   onUploadProgress?: (fraction: number) => void;
 }
@@ -37,7 +38,7 @@ export type ApiClient = { [Method in HttpMethod]: ApiMethod<Method> };
 export const httpTransport = createAxios({
   validateStatus: () => true,
   paramsSerializer: { indexes: null },
-  transitional: { clarifyTimeoutError: true },
+  headers: { Accept: 'application/json' },
 });
 
 export function createApiClient(getConnection: () => ApiConnection): ApiClient {
@@ -64,27 +65,37 @@ async function sendRequest(
   pathTemplate: string,
   input: UntypedInput,
 ): Promise<unknown> {
-  const { onUploadProgress } = input;
+  const target = { url: fillPathTemplate(pathTemplate, input.path ?? {}), params: input.query };
+  const timeout = new ProgressTimeout(input.signal);
   const response = await httpTransport
     .request<unknown>({
+      ...target,
       method,
       baseURL: connection.baseUrl,
-      url: fillPathTemplate(pathTemplate, input.path ?? {}),
-      params: input.query,
       data: input.body,
-      headers: getAuthorizationHeaders(connection.token),
-      signal: input.signal,
-      timeout: input.timeoutMs ?? REQUEST_TIMEOUT_MS,
-      onUploadProgress:
-        onUploadProgress &&
-        ((event): void => {
-          onUploadProgress(event.progress ?? 0);
-        }),
+      headers: {
+        ...getAuthorizationHeaders(connection.token),
+        ...(method !== 'get' && { 'X-Client-Id': CLIENT_ID }),
+      },
+      signal: timeout.signal,
+      onUploadProgress: (event): void => {
+        timeout.recordUpload(event.loaded);
+        input.onUploadProgress?.(event.progress ?? 0);
+      },
+      onDownloadProgress: (): void => {
+        timeout.recordDownload();
+      },
     })
-    .catch((error: unknown) => {
-      const isTimeout = error instanceof AxiosError && error.code === AxiosError.ETIMEDOUT;
-      throw new NetworkError({ isTimeout });
+    .catch(() => {
+      throw new NetworkError({ isTimeout: timeout.hasExpired });
+    })
+    .finally(() => {
+      timeout.stop();
     });
+  if (input.signal) {
+    const etag: unknown = method === 'get' ? response.headers.etag : undefined;
+    recordETag(input.signal, httpTransport.getUri(target), etag);
+  }
   if (response.status < 300) return readSuccessBody(response);
 
   const error = createResponseError(response.status, response.data);

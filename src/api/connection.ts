@@ -1,6 +1,12 @@
 import { create } from 'zustand';
 
+import { createId } from '@/lib/id';
+
+/** How long a request may go without progress. */
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Marks the writes of this process, so that it can ignore the events that they cause. */
+export const CLIENT_ID = createId().slice(0, 8);
 
 /** Where requests go and on whose behalf. */
 export interface ApiConnection {

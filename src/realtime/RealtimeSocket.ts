@@ -9,6 +9,8 @@ import type { RealtimeEvents, RealtimeEventType } from './events';
 export const PING_INTERVAL_MS = 25_000;
 const FIRST_RECONNECT_DELAY_MS = 1_000;
 export const MAX_RECONNECT_DELAY_MS = 15_000;
+/** Four round trips of a slow link, which a TLS and a WebSocket handshake need. */
+const MAX_ATTEMPT_WAIT_MS = 5_000;
 const CLOSE_UNAUTHENTICATED = 4401;
 
 const frameSchema = z.object({
@@ -40,6 +42,7 @@ export class RealtimeSocket {
   readonly status = createStore<SocketStatus>(() => 'connecting');
   private readonly listeners = new Map<string, Set<(data: never) => void>>();
   private readonly pendingRequests = new Map<string, PendingRequest>();
+  private readonly attemptListeners = new Set<() => void>();
   private target: SocketTarget | undefined;
   private webSocket: WebSocket | undefined;
   /** The handshake timeout, the next ping or the next attempt, depending on the state. */
@@ -57,6 +60,7 @@ export class RealtimeSocket {
 
   disconnect(): void {
     this.target = undefined;
+    this.failureCount = 0;
     this.closeWebSocket();
   }
 
@@ -64,6 +68,21 @@ export class RealtimeSocket {
   checkConnection(): void {
     if (this.status.getState() === 'open') this.sendPing();
     else if (this.target && !this.webSocket) this.openWebSocket(this.target);
+  }
+
+  /** Resolves once the socket is open, or its latest attempt has failed or takes too long. */
+  waitForAttempt(): Promise<void> {
+    const isBackingOff = this.failureCount > 0 && !this.webSocket;
+    if (this.status.getState() === 'open' || isBackingOff) return Promise.resolve();
+    return new Promise((resolve) => {
+      const finishWait = (): void => {
+        clearTimeout(timeout);
+        this.attemptListeners.delete(finishWait);
+        resolve();
+      };
+      const timeout = setTimeout(finishWait, MAX_ATTEMPT_WAIT_MS);
+      this.attemptListeners.add(finishWait);
+    });
   }
 
   /** Returns the function that unsubscribes. */
@@ -129,6 +148,7 @@ export class RealtimeSocket {
 
   private handleFailure(): void {
     this.closeWebSocket();
+    for (const listener of this.attemptListeners) listener();
     const maxDelayMs = Math.min(
       FIRST_RECONNECT_DELAY_MS * 2 ** this.failureCount++,
       MAX_RECONNECT_DELAY_MS,
@@ -149,6 +169,7 @@ export class RealtimeSocket {
     if (type === 'ready') {
       this.failureCount = 0;
       this.status.setState('open');
+      for (const listener of this.attemptListeners) listener();
       this.schedulePing();
     }
     const eventType = type === 'ready' || type === 'resync' ? 'connected' : type;

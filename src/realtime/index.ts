@@ -1,2 +1,3 @@
 export { useRealtimeConnection, useRealtimeEvent, useSocketStatus } from './hooks';
 export { realtimeSocket } from './RealtimeSocket';
+export { useLiveRefresh } from './useLiveRefresh';

@@ -3,15 +3,17 @@ import { z } from 'zod/v3';
 
 import { keepOffline } from './queryCache';
 import type { RecordStore } from './RecordStore';
+import { syncStates, syncStateSchema } from './syncState';
 
 export const MAX_RECENT_QUERY_COUNT = 150;
 const MAX_STORED_PAGE_COUNT = 2;
 
 const storedQuerySchema = z.object({
-  queryKey: z.array(z.unknown()),
+  queryKey: z.array(z.unknown()).readonly(),
   retention: z.enum(['always', 'recent']),
   updatedAt: z.number(),
   data: z.unknown().refine((data) => data !== undefined),
+  syncState: syncStateSchema.optional(),
 });
 
 const pagedDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
@@ -37,10 +39,11 @@ export class CachePersister {
         this.store.remove(name).catch(this.onStorageError);
         continue;
       }
-      const { queryKey, retention, data, updatedAt } = stored;
+      const { queryKey, retention, data, updatedAt, syncState } = stored;
       const query = queryCache.build(this.queryClient, { queryKey, ...keepOffline(retention) });
       query.setData(data, { updatedAt, manual: true });
       query.invalidate();
+      if (syncState) syncStates.set(query, syncState);
     }
     this.unsubscribe = queryCache.subscribe((event) => {
       const query = event.query as Query;
@@ -86,6 +89,7 @@ export class CachePersister {
       retention: query.meta?.retention,
       updatedAt: query.state.dataUpdatedAt,
       data: limitPageCount(query.state.data),
+      syncState: syncStates.get(query),
     });
   }
 

@@ -93,11 +93,15 @@ export class RecordStore {
     });
   }
 
-  remove(name: string): Promise<void> {
+  remove(...names: string[]): Promise<void> {
     return this.runInOrder(async () => {
-      const chunkKeys = this.chunkKeysByName.get(name) ?? [];
-      await this.storage.multiRemove([this.prefix + RECORD_SEGMENT + name, ...chunkKeys]);
-      this.chunkKeysByName.delete(name);
+      await this.storage.multiRemove(
+        names.flatMap((name) => [
+          this.prefix + RECORD_SEGMENT + name,
+          ...(this.chunkKeysByName.get(name) ?? []),
+        ]),
+      );
+      for (const name of names) this.chunkKeysByName.delete(name);
     });
   }
 

@@ -51,7 +51,7 @@ export class WriteLog {
     try {
       await this.store.write(write.id, write);
     } catch (error) {
-      this.removeFromState(write.id);
+      this.removeFromState(new Set([write.id]));
       throw error;
     } finally {
       this.unstoredIds.delete(write.id);
@@ -70,17 +70,18 @@ export class WriteLog {
   }
 
   /**
-   * Rejects with StorageError, after putting the entry back. Otherwise the next start would replay
-   * it over the later writes.
+   * Rejects with StorageError, after putting the entries back. Otherwise the next start would
+   * replay them over the later writes.
    */
-  async remove(id: string): Promise<void> {
-    const write = this.findWrite(id);
-    if (!write) return;
-    this.removeFromState(id);
+  async remove(...ids: string[]): Promise<void> {
+    const removedIds = new Set(ids);
+    const writes = this.writes.filter((write) => removedIds.has(write.id));
+    if (writes.length === 0) return;
+    this.removeFromState(removedIds);
     try {
-      await this.store.remove(id);
+      await this.store.remove(...removedIds);
     } catch (error) {
-      this.state.setState({ writes: [...this.writes, write].sort(compareSequences) });
+      this.state.setState({ writes: [...this.writes, ...writes].sort(compareSequences) });
       throw error;
     }
   }
@@ -89,8 +90,8 @@ export class WriteLog {
     return this.store.close();
   }
 
-  private removeFromState(id: string): void {
-    this.state.setState({ writes: this.writes.filter((write) => write.id !== id) });
+  private removeFromState(ids: ReadonlySet<string>): void {
+    this.state.setState({ writes: this.writes.filter((write) => !ids.has(write.id)) });
   }
 }
 

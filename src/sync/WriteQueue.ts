@@ -6,6 +6,7 @@ import type { Files } from '@/services';
 
 import { LaneRunner, type StepResult } from './LaneRunner';
 import { classifyFailure, MAX_SERVER_ERROR_COUNT } from './retryPolicy';
+import { findBatchWrites } from './writeBatches';
 import {
   WRITE_LANES,
   type QueuedWrite,
@@ -33,6 +34,9 @@ export interface WriteQueueDependencies {
 
 export type SubmitOutcome = 'saved' | 'queued';
 
+/** The writes of one request. */
+type WriteGroup = readonly [QueuedWrite, ...QueuedWrite[]];
+
 interface Submission {
   resolve: (outcome: SubmitOutcome) => void;
   reject: (error: unknown) => void;
@@ -45,6 +49,8 @@ export class WriteQueue {
   private readonly runners: LaneRunner[];
   private readonly submissions = new Map<string, Submission>();
   private readonly sendingIds = new Set<string>();
+  /** Writes that a batch left unsaved. Each goes singly, to receive its own refusal. */
+  private readonly unbatchedWrites = new WeakSet<QueuedWrite>();
   private holdTimer: ReturnType<typeof setTimeout> | undefined;
   private isStopped = false;
 
@@ -120,7 +126,7 @@ export class WriteQueue {
     if (!this.log.findWrite(id) || this.sendingIds.has(id)) return false;
     const ids = new Set([id, ...this.getDependentIds(id)]);
     const writes = this.log.writes.filter((write) => ids.has(write.id));
-    await Promise.all(writes.map((write) => this.removeWrite(write)));
+    await this.removeWrites(writes);
     void this.runLanes();
     return true;
   }
@@ -173,22 +179,33 @@ export class WriteQueue {
   }
 
   private async sendNextWrite(lane: WriteLane): Promise<StepResult> {
-    const write = this.log.writes.find(
+    const laneWrites = this.log.writes.filter(
       (entry) =>
         !entry.failure && !isHeld(entry) && (this.getDefinition(entry).lane ?? 'data') === lane,
     );
+    const [write] = laneWrites;
     if (!write || this.isStopped || !this.log.isStored(write.id)) return 'idle';
-    this.sendingIds.add(write.id);
     try {
       const prerequisite = this.findPrerequisite(write);
       if (prerequisite?.failure) return await this.blockWrite(write, prerequisite);
       if (prerequisite || !this.dependencies.isOnline()) return 'idle';
-      return await this.sendWrite(write);
+      return await this.sendWrites([write, ...this.findBatchFollowers(write, laneWrites)]);
     } catch (error) {
       return this.handleStorageError(error);
-    } finally {
-      this.sendingIds.delete(write.id);
     }
+  }
+
+  private findBatchFollowers(first: QueuedWrite, laneWrites: QueuedWrite[]): QueuedWrite[] {
+    const definition = this.getDefinition(first);
+    if (!definition.batch) return [];
+    const uncreatedKeys = new Set(
+      this.log.writes.flatMap((write) => this.getDefinition(write).creates?.(write.payload) ?? []),
+    );
+    const canBatch = (write: QueuedWrite): boolean =>
+      this.log.isStored(write.id) &&
+      !this.unbatchedWrites.has(write) &&
+      !definition.requires?.(write.payload).some((key) => uncreatedKeys.has(key));
+    return findBatchWrites(laneWrites, definition.batch, canBatch).slice(1);
   }
 
   private findPrerequisite(write: QueuedWrite): QueuedWrite | undefined {
@@ -209,46 +226,68 @@ export class WriteQueue {
     return 'continue';
   }
 
-  private async sendWrite(write: QueuedWrite): Promise<StepResult> {
-    const { client, queryClient, files, flushCache } = this.dependencies;
-    const definition = this.getDefinition(write);
+  private async sendWrites(writes: WriteGroup): Promise<StepResult> {
+    for (const { id } of writes) this.sendingIds.add(id);
     try {
-      const result = await definition.send(client, write.payload, {
-        files,
-        saveProgress: (payload) => this.log.update(write.id, { payload }),
-      });
+      let savedWrites: QueuedWrite[];
+      try {
+        savedWrites = await this.requestAndAcknowledge(writes);
+      } catch (error) {
+        return await this.handleSendError(writes, error);
+      }
       if (this.isStopped) return 'idle';
-      definition.acknowledge(queryClient, write.payload, result);
-    } catch (error) {
-      return this.handleSendError(write, error);
+      await this.dependencies.flushCache();
+      await this.removeWrites(savedWrites);
+      for (const { id } of savedWrites) this.submissions.get(id)?.resolve('saved');
+      void this.runLanes();
+      return 'continue';
+    } finally {
+      for (const { id } of writes) this.sendingIds.delete(id);
     }
-    await flushCache();
-    await this.removeWrite(write);
-    this.submissions.get(write.id)?.resolve('saved');
-    void this.runLanes();
-    return 'continue';
   }
 
-  private async handleSendError(write: QueuedWrite, error: unknown): Promise<StepResult> {
+  /** Resolves with the writes that the server stored. */
+  private async requestAndAcknowledge(writes: WriteGroup): Promise<QueuedWrite[]> {
+    const { client, queryClient, files } = this.dependencies;
+    const [first] = writes;
+    const definition = this.getDefinition(first);
+    if (writes.length === 1 || !definition.batch) {
+      const result = await definition.send(client, first.payload, {
+        files,
+        saveProgress: (payload) => this.log.update(first.id, { payload }),
+      });
+      if (!this.isStopped) definition.acknowledge(queryClient, first.payload, result);
+      return [first];
+    }
+    const key = definition.batch.getKey(first.payload);
+    const payloads = writes.map((write) => write.payload);
+    const savedPayloads = await definition.batch.send(client, key, payloads);
+    if (!this.isStopped) definition.batch.acknowledge(queryClient, key, savedPayloads);
+    for (const write of writes) this.unbatchedWrites.add(write);
+    return writes.filter((write) => savedPayloads.includes(write.payload));
+  }
+
+  private async handleSendError(writes: WriteGroup, error: unknown): Promise<StepResult> {
     const kind = classifyFailure(error);
     if (kind === 'unauthorized') this.isStopped = true;
     if (this.isStopped) return 'idle';
     if (kind === 'transient') return 'retry';
 
-    const serverErrorCount = write.serverErrorCount + 1;
+    const [first] = writes;
+    const serverErrorCount = first.serverErrorCount + 1;
     if (kind === 'serverError' && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
-      await this.log.update(write.id, { serverErrorCount });
+      await this.log.update(first.id, { serverErrorCount });
       return 'retry';
     }
     // A refusal usually means that the cached data is out of date.
     void this.dependencies.queryClient.invalidateQueries();
-    const submission = this.submissions.get(write.id);
+    const submission = this.submissions.get(first.id);
     if (submission) {
       submission.reject(error);
-      await this.log.remove(write.id);
+      await this.log.remove(first.id);
     } else {
       const message = getErrorMessage(error);
-      await this.log.update(write.id, { failure: { message } });
+      await Promise.all(writes.map(({ id }) => this.log.update(id, { failure: { message } })));
       this.dependencies.onProblem(`Not saved: ${message}`);
     }
     void this.runLanes();
@@ -261,12 +300,14 @@ export class WriteQueue {
     return 'retry';
   }
 
-  private async removeWrite(write: QueuedWrite): Promise<void> {
-    await this.log.remove(write.id);
-    // A file left behind is harmless, and goes at sign-out.
-    await this.getDefinition(write)
-      .dispose?.(write.payload, this.dependencies.files)
-      ?.catch(() => undefined);
+  private async removeWrites(writes: readonly QueuedWrite[]): Promise<void> {
+    await this.log.remove(...writes.map((write) => write.id));
+    for (const write of writes) {
+      // A file left behind is harmless, and goes at sign-out.
+      await this.getDefinition(write)
+        .dispose?.(write.payload, this.dependencies.files)
+        ?.catch(() => undefined);
+    }
   }
 }
 

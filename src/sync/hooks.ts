@@ -2,9 +2,14 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Revalidator } from './Revalidator';
 import { useUserStore } from './UserStoreProvider';
 import type { QueuedWrite, WriteDefinition } from './writeDefinition';
 import type { WriteQueue } from './WriteQueue';
+
+export function useRevalidator(): Revalidator {
+  return useUserStore().revalidator;
+}
 
 export function useWriteQueue(): WriteQueue {
   return useUserStore().writeQueue;

@@ -8,6 +8,7 @@ export {
   useLocalValue,
   usePendingWrites,
   useQueuedWrites,
+  useRevalidator,
   useWriteCounts,
   useWriteQueue,
 } from './hooks';
@@ -18,6 +19,7 @@ export { UserStoreProvider } from './UserStoreProvider';
 export { defineWrite, isWriteOf, type QueuedWrite, type WriteDefinition } from './writeDefinition';
 export type { WriteQueue } from './WriteQueue';
 export { getRowId, PendingView, upsertRows } from './PendingView';
+export { pullList } from './pullList';
 export { getResourceKey } from './resourceKeys';
 export { withPendingData, type QueryView } from './queryView';
 export { usePagedView, type PagedView } from './usePagedView';

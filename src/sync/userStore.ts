@@ -10,6 +10,7 @@ import { storageMigrations } from './migrations';
 import { createRecordFormat } from './migrations/recordFormat';
 import { createQueryClient } from './queryCache';
 import { RecordStore, type KeyValueStorage } from './RecordStore';
+import { Revalidator } from './Revalidator';
 import { getAreaPrefix, type StorageArea } from './storageKeys';
 import { WriteLog } from './WriteLog';
 import { WriteQueue, type WriteQueueDependencies } from './WriteQueue';
@@ -17,6 +18,7 @@ import { WriteQueue, type WriteQueueDependencies } from './WriteQueue';
 /** Everything that the phone holds for one user. */
 export interface UserStore {
   queryClient: QueryClient;
+  revalidator: Revalidator;
   writeQueue: WriteQueue;
   localValues: LocalValues;
   /** Stops sending and storing, and waits for storage operations in progress. */
@@ -44,7 +46,10 @@ export async function openUserStore(options: UserStoreOptions): Promise<UserStor
       createRecordFormat(area, storageMigrations),
     );
 
+  const client = createApiClient(() => connection);
   const queryClient = createQueryClient();
+  const revalidator = new Revalidator(queryClient, client);
+  revalidator.start();
   const persister = new CachePersister(queryClient, createRecordStore('cache'), (error) => {
     options.onProblem(getErrorMessage(error));
   });
@@ -56,12 +61,12 @@ export async function openUserStore(options: UserStoreOptions): Promise<UserStor
     ...queueOptions,
     log,
     queryClient,
-    client: createApiClient(() => connection),
+    client,
     flushCache: () => persister.flush(),
   });
   const close = async (): Promise<void> => {
     await Promise.all([writeQueue.close(), persister.close(), localValues.close()]);
     queryClient.clear();
   };
-  return { queryClient, writeQueue, localValues, close };
+  return { queryClient, revalidator, writeQueue, localValues, close };
 }

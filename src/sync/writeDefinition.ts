@@ -36,6 +36,14 @@ export interface SendContext<Payload> {
   saveProgress: (payload: Payload) => Promise<void>;
 }
 
+/** Sends consecutive writes of one type in one request. Writes with different keys must commute. */
+export interface WriteBatch<Payload> {
+  getKey(payload: Payload): string;
+  /** Resolves with those of `payloads` that the server stored. The others are then sent singly. */
+  send(client: ApiClient, key: string, payloads: Payload[]): Promise<Payload[]>;
+  acknowledge(queryClient: QueryClient, key: string, payloads: Payload[]): void;
+}
+
 /** One kind of queued write. `type` and `Payload` are part of the stored format. */
 export interface WriteDefinition<Payload = unknown, Result = unknown> {
   type: string;
@@ -47,6 +55,7 @@ export interface WriteDefinition<Payload = unknown, Result = unknown> {
   send(client: ApiClient, payload: Payload, context: SendContext<Payload>): Promise<Result>;
   /** Puts the server's `result` in the cache, with `updateCachedData`. Must be idempotent. */
   acknowledge(queryClient: QueryClient, payload: Payload, result: Result): void;
+  batch?: WriteBatch<Payload>;
   /** Keys of the resources that exist only after this write, for example `gear:<id>`. */
   creates?(payload: Payload): string[];
   /** Keys of the resources that this write refers to. It fails with the write that creates one. */

@@ -15,6 +15,7 @@ export class FakeResponse {
   constructor(
     readonly status: number,
     readonly body?: unknown,
+    readonly headers: Record<string, string> = {},
   ) {}
 }
 
@@ -28,6 +29,10 @@ export interface FakeApi {
   /** Keyed like `GET /gear/*`, where `*` matches one segment. Any other route is unreachable. */
   routes: FakeRoutes;
 }
+
+/** Without a route of its own, a pull of the inventory answers with the items of `GET /gear`. */
+const PULL_ROUTE = 'GET /gear/changes';
+const RESET_CHANGES = { isReset: true, deletedIds: [], hasMore: false };
 
 export function createErrorResponse(status: number, message: string): FakeResponse {
   return new FakeResponse(status, { code: 'test_error', message });
@@ -43,17 +48,20 @@ export function installFakeApi(routes: FakeRoutes = {}): FakeApi {
   httpTransport.defaults.adapter = async (config): Promise<AxiosResponse> => {
     const request = readRequest(config);
     fakeApi.requests.push(request);
+    const isPull = request.route === PULL_ROUTE && !(PULL_ROUTE in fakeApi.routes);
+    const route = isPull ? 'GET /gear' : request.route;
     const pattern = Object.keys(fakeApi.routes).find((key) =>
-      new RegExp(`^${key.replaceAll('*', '[^/]+')}$`).test(request.route),
+      new RegExp(`^${key.replaceAll('*', '[^/]+')}$`).test(route),
     );
     if (pattern === undefined) throw new AxiosError(`no fake route for ${request.route}`);
     const handler = fakeApi.routes[pattern];
     const result: unknown = typeof handler === 'function' ? await handler(request) : handler;
-    const { status, body } =
+    const { status, body, headers } =
       result instanceof FakeResponse
         ? result
         : new FakeResponse(result === undefined ? 204 : 200, result);
-    return { status, statusText: '', data: body, headers: {}, config };
+    const data = isPull && status === 200 ? { ...RESET_CHANGES, ...(body as object) } : body;
+    return { status, statusText: '', data, headers, config };
   };
   return fakeApi;
 }

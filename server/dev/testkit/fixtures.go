@@ -79,6 +79,15 @@ func NewGearItemBody(overrides ...JSON) JSON {
 	}, overrides)
 }
 
+// CreateGearItems adds itemCount items, at most 1,000, and returns their ids.
+func (c *Client) CreateGearItems(itemCount int) []uuid.UUID {
+	c.server.t.Helper()
+	itemIDs := api.MapSlice(make([]int, itemCount), func(int) uuid.UUID { return uuid.New() })
+	bodies := api.MapSlice(itemIDs, func(id uuid.UUID) JSON { return NewGearItemBody(JSON{"id": id}) })
+	c.Post("/gear/batch", JSON{"items": bodies}).RequireStatus(http.StatusNoContent)
+	return itemIDs
+}
+
 // CreateGearItem adds an item to the client's inventory.
 func (c *Client) CreateGearItem(overrides ...JSON) api.GearItem {
 	c.server.t.Helper()

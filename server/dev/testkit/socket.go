@@ -62,13 +62,13 @@ func (s *Socket) Request(frameType string, data any) Frame {
 }
 
 // ReadPendingTypes returns the types of the events that this instance has published so far and
-// that are still unread, other than resync.
+// that are still unread, other than resync and own_write.
 func (s *Socket) ReadPendingTypes() []string {
 	s.t.Helper()
 	requestID := s.Send("ping", nil)
 	var types []string
 	s.readUntil(func(frame Frame) bool {
-		if frame.RequestID != requestID && frame.Type != "resync" {
+		if frame.RequestID != requestID && frame.Type != "resync" && frame.Type != "own_write" {
 			types = append(types, frame.Type)
 		}
 		return frame.RequestID == requestID

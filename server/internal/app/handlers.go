@@ -7,6 +7,7 @@ import (
 	"firnline/internal/bookings"
 	"firnline/internal/chat"
 	"firnline/internal/checklist"
+	"firnline/internal/datasync"
 	"firnline/internal/deletion"
 	"firnline/internal/feed"
 	"firnline/internal/gear"
@@ -32,6 +33,7 @@ type handlers struct {
 	bookingsHandler
 	chatHandler
 	checklistHandler
+	dataSyncHandler
 	deletionHandler
 	feedHandler
 	gearHandler
@@ -58,6 +60,7 @@ type (
 	bookingsHandler      = bookings.Handler
 	chatHandler          = chat.Handler
 	checklistHandler     = checklist.Handler
+	dataSyncHandler      = datasync.Handler
 	deletionHandler      = deletion.Handler
 	feedHandler          = feed.Handler
 	gearHandler          = gear.Handler

@@ -15,6 +15,7 @@ import (
 	"firnline/internal/bookings"
 	"firnline/internal/chat"
 	"firnline/internal/checklist"
+	"firnline/internal/datasync"
 	"firnline/internal/deletion"
 	"firnline/internal/feed"
 	"firnline/internal/gear"
@@ -120,6 +121,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	a.addBackgroundTask(broadcaster)
 
 	// Routes. The literal has no field names, so that a missing handler does not compile.
+	etagReader := &httpserver.ETagReader{}
 	operations := handlers{
 		account.NewHandler(accountService),
 		assistant.NewHandler(assistantService),
@@ -127,6 +129,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		bookings.NewHandler(bookingService),
 		chat.NewHandler(chatService),
 		checklist.NewHandler(checklistService),
+		datasync.NewHandler(etagReader),
 		deletion.NewHandler(deletionService),
 		feed.NewHandler(feedService),
 		gear.NewHandler(gearService),
@@ -144,10 +147,14 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		summits.NewHandler(summitService, summitEditor),
 		teamgear.NewHandler(teamGearService),
 	}
+	if err := etagReader.Register(operations); err != nil {
+		return nil, err
+	}
 	a.Router = httpserver.NewRouter(logger, config.TrustedProxies)
 	for _, middleware := range dependencies.Middleware {
 		a.Router.Use(middleware)
 	}
+	a.Router.Use(datasync.NewWriteAnnouncer(db, hub))
 	a.Router.Get("/socket", hub.NewEndpoint(accountService.Authenticate))
 	if err := httpserver.RegisterOperations(a.Router, operations, accountService.Authenticate); err != nil {
 		return nil, err

@@ -19,6 +19,8 @@ type streamResponse struct {
 // VisitAskAssistantResponse implements api.AskAssistantResponseObject.
 func (r streamResponse) VisitAskAssistantResponse(c fiber.Ctx) error {
 	c.Set(fiber.HeaderContentType, "text/event-stream; charset=utf-8")
+	// Compression would delay the events.
+	c.Set(fiber.HeaderCacheControl, "no-store, no-transform")
 	// Stops nginx from buffering the stream.
 	c.Set("X-Accel-Buffering", "no")
 	return c.SendStreamWriter(func(writer *bufio.Writer) {

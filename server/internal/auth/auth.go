@@ -31,9 +31,15 @@ func WithCaller(ctx context.Context, caller Caller) context.Context {
 	return context.WithValue(ctx, callerKey{}, caller)
 }
 
+// FindCaller returns the caller, and whether the request was authenticated.
+func FindCaller(ctx context.Context) (Caller, bool) {
+	caller, ok := ctx.Value(callerKey{}).(Caller)
+	return caller, ok
+}
+
 // GetCaller returns the caller. It panics in an operation that the contract marks as public.
 func GetCaller(ctx context.Context) Caller {
-	caller, ok := ctx.Value(callerKey{}).(Caller)
+	caller, ok := FindCaller(ctx)
 	if !ok {
 		panic("auth: context has no caller")
 	}

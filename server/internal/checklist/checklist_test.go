@@ -79,7 +79,7 @@ func TestUntickAllClearsTicks(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	f.lena.Patch(f.checklistPath, testkit.JSON{"packed": false}).RequireStatus(http.StatusOK)
+	f.lena.Patch(f.checklistPath, testkit.JSON{"packed": false}).RequireStatus(http.StatusNoContent)
 
 	assert.False(t, f.listEntries()[0].Packed)
 }

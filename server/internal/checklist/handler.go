@@ -2,6 +2,9 @@ package checklist
 
 import (
 	"context"
+	"encoding/json"
+
+	"github.com/gofiber/fiber/v3/middleware/etag"
 
 	"firnline/internal/api"
 	"firnline/internal/auth"
@@ -23,7 +26,8 @@ func (h Handler) GetChecklist(ctx context.Context, request api.GetChecklistReque
 	if err != nil {
 		return nil, err
 	}
-	return api.GetChecklist200JSONResponse(toChecklist(entries)), nil
+	entityTag, err := computeETag(entries)
+	return api.GetChecklist200JSONResponse{Body: toChecklist(entries), Headers: api.GetChecklist200ResponseHeaders{ETag: entityTag}}, err
 }
 
 // AddChecklistEntries serves POST /outings/{id}/gear.
@@ -37,11 +41,19 @@ func (h Handler) AddChecklistEntries(ctx context.Context, request api.AddCheckli
 
 // UpdateChecklist serves PATCH /outings/{id}/gear.
 func (h Handler) UpdateChecklist(ctx context.Context, request api.UpdateChecklistRequestObject) (api.UpdateChecklistResponseObject, error) {
-	entries, err := h.service.SetAllPacked(ctx, auth.GetUserID(ctx), request.ID, request.Body.Packed)
+	if err := h.service.SetAllPacked(ctx, auth.GetUserID(ctx), request.ID, request.Body.Packed); err != nil {
+		return nil, err
+	}
+	return api.UpdateChecklist204Response{}, nil
+}
+
+// UpdatePacking serves PATCH /outings/{id}/packing.
+func (h Handler) UpdatePacking(ctx context.Context, request api.UpdatePackingRequestObject) (api.UpdatePackingResponseObject, error) {
+	unlistedIDs, err := h.service.SetPacking(ctx, auth.GetUserID(ctx), request.ID, *request.Body)
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateChecklist200JSONResponse(toChecklist(entries)), nil
+	return api.UpdatePacking200JSONResponse{UnlistedIds: unlistedIDs}, nil
 }
 
 // PutChecklistEntry serves PUT /outings/{id}/gear/{gearItemId}.
@@ -76,4 +88,15 @@ func newEntryKey(ctx context.Context, outingID api.ID, gearItemID api.GearItemID
 
 func toChecklist(entries []EntryDetail) api.Checklist {
 	return api.Checklist{Items: api.MapSlice(entries, EntryDetail.ToAPI), NextCursor: api.ToNullable[string](nil)}
+}
+
+// computeETag leaves out live items, so that editing one does not reload each checklist that lists it.
+func computeETag(entries []EntryDetail) (string, error) {
+	encodedEntries, err := json.Marshal(api.MapSlice(entries, func(entry EntryDetail) EntryDetail {
+		if !entry.HasSnapshot {
+			entry.Item = ItemSnapshot{}
+		}
+		return entry
+	}))
+	return string(etag.GenerateWeak(encodedEntries)), err
 }

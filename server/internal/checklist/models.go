@@ -74,13 +74,14 @@ func (i ItemSnapshot) ToAPI() api.ChecklistItem {
 // EntryDetail is an entry with its item. Query it with the scope WithItems.
 type EntryDetail struct {
 	Entry
-	Item ItemSnapshot `gorm:"serializer:json"`
+	Item        ItemSnapshot `gorm:"serializer:json"`
+	HasSnapshot bool
 }
 
 // WithItems is the scope that selects EntryDetail rows in checklist order. Item is the current
 // gear item while the outing is planned, and the stored snapshot afterwards.
 func WithItems(db *gorm.DB) *gorm.DB {
-	return db.Select("checklist_entries.*, COALESCE(item_snapshot, to_item_snapshot(gear_items)) AS item").
+	return db.Select("checklist_entries.*, COALESCE(item_snapshot, to_item_snapshot(gear_items)) AS item, item_snapshot IS NOT NULL AS has_snapshot").
 		Joins("JOIN gear_items ON gear_items.id = checklist_entries.gear_item_id").
 		Order("checklist_entries.created_at, gear_item_id")
 }

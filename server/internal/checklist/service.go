@@ -52,7 +52,7 @@ func (s *Service) List(ctx context.Context, userID, outingID uuid.UUID) ([]Entry
 	return nil, err
 }
 
-// AddEntries adds the items that are in the inventory and not listed yet, and returns the checklist.
+// AddEntries adds the items that are in the inventory and not listed yet, and returns the entries of requests.
 func (s *Service) AddEntries(ctx context.Context, userID, outingID uuid.UUID, requests []api.ChecklistEntryCreate) ([]EntryDetail, error) {
 	itemIDs := api.MapSlice(requests, func(request api.ChecklistEntryCreate) uuid.UUID { return request.GearItemID })
 	err := s.editChecklist(ctx, userID, outingID, func(tx *gorm.DB) error {
@@ -82,18 +82,9 @@ func (s *Service) AddEntries(ctx context.Context, userID, outingID uuid.UUID, re
 	if err != nil {
 		return nil, err
 	}
-	return s.List(ctx, userID, outingID)
-}
-
-// SetAllPacked ticks or unticks all of userID's entries, and returns the checklist.
-func (s *Service) SetAllPacked(ctx context.Context, userID, outingID uuid.UUID, packed bool) ([]EntryDetail, error) {
-	err := s.editChecklist(ctx, userID, outingID, func(tx *gorm.DB) error {
-		return queryEntries(tx, userID, outingID).Where("packed <> ?", packed).Update("packed", packed).Error
-	})
-	if err != nil {
-		return nil, err
-	}
-	return s.List(ctx, userID, outingID)
+	var entries []EntryDetail
+	err = queryEntries(s.db.WithContext(ctx), userID, outingID).Scopes(WithItems).Find(&entries, "gear_item_id IN ?", itemIDs).Error
+	return entries, err
 }
 
 // editChecklist runs edit under the outing's row lock, if userID may edit its checklist.

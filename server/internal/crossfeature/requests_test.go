@@ -48,6 +48,9 @@ func (f *fixture) declareRequests() map[string]request {
 		"setProfilePhoto":      {invalid, nil, JSON{"mediaId": f.owner.UploadPhoto(api.MediaPurposeProfile).ID}},
 		"getClimberProfile":    {ok, owner, nil},
 
+		"findChangedResources": {ok, nil, JSON{"etags": JSON{"/me": "old"}}},
+
+		"listGearChanges": {ok, nil, nil},
 		"listGearItems":   {ok, nil, nil},
 		"createGearItem":  {notFound, nil, testkit.NewGearItemBody(item)},
 		"createGearItems": {notFound, nil, JSON{"items": []JSON{testkit.NewGearItemBody(item)}}},
@@ -64,6 +67,7 @@ func (f *fixture) declareRequests() map[string]request {
 		"getChecklist":         {notFound, outing, nil},
 		"addChecklistEntries":  {notFound, outing, JSON{"entries": entries}},
 		"updateChecklist":      {notFound, outing, JSON{"packed": true}},
+		"updatePacking":        {notFound, outing, JSON{"packedIds": []uuid.UUID{f.item.ID}, "unpackedIds": []uuid.UUID{}}},
 		"putChecklistEntry":    {notFound, entry, JSON{"quantity": 1, "packed": true}},
 		"updateChecklistEntry": {notFound, entry, JSON{"packed": true}},
 		"deleteChecklistEntry": {notFound, entry, nil},

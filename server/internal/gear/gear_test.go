@@ -54,6 +54,7 @@ func TestEditsOfDifferentFieldsBothSurvive(t *testing.T) {
 	lena.Patch(getItemPath(rope), testkit.JSON{"name": "Blue rope"}).RequireStatus(http.StatusOK)
 
 	rope.Condition, rope.Name = api.GearConditionRetire, "Blue rope"
+	rope.Revision = listItems(lena)[0].Revision
 	assert.Equal(t, []api.GearItem{rope}, listItems(lena))
 }
 
@@ -106,8 +107,8 @@ func TestRepeatedBatchAddsNothing(t *testing.T) {
 	lena := testkit.NewServer(t).SignUp()
 	batch := testkit.JSON{"items": []testkit.JSON{testkit.NewGearItemBody(), testkit.NewGearItemBody()}}
 
-	lena.Post("/gear/batch", batch).RequireStatus(http.StatusCreated)
-	lena.Post("/gear/batch", batch).RequireStatus(http.StatusCreated)
+	lena.Post("/gear/batch", batch).RequireStatus(http.StatusNoContent)
+	lena.Post("/gear/batch", batch).RequireStatus(http.StatusNoContent)
 
 	assert.Len(t, listItems(lena), 2)
 }

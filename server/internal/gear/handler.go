@@ -40,14 +40,10 @@ func (h Handler) CreateGearItem(ctx context.Context, request api.CreateGearItemR
 
 // CreateGearItems serves POST /gear/batch.
 func (h Handler) CreateGearItems(ctx context.Context, request api.CreateGearItemsRequestObject) (api.CreateGearItemsResponseObject, error) {
-	items, err := h.service.CreateBatch(ctx, auth.GetUserID(ctx), request.Body.Items)
-	if err != nil {
+	if err := h.service.CreateBatch(ctx, auth.GetUserID(ctx), request.Body.Items); err != nil {
 		return nil, err
 	}
-	return api.CreateGearItems201JSONResponse{
-		Items:      api.MapSlice(items, Item.ToAPI),
-		NextCursor: api.ToNullable[string](nil),
-	}, nil
+	return api.CreateGearItems204Response{}, nil
 }
 
 // GetGearItem serves GET /gear/{id}.

@@ -83,7 +83,7 @@ func ResolveCondition(stored api.GearCondition, hasFailedInspection bool) api.Ge
 
 // ToAPI returns the item's response.
 func (i Item) ToAPI() api.GearItem {
-	return api.GearItem{
+	return addRevision(api.GearItem{
 		ID:                   i.ID,
 		Name:                 i.Name,
 		Category:             i.Category,
@@ -104,5 +104,5 @@ func (i Item) ToAPI() api.GearItem {
 		NeedsInspection:      api.OmitZero(i.NeedsInspection),
 		Events:               api.OmitEmpty(api.MapSlice(i.Events, Event.ToAPI)),
 		CompletedOutingCount: i.CompletedOutingCount,
-	}
+	})
 }

@@ -80,23 +80,20 @@ func (s *Service) Get(ctx context.Context, ownerID, itemID uuid.UUID) (Item, err
 
 // Create is CreateBatch for one item. It returns ErrNotFound for the id of a deleted item.
 func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, request api.GearItemCreate) (Item, error) {
-	items, err := s.CreateBatch(ctx, ownerID, []api.GearItemCreate{request})
-	if err != nil {
+	request.ID = new(api.GetOrDefault(request.ID, uuid.New()))
+	if err := s.CreateBatch(ctx, ownerID, []api.GearItemCreate{request}); err != nil {
 		return Item{}, err
 	}
-	if len(items) == 0 {
-		return Item{}, ErrNotFound
-	}
-	return items[0], nil
+	return s.Get(ctx, ownerID, *request.ID)
 }
 
-// CreateBatch inserts the items whose ids are new, all or none, and returns the stored items
-// that are not deleted. It returns ErrNotFound if an id belongs to another user.
-func (s *Service) CreateBatch(ctx context.Context, ownerID uuid.UUID, requests []api.GearItemCreate) ([]Item, error) {
+// CreateBatch inserts the items whose ids are new, all or none. It returns ErrNotFound if an id
+// belongs to another user.
+func (s *Service) CreateBatch(ctx context.Context, ownerID uuid.UUID, requests []api.GearItemCreate) error {
 	items := api.MapSlice(requests, func(request api.GearItemCreate) Item { return newItem(ownerID, request) })
 	itemIDs := api.MapSlice(items, func(item Item) uuid.UUID { return item.ID })
 
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := account.LockUser(tx, ownerID); err != nil {
 			return err
 		}
@@ -115,13 +112,6 @@ func (s *Service) CreateBatch(ctx context.Context, ownerID uuid.UUID, requests [
 		}
 		return nil
 	})
-	if err != nil {
-		return nil, err
-	}
-
-	var storedItems []Item
-	err = s.queryInventory(ctx, ownerID).Order("id").Find(&storedItems, "id IN ?", itemIDs).Error
-	return storedItems, err
 }
 
 // insertNewItems inserts, with their events, the items whose ids are not stored yet.

@@ -32,19 +32,7 @@ type operation struct {
 // RegisterOperations serves the contract's operations with handler. A request reaches
 // handler only once it is authenticated and valid.
 func RegisterOperations(router fiber.Router, handler api.StrictServerInterface, authenticate Authenticator) error {
-	document, err := contract.Load()
-	if err != nil {
-		return fmt.Errorf("load openapi.yaml: %w", err)
-	}
-	operations := indexOperations(document)
-
-	guard := func(c fiber.Ctx, next fiber.Handler) error {
-		route := c.Method() + " " + c.Route().Path
-		operation, ok := operations[route]
-		if !ok {
-			return fmt.Errorf("route %s is not in openapi.yaml", route)
-		}
-
+	return registerGuardedOperations(router, handler, func(c fiber.Ctx, operation operation, next fiber.Handler) error {
 		ctx := auth.WithClientIP(c.Context(), c.IP())
 		// A stream is written after its handler returns, and sets its own deadline.
 		if !operation.isStream {
@@ -68,10 +56,29 @@ func RegisterOperations(router fiber.Router, handler api.StrictServerInterface, 
 			return err
 		}
 		return next(c)
-	}
+	})
+}
 
+// operationGuard runs in place of an operation's handler, which is next.
+type operationGuard func(c fiber.Ctx, operation operation, next fiber.Handler) error
+
+func registerGuardedOperations(router fiber.Router, handler api.StrictServerInterface, guard operationGuard) error {
+	document, err := contract.Load()
+	if err != nil {
+		return fmt.Errorf("load openapi.yaml: %w", err)
+	}
+	operations := indexOperations(document)
+
+	middleware := func(c fiber.Ctx, next fiber.Handler) error {
+		route := c.Method() + " " + c.Route().Path
+		operation, ok := operations[route]
+		if !ok {
+			return fmt.Errorf("route %s is not in openapi.yaml", route)
+		}
+		return guard(c, operation, next)
+	}
 	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handler, nil), api.FiberServerOptions{
-		HandlerMiddlewares: []api.HandlerMiddlewareFunc{guard},
+		HandlerMiddlewares: []api.HandlerMiddlewareFunc{middleware},
 	})
 	return nil
 }

@@ -9,12 +9,15 @@ import (
 	"math"
 	"runtime/debug"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/compress"
 	"github.com/gofiber/fiber/v3/middleware/helmet"
 	"github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/gofiber/fiber/v3/middleware/requestid"
+	"github.com/valyala/fasthttp"
 
 	"firnline/internal/api"
 	"firnline/internal/apperror"
@@ -23,10 +26,11 @@ import (
 
 const (
 	maxBodyBytes = 10 << 20
-	// readTimeout allows for a photo upload over a weak mobile connection.
-	readTimeout  = 2 * time.Minute
-	writeTimeout = 2 * time.Minute
-	idleTimeout  = 2 * time.Minute
+	// minUploadBytesPerSecond is 32 kbit/s. A request's body extends readTimeout at that rate.
+	minUploadBytesPerSecond = 4000
+	readTimeout             = 2 * time.Minute
+	writeTimeout            = 2 * time.Minute
+	idleTimeout             = 2 * time.Minute
 )
 
 var (
@@ -58,6 +62,7 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		config.EnableIPValidation = true
 	}
 	router := fiber.New(config)
+	router.Server().HeaderReceived = getRequestConfig
 	router.Use(requestid.New(), newRequestLogger(logger), helmet.New(), disableCaching)
 	router.Use(recover.New(recover.Config{
 		EnableStackTrace: true,
@@ -65,7 +70,18 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 			logger.Error("handler panicked", "requestId", requestid.FromContext(c), "panic", fmt.Sprint(value), "stack", string(debug.Stack()))
 		},
 	}))
+	router.Use(compress.New(compress.Config{Next: isMediaRequest}), newETagMiddleware())
 	return router
+}
+
+func getRequestConfig(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
+	bodyBytes := min(max(header.ContentLength(), 0), maxBodyBytes)
+	return fasthttp.RequestConfig{ReadTimeout: readTimeout + time.Duration(bodyBytes/minUploadBytesPerSecond)*time.Second}
+}
+
+// isMediaRequest reports whether the response is a file, which is compressed already and never changes.
+func isMediaRequest(c fiber.Ctx) bool {
+	return strings.HasPrefix(c.Path(), "/media/")
 }
 
 func disableCaching(c fiber.Ctx) error {

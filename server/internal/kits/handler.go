@@ -40,11 +40,10 @@ func (h Handler) CreateKit(ctx context.Context, request api.CreateKitRequestObje
 
 // UpdateKit serves PATCH /kits/{id}.
 func (h Handler) UpdateKit(ctx context.Context, request api.UpdateKitRequestObject) (api.UpdateKitResponseObject, error) {
-	kit, err := h.service.Update(ctx, auth.GetUserID(ctx), request.ID, *request.Body)
-	if err != nil {
+	if err := h.service.Update(ctx, auth.GetUserID(ctx), request.ID, *request.Body); err != nil {
 		return nil, err
 	}
-	return api.UpdateKit200JSONResponse(kit.ToAPI()), nil
+	return api.UpdateKit204Response{}, nil
 }
 
 // DeleteKit serves DELETE /kits/{id}.

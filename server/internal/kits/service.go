@@ -90,8 +90,8 @@ func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, request api.Kit
 }
 
 // Update changes only the name and entries in patch, so that edits from two devices both survive.
-func (s *Service) Update(ctx context.Context, ownerID, kitID uuid.UUID, patch api.KitPatch) (Kit, error) {
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+func (s *Service) Update(ctx context.Context, ownerID, kitID uuid.UUID, patch api.KitPatch) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		kit, err := lockKit(tx, ownerID, kitID)
 		if err != nil {
 			return err
@@ -118,10 +118,6 @@ func (s *Service) Update(ctx context.Context, ownerID, kitID uuid.UUID, patch ap
 		}
 		return nil
 	})
-	if err != nil {
-		return Kit{}, err
-	}
-	return s.getKit(ctx, ownerID, kitID)
 }
 
 // Delete marks a kit deleted and drops its entries. It succeeds for a deleted or unknown kit,

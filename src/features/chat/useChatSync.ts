@@ -12,7 +12,7 @@ import { useThreads } from './useThreads';
 /** How many of the most recent threads are readable offline without having been opened. */
 const PREFETCHED_THREAD_COUNT = 10;
 
-/** Applies chat events to the cache, catches up after a reconnect, and prefetches recent threads. */
+/** Applies chat events to the cache, sends after a reconnect, and prefetches recent threads. */
 export function useChatSync(): void {
   const queryClient = useQueryClient();
   const queue = useWriteQueue();
@@ -25,10 +25,7 @@ export function useChatSync(): void {
     void queryClient.invalidateQueries({ queryKey: CHAT_KEY });
   }
 
-  useRealtimeEvent('connected', () => {
-    reloadChat();
-    void queue.flush();
-  });
+  useRealtimeEvent('connected', () => void queue.flush());
   useRealtimeEvent('thread_changed', reloadChat);
   useRealtimeEvent('message', (message) => {
     storeMessage(queryClient, message, userId);

@@ -12,7 +12,7 @@ type ChecklistQuery = UseQueryOptions<CachedChecklist, Error, CachedChecklist, s
   queryKey: DataTag<string[], CachedChecklist, Error>;
 };
 
-export function toCachedChecklist({ items }: Schemas['Checklist']): CachedChecklist {
+export function toCachedChecklist({ items }: Pick<Schemas['Checklist'], 'items'>): CachedChecklist {
   return {
     entries: items.map(({ packed, ...entry }) => entry),
     packedIds: items.filter((entry) => entry.packed).map((entry) => entry.gearItemId),

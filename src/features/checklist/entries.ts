@@ -64,8 +64,17 @@ export function applyEntryChanges(entry: Entry, changes: EntryChanges): Entry {
   };
 }
 
-/** Returns `packedIds` with `gearItemId` included or not. */
-export function setIdPacked(packedIds: string[], gearItemId: string, packed: boolean): string[] {
-  const otherIds = packedIds.filter((id) => id !== gearItemId);
-  return packed ? [...otherIds, gearItemId] : otherIds;
+export interface Tick {
+  gearItemId: string;
+  packed: boolean;
+}
+
+/** Returns `packedIds` after `ticks`, in order. */
+export function applyTicks(packedIds: readonly string[], ticks: readonly Tick[]): string[] {
+  const ids = new Set(packedIds);
+  for (const { gearItemId, packed } of ticks) {
+    if (packed) ids.add(gearItemId);
+    else ids.delete(gearItemId);
+  }
+  return [...ids];
 }

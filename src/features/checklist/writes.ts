@@ -11,7 +11,7 @@ import {
 } from '@/sync';
 
 import { getChecklistQuery, toCachedChecklist } from './api';
-import { getEntryId, setIdPacked } from './entries';
+import { applyTicks, getEntryId, type Tick } from './entries';
 import type { CachedChecklist, Entry, EntryChanges } from './types';
 
 type StoredEntry = Schemas['ChecklistEntry'];
@@ -41,22 +41,26 @@ function updateChecklist(
   updateCachedData(queryClient, getChecklistQuery(outingId), (cached) => cached && update(cached));
 }
 
-function cacheChecklist(
-  queryClient: QueryClient,
-  { outingId }: ChecklistPayload,
-  checklist: Schemas['Checklist'],
-): void {
-  updateCachedData(queryClient, getChecklistQuery(outingId), () => toCachedChecklist(checklist));
-}
-
-function cacheEntry(
+function cacheEntries(
   queryClient: QueryClient,
   payload: ChecklistPayload,
-  { packed, ...entry }: StoredEntry,
+  { items }: Pick<Schemas['Checklist'], 'items'>,
 ): void {
+  const stored = toCachedChecklist({ items });
   updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
-    entries: upsertRows(entries, [entry], getEntryId),
-    packedIds: setIdPacked(packedIds, entry.gearItemId, packed),
+    entries: upsertRows(entries, stored.entries, getEntryId),
+    packedIds: applyTicks(packedIds, items),
+  }));
+}
+
+function cacheEntry(queryClient: QueryClient, payload: ChecklistPayload, entry: StoredEntry): void {
+  cacheEntries(queryClient, payload, { items: [entry] });
+}
+
+function cacheTicks(queryClient: QueryClient, payload: ChecklistPayload, ticks: Tick[]): void {
+  updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
+    entries,
+    packedIds: applyTicks(packedIds, ticks),
   }));
 }
 
@@ -75,7 +79,7 @@ export const addEntriesWrite = defineWrite<
       path: { id: outingId },
       body: { entries: entries.map(({ item, carrierId, ...fields }) => fields) },
     }),
-  acknowledge: cacheChecklist,
+  acknowledge: cacheEntries,
 });
 
 /** Adds or replaces one entry, as Undo and Replace do. */
@@ -114,7 +118,7 @@ export const removeEntryWrite = defineWrite({
   acknowledge: (queryClient, payload) => {
     updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
       entries: entries.filter((entry) => entry.gearItemId !== payload.gearItemId),
-      packedIds: setIdPacked(packedIds, payload.gearItemId, false),
+      packedIds: packedIds.filter((id) => id !== payload.gearItemId),
     }));
   },
 });
@@ -128,11 +132,24 @@ export const setPackedWrite = defineWrite<EntryPayload & { packed: boolean }, St
       path: getEntryPath(payload),
       body: { packed: payload.packed },
     }),
-  acknowledge: (queryClient, payload, { gearItemId, packed }) => {
-    updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
-      entries,
-      packedIds: setIdPacked(packedIds, gearItemId, packed),
-    }));
+  acknowledge: (queryClient, payload, storedEntry) => {
+    cacheTicks(queryClient, payload, [storedEntry]);
+  },
+  batch: {
+    getKey: ({ outingId }) => outingId,
+    send: async (client, outingId, ticks) => {
+      const packedIds = applyTicks([], ticks);
+      const itemIds = new Set(ticks.map(getEntryId));
+      const unpackedIds = [...itemIds].filter((id) => !packedIds.includes(id));
+      const { unlistedIds } = await client.patch('/outings/{id}/packing', {
+        path: { id: outingId },
+        body: { packedIds, unpackedIds },
+      });
+      return ticks.filter((tick) => !unlistedIds.includes(tick.gearItemId));
+    },
+    acknowledge: (queryClient, outingId, ticks) => {
+      cacheTicks(queryClient, { outingId }, ticks);
+    },
   },
 });
 
@@ -142,7 +159,9 @@ export const unpackAllWrite = defineWrite({
   requires: ({ outingId }) => [getResourceKey('outing', outingId)],
   send: (client, { outingId }) =>
     client.patch('/outings/{id}/gear', { path: { id: outingId }, body: { packed: false } }),
-  acknowledge: cacheChecklist,
+  acknowledge: (queryClient, payload) => {
+    updateChecklist(queryClient, payload, ({ entries }) => ({ entries, packedIds: [] }));
+  },
 });
 
 /** The writes that change `CachedChecklist.entries`. */

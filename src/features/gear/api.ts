@@ -1,13 +1,14 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
 
 import { apiClient } from '@/api/client';
-import { fetchAllPages } from '@/api/pagination';
-import { keepOffline } from '@/sync';
+import { keepOffline, pullList } from '@/sync';
 
 export const inventoryQuery = queryOptions({
   queryKey: ['gear', 'inventory'],
-  queryFn: ({ signal }) =>
-    fetchAllPages((cursor) => apiClient.get('/gear', { query: { cursor }, signal })),
+  queryFn: ({ client, queryKey, signal }) =>
+    pullList({ client, queryKey, signal }, (since) =>
+      apiClient.get('/gear/changes', { query: { since }, signal }),
+    ),
   ...keepOffline('always'),
 });
 

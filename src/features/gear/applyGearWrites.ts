@@ -1,8 +1,8 @@
-import { memoizeByIdentity } from '@/lib/memoize';
 import { getRowId, isWriteOf, PendingView, upsertRows, type QueuedWrite } from '@/sync';
 
 import { applyEventEffects } from './incidents';
-import type { GearEvent, GearItem, NewGearItem } from './types';
+import { toGearItem } from './toGearItem';
+import type { GearEvent, GearItem } from './types';
 import {
   addGearEventWrite,
   createGearItemsWrite,
@@ -20,12 +20,6 @@ export interface Inventory {
   /** Items deleted on this phone, sent or not. */
   deletedIds: ReadonlySet<string>;
 }
-
-// An unsent item keeps its identity, and with it its memoized sort key, search text and row.
-const toGearItem = memoizeByIdentity((item: NewGearItem): GearItem => ({
-  ...item,
-  completedOutingCount: 0,
-}));
 
 function removeEvent(item: GearItem, eventId: string): GearItem {
   return { ...item, events: item.events?.filter(({ id }) => id !== eventId) };

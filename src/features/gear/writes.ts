@@ -1,11 +1,19 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { formatCount } from '@/lib/text';
-import { defineWrite, getResourceKey, getRowId, updateCachedData, upsertRows } from '@/sync';
+import {
+  defineWrite,
+  getResourceKey,
+  getRowId,
+  PendingView,
+  updateCachedData,
+  upsertRows,
+} from '@/sync';
 import type { RootNavigation } from '@/sync/writeDefinition';
 
 import { deletedItemIdsQuery, inventoryQuery } from './api';
 import { GEAR_EVENT_LABELS } from './labels';
+import { toGearItem } from './toGearItem';
 import type { GearEvent, GearItem, GearItemPatch, NewGearItem } from './types';
 
 const MAX_DELETED_ID_COUNT = 1_000;
@@ -38,8 +46,13 @@ export const createGearItemsWrite = defineWrite({
   describe: ({ items }: { items: NewGearItem[] }) => `Add ${formatCount(items.length, 'item')}`,
   creates: ({ items }) => items.map((item) => getResourceKey('gear', item.id)),
   send: (client, { items }) => client.post('/gear/batch', { body: { items } }),
-  acknowledge: (queryClient, _payload, page) => {
-    cacheItems(queryClient, page.items);
+  acknowledge: (queryClient, { items }) => {
+    updateCachedData(queryClient, inventoryQuery, (inventory) => {
+      if (!inventory) return undefined;
+      const view = new PendingView(inventory, getRowId);
+      for (const item of items) view.addRow(toGearItem(item));
+      return view.rows;
+    });
   },
 });
 

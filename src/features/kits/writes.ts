@@ -4,6 +4,7 @@ import { defineWrite, getResourceKey, getRowId, updateCachedData, upsertRows } f
 import type { RootNavigation } from '@/sync/writeDefinition';
 
 import { kitsQuery } from './api';
+import { applyKitPatch } from './kitChanges';
 import type { Kit, KitEntryInput, KitPatch, NewKit } from './types';
 
 function cacheKit(queryClient: QueryClient, kit: Kit): void {
@@ -38,8 +39,10 @@ export const updateKitWrite = defineWrite({
     ...getItemKeys(changes.changedEntries),
   ],
   send: (client, { id, changes }) => client.patch('/kits/{id}', { path: { id }, body: changes }),
-  acknowledge: (queryClient, _payload, storedKit) => {
-    cacheKit(queryClient, storedKit);
+  acknowledge: (queryClient, { id, changes }) => {
+    updateCachedData(queryClient, kitsQuery, (kits) =>
+      kits?.map((kit) => (kit.id === id ? applyKitPatch(kit, changes) : kit)),
+    );
   },
   openEditor,
 });

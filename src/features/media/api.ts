@@ -3,9 +3,6 @@ import { ApiError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import type { Files, LocalFile } from '@/services';
 
-/** Allows for 2 MB over a weak mobile connection, and matches the server's read timeout. */
-const UPLOAD_TIMEOUT_MS = 120_000;
-
 interface UploadOptions {
   file: LocalFile;
   purpose: Schemas['MediaPurpose'];
@@ -22,7 +19,6 @@ export async function uploadFile(
   return client.post('/media', {
     query: { purpose },
     body: await files.createFormData('file', file),
-    timeoutMs: UPLOAD_TIMEOUT_MS,
     onUploadProgress: onProgress,
   });
 }

@@ -17,13 +17,8 @@ export function useNotificationSync(): void {
   const disabledCategories = useDisabledCategories().data;
   useActivity();
 
-  function reloadActivity(): void {
-    void queryClient.invalidateQueries({ queryKey: activityQuery.queryKey });
-  }
-
-  useRealtimeEvent('connected', reloadActivity);
   useRealtimeEvent('notification', ({ category, subjectType, text, detail }) => {
-    reloadActivity();
+    void queryClient.invalidateQueries({ queryKey: activityQuery.queryKey });
     // A decision on a guide application changes the user's role.
     if (subjectType === 'guide_application') void queryClient.invalidateQueries(currentUserQuery);
     if (disabledCategories?.has(category)) return;

@@ -11,12 +11,8 @@ export function useOutingSync(): void {
   useQuery(upcomingOutingsQuery);
   useInfiniteQuery(pastOutingsQuery);
 
-  function reloadOutings(): void {
-    void queryClient.invalidateQueries({ queryKey: [OUTINGS_KEY] });
-  }
   useRealtimeEvent('outing_changed', ({ status }) => {
-    reloadOutings();
+    void queryClient.invalidateQueries({ queryKey: [OUTINGS_KEY] });
     if (status === 'completed') reloadGearUsage(queryClient);
   });
-  useRealtimeEvent('connected', reloadOutings);
 }

@@ -12,7 +12,8 @@ const APPLY_MIGRATION_BY_AREA: Record<StorageArea, ApplyMigration> = {
     try {
       const query = record as { queryKey: QueryKey; data: unknown };
       const data = migrateQuery(query.queryKey, query.data);
-      return data === undefined ? undefined : { ...query, data };
+      // Without its sync state, the query loads in full, which replaces the step's defaults.
+      return data === undefined ? undefined : { ...query, data, syncState: undefined };
     } catch {
       // Malformed cached data is dropped, because the server has it. A write has no other copy.
       return undefined;
