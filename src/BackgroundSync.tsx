@@ -6,6 +6,7 @@ import { useKitSync } from '@/features/kits/useKitSync';
 import { useNotificationSync } from '@/features/notifications/useNotificationSync';
 import { useOutingSync } from '@/features/outings/useOutingSync';
 import { useReminderSync } from '@/features/reminders/useReminderSync';
+import { usePersonalSummitSync } from '@/features/summits/useLoadedSummits';
 import { useTeamGearSync } from '@/features/teamGear/useTeamGearSync';
 import { useInventory } from '@/features/gear';
 import { useLiveRefresh, useRealtimeConnection } from '@/realtime';
@@ -20,6 +21,7 @@ export function BackgroundSync(): ReactElement {
   useKitSync();
   useNotificationSync();
   useOutingSync();
+  usePersonalSummitSync();
   useTeamGearSync();
   return <ReminderSync />;
 }

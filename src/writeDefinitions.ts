@@ -8,6 +8,7 @@ import { notificationWrites } from '@/features/notifications/writes';
 import { outingWrites } from '@/features/outings/writes';
 import { profileWrites } from '@/features/profile/writes';
 import { safetyWrites } from '@/features/moderation/writes';
+import { summitWrites } from '@/features/summits/writes';
 import type { WriteDefinition } from '@/sync';
 
 /** Every kind of queued write. The queue needs them at start, before any screen has mounted. */
@@ -22,4 +23,5 @@ export const writeDefinitions: readonly WriteDefinition[] = [
   ...outingWrites,
   ...profileWrites,
   ...safetyWrites,
+  ...summitWrites,
 ];

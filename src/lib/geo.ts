@@ -15,7 +15,7 @@ const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const CIRCLE_SEGMENT_COUNT = 72;
 
-function wrapLongitude(lng: number): number {
+export function wrapLongitude(lng: number): number {
   return Math.abs(lng) <= 180 ? lng : ((((lng + 180) % 360) + 360) % 360) - 180;
 }
 
@@ -30,6 +30,11 @@ export function isInBounds({ lat, lng }: Coordinates, bounds: MapBounds): boolea
   const { west, south, east, north } = bounds;
   const isInLongitudes = west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
   return isInLongitudes && lat >= south && lat <= north;
+}
+
+export function getCenter({ west, south, east, north }: MapBounds): Coordinates {
+  const width = west <= east ? east - west : east - west + 360;
+  return { lat: (south + north) / 2, lng: wrapLongitude(west + width / 2) };
 }
 
 /** Returns "45.976 N 7.658 E". */

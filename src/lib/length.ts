@@ -3,14 +3,13 @@ import { useMemo } from 'react';
 import { formatNumber } from './numbers';
 import { useUnitSystem, type UnitSystem } from './preferences';
 
-const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_ALTITUDE_UNIT: Record<UnitSystem, number> = { metric: 1, imperial: 0.3048 };
 const KILOMETERS_PER_MILE = 1.609344;
 
 /** Returns "4,478 m" or "14,692 ft". */
 export function formatAltitude(altitudeM: number, unitSystem: UnitSystem = 'metric'): string {
-  return unitSystem === 'metric'
-    ? `${formatNumber(altitudeM)} m`
-    : `${formatNumber(altitudeM / METERS_PER_FOOT)} ft`;
+  const altitude = formatNumber(altitudeM / METERS_PER_ALTITUDE_UNIT[unitSystem]);
+  return `${altitude} ${unitSystem === 'metric' ? 'm' : 'ft'}`;
 }
 
 /** Returns "80 km" or "2.5 mi". Only a distance under 10 keeps a decimal. */

@@ -68,6 +68,9 @@ export type RootStackParams = {
 
   Summit: { summitId: string };
   HomeArea: undefined;
+  PersonalSummits: undefined;
+  SummitProposals: undefined;
+  SummitProposal: { summitId: string };
   SummitCatalog: undefined;
   SummitEditor: { summitId?: string } | undefined;
 };

@@ -39,6 +39,8 @@ export interface MapViewProps extends MapContent {
   isInteractive?: boolean;
   /** Called when the map has loaded, and after each move. */
   onBoundsChange?: (bounds: MapBounds) => void;
+  /** Called for a tap that hits no summit or guide. */
+  onPress?: (position: Coordinates) => void;
   onSummitPress?: (summitId: string) => void;
   onGuidePress?: (guideId: string) => void;
   /** Reports whether the tiles under the pins can be shown. */

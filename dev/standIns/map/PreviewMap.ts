@@ -44,7 +44,7 @@ export class PreviewMap {
     }
     if (props.camera !== previous?.camera) {
       const { lat, lng, zoom } = props.camera;
-      const padding = props.insets;
+      const padding = props.insets ?? { top: 0, bottom: 0 };
       // MapLibre skips the animation when the browser asks for reduced motion.
       if (previous) map.flyTo({ center: [lng, lat], zoom, padding, duration: CAMERA_DURATION_MS });
       else map.jumpTo({ center: [lng, lat], zoom, padding });
@@ -147,7 +147,11 @@ export class PreviewMap {
     );
   }
 
-  private async openFeature({ target: map, point: { x, y } }: MapMouseEvent): Promise<void> {
+  private async openFeature({
+    target: map,
+    point: { x, y },
+    lngLat,
+  }: MapMouseEvent): Promise<void> {
     if (!this.hasStyle) return;
     const [feature] = map.queryRenderedFeatures(
       [
@@ -156,7 +160,11 @@ export class PreviewMap {
       ],
       { layers: PIN_LAYER_IDS },
     );
-    if (!feature) return;
+    if (!feature) {
+      const { lat, lng } = lngLat.wrap();
+      this.props?.onPress?.({ lat, lng });
+      return;
+    }
     const { id, cluster_id: clusterId } = feature.properties as { id: string; cluster_id?: number };
     if (clusterId === undefined) {
       if (feature.source === 'guides') this.props?.onGuidePress?.(id);

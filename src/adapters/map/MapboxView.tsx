@@ -14,7 +14,7 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { normalizeBounds } from '@/lib/geo';
+import { normalizeBounds, wrapLongitude } from '@/lib/geo';
 import type { MapViewProps } from '@/services';
 import { useTheme } from '@/theme';
 
@@ -49,6 +49,7 @@ export function MapboxView({
   place,
   userPosition,
   onBoundsChange,
+  onPress,
   onSummitPress,
   onGuidePress,
   onBasemapChange,
@@ -115,6 +116,15 @@ export function MapboxView({
       attributionPosition={{ left: ORNAMENT_MARGIN + LOGO_WIDTH, bottom: ornamentBottom }}
       onCameraChanged={reportBounds}
       onMapIdle={reportBounds}
+      onPress={({
+        geometry: {
+          coordinates: [lng = 0, lat = 0],
+        },
+      }) => {
+        onPress?.({ lat, lng: wrapLongitude(lng) });
+      }}
+      // Lets the map pan inside a scrolling form on Android.
+      requestDisallowInterceptTouchEvent={isInteractive}
     >
       <Camera ref={cameraRef} defaultSettings={cameraStop} />
       <Images images={MAP_IMAGES} />

@@ -10,6 +10,7 @@ export const createPostWrite = defineWrite({
   type: 'post.create',
   lane: 'media',
   describe: ({ summit }: PostDraft) => `Share your climb of ${summit.name}`,
+  requires: ({ summit }) => [getResourceKey('summit', summit.id)],
   send: sendDraft,
   acknowledge: (queryClient, _draft, post) => {
     cacheNewPost(queryClient, post);

@@ -8,7 +8,7 @@ export function hasAltitudeLimit({ minAltitudeM, maxAltitudeM }: SummitFilter): 
 }
 
 export function isFilterActive(filter: SummitFilter): boolean {
-  return filter.difficulties.length > 0 || hasAltitudeLimit(filter);
+  return filter.difficulties.length > 0 || hasAltitudeLimit(filter) || filter.isHikeOnly === true;
 }
 
 /** Returns "Grade" with none selected, "F – AD" for a run of three or more, and otherwise "F, D". */
@@ -39,5 +39,6 @@ export function setAltitudeLimit(
 ): SummitFilter {
   const next = { ...filter, [limit]: altitudeM };
   const hasRange = (next.minAltitudeM ?? 0) < (next.maxAltitudeM ?? Infinity);
-  return hasRange ? next : { difficulties: filter.difficulties, [limit]: altitudeM };
+  const otherLimit = limit === 'minAltitudeM' ? 'maxAltitudeM' : 'minAltitudeM';
+  return hasRange ? next : { ...next, [otherLimit]: undefined };
 }

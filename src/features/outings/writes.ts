@@ -36,6 +36,7 @@ export const createOutingWrite = defineWrite<OutingPayload & { fields: OutingFie
   type: 'outing.create',
   describe: ({ summit }) => `Plan ${summit.name}`,
   creates: getOutingKeys,
+  requires: ({ summit }) => [getResourceKey('summit', summit.id)],
   send: (client, { id, fields }) => client.post('/outings', { body: { id, ...fields } }),
   acknowledge: acknowledgeOuting,
   openEditor: (navigation, write) => {
@@ -46,7 +47,7 @@ export const createOutingWrite = defineWrite<OutingPayload & { fields: OutingFie
 export const updateOutingWrite = defineWrite<UpdatePayload, Outing>({
   type: 'outing.update',
   describe: ({ summit }) => `Edit the ${summit.name} outing`,
-  requires: getOutingKeys,
+  requires: ({ id, summit }) => [getResourceKey('outing', id), getResourceKey('summit', summit.id)],
   send: (client, { id, changes }) => client.patch('/outings/{id}', { path: { id }, body: changes }),
   acknowledge: acknowledgeOuting,
   openEditor: (navigation, write) => {

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { apiClient } from '@/api/client';
+import { isNotFoundError } from '@/api/errors';
 import { API_LIMITS } from '@/api/limits.gen';
 import { cursorPaging } from '@/api/pagination';
 import type { Schemas } from '@/api/types';
@@ -21,19 +22,30 @@ import type { Summit, SummitFilter } from './types';
 const MAX_SEARCH_LENGTH = API_LIMITS.listSummits.q.maxLength;
 /** The summits of these answers live on in `loadedSummitsQuery`. */
 const LIST_GC_TIME_MS = 60_000;
+const PERSONAL_SUMMITS_KEY = ['summits', 'personal'];
 
-/** The summits that this phone loaded last, from any list. Never fetched. */
+/**
+ * The summits that this phone loaded last, archived ones included. It is never fetched: every
+ * other summit query writes its answer here, so this copy is the newest.
+ */
 export const loadedSummitsQuery = queryOptions<Summit[]>({
   queryKey: ['summits', 'loaded'],
   queryFn: skipToken,
   ...keepOffline('always'),
 });
 
-function updateLoadedSummits(
+/** Stores `fetched` among the loaded summits, and drops those of `outdatedIds` that it lacks. */
+export function updateLoadedSummits(
   queryClient: QueryClient,
-  update: (loaded: Summit[]) => Summit[],
+  fetched: readonly Summit[],
+  outdatedIds: readonly string[] = [],
 ): void {
-  updateCachedData(queryClient, loadedSummitsQuery, (loaded) => update(loaded ?? []));
+  updateCachedData(queryClient, loadedSummitsQuery, (loaded = []) =>
+    mergeSummits(
+      loaded.filter(({ id }) => !outdatedIds.includes(id)),
+      fetched,
+    ),
+  );
 }
 
 export const catalogCenterQuery = queryOptions({
@@ -42,12 +54,40 @@ export const catalogCenterQuery = queryOptions({
   ...keepOffline('always'),
 });
 
+export const personalSummitsQuery = queryOptions({
+  queryKey: PERSONAL_SUMMITS_KEY,
+  queryFn: async ({ client, signal }) => {
+    const { items } = await apiClient.get('/me/summits', { signal });
+    const previousIds = client.getQueryData<Summit[]>(PERSONAL_SUMMITS_KEY)?.map(({ id }) => id);
+    updateLoadedSummits(client, items, previousIds);
+    return items;
+  },
+  ...keepOffline('always'),
+});
+
+export const proposalsQuery = infiniteQueryOptions({
+  queryKey: ['summits', 'list', 'proposals'],
+  queryFn: ({ pageParam: cursor, signal }) =>
+    apiClient.get('/moderation/summit-proposals', { query: { cursor }, signal }),
+  ...cursorPaging,
+});
+
+/** The answer has another id than `id` if a moderator has merged the summit. */
+async function fetchSummit(queryClient: QueryClient, id: string, signal: AbortSignal) {
+  try {
+    const summit = await apiClient.get('/summits/{id}', { path: { id }, signal });
+    updateLoadedSummits(queryClient, [summit], [id]);
+    return summit;
+  } catch (error) {
+    if (isNotFoundError(error)) updateLoadedSummits(queryClient, [], [id]);
+    throw error;
+  }
+}
+
 export function createSummitQuery(summitId: string | null | undefined) {
   return queryOptions({
     queryKey: ['summits', 'detail', summitId],
-    queryFn: summitId
-      ? ({ signal }) => apiClient.get('/summits/{id}', { path: { id: summitId }, signal })
-      : skipToken,
+    queryFn: summitId ? ({ client, signal }) => fetchSummit(client, summitId, signal) : skipToken,
     ...keepOffline('recent'),
   });
 }
@@ -58,7 +98,7 @@ export function createSummitSearchQuery(text: string, isArchived = false) {
     queryKey: ['summits', 'list', 'search', q, isArchived],
     queryFn: async ({ client, pageParam: cursor, signal }) => {
       const page = await apiClient.get('/summits', { query: { q, isArchived, cursor }, signal });
-      updateLoadedSummits(client, (loaded) => mergeSummits(loaded, page.items));
+      updateLoadedSummits(client, page.items);
       return page;
     },
     ...cursorPaging,
@@ -67,7 +107,7 @@ export function createSummitSearchQuery(text: string, isArchived = false) {
 }
 
 export function createViewportQuery(bounds: MapBounds | null, filter: SummitFilter) {
-  const { difficulties: difficulty, minAltitudeM, maxAltitudeM } = filter;
+  const { difficulties: difficulty, minAltitudeM, maxAltitudeM, isHikeOnly } = filter;
   // A limit that was chosen in feet is not a whole number of meters.
   const altitudes = {
     minAltitudeM: minAltitudeM && Math.ceil(minAltitudeM),
@@ -77,9 +117,11 @@ export function createViewportQuery(bounds: MapBounds | null, filter: SummitFilt
     queryKey: ['summits', 'list', 'viewport', bounds, filter],
     queryFn: bounds
       ? async ({ client, signal }) => {
-          const query = { ...bounds, ...altitudes, difficulty };
+          const query = { ...bounds, ...altitudes, difficulty, isHikeOnly };
           const viewport = await apiClient.get('/map/summits', { query, signal });
-          updateLoadedSummits(client, (loaded) => mergeViewport(loaded, viewport, bounds, filter));
+          updateCachedData(client, loadedSummitsQuery, (loaded = []) =>
+            mergeViewport(loaded, viewport, bounds, filter),
+          );
           return { isTruncated: viewport.isTruncated };
         }
       : skipToken,
@@ -92,37 +134,27 @@ export function createNearbyPlaceAndSummitsQuery(position: Coordinates | null) {
   return queryOptions({
     queryKey: ['summits', 'list', 'surroundings', position],
     queryFn: position
-      ? ({ signal }) => apiClient.get('/map/surroundings', { query: position, signal })
+      ? async ({ client, signal }) => {
+          const nearby = await apiClient.get('/map/surroundings', { query: position, signal });
+          updateLoadedSummits(client, nearby.summits);
+          return nearby;
+        }
       : skipToken,
   });
 }
 
-function storeSummit(queryClient: QueryClient, summit: Summit): void {
-  updateCachedData(queryClient, createSummitQuery(summit.id), () => summit);
-  updateLoadedSummits(queryClient, (loaded) => mergeSummits(loaded, [summit]));
-  void queryClient.invalidateQueries({ queryKey: ['summits', 'list'] });
+export function createSummit(body: Schemas['SummitCreate']): Promise<Summit> {
+  return apiClient.post('/summits', { body });
 }
 
-export async function createSummit(
-  queryClient: QueryClient,
-  body: Schemas['SummitCreate'],
-): Promise<void> {
-  storeSummit(queryClient, await apiClient.post('/summits', { body }));
+export function updateSummit(id: string, body: Schemas['SummitPatch']): Promise<Summit> {
+  return apiClient.patch('/summits/{id}', { path: { id }, body });
 }
 
-export async function updateSummit(
-  queryClient: QueryClient,
-  id: string,
-  body: Schemas['SummitPatch'],
-): Promise<void> {
-  storeSummit(queryClient, await apiClient.patch('/summits/{id}', { path: { id }, body }));
+export function removeSummit(id: string): Promise<Schemas['SummitRemoval']> {
+  return apiClient.delete('/summits/{id}', { path: { id } });
 }
 
-export async function removeSummit(
-  queryClient: QueryClient,
-  summit: Summit,
-): Promise<Schemas['SummitRemoval']> {
-  const removal = await apiClient.delete('/summits/{id}', { path: { id: summit.id } });
-  storeSummit(queryClient, { ...summit, isArchived: true });
-  return removal;
+export function decideProposal(id: string, body: Schemas['SummitProposalDecision']) {
+  return apiClient.put('/moderation/summit-proposals/{id}/decision', { path: { id }, body });
 }

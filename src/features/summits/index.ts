@@ -1,6 +1,10 @@
 export { catalogCenterQuery } from './api';
+export { PersonalSummitSheet } from './components/PersonalSummitSheet';
+export { ProposalsRow } from './components/ProposalsRow';
 export { SummitPickerField } from './components/SummitPickerField';
 export { SummitRow } from './components/SummitRow';
-export { useLoadedSummits } from './useLoadedSummits';
+export { matchesFilter } from './loadedSummits';
 export type { Summit, SummitFilter } from './types';
-export { useSummit, useSummitSearch, useViewportSummits } from './useSummits';
+export { useLoadedSummits } from './useLoadedSummits';
+export { useSummit, useViewportSummits } from './useSummits';
+export { useSummitSearch } from './useSummitSearch';

@@ -3,16 +3,23 @@ import { z } from 'zod/v3';
 import { API_LIMITS } from '@/api/limits.gen';
 import { DIFFICULTIES } from '@/lib/difficulties';
 import { createTextSchema } from '@/lib/forms';
-import { formatNumber } from '@/lib/numbers';
 import type { Coordinates } from '@/lib/geo';
+import { METERS_PER_ALTITUDE_UNIT } from '@/lib/length';
+import { formatNumber } from '@/lib/numbers';
+import type { UnitSystem } from '@/lib/preferences';
 
 import type { Summit } from './types';
 
 const MAX_ALTITUDE_M = API_LIMITS.SummitCreate.altitudeM.maximum;
 
-/** Reads "4478", "4,478" and "4'478". Returns NaN for anything else. */
+export const ALTITUDE_UNIT_NAMES: Record<UnitSystem, string> = {
+  metric: 'meters',
+  imperial: 'feet',
+};
+
+/** Reads "4478", "4,478" and "14'692". Returns NaN for anything else. */
 function parseAltitude(text: string): number {
-  return /^\d([,.' ’]?\d{3}|\d{0,2})$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+  return /^(\d{1,2}[,.' ’]\d{3}|\d+)$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
 }
 
 /** Reads decimal degrees with a point or a comma, and a sign or a hemisphere letter. */
@@ -36,6 +43,19 @@ function createNumberSchema(
     .pipe(z.number({ message }).min(minimum, message).max(maximum, message));
 }
 
+/** Reads whole meters or feet, and returns whole meters. */
+export function createAltitudeSchema(
+  unitSystem: UnitSystem,
+): z.ZodType<number, z.ZodTypeDef, string> {
+  const metersPerUnit = METERS_PER_ALTITUDE_UNIT[unitSystem];
+  const minimum = Math.ceil(1 / metersPerUnit);
+  const maximum = Math.round(MAX_ALTITUDE_M / metersPerUnit);
+  const message = `Enter whole ${ALTITUDE_UNIT_NAMES[unitSystem]} from ${minimum} to ${formatNumber(maximum)}.`;
+  return createNumberSchema(parseAltitude, minimum, maximum, message).transform((altitude) =>
+    Math.round(altitude * metersPerUnit),
+  );
+}
+
 const positionSchema = z.object({
   lat: createNumberSchema(
     (text) => parseDegrees(text, 'NS'),
@@ -53,18 +73,11 @@ const positionSchema = z.object({
 
 export const summitFormSchema = positionSchema.extend({
   name: createTextSchema(API_LIMITS.SummitCreate.name.maxLength, 'Enter the summit’s name.'),
-  altitudeM: createNumberSchema(
-    parseAltitude,
-    1,
-    MAX_ALTITUDE_M,
-    `Enter whole meters from 1 to ${formatNumber(MAX_ALTITUDE_M)}.`,
-  ),
+  altitudeM: createAltitudeSchema('metric'),
   difficulty: z.enum(DIFFICULTIES).nullable(),
   routeType: z.enum(['hike', 'exposed_hike', 'high_altitude_hike', 'mountaineering']).nullable(),
-  region: createTextSchema(
-    API_LIMITS.SummitCreate.region.maxLength,
-    'Enter the range and country.',
-  ),
+  region: createTextSchema(API_LIMITS.SummitCreate.region.maxLength),
+  /** Empty unless it overrides the summit's zone or that of its new position. */
   timeZone: createTextSchema(API_LIMITS.SummitCreate.timeZone.maxLength),
   description: createTextSchema(API_LIMITS.SummitCreate.description.maxLength),
 });
@@ -72,7 +85,7 @@ export const summitFormSchema = positionSchema.extend({
 export type SummitFormInput = z.input<typeof summitFormSchema>;
 export type SummitFormOutput = z.output<typeof summitFormSchema>;
 
-export function createFormValues(summit: Summit | undefined): Partial<SummitFormInput> {
+export function createFormValues(summit: Summit | undefined): SummitFormInput {
   return {
     name: summit?.name ?? '',
     altitudeM: String(summit?.altitudeM ?? ''),
@@ -81,7 +94,7 @@ export function createFormValues(summit: Summit | undefined): Partial<SummitForm
     difficulty: summit?.difficulty ?? null,
     routeType: summit?.routeType ?? null,
     region: summit?.region ?? '',
-    timeZone: summit?.timeZone ?? '',
+    timeZone: '',
     description: summit?.description ?? '',
   };
 }
@@ -89,4 +102,8 @@ export function createFormValues(summit: Summit | undefined): Partial<SummitForm
 /** Returns the typed position, or null while either half is invalid. */
 export function parsePosition(lat: string, lng: string): Coordinates | null {
   return positionSchema.safeParse({ lat, lng }).data ?? null;
+}
+
+export function isSamePosition(first: Coordinates, second: Coordinates): boolean {
+  return first.lat === second.lat && first.lng === second.lng;
 }

@@ -8,4 +8,11 @@ export interface SummitFilter {
   difficulties: Difficulty[];
   minAltitudeM?: number;
   maxAltitudeM?: number;
+  /** Leaves out mountaineering routes and summits of unknown route type. */
+  isHikeOnly?: boolean;
 }
+
+export type PersonalSummitChanges = Pick<
+  Schemas['SummitPatch'],
+  'name' | 'lat' | 'lng' | 'altitudeM' | 'difficulty' | 'timeZone' | 'isProposed'
+>;

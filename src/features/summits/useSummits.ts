@@ -1,58 +1,47 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { isInBounds, type MapBounds } from '@/lib/geo';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
-import { withPendingData, type QueryView } from '@/sync';
+import { isInBounds, type Coordinates, type MapBounds } from '@/lib/geo';
+import { isWriteOf, usePendingWrites, withPendingData, type QueryView } from '@/sync';
 
-import {
-  createSummitQuery,
-  createSummitSearchQuery,
-  createViewportQuery,
-  loadedSummitsQuery,
-} from './api';
-import { matchesFilter, searchSummits } from './loadedSummits';
+import { createNearbyPlaceAndSummitsQuery, createSummitQuery, createViewportQuery } from './api';
+import { findNearbySummits, matchesFilter, type NearbySummit } from './loadedSummits';
 import type { Summit, SummitFilter } from './types';
+import { useCachedSummits, useLoadedSummits } from './useLoadedSummits';
+import { createSummitWrite } from './writes';
 
-/** Returns a summit, at once and offline if any list has loaded it. Without an id it has no data. */
-export function useSummit(summitId: string | null | undefined): QueryView<Summit> {
-  const query = useQuery(createSummitQuery(summitId));
-  const { data: loadedSummit } = useQuery({
-    ...loadedSummitsQuery,
-    select: (summits) => summits.find(({ id }) => id === summitId),
-  });
-  return withPendingData(query, query.data ?? loadedSummit);
+const NEARBY_RADIUS_KM = 2;
+const MAX_NEARBY_SUMMIT_COUNT = 3;
+
+/** Reports whether the summit exists only on this phone so far. */
+export function useIsSummitUnsent(summitId: string | null | undefined): boolean {
+  return usePendingWrites([createSummitWrite]).some(
+    (write) => isWriteOf(write, createSummitWrite) && write.payload.id === summitId,
+  );
 }
 
-export interface SummitSearch extends QueryView<Summit[]> {
-  isFetchingNextPage: boolean;
-  loadNextPage: () => void;
+/** Returns the newest copy of a summit that the phone has. Without an id it has no data. */
+export function useSummit(
+  summitId: string | null | undefined,
+  options?: { refetchOnMount: 'always' },
+): QueryView<Summit> {
+  const isUnsent = useIsSummitUnsent(summitId);
+  const query = useQuery({ ...createSummitQuery(isUnsent ? null : summitId), ...options });
+  const currentId = query.data?.id ?? summitId;
+  const cachedSummit = useCachedSummits().summits.find(({ id }) => id === currentId);
+  return withPendingData(query, cachedSummit ?? query.data);
 }
 
-/** Searches the catalog. Until the server answers, and offline, it searches the loaded summits. */
-export function useSummitSearch(
-  text: string,
-  { isEnabled = true, isArchived = false } = {},
-): SummitSearch {
-  const debouncedText = useDebouncedValue(text);
-  const isSettled = text === debouncedText;
-  const query = useInfiniteQuery({
-    ...createSummitSearchQuery(text, isArchived),
-    enabled: isEnabled && isSettled,
-  });
-  const { data: loadedSummits } = useQuery(loadedSummitsQuery);
-  const summits = useMemo(() => {
-    if (query.data) return query.data.pages.flatMap((page) => page.items);
-    const matches = isEnabled && !isArchived ? searchSummits(loadedSummits ?? [], text) : [];
-    return matches.length > 0 ? matches : undefined;
-  }, [query.data, isEnabled, isArchived, loadedSummits, text]);
-  return {
-    ...withPendingData(query, summits),
-    isFetchingNextPage: query.isFetchingNextPage,
-    loadNextPage(): void {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
-  };
+/** Returns the few summits nearest to `position` that pass `predicate`, offline too. */
+export function useNearbySummits(
+  position: Coordinates | null,
+  predicate: (summit: Summit) => boolean = (): boolean => true,
+): NearbySummit[] {
+  // Its answer arrives through the loaded summits.
+  useQuery(createNearbyPlaceAndSummitsQuery(position));
+  const summits = useLoadedSummits().filter(predicate);
+  if (!position) return [];
+  return findNearbySummits(summits, position, NEARBY_RADIUS_KM).slice(0, MAX_NEARBY_SUMMIT_COUNT);
 }
 
 export interface ViewportSummits {
@@ -69,9 +58,9 @@ export function useViewportSummits(
   filter: SummitFilter,
 ): ViewportSummits {
   const query = useQuery(createViewportQuery(bounds, filter));
-  const { data: allSummits } = useQuery(loadedSummitsQuery);
+  const allSummits = useLoadedSummits();
   const loadedSummits = useMemo(
-    () => (allSummits ?? []).filter((summit) => matchesFilter(summit, filter)),
+    () => allSummits.filter((summit) => matchesFilter(summit, filter)),
     [allSummits, filter],
   );
   const summitsInView = useMemo(

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { useOpenReportCount } from '@/features/moderation';
+import { ProposalsRow } from '@/features/summits';
 import { useNow } from '@/lib/clock';
 import { createOptions } from '@/lib/labels';
 import { formatRelativeTime } from '@/lib/relativeTime';
@@ -69,6 +70,7 @@ function ModerationTools(): ReactElement {
             hasChevron
             onPress={() => navigation.navigate('SummitCatalog')}
           />
+          <ProposalsRow />
         </ListGroup>
         <GroupLabel label="Guide applications" />
         <SegmentedControl

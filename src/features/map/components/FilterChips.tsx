@@ -12,6 +12,7 @@ interface FilterChipsProps {
   layers: MapLayers;
   onLayersChange: (layers: MapLayers) => void;
   filter: SummitFilter;
+  onFilterChange: (filter: SummitFilter) => void;
   onOpenFilter: () => void;
 }
 
@@ -19,6 +20,7 @@ export function FilterChips({
   layers,
   onLayersChange,
   filter,
+  onFilterChange,
   onOpenFilter,
 }: FilterChipsProps): ReactElement {
   const { formatAltitude } = useLengthFormatter();
@@ -46,6 +48,14 @@ export function FilterChips({
         isSelected={layers.guides}
         onPress={() => {
           onLayersChange({ ...layers, guides: !layers.guides });
+        }}
+      />
+      <Chip
+        isFloating
+        label="Hikes only"
+        isSelected={filter.isHikeOnly ?? false}
+        onPress={() => {
+          onFilterChange({ ...filter, isHikeOnly: !filter.isHikeOnly });
         }}
       />
       <Chip

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, ButtonRow, ChipGroup, Sheet } from '@/components/ui';
+import { Button, ButtonRow, ChipGroup, ListGroup, Sheet, SwitchRow } from '@/components/ui';
 import type { SummitFilter } from '@/features/summits';
 import { DIFFICULTY_OPTIONS } from '@/lib/difficulties';
 import { formatAltitude } from '@/lib/length';
@@ -52,10 +52,20 @@ export function FilterSheet({ isOpen, onClose, filter, onChange }: FilterSheetPr
         </ButtonRow>
       }
     >
+      <ListGroup>
+        <SwitchRow
+          title="Hikes only"
+          subtitle="Hides mountaineering routes, and summits whose route is unknown"
+          value={filter.isHikeOnly ?? false}
+          onChange={(isHikeOnly) => {
+            onChange({ ...filter, isHikeOnly });
+          }}
+        />
+      </ListGroup>
       <ChipGroup
         isMultiple
         label="Grade"
-        hint="From F, easy, to ED, extremely difficult."
+        hint="From F, easy, to ED, extremely difficult. Even F can cross a glacier."
         options={DIFFICULTY_OPTIONS}
         value={filter.difficulties}
         onChange={(difficulties) => {

@@ -34,6 +34,8 @@ interface MapSearchProps {
   /** Receives null when the box is cleared. */
   onPlaceChange: (place: Place | null) => void;
   onSelectSummit: (summit: Summit) => void;
+  /** Receives the search text. */
+  onAddPeak: (text: string) => void;
   onOpenFilter: () => void;
 }
 
@@ -43,6 +45,7 @@ export function MapSearch({
   onOpenChange,
   onPlaceChange,
   onSelectSummit,
+  onAddPeak,
   onOpenFilter,
 }: MapSearchProps): ReactElement {
   const styles = useStyles();
@@ -80,6 +83,12 @@ export function MapSearch({
     changeText('');
     onOpenChange(false);
     onSelectSummit(summit);
+  }
+
+  function addPeak(): void {
+    changeText('');
+    onOpenChange(false);
+    onAddPeak(text);
   }
 
   /** Goes to the best place, unless a summit's name starts with the text and no place has that name. */
@@ -155,6 +164,14 @@ export function MapSearch({
               message="Find a summit by name, or a town to see the summits around it."
             />
           )}
+          <Button
+            label="Add your own peak"
+            icon="add"
+            variant="secondary"
+            size="medium"
+            onPress={addPeak}
+            style={styles.addPeak}
+          />
         </KeyboardAwareScrollView>
       )}
     </View>
@@ -250,5 +267,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   field: { flex: 1 },
   results: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+  addPeak: { marginTop: spacing.lg },
   notice: { marginTop: spacing.lg },
 }));

@@ -15,9 +15,13 @@ import { formatCount } from '@/lib/text';
 import type { QueryView } from '@/sync';
 import { spacing } from '@/theme';
 
-export function formatSheetTitle(summits: Summit[] | undefined, isTruncated: boolean): string {
+export function formatSheetTitle(
+  summits: Summit[] | undefined,
+  isTruncated: boolean,
+  isFiltered: boolean,
+): string {
   if (!summits) return 'Summits here';
-  if (summits.length === 0) return 'No summits here';
+  if (summits.length === 0) return isFiltered ? 'No matches here' : 'No summits here';
   return isTruncated
     ? `${formatNumber(summits.length)}+ summits here`
     : `${formatCount(summits.length, 'summit')} here`;
@@ -27,6 +31,7 @@ interface EmptyViewProps {
   /** Set while a filter is active. */
   onResetFilter: (() => void) | undefined;
   onShowCatalogCenter: (center: Coordinates) => void;
+  onAddPeak: () => void;
 }
 
 /** The list in the map's sheet. Its states are compact, to fit the collapsed sheet. */
@@ -85,7 +90,11 @@ export function SummitsInView({
   );
 }
 
-function EmptyView({ onResetFilter, onShowCatalogCenter }: EmptyViewProps): ReactElement {
+function EmptyView({
+  onResetFilter,
+  onShowCatalogCenter,
+  onAddPeak,
+}: EmptyViewProps): ReactElement {
   const navigation = useNavigation();
   const isModerator = useCurrentUser().role === 'moderator';
   const center = useQuery(catalogCenterQuery).data?.center;
@@ -105,14 +114,9 @@ function EmptyView({ onResetFilter, onShowCatalogCenter }: EmptyViewProps): Reac
     }
     if (center === null) {
       return {
-        title: 'Summits are on their way',
-        message: 'Moderators are filling the catalog. Meanwhile, get your gear ready.',
-        action: [
-          'Open your gear',
-          (): void => {
-            navigation.navigate('Tabs', { screen: 'Gear' });
-          },
-        ],
+        title: 'Start with your own peak',
+        message: 'The catalog is still empty. Add where you’re going, and plan its gear.',
+        action: ['Add your own peak', onAddPeak],
       };
     }
     if (onResetFilter) {

@@ -6,7 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncNotice } from '@/components/query';
 import { Button, IconButton, Notice, Screen } from '@/components/ui';
 import { useGuidePins } from '@/features/guides';
-import { useViewportSummits } from '@/features/summits';
+import {
+  matchesFilter,
+  PersonalSummitSheet,
+  useViewportSummits,
+  type Summit,
+} from '@/features/summits';
+import { getCenter } from '@/lib/geo';
 import { useLengthFormatter } from '@/lib/length';
 import { useServices, type SummitMarker } from '@/services';
 import { createStyles, sizes, spacing } from '@/theme';
@@ -45,6 +51,8 @@ function MapExplorer(): ReactElement {
   const [place, setPlace] = useState<Place | null>(null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  /** The search text that starts a new peak, or null while its sheet is closed. */
+  const [newPeakText, setNewPeakText] = useState<string | null>(null);
   const [isBasemapAvailable, setIsBasemapAvailable] = useState(true);
   const { loadedSummits, inView, isTruncated } = useViewportSummits(bounds, filter);
   const guidePins = useGuidePins(layers.guides ? bounds : null);
@@ -83,6 +91,14 @@ function MapExplorer(): ReactElement {
     navigation.navigate('Summit', { summitId });
   }
 
+  /** Opens a summit, and leaves the map on it with nothing that hides its pin. */
+  function revealSummit(summit: Summit): void {
+    if (!matchesFilter(summit, filter)) setFilter(EMPTY_FILTER);
+    setLayers({ ...layers, summits: true });
+    moveCamera(summit, ZOOM_LEVELS.summit);
+    openSummit(summit.id);
+  }
+
   function openFilter(): void {
     setIsFilterOpen(true);
   }
@@ -116,6 +132,7 @@ function MapExplorer(): ReactElement {
           layers={layers}
           onLayersChange={setLayers}
           filter={filter}
+          onFilterChange={setFilter}
           onOpenFilter={openFilter}
         />
         <View style={styles.notices}>
@@ -147,7 +164,7 @@ function MapExplorer(): ReactElement {
           />
         </View>
         <PersistentSheet
-          title={formatSheetTitle(inView.data, isTruncated)}
+          title={formatSheetTitle(inView.data, isTruncated, isFilterActive(filter))}
           action={
             <Button
               label="Guides nearby"
@@ -173,6 +190,9 @@ function MapExplorer(): ReactElement {
             onShowCatalogCenter={(center) => {
               moveCamera(center, ZOOM_LEVELS.range);
             }}
+            onAddPeak={() => {
+              setNewPeakText('');
+            }}
           />
         </PersistentSheet>
       </View>
@@ -183,11 +203,18 @@ function MapExplorer(): ReactElement {
           setPlace(nextPlace);
           if (nextPlace) moveCamera(nextPlace, ZOOM_LEVELS.place);
         }}
-        onSelectSummit={(summit) => {
-          moveCamera(summit, ZOOM_LEVELS.summit);
-          openSummit(summit.id);
-        }}
+        onSelectSummit={revealSummit}
+        onAddPeak={setNewPeakText}
         onOpenFilter={openFilter}
+      />
+      <PersonalSummitSheet
+        isOpen={newPeakText !== null}
+        onClose={() => {
+          setNewPeakText(null);
+        }}
+        searchText={newPeakText ?? ''}
+        center={bounds ? getCenter(bounds) : undefined}
+        onSelect={revealSummit}
       />
       <FilterSheet
         isOpen={isFilterOpen}

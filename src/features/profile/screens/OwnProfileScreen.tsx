@@ -42,6 +42,7 @@ export function OwnProfileScreen(): ReactElement {
           title="Activity"
           count={unreadCount}
         />
+        <RouteRow route="PersonalSummits" icon="terrain" title="My peaks" />
         <RouteRow route="Bookings" icon="ticket-outline" title="My bookings" />
         {isGuide && <RouteRow route="GuideDashboard" icon="hiking" title="Guide dashboard" />}
         {user.role === 'moderator' && (

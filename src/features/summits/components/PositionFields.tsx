@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useMemo, type ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 
 import { MiniMap } from '@/components/shared';
@@ -10,35 +10,43 @@ import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { createNearbyPlaceAndSummitsQuery } from '../api';
-import { parsePosition, type SummitFormInput, type SummitFormOutput } from '../summitForm';
+import { findNearbySummits } from '../loadedSummits';
+import {
+  isSamePosition,
+  parsePosition,
+  type SummitFormInput,
+  type SummitFormOutput,
+} from '../summitForm';
 import type { Summit } from '../types';
 
 const MAP_HEIGHT = 140;
+const DUPLICATE_RADIUS_KM = 0.2;
 // The decimal pad of iOS has no minus sign.
 const DEGREES_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface PositionFieldsProps {
-  form: UseFormReturn<SummitFormInput, unknown, SummitFormOutput>;
+  control: Control<SummitFormInput, unknown, SummitFormOutput>;
   /** The summit being edited. */
   summit: Summit | undefined;
 }
 
 /** The coordinates, with what follows from them: a preview, a duplicate warning and the time zone. */
-export function PositionFields({ form, summit }: PositionFieldsProps): ReactElement {
+export function PositionFields({ control, summit }: PositionFieldsProps): ReactElement {
   const styles = useStyles();
   const { formatAltitude } = useLengthFormatter();
-  const { control, getValues, setValue, getFieldState } = form;
   const [lat, lng, difficulty] = useWatch({ control, name: ['lat', 'lng', 'difficulty'] });
   const position = useDebouncedValue(useMemo(() => parsePosition(lat, lng), [lat, lng]));
-  const { data: surroundings } = useQuery(createNearbyPlaceAndSummitsQuery(position));
-  const nearestPlace = surroundings?.nearestPlace;
-  const duplicate = surroundings?.summits.find(({ id }) => id !== summit?.id);
-  const hasMoved = position?.lat !== summit?.lat || position?.lng !== summit?.lng;
-
-  useEffect(() => {
-    const isTypedByUser = getFieldState('timeZone').isTouched && getValues('timeZone') !== '';
-    if (nearestPlace && hasMoved && !isTypedByUser) setValue('timeZone', nearestPlace.timeZone);
-  }, [nearestPlace, hasMoved, getFieldState, getValues, setValue]);
+  const { data: nearby } = useQuery(createNearbyPlaceAndSummitsQuery(position));
+  const nearestPlace = nearby?.nearestPlace;
+  const otherSummits = nearby?.summits.filter(
+    ({ id, isPersonal }) => id !== summit?.id && !isPersonal,
+  );
+  const duplicate =
+    position && findNearbySummits(otherSummits ?? [], position, DUPLICATE_RADIUS_KM)[0]?.summit;
+  const defaultTimeZone =
+    summit && position && isSamePosition(summit, position)
+      ? summit.timeZone
+      : nearestPlace?.timeZone;
 
   return (
     <>
@@ -83,8 +91,11 @@ export function PositionFields({ form, summit }: PositionFieldsProps): ReactElem
         control={control}
         name="timeZone"
         label="Time zone"
-        placeholder="Filled in from the position"
-        hint={nearestPlace && `The nearest place is ${nearestPlace.name}, ${nearestPlace.country}.`}
+        placeholder={defaultTimeZone ?? 'Follows the position'}
+        hint={
+          nearestPlace &&
+          `The nearest place is ${nearestPlace.name}, ${nearestPlace.country}. Type a zone only to correct this one.`
+        }
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { QueryBoundary } from '@/components/query';
 import { SummitArtwork } from '@/components/shared';
 import {
+  Button,
   EmptyState,
   getRowPosition,
   ListSheet,
@@ -15,7 +16,8 @@ import { useLengthFormatter } from '@/lib/length';
 import { useIsOnline } from '@/sync';
 
 import type { Summit } from '../types';
-import { useSummitSearch } from '../useSummits';
+import { useSummitSearch } from '../useSummitSearch';
+import { PersonalSummitSheet } from './PersonalSummitSheet';
 import { SummitRow } from './SummitRow';
 
 interface SummitPickerFieldProps extends Pick<
@@ -23,26 +25,34 @@ interface SummitPickerFieldProps extends Pick<
   'error' | 'hint' | 'onClear' | 'disabled' | 'style'
 > {
   label?: string;
+  /** Leaves out personal summits, and the offer to add one. */
+  isCatalogOnly?: boolean;
   value: Summit | null | undefined;
   onChange: (summit: Summit) => void;
 }
 
-/** A form field that opens a summit search. Offline, it searches the summits loaded last. */
+/** A form field that opens a summit search, from which the user can add a peak. It works offline. */
 export function SummitPickerField({
   label = 'Summit',
+  isCatalogOnly = false,
   value,
   onChange,
   ...fieldProps
 }: SummitPickerFieldProps): ReactElement {
   const { formatAltitude } = useLengthFormatter();
   const isOnline = useIsOnline();
-  const [isOpen, setIsOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'search' | 'add' | null>(null);
   const [text, setText] = useState('');
-  const search = useSummitSearch(text, { isEnabled: isOpen });
+  const search = useSummitSearch(text, { isEnabled: openSheet === 'search', isCatalogOnly });
   const summits = search.data ?? [];
+  const addHint = isCatalogOnly ? '' : ' You can add any peak or place yourself.';
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
 
   function selectSummit(summit: Summit): void {
-    setIsOpen(false);
+    closeSheet();
     onChange(summit);
   }
 
@@ -65,17 +75,27 @@ export function SummitPickerField({
         }
         onPress={() => {
           setText('');
-          setIsOpen(true);
+          setOpenSheet('search');
         }}
       />
       <ListSheet
-        isOpen={isOpen}
-        onClose={() => {
-          setIsOpen(false);
-        }}
+        isOpen={openSheet === 'search'}
+        onClose={closeSheet}
         title="Choose a summit"
         subtitle={isOnline ? undefined : 'Offline · summits on this phone'}
         header={<SearchField placeholder="Search summits" value={text} onChangeText={setText} />}
+        footer={
+          !isCatalogOnly && (
+            <Button
+              label="Add your own peak"
+              icon="add"
+              variant="secondary"
+              onPress={() => {
+                setOpenSheet('add');
+              }}
+            />
+          )
+        }
         data={summits}
         keyExtractor={(summit) => summit.id}
         renderItem={({ item, index }) => (
@@ -88,25 +108,40 @@ export function SummitPickerField({
         onEndReached={search.loadNextPage}
         ListFooterComponent={search.isFetchingNextPage ? <Spinner /> : null}
         ListEmptyComponent={
-          <QueryBoundary isInline query={search}>
-            {() =>
-              text.trim() ? (
-                <EmptyState
-                  isInline
-                  icon="search"
-                  title="No summit found"
-                  message="Check the spelling, or try a part of the name."
-                />
-              ) : (
-                <EmptyState
-                  isInline
-                  title="No summits yet"
-                  message="Summits appear here as moderators add them."
-                />
-              )
-            }
-          </QueryBoundary>
+          search.isPaused ? (
+            <EmptyState
+              isInline
+              icon="cloud-offline-outline"
+              title="Not on this phone"
+              message={`The catalog needs a connection.${addHint}`}
+            />
+          ) : (
+            <QueryBoundary isInline query={search}>
+              {() =>
+                text.trim() ? (
+                  <EmptyState
+                    isInline
+                    icon="search"
+                    title="No summit found"
+                    message={`Check the spelling, or try a part of the name.${addHint}`}
+                  />
+                ) : (
+                  <EmptyState
+                    isInline
+                    title="No summits yet"
+                    message={`The catalog is empty.${addHint}`}
+                  />
+                )
+              }
+            </QueryBoundary>
+          )
         }
+      />
+      <PersonalSummitSheet
+        isOpen={openSheet === 'add'}
+        onClose={closeSheet}
+        searchText={text}
+        onSelect={onChange}
       />
     </>
   );

@@ -1,36 +1,46 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PendingBadge } from '@/components/query';
 import { GradeBadge, SummitArtwork } from '@/components/shared';
 import { ListRow, Text, type RowPosition } from '@/components/ui';
 import { formatGrade } from '@/lib/difficulties';
 import { useLengthFormatter } from '@/lib/length';
 
+import { formatLocation } from '../formatters';
 import type { Summit } from '../types';
 
 interface SummitRowProps {
   summit: Summit;
+  isPending?: boolean;
   position?: RowPosition;
   onPress: (summit: Summit) => void;
 }
 
-export function SummitRow({ summit, position, onPress }: SummitRowProps): ReactElement {
-  const { id, name, altitudeM, difficulty, region } = summit;
+export function SummitRow({
+  summit,
+  isPending = false,
+  position,
+  onPress,
+}: SummitRowProps): ReactElement {
+  const { id, name, altitudeM, difficulty, isPersonal } = summit;
+  const location = formatLocation(summit);
   const altitude = useLengthFormatter().formatAltitude(altitudeM);
   return (
     <ListRow
       title={name}
-      label={`${name}, ${altitude}, ${formatGrade(difficulty)}, ${region}`}
+      titleSuffix={isPersonal ? 'personal' : undefined}
+      label={`${name}, ${altitude}, ${formatGrade(difficulty)}, ${location}${isPersonal ? ', personal' : ''}${isPending ? ', pending' : ''}`}
       leading={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} size={44} />}
       subtitle={
         <Text variant="secondary" numberOfLines={1} style={styles.subtitle}>
           <Text variant="figureSmall" color="textSecondary">
             {altitude}
           </Text>
-          {` · ${region}`}
+          {` · ${location}`}
         </Text>
       }
-      trailing={<GradeBadge difficulty={difficulty} />}
+      trailing={isPending ? <PendingBadge /> : <GradeBadge difficulty={difficulty} />}
       position={position}
       onPress={() => {
         onPress(summit);

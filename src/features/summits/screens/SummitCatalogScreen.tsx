@@ -19,7 +19,7 @@ import { spacing } from '@/theme';
 
 import { ModeratorGuard } from '../components/ModeratorGuard';
 import { SummitRow } from '../components/SummitRow';
-import { useSummitSearch } from '../useSummits';
+import { useSummitSearch } from '../useSummitSearch';
 
 const SEGMENTS = [
   { value: 'listed', label: 'On the map' },
@@ -37,7 +37,7 @@ export function SummitCatalogScreen(props: RootScreenProps<'SummitCatalog'>): Re
 function SummitCatalog({ navigation }: RootScreenProps<'SummitCatalog'>): ReactElement {
   const [text, setText] = useState('');
   const [segment, setSegment] = useState<'listed' | 'archived'>('listed');
-  const search = useSummitSearch(text, { isArchived: segment === 'archived' });
+  const search = useSummitSearch(text, { isArchived: segment === 'archived', isCatalogOnly: true });
   const refreshProps = usePullToRefresh(search.refetch);
   const summits = search.data ?? [];
   const addSummit = (): void => {

@@ -1,9 +1,10 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { API_LIMITS } from '@/api/limits.gen';
 import { QueryBoundary, showErrorToast, SubmitErrorNotice } from '@/components/query';
 import {
   Button,
@@ -17,17 +18,19 @@ import {
   useConfirm,
   useDiscardGuard,
 } from '@/components/ui';
-import { DIFFICULTY_OPTIONS } from '@/lib/difficulties';
-import { getChangedFields, setSubmitError } from '@/lib/forms';
+import { setSubmitError } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { createOptions } from '@/lib/labels';
 import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/sync';
 
-import { createSummit, createSummitQuery, removeSummit, updateSummit } from '../api';
+import { createSummit, removeSummit } from '../api';
+import { cacheRemoval, cacheSummit } from '../cache';
+import { GradeField } from '../components/GradeField';
 import { ModeratorGuard } from '../components/ModeratorGuard';
 import { PositionFields } from '../components/PositionFields';
-import { GRADE_DESCRIPTIONS, ROUTE_TYPE_LABELS } from '../grades';
+import { ROUTE_TYPE_LABELS } from '../grades';
+import { saveSummitChanges } from '../saveSummit';
 import {
   createFormValues,
   summitFormSchema,
@@ -35,12 +38,16 @@ import {
   type SummitFormOutput,
 } from '../summitForm';
 import type { Summit } from '../types';
+import { useSummit } from '../useSummits';
 
-const ROUTE_TYPE_OPTIONS = createOptions(ROUTE_TYPE_LABELS);
+const ROUTE_TYPE_OPTIONS = [
+  { value: 'unknown', label: 'Unknown' } as const,
+  ...createOptions(ROUTE_TYPE_LABELS),
+];
 
 export function SummitEditorScreen({ route }: RootScreenProps<'SummitEditor'>): ReactElement {
   const summitId = route.params?.summitId;
-  const query = useQuery(createSummitQuery(summitId));
+  const query = useSummit(summitId, { refetchOnMount: 'always' });
   return (
     <ModeratorGuard>
       {summitId && !query.data ? (
@@ -48,52 +55,55 @@ export function SummitEditorScreen({ route }: RootScreenProps<'SummitEditor'>): 
           <QueryBoundary query={query}>{() => null}</QueryBoundary>
         </Screen>
       ) : (
-        <SummitForm initialSummit={query.data} />
+        <SummitForm summit={query.data} />
       )}
     </ModeratorGuard>
   );
 }
 
-function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): ReactElement {
+function SummitForm({ summit }: { summit: Summit | undefined }): ReactElement {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
-  // Changes are measured against what the form first showed, whatever a refetch brings.
-  const [summit] = useState(initialSummit);
   const [newSummitId] = useState(createId);
+  // An untouched field follows the newest copy, so saving never sends an outdated value.
   const form = useForm<SummitFormInput, unknown, SummitFormOutput>({
     resolver: standardSchemaResolver(summitFormSchema),
-    defaultValues: createFormValues(summit),
+    values: createFormValues(summit),
+    resetOptions: { keepDirtyValues: true },
   });
   const { control, formState } = form;
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
 
-  function closeEditor(message: string): void {
+  function closeEditor(message: string, screenCount = 1): void {
     showToast({ message });
     allowRemoval();
-    navigation.goBack();
+    navigation.dispatch(StackActions.pop(screenCount));
   }
 
-  const saveSummit = form.handleSubmit(async ({ timeZone, ...fields }) => {
-    const values = { ...fields, timeZone: timeZone || undefined };
+  const saveSummit = form.handleSubmit(async (values) => {
     try {
-      if (!summit) await createSummit(queryClient, { id: newSummitId, ...values });
-      else
-        await updateSummit(queryClient, summit.id, {
-          ...getChangedFields(summit, values),
-          ...(summit.isArchived && { isArchived: false }),
-        });
-      closeEditor(`${values.name} saved`);
+      const saved = await (summit
+        ? saveSummitChanges(queryClient, summit, values)
+        : createSummit({ id: newSummitId, ...values }));
+      cacheSummit(queryClient, saved);
+      closeEditor(
+        saved.isArchived ? `${saved.name} saved, but it is archived` : `${saved.name} saved`,
+      );
     } catch (error) {
       setSubmitError(form, error);
     }
   });
 
   const removal = useMutation({
-    mutationFn: (removedSummit: Summit) => removeSummit(queryClient, removedSummit),
-    onSuccess: ({ isArchived }, { name }) => {
-      closeEditor(isArchived ? `${name} is in use, so it was archived` : `${name} deleted`);
+    mutationFn: ({ id }: Summit) => removeSummit(id),
+    onSuccess: (result, removedSummit) => {
+      const { name } = removedSummit;
+      const isOverDetail = navigation.getState()?.routes.at(-2)?.name === 'Summit';
+      if (result.isArchived) closeEditor(`${name} is in use, so it was archived`);
+      else closeEditor(`${name} deleted`, isOverDetail ? 2 : 1);
+      cacheRemoval(queryClient, removedSummit, result);
     },
     onError: showErrorToast,
   });
@@ -144,6 +154,7 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
         name="region"
         label="Region"
         placeholder="Range and country"
+        hint={summit ? undefined : 'If left empty, it follows the position.'}
         autoCapitalize="words"
       />
       <FormTextField
@@ -153,31 +164,23 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
         keyboardType="number-pad"
         isFigure
       />
-      <PositionFields form={form} summit={summit} />
+      <PositionFields control={control} summit={summit} />
       <Controller
         control={control}
         name="difficulty"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <ChipGroup
-            label="Grade of the normal route"
-            options={DIFFICULTY_OPTIONS}
-            value={value}
-            onChange={onChange}
-            hint={value ? GRADE_DESCRIPTIONS[value].meaning : undefined}
-            error={fieldState.error?.message}
-          />
-        )}
+        render={({ field }) => <GradeField value={field.value} onChange={field.onChange} />}
       />
       <Controller
         control={control}
         name="routeType"
-        render={({ field: { value, onChange }, fieldState }) => (
+        render={({ field }) => (
           <ChipGroup
             label="Route type"
             options={ROUTE_TYPE_OPTIONS}
-            value={value}
-            onChange={onChange}
-            error={fieldState.error?.message}
+            value={field.value ?? 'unknown'}
+            onChange={(option) => {
+              field.onChange(option === 'unknown' ? null : option);
+            }}
           />
         )}
       />
@@ -187,7 +190,7 @@ function SummitForm({ initialSummit }: { initialSummit: Summit | undefined }): R
         label="Description"
         placeholder="The normal route, huts and hazards"
         multiline
-        characterLimit={2000}
+        characterLimit={API_LIMITS.SummitCreate.description.maxLength}
       />
       {summit && !summit.isArchived && (
         <Button

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice, usePullToRefresh } from '@/components/query';
-import { GradeBadge, MiniMap, SummitArtwork } from '@/components/shared';
+import { MiniMap, SummitArtwork } from '@/components/shared';
 import {
   Button,
   GroupLabel,
@@ -14,33 +14,35 @@ import {
   Screen,
   Skeleton,
   StackHeader,
-  StatColumn,
   Text,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { SummitOutings } from '@/features/outings';
-import { formatCoordinates } from '@/lib/geo';
-import { useLengthFormatter } from '@/lib/length';
 import type { RootScreenProps } from '@/navigation/types';
 import { radius, spacing } from '@/theme';
 
 import { GradeCard } from '../components/GradeCard';
-import { useSummit } from '../useSummits';
+import { PersonalSummitCard, RemovePersonalSummitButton } from '../components/PersonalSummitCard';
+import { PersonalSummitSheet } from '../components/PersonalSummitSheet';
+import { SummitHeading } from '../components/SummitHeading';
+import { useCachedSummits } from '../useLoadedSummits';
+import { useIsSummitUnsent, useSummit } from '../useSummits';
 
 const HERO_HEIGHT = 210;
 const MAP_HEIGHT = 130;
 
 export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): ReactElement {
-  const { summitId } = route.params;
-  const query = useSummit(summitId);
+  const query = useSummit(route.params.summitId);
+  const isUnsent = useIsSummitUnsent(route.params.summitId);
+  const { personalSummits, pendingIds } = useCachedSummits();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const queryClient = useQueryClient();
   const refreshProps = usePullToRefresh(() =>
     queryClient.refetchQueries({
       type: 'active',
-      predicate: ({ queryKey }) => queryKey.includes(summitId),
+      predicate: ({ queryKey }) => queryKey.includes(route.params.summitId),
     }),
   );
-  const { formatAltitude } = useLengthFormatter();
   const isModerator = useCurrentUser().role === 'moderator';
   const summit = query.data;
 
@@ -54,10 +56,15 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
     );
   }
 
-  const { name, region, altitudeM, difficulty, lat, lng, description, isArchived } = summit;
-  const openAssistant = (): void => {
-    navigation.navigate('Assistant', { summitId });
-  };
+  // After a merge, this id differs from the route's.
+  const { id: summitId, name, altitudeM, difficulty, lat, lng, description, isArchived } = summit;
+  const isOwn = personalSummits.some(({ id }) => id === summitId);
+
+  function openEditor(): void {
+    if (isOwn) setIsSheetOpen(true);
+    else navigation.navigate('SummitEditor', { summitId });
+  }
+
   return (
     <Screen
       isFullBleed
@@ -79,34 +86,17 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
         height={HERO_HEIGHT}
         artwork={<SummitArtwork id={summitId} difficulty={difficulty} altitudeM={altitudeM} />}
         actions={
-          <>
-            {isModerator && (
-              <IconButton
-                icon="pencil-outline"
-                label="Edit summit"
-                onPress={() => {
-                  navigation.navigate('SummitEditor', { summitId });
-                }}
-              />
-            )}
+          (isOwn || isModerator) && (
             <IconButton
-              icon="sparkles-outline"
-              label="Open the assistant"
-              onPress={openAssistant}
+              icon="pencil-outline"
+              label={isOwn ? 'Edit peak' : 'Edit summit'}
+              onPress={openEditor}
             />
-          </>
+          )
         }
       >
         <View style={styles.heading}>
-          <Text variant="heading" role="heading">
-            {name}
-          </Text>
-          <Text color="textSecondary">{region}</Text>
-          <View style={styles.stats}>
-            <StatColumn label="Altitude" value={formatAltitude(altitudeM)} />
-            <StatColumn label="Grade" value={<GradeBadge difficulty={difficulty} />} />
-            <StatColumn label="Position" value={formatCoordinates(summit)} />
-          </View>
+          <SummitHeading summit={summit} isPending={pendingIds.has(summitId)} />
         </View>
         <SyncNotice />
         <View style={styles.body}>
@@ -124,21 +114,41 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
             label={`Map of ${name}`}
             height={MAP_HEIGHT}
           />
-          <Button
-            label="Ask assistant about this summit"
-            variant="secondary"
-            size="medium"
-            icon="sparkles-outline"
-            onPress={openAssistant}
-          />
+          {isOwn && <PersonalSummitCard summit={summit} />}
+          {summit.isPersonal && !isOwn && (
+            <Notice
+              tone="neutral"
+              icon="person-outline"
+              message="A climber added this peak. No moderator has checked its position, altitude or grade."
+            />
+          )}
+          {!isUnsent && (
+            <Button
+              label="Ask assistant about this summit"
+              variant="secondary"
+              size="medium"
+              icon="sparkles-outline"
+              onPress={() => {
+                navigation.navigate('Assistant', { summitId });
+              }}
+            />
+          )}
           <View>
             <GroupLabel label="Normal route" style={styles.routeLabel} />
             {description !== '' && <Text style={styles.description}>{description}</Text>}
             <GradeCard summit={summit} />
-            <SummitOutings summitId={summitId} />
+            {!isUnsent && <SummitOutings summitId={summitId} />}
           </View>
+          {isOwn && <RemovePersonalSummitButton summit={summit} />}
         </View>
       </HeroScrollView>
+      <PersonalSummitSheet
+        isOpen={isSheetOpen}
+        onClose={() => {
+          setIsSheetOpen(false);
+        }}
+        summit={summit}
+      />
     </Screen>
   );
 }
@@ -158,8 +168,7 @@ function SummitSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   scroll: { paddingBottom: spacing.xl },
-  heading: { padding: spacing.margin, paddingHorizontal: spacing.margin + spacing.xs },
-  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.md },
+  heading: { padding: spacing.margin },
   body: { gap: spacing.gap, paddingHorizontal: spacing.margin },
   routeLabel: { paddingTop: spacing.sm },
   description: { paddingHorizontal: spacing.xs, paddingBottom: spacing.gap },
