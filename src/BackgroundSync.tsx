@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 
 import { useChatSync } from '@/features/chat/useChatSync';
 import { useChecklistSync } from '@/features/checklist/useChecklistSync';
+import { useGearSync } from '@/features/gear/useGearSync';
 import { useKitSync } from '@/features/kits/useKitSync';
 import { useNotificationSync } from '@/features/notifications/useNotificationSync';
 import { useOutingSync } from '@/features/outings/useOutingSync';
 import { useReminderSync } from '@/features/reminders/useReminderSync';
 import { usePersonalSummitSync } from '@/features/summits/useLoadedSummits';
 import { useTeamGearSync } from '@/features/teamGear/useTeamGearSync';
-import { useInventory } from '@/features/gear';
 import { useLiveRefresh, useRealtimeConnection } from '@/realtime';
 
 /** Keeps the data that must open offline up to date, whichever screen is showing. */
 export function BackgroundSync(): ReactElement {
   useRealtimeConnection();
   useLiveRefresh();
-  useInventory();
+  useGearSync();
   useChatSync();
   useChecklistSync();
   useKitSync();

@@ -1,5 +1,5 @@
 import { test } from '../support';
-import { addItem, fillField, getRow, pressButton, waitForSheet } from '../support/gear';
+import { addItem, editItem, fillField, getRow, pressButton, waitForSheet } from '../support/gear';
 
 test('inventory', async ({ device, page, capture, signInSeeded }) => {
   await device.open('/gear', await signInSeeded());
@@ -9,9 +9,11 @@ test('inventory', async ({ device, page, capture, signInSeeded }) => {
   await page.getByRole('radio', { name: /^Needs attention/ }).click();
   await capture('gear-attention');
 
-  await getRow(page, 'Alpine harness').click();
+  await editItem(page, 'Alpine harness');
   await capture('gear-edit');
 
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More options');
   await pressButton(page, 'Delete');
   await capture('gear-delete');
 });
@@ -41,14 +43,24 @@ test('adding gear', async ({ device, page, capture, user }) => {
   await capture('gear-add');
 
   await pressButton(page, 'Sling');
-  await getRow(page, 'Work it out').click();
+  await getRow(page, 'First used').click();
   await waitForSheet(page);
-  await page.getByRole('radio', { name: 'Jan' }).click();
-  await page.getByRole('radio', { name: 'Monthly' }).click();
-  await capture('gear-lifetime');
+  await fillField(page, 'Year', '2024');
+  await page.getByRole('radio', { name: 'Jun' }).click();
+  await capture('gear-month');
 
-  await getRow(page, 'Set expiry to').click();
-  await pressButton(page, 'Type: Sling');
+  await pressButton(page, 'Set to June 2024');
+  await fillField(page, 'Serial number', '24C0123456789');
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await capture('gear-age');
+
+  await pressButton(page, 'Save and add another');
+  await page.getByText('Added Sling').waitFor();
+  await page.getByRole('radio', { name: 'Rope' }).click();
+  await fillField(page, 'Name', 'Old faithful');
+  await capture('gear-add-another');
+
+  await getRow(page, 'What is it').click();
   await capture('gear-types');
 });
 
@@ -79,11 +91,12 @@ test('pending and refused edits', async ({ device, page, capture, user }) => {
   await addItem(user, { gearType: 'harness' });
   await addItem(user, { name: 'Quickdraw', quantity: 12, weightG: 95, expiresOn: '2020-05-02' });
   await device.open('/gear', user);
-  await getRow(page, 'Harness').click();
-  await waitForSheet(page);
+  await editItem(page, 'Harness');
   await device.goOffline();
   await fillField(page, 'Name', 'Lightweight ski mountaineering harness with ice clipper slots');
   await pressButton(page, 'Save');
+  await capture('gear-item-pending');
+  await pressButton(page, 'Back');
   await capture('gear-pending');
 
   await device.failRequests(/^\/gear\/./, { status: 422, message: 'Check the name.' });

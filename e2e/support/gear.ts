@@ -31,6 +31,28 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Opens the form of the item whose name starts with `name`, from the inventory. */
+export async function editItem(page: Page, name: string): Promise<void> {
+  await getRow(page, name).click();
+  await pressButton(page, 'Edit');
+  await waitForSheet(page);
+}
+
+/** Logs an event of today, such as "Hard fall", on an item's screen. */
+export async function logEvent(page: Page, kindLabel: string): Promise<void> {
+  await pressButton(page, 'Log an event');
+  await waitForSheet(page);
+  await page.getByRole('radio', { name: kindLabel }).click();
+  await pressButton(page, 'Save');
+}
+
+/** Ticks every check of the inspection on screen, and passes it. */
+export async function passInspection(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Passed', exact: true }).waitFor();
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  await pressButton(page, 'Passed');
+}
+
 export async function fillField(page: Page, name: string, text: string): Promise<void> {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
 }

@@ -313,6 +313,18 @@ paths:
       responses:
         '204': { description: The items are stored. }
         default: { $ref: '#/components/responses/Error' }
+  /gear/outings:
+    get:
+      operationId: listGearOutings
+      summary: The caller's completed outings with the items packed for each, oldest first, 50 a page by default.
+      parameters: [ { $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' } ]
+      responses:
+        '200':
+          {
+            description: A page of outings.,
+            content: { application/json: { schema: { $ref: '#/components/schemas/GearOutingPage' } } }
+          }
+        default: { $ref: '#/components/responses/Error' }
   /gear/{id}:
     get:
       operationId: getGearItem
@@ -1739,6 +1751,21 @@ components:
       properties:
         outingId: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/OutingStatus' }
+    GearOuting:
+      type: object
+      required: [ id, summitName, firstDay, lastDay, packedItemIds ]
+      properties:
+        id: { type: string, format: uuid }
+        summitName: { type: string }
+        firstDay: { type: string, format: date, description: In the summit's time zone. }
+        lastDay: { type: string, format: date }
+        packedItemIds: { type: array, items: { type: string, format: uuid } }
+    GearOutingPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GearOuting' } }
+        nextCursor: { type: string, nullable: true }
     ChecklistItem:
       type: object
       description: The item as it is now while the outing is planned, and as it was once the outing is completed or cancelled.

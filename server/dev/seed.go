@@ -69,6 +69,7 @@ func seedIfEmpty(ctx context.Context, config app.Config, dependencies app.Depend
 		s.seedGear,
 		s.seedKits,
 		s.seedOutings,
+		s.seedGearHistory,
 		s.seedTeamGear,
 		s.seedChat,
 		s.seedFeed,

@@ -24,6 +24,7 @@ type seedItem struct {
 var seedInventories = map[string][]seedItem{
 	"lena": {
 		{name: "Single rope 9.1 mm, 50 m", gearType: "rope", category: "rope", weightG: 2650, quantity: 1, condition: "good", expiresInDays: 1100},
+		{name: fallenRopeName, gearType: "rope", category: "rope", weightG: 2520, quantity: 1, condition: "good"},
 		{name: "Glacier rope 8 mm, 30 m", gearType: "rope", category: "rope", weightG: 1260, quantity: 1, condition: "worn", expiresInDays: -45},
 		{name: "Dyneema sling 120 cm", gearType: "sling", category: "rope", weightG: 37, quantity: 2, condition: "good", expiresInDays: 900},
 		{name: "Dyneema sling 60 cm", gearType: "sling", category: "rope", weightG: 19, quantity: 3, condition: "retire"},

@@ -45,6 +45,7 @@ var (
 	})
 	lenaGearWithValidRope   = slices.Concat(lenaGlacierGear, []string{"Single rope 9.1 mm, 50 m"})
 	lenaGearWithExpiredRope = slices.Concat(lenaGlacierGear, []string{"Glacier rope 8 mm, 30 m"})
+	lenaGearWithFallenRope  = slices.Concat(lenaGearWithExpiredRope, []string{fallenRopeName})
 	partnerGlacierGear      = []string{"Harness", "Helmet", "Crampons", "Ice axe", "Mountaineering boots", "Headlamp"}
 )
 
@@ -83,7 +84,7 @@ var seedOutingPlans = []seedOuting{
 	{
 		organizer: "lena", summit: "Gran Paradiso", startInDays: -120, startHour: 11, nightCount: 1,
 		meetingPoint: "Pont car park, Valsavarenche", maxParticipants: 3, visibility: "private",
-		gear: lenaGearWithExpiredRope, packedCount: len(lenaGearWithExpiredRope),
+		gear: lenaGearWithFallenRope, packedCount: len(lenaGearWithFallenRope),
 	},
 	{
 		organizer: "jonas", summit: "Breithorn", startInDays: 11, startHour: 7,

@@ -38,10 +38,18 @@ export class StorageError extends Error {
   }
 }
 
+/** A change that the app refuses itself, because it would exceed a limit. `message` is for users. */
+export class LimitError extends Error {
+  override name = 'LimitError';
+}
+
 /** Returns the text to show a user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   const isWrittenForUsers =
-    error instanceof ApiError || error instanceof NetworkError || error instanceof StorageError;
+    error instanceof ApiError ||
+    error instanceof NetworkError ||
+    error instanceof StorageError ||
+    error instanceof LimitError;
   return isWrittenForUsers ? error.message : 'Something went wrong. Try again.';
 }
 

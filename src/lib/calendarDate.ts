@@ -5,7 +5,7 @@ export type CalendarDate = string;
 
 const MS_PER_DAY = 86_400_000;
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+export const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 // All arithmetic runs at UTC midnight, where every day has 24 hours.
 function parseAsUtc(date: CalendarDate): Date {

@@ -1,7 +1,7 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { ApiError, getErrorMessage } from '@/api/errors';
+import { ApiError, getErrorMessage, LimitError } from '@/api/errors';
 
 import { formatNumber } from './numbers';
 import { countCodePoints } from './text';
@@ -28,7 +28,8 @@ export function setSubmitError<Values extends FieldValues>(
   );
   for (const [name, message] of fieldErrors) form.setError(name as FieldPath<Values>, { message });
   if (fieldErrors.length > 0) return;
-  const isRefusal = error instanceof ApiError && error.status < 500;
+  const isRefusal =
+    error instanceof LimitError || (error instanceof ApiError && error.status < 500);
   form.setError('root', {
     type: isRefusal ? 'refusal' : 'retryable',
     message: getErrorMessage(error),

@@ -32,6 +32,8 @@ export type RootStackParams = {
   ReportQueue: undefined;
 
   StarterList: undefined;
+  GearItem: { itemId: string };
+  GearInspection: { itemId?: string } | undefined;
   GearRevision: { writeId: string };
   KitEditor: { kitId?: string; writeId?: string } | undefined;
 

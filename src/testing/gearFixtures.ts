@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { GearItem, NewGearItem } from '@/features/gear';
+import type { GearItem, GearTypeId, NewGearItem } from '@/features/gear';
 
 export function createNewGearItem(overrides: Partial<NewGearItem> = {}): NewGearItem {
   return {
@@ -21,4 +21,8 @@ export function createNewGearItem(overrides: Partial<NewGearItem> = {}): NewGear
 
 export function createGearItem(overrides: Partial<GearItem> = {}): GearItem {
   return { ...createNewGearItem(), completedOutingCount: 0, ...overrides };
+}
+
+export function createTypedItem(gearType: GearTypeId, overrides: Partial<GearItem> = {}): GearItem {
+  return createGearItem({ gearType, ...overrides });
 }

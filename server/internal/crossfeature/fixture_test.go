@@ -4,6 +4,7 @@ package crossfeature_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -123,6 +124,15 @@ func (f *fixture) addGearRows() {
 	f.kit = testkit.Decode[api.Kit](f.owner.Post("/kits", kitBody), http.StatusCreated)
 	f.addTeamEntry(f.owner, f.item, f.partner)
 	f.addTeamEntry(f.partner, f.partner.CreateGearItem(), f.owner)
+	f.addCompletedOuting()
+}
+
+func (f *fixture) addCompletedOuting() {
+	outing := f.owner.CreateOuting(testkit.JSON{"summitId": f.summit.ID, "startAt": f.server.Clock.Now().Add(time.Second)})
+	path := "/outings/" + outing.ID.String()
+	f.owner.Put(path+"/gear/"+f.item.ID.String(), testkit.JSON{"quantity": 1, "packed": true}).RequireStatus(http.StatusOK)
+	f.server.Clock.Advance(time.Second)
+	f.owner.Post(path+"/complete", nil).RequireStatus(http.StatusOK)
 }
 
 func (f *fixture) addTeamEntry(itemOwner *testkit.Client, item api.GearItem, carrier *testkit.Client) {

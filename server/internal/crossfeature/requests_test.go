@@ -59,6 +59,7 @@ func (f *fixture) declareRequests() map[string]request {
 		"deleteGearItem":  {notFound, item, nil},
 		"addGearEvent":    {notFound, item, JSON{"id": uuid.New(), "kind": "fall", "occurredOn": "2024-06-15"}},
 		"deleteGearEvent": {notFound, JSON{"id": f.item.ID, "eventId": uuid.New()}, nil},
+		"listGearOutings": {ok, nil, nil},
 		"listKits":        {ok, nil, nil},
 		"createKit":       {notFound, nil, JSON{"id": f.kit.ID, "name": "Glacier", "entries": entries}},
 		"updateKit":       {notFound, kit, JSON{"changedEntries": entries}},

@@ -89,3 +89,15 @@ func (h Handler) DeleteGearEvent(ctx context.Context, request api.DeleteGearEven
 	}
 	return api.DeleteGearEvent200JSONResponse(item.ToAPI()), nil
 }
+
+// ListGearOutings serves GET /gear/outings.
+func (h Handler) ListGearOutings(ctx context.Context, request api.ListGearOutingsRequestObject) (api.ListGearOutingsResponseObject, error) {
+	page, err := h.service.ListOutings(ctx, auth.GetUserID(ctx), request.Params)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListGearOutings200JSONResponse{
+		Items:      api.MapSlice(page.Rows, Outing.ToAPI),
+		NextCursor: api.ToNullable(page.NextCursor),
+	}, nil
+}

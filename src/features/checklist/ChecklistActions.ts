@@ -7,7 +7,9 @@ import {
   createGearItemsWrite,
   createItemFromType,
   getGearType,
+  splitEntryQuantities,
   type GearItem,
+  type ItemSplit,
 } from '@/features/gear';
 import { playHaptic } from '@/lib/haptics';
 import { formatCount } from '@/lib/text';
@@ -99,6 +101,17 @@ export class ChecklistActions {
         this.putEntry(entry, wasPacked);
       },
     });
+  }
+
+  /** Lists the new item of `split` for the quantity that its source no longer has. */
+  splitEntry(split: ItemSplit): void {
+    const entry = this.plan.entries.find(({ gearItemId }) => gearItemId === split.sourceId);
+    const quantities = entry && splitEntryQuantities(entry, split);
+    if (!quantities) return;
+    const { isTeam, carrierId } = entry;
+    const newEntry = createEntry(split.newItem, { ...quantities.moved, isTeam, carrierId });
+    this.putEntry(newEntry, this.getPackedIds().has(entry.gearItemId));
+    this.updateEntry(entry, quantities.kept);
   }
 
   /** Lists the suggested items. One that is not owned joins the inventory with its typical weight. */

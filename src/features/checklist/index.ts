@@ -1,4 +1,5 @@
 export { ChecklistSummaryCard } from './components/ChecklistSummaryCard';
 export { NextOutingCard } from './components/NextOutingCard';
 export { PackingSummary } from './components/PackingSummary';
-export { useOutingsUsingItem, useUpcomingPacking } from './useUpcomingChecklists';
+export { useSplitChecklistEntries } from './useSplitChecklistEntries';
+export { useChecklistsWithItem, useUpcomingPacking } from './useUpcomingChecklists';

@@ -29,7 +29,7 @@ function getTypeIndex(essential: Essential, item: Pick<ChecklistItem, 'gearType'
   return essential.gearTypes.findIndex((gearType) => gearType === item.gearType);
 }
 
-function compareByPreference(first: GearItem, second: GearItem): number {
+export function compareByPreference(first: GearItem, second: GearItem): number {
   return second.completedOutingCount - first.completedOutingCount || first.weightG - second.weightG;
 }
 
@@ -105,17 +105,4 @@ export function listMissingTeamGear(
   return listEssentials(plan.outing)
     .filter((essential) => essential.isTeam)
     .flatMap((essential) => buildSuggestion(essential, teamEntries, plan, inventoryItems) ?? []);
-}
-
-/** Returns the unlisted items of type `gearType` that have no warning, most used first. */
-export function listReplacements(
-  { gearType }: Pick<ChecklistItem, 'gearType'>,
-  plan: ChecklistPlan,
-  inventoryItems: readonly GearItem[],
-): GearItem[] {
-  return inventoryItems
-    .filter((item) => gearType !== null && item.gearType === gearType)
-    .filter((item) => !getGearWarning(item, plan.warningDates))
-    .filter((item) => !plan.listedIds.has(item.id))
-    .sort(compareByPreference);
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { usePastOutings, useUpcomingOutings, type Outing } from '@/features/outings';
 
+import type { ChecklistPlan } from './plan';
 import { summarizeChecklist, usePackings, useChecklists } from './useChecklists';
 
 const NO_OUTINGS: Outing[] = [];
@@ -31,8 +32,8 @@ export function useUpcomingPacking(): UpcomingPacking[] | undefined {
   );
 }
 
-/** Returns the planned outings that list the item, including ended ones not yet marked completed. */
-export function useOutingsUsingItem(itemId: string | undefined): Outing[] {
+/** Returns the planned checklists with the item, including ended ones not yet marked completed. */
+export function useChecklistsWithItem(itemId: string): ChecklistPlan[] {
   const upcomingOutings = useUpcomingOutings().data ?? NO_OUTINGS;
   const pastOutings = usePastOutings().data ?? NO_OUTINGS;
   const plannedOutings = useMemo(
@@ -40,6 +41,6 @@ export function useOutingsUsingItem(itemId: string | undefined): Outing[] {
     [pastOutings, upcomingOutings],
   );
   return useChecklists(plannedOutings).flatMap(({ data: plan }) =>
-    plan?.entries.some((entry) => entry.gearItemId === itemId) ? [plan.outing] : [],
+    plan?.entries.some((entry) => entry.gearItemId === itemId) ? [plan] : [],
   );
 }

@@ -1,6 +1,7 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
 
 import { apiClient } from '@/api/client';
+import { fetchAllPages } from '@/api/pagination';
 import { keepOffline, pullList } from '@/sync';
 
 export const inventoryQuery = queryOptions({
@@ -16,5 +17,13 @@ export const inventoryQuery = queryOptions({
 export const deletedItemIdsQuery = queryOptions<string[]>({
   queryKey: ['gear', 'deletedIds'],
   queryFn: skipToken,
+  ...keepOffline('always'),
+});
+
+/** The completed outings, with the items that were packed for each. */
+export const gearOutingsQuery = queryOptions({
+  queryKey: ['gear', 'outings'],
+  queryFn: ({ signal }) =>
+    fetchAllPages((cursor) => apiClient.get('/gear/outings', { query: { cursor }, signal })),
   ...keepOffline('always'),
 });

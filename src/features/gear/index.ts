@@ -1,4 +1,4 @@
-export { inventoryQuery } from './api';
+export { gearOutingsQuery, inventoryQuery } from './api';
 export type { Inventory } from './applyGearWrites';
 export { createItemFromType } from './catalog/createItemFromType';
 export {
@@ -9,13 +9,15 @@ export {
   type GearTypeId,
 } from './catalog/gearTypes';
 export { proposeGearType } from './catalog/proposeGearType';
+export { canBeWorn } from './catalog/typeTraits';
 export { GearIcon } from './components/GearIcon';
 export { GearWarningBadge } from './components/GearWarningBadge';
 export { GEAR_LIMITS, INVENTORY_FULL_MESSAGE } from './limits';
 export { createGearEvent } from './events';
 export { applyEventEffects, findLastInspectionDate } from './incidents';
 export { getRetirement } from './retirement';
-export { isLoadBearing } from './typeQuestion';
+export { splitEntryQuantities, type ItemSplit } from './split';
+export { isLoadBearing, isTypeUnanswered } from './typeQuestion';
 export type { GearCategory, GearEvent, GearItem, GearItemFields, NewGearItem } from './types';
 export { useInventory } from './useInventory';
 export { getGearWarning, isAgeUnknown, type GearWarning, type WarningDates } from './warnings';
@@ -37,7 +39,8 @@ export {
   sortByName,
   sumWeight,
 } from './inventoryList';
-export { formatItemWeight, formatQuantitySuffix, getItemRowLabel } from './itemText';
+export { selectInspectedItems } from './inspection/inspectionOrder';
+export { formatItemSuffix, formatItemWeight, getItemRowLabel } from './itemText';
 export { BLANK_ITEM_FIELDS } from './form/gearItemSchema';
 export { NameField } from './form/NameField';
 export { useGearItemForm } from './form/useGearItemForm';

@@ -5,6 +5,7 @@ import { normalizeSearchText } from '@/lib/text';
 import { findGearType, GEAR_CATEGORIES } from './catalog/gearTypes';
 import type { GearCategory, GearItem } from './types';
 
+type SortedItem = Pick<GearItem, 'id' | 'name' | 'manufacturedOn'>;
 type ListedItem = Pick<GearItem, 'id' | 'category' | 'weightG' | 'quantity'> & {
   isWeightEstimated?: boolean;
 };
@@ -14,30 +15,30 @@ export type CategoryListRow<Item> =
   | { kind: 'item'; key: string; item: Item; position: RowPosition };
 
 // Keyed by item, so that an edit normalizes one item and not the inventory.
-const getSortKey = memoizeByIdentity((item: Pick<GearItem, 'id' | 'name'>) => {
+const getSortKey = memoizeByIdentity((item: SortedItem) => {
   // Numbers are padded so that "Sling 60 cm" sorts before "Sling 120 cm".
   const name = normalizeSearchText(item.name).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
-  return `${name}\n${item.id}`;
+  return `${name}\n${item.manufacturedOn ?? ''}\n${item.id}`;
 });
 
 const getSearchText = memoizeByIdentity((item: GearItem) =>
-  normalizeSearchText(`${item.name} ${findGearType(item.gearType)?.name ?? ''} ${item.notes}`),
+  normalizeSearchText(
+    `${item.name} ${findGearType(item.gearType)?.name ?? ''} ${item.notes} ${item.serialNumber ?? ''}`,
+  ),
 );
 
 const getSearchIndex = memoizeByIdentity((items: readonly GearItem[]) =>
   sortByName(items).map((item) => ({ item, searchText: getSearchText(item) })),
 );
 
-export function sortByName<Item extends Pick<GearItem, 'id' | 'name'>>(
-  items: readonly Item[],
-): Item[] {
+export function sortByName<Item extends SortedItem>(items: readonly Item[]): Item[] {
   return items
     .map((item) => ({ item, sortKey: getSortKey(item) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ item }) => item);
 }
 
-/** Returns, in name order, the items whose name, type or notes contain every word of `query`. */
+/** Returns, in name order, the items whose name, type, notes or serial number contain every word of `query`. */
 export function searchItems(items: readonly GearItem[], query: string): GearItem[] {
   const words = normalizeSearchText(query).split(' ');
   return getSearchIndex(items)

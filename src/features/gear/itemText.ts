@@ -17,16 +17,25 @@ export function formatQuantitySuffix(quantity: number): string | undefined {
   return quantity > 1 ? `×${quantity}` : undefined;
 }
 
+/** Returns "×4 · 2019". The year of manufacture tells items of the same name apart. */
+export function formatItemSuffix(
+  { manufacturedOn }: Pick<GearItem, 'manufacturedOn'>,
+  quantity: number,
+): string | undefined {
+  const parts = [formatQuantitySuffix(quantity), manufacturedOn?.slice(0, 4)];
+  return parts.filter(Boolean).join(' · ') || undefined;
+}
+
 /** Returns the accessible name of an item's row. Empty `details` are skipped. */
 export function getItemRowLabel(
-  item: WeighedItem & Pick<GearItem, 'name'>,
+  item: WeighedItem & Pick<GearItem, 'name' | 'manufacturedOn'>,
   unitSystem: UnitSystem,
   details: (string | false | undefined)[] = [],
 ): string {
   const weight = formatItemWeight(item, unitSystem)
     .replace('~', 'about ')
     .replace('–', 'no weight');
-  return [item.name, formatQuantitySuffix(item.quantity), ...details, weight]
+  return [item.name, formatItemSuffix(item, item.quantity), ...details, weight]
     .filter(Boolean)
     .join(', ');
 }

@@ -14,4 +14,6 @@ export const GEAR_LIMITS = {
   weightG: API_LIMITS.GearItemCreate.weightG.maximum,
 } as const;
 
+export const HISTORY_FULL_MESSAGE = `An item’s history can hold up to ${GEAR_LIMITS.eventCount} events. Delete some to add more.`;
+
 export const INVENTORY_FULL_MESSAGE = `Your gear list can hold up to ${formatNumber(GEAR_LIMITS.itemCount)} items. Delete some to add more.`;

@@ -5,3 +5,4 @@ export type { KitSummary } from './kitSummaries';
 export { getKitLimitError, kitNameSchema } from './limits';
 export { useKits } from './useKits';
 export { createKitWrite } from './writes';
+export { useSplitKitEntries } from './useSplitKitEntries';

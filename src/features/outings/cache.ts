@@ -1,7 +1,7 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
-import { inventoryQuery } from '@/features/gear';
+import { gearOutingsQuery, inventoryQuery } from '@/features/gear';
 import { getRowId, updateCachedData, upsertRows } from '@/sync';
 
 import {
@@ -56,8 +56,9 @@ export function evictOuting(queryClient: QueryClient, outingId: string): void {
   updatePagedLists(queryClient, omitOuting);
 }
 
-/** Reloads the inventory, whose items count the completed outings that they were used on. */
+/** Reloads the gear data that a completed outing changes. */
 export function reloadGearUsage(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: gearOutingsQuery.queryKey });
   void queryClient.invalidateQueries({ queryKey: inventoryQuery.queryKey });
 }
 

@@ -1,3 +1,3 @@
 export { ReminderPrompt } from './components/ReminderPrompt';
 export { ReminderSettingsRows } from './components/ReminderSettingsRows';
-export { useOfferExpiryReminder } from './useOfferExpiryReminder';
+export { useConfirmItemSave } from './useConfirmItemSave';

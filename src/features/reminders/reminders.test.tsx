@@ -5,6 +5,11 @@ import { createGearItem } from '@/testing/gearFixtures';
 import { pressControl } from '@/testing/gearScreens';
 import { renderApp } from '@/testing/renderApp';
 
+/** It bears no load, so it gets no inspection reminder. */
+function createAidKit(overrides = {}) {
+  return createGearItem({ name: 'First-aid kit', category: 'other', ...overrides });
+}
+
 async function renderGear(item, permission, path = 'gear') {
   const { services } = await renderApp({
     path,
@@ -27,8 +32,9 @@ function waitForSchedule(notifications, expectedSchedule) {
 }
 
 test('saving an expiry date offers a reminder, and accepting schedules it', async () => {
-  const notifications = await renderGear(createGearItem(), 'undetermined');
-  await pressControl(/^Harness/);
+  const notifications = await renderGear(createAidKit(), 'undetermined');
+  await pressControl(/^First-aid kit/);
+  await pressControl('Edit');
   await pressControl('Expiry date, None');
   await pressControl('Save');
   expect(notifications.requestPermission).not.toHaveBeenCalled();
@@ -40,9 +46,10 @@ test('saving an expiry date offers a reminder, and accepting schedules it', asyn
 });
 
 test('clearing the expiry date cancels the reminder', async () => {
-  const notifications = await renderGear(createGearItem({ expiresOn: '2099-08-31' }), 'granted');
+  const notifications = await renderGear(createAidKit({ expiresOn: '2099-08-31' }), 'granted');
   await waitForSchedule(notifications, [expect.anything()]);
-  await pressControl(/^Harness/);
+  await pressControl(/^First-aid kit/);
+  await pressControl('Edit');
   await pressControl('Clear expiry date');
   await pressControl('Save');
 
@@ -50,7 +57,7 @@ test('clearing the expiry date cancels the reminder', async () => {
 });
 
 test('switching Gear expiry off in Settings cancels the reminder', async () => {
-  const item = createGearItem({ expiresOn: '2099-08-31' });
+  const item = createAidKit({ expiresOn: '2099-08-31' });
   const notifications = await renderGear(item, 'granted', 'settings');
   await waitForSchedule(notifications, [expect.anything()]);
 
@@ -60,7 +67,15 @@ test('switching Gear expiry off in Settings cancels the reminder', async () => {
 });
 
 test('Settings says so when the system blocks notifications', async () => {
-  await renderGear(createGearItem(), 'denied', 'settings');
+  await renderGear(createAidKit(), 'denied', 'settings');
 
   expect(await screen.findByText('Notifications are off for Firnline')).toBeOnTheScreen();
+});
+
+test('load-bearing gear gets a yearly inspection reminder', async () => {
+  const notifications = await renderGear(createGearItem({ gearType: 'harness' }), 'granted');
+
+  await waitForSchedule(notifications, [
+    expect.objectContaining({ url: 'firnline://gear-inspection' }),
+  ]);
 });

@@ -1,4 +1,4 @@
-import { getExpiryReminders, getPackingReminders } from './schedule';
+import { getExpiryReminders, getInspectionReminders, getPackingReminders } from './schedule';
 
 const today = '2027-07-01';
 const rope = { name: 'Rope', condition: 'good', expiresOn: '2027-08-31' };
@@ -18,6 +18,31 @@ test('an item is announced 30 days before it expires', () => {
       body: 'Plan to replace it by Tue 31 Aug.',
     },
   ]);
+});
+
+test('a retirement by age is announced as an expiry date is', () => {
+  const oldRope = { ...rope, gearType: 'rope', manufacturedOn: '2017-08-15' };
+
+  expect(getExpiryReminders([oldRope], today)).toMatchObject([{ date: '2027-07-16' }]);
+});
+
+test.each([
+  [['2027-07-01'], '2028-07-01'],
+  [['2027-05-10', '2026-10-12'], '2027-10-12'],
+  [['2025-06-30'], '2028-06-30'],
+  [[null], '2028-03-01'],
+])('ropes last inspected on %j are next due on %s', (dates, expectedDate) => {
+  const ropes = dates.map((occurredOn) => ({
+    ...rope,
+    gearType: 'rope',
+    events: occurredOn ? [{ kind: 'inspection_passed', occurredOn }] : [],
+  }));
+
+  expect(getInspectionReminders(ropes, today)).toMatchObject([{ date: expectedDate }]);
+});
+
+test('gear that bears no load gets no inspection reminder', () => {
+  expect(getInspectionReminders([{ ...rope, gearType: 'socks' }], today)).toEqual([]);
 });
 
 test('items that expire on one day share a reminder', () => {

@@ -1,11 +1,23 @@
-import { getRetirement, type GearItem } from '@/features/gear';
-import { addCalendarDays, formatWeekdayDate, type CalendarDate } from '@/lib/calendarDate';
+import {
+  findLastInspectionDate,
+  getRetirement,
+  selectInspectedItems,
+  type GearItem,
+} from '@/features/gear';
+import {
+  addCalendarDays,
+  addCalendarYears,
+  formatWeekdayDate,
+  type CalendarDate,
+} from '@/lib/calendarDate';
 import { createDeepLink } from '@/lib/deepLinks';
 import { formatCount } from '@/lib/text';
 import type { LocalNotification } from '@/services';
 
 export const EXPIRY_LEAD_DAY_COUNT = 30;
 const PACKING_LEAD_DAY_COUNT = 2;
+/** Gear that was never inspected is due on each anniversary of this day, before the season. */
+const DEFAULT_INSPECTION_DATE = '2000-03-01';
 const MAX_NAMED_ITEM_COUNT = 3;
 
 export interface Reminder extends LocalNotification {
@@ -56,6 +68,37 @@ export function getExpiryReminders(items: readonly GearItem[], today: CalendarDa
       time: '09:00',
     };
   });
+}
+
+/** Returns the first anniversary of `date` that is not before `today`. */
+function getNextAnniversary(date: CalendarDate, today: CalendarDate): CalendarDate {
+  const yearCount = Math.max(1, Number(today.slice(0, 4)) - Number(date.slice(0, 4)));
+  const anniversary = addCalendarYears(date, yearCount);
+  return anniversary >= today ? anniversary : addCalendarYears(date, yearCount + 1);
+}
+
+/** Returns one reminder, for the next day on which a load-bearing item is due for inspection. */
+export function getInspectionReminders(
+  items: readonly GearItem[],
+  today: CalendarDate,
+): Reminder[] {
+  const lastDates = new Set(
+    selectInspectedItems(items).map(
+      ({ events }) => findLastInspectionDate(events) ?? DEFAULT_INSPECTION_DATE,
+    ),
+  );
+  const [date] = [...lastDates].map((lastDate) => getNextAnniversary(lastDate, today)).sort();
+  if (date === undefined) return [];
+  return [
+    {
+      id: 'inspection',
+      title: 'Time to inspect your gear',
+      body: 'Ropes, harnesses, helmets and hardware need a close look once a year.',
+      url: createDeepLink('gear-inspection'),
+      date,
+      time: '18:00',
+    },
+  ];
 }
 
 /** Returns a reminder for each outing with unpacked items or warnings, unless its day has passed. */

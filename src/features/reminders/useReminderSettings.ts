@@ -4,7 +4,7 @@ import { showErrorToast } from '@/components/query';
 import { useServices, type NotificationPermission } from '@/services';
 import { useLocalValue } from '@/sync';
 
-export type ReminderKind = 'expiry' | 'packing';
+export type ReminderKind = 'expiry' | 'inspection' | 'packing';
 
 const PERMISSION_QUERY_KEY = ['reminders', 'permission'];
 
@@ -41,5 +41,9 @@ export function useReminderSettings(): ReminderSettings {
     }
   }
 
-  return { permission, isEnabled: { expiry: true, packing: true, ...choices }, setEnabled };
+  return {
+    permission,
+    isEnabled: { expiry: true, inspection: true, packing: true, ...choices },
+    setEnabled,
+  };
 }

@@ -7,7 +7,12 @@ import { getFirstDay } from '@/features/outings';
 import { useToday } from '@/lib/clock';
 import { useServices, type ScheduledNotification } from '@/services';
 
-import { getExpiryReminders, getPackingReminders, type Reminder } from './schedule';
+import {
+  getExpiryReminders,
+  getInspectionReminders,
+  getPackingReminders,
+  type Reminder,
+} from './schedule';
 import { useReminderSettings } from './useReminderSettings';
 
 /** A run of ticks reschedules once. */
@@ -30,6 +35,10 @@ export function useReminderSync(): void {
     () => (items && isEnabled.expiry ? getExpiryReminders(items, today) : []),
     [items, isEnabled.expiry, today],
   );
+  const inspectionReminders = useMemo(
+    () => (items && isEnabled.inspection ? getInspectionReminders(items, today) : []),
+    [items, isEnabled.inspection, today],
+  );
   const packingReminders = useMemo(() => {
     if (!packings || !isEnabled.packing) return [];
     const outingPackings = packings.map(({ outing, unpackedCount, warningCount }) => ({
@@ -48,7 +57,7 @@ export function useReminderSync(): void {
       return undefined;
     }
     const timer = setTimeout(() => {
-      const reminders = [...packingReminders, ...expiryReminders];
+      const reminders = [...packingReminders, ...expiryReminders, ...inspectionReminders];
       const json = JSON.stringify(reminders);
       if (json === scheduledJson.current) return;
       scheduledJson.current = json;
@@ -60,5 +69,5 @@ export function useReminderSync(): void {
     return (): void => {
       clearTimeout(timer);
     };
-  }, [notifications, permission, expiryReminders, packingReminders]);
+  }, [notifications, permission, expiryReminders, inspectionReminders, packingReminders]);
 }

@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconTile, ListGroup, ListRow, Text } from '@/components/ui';
-import { isAgeUnknown, useInventory } from '@/features/gear';
+import { formatItemSuffix, isAgeUnknown, useInventory } from '@/features/gear';
 import { GEAR_CONDITION_LABELS } from '@/lib/labels';
-import { useWeightFormatter } from '@/lib/weight';
+import { markEstimate, useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
 
 import { useChecklistActions } from '../ChecklistActions';
 import type { ChecklistPlan, PlannedEntry } from '../plan';
-import { listReplacements } from '../suggestions';
+import { findReplacements } from '../replacements';
 
 interface ReplacementCardProps {
   plan: ChecklistPlan;
@@ -28,7 +28,11 @@ export function ReplacementCard({
 }: ReplacementCardProps): ReactElement {
   const { formatWeight } = useWeightFormatter();
   const actions = useChecklistActions(plan);
-  const replacements = listReplacements(entry.item, plan, useInventory().data?.items ?? []);
+  const { items: replacements, emptyMessage } = findReplacements(
+    entry.item,
+    plan,
+    useInventory().data?.items ?? [],
+  );
   return (
     <ListGroup>
       {children}
@@ -36,7 +40,14 @@ export function ReplacementCard({
         <ListRow
           key={item.id}
           title={item.name}
-          subtitle={`${isAgeUnknown(item) ? 'Age unknown' : GEAR_CONDITION_LABELS[item.condition]} · ${formatWeight(item.weightG)}`}
+          titleSuffix={formatItemSuffix(item, 1)}
+          subtitle={[
+            item.condition !== 'good' && GEAR_CONDITION_LABELS[item.condition],
+            isAgeUnknown(item) && 'Age unknown',
+            markEstimate(formatWeight(item.weightG), item.isWeightEstimated),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           leading={<IconTile icon="swap-horizontal" tone="success" />}
           action={
             <Button
@@ -53,7 +64,7 @@ export function ReplacementCard({
       ))}
       {replacements.length === 0 && (
         <Text variant="secondary" style={styles.note}>
-          Your gear has no spare of this type in good order.
+          {emptyMessage}
         </Text>
       )}
     </ListGroup>

@@ -11,6 +11,8 @@ export interface GearTypeDefinition {
   /** One serves the whole party. */
   isTeam?: boolean;
   isConsumable?: boolean;
+  /** It can be on the body or in hand. All clothing is, without this flag. */
+  isWearable?: boolean;
   /** A life can depend on its strength, so it is inspected every year. */
   isLoadBearing?: boolean;
   /**

@@ -37,6 +37,7 @@ export const GEAR_TYPES: readonly GearType[] = GEAR_CATEGORIES.flatMap((category
     quantity: 1,
     isTeam: false,
     isConsumable: false,
+    isWearable: category === 'clothing',
     isLoadBearing: false,
     ...definition,
     terms: definition.terms.split(', '),

@@ -21,12 +21,14 @@ export const NAVIGATION_TYPES = {
     icon: 'watch-outline',
     weightG: 58,
     isTeam: true,
+    isWearable: true,
     terms: 'gps, altimeter, watch, hohenmesser, uhr, altimetre, montre, altimetro, orologio, reloj',
   },
   phone: {
     name: 'Phone',
     icon: 'phone-portrait-outline',
     weightG: 198,
+    isWearable: true,
     terms: 'phone, smartphone, iphone, handy, natel, telephone, telefono, cellulare, movil',
   },
   'satellite-messenger': {
@@ -41,6 +43,7 @@ export const NAVIGATION_TYPES = {
     name: 'Headlamp',
     icon: 'flashlight',
     weightG: 96,
+    isWearable: true,
     terms:
       'headlamp, head lamp, headtorch, torch, headlight, flashlight, -lampe, frontale, frontal, linterna',
   },

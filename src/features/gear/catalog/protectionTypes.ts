@@ -6,6 +6,7 @@ export const PROTECTION_TYPES = {
     icon: 'harness',
     weightG: 350,
     isLoadBearing: true,
+    isWearable: true,
     terms:
       'harness, gurt, -klettergurt, huftgurt, sitzgurt, anseilgurt, hochtourengurt, baudrier, harnais, imbrago, imbragatura, imbracatura, arnes',
   },
@@ -14,6 +15,7 @@ export const PROTECTION_TYPES = {
     icon: 'helmet',
     weightG: 330,
     isLoadBearing: true,
+    isWearable: true,
     terms: 'helmet, -helm, casque, casco, caschetto',
   },
   'locking-carabiner': {
@@ -120,6 +122,7 @@ export const PROTECTION_TYPES = {
     icon: 'ice-axe',
     weightG: 450,
     isLoadBearing: true,
+    isWearable: true,
     terms: 'ice axe, ice ax, axe, -pickel, piolet, piccozza, picozza',
   },
   'ice-tool': {
@@ -128,6 +131,7 @@ export const PROTECTION_TYPES = {
     weightG: 568,
     quantity: 2,
     isLoadBearing: true,
+    isWearable: true,
     terms:
       'ice tool, technical axe, technical ice axe, -eisgerat, piolet traction, piolet technique, piccozza tecnica, piolet tecnico',
   },
@@ -136,12 +140,14 @@ export const PROTECTION_TYPES = {
     icon: 'crampons',
     weightG: 991,
     isLoadBearing: true,
+    isWearable: true,
     terms: 'crampon, -steigeisen, ramponi, crampones',
   },
   microspikes: {
     name: 'Microspikes',
     icon: 'crampons',
     weightG: 340,
+    isWearable: true,
     terms: 'microspike, micro spike, grodel, grodeln, ramponcini',
   },
   'via-ferrata-set': {
@@ -149,6 +155,7 @@ export const PROTECTION_TYPES = {
     icon: 'sling',
     weightG: 480,
     isLoadBearing: true,
+    isWearable: true,
     terms:
       'via ferrata set, via ferrata kit, via ferrata lanyard, klettersteigset, longe via ferrata, set ferrata, set da ferrata, disipador',
   },
@@ -156,6 +163,7 @@ export const PROTECTION_TYPES = {
     name: 'Avalanche transceiver',
     icon: 'access-point',
     weightG: 214,
+    isWearable: true,
     terms: 'transceiver, beacon, barryvox, lvs, -verschuttetensuchgerat, dva, arva, artva',
   },
   shovel: {

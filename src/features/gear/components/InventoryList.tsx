@@ -96,7 +96,7 @@ export function InventoryList({
           isInline
           icon="search"
           title="No match"
-          message="Search looks in names, types and notes."
+          message="Search looks in names, types, notes and serial numbers."
           actions={<Button label="Show all gear" variant="secondary" onPress={showAllItems} />}
         />
       }

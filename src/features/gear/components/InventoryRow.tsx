@@ -8,7 +8,7 @@ import { GEAR_CONDITION_LABELS } from '@/lib/labels';
 import { useUnitSystem, type UnitSystem } from '@/lib/preferences';
 import { formatCount } from '@/lib/text';
 
-import { formatItemWeight, formatQuantitySuffix, getItemRowLabel } from '../itemText';
+import { formatItemWeight, formatItemSuffix, getItemRowLabel } from '../itemText';
 import type { GearItem } from '../types';
 import { getGearWarning, isAgeUnknown } from '../warnings';
 import { GearIcon } from './GearIcon';
@@ -22,9 +22,10 @@ interface InventoryRowProps {
   onPress: (item: GearItem) => void;
 }
 
-/** Returns the condition and up to two further facts, such as "Good · 60 g each · 14 outings". */
+/** Returns up to three facts, such as "Worn · 60 g each · 14 outings". Good goes without saying. */
 function describeItem(item: GearItem, unitSystem: UnitSystem): string {
   const facts = [
+    item.condition !== 'good' && GEAR_CONDITION_LABELS[item.condition],
     isAgeUnknown(item) && 'Age unknown',
     item.weightG === 0 && 'No weight',
     item.weightG > 0 &&
@@ -32,7 +33,7 @@ function describeItem(item: GearItem, unitSystem: UnitSystem): string {
       `${formatItemWeight({ ...item, quantity: 1 }, unitSystem)} each`,
     item.completedOutingCount > 0 && formatCount(item.completedOutingCount, 'outing'),
   ].filter(Boolean);
-  return [GEAR_CONDITION_LABELS[item.condition], ...facts.slice(0, 2)].join(' · ');
+  return facts.slice(0, 3).join(' · ');
 }
 
 export const InventoryRow = memo(function InventoryRow({
@@ -48,17 +49,19 @@ export const InventoryRow = memo(function InventoryRow({
   return (
     <ListRow
       title={item.name}
-      titleSuffix={formatQuantitySuffix(item.quantity)}
+      titleSuffix={formatItemSuffix(item, item.quantity)}
       subtitle={
-        <>
-          {warning && <GearWarningBadge warning={warning} />}
-          {isPending && <PendingBadge />}
-          {!warning && !isPending && (
-            <Text variant="secondary" style={styles.description}>
-              {description}
-            </Text>
-          )}
-        </>
+        (warning ?? (isPending || description)) && (
+          <>
+            {warning && <GearWarningBadge warning={warning} />}
+            {isPending && <PendingBadge />}
+            {!warning && !isPending && (
+              <Text variant="secondary" style={styles.description}>
+                {description}
+              </Text>
+            )}
+          </>
+        )
       }
       leading={<GearIcon gearType={item.gearType} category={item.category} />}
       trailing={formatItemWeight(item, unitSystem)}

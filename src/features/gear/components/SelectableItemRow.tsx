@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Checkbox, ListRow, type RowPosition } from '@/components/ui';
 import { useUnitSystem } from '@/lib/preferences';
 
-import { formatItemWeight, formatQuantitySuffix, getItemRowLabel } from '../itemText';
+import { formatItemWeight, formatItemSuffix, getItemRowLabel } from '../itemText';
 import type { GearItem } from '../types';
 import { getGearWarning, type WarningDates } from '../warnings';
 import { GearWarningBadge } from './GearWarningBadge';
@@ -27,7 +27,7 @@ export const SelectableItemRow = memo(function SelectableItemRow({
   return (
     <ListRow
       title={item.name}
-      titleSuffix={formatQuantitySuffix(item.quantity)}
+      titleSuffix={formatItemSuffix(item, item.quantity)}
       subtitle={warning && <GearWarningBadge warning={warning} />}
       leading={<Checkbox isChecked={isSelected} />}
       trailing={formatItemWeight(item, unitSystem)}

@@ -8,6 +8,7 @@ import {
   Field,
   FormTextField,
   ListGroup,
+  Notice,
   SegmentedControl,
   Stepper,
   SwitchRow,
@@ -15,23 +16,39 @@ import {
 import { createOptions, GEAR_CATEGORY_LABELS, GEAR_CONDITION_LABELS } from '@/lib/labels';
 import { spacing } from '@/theme';
 
+import { canBeConsumable } from '../catalog/typeTraits';
 import { GEAR_LIMITS } from '../limits';
-import { ExpiryField } from './ExpiryField';
+import { AgeFormFields } from './AgeFormFields';
 import { NameField } from './NameField';
 import type { GearItemForm } from './useGearItemForm';
 import { WeightField } from './WeightField';
 
 const USER_EDIT = { shouldDirty: true, shouldTouch: true };
 
-export function GearItemFormFields({ form }: { form: GearItemForm }): ReactElement {
-  const [category, quantity, condition, isConsumable] = useWatch({
+interface GearItemFormFieldsProps {
+  form: GearItemForm;
+  /** Fixes the condition at Retire. */
+  hasFailedInspection?: boolean;
+  isNameFocused?: boolean;
+}
+
+export function GearItemFormFields({
+  form,
+  hasFailedInspection = false,
+  isNameFocused,
+}: GearItemFormFieldsProps): ReactElement {
+  const [category, quantity, condition, isConsumable, gearType] = useWatch({
     control: form.control,
-    name: ['category', 'quantity', 'condition', 'isConsumable'],
+    name: ['category', 'quantity', 'condition', 'isConsumable', 'gearType'],
   });
+  const hasConsumableSwitch =
+    isConsumable ||
+    form.formState.defaultValues?.isConsumable === true ||
+    canBeConsumable({ gearType, category });
   return (
     <>
       <SubmitErrorNotice control={form.control} />
-      <NameField form={form} />
+      <NameField form={form} isFocused={isNameFocused} />
       <ChipGroup
         label="Category"
         columnCount={3}
@@ -54,32 +71,42 @@ export function GearItemFormFields({ form }: { form: GearItemForm }): ReactEleme
         />
       </View>
       <Field label="Condition">
-        <SegmentedControl
-          label="Condition"
-          role="radio"
-          options={createOptions(GEAR_CONDITION_LABELS)}
-          value={condition}
-          onChange={(value) => {
-            form.setValue('condition', value, USER_EDIT);
-          }}
-        />
+        {hasFailedInspection ? (
+          <Notice
+            tone="danger"
+            title="Retire"
+            message="It failed an inspection. If that was a mistake, delete the event from its history."
+          />
+        ) : (
+          <SegmentedControl
+            label="Condition"
+            role="radio"
+            options={createOptions(GEAR_CONDITION_LABELS)}
+            value={condition}
+            onChange={(value) => {
+              form.setValue('condition', value, USER_EDIT);
+            }}
+          />
+        )}
       </Field>
-      <ExpiryField form={form} />
-      <ListGroup>
-        <SwitchRow
-          title="Consumable"
-          subtitle="Food, water or fuel"
-          value={isConsumable}
-          onChange={(value) => {
-            form.setValue('isConsumable', value, USER_EDIT);
-          }}
-        />
-      </ListGroup>
+      <AgeFormFields form={form} />
+      {hasConsumableSwitch && (
+        <ListGroup>
+          <SwitchRow
+            title="Consumable"
+            subtitle="Food, water or fuel"
+            value={isConsumable}
+            onChange={(value) => {
+              form.setValue('isConsumable', value, USER_EDIT);
+            }}
+          />
+        </ListGroup>
+      )}
       <FormTextField
         control={form.control}
         name="notes"
         label="Notes"
-        placeholder="Size, serial number, falls held…"
+        placeholder="Size, where you bought it…"
         multiline
         characterLimit={GEAR_LIMITS.notesLength}
       />

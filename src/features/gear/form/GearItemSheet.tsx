@@ -1,21 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, Sheet } from '@/components/ui';
+import { LimitError } from '@/api/errors';
+import { Button, Notice, Sheet } from '@/components/ui';
 import { getChangedFields } from '@/lib/forms';
 import { createId } from '@/lib/id';
-import { formatCount } from '@/lib/text';
+import { useUnitSystem } from '@/lib/preferences';
 import { useOpenCount } from '@/lib/useOpenCount';
 import { useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
 
+import { hasFailedInspection } from '../incidents';
 import { getItemFields } from '../itemFields';
 import { GEAR_LIMITS, INVENTORY_FULL_MESSAGE } from '../limits';
 import type { GearItem, GearItemFields, NewGearItem } from '../types';
 import { useInventory } from '../useInventory';
 import { createGearItemWrite, updateGearItemWrite } from '../writes';
 import { GearItemFormFields } from './GearItemFormFields';
-import { BLANK_ITEM_FIELDS } from './gearItemSchema';
+import { BLANK_ITEM_FIELDS, createFormValues } from './gearItemSchema';
 import { useGearItemForm } from './useGearItemForm';
 
 interface GearItemSheetProps {
@@ -25,12 +27,10 @@ interface GearItemSheetProps {
   item?: GearItem;
   /** The starting values of an added item. */
   template?: GearItemFields;
+  /** Called for each added item. */
   onCreated?: (item: NewGearItem) => void;
-  onUpdated?: (changes: Partial<GearItemFields>) => void;
-  /** Adds Duplicate, which first saves the edit. */
-  onDuplicate?: (fields: GearItemFields) => void;
-  /** Adds Delete. */
-  onDelete?: () => unknown;
+  /** Called with the saved fields, unless the sheet stays open for another item. */
+  onSaved?: (fields: GearItemFields) => void;
 }
 
 /** Adds or edits an item, and queues the write. */
@@ -38,43 +38,43 @@ export function GearItemSheet(props: GearItemSheetProps): ReactElement {
   return <GearItemSheetContent key={useOpenCount(props.isOpen)} {...props} />;
 }
 
-function describeUse({ completedOutingCount }: GearItem): string {
-  return completedOutingCount === 0
-    ? 'Not on a completed outing yet'
-    : `Went on ${formatCount(completedOutingCount, 'completed outing')}`;
-}
-
 function GearItemSheetContent({
   item,
   template = BLANK_ITEM_FIELDS,
   onCreated,
-  onUpdated,
-  onDuplicate,
-  onDelete,
+  onSaved,
   ...sheetProps
 }: GearItemSheetProps): ReactElement {
   const queue = useWriteQueue();
+  const unitSystem = useUnitSystem();
   const itemCount = useInventory().data?.items.length ?? 0;
   // Changes are measured from the opening values, so that another device's edit is not undone.
   const [initialFields] = useState(item ? getItemFields(item) : template);
+  const [addedNames, setAddedNames] = useState<string[]>([]);
   const { form, submitForm } = useGearItemForm(initialFields, saveFields);
+  const { isDirty, isSubmitting } = form.formState;
 
   async function saveFields(fields: GearItemFields): Promise<void> {
     if (item) {
       const changes = getChangedFields(initialFields, fields);
-      if (Object.keys(changes).length > 0) {
-        await queue.enqueue(updateGearItemWrite, { id: item.id, name: fields.name, changes });
-        onUpdated?.(changes);
-      }
-    } else if (itemCount >= GEAR_LIMITS.itemCount) {
-      form.setError('root', { message: INVENTORY_FULL_MESSAGE });
-      return;
+      if (Object.keys(changes).length === 0) return;
+      await queue.enqueue(updateGearItemWrite, { id: item.id, name: fields.name, changes });
     } else {
+      if (itemCount >= GEAR_LIMITS.itemCount) throw new LimitError(INVENTORY_FULL_MESSAGE);
       const newItem = { id: createId(), ...fields };
       await queue.enqueue(createGearItemWrite, newItem);
       onCreated?.(newItem);
     }
+  }
+
+  function closeAfterSave(fields: GearItemFields): void {
     sheetProps.onClose();
+    onSaved?.(fields);
+  }
+
+  function startNextItem({ name }: GearItemFields): void {
+    form.reset(createFormValues(BLANK_ITEM_FIELDS, unitSystem));
+    setAddedNames([...addedNames, name]);
   }
 
   return (
@@ -82,35 +82,44 @@ function GearItemSheetContent({
       {...sheetProps}
       size="large"
       title={item ? 'Edit gear' : 'Add gear'}
-      subtitle={item && describeUse(item)}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       footer={
         <View style={styles.footer}>
-          {onDelete && (
-            <IconButton icon="trash-outline" label="Delete" color="danger" onPress={onDelete} />
-          )}
-          {onDuplicate && (
-            <IconButton
-              icon="copy-outline"
-              label="Duplicate"
-              onPress={() => submitForm(onDuplicate)}
+          {!item && (
+            <Button
+              label="Save and add another"
+              variant="secondary"
+              disabled={isSubmitting}
+              onPress={() => submitForm(startNextItem)}
+              style={styles.addAnother}
             />
           )}
-          <Button
-            label="Save"
-            onPress={submitForm}
-            isLoading={form.formState.isSubmitting}
-            style={styles.save}
-          />
+          {addedNames.length > 0 && !isDirty ? (
+            <Button label="Done" onPress={sheetProps.onClose} style={styles.save} />
+          ) : (
+            <Button
+              label="Save"
+              onPress={() => submitForm(closeAfterSave)}
+              isLoading={isSubmitting}
+              style={styles.save}
+            />
+          )}
         </View>
       }
     >
-      <GearItemFormFields form={form} />
+      {addedNames.length > 0 && <Notice tone="success" title={`Added ${addedNames.at(-1)}`} />}
+      <GearItemFormFields
+        key={addedNames.length}
+        form={form}
+        hasFailedInspection={hasFailedInspection(item?.events)}
+        isNameFocused={addedNames.length > 0}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  addAnother: { flex: 2 },
   save: { flex: 1 },
 });

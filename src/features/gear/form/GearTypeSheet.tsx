@@ -11,25 +11,35 @@ import {
 } from '@/components/ui';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 
-import type { GearType } from '../catalog/gearTypes';
+import { GEAR_TYPES, type GearType } from '../catalog/gearTypes';
+import { proposeGearType } from '../catalog/proposeGearType';
 import { searchGearTypes } from '../catalog/searchGearTypes';
 import { GearIcon } from '../components/GearIcon';
+import type { TypeFields } from '../typeQuestion';
 
 interface GearTypeSheetProps {
   isOpen: boolean;
   onClose: () => void;
-  selectedId: string | null;
+  item: TypeFields;
+  /** Receives undefined when no type fits. */
   onSelect: (gearType: GearType | undefined) => void;
+}
+
+/** Returns every type: the one that the name denotes, then those of the item's category. */
+function listLikelyTypesFirst({ name, category }: TypeFields): GearType[] {
+  const proposedType = proposeGearType(name);
+  const categoryTypes = GEAR_TYPES.filter((gearType) => gearType.category === category);
+  return [...new Set([...(proposedType ? [proposedType] : []), ...categoryTypes, ...GEAR_TYPES])];
 }
 
 export function GearTypeSheet({
   isOpen,
   onClose,
-  selectedId,
+  item,
   onSelect,
 }: GearTypeSheetProps): ReactElement {
   const [query, setQuery] = useState('');
-  const gearTypes = searchGearTypes(query);
+  const gearTypes = query === '' ? listLikelyTypesFirst(item) : searchGearTypes(query);
 
   function selectType(gearType: GearType | undefined): void {
     onSelect(gearType);
@@ -70,10 +80,10 @@ export function GearTypeSheet({
           title={gearType.name}
           subtitle={GEAR_CATEGORY_LABELS[gearType.category]}
           leading={<GearIcon gearType={gearType.id} category={gearType.category} />}
-          trailing={gearType.id === selectedId && <Icon name="checkmark" color="accent" />}
+          trailing={gearType.id === item.gearType && <Icon name="checkmark" color="accent" />}
           position={getRowPosition(index, gearTypes.length)}
           role="radio"
-          isChecked={gearType.id === selectedId}
+          isChecked={gearType.id === item.gearType}
           onPress={() => {
             selectType(gearType);
           }}

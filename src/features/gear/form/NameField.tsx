@@ -8,6 +8,8 @@ import { sizes, spacing } from '@/theme';
 import { findGearType, type GearType } from '../catalog/gearTypes';
 import { proposeGearType } from '../catalog/proposeGearType';
 import { searchGearTypes } from '../catalog/searchGearTypes';
+import { TypeQuestion } from '../components/TypeQuestion';
+import { NO_GEAR_TYPE } from '../typeQuestion';
 import { BLANK_ITEM_FIELDS } from './gearItemSchema';
 import { GearTypeSheet } from './GearTypeSheet';
 import type { GearItemForm } from './useGearItemForm';
@@ -15,9 +17,18 @@ import { formatWeightInput } from './weightInput';
 
 const MAX_COMPLETION_COUNT = 6;
 
+interface NameFieldProps {
+  form: GearItemForm;
+  isFocused?: boolean;
+}
+
 /** The name, its completions from the catalog, and the type. */
-export function NameField({ form }: { form: GearItemForm }): ReactElement {
-  const [name, gearTypeId] = useWatch({ control: form.control, name: ['name', 'gearType'] });
+export function NameField({ form, isFocused }: NameFieldProps): ReactElement {
+  const [name, category, gearTypeId] = useWatch({
+    control: form.control,
+    name: ['name', 'category', 'gearType'],
+  });
+  const item = { name, category, gearType: gearTypeId };
   // Renaming an existing item changes nothing but its name.
   const isBlankItem = form.formState.defaultValues?.name === '';
   const [isTypeChosen, setIsTypeChosen] = useState(!isBlankItem);
@@ -30,14 +41,16 @@ export function NameField({ form }: { form: GearItemForm }): ReactElement {
   function applyType(gearType: GearType | undefined): void {
     form.setValue('gearType', gearType?.id ?? null, { shouldDirty: true });
     if (!isBlankItem) return;
-    const { category, isConsumable } = gearType ?? BLANK_ITEM_FIELDS;
-    if (!form.getFieldState('category').isTouched) form.setValue('category', category);
-    if (!form.getFieldState('isConsumable').isTouched) form.setValue('isConsumable', isConsumable);
+    const defaults = gearType ?? BLANK_ITEM_FIELDS;
+    if (!form.getFieldState('category').isTouched) form.setValue('category', defaults.category);
+    if (!form.getFieldState('isConsumable').isTouched)
+      form.setValue('isConsumable', defaults.isConsumable);
   }
 
   function chooseType(gearType: GearType | undefined): void {
     setIsTypeChosen(true);
     applyType(gearType);
+    if (!gearType) form.setValue('gearType', NO_GEAR_TYPE, { shouldDirty: true });
   }
 
   function completeName(gearType: GearType): void {
@@ -64,6 +77,7 @@ export function NameField({ form }: { form: GearItemForm }): ReactElement {
         placeholder="Harness, rope, helmet…"
         autoCapitalize="sentences"
         autoCorrect={false}
+        autoFocus={isFocused}
         returnKeyType="done"
         onChangeText={handleChangeText}
         trailing={
@@ -96,9 +110,16 @@ export function NameField({ form }: { form: GearItemForm }): ReactElement {
           ))}
         </ChipScroller>
       )}
+      {name.trim() !== '' && completions.length === 0 && (
+        <TypeQuestion
+          item={item}
+          onPress={() => setIsTypeSheetOpen(true)}
+          style={styles.question}
+        />
+      )}
       <GearTypeSheet
         isOpen={isTypeSheetOpen}
-        selectedId={gearTypeId}
+        item={item}
         onSelect={chooseType}
         onClose={() => {
           setIsTypeSheetOpen(false);
@@ -115,5 +136,6 @@ const styles = StyleSheet.create({
     maxWidth: 132,
     justifyContent: 'center',
   },
+  question: { marginTop: spacing.md },
   completions: { marginTop: spacing.xs, marginBottom: -spacing.xs },
 });

@@ -19,12 +19,24 @@ export const BLANK_ITEM_FIELDS: GearItemFields = {
   isConsumable: false,
   isWeightEstimated: false,
   notes: '',
+  manufacturedOn: null,
+  firstUsedOn: null,
+  usageFrequency: null,
+  serialNumber: null,
 };
 
 function getWeightError(weightG: number | null, unit: WeightUnit): string {
   if (weightG === null) return 'Enter a number, such as 600 or 1.5.';
   const unitSystem = unit === 'oz' || unit === 'lb' ? 'imperial' : 'metric';
   return `Enter at most ${formatWeight(GEAR_LIMITS.weightG, unitSystem)}.`;
+}
+
+/** Compares months, because a serial number can give a day and the first use has none. */
+function isUsedAfterManufacture({
+  manufacturedOn,
+  firstUsedOn,
+}: Pick<GearItemFields, 'manufacturedOn' | 'firstUsedOn'>): boolean {
+  return !manufacturedOn || !firstUsedOn || firstUsedOn >= manufacturedOn.slice(0, 7);
 }
 
 /** Validates what is typed. The other fields have controls that allow only valid values. */
@@ -51,15 +63,31 @@ export const gearItemSchema = z
     isConsumable: z.boolean(),
     isWeightEstimated: z.boolean(),
     notes: createTextSchema(GEAR_LIMITS.notesLength),
+    manufacturedOn: z.string().nullable(),
+    firstUsedOn: z.string().nullable(),
+    usageFrequency: z.custom<GearItemFields['usageFrequency']>(),
+    serialNumber: createTextSchema(GEAR_LIMITS.serialNumberLength),
   })
-  .transform(({ weight, ...fields }): GearItemFields => ({ ...fields, weightG: weight }));
+  .refine(isUsedAfterManufacture, {
+    path: ['firstUsedOn'],
+    message: 'That is before it was made.',
+  })
+  .transform(({ weight, serialNumber, ...fields }): GearItemFields => ({
+    ...fields,
+    weightG: weight,
+    serialNumber: serialNumber || null,
+  }));
 
 export type GearItemFormValues = z.input<typeof gearItemSchema>;
 
 export function createFormValues(
-  { weightG, ...fields }: GearItemFields,
+  { weightG, serialNumber, ...fields }: GearItemFields,
   unitSystem: UnitSystem,
 ): GearItemFormValues {
   const unit = unitSystem === 'metric' ? 'g' : 'oz';
-  return { ...fields, weight: { text: formatWeightInput(weightG, unit), unit } };
+  return {
+    ...fields,
+    serialNumber: serialNumber ?? '',
+    weight: { text: formatWeightInput(weightG, unit), unit },
+  };
 }

@@ -33,20 +33,25 @@ function createRevision(
   inventory: Inventory | undefined,
 ): Revision | undefined {
   if (isWriteOf(write, createGearItemWrite)) {
-    const { id, ...initialFields } = write.payload;
-    return { write, initialFields, createPayload: (fields) => ({ id, ...fields }) };
+    return {
+      write,
+      initialFields: getItemFields(write.payload),
+      createPayload: (fields) => ({ ...write.payload, ...fields }),
+    };
   }
   if (!isWriteOf(write, updateGearItemWrite)) return undefined;
   const item = inventory?.itemsById.get(write.payload.id);
   if (!item) return undefined;
   const storedFields = getItemFields(item);
+  // The form has no loan fields, so a refused loan is sent again as it was.
+  const { lentTo, lentUntil } = write.payload.changes;
   return {
     write,
-    initialFields: { ...storedFields, ...write.payload.changes },
+    initialFields: getItemFields({ ...item, ...write.payload.changes }),
     createPayload: (fields) => ({
       id: item.id,
       name: fields.name,
-      changes: getChangedFields(storedFields, fields),
+      changes: { ...getChangedFields(storedFields, fields), lentTo, lentUntil },
     }),
   };
 }

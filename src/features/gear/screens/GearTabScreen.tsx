@@ -15,16 +15,16 @@ import {
 import { NextOutingCard } from '@/features/checklist';
 import { KitList } from '@/features/kits';
 import { AccountButton } from '@/features/notifications';
-import { ReminderPrompt } from '@/features/reminders';
+import { ReminderPrompt, useConfirmItemSave } from '@/features/reminders';
 import { useExportInventory } from '@/features/spreadsheets';
 import { createOptions } from '@/lib/labels';
 import { radius, spacing } from '@/theme';
 
 import { EmptyInventory } from '../components/EmptyInventory';
 import { InventoryList } from '../components/InventoryList';
+import { GearItemSheet } from '../form/GearItemSheet';
 import type { GearItem } from '../types';
 import { useInventory } from '../useInventory';
-import { ItemEditorSheets, type ItemEditor } from './ItemEditorSheets';
 
 const VIEW_OPTIONS = createOptions({ inventory: 'Inventory', kits: 'Kits' });
 
@@ -32,15 +32,17 @@ export function GearTabScreen(): ReactElement {
   const navigation = useNavigation();
   const inventory = useInventory();
   const [view, setView] = useState<'inventory' | 'kits'>('inventory');
-  const [editor, setEditor] = useState<ItemEditor | null>(null);
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const confirmItemSave = useConfirmItemSave();
   const hasItems = Boolean(inventory.data?.items.length);
 
-  const editItem = useCallback((item: GearItem) => {
-    setEditor({ mode: 'edit', item });
-  }, []);
+  const openItem = useCallback(
+    (item: GearItem) => navigation.navigate('GearItem', { itemId: item.id }),
+    [navigation],
+  );
 
   function addItem(): void {
-    setEditor({ mode: 'add' });
+    setIsFormOpen(true);
   }
 
   function addKit(): void {
@@ -89,12 +91,16 @@ export function GearTabScreen(): ReactElement {
               header={listHeader}
               attentionFooter={<ReminderPrompt kind="expiry" />}
               onRefresh={inventory.refetch}
-              onPressItem={editItem}
+              onPressItem={openItem}
             />
           );
         }}
       </QueryBoundary>
-      <ItemEditorSheets editor={editor} onChange={setEditor} />
+      <GearItemSheet
+        isOpen={isFormOpen}
+        onSaved={confirmItemSave}
+        onClose={() => setIsFormOpen(false)}
+      />
     </Screen>
   );
 }
@@ -119,6 +125,14 @@ function GearMenu(): ReactElement {
           setIsOpen(false);
         }}
         actions={[
+          {
+            label: 'Inspect my gear',
+            description: 'Step through everything that holds a fall',
+            icon: 'shield-checkmark-outline',
+            onPress: (): void => {
+              navigation.navigate('GearInspection');
+            },
+          },
           {
             label: 'Pick from a starter list',
             description: 'Add the usual gear for an activity',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Sheet, Stepper } from '@/components/ui';
-import { GEAR_LIMITS } from '@/features/gear';
+import { canBeWorn, GEAR_LIMITS } from '@/features/gear';
 import { spacing } from '@/theme';
 
 import type { KitItem } from '../kitSummaries';
@@ -41,7 +41,7 @@ export function KitEntrySheet({
             }}
             style={styles.cell}
           />
-          {!item.isConsumable && (
+          {(canBeWorn(item) || (item.wornQuantity > 0 && !item.isConsumable)) && (
             <Stepper
               label="Wearing"
               value={item.wornQuantity}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, IconButton, ListRow, type RowPosition } from '@/components/ui';
 import {
   formatItemWeight,
-  formatQuantitySuffix,
+  formatItemSuffix,
   GearIcon,
   GearWarningBadge,
   getGearWarning,
@@ -38,7 +38,7 @@ export function KitItemRow({
   return (
     <ListRow
       title={item.name}
-      titleSuffix={formatQuantitySuffix(item.quantity)}
+      titleSuffix={formatItemSuffix(item, item.quantity)}
       subtitle={
         (warning ?? wornLabel) && (
           <>

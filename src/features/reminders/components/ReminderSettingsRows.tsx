@@ -12,6 +12,11 @@ const ROWS: { kind: ReminderKind; title: string; subtitle: string }[] = [
     subtitle: `${EXPIRY_LEAD_DAY_COUNT} days before an item expires`,
   },
   {
+    kind: 'inspection',
+    title: 'Gear inspection',
+    subtitle: 'Once a year, for gear that holds a fall',
+  },
+  {
     kind: 'packing',
     title: 'Packing',
     subtitle: 'Two days before an outing with unpacked items or warnings',

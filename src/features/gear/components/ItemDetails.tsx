@@ -1,0 +1,100 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { QueryBoundary, usePullToRefresh } from '@/components/query';
+import { Card, getRowPosition, GroupLabel, SkeletonList, Text, VirtualList } from '@/components/ui';
+import { useToday } from '@/lib/clock';
+import { getRowId, withPendingData } from '@/sync';
+import { spacing } from '@/theme';
+
+import { gearOutingsQuery } from '../api';
+import { EventMenu } from '../history/EventMenu';
+import { buildTimeline, countDaysOut } from '../history/timeline';
+import { TimelineRowView } from '../history/TimelineRowView';
+import type { GearEvent, GearItem } from '../types';
+import { useInventory } from '../useInventory';
+import { ItemOverview } from './ItemOverview';
+
+interface ItemDetailsProps {
+  item: GearItem;
+  onEdit: () => void;
+}
+
+/** An item's overview, above the timeline of its outings and events. */
+export function ItemDetails({ item, onEdit }: ItemDetailsProps): ReactElement {
+  const today = useToday();
+  const inventory = useInventory();
+  const outingsQuery = useQuery(gearOutingsQuery);
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([inventory.refetch(), outingsQuery.refetch()]),
+  );
+  const [selectedEvent, setSelectedEvent] = useState<GearEvent>();
+  const outings = useMemo(
+    () =>
+      item.completedOutingCount === 0
+        ? []
+        : outingsQuery.data?.filter(({ packedItemIds }) => packedItemIds.includes(item.id)),
+    [outingsQuery.data, item.id, item.completedOutingCount],
+  );
+  const dayCount = useMemo(() => outings && countDaysOut(outings), [outings]);
+  const rows = useMemo(
+    () => buildTimeline(item.events ?? [], outings ?? []),
+    [item.events, outings],
+  );
+
+  return (
+    <>
+      <VirtualList
+        {...refreshProps}
+        data={rows}
+        keyExtractor={getRowId}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            <ItemOverview
+              item={item}
+              isPending={inventory.data?.pendingIds.has(item.id) ?? false}
+              dayCount={dayCount}
+              today={today}
+              onEdit={onEdit}
+            />
+            <GroupLabel label="History" />
+          </>
+        }
+        ListFooterComponent={
+          <QueryBoundary
+            isInline
+            query={withPendingData(outingsQuery, outings)}
+            skeleton={<SkeletonList rowCount={2} style={rows.length > 0 && styles.skeleton} />}
+          >
+            {() =>
+              rows.length === 0 && (
+                <Card>
+                  <Text variant="secondary">
+                    Nothing yet. Completed outings appear here, with the events that you log.
+                  </Text>
+                </Card>
+              )
+            }
+          </QueryBoundary>
+        }
+        renderItem={({ item: row, index }) => (
+          <TimelineRowView
+            row={row}
+            position={getRowPosition(index, rows.length)}
+            today={today}
+            onPressEvent={setSelectedEvent}
+          />
+        )}
+      />
+      <EventMenu item={item} event={selectedEvent} onClose={() => setSelectedEvent(undefined)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+  skeleton: { marginTop: spacing.gap },
+});
