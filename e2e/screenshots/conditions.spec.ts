@@ -20,7 +20,7 @@ test('a winter outing', async ({ device, page, signUp, capture }) => {
   await device.open(`/outing-editor?outingId=${outing.id}`);
   await page.getByRole('button', { name: /^Expected return/ }).waitFor();
   await capture('outing-editor-route');
-  await page.getByText(/^Your profile says/).scrollIntoViewIfNeeded();
+  await page.getByText(/^The normal route/).scrollIntoViewIfNeeded();
   await capture('outing-editor-conditions');
 
   await device.open(getChecklistPath(outing));

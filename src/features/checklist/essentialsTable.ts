@@ -59,7 +59,7 @@ const needsStiffBoots: TripRule = (trip) =>
 const needsLightBoots: TripRule = (trip) => !isSkiTour(trip) && !needsStiffBoots(trip);
 const needsBivouacBag: TripRule = (trip) =>
   isAlpinism(trip) || isSkiTour(trip) || hasSnowOrIce(trip);
-const needsSunglasses: TripRule = (trip) => trip.hasSnow && !trip.hasGlacier;
+const needsSunglasses: TripRule = (trip) => !trip.hasGlacier;
 
 // prettier-ignore
 export const ESSENTIALS: readonly Essential[] = [
@@ -109,7 +109,7 @@ export const ESSENTIALS: readonly Essential[] = [
   { gearTypes: ['gloves'], isNeeded: hasSnowOrIce, reason: 'Take a spare pair too' },
   { gearTypes: ['warm-hat'], isNeeded: hasSnowOrIce, reason: 'Against the cold' },
   { gearTypes: ['glacier-glasses'], isNeeded: hasGlacier, reason: 'Against snow blindness' },
-  { gearTypes: ['sunglasses', 'glacier-glasses'], isNeeded: needsSunglasses, reason: 'Against snow blindness' },
+  { gearTypes: ['sunglasses', 'glacier-glasses'], isNeeded: needsSunglasses, reason: 'Against glare' },
   { gearTypes: ['goggles'], isNeeded: hasWinterSnow, reason: 'For wind and spindrift' },
 
   { gearTypes: ['liner', 'sleeping-bag'], isNeeded: hasHutNight, reason: 'Huts require one' },
@@ -124,7 +124,7 @@ export const ESSENTIALS: readonly Essential[] = [
 
   { gearTypes: ['backpack', 'airbag-pack'], isNeeded: isAnyTrip, reason: 'To carry it all' },
   { gearTypes: ['map', 'gps'], isNeeded: isAnyTrip, reason: 'Or a GPS, one per team', isTeam: true },
-  { gearTypes: ['compass'], isNeeded: hasSnowOrIce, reason: 'For a whiteout', isTeam: true },
+  { gearTypes: ['compass'], isNeeded: isAnyTrip, reason: 'For mist or a whiteout', isTeam: true },
   { gearTypes: ['phone'], isNeeded: isAnyTrip, reason: 'Charged, to call rescue' },
   { gearTypes: ['headlamp'], isNeeded: isAnyTrip, reason: 'For a late return' },
   { gearTypes: ['sunscreen'], isNeeded: isAnyTrip, reason: 'Sun protection' },

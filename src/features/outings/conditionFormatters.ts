@@ -41,7 +41,7 @@ export function formatConditions(conditions: Conditions): string {
     .join(', ');
 }
 
-/** Returns a sentence that names each assumed condition, or undefined when all are set. */
+/** Returns a sentence that says which conditions are assumed, or undefined when all are set. */
 export function describeAssumptions(sources: ConditionSources): string | undefined {
   const conditions = deriveConditions(sources);
   const phrases = HAZARDS.filter(({ name }) => sources[name] === null).map(({ name, label }) =>
@@ -49,5 +49,6 @@ export function describeAssumptions(sources: ConditionSources): string | undefin
   );
   if (sources.overnight === null) phrases.push(OVERNIGHT_DESCRIPTIONS[conditions.overnight]);
   if (phrases.length === 0) return undefined;
+  if (phrases.length > HAZARDS.length) return 'Assumed from the summit and the dates.';
   return `Assumed from the summit and the dates: ${phrases.join(', ').toLowerCase()}.`;
 }

@@ -5,7 +5,9 @@ import { Field, FormTextField, SegmentedControl, Stepper } from '@/components/ui
 import { SummitPickerField } from '@/features/summits';
 import { createOptions } from '@/lib/labels';
 
+import { deriveConditions } from '../conditions';
 import { VISIBILITY_HINTS, VISIBILITY_LABELS } from '../formatters';
+import { getOutingDifficulty } from '../grades';
 import {
   getDefaultActivityType,
   MAX_NOTES_LENGTH,
@@ -14,6 +16,8 @@ import {
 } from '../outingForm';
 import type { Summit } from '../types';
 import { unsetRuledOutHazards } from '../unsetRuledOutHazards';
+import { useConditionSources } from '../useConditionSources';
+import { LevelNotice } from './LevelNotice';
 import { RouteFields } from './RouteFields';
 import { ScheduleFields } from './ScheduleFields';
 
@@ -55,6 +59,7 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
           />
         )}
       />
+      <EditorLevelNotice form={form} />
       <ScheduleFields form={form} />
       <RouteFields form={form} />
       <FormTextField
@@ -104,4 +109,10 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
       />
     </>
   );
+}
+
+function EditorLevelNotice({ form }: { form: OutingForm }): ReactElement | null {
+  const sources = useConditionSources(form);
+  if (!sources) return null;
+  return <LevelNotice difficulty={getOutingDifficulty(sources)} conditions={deriveConditions(sources)} />;
 }

@@ -2,22 +2,20 @@ import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
 import { ChipGroup, FormTextField } from '@/components/ui';
-import { useToday } from '@/lib/clock';
 import { DIFFICULTY_OPTIONS, NOT_GRADED_LABEL } from '@/lib/difficulties';
 import { ACTIVITY_TYPE_LABELS, createOptions } from '@/lib/labels';
 
-import { deriveConditions, type Conditions } from '../conditions';
-import { getOutingDifficulty } from '../grades';
+import type { Conditions } from '../conditions';
 import type { OutingForm } from '../outingForm';
 import type { Summit } from '../types';
 import { unsetRuledOutHazards } from '../unsetRuledOutHazards';
+import { useConditionSources } from '../useConditionSources';
 import { ConditionsField } from './ConditionsField';
-import { LevelNotice } from './LevelNotice';
 
 const ACTIVITY_TYPE_OPTIONS = createOptions(ACTIVITY_TYPE_LABELS);
 const NOT_GRADED_OPTION = { value: 'none', label: NOT_GRADED_LABEL } as const;
 
-/** The activity and the route, and once a summit is chosen, the grade and the conditions. */
+/** The activity, conditions, route and grade. Each appears once what it depends on is chosen. */
 export function RouteFields({ form }: { form: OutingForm }): ReactElement {
   const { control } = form;
   const summit = useWatch({ control, name: 'summit' });
@@ -39,6 +37,7 @@ export function RouteFields({ form }: { form: OutingForm }): ReactElement {
           />
         )}
       />
+      <ConditionFields form={form} />
       <FormTextField
         control={control}
         name="routeName"
@@ -46,17 +45,11 @@ export function RouteFields({ form }: { form: OutingForm }): ReactElement {
         placeholder="Optional, such as North ridge"
       />
       {summit && <GradeField form={form} summit={summit} />}
-      {summit && <ConditionFields form={form} summit={summit} />}
     </>
   );
 }
 
-interface SummitFieldProps {
-  form: OutingForm;
-  summit: Summit;
-}
-
-function GradeField({ form, summit }: SummitFieldProps): ReactElement {
+function GradeField({ form, summit }: { form: OutingForm; summit: Summit }): ReactElement {
   const summitValue = summit.difficulty ?? NOT_GRADED_OPTION.value;
   return (
     <Controller
@@ -77,11 +70,10 @@ function GradeField({ form, summit }: SummitFieldProps): ReactElement {
   );
 }
 
-function ConditionFields({ form, summit }: SummitFieldProps): ReactElement {
-  const today = useToday();
-  const values = useWatch({ control: form.control, compute: (formValues) => formValues });
-  const firstDay = values.date ?? today;
-  const sources = { ...values, summit, firstDay, lastDay: values.endsOn ?? firstDay };
+function ConditionFields({ form }: { form: OutingForm }): ReactElement | null {
+  const sources = useConditionSources(form);
+  const date = useWatch({ control: form.control, name: 'date' });
+  if (!sources || !date) return null;
 
   function setConditions(changes: Partial<Conditions>): void {
     for (const name of Object.keys(changes) as (keyof Conditions)[]) {
@@ -89,13 +81,5 @@ function ConditionFields({ form, summit }: SummitFieldProps): ReactElement {
     }
   }
 
-  return (
-    <>
-      {values.date && <ConditionsField sources={sources} onChange={setConditions} />}
-      <LevelNotice
-        difficulty={getOutingDifficulty(sources)}
-        conditions={deriveConditions(sources)}
-      />
-    </>
-  );
+  return <ConditionsField sources={sources} onChange={setConditions} />;
 }
