@@ -26,7 +26,6 @@ export * from './MenuSheet';
 export * from './Notice';
 export * from './PickerField';
 export * from './ProgressBar';
-export * from './ProgressRing';
 export * from './RowFrame';
 export * from './Screen';
 export * from './SearchField';

@@ -15,7 +15,9 @@ export function ConditionBadges({ outing }: { outing: Outing }): ReactElement {
       {hazards.map(({ name, label, icon }) => (
         <Badge key={name} label={label} icon={icon} tone="accent" />
       ))}
-      {hazards.length === 0 && <Badge label={outing.hasSnow === null ? 'No snow assumed' : 'No snow'} />}
+      {hazards.length === 0 && (
+        <Badge label={outing.hasSnow === null ? 'No snow assumed' : 'No snow'} />
+      )}
       <Badge label={OVERNIGHT_DESCRIPTIONS[conditions.overnight]} />
     </View>
   );

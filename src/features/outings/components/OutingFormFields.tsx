@@ -114,5 +114,7 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
 function EditorLevelNotice({ form }: { form: OutingForm }): ReactElement | null {
   const sources = useConditionSources(form);
   if (!sources) return null;
-  return <LevelNotice difficulty={getOutingDifficulty(sources)} conditions={deriveConditions(sources)} />;
+  return (
+    <LevelNotice difficulty={getOutingDifficulty(sources)} conditions={deriveConditions(sources)} />
+  );
 }
