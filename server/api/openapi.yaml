@@ -1884,6 +1884,14 @@ components:
       properties:
         members: { type: array, items: { $ref: '#/components/schemas/TeamMember' } }
         entries: { type: array, items: { $ref: '#/components/schemas/TeamEntry' } }
+    TeamProgressChange:
+      type: object
+      description: The data of the socket event team_progress_changed, which follows a partner's tick of personal gear.
+      required: [ outingId, userId, packedCount ]
+      properties:
+        outingId: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        packedCount: { type: integer }
     TeamGearChange:
       type: object
       description: The data of the socket event team_gear_changed, which tells a participant to reload the outing's team gear.
@@ -1961,6 +1969,7 @@ components:
       properties:
         own_write: { $ref: '#/components/schemas/OwnWrite' }
         outing_changed: { $ref: '#/components/schemas/OutingChange' }
+        team_progress_changed: { $ref: '#/components/schemas/TeamProgressChange' }
         team_gear_changed: { $ref: '#/components/schemas/TeamGearChange' }
         notification: { $ref: '#/components/schemas/Notification' }
         message: { $ref: '#/components/schemas/Message' }

@@ -41,10 +41,23 @@ export const httpTransport = createAxios({
   headers: { Accept: 'application/json' },
 });
 
+const networkErrorListeners = new Set<() => void>();
+
+/** Calls `listener` when a request of any client gets no response from the server. */
+export function subscribeToNetworkErrors(listener: () => void): () => void {
+  networkErrorListeners.add(listener);
+  return () => networkErrorListeners.delete(listener);
+}
+
 export function createApiClient(getConnection: () => ApiConnection): ApiClient {
   function bindMethod<Method extends HttpMethod>(method: Method): ApiMethod<Method> {
     const send = (pathTemplate: string, input: UntypedInput = {}): Promise<unknown> =>
-      sendRequest(getConnection(), method, pathTemplate, input);
+      sendRequest(getConnection(), method, pathTemplate, input).catch((error: unknown) => {
+        if (error instanceof NetworkError && !input.signal?.aborted) {
+          for (const listener of networkErrorListeners) listener();
+        }
+        throw error;
+      });
     return send as ApiMethod<Method>;
   }
   return {

@@ -12,7 +12,14 @@ const storedWriteSchema = z.object({
   payload: z.custom<object>(),
   createdAt: z.number(),
   serverErrorCount: z.number(),
-  failure: z.object({ message: z.string(), blockedBy: z.string().optional() }).optional(),
+  failure: z
+    .object({
+      message: z.string(),
+      status: z.number().optional(),
+      code: z.string().optional(),
+      blockedBy: z.string().optional(),
+    })
+    .optional(),
 });
 
 /** The queue's entries in order. A change is visible in `state` at once and stored afterwards. */

@@ -1,11 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
-import { getErrorMessage, StorageError } from '@/api/errors';
+import { StorageError } from '@/api/errors';
 import type { Files } from '@/services';
 
 import { LaneRunner, type StepResult } from './LaneRunner';
-import { classifyFailure, MAX_SERVER_ERROR_COUNT } from './retryPolicy';
+import { classifyFailure, createFailure, MAX_SERVER_ERROR_COUNT } from './retryPolicy';
+import { trimSupersededWrites } from './supersededWrites';
 import { findBatchWrites } from './writeBatches';
 import {
   WRITE_LANES,
@@ -105,10 +106,10 @@ export class WriteQueue {
     return this.runLanes();
   }
 
-  /** Puts a failed write and its dependents back in their original positions. */
-  async retry(id: string): Promise<void> {
+  /** Puts failed writes and their dependents back in their original positions. */
+  async retry(...ids: string[]): Promise<void> {
     await Promise.all(
-      [id, ...this.getDependentIds(id)].map((writeId) =>
+      [...this.addDependentIds(ids)].map((writeId) =>
         this.log.update(writeId, { failure: undefined, serverErrorCount: 0 }),
       ),
     );
@@ -121,12 +122,11 @@ export class WriteQueue {
     await this.retry(id);
   }
 
-  /** Drops a write and its failed dependents. Resolves false when it is in flight or already sent. */
-  async discard(id: string): Promise<boolean> {
-    if (!this.log.findWrite(id) || this.sendingIds.has(id)) return false;
-    const ids = new Set([id, ...this.getDependentIds(id)]);
-    const writes = this.log.writes.filter((write) => ids.has(write.id));
-    await this.removeWrites(writes);
+  /** Drops writes and their failed dependents. Resolves false when one is in flight or already sent. */
+  async discard(...ids: string[]): Promise<boolean> {
+    if (ids.some((id) => !this.log.findWrite(id) || this.sendingIds.has(id))) return false;
+    const removedIds = this.addDependentIds(ids);
+    await this.removeWrites(this.log.writes.filter((write) => removedIds.has(write.id)));
     void this.runLanes();
     return true;
   }
@@ -149,6 +149,10 @@ export class WriteQueue {
     clearTimeout(this.holdTimer);
     for (const runner of this.runners) runner.cancelBackoff();
     await this.log.close();
+  }
+
+  private addDependentIds(ids: string[]): Set<string> {
+    return new Set([...ids, ...ids.flatMap((id) => this.getDependentIds(id))]);
   }
 
   private async appendWrite(
@@ -237,7 +241,10 @@ export class WriteQueue {
       }
       if (this.isStopped) return 'idle';
       await this.dependencies.flushCache();
-      await this.removeWrites(savedWrites);
+      const supersededWrites = await trimSupersededWrites(this.log, savedWrites, (write) =>
+        this.getDefinition(write),
+      );
+      await this.removeWrites([...supersededWrites, ...savedWrites]);
       for (const { id } of savedWrites) this.submissions.get(id)?.resolve('saved');
       void this.runLanes();
       return 'continue';
@@ -286,9 +293,9 @@ export class WriteQueue {
       submission.reject(error);
       await this.log.remove(first.id);
     } else {
-      const message = getErrorMessage(error);
-      await Promise.all(writes.map(({ id }) => this.log.update(id, { failure: { message } })));
-      this.dependencies.onProblem(`Not saved: ${message}`);
+      const failure = createFailure(error);
+      await Promise.all(writes.map(({ id }) => this.log.update(id, { failure })));
+      this.dependencies.onProblem(`Not saved: ${failure.message}`);
     }
     void this.runLanes();
     return 'continue';

@@ -3,24 +3,38 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { createApiClient, subscribeToNetworkErrors } from '@/api/client';
+
+import { ReachabilityProbe } from './ReachabilityProbe';
+
 /** Feeds the phone's network and foreground state to TanStack Query and the write queue. */
 export function startConnectivityMonitor(apiUrl: string): () => void {
-  // NetInfo probes a third-party host by default.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: (response) => Promise.resolve(response.status === 200),
-    useNativeReachability: false,
+  // `isInternetReachable` is unused: on Android it is the system's verdict on a third-party host.
+  NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
+  const connection = { baseUrl: apiUrl, token: null, onUnauthorized: (): void => undefined };
+  const probe = new ReachabilityProbe(
+    createApiClient(() => connection),
+    () => {
+      onlineManager.setOnline(probe.isReachable);
+    },
+  );
+  probe.start();
+
+  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) probe.stop();
+    else probe.start();
+    if (!probe.isReachable) void probe.checkHealth();
+    onlineManager.setOnline(isConnected !== false && probe.isReachable);
   });
-  const unsubscribeFromNetwork = NetInfo.addEventListener((state) => {
-    onlineManager.setOnline(state.isConnected !== false && state.isInternetReachable !== false);
-  });
+  const unsubscribeFromErrors = subscribeToNetworkErrors(() => void probe.checkHealth());
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     focusManager.setFocused(status === 'active');
     if (status === 'active') void NetInfo.refresh();
   });
   return () => {
+    probe.stop();
     unsubscribeFromNetwork();
+    unsubscribeFromErrors();
     appStateSubscription.remove();
   };
 }

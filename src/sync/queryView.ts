@@ -6,13 +6,18 @@ export interface QueryView<Data> {
   error: Error | null;
   /** True when there is no network to fetch with. */
   isPaused: boolean;
+  /** When `data` was loaded, in epoch milliseconds. A view has it only while it cannot refresh. */
+  dataUpdatedAt?: number;
   refetch: () => Promise<unknown>;
 }
 
 /** Returns the state of `query` with `data` in place of the server's data. */
 export function withPendingData<Data>(
-  query: Pick<UseQueryResult, 'error' | 'isPaused' | 'refetch'>,
+  query: Pick<UseQueryResult, 'error' | 'isPaused' | 'dataUpdatedAt' | 'refetch'>,
   data: Data | undefined,
 ): QueryView<Data> {
-  return { data, error: query.error, isPaused: query.isPaused, refetch: query.refetch };
+  const { error, isPaused, refetch } = query;
+  // Reading `dataUpdatedAt` makes the caller render after every refetch.
+  const dataUpdatedAt = error || isPaused ? query.dataUpdatedAt : undefined;
+  return { data, error, isPaused, dataUpdatedAt, refetch };
 }

@@ -1,4 +1,6 @@
-import { ApiError, NetworkError, StorageError } from '@/api/errors';
+import { ApiError, getErrorMessage, NetworkError, StorageError } from '@/api/errors';
+
+import type { WriteFailure } from './writeDefinition';
 
 export const MAX_SERVER_ERROR_COUNT = 5;
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -18,6 +20,22 @@ export function classifyFailure(error: unknown): FailureKind {
   if (error.status === 401) return 'unauthorized';
   if (error.status === 408 || error.status === 429 || error.status > 500) return 'transient';
   return 'refused';
+}
+
+export function createFailure(error: unknown): WriteFailure {
+  const message = getErrorMessage(error);
+  return error instanceof ApiError
+    ? { message, status: error.status, code: error.code }
+    : { message };
+}
+
+/** Refusals for a limit that can be freed, or for a time that has not come yet. */
+const TEMPORARY_CODE_PATTERN = /_full$|^too_many_|_not_started$/;
+
+/** Returns whether the same request can succeed later. A blocked write waits for its prerequisite. */
+export function canRetry({ status, code = '', blockedBy }: WriteFailure): boolean {
+  if (blockedBy !== undefined) return false;
+  return status === undefined || status >= 500 || TEMPORARY_CODE_PATTERN.test(code);
 }
 
 export function getRetryDelayMs(previousFailureCount: number): number {

@@ -19,6 +19,8 @@ export function usePagedView<Item>(
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   return {
     ...withPendingData(query, items),
+    // A next page that fails leaves the loaded pages as fresh as they were.
+    ...(query.isFetchNextPageError && { dataUpdatedAt: undefined }),
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     hasNextPageFailed: query.isFetchNextPageError,

@@ -2,6 +2,7 @@ import type { NavigationProp } from '@react-navigation/native';
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
+import type { UnitSystem } from '@/lib/preferences';
 import type { Files } from '@/services';
 
 /** Each lane is its own first-in, first-out queue, so that an upload never delays a tick. */
@@ -11,6 +12,9 @@ export type WriteLane = (typeof WRITE_LANES)[number];
 export interface WriteFailure {
   /** The reason, written for users. */
   message: string;
+  /** The status and code of the server's answer, if there was one. */
+  status?: number;
+  code?: string;
   /** The id of the failed write that this one depends on, if that is the cause. */
   blockedBy?: string;
 }
@@ -51,6 +55,8 @@ export interface WriteDefinition<Payload = unknown, Result = unknown> {
   lane?: WriteLane;
   /** Names the change for users, for example "Add Harness". */
   describe(payload: Payload): string;
+  /** Lists for users the values that `describe` leaves out, for example "Weight: 700 g". */
+  listDetails?(payload: Payload, unitSystem: UnitSystem): string[];
   /** Must be idempotent: it runs again when a response is lost. */
   send(client: ApiClient, payload: Payload, context: SendContext<Payload>): Promise<Result>;
   /** Puts the server's `result` in the cache, with `updateCachedData`. Must be idempotent. */
@@ -60,6 +66,13 @@ export interface WriteDefinition<Payload = unknown, Result = unknown> {
   creates?(payload: Payload): string[];
   /** Keys of the resources that this write refers to. It fails with the write that creates one. */
   requires?(payload: Payload): string[];
+  /**
+   * Paths of the values that this write sets, for example `gear/<id>/weightG`. Once saved, it
+   * supersedes the same paths, and those below them, in earlier writes that are still queued.
+   */
+  sets?(payload: Payload): string[];
+  /** Returns the payload without some of its paths. Without it, a write is superseded whole or not at all. */
+  omitPaths?(payload: Payload, isOmitted: (path: string) => boolean): Payload;
   /** Opens the form of a refused write, which saves through `WriteQueue.revise`. */
   openEditor?(navigation: RootNavigation, write: QueuedWrite<Payload>): void;
   /** Releases what the payload owns, such as files, once the write is acknowledged or discarded. */

@@ -30,6 +30,8 @@ export interface FakeApi {
   routes: FakeRoutes;
 }
 
+/** Without a route of its own, the connectivity probe succeeds and is not recorded. */
+const HEALTH_ROUTE = 'GET /health';
 /** Without a route of its own, a pull of the inventory answers with the items of `GET /gear`. */
 const PULL_ROUTE = 'GET /gear/changes';
 const RESET_CHANGES = { isReset: true, deletedIds: [], hasMore: false };
@@ -47,6 +49,9 @@ export function installFakeApi(routes: FakeRoutes = {}): FakeApi {
   const fakeApi: FakeApi = { requests: [], routes };
   httpTransport.defaults.adapter = async (config): Promise<AxiosResponse> => {
     const request = readRequest(config);
+    if (request.route === HEALTH_ROUTE && !(HEALTH_ROUTE in fakeApi.routes)) {
+      return { status: 200, statusText: '', data: { status: 'ok' }, headers: {}, config };
+    }
     fakeApi.requests.push(request);
     const isPull = request.route === PULL_ROUTE && !(PULL_ROUTE in fakeApi.routes);
     const route = isPull ? 'GET /gear' : request.route;

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"reflect"
 	"slices"
 
 	"github.com/google/uuid"
@@ -81,7 +82,11 @@ func (s *Service) UpdateEntry(ctx context.Context, key EntryKey, patch api.Check
 	if err != nil {
 		return EntryDetail{}, err
 	}
-	s.onChange(key.OutingID, key.UserID)
+	if isTick := reflect.DeepEqual(patch, api.ChecklistEntryPatch{Packed: patch.Packed}); isTick && !detail.IsTeam {
+		s.onPrivateTick(key.OutingID, key.UserID)
+	} else {
+		s.onChange(key.OutingID, key.UserID)
+	}
 	return detail, nil
 }
 

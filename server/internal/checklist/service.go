@@ -27,11 +27,13 @@ type ChangeListener func(outingID, userID uuid.UUID)
 type Service struct {
 	db       *gorm.DB
 	onChange ChangeListener
+	// onPrivateTick replaces onChange for a tick of an entry that is not team gear.
+	onPrivateTick ChangeListener
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, onChange ChangeListener) *Service {
-	return &Service{db: db, onChange: onChange}
+func NewService(db *gorm.DB, onChange, onPrivateTick ChangeListener) *Service {
+	return &Service{db: db, onChange: onChange, onPrivateTick: onPrivateTick}
 }
 
 // List returns userID's entries, in one query unless there are none. It returns

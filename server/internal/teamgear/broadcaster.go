@@ -41,6 +41,7 @@ type Broadcaster struct {
 
 	mutex             sync.Mutex
 	changedChecklists map[checklistKey]struct{}
+	tickedChecklists  map[checklistKey]struct{}
 	changedItemIDs    map[uuid.UUID]struct{}
 }
 
@@ -51,6 +52,7 @@ func NewBroadcaster(db *gorm.DB, hub *realtime.Hub, logger *slog.Logger) *Broadc
 		hub:               hub,
 		logger:            logger,
 		changedChecklists: map[checklistKey]struct{}{},
+		tickedChecklists:  map[checklistKey]struct{}{},
 		changedItemIDs:    map[uuid.UUID]struct{}{},
 	}
 }
@@ -94,18 +96,23 @@ func (b *Broadcaster) Shutdown(ctx context.Context) error {
 	return b.flushChanges(ctx)
 }
 
-func (b *Broadcaster) takeChanges() ([]checklistKey, []uuid.UUID) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	keys, itemIDs := slices.Collect(maps.Keys(b.changedChecklists)), slices.Collect(maps.Keys(b.changedItemIDs))
-	clear(b.changedChecklists)
-	clear(b.changedItemIDs)
-	return keys, itemIDs
+// takeKeys returns the keys of set, and empties it. The caller holds the mutex.
+func takeKeys[Key comparable](set map[Key]struct{}) []Key {
+	keys := slices.Collect(maps.Keys(set))
+	clear(set)
+	return keys
 }
 
 func (b *Broadcaster) flushChanges(ctx context.Context) error {
 	db := b.db.WithContext(ctx)
-	keys, itemIDs := b.takeChanges()
+	b.mutex.Lock()
+	keys, tickedKeys, itemIDs := takeKeys(b.changedChecklists), takeKeys(b.tickedChecklists), takeKeys(b.changedItemIDs)
+	b.mutex.Unlock()
+	for batch := range slices.Chunk(tickedKeys, maxBatchSize) {
+		if err := b.publishProgress(db, batch); err != nil {
+			return err
+		}
+	}
 	for batch := range slices.Chunk(itemIDs, maxBatchSize) {
 		var itemKeys []checklistKey
 		err := db.Model(&checklist.Entry{}).Distinct("outing_id", "user_id").
@@ -128,21 +135,14 @@ func (b *Broadcaster) publishToPartners(db *gorm.DB, changedKeys []checklistKey)
 	for _, key := range changedKeys {
 		editorIDsByOuting[key.OutingID] = append(editorIDsByOuting[key.OutingID], key.UserID)
 	}
-	var participants []checklistKey
-	err := db.Table("participations").Select("outing_id", "user_id").
-		Find(&participants, "outing_id IN ? AND status = 'accepted'", slices.Collect(maps.Keys(editorIDsByOuting))).Error
+	participantIDsByOuting, err := listParticipantIDs(db, changedKeys)
 	if err != nil {
-		return fmt.Errorf("list participants of changed outings: %w", err)
+		return err
 	}
-
-	recipientIDsByOuting := map[uuid.UUID][]uuid.UUID{}
-	for _, participant := range participants {
-		isPartner := func(editorID uuid.UUID) bool { return editorID != participant.UserID }
-		if slices.ContainsFunc(editorIDsByOuting[participant.OutingID], isPartner) {
-			recipientIDsByOuting[participant.OutingID] = append(recipientIDsByOuting[participant.OutingID], participant.UserID)
-		}
-	}
-	for outingID, recipientIDs := range recipientIDsByOuting {
+	for outingID, participantIDs := range participantIDsByOuting {
+		recipientIDs := slices.DeleteFunc(participantIDs, func(participantID uuid.UUID) bool {
+			return !slices.ContainsFunc(editorIDsByOuting[outingID], func(editorID uuid.UUID) bool { return editorID != participantID })
+		})
 		b.hub.Publish(db, recipientIDs, realtime.Event{Type: changedEventType, Data: api.TeamGearChange{OutingID: outingID}})
 	}
 	return nil

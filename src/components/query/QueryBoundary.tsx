@@ -6,6 +6,8 @@ import { ErrorState, SkeletonList } from '@/components/ui';
 import type { QueryView } from '@/sync';
 import { spacing } from '@/theme';
 
+import { useStaleDataReport } from './staleData';
+
 interface QueryBoundaryProps<Data> {
   query: QueryView<Data>;
   /** The loading state, in the shape of the content. Defaults to a list. */
@@ -22,6 +24,7 @@ export function QueryBoundary<Data>({
   skeleton = <SkeletonList style={!isInline && styles.skeleton} />,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
+  useStaleDataReport(query);
   const { data, error, isPaused, refetch } = query;
   if (data !== undefined && !isNotFoundError(error)) return children(data);
   if (isPaused) return <ErrorState isInline={isInline} isOffline onRetry={refetch} />;

@@ -3,34 +3,73 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/ui';
+import { useNow } from '@/lib/clock';
+import { formatRelativeTime } from '@/lib/relativeTime';
 import { formatCount } from '@/lib/text';
 import { useIsOnline, useWriteCounts } from '@/sync';
 import { spacing } from '@/theme';
 
-/** Goes under a screen's header. Says when changes were refused, or when the phone is offline. */
+import { useStaleData, type StaleData } from './staleData';
+
+const MIN_SHOWN_AGE_MS = 60_000;
+
+/** Returns "updated 3 hours ago" for the oldest of `staleData`, unless that is new or unknown. */
+function formatAge(staleData: readonly StaleData[], now: Date): string | undefined {
+  const updatedAt = Math.min(...staleData.map((data) => data.updatedAt));
+  if (updatedAt === 0 || now.getTime() - updatedAt < MIN_SHOWN_AGE_MS) return undefined;
+  return `updated ${formatRelativeTime(new Date(updatedAt), now).replace('Yesterday', 'yesterday')}`;
+}
+
+function joinParts(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/**
+ * Goes under a screen's header. Says when changes were refused, when the phone is offline, and how
+ * old the screen's data is when it could not be refreshed.
+ */
 export function SyncNotice(): ReactElement | null {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { pendingCount, failedCount } = useWriteCounts();
+  const staleData = useStaleData();
+  const age = formatAge(staleData, useNow());
   const openUnsentChanges = (): void => {
     navigation.navigate('UnsentChanges');
   };
 
   if (failedCount > 0) {
-    const title = `${formatCount(failedCount, 'change')} not saved`;
-    return <Notice tone="danger" title={title} onPress={openUnsentChanges} style={styles.notice} />;
+    return (
+      <Notice
+        tone="danger"
+        title={`${formatCount(failedCount, 'change')} not saved`}
+        message={age && joinParts(isOnline ? 'Couldn’t refresh' : 'Offline', age)}
+        onPress={openUnsentChanges}
+        style={styles.notice}
+      />
+    );
   }
-  if (isOnline) return null;
+  if (!isOnline) {
+    const pending =
+      pendingCount > 0 && `${formatCount(pendingCount, 'change')} saved on this phone`;
+    return (
+      <Notice
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message={joinParts('Offline', joinParts(pending, age) || 'showing what’s on this phone')}
+        onPress={pendingCount > 0 ? openUnsentChanges : undefined}
+        style={styles.notice}
+      />
+    );
+  }
+  if (staleData.length === 0) return null;
   return (
     <Notice
-      tone="neutral"
-      icon="cloud-offline-outline"
-      message={
-        pendingCount > 0
-          ? `Offline · ${formatCount(pendingCount, 'change')} saved on this phone`
-          : 'Offline · showing what’s on this phone'
-      }
-      onPress={pendingCount > 0 ? openUnsentChanges : undefined}
+      tone="warning"
+      icon="time-outline"
+      message={joinParts('Couldn’t refresh', age)}
+      actionLabel="Refresh"
+      onAction={() => Promise.all(staleData.map((data) => data.refetch()))}
       style={styles.notice}
     />
   );

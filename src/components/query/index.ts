@@ -8,3 +8,4 @@ export { SyncNotice } from './SyncNotice';
 export { showErrorToast } from './showErrorToast';
 export { useDeleteWithUndo } from './useDeleteWithUndo';
 export { usePullToRefresh } from './usePullToRefresh';
+export { useStaleDataReport } from './staleData';

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
-import { defineWrite, updateCachedData } from '@/sync';
+import { listChangeDetails } from '@/lib/changeDetails';
+import { defineWrite, omitFields, updateCachedData } from '@/sync';
 
 import { currentUserQuery } from './api';
 
@@ -7,6 +8,9 @@ export const updateCurrentUserWrite = defineWrite({
   type: 'me.update',
   describe: (changes: Schemas['UserPatch']) =>
     'homeLat' in changes ? 'Change your home area' : 'Edit your profile',
+  listDetails: listChangeDetails,
+  sets: (changes) => Object.keys(changes).map((field) => `me/${field}`),
+  omitPaths: (changes, isOmitted) => omitFields(changes, (field) => isOmitted(`me/${field}`)),
   send: (client, changes) => client.patch('/me', { body: changes }),
   acknowledge: (queryClient, _changes, user) => {
     updateCachedData(queryClient, currentUserQuery, () => user);

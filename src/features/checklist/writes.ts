@@ -1,10 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
+import { listChangeDetails, listFirstNames } from '@/lib/changeDetails';
 import { formatCount } from '@/lib/text';
 import {
   defineWrite,
   getResourceKey,
+  trackChangedFields,
   updateCachedData,
   upsertRows,
   type QueuedWrite,
@@ -31,6 +33,18 @@ function getEntryPath({ outingId, gearItemId }: EntryPayload): { id: string; gea
 
 function getEntryRequirements({ outingId, gearItemId }: EntryPayload): string[] {
   return [getResourceKey('outing', outingId), getResourceKey('gear', gearItemId)];
+}
+
+function getFieldsPath({ outingId, gearItemId }: EntryPayload): string {
+  return `checklist/${outingId}/fields/${gearItemId}`;
+}
+
+function getTickPath({ outingId, gearItemId }: EntryPayload): string {
+  return `checklist/${outingId}/ticks/${gearItemId}`;
+}
+
+function listEntryPaths(payload: EntryPayload): string[] {
+  return [getFieldsPath(payload), getTickPath(payload)];
 }
 
 function updateChecklist(
@@ -70,6 +84,7 @@ export const addEntriesWrite = defineWrite<
 >({
   type: 'checklist.add',
   describe: ({ entries }) => `Add ${formatCount(entries.length, 'item')} to a checklist`,
+  listDetails: ({ entries }) => listFirstNames(entries.map((entry) => entry.item.name)),
   requires: ({ outingId, entries }) => [
     getResourceKey('outing', outingId),
     ...entries.map((entry) => getResourceKey('gear', entry.gearItemId)),
@@ -86,6 +101,7 @@ export const addEntriesWrite = defineWrite<
 export const putEntryWrite = defineWrite<EntryPayload & StoredEntry, StoredEntry>({
   type: 'checklist.put',
   describe: ({ name }) => `Add ${name} to a checklist`,
+  sets: listEntryPaths,
   requires: getEntryRequirements,
   send: (client, payload) => {
     const { quantity, packed, wornQuantity, isTeam, carrierId } = payload;
@@ -100,6 +116,8 @@ export const putEntryWrite = defineWrite<EntryPayload & StoredEntry, StoredEntry
 export const updateEntryWrite = defineWrite<EntryPayload & { changes: EntryChanges }, StoredEntry>({
   type: 'checklist.update',
   describe: ({ name }) => `Change ${name} on a checklist`,
+  listDetails: ({ changes }, unitSystem) => listChangeDetails(changes, unitSystem),
+  ...trackChangedFields<EntryPayload & { changes: EntryChanges }>(getFieldsPath),
   requires: getEntryRequirements,
   send: (client, payload) =>
     client.patch('/outings/{id}/gear/{gearItemId}', {
@@ -112,6 +130,7 @@ export const updateEntryWrite = defineWrite<EntryPayload & { changes: EntryChang
 export const removeEntryWrite = defineWrite({
   type: 'checklist.remove',
   describe: ({ name }: EntryPayload) => `Remove ${name} from a checklist`,
+  sets: listEntryPaths,
   requires: getEntryRequirements,
   send: (client, payload) =>
     client.delete('/outings/{id}/gear/{gearItemId}', { path: getEntryPath(payload) }),
@@ -126,6 +145,7 @@ export const removeEntryWrite = defineWrite({
 export const setPackedWrite = defineWrite<EntryPayload & { packed: boolean }, StoredEntry>({
   type: 'checklist.setPacked',
   describe: ({ name, packed }) => `${packed ? 'Tick' : 'Untick'} ${name}`,
+  sets: (payload) => [getTickPath(payload)],
   requires: getEntryRequirements,
   send: (client, payload) =>
     client.patch('/outings/{id}/gear/{gearItemId}', {
@@ -156,6 +176,7 @@ export const setPackedWrite = defineWrite<EntryPayload & { packed: boolean }, St
 export const unpackAllWrite = defineWrite({
   type: 'checklist.unpackAll',
   describe: (_payload: ChecklistPayload) => 'Untick a whole checklist',
+  sets: ({ outingId }) => [`checklist/${outingId}/ticks`],
   requires: ({ outingId }) => [getResourceKey('outing', outingId)],
   send: (client, { outingId }) =>
     client.patch('/outings/{id}/gear', { path: { id: outingId }, body: { packed: false } }),

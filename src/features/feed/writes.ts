@@ -39,6 +39,7 @@ export const setLikeWrite = defineWrite({
   type: 'post.setLike',
   describe: ({ isLiked }: { id: string; isLiked: boolean }) =>
     isLiked ? 'Like a post' : 'Remove a like',
+  sets: ({ id }) => [`like/${id}`],
   send: (client, { id, isLiked }) =>
     client.put('/posts/{id}/like', { path: { id }, body: { isLiked } }).catch(ignoreNotFound),
   acknowledge: (queryClient, _like, post) => {

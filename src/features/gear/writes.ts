@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { listChangeDetails, listFirstNames } from '@/lib/changeDetails';
 import { formatCount } from '@/lib/text';
 import {
   defineWrite,
   getResourceKey,
   getRowId,
   PendingView,
+  trackChangedFields,
   updateCachedData,
   upsertRows,
 } from '@/sync';
@@ -33,6 +35,8 @@ function openEditor(navigation: RootNavigation, write: { id: string }): void {
 export const createGearItemWrite = defineWrite({
   type: 'gear.create',
   describe: (item: NewGearItem) => `Add ${item.name}`,
+  listDetails: ({ weightG, quantity }, unitSystem) =>
+    listChangeDetails({ weightG, quantity }, unitSystem),
   creates: (item) => [getResourceKey('gear', item.id)],
   send: (client, item) => client.post('/gear', { body: item }),
   openEditor,
@@ -44,6 +48,7 @@ export const createGearItemWrite = defineWrite({
 export const createGearItemsWrite = defineWrite({
   type: 'gear.createMany',
   describe: ({ items }: { items: NewGearItem[] }) => `Add ${formatCount(items.length, 'item')}`,
+  listDetails: ({ items }) => listFirstNames(items.map((item) => item.name)),
   creates: ({ items }) => items.map((item) => getResourceKey('gear', item.id)),
   send: (client, { items }) => client.post('/gear/batch', { body: { items } }),
   acknowledge: (queryClient, { items }) => {
@@ -56,9 +61,17 @@ export const createGearItemsWrite = defineWrite({
   },
 });
 
+interface UpdatePayload {
+  id: string;
+  name: string;
+  changes: GearItemPatch;
+}
+
 export const updateGearItemWrite = defineWrite({
   type: 'gear.update',
-  describe: ({ name }: { id: string; name: string; changes: GearItemPatch }) => `Edit ${name}`,
+  describe: ({ name }: UpdatePayload) => `Edit ${name}`,
+  listDetails: ({ changes }, unitSystem) => listChangeDetails(changes, unitSystem),
+  ...trackChangedFields<UpdatePayload>(({ id }) => `gear/${id}`),
   requires: ({ id }) => [getResourceKey('gear', id)],
   send: (client, { id, changes }) => client.patch('/gear/{id}', { path: { id }, body: changes }),
   openEditor,
@@ -70,6 +83,7 @@ export const updateGearItemWrite = defineWrite({
 export const deleteGearItemWrite = defineWrite({
   type: 'gear.delete',
   describe: ({ name }: { id: string; name: string }) => `Delete ${name}`,
+  sets: ({ id }) => [`gear/${id}`],
   requires: ({ id }) => [getResourceKey('gear', id)],
   send: (client, { id }) => client.delete('/gear/{id}', { path: { id } }),
   acknowledge: (queryClient, { id }) => {

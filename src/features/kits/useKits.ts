@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useInventory } from '@/features/gear';
-import { usePendingWrites, type QueryView } from '@/sync';
+import { usePendingWrites, withPendingData, type QueryView } from '@/sync';
 
 import { kitsQuery } from './api';
 import { summarizeKits, type KitSummary } from './kitSummaries';
@@ -25,6 +25,7 @@ export function useKits(): QueryView<KitSummary[]> {
     data,
     error: query.error ?? inventory.error,
     isPaused: query.isPaused || inventory.isPaused,
+    dataUpdatedAt: inventory.dataUpdatedAt ?? withPendingData(query, data).dataUpdatedAt,
     refetch: () => Promise.all([query.refetch(), inventory.refetch()]),
   };
 }

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { formatCount } from '@/lib/text';
 import { defineWrite, getResourceKey, getRowId, updateCachedData, upsertRows } from '@/sync';
 import type { RootNavigation } from '@/sync/writeDefinition';
 
@@ -22,6 +23,7 @@ function openEditor(navigation: RootNavigation, write: { id: string }): void {
 export const createKitWrite = defineWrite({
   type: 'kit.create',
   describe: (kit: NewKit) => `Add the kit ${kit.name}`,
+  listDetails: ({ entries }) => [formatCount(entries.length, 'item')],
   creates: (kit) => [getResourceKey('kit', kit.id)],
   requires: (kit) => getItemKeys(kit.entries),
   send: (client, kit) => client.post('/kits', { body: kit }),
@@ -34,6 +36,29 @@ export const createKitWrite = defineWrite({
 export const updateKitWrite = defineWrite({
   type: 'kit.update',
   describe: ({ name }: { id: string; name: string; changes: KitPatch }) => `Edit the kit ${name}`,
+  listDetails: ({ changes: { name, changedEntries = [], removedItemIds = [] } }) => [
+    ...(name === undefined ? [] : [`Name: ${name}`]),
+    ...(changedEntries.length > 0
+      ? [`${formatCount(changedEntries.length, 'item')} added or changed`]
+      : []),
+    ...(removedItemIds.length > 0 ? [`${formatCount(removedItemIds.length, 'item')} removed`] : []),
+  ],
+  sets: ({ id, changes: { name, changedEntries = [], removedItemIds = [] } }) =>
+    [
+      ...(name === undefined ? [] : ['name']),
+      ...changedEntries.map((entry) => entry.gearItemId),
+      ...removedItemIds,
+    ].map((key) => `kit/${id}/${key}`),
+  omitPaths: (payload, isOmitted) => {
+    const { name, changedEntries, removedItemIds } = payload.changes;
+    const isKept = (key: string): boolean => !isOmitted(`kit/${payload.id}/${key}`);
+    const changes = {
+      name: isKept('name') ? name : undefined,
+      changedEntries: changedEntries?.filter((entry) => isKept(entry.gearItemId)),
+      removedItemIds: removedItemIds?.filter(isKept),
+    };
+    return { ...payload, changes };
+  },
   requires: ({ id, changes }) => [
     getResourceKey('kit', id),
     ...getItemKeys(changes.changedEntries),
@@ -50,6 +75,7 @@ export const updateKitWrite = defineWrite({
 export const deleteKitWrite = defineWrite({
   type: 'kit.delete',
   describe: ({ name }: { id: string; name: string }) => `Delete the kit ${name}`,
+  sets: ({ id }) => [`kit/${id}`],
   requires: ({ id }) => [getResourceKey('kit', id)],
   send: (client, { id }) => client.delete('/kits/{id}', { path: { id } }),
   acknowledge: (queryClient, { id }) => {

@@ -24,6 +24,7 @@ export const setBlockWrite = defineWrite({
   type: 'block.set',
   describe: ({ user, isBlocked }: BlockChange) =>
     `${isBlocked ? 'Block' : 'Unblock'} ${user.displayName}`,
+  sets: ({ user }) => [`block/${user.id}`],
   send: (client, { user, isBlocked }) => {
     const path = { id: user.id };
     return isBlocked

@@ -22,6 +22,7 @@ export const setMailSettingWrite = defineWrite({
   type: 'notifications.setMailSetting',
   describe: ({ category, isEnabled }: { category: OptionalCategory; isEnabled: boolean }) =>
     `Switch “${CATEGORY_LABELS[category].title}” ${isEnabled ? 'on' : 'off'}`,
+  sets: ({ category }) => [`mailSetting/${category}`],
   send: (client, { category, isEnabled }) =>
     client.put('/me/mail-settings/{category}', { path: { category }, body: { isEnabled } }),
   acknowledge: (queryClient, _payload, settings) => {

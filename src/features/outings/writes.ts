@@ -1,7 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
-import { defineWrite, getResourceKey } from '@/sync';
+import { listChangeDetails } from '@/lib/changeDetails';
+import { formatInstant } from '@/lib/zonedTime';
+import { defineWrite, getResourceKey, trackChangedFields } from '@/sync';
 
 import { cacheOuting, evictOuting, reloadGearUsage } from './cache';
 import type { Outing, OutingFields, PublicUser, Summit } from './types';
@@ -47,6 +49,11 @@ export const createOutingWrite = defineWrite<OutingPayload & { fields: OutingFie
 export const updateOutingWrite = defineWrite<UpdatePayload, Outing>({
   type: 'outing.update',
   describe: ({ summit }) => `Edit the ${summit.name} outing`,
+  listDetails: ({ summit, changes: { startAt, ...changes } }, unitSystem) => [
+    ...(startAt ? [`Start: ${formatInstant(startAt, summit.timeZone)}`] : []),
+    ...listChangeDetails(changes, unitSystem),
+  ],
+  ...trackChangedFields<UpdatePayload>(({ id }) => `outing/${id}`),
   requires: ({ id, summit }) => [getResourceKey('outing', id), getResourceKey('summit', summit.id)],
   send: (client, { id, changes }) => client.patch('/outings/{id}', { path: { id }, body: changes }),
   acknowledge: acknowledgeOuting,
@@ -87,6 +94,7 @@ export const setParticipationWrite = defineWrite<ParticipationPayload, Schemas['
       declined: `Decline ${user.displayName} for ${summit.name}`,
       left: `Leave ${summit.name}`,
     })[status],
+  sets: ({ id, user }) => [`participation/${id}/${user.id}`],
   send: (client, { id, user, status }) =>
     client.patch('/outings/{id}/participations/{userId}', {
       path: { id, userId: user.id },

@@ -9,6 +9,7 @@ export const setProfilePhotoWrite = defineWrite({
   lane: 'media',
   describe: ({ file }: { file: LocalFile | null }) =>
     file ? 'Change your photo' : 'Remove your photo',
+  sets: () => ['me/photo'],
   send: async (client, { file }, { files }) => {
     const upload = file && (await uploadFile(client, files, { file, purpose: 'profile' }));
     return client.put('/me/photo', { body: { mediaId: upload?.id ?? null } });

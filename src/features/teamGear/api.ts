@@ -1,4 +1,4 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import { queryOptions, type DataTag, type UseQueryOptions } from '@tanstack/react-query';
 
 import { apiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
@@ -12,15 +12,20 @@ export function hasPartners(outing: Schemas['Outing']): boolean {
   return outing.participantCount > 1;
 }
 
-/** The query is disabled while the user is the only participant. */
-export function getTeamGearQuery(
-  outing: Schemas['Outing'],
-): UseQueryOptions<TeamGear, Error, TeamGear, string[]> {
+type TeamGearQuery = UseQueryOptions<TeamGear, Error, TeamGear, string[]> & {
+  queryKey: DataTag<string[], TeamGear, Error>;
+};
+
+export function getCachedTeamGearQuery(outingId: string): TeamGearQuery {
   return queryOptions({
-    queryKey: [...TEAM_GEAR_QUERY_KEY, outing.id],
+    queryKey: [...TEAM_GEAR_QUERY_KEY, outingId],
     queryFn: ({ signal }) =>
-      apiClient.get('/outings/{id}/team-gear', { path: { id: outing.id }, signal }),
-    enabled: hasPartners(outing),
+      apiClient.get('/outings/{id}/team-gear', { path: { id: outingId }, signal }),
     ...keepOffline('always'),
   });
+}
+
+/** The query is disabled while the user is the only participant. */
+export function getTeamGearQuery(outing: Schemas['Outing']): TeamGearQuery {
+  return { ...getCachedTeamGearQuery(outing.id), enabled: hasPartners(outing) };
 }

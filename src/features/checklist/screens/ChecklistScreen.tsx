@@ -3,9 +3,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
-import { QueryBoundary, SyncNotice } from '@/components/query';
+import { QueryBoundary, SyncNotice, useStaleDataReport } from '@/components/query';
 import { IconButton, Screen, SegmentedControl, StackHeader } from '@/components/ui';
-import { inventoryQuery } from '@/features/gear';
+import { inventoryQuery, useInventory } from '@/features/gear';
 import { useOuting } from '@/features/outings';
 import { ReminderPrompt } from '@/features/reminders';
 import type { RootScreenProps } from '@/navigation/types';
@@ -36,6 +36,9 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
   const [planQuery] = useChecklists(useMemo(() => (outing ? [outing] : []), [outing]));
   const query = planQuery ?? { ...outingQuery, data: undefined };
   const plan = isNotFoundError(query.error) ? undefined : query.data;
+
+  // The warnings come from the inventory.
+  useStaleDataReport(useInventory());
 
   const hasTeamView = plan !== undefined && allowsPartners(plan.outing);
   const isTeamView = hasTeamView && view === 'team';

@@ -1,0 +1,46 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useEffect, useId } from 'react';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { isNotFoundError } from '@/api/errors';
+import type { QueryView } from '@/sync';
+
+/** Data that a screen shows and could not refresh. */
+export interface StaleData {
+  routeKey: string | undefined;
+  /** Epoch milliseconds, or 0 when it was never loaded. */
+  updatedAt: number;
+  refetch: () => Promise<unknown>;
+}
+
+const useStaleDataStore = create<Record<string, StaleData | undefined>>(() => ({}));
+
+/** Tells the screen's `SyncNotice` while `query` shows data that it could not refresh. */
+export function useStaleDataReport(query: QueryView<unknown>): void {
+  const reportId = useId();
+  const routeKey = useContext(NavigationRouteContext)?.key;
+  const hasFailed = query.isPaused || (query.error !== null && !isNotFoundError(query.error));
+  const updatedAt = hasFailed && query.data !== undefined ? query.dataUpdatedAt : undefined;
+  const { refetch } = query;
+
+  useEffect(() => {
+    if (updatedAt === undefined) return undefined;
+    useStaleDataStore.setState({ [reportId]: { routeKey, updatedAt, refetch } });
+    return (): void => {
+      useStaleDataStore.setState(({ [reportId]: removed, ...reports }) => reports, true);
+    };
+  }, [reportId, routeKey, updatedAt, refetch]);
+}
+
+/** Returns the reports of the screen that the caller is on. */
+export function useStaleData(): StaleData[] {
+  const routeKey = useContext(NavigationRouteContext)?.key;
+  return useStaleDataStore(
+    useShallow((reports) =>
+      Object.values(reports).flatMap((report) =>
+        report && report.routeKey === routeKey ? report : [],
+      ),
+    ),
+  );
+}
