@@ -8,6 +8,8 @@ import (
 )
 
 const (
+	// Within duplicateRadiusM, a shared name is the same summit.
+	duplicateRadiusM = 200
 	// Some lists round positions to a minute of arc. Within roundingRadiusM, a shared name at nearly the same altitude is the same summit.
 	roundingRadiusM    = 1500
 	altitudeToleranceM = 15

@@ -22,9 +22,7 @@ const (
 	nearbyRadiusM          = 2000
 	centerSampleSize       = 1000
 	maxAltitudeM           = 9000
-	// duplicateRadiusM is the distance within which two summits may be the same one.
-	duplicateRadiusM = 200
-	metersPerDegree  = 111_000
+	metersPerDegree        = 111_000
 
 	// positionExpression is the key of summits_position_idx.
 	positionExpression = "cube(ARRAY[lng, lat, altitude_m])"
@@ -88,10 +86,6 @@ func (s *Service) ListNearby(ctx context.Context, viewerID uuid.UUID, position g
 		return cmp.Compare(position.GetDistanceM(first.getPosition()), position.GetDistanceM(second.getPosition()))
 	})
 	return summits[:min(len(summits), maxNearbySummitCount)], err
-}
-
-func findNearby(query *gorm.DB, position geocode.Position) ([]Summit, error) {
-	return findWithinRadius(query, position, duplicateRadiusM)
 }
 
 func findWithinRadius(query *gorm.DB, position geocode.Position, radiusM float64) ([]Summit, error) {

@@ -3,7 +3,12 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Schemas } from '@/api/types';
 import { dismissToast } from '@/components/ui';
 import type { MapViewProps } from '@/services';
-import { createErrorResponse, createPage, type FakeRoutes } from '@/testing/fakeApi';
+import {
+  createErrorResponse,
+  createPage,
+  type FakeRequest,
+  type FakeRoutes,
+} from '@/testing/fakeApi';
 import type { ServiceOverrides } from '@/testing/fakeServices';
 import { TEST_PLACE } from '@/testing/mapFixtures';
 import { TEST_SUMMIT } from '@/testing/outingFixtures';
@@ -13,6 +18,7 @@ import { renderApp, TEST_USER } from '@/testing/renderApp';
 const ALPS = { west: 5, south: 44, east: 10, north: 48 };
 const CATALOG_CENTER = { lat: 46, lng: 7.8 };
 const BERN_USER = { ...TEST_USER, homeName: 'Bern', homeLat: 46.95, homeLng: 7.45 };
+const DENALI = { ...TEST_SUMMIT, id: 'denali', name: 'Denali', lat: 63.07, lng: -151.01 };
 const EMPTY_CATALOG = {
   'GET /map/center': { center: null },
   'GET /map/summits': { items: [], isTruncated: false },
@@ -50,6 +56,20 @@ async function openMap({
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function createPendingAnswer() {
+  let resolve: (body: object) => void = jest.fn();
+  const promise = new Promise<object>((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
+
+async function submitSearch(text: string) {
+  await userEvent.type(screen.getByLabelText('Search a summit or place'), text, {
+    submitEditing: true,
+  });
 }
 
 afterEach(() => {
@@ -120,6 +140,52 @@ describe('Map', () => {
     await pressButton('Near me');
     expect(await screen.findByText('Location is off for Firnline. Showing Zermatt.')).toBeTruthy();
     expect(getMapProps().camera).toMatchObject({ lat: 46.02, lng: 7.749 });
+  });
+
+  test('searches near the center of the map', async () => {
+    const listSummits = jest.fn((_request: FakeRequest) => createPage([TEST_SUMMIT]));
+    await openMap({ routes: { 'GET /summits': listSummits } });
+    await screen.findByText(TEST_SUMMIT.name);
+    await userEvent.type(screen.getByLabelText('Search a summit or place'), 'horn');
+    await waitFor(() => {
+      expect(listSummits.mock.lastCall?.[0].query).toMatchObject({ q: 'horn', lat: 46, lng: 7.5 });
+    });
+  });
+
+  test('the Search key waits for summits that answer after places', async () => {
+    const answer = createPendingAnswer();
+    await openMap({
+      routes: {
+        'GET /geocode': { ...createPage([TEST_PLACE]), matchQuality: 'exact' },
+        'GET /summits': () => answer.promise,
+      },
+    });
+    await submitSearch('Denali');
+    await screen.findByRole('button', { name: 'Zermatt, Valais, Switzerland' });
+    answer.resolve({ ...createPage([DENALI]), matchQuality: 'exact' });
+    await waitFor(() => {
+      expect(getMapProps().camera).toMatchObject({ lat: DENALI.lat, lng: DENALI.lng });
+    });
+  });
+
+  test('the Search key is forgotten when the search is cancelled', async () => {
+    const answer = createPendingAnswer();
+    await openMap({ routes: { 'GET /summits': () => answer.promise } });
+    await submitSearch('Denali');
+    await pressButton('Cancel');
+    await act(async () => {
+      answer.resolve({ ...createPage([DENALI]), matchQuality: 'exact' });
+      await answer.promise;
+    });
+    expect(getMapProps().camera).toMatchObject(CATALOG_CENTER);
+  });
+
+  test('the Search key goes to pasted coordinates', async () => {
+    await openMap();
+    await submitSearch('63.069 N 151.006 W');
+    await waitFor(() => {
+      expect(getMapProps().place).toMatchObject({ lat: 63.069, lng: -151.006 });
+    });
   });
 
   test('reports denied location only once', async () => {

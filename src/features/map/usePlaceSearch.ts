@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
+import type { Schemas } from '@/api/types';
+import type { Coordinates } from '@/lib/geo';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
-import type { QueryView } from '@/sync';
+import { withPendingData, type QueryView } from '@/sync';
 
 import { createPlaceSearchQuery, type Place } from './api';
 
@@ -11,8 +13,20 @@ export function isSearchable(text: string): boolean {
   return text.trim().length >= MIN_SEARCH_LENGTH;
 }
 
-/** Searches the gazetteer once `text` has settled. It has no data unless `text` is searchable. */
-export function usePlaceSearch(text: string): QueryView<Place[]> {
+interface PlaceSearch extends QueryView<Place[]> {
+  /** How well the first place matches. */
+  matchQuality: Schemas['MatchQuality'] | undefined;
+}
+
+/**
+ * Searches the gazetteer once `text` has settled, and prefers places near `origin`.
+ * It has no data unless `text` is searchable.
+ */
+export function usePlaceSearch(text: string, origin: Coordinates | null): PlaceSearch {
   const isSettled = useDebouncedValue(text) === text;
-  return useQuery({ ...createPlaceSearchQuery(text), enabled: isSettled && isSearchable(text) });
+  const query = useQuery({
+    ...createPlaceSearchQuery(text, origin),
+    enabled: isSettled && isSearchable(text),
+  });
+  return { ...withPendingData(query, query.data?.items), matchQuality: query.data?.matchQuality };
 }

@@ -12,6 +12,7 @@ import { API_LIMITS } from '@/api/limits.gen';
 import { cursorPaging } from '@/api/pagination';
 import type { Schemas } from '@/api/types';
 import type { Coordinates, MapBounds } from '@/lib/geo';
+import { createSearchParams } from '@/lib/searchParams';
 import { keepOffline, updateCachedData } from '@/sync';
 
 import { mergeSummits, mergeViewport } from './loadedSummits';
@@ -92,12 +93,16 @@ export function createSummitQuery(summitId: string | null | undefined) {
   });
 }
 
-export function createSummitSearchQuery(text: string, isArchived = false) {
-  const q = Array.from(text.trim()).slice(0, MAX_SEARCH_LENGTH).join('');
+export function createSummitSearchQuery(
+  text: string,
+  origin: Coordinates | null,
+  isArchived: boolean,
+) {
+  const params = { ...createSearchParams(text, origin, MAX_SEARCH_LENGTH), isArchived };
   return infiniteQueryOptions({
-    queryKey: ['summits', 'list', 'search', q, isArchived],
+    queryKey: ['summits', 'list', 'search', params],
     queryFn: async ({ client, pageParam: cursor, signal }) => {
-      const page = await apiClient.get('/summits', { query: { q, isArchived, cursor }, signal });
+      const page = await apiClient.get('/summits', { query: { ...params, cursor }, signal });
       updateLoadedSummits(client, page.items);
       return page;
     },

@@ -4,6 +4,7 @@ export { ProposalsRow } from './components/ProposalsRow';
 export { SummitPickerField } from './components/SummitPickerField';
 export { SummitRow } from './components/SummitRow';
 export { matchesFilter } from './loadedSummits';
+export type { SummitMatch } from './searchSummits';
 export type { Summit, SummitFilter } from './types';
 export { useLoadedSummits } from './useLoadedSummits';
 export { useSummit, useViewportSummits } from './useSummits';

@@ -1,5 +1,4 @@
 import { getDistanceKm, isInBounds, type Coordinates, type MapBounds } from '@/lib/geo';
-import { normalizeSearchText } from '@/lib/text';
 
 import type { Summit, SummitFilter } from './types';
 
@@ -67,23 +66,4 @@ export function mergeViewport(
     loaded.filter((summit) => !isCovered(summit)),
     items,
   );
-}
-
-function createSearchKey(text: string): string {
-  return normalizeSearchText(text.replace(/[-'’.,/()]/g, ' '));
-}
-
-/** Searches as the server does: by name, with the names that start with `text` first. */
-export function searchSummits(summits: readonly Summit[], text: string): Summit[] {
-  const searchKey = createSearchKey(text);
-  return summits
-    .map((summit) => {
-      const key = createSearchKey(summit.name);
-      return { summit, key, infixRank: key.startsWith(searchKey) ? 0 : 1 };
-    })
-    .filter(({ key }) => key.includes(searchKey))
-    .sort(
-      (first, second) => first.infixRank - second.infixRank || (first.key < second.key ? -1 : 1),
-    )
-    .map(({ summit }) => summit);
 }

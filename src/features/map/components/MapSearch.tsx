@@ -1,34 +1,24 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { BackHandler, Platform, View, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from '@/api/errors';
-import {
-  Button,
-  EmptyState,
-  GroupLabel,
-  IconButton,
-  ListGroup,
-  Notice,
-  SearchField,
-  SkeletonList,
-} from '@/components/ui';
+import { Button, EmptyState, IconButton, SearchField } from '@/components/ui';
 import { AccountButton } from '@/features/notifications';
-import { SummitRow, useSummitSearch, type Summit } from '@/features/summits';
-import { normalizeSearchText } from '@/lib/text';
-import type { QueryView } from '@/sync';
+import type { Summit } from '@/features/summits';
+import type { Coordinates } from '@/lib/geo';
 import { createStyles, spacing } from '@/theme';
 
-import { createPlaceSearchQuery, type Place } from '../api';
-import { isSearchable, usePlaceSearch } from '../usePlaceSearch';
-import { PlaceCredit, PlaceRow } from './PlaceRow';
+import type { Place } from '../api';
+import { useMapSearch } from '../useMapSearch';
+import { isSearchable } from '../usePlaceSearch';
+import { SearchResults } from './SearchResults';
 
 export const SEARCH_BAR_HEIGHT = 60;
-const MAX_SUMMIT_RESULT_COUNT = 6;
 
 interface MapSearchProps {
+  /** The position that results should be near. */
+  origin: Coordinates | null;
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
   /** Receives null when the box is cleared. */
@@ -41,6 +31,7 @@ interface MapSearchProps {
 
 /** The box above the map. While it is open, its results cover the screen. */
 export function MapSearch({
+  origin,
   isOpen,
   onOpenChange,
   onPlaceChange,
@@ -50,11 +41,15 @@ export function MapSearch({
 }: MapSearchProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const queryClient = useQueryClient();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
-  const summits = useSummitSearch(text, { isEnabled: isOpen && isSearchable(text) });
-  const places = usePlaceSearch(isOpen ? text : '');
+  /** The text whose answers the Search key waits for. Typing, choosing or closing resets it. */
+  const submittedTextRef = useRef<string | null>(null);
+  const results = useMapSearch(isOpen ? text : '', origin);
+
+  useEffect(() => {
+    submittedTextRef.current = null;
+  }, [text, isOpen]);
 
   useEffect(() => {
     if (!isOpen) inputRef.current?.blur();
@@ -91,18 +86,13 @@ export function MapSearch({
     onAddPeak(text);
   }
 
-  /** Goes to the best place, unless a summit's name starts with the text and no place has that name. */
   async function submitSearch(): Promise<void> {
-    if (!isSearchable(text)) return;
+    submittedTextRef.current = text;
     // The results list reports a failure.
-    const [place] = await queryClient
-      .fetchQuery({ ...createPlaceSearchQuery(text), networkMode: 'always' })
-      .catch(() => []);
-    const key = normalizeSearchText(text);
-    const hasSummitMatch = summits.data?.some(({ name }) =>
-      normalizeSearchText(name).startsWith(key),
-    );
-    if (place && (!hasSummitMatch || normalizeSearchText(place.name) === key)) selectPlace(place);
+    const destination = await results.findDestination().catch(() => null);
+    if (!destination || submittedTextRef.current !== text) return;
+    if ('summit' in destination) selectSummit(destination.summit);
+    else selectPlace(destination.place);
   }
 
   return (
@@ -152,8 +142,8 @@ export function MapSearch({
         >
           {isSearchable(text) ? (
             <SearchResults
-              summits={summits}
-              places={places}
+              text={text}
+              results={results}
               onSelectSummit={selectSummit}
               onSelectPlace={selectPlace}
             />
@@ -161,7 +151,7 @@ export function MapSearch({
             <EmptyState
               isInline
               title="Where to next?"
-              message="Find a summit by name, or a town to see the summits around it."
+              message="Find a summit or a town by name, or paste coordinates."
             />
           )}
           <Button
@@ -175,82 +165,6 @@ export function MapSearch({
         </KeyboardAwareScrollView>
       )}
     </View>
-  );
-}
-
-interface SearchResultsProps {
-  summits: QueryView<Summit[]>;
-  places: QueryView<Place[]>;
-  onSelectSummit: (summit: Summit) => void;
-  onSelectPlace: (place: Place) => void;
-}
-
-function SearchResults({
-  summits,
-  places,
-  onSelectSummit,
-  onSelectPlace,
-}: SearchResultsProps): ReactElement {
-  const styles = useStyles();
-  const failedQuery = [places, summits].find(({ error }) => error);
-  if (summits.data?.length === 0 && places.data?.length === 0) {
-    return (
-      <EmptyState
-        isInline
-        icon="search"
-        title="Nothing found"
-        message="Check the spelling, or try a larger town nearby."
-      />
-    );
-  }
-  return (
-    <>
-      {places.isPaused ? (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="Offline · only the summits on this phone can be found"
-          style={styles.notice}
-        />
-      ) : (
-        failedQuery && (
-          <Notice
-            tone="danger"
-            message={getErrorMessage(failedQuery.error)}
-            actionLabel="Retry"
-            onAction={failedQuery.refetch}
-            style={styles.notice}
-          />
-        )
-      )}
-      {summits.data && summits.data.length > 0 && (
-        <>
-          <GroupLabel label="Summits" />
-          <ListGroup>
-            {summits.data.slice(0, MAX_SUMMIT_RESULT_COUNT).map((summit) => (
-              <SummitRow key={summit.id} summit={summit} onPress={onSelectSummit} />
-            ))}
-          </ListGroup>
-        </>
-      )}
-      {!places.data && !places.isPaused && !places.error && (
-        <>
-          <GroupLabel label="Places" />
-          <SkeletonList rowCount={3} />
-        </>
-      )}
-      {places.data && places.data.length > 0 && (
-        <>
-          <GroupLabel label="Places" />
-          <ListGroup>
-            {places.data.map((place, index) => (
-              <PlaceRow key={index} place={place} onPress={onSelectPlace} />
-            ))}
-          </ListGroup>
-          <PlaceCredit />
-        </>
-      )}
-    </>
   );
 }
 
@@ -268,5 +182,4 @@ const useStyles = createStyles(({ colors }) => ({
   field: { flex: 1 },
   results: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
   addPeak: { marginTop: spacing.lg },
-  notice: { marginTop: spacing.lg },
 }));

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/query';
 import { EmptyState, getRowPosition, ListSheet, SearchField } from '@/components/ui';
+import { useHomePosition } from '@/features/account';
 
 import type { Place } from '../api';
 import { isSearchable, usePlaceSearch } from '../usePlaceSearch';
@@ -23,7 +24,7 @@ export function PlacePickerSheet({
   title = 'Choose a place',
 }: PlacePickerSheetProps): ReactElement {
   const [text, setText] = useState('');
-  const search = usePlaceSearch(text);
+  const search = usePlaceSearch(text, useHomePosition());
   const places = search.data ?? [];
 
   function selectPlace(place: Place): void {

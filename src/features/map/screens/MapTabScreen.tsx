@@ -82,6 +82,7 @@ function MapExplorer(): ReactElement {
     () => guidePins.map(({ id, displayName, lat, lng }) => ({ id, label: displayName, lat, lng })),
     [guidePins],
   );
+  const searchOrigin = useMemo(() => (bounds ? getCenter(bounds) : camera), [bounds, camera]);
   const placeMarker = useMemo(
     () => (place ? { lat: place.lat, lng: place.lng, label: place.name } : undefined),
     [place],
@@ -197,6 +198,7 @@ function MapExplorer(): ReactElement {
         </PersistentSheet>
       </View>
       <MapSearch
+        origin={searchOrigin}
         isOpen={isSearchOpen}
         onOpenChange={setIsSearchOpen}
         onPlaceChange={(nextPlace) => {

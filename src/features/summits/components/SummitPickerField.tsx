@@ -12,6 +12,7 @@ import {
   Spinner,
   type PickerFieldProps,
 } from '@/components/ui';
+import { useHomePosition } from '@/features/account';
 import { useLengthFormatter } from '@/lib/length';
 import { useIsOnline } from '@/sync';
 
@@ -43,7 +44,12 @@ export function SummitPickerField({
   const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState<'search' | 'add' | null>(null);
   const [text, setText] = useState('');
-  const search = useSummitSearch(text, { isEnabled: openSheet === 'search', isCatalogOnly });
+  const origin = useHomePosition();
+  const search = useSummitSearch(text, {
+    isEnabled: openSheet === 'search',
+    isCatalogOnly,
+    origin,
+  });
   const summits = search.data ?? [];
   const addHint = isCatalogOnly ? '' : ' You can add any peak or place yourself.';
 
@@ -101,6 +107,7 @@ export function SummitPickerField({
         renderItem={({ item, index }) => (
           <SummitRow
             summit={item}
+            searchText={text}
             position={getRowPosition(index, summits.length)}
             onPress={selectSummit}
           />

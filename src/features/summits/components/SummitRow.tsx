@@ -8,10 +8,13 @@ import { formatGrade } from '@/lib/difficulties';
 import { useLengthFormatter } from '@/lib/length';
 
 import { formatLocation } from '../formatters';
+import { findMatchedAlternateName } from '../searchSummits';
 import type { Summit } from '../types';
 
 interface SummitRowProps {
   summit: Summit;
+  /** The row adds the alternate name that this text matches. */
+  searchText?: string;
   isPending?: boolean;
   position?: RowPosition;
   onPress: (summit: Summit) => void;
@@ -19,11 +22,14 @@ interface SummitRowProps {
 
 export function SummitRow({
   summit,
+  searchText = '',
   isPending = false,
   position,
   onPress,
 }: SummitRowProps): ReactElement {
-  const { id, name, altitudeM, difficulty, isPersonal } = summit;
+  const { id, altitudeM, difficulty, isPersonal } = summit;
+  const alternateName = findMatchedAlternateName(summit, searchText);
+  const name = alternateName ? `${summit.name} (${alternateName})` : summit.name;
   const location = formatLocation(summit);
   const altitude = useLengthFormatter().formatAltitude(altitudeM);
   return (
