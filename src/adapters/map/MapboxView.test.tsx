@@ -127,6 +127,13 @@ test.each([
   expect(handler).toHaveBeenCalledWith('pin');
 });
 
+test('reports the position of a tap on the map', () => {
+  const onPress = jest.fn();
+  render(<MapView {...BASE_PROPS} onPress={onPress} />);
+  emitMapEvent('press', { geometry: { coordinates: [190, -17] } });
+  expect(onPress).toHaveBeenCalledWith({ lat: -17, lng: -170 });
+});
+
 test('zooms into a tapped cluster', async () => {
   render(<MapView {...BASE_PROPS} onSummitPress={jest.fn()} />);
   await pressFeature('summits', { cluster: true });

@@ -45,6 +45,14 @@ describe('Summit detail', () => {
     expect(screen.getByText(/It can still cross a glacier/)).toBeTruthy();
   });
 
+  test('says that an ungraded summit is not graded', async () => {
+    await renderApp({
+      path: SUMMIT_PATH,
+      routes: { 'GET /summits/*': { ...TEST_SUMMIT, difficulty: null, routeType: null } },
+    });
+    expect(await screen.findByText(/That doesn’t mean easy/)).toBeTruthy();
+  });
+
   test('offers no outing on an archived summit', async () => {
     await renderApp({
       path: SUMMIT_PATH,
@@ -110,6 +118,32 @@ describe('Summit editor', () => {
     await waitFor(() => {
       expect(getBody('PATCH /summits')).toEqual({ altitudeM: 4017 });
     });
+  });
+
+  test('takes newer values, and restores a summit archived since its row loaded', async () => {
+    const getBody = await openAsModerator('moderation/summits', {
+      'GET /summits/*': { ...TEST_SUMMIT, altitudeM: 4017, isArchived: true },
+      'PATCH /summits/*': TEST_SUMMIT,
+    });
+    await pressButton(/^Weissmies/);
+    await screen.findByDisplayValue('4017');
+    await pressButton('Save and restore');
+    await waitFor(() => {
+      expect(getBody('PATCH /summits')).toEqual({ isArchived: false });
+    });
+  });
+
+  test('does not list a deleted summit as archived', async () => {
+    await openAsModerator('moderation/summits', {
+      'GET /summits': ({ query }) => createPage(query.isArchived ? [] : [TEST_SUMMIT]),
+      'DELETE /summits/*': { isArchived: false },
+    });
+    await pressButton(/^Weissmies/);
+    await pressButton('Remove summit');
+    await pressButton('Remove');
+    await screen.findByText('Weissmies deleted');
+    await userEvent.press(await screen.findByText('Archived'));
+    expect(await screen.findByText('Nothing archived')).toBeTruthy();
   });
 
   test('says when a removed summit was archived', async () => {

@@ -6,7 +6,7 @@ import { DIFFICULTY_OPTIONS, NOT_GRADED_LABEL } from '@/lib/difficulties';
 import { GRADE_DESCRIPTIONS } from '../grades';
 import type { Difficulty } from '../types';
 
-const OPTIONS = [{ value: 'none', label: NOT_GRADED_LABEL } as const, ...DIFFICULTY_OPTIONS];
+const OPTIONS = [...DIFFICULTY_OPTIONS, { value: 'none', label: NOT_GRADED_LABEL } as const];
 
 interface GradeFieldProps {
   value: Difficulty | null;

@@ -24,14 +24,20 @@ const WORLD_CAMERA: MapCamera = { lat: 30, lng: 8, zoom: 0 };
 
 interface PinFieldProps {
   control: Control<PersonalSummitInput, unknown, PersonalSummitFields>;
-  /** Where the map opens without a pin. Defaults to the home area, then the catalog's center. */
+  /** Where the map opens without a pin. */
   center?: Coordinates;
 }
 
-function useDefaultCenter(): Coordinates | undefined {
-  const { homeLat: lat, homeLng: lng } = useCurrentUser();
-  const catalogCenter = useQuery(catalogCenterQuery).data?.center ?? undefined;
-  return lat === null || lng === null ? catalogCenter : { lat, lng };
+/** Shows `center`, else the home area, else the densest part of the catalog, else the world. */
+function useAreaCamera(center: Coordinates | undefined): MapCamera {
+  const { homeLat, homeLng } = useCurrentUser();
+  const catalogCenter = useQuery(catalogCenterQuery).data?.center;
+  const lat = center?.lat ?? homeLat ?? catalogCenter?.lat;
+  const lng = center?.lng ?? homeLng ?? catalogCenter?.lng;
+  return useMemo(
+    () => (lat === undefined || lng === undefined ? WORLD_CAMERA : { lat, lng, zoom: AREA_ZOOM }),
+    [lat, lng],
+  );
 }
 
 /** A position, as a pin on a map and as text. Either one sets the other. */
@@ -40,19 +46,14 @@ export function PinField({ control, center }: PinFieldProps): ReactElement {
   const { map, location } = useServices();
   const { field } = useController({ control, name: 'position' });
   const position = useMemo(() => parseCoordinates(field.value) ?? undefined, [field.value]);
-  const defaultCenter = useDefaultCenter();
-  const [camera, setCamera] = useState(() => {
-    const initialCenter = position ?? center ?? defaultCenter;
-    return initialCenter
-      ? { ...initialCenter, zoom: position ? PIN_ZOOM : AREA_ZOOM }
-      : WORLD_CAMERA;
-  });
+  const areaCamera = useAreaCamera(center);
+  const [pinCamera, setPinCamera] = useState(() => position && { ...position, zoom: PIN_ZOOM });
   const [isBasemapAvailable, setIsBasemapAvailable] = useState(true);
   const [isLocationUnavailable, setIsLocationUnavailable] = useState(false);
 
   function centerOnText(text: string): void {
     const typedPosition = parseCoordinates(text);
-    if (typedPosition) setCamera({ ...typedPosition, zoom: PIN_ZOOM });
+    if (typedPosition) setPinCamera({ ...typedPosition, zoom: PIN_ZOOM });
   }
 
   async function pinOwnPosition(): Promise<void> {
@@ -60,7 +61,7 @@ export function PinField({ control, center }: PinFieldProps): ReactElement {
     setIsLocationUnavailable(result.status !== 'granted');
     if (result.status !== 'granted') return;
     field.onChange(formatPosition(result));
-    setCamera({ lat: result.lat, lng: result.lng, zoom: PIN_ZOOM });
+    setPinCamera({ lat: result.lat, lng: result.lng, zoom: PIN_ZOOM });
   }
 
   return (
@@ -68,7 +69,7 @@ export function PinField({ control, center }: PinFieldProps): ReactElement {
       <View style={styles.frame}>
         <map.View
           label="Map for the pin"
-          camera={camera}
+          camera={pinCamera ?? areaCamera}
           place={position}
           onPress={(pressedPosition) => {
             field.onChange(formatPosition(pressedPosition));
