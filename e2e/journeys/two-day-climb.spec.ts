@@ -72,7 +72,7 @@ test('an alpinist imports a list and packs with two partners, partly offline', a
   await expect(jonas.page.getByText('Mara Steiner, carried by you')).toBeVisible();
   await expect(jonas.page.getByText('Expired 25 May 2020')).toBeVisible();
   await pressButton(jonas.page, 'I’ll bring it: Rope');
-  await pressButton(jonas.page, 'Add and bring it');
+  await pressButton(jonas.page, 'I have it: add it to my gear');
 
   await page.getByTestId('warning-banner').click();
   await pressButton(page, 'Remove Glacier rope');

@@ -512,6 +512,33 @@ paths:
       responses:
         '200': { description: Both lists., content: { application/json: { schema: { $ref: '#/components/schemas/SummitOutings' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/result:
+    put:
+      operationId: putOutingResult
+      summary: Completes the outing as completeOuting does, and sets how it went. A later request corrects that.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/OutingResult' } } } }
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/debrief:
+    patch:
+      operationId: updateDebrief
+      summary: Sets outcomes on the caller's entries of a completed outing, with no deadline. An outcome also ticks its entry.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/DebriefPatch' } } } }
+      responses:
+        '204': { description: The listed entries are changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/suggestions:
+    patch:
+      operationId: updateSuggestions
+      summary: Dismisses or restores the caller's suggestions for the outing.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SuggestionPatch' } } } }
+      responses:
+        '204': { description: The suggestions are changed. }
+        default: { $ref: '#/components/responses/Error' }
   /outings/{id}/gear:
     get:
       operationId: getChecklist
@@ -1269,6 +1296,7 @@ components:
         outingId: { type: string, format: uuid }
         startAt: { type: string, format: date-time }
         summit: { $ref: '#/components/schemas/Summit' }
+        outcome: { $ref: '#/components/schemas/OutingOutcome' }
     Difficulty: { type: string, enum: [ F, PD, AD, D, TD, ED ] }
     RouteType: { type: string, enum: [ hike, exposed_hike, high_altitude_hike, mountaineering ] }
     Summit:
@@ -1657,6 +1685,8 @@ components:
         visibility: { $ref: '#/components/schemas/OutingVisibility' }
         status: { $ref: '#/components/schemas/OutingStatus' }
         notes: { type: string, description: Empty unless the caller is an accepted participant. }
+        outcome: { $ref: '#/components/schemas/OutingOutcome' }
+        conditionsNote: { type: string }
     OutingCreate:
       type: object
       description: activityType defaults to hiking or alpinism, from the summit's routeType. endsOn is at most 120 days after
@@ -1708,8 +1738,8 @@ components:
     RecentOuting:
       type: object
       description: >-
-        A caller who may see the outing gets outingId, its organizer as climber, and participantCount. Anyone else gets
-        only postId, the post's author as climber, and date.
+        A caller who may see the outing gets outingId, its organizer as climber, participantCount and the result. Anyone
+        else gets only postId, the post's author as climber, and date.
       required: [ date ]
       properties:
         date: { type: string, format: date, description: The first day in the summit's time zone. }
@@ -1717,6 +1747,8 @@ components:
         outingId: { type: string, format: uuid }
         participantCount: { type: integer }
         postId: { type: string, format: uuid }
+        outcome: { $ref: '#/components/schemas/OutingOutcome' }
+        conditionsNote: { type: string }
     SummitOutings:
       type: object
       required: [ open, recent ]
@@ -1766,6 +1798,52 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/GearOuting' } }
         nextCursor: { type: string, nullable: true }
+    OutingOutcome: { type: string, enum: [ summited, turned_back ] }
+    OutingResult:
+      type: object
+      additionalProperties: false
+      required: [ outcome ]
+      properties:
+        outcome: { $ref: '#/components/schemas/OutingOutcome' }
+        conditionsNote: { type: string, maxLength: 500 }
+    EntryOutcome: { type: string, enum: [ unused, damaged, fall, lost, used_up ] }
+    DebriefEntry:
+      type: object
+      description: Without an outcome, the item was used as planned.
+      additionalProperties: false
+      required: [ gearItemId ]
+      properties:
+        gearItemId: { type: string, format: uuid }
+        outcome: { $ref: '#/components/schemas/EntryOutcome' }
+    DebriefPatch:
+      type: object
+      additionalProperties: false
+      required: [ entries ]
+      properties:
+        entries: { type: array, minItems: 1, maxItems: 1000, items: { $ref: '#/components/schemas/DebriefEntry' } }
+    SuggestionPatch:
+      type: object
+      additionalProperties: false
+      required: [ essentialIds, isDismissed ]
+      properties:
+        essentialIds: { type: array, minItems: 1, maxItems: 100, items: { type: string, minLength: 1, maxLength: 60 } }
+        isDismissed: { type: boolean }
+    Acquisition: { type: string, enum: [ rent, borrow, buy ] }
+    UnownedItem:
+      type: object
+      description: >-
+        The item of an entry whose gearItemId is not in the inventory. Creating a gear item with that id moves the entry
+        into the inventory.
+      additionalProperties: false
+      required: [ acquisition, name, category, weightG, gearType, isConsumable, isWeightEstimated ]
+      properties:
+        acquisition: { $ref: '#/components/schemas/Acquisition' }
+        name: { type: string, minLength: 1, maxLength: 120, pattern: '[^\s\p{Z}]' }
+        category: { $ref: '#/components/schemas/GearCategory' }
+        weightG: { type: integer, minimum: 0, maximum: 50000 }
+        gearType: { type: string, nullable: true, minLength: 1, maxLength: 60 }
+        isConsumable: { type: boolean }
+        isWeightEstimated: { type: boolean }
     ChecklistItem:
       type: object
       description: The item as it is now while the outing is planned, and as it was once the outing is completed or cancelled.
@@ -1783,9 +1861,11 @@ components:
         usageFrequency: { allOf: [ { $ref: '#/components/schemas/UsageFrequency' } ], nullable: true }
         lentUntil: { type: string, format: date, nullable: true }
         needsInspection: { type: boolean }
+        isWeightEstimated: { type: boolean }
+        acquisition: { $ref: '#/components/schemas/Acquisition' }
     ChecklistEntry:
       type: object
-      description: Entries change only while the outing is planned. A write after that answers 409.
+      description: Entries change until 14 days after the outing is completed or cancelled. A write after that answers 409.
       required: [ gearItemId, quantity, packed, wornQuantity, isTeam, carrierId, item ]
       properties:
         gearItemId: { type: string, format: uuid }
@@ -1798,15 +1878,17 @@ components:
             type: string,
             format: uuid,
             nullable: true,
-            description: The accepted participant who carries a team item. Null means its owner.
+            description: 'The accepted participant who carries a team item. Null means its owner, and so does a former participant in a write.'
           }
         item: { $ref: '#/components/schemas/ChecklistItem' }
+        outcome: { $ref: '#/components/schemas/EntryOutcome' }
     Checklist:
       type: object
       required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/ChecklistEntry' } }
         nextCursor: { type: string, nullable: true }
+        dismissedEssentialIds: { type: array, description: Only in the answer to GET., items: { type: string } }
     ChecklistEntryCreate:
       type: object
       additionalProperties: false
@@ -1816,6 +1898,7 @@ components:
         quantity: { type: integer, minimum: 1, maximum: 999 }
         wornQuantity: { type: integer, minimum: 0, maximum: 999 }
         isTeam: { type: boolean }
+        unownedItem: { $ref: '#/components/schemas/UnownedItem' }
     ChecklistAddition:
       type: object
       additionalProperties: false
@@ -1850,6 +1933,7 @@ components:
         wornQuantity: { type: integer, minimum: 0, maximum: 999 }
         isTeam: { type: boolean }
         carrierId: { type: string, format: uuid, nullable: true }
+        unownedItem: { $ref: '#/components/schemas/UnownedItem' }
     ChecklistEntryPatch:
       type: object
       additionalProperties: false
@@ -1859,6 +1943,7 @@ components:
         wornQuantity: { type: integer, minimum: 0, maximum: 999 }
         isTeam: { type: boolean }
         carrierId: { type: string, format: uuid, nullable: true }
+        unownedItem: { $ref: '#/components/schemas/UnownedItem' }
     TeamMember:
       type: object
       description: The figures cover the member's whole checklist, whose personal entries are never listed.
@@ -1868,6 +1953,7 @@ components:
         entryCount: { type: integer }
         packedCount: { type: integer }
         totalWeightG: { type: integer }
+        isWeightEstimated: { type: boolean, description: True if totalWeightG includes an estimate. }
     TeamEntry:
       type: object
       required: [ ownerId, carrierId, gearItemId, quantity, packed, item ]

@@ -60,7 +60,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	broadcaster := teamgear.NewBroadcaster(db, hub, logger)
 	gearService := gear.NewService(db, broadcaster.MarkItemChanged)
 	kitService := kits.NewService(db)
-	checklistService := checklist.NewService(db, broadcaster.MarkChecklistChanged, broadcaster.MarkPrivateEntryTicked)
+	checklistService := checklist.NewService(db, clock, broadcaster.MarkChecklistChanged, broadcaster.MarkPrivateEntryTicked)
 	teamGearService := teamgear.NewService(db)
 	teamMembership := teamgear.NewMembership(notificationService, broadcaster)
 

@@ -5,20 +5,21 @@ import (
 	"errors"
 	"fmt"
 	"reflect"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"firnline/internal/api"
+	"firnline/internal/database"
 	"firnline/internal/gear"
 	"firnline/internal/outings"
 )
 
 const entryKeyCondition = "outing_id = ? AND user_id = ? AND gear_item_id = ?"
 
-// PutEntry adds or replaces an entry. It returns gear.ErrNotFound unless the item is in the inventory.
+// PutEntry adds or replaces an entry. It returns gear.ErrNotFound unless the item is in the
+// inventory or request has an unowned item.
 func (s *Service) PutEntry(ctx context.Context, key EntryKey, request api.ChecklistEntryPut) (EntryDetail, error) {
 	entry := Entry{
 		EntryKey:     key,
@@ -26,9 +27,7 @@ func (s *Service) PutEntry(ctx context.Context, key EntryKey, request api.Checkl
 		Packed:       request.Packed,
 		WornQuantity: min(api.GetOrDefault(request.WornQuantity, 0), request.Quantity),
 		IsTeam:       api.GetOrDefault(request.IsTeam, false),
-	}
-	if entry.IsTeam {
-		entry.CarrierID = normalizeCarrierID(key, api.FromNullable(request.CarrierID))
+		UnownedItem:  newUnownedItem(request.UnownedItem),
 	}
 
 	var detail EntryDetail
@@ -37,11 +36,13 @@ func (s *Service) PutEntry(ctx context.Context, key EntryKey, request api.Checkl
 		if err != nil {
 			return err
 		}
-		if !isOwned[key.GearItemID] {
+		if !isOwned[key.GearItemID] && entry.UnownedItem == nil {
 			return gear.ErrNotFound
 		}
-		if err := checkCarrier(tx, key.OutingID, entry.CarrierID); err != nil {
-			return err
+		if entry.IsTeam {
+			if entry.CarrierID, err = resolveCarrierID(tx, key, api.FromNullable(request.CarrierID)); err != nil {
+				return err
+			}
 		}
 		// UpdateAll keeps created_at, and with it the entry's position.
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&entry).Error; err != nil {
@@ -55,42 +56,61 @@ func (s *Service) PutEntry(ctx context.Context, key EntryKey, request api.Checkl
 	return detail, err
 }
 
-// UpdateEntry sets the fields in patch. A tick is one statement; only naming a carrier
-// takes the outing's lock, so that the carrier cannot leave meanwhile.
+// UpdateEntry sets the fields in patch. A tick of a planned outing is one statement. Naming a
+// carrier takes the outing's lock, so that the carrier cannot leave meanwhile.
 func (s *Service) UpdateEntry(ctx context.Context, key EntryKey, patch api.ChecklistEntryPatch) (EntryDetail, error) {
-	carrierID := normalizeCarrierID(key, api.FromNullable(patch.CarrierID))
-	if carrierID != nil {
-		var detail EntryDetail
-		err := s.editChecklist(ctx, key.UserID, key.OutingID, func(tx *gorm.DB) (err error) {
-			if err := checkCarrier(tx, key.OutingID, carrierID); err != nil {
-				return err
-			}
-			detail, err = applyPatch(tx, key, patch, carrierID)
-			return err
-		})
-		return detail, err
-	}
-
-	db := s.db.WithContext(ctx)
-	detail, err := applyPatch(db, key, patch, nil)
-	if errors.Is(err, errEntryNotFound) {
-		// A closed or hidden outing is the more useful reason.
-		if err := checkEditable(db, key.UserID, key.OutingID); err != nil {
-			return EntryDetail{}, err
+	requestedCarrierID := api.FromNullable(patch.CarrierID)
+	if requestedCarrierID == nil && patch.UnownedItem == nil {
+		detail, err := applyPatch(s.db.WithContext(ctx), key, patch, patchOptions{isPlannedOnly: true})
+		if err == nil {
+			s.announcePatch(detail, patch)
+		}
+		if !errors.Is(err, errEntryNotFound) {
+			return detail, err
 		}
 	}
-	if err != nil {
-		return EntryDetail{}, err
-	}
-	if isTick := reflect.DeepEqual(patch, api.ChecklistEntryPatch{Packed: patch.Packed}); isTick && !detail.IsTeam {
-		s.onPrivateTick(key.OutingID, key.UserID)
-	} else {
-		s.onChange(key.OutingID, key.UserID)
-	}
-	return detail, nil
+
+	var detail EntryDetail
+	err := s.editChecklist(ctx, key.UserID, key.OutingID, func(tx *gorm.DB) error {
+		carrierID, err := resolveCarrierID(tx, key, requestedCarrierID)
+		if err != nil {
+			return err
+		}
+		if patch.UnownedItem != nil {
+			if err := updateUnownedItem(tx, key, newUnownedItem(patch.UnownedItem)); err != nil {
+				return err
+			}
+		}
+		detail, err = applyPatch(tx, key, patch, patchOptions{carrierID: carrierID})
+		return err
+	})
+	return detail, err
 }
 
-// updateEntrySQL needs no lock on the outing: closing it sets item_snapshot on this same row.
+func (s *Service) announcePatch(entry EntryDetail, patch api.ChecklistEntryPatch) {
+	if isTick := reflect.DeepEqual(patch, api.ChecklistEntryPatch{Packed: patch.Packed}); isTick && !entry.IsTeam {
+		s.onPrivateTick(entry.OutingID, entry.UserID)
+	} else {
+		s.onChange(entry.OutingID, entry.UserID)
+	}
+}
+
+// updateUnownedItem also replaces the entry's snapshot, if that is of the unowned item.
+func updateUnownedItem(tx *gorm.DB, key EntryKey, item *ItemSnapshot) error {
+	if err := tx.Model(&Entry{EntryKey: key}).Updates(Entry{UnownedItem: item}).Error; err != nil {
+		return fmt.Errorf("update unowned item: %w", err)
+	}
+	return tx.Model(&Entry{EntryKey: key}).Where("item_snapshot->>'acquisition' IS NOT NULL").
+		Update("item_snapshot", gorm.Expr("unowned_item")).Error
+}
+
+type patchOptions struct {
+	// carrierID replaces the patch's own value, if that is specified.
+	carrierID *uuid.UUID
+	// isPlannedOnly skips a closed outing without a lock: closing it sets item_snapshot on the same row.
+	isPlannedOnly bool
+}
+
 const updateEntrySQL = `
 	UPDATE checklist_entries entry SET
 		quantity = COALESCE(@quantity, entry.quantity),
@@ -101,25 +121,28 @@ const updateEntrySQL = `
 			WHEN NOT COALESCE(@isTeam, is_team) THEN NULL
 			WHEN @hasCarrierID THEN CAST(@carrierID AS uuid)
 			ELSE carrier_id END
-	FROM gear_items item, participations participation
+	FROM participations
 	WHERE entry.outing_id = @outingID AND entry.user_id = @userID AND entry.gear_item_id = @gearItemID
-		AND entry.item_snapshot IS NULL AND item.id = entry.gear_item_id
-		AND participation.outing_id = entry.outing_id AND participation.user_id = entry.user_id
-		AND participation.status = 'accepted'
-	RETURNING entry.*, to_item_snapshot(item) AS item`
+		AND (entry.item_snapshot IS NULL OR NOT @isPlannedOnly)
+		AND participations.outing_id = entry.outing_id AND participations.user_id = entry.user_id
+		AND ` + outings.AcceptedCondition + `
+	RETURNING entry.*, COALESCE(item_snapshot, (
+		SELECT to_item_snapshot(item) FROM gear_items item WHERE item.id = entry.gear_item_id AND item.owner_id = entry.user_id
+	), unowned_item) AS item`
 
-func applyPatch(db *gorm.DB, key EntryKey, patch api.ChecklistEntryPatch, carrierID *uuid.UUID) (EntryDetail, error) {
+func applyPatch(db *gorm.DB, key EntryKey, patch api.ChecklistEntryPatch, options patchOptions) (EntryDetail, error) {
 	var detail EntryDetail
 	result := db.Raw(updateEntrySQL, map[string]any{
-		"outingID":     key.OutingID,
-		"userID":       key.UserID,
-		"gearItemID":   key.GearItemID,
-		"quantity":     patch.Quantity,
-		"packed":       patch.Packed,
-		"wornQuantity": patch.WornQuantity,
-		"isTeam":       patch.IsTeam,
-		"hasCarrierID": patch.CarrierID.IsSpecified(),
-		"carrierID":    carrierID,
+		"outingID":      key.OutingID,
+		"userID":        key.UserID,
+		"gearItemID":    key.GearItemID,
+		"quantity":      patch.Quantity,
+		"packed":        patch.Packed,
+		"wornQuantity":  patch.WornQuantity,
+		"isTeam":        patch.IsTeam,
+		"hasCarrierID":  patch.CarrierID.IsSpecified(),
+		"carrierID":     options.carrierID,
+		"isPlannedOnly": options.isPlannedOnly,
 	}).Find(&detail)
 	if result.Error != nil {
 		return EntryDetail{}, fmt.Errorf("update entry: %w", result.Error)
@@ -137,21 +160,15 @@ func (s *Service) DeleteEntry(ctx context.Context, key EntryKey) error {
 	})
 }
 
-// normalizeCarrierID maps the owner to nil, which is how "carried by its owner" is stored.
-func normalizeCarrierID(key EntryKey, carrierID *uuid.UUID) *uuid.UUID {
-	if carrierID != nil && *carrierID == key.UserID {
-		return nil
+// resolveCarrierID returns the carrier to store, where nil means the entry's owner. A carrier who
+// has left resolves to nil, as if they had left after the write. A stranger is errInvalidCarrier.
+func resolveCarrierID(tx *gorm.DB, key EntryKey, carrierID *uuid.UUID) (resolvedID *uuid.UUID, err error) {
+	if carrierID != nil && *carrierID != key.UserID {
+		var participation outings.Participation
+		err = tx.Take(&participation, "outing_id = ? AND user_id = ?", key.OutingID, *carrierID).Error
+		if participation.Status == api.ParticipationStatusAccepted {
+			resolvedID = carrierID
+		}
 	}
-	return carrierID
-}
-
-func checkCarrier(tx *gorm.DB, outingID uuid.UUID, carrierID *uuid.UUID) error {
-	if carrierID == nil {
-		return nil
-	}
-	userIDs, err := outings.ListAcceptedUserIDs(tx, outingID)
-	if err == nil && !slices.Contains(userIDs, *carrierID) {
-		return errInvalidCarrier
-	}
-	return err
+	return resolvedID, database.MapNotFound(err, errInvalidCarrier)
 }

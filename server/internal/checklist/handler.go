@@ -26,8 +26,14 @@ func (h Handler) GetChecklist(ctx context.Context, request api.GetChecklistReque
 	if err != nil {
 		return nil, err
 	}
-	entityTag, err := computeETag(entries)
-	return api.GetChecklist200JSONResponse{Body: toChecklist(entries), Headers: api.GetChecklist200ResponseHeaders{ETag: entityTag}}, err
+	dismissedIDs, err := h.service.ListDismissedIDs(ctx, auth.GetUserID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	checklist := toChecklist(entries)
+	checklist.DismissedEssentialIds = api.OmitEmpty(dismissedIDs)
+	entityTag, err := computeETag(entries, dismissedIDs)
+	return api.GetChecklist200JSONResponse{Body: checklist, Headers: api.GetChecklist200ResponseHeaders{ETag: entityTag}}, err
 }
 
 // AddChecklistEntries serves POST /outings/{id}/gear.
@@ -82,6 +88,22 @@ func (h Handler) DeleteChecklistEntry(ctx context.Context, request api.DeleteChe
 	return api.DeleteChecklistEntry204Response{}, nil
 }
 
+// UpdateSuggestions serves PATCH /outings/{id}/suggestions.
+func (h Handler) UpdateSuggestions(ctx context.Context, request api.UpdateSuggestionsRequestObject) (api.UpdateSuggestionsResponseObject, error) {
+	if err := h.service.SetDismissed(ctx, auth.GetUserID(ctx), request.ID, *request.Body); err != nil {
+		return nil, err
+	}
+	return api.UpdateSuggestions204Response{}, nil
+}
+
+// UpdateDebrief serves PATCH /outings/{id}/debrief.
+func (h Handler) UpdateDebrief(ctx context.Context, request api.UpdateDebriefRequestObject) (api.UpdateDebriefResponseObject, error) {
+	if err := h.service.SetOutcomes(ctx, auth.GetUserID(ctx), request.ID, request.Body.Entries); err != nil {
+		return nil, err
+	}
+	return api.UpdateDebrief204Response{}, nil
+}
+
 func newEntryKey(ctx context.Context, outingID api.ID, gearItemID api.GearItemID) EntryKey {
 	return EntryKey{OutingID: outingID, UserID: auth.GetUserID(ctx), GearItemID: gearItemID}
 }
@@ -91,12 +113,13 @@ func toChecklist(entries []EntryDetail) api.Checklist {
 }
 
 // computeETag leaves out live items, so that editing one does not reload each checklist that lists it.
-func computeETag(entries []EntryDetail) (string, error) {
-	encodedEntries, err := json.Marshal(api.MapSlice(entries, func(entry EntryDetail) EntryDetail {
-		if !entry.HasSnapshot {
+func computeETag(entries []EntryDetail, dismissedIDs []string) (string, error) {
+	taggedEntries := api.MapSlice(entries, func(entry EntryDetail) EntryDetail {
+		if !entry.HasSnapshot && entry.Item.Acquisition == nil {
 			entry.Item = ItemSnapshot{}
 		}
 		return entry
-	}))
-	return string(etag.GenerateWeak(encodedEntries)), err
+	})
+	content, err := json.Marshal([]any{taggedEntries, dismissedIDs})
+	return string(etag.GenerateWeak(content)), err
 }

@@ -12,9 +12,10 @@ import (
 )
 
 const storeSnapshotsSQL = `
-	UPDATE checklist_entries entry SET item_snapshot = to_item_snapshot(item)
-	FROM gear_items item
-	WHERE entry.outing_id = ? AND item.id = entry.gear_item_id`
+	UPDATE checklist_entries entry SET item_snapshot = COALESCE(
+		(SELECT to_item_snapshot(item) FROM gear_items item WHERE item.id = entry.gear_item_id AND item.owner_id = entry.user_id),
+		unowned_item)
+	WHERE outing_id = ? AND item_snapshot IS NULL`
 
 const deleteFormerParticipantEntriesSQL = `
 	DELETE FROM checklist_entries entry USING participations participation
@@ -33,7 +34,9 @@ func FreezeEntries(tx *gorm.DB, outing outings.Outing) error {
 // RemoveItem is the gear.DeleteHook that takes an item off the checklists of planned outings.
 func (s *Service) RemoveItem(tx *gorm.DB, itemID uuid.UUID) error {
 	var removedEntries []Entry
-	err := tx.Clauses(clause.Returning{}).Delete(&removedEntries, "gear_item_id = ? AND item_snapshot IS NULL", itemID).Error
+	ownerID := tx.Table("gear_items").Select("owner_id").Where("id = ?", itemID)
+	err := tx.Clauses(clause.Returning{}).
+		Delete(&removedEntries, "gear_item_id = ? AND user_id = (?) AND item_snapshot IS NULL", itemID, ownerID).Error
 	if err != nil {
 		return fmt.Errorf("delete entries of item: %w", err)
 	}

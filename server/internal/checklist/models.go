@@ -2,6 +2,7 @@
 package checklist
 
 import (
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,7 +13,7 @@ import (
 	"firnline/internal/gear"
 )
 
-// EntryKey identifies an entry. UserID owns both the entry and the item.
+// EntryKey identifies an entry. GearItemID is an item of UserID, or the id chosen for an unowned item.
 type EntryKey struct {
 	OutingID   uuid.UUID `gorm:"primaryKey"`
 	UserID     uuid.UUID `gorm:"primaryKey"`
@@ -28,6 +29,9 @@ type Entry struct {
 	IsTeam       bool
 	CarrierID    *uuid.UUID
 	CreatedAt    time.Time
+	// UnownedItem applies until UserID has a gear item with the id GearItemID.
+	UnownedItem *ItemSnapshot     `gorm:"serializer:json"`
+	Outcome     *api.EntryOutcome `gorm:"->"`
 }
 
 // TableName implements GORM's schema.Tabler.
@@ -51,23 +55,45 @@ type ItemSnapshot struct {
 	LentUntil           *types.Date         `json:"lent_until"`
 	NeedsInspection     bool                `json:"needs_inspection"`
 	HasFailedInspection bool                `json:"has_failed_inspection"`
+	IsWeightEstimated   bool                `json:"is_weight_estimated"`
+	// Acquisition is no column. Only an unowned item has it.
+	Acquisition *api.Acquisition `json:"acquisition,omitempty"`
+}
+
+// newUnownedItem returns nil for a nil request.
+func newUnownedItem(request *api.UnownedItem) *ItemSnapshot {
+	if request == nil {
+		return nil
+	}
+	return &ItemSnapshot{
+		Name:              strings.TrimSpace(request.Name),
+		Category:          request.Category,
+		WeightG:           request.WeightG,
+		GearType:          api.FromNullable(request.GearType),
+		IsConsumable:      request.IsConsumable,
+		Condition:         api.GearConditionGood,
+		IsWeightEstimated: request.IsWeightEstimated,
+		Acquisition:       &request.Acquisition,
+	}
 }
 
 // ToAPI returns the item's response.
 func (i ItemSnapshot) ToAPI() api.ChecklistItem {
 	return api.ChecklistItem{
-		Name:            i.Name,
-		Category:        i.Category,
-		WeightG:         i.WeightG,
-		GearType:        api.ToNullable(i.GearType),
-		IsConsumable:    i.IsConsumable,
-		Condition:       gear.ResolveCondition(i.Condition, i.HasFailedInspection),
-		ExpiresOn:       api.ToNullable(i.ExpiresOn),
-		ManufacturedOn:  api.OmitNil(i.ManufacturedOn),
-		FirstUsedOn:     api.OmitNil(i.FirstUsedOn),
-		UsageFrequency:  api.OmitNil(i.UsageFrequency),
-		LentUntil:       api.OmitNil(i.LentUntil),
-		NeedsInspection: api.OmitZero(i.NeedsInspection),
+		Name:              i.Name,
+		Category:          i.Category,
+		WeightG:           i.WeightG,
+		GearType:          api.ToNullable(i.GearType),
+		IsConsumable:      i.IsConsumable,
+		Condition:         gear.ResolveCondition(i.Condition, i.HasFailedInspection),
+		ExpiresOn:         api.ToNullable(i.ExpiresOn),
+		ManufacturedOn:    api.OmitNil(i.ManufacturedOn),
+		FirstUsedOn:       api.OmitNil(i.FirstUsedOn),
+		UsageFrequency:    api.OmitNil(i.UsageFrequency),
+		LentUntil:         api.OmitNil(i.LentUntil),
+		NeedsInspection:   api.OmitZero(i.NeedsInspection),
+		IsWeightEstimated: api.OmitZero(i.IsWeightEstimated),
+		Acquisition:       i.Acquisition,
 	}
 }
 
@@ -79,10 +105,11 @@ type EntryDetail struct {
 }
 
 // WithItems is the scope that selects EntryDetail rows in checklist order. Item is the current
-// gear item while the outing is planned, and the stored snapshot afterwards.
+// gear item or the unowned item while the outing is planned, and the stored snapshot afterwards.
 func WithItems(db *gorm.DB) *gorm.DB {
-	return db.Select("checklist_entries.*, COALESCE(item_snapshot, to_item_snapshot(gear_items)) AS item, item_snapshot IS NOT NULL AS has_snapshot").
-		Joins("JOIN gear_items ON gear_items.id = checklist_entries.gear_item_id").
+	return db.Select("checklist_entries.*, COALESCE(item_snapshot, to_item_snapshot(gear_items), unowned_item) AS item, " +
+		"item_snapshot IS NOT NULL AS has_snapshot").
+		Joins("LEFT JOIN gear_items ON gear_items.id = gear_item_id AND gear_items.owner_id = checklist_entries.user_id").
 		Order("checklist_entries.created_at, gear_item_id")
 }
 
@@ -96,5 +123,6 @@ func (d EntryDetail) ToAPI() api.ChecklistEntry {
 		IsTeam:       d.IsTeam,
 		CarrierID:    api.ToNullable(d.CarrierID),
 		Item:         d.Item.ToAPI(),
+		Outcome:      d.Outcome,
 	}
 }

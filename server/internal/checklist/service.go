@@ -3,6 +3,7 @@ package checklist
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,9 +11,13 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/apperror"
+	"firnline/internal/clock"
 	"firnline/internal/gear"
 	"firnline/internal/outings"
 )
+
+// lateEditPeriod is how long after an outing closes its checklists accept edits that were made offline.
+const lateEditPeriod = 14 * 24 * time.Hour
 
 var (
 	errEntryNotFound  = apperror.NotFound("This item is no longer on the checklist.")
@@ -26,22 +31,22 @@ type ChangeListener func(outingID, userID uuid.UUID)
 // Service owns checklist entries.
 type Service struct {
 	db       *gorm.DB
+	clock    clock.Clock
 	onChange ChangeListener
 	// onPrivateTick replaces onChange for a tick of an entry that is not team gear.
 	onPrivateTick ChangeListener
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, onChange, onPrivateTick ChangeListener) *Service {
-	return &Service{db: db, onChange: onChange, onPrivateTick: onPrivateTick}
+func NewService(db *gorm.DB, clock clock.Clock, onChange, onPrivateTick ChangeListener) *Service {
+	return &Service{db: db, clock: clock, onChange: onChange, onPrivateTick: onPrivateTick}
 }
 
 // List returns userID's entries, in one query unless there are none. It returns
 // outings.ErrNotFound unless userID is an accepted participant.
 func (s *Service) List(ctx context.Context, userID, outingID uuid.UUID) ([]EntryDetail, error) {
 	db := s.db.WithContext(ctx)
-	participation := db.Table("participations").
-		Where("outing_id = ? AND user_id = ? AND status = ?", outingID, userID, api.ParticipationStatusAccepted)
+	participation := db.Table("participations").Scopes(outings.WhereAccepted).Where("outing_id = ? AND user_id = ?", outingID, userID)
 	var entries []EntryDetail
 	err := db.Scopes(WithItems).Find(&entries, "outing_id = ? AND user_id = ? AND EXISTS (?)", outingID, userID, participation).Error
 	if err != nil {
@@ -54,7 +59,7 @@ func (s *Service) List(ctx context.Context, userID, outingID uuid.UUID) ([]Entry
 	return nil, err
 }
 
-// AddEntries adds the items that are in the inventory and not listed yet, and returns the entries of requests.
+// AddEntries adds the unlisted items that are in the inventory or unowned, and returns the entries of requests.
 func (s *Service) AddEntries(ctx context.Context, userID, outingID uuid.UUID, requests []api.ChecklistEntryCreate) ([]EntryDetail, error) {
 	itemIDs := api.MapSlice(requests, func(request api.ChecklistEntryCreate) uuid.UUID { return request.GearItemID })
 	err := s.editChecklist(ctx, userID, outingID, func(tx *gorm.DB) error {
@@ -64,12 +69,13 @@ func (s *Service) AddEntries(ctx context.Context, userID, outingID uuid.UUID, re
 		}
 		var entries []Entry
 		for _, request := range requests {
-			if isOwned[request.GearItemID] {
+			if isOwned[request.GearItemID] || request.UnownedItem != nil {
 				entries = append(entries, Entry{
 					EntryKey:     EntryKey{OutingID: outingID, UserID: userID, GearItemID: request.GearItemID},
 					Quantity:     request.Quantity,
 					WornQuantity: min(api.GetOrDefault(request.WornQuantity, 0), request.Quantity),
 					IsTeam:       api.GetOrDefault(request.IsTeam, false),
+					UnownedItem:  newUnownedItem(request.UnownedItem),
 				})
 			}
 		}
@@ -90,15 +96,26 @@ func (s *Service) AddEntries(ctx context.Context, userID, outingID uuid.UUID, re
 }
 
 // editChecklist runs edit under the outing's row lock, if userID may edit its checklist.
+// An entry that it adds to a closed outing gets its snapshot.
 func (s *Service) editChecklist(ctx context.Context, userID, outingID uuid.UUID, edit func(tx *gorm.DB) error) error {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if _, err := outings.Lock(tx, outingID); err != nil {
 			return err
 		}
-		if err := checkEditable(tx, userID, outingID); err != nil {
+		outing, err := findJoinedOuting(tx, userID, outingID)
+		if err != nil {
 			return err
 		}
-		return edit(tx)
+		if outing.ClosedAt == nil {
+			return edit(tx)
+		}
+		if s.clock.Now().After(outing.ClosedAt.Add(lateEditPeriod)) {
+			return outings.ErrClosed
+		}
+		if err := edit(tx); err != nil {
+			return err
+		}
+		return tx.Exec(storeSnapshotsSQL, outingID).Error
 	})
 	if err != nil {
 		return err
@@ -113,14 +130,6 @@ func findJoinedOuting(db *gorm.DB, userID, outingID uuid.UUID) (outings.Detail, 
 		return outings.Detail{}, outings.ErrNotFound
 	}
 	return outing, err
-}
-
-func checkEditable(db *gorm.DB, userID, outingID uuid.UUID) error {
-	outing, err := findJoinedOuting(db, userID, outingID)
-	if err == nil && outing.Status != api.OutingStatusPlanned {
-		return outings.ErrClosed
-	}
-	return err
 }
 
 func checkEntryCount(tx *gorm.DB, userID, outingID uuid.UUID) error {

@@ -109,6 +109,8 @@ func (f *fixture) addProposedSummit() {
 func (f *fixture) addOutingRows(summitID uuid.UUID) {
 	f.partner.Post("/invitations/redeem", testkit.JSON{"code": f.outing.InvitationCode}).RequireStatus(http.StatusOK)
 	acceptParticipant(f.owner, f.outing, f.partner)
+	dismissal := testkit.JSON{"essentialIds": []string{"rope"}, "isDismissed": true}
+	f.owner.Patch("/outings/"+f.outing.ID.String()+"/suggestions", dismissal).RequireStatus(http.StatusNoContent)
 
 	partnerOuting := f.partner.CreateOuting(testkit.JSON{"summitId": summitID, "visibility": "open"})
 	f.owner.Post("/outings/"+partnerOuting.ID.String()+"/participations", nil).RequireStatus(http.StatusCreated)

@@ -72,6 +72,8 @@ func (f *fixture) declareRequests() map[string]request {
 		"putChecklistEntry":    {notFound, entry, JSON{"quantity": 1, "packed": true}},
 		"updateChecklistEntry": {notFound, entry, JSON{"packed": true}},
 		"deleteChecklistEntry": {notFound, entry, nil},
+		"updateSuggestions":    {notFound, outing, JSON{"essentialIds": []string{"helmet"}, "isDismissed": true}},
+		"updateDebrief":        {notFound, outing, JSON{"entries": []JSON{{"gearItemId": f.item.ID, "outcome": "unused"}}}},
 		"getTeamGear":          {notFound, outing, nil},
 
 		"listOutings":         {ok, nil, nil},
@@ -80,6 +82,7 @@ func (f *fixture) declareRequests() map[string]request {
 		"updateOuting":        {notFound, outing, JSON{"startAt": f.outing.StartAt.Add(time.Hour)}},
 		"cancelOuting":        {notFound, outing, nil},
 		"completeOuting":      {notFound, outing, nil},
+		"putOutingResult":     {notFound, outing, JSON{"outcome": "summited", "conditionsNote": privateText}},
 		"createParticipation": {notFound, outing, nil},
 		"updateParticipation": {notFound, JSON{"id": f.outing.ID, "userId": f.partner.ID}, JSON{"status": "accepted"}},
 		"createInvitation":    {notFound, outing, nil},

@@ -94,7 +94,7 @@ var purgeStatements = []string{
 	`DELETE FROM outings WHERE organizer_id = @userID AND NOT EXISTS (
 		SELECT FROM participations WHERE outing_id = outings.id AND user_id <> @userID AND ` + outings.AcceptedCondition + `)`,
 	// Partners keep the outing, without the text that its organizer wrote.
-	`UPDATE outings SET meeting_point = '', notes = '', invitation_code = NULL WHERE organizer_id = @userID`,
+	`UPDATE outings SET meeting_point = '', notes = '', conditions_note = '', invitation_code = NULL WHERE organizer_id = @userID`,
 	`DELETE FROM users WHERE id = @userID`,
 }
 

@@ -50,7 +50,8 @@ func (s *Service) OnDelete(hooks ...DeleteHook) {
 
 const itemColumns = `gear_items.*, (
 	SELECT count(*) FROM checklist_entries JOIN outings ON outings.id = checklist_entries.outing_id
-	WHERE checklist_entries.gear_item_id = gear_items.id AND packed AND outings.status = 'completed'
+	WHERE checklist_entries.gear_item_id = gear_items.id AND checklist_entries.user_id = gear_items.owner_id
+		AND packed AND outings.status = 'completed'
 ) AS completed_outing_count`
 
 func (s *Service) queryInventory(ctx context.Context, ownerID uuid.UUID) *gorm.DB {

@@ -74,6 +74,15 @@ func (h Handler) CompleteOuting(ctx context.Context, request api.CompleteOutingR
 	return api.CompleteOuting200JSONResponse(outing.ToAPI()), nil
 }
 
+// PutOutingResult serves PUT /outings/{id}/result.
+func (h Handler) PutOutingResult(ctx context.Context, request api.PutOutingResultRequestObject) (api.PutOutingResultResponseObject, error) {
+	outing, err := h.service.SetResult(ctx, auth.GetUserID(ctx), request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.PutOutingResult200JSONResponse(outing.ToAPI()), nil
+}
+
 // ListSummitOutings serves GET /summits/{id}/outings.
 func (h Handler) ListSummitOutings(ctx context.Context, request api.ListSummitOutingsRequestObject) (api.ListSummitOutingsResponseObject, error) {
 	lists, err := h.service.ListForSummit(ctx, auth.GetUserID(ctx), request.ID)

@@ -34,6 +34,11 @@ type Outing struct {
 	// ExpectedReturnTime is HH:MM on the last day, in the summit's time zone.
 	ExpectedReturnTime *string
 	Conditions
+	// ClosedAt is nil while the outing is planned.
+	ClosedAt *time.Time
+	// Outcome is nil unless the organizer has reported it.
+	Outcome        *api.OutingOutcome
+	ConditionsNote string
 }
 
 // Conditions holds what the organizer has set. The app assumes each nil value.

@@ -221,7 +221,7 @@ func (s *Service) CloseLocked(tx *gorm.DB, outing Outing, status api.OutingStatu
 		return errNotStarted
 	}
 	outing.Status = status
-	if err := tx.Model(&outing).Update("status", status).Error; err != nil {
+	if err := tx.Model(&outing).Updates(map[string]any{"status": status, "closed_at": s.clock.Now()}).Error; err != nil {
 		return fmt.Errorf("set outing status to %s: %w", status, err)
 	}
 	for _, hook := range s.closeHooks {

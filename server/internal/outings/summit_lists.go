@@ -31,11 +31,21 @@ type RecentOuting struct {
 	OutingID         *uuid.UUID
 	ParticipantCount *int
 	PostID           *uuid.UUID
+	Outcome          *api.OutingOutcome
+	// ConditionsNote is nil if its author is inactive or has a block with the viewer.
+	ConditionsNote *string
 }
 
 // ToAPI returns the row's response.
 func (r RecentOuting) ToAPI() api.RecentOuting {
-	response := api.RecentOuting{Date: types.Date{Time: r.StartAt}, OutingID: r.OutingID, ParticipantCount: r.ParticipantCount, PostID: r.PostID}
+	response := api.RecentOuting{
+		Date:             types.Date{Time: r.StartAt},
+		OutingID:         r.OutingID,
+		ParticipantCount: r.ParticipantCount,
+		PostID:           r.PostID,
+		Outcome:          r.Outcome,
+		ConditionsNote:   r.ConditionsNote,
+	}
 	if r.Climber.ID != uuid.Nil {
 		response.Climber = r.Climber.ToAPI()
 	}
@@ -46,7 +56,8 @@ func (r RecentOuting) ToAPI() api.RecentOuting {
 // visible post shares. A row that the viewer may not open has only the post and its author.
 const recentSQL = `
 	WITH recent AS (
-		SELECT outings.id, outings.start_at, outings.organizer_id, access.can_open, post.id AS post_id, post.author_id
+		SELECT outings.id, outings.start_at, outings.organizer_id, outings.outcome, outings.conditions_note,
+			access.can_open, post.id AS post_id, post.author_id
 		FROM outings
 		CROSS JOIN LATERAL (
 			SELECT outings.visibility = 'open' OR (
@@ -68,6 +79,10 @@ const recentSQL = `
 		CASE WHEN can_open THEN recent.id END AS outing_id,
 		CASE WHEN can_open THEN (SELECT count(*) FROM participations WHERE outing_id = recent.id AND ` + AcceptedCondition + `) END AS participant_count,
 		CASE WHEN NOT can_open THEN post_id END AS post_id,
+		CASE WHEN can_open THEN outcome END AS outcome,
+		CASE WHEN can_open AND users.id IS NOT NULL
+			AND NOT EXISTS (SELECT FROM block_pairs WHERE user_id = @viewerID AND other_user_id = users.id)
+			THEN NULLIF(conditions_note, '') END AS conditions_note,
 		users.id, users.display_name, users.level, users.photo_url
 	FROM recent
 	LEFT JOIN users ON users.id = CASE WHEN can_open THEN organizer_id ELSE author_id END

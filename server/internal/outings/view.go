@@ -77,6 +77,7 @@ func (v View) ToAPI() api.Outing {
 		ParticipationStatus: v.ParticipationStatus,
 		Visibility:          v.Visibility,
 		Status:              v.Status,
+		Outcome:             v.Outcome,
 	}
 	for _, member := range v.Members {
 		user := member.ToAPI()
@@ -88,6 +89,9 @@ func (v View) ToAPI() api.Outing {
 		if v.IsOrganizer(user.ID) {
 			response.Organizer = user
 		}
+	}
+	if response.Organizer != nil {
+		response.ConditionsNote = api.OmitZero(v.ConditionsNote)
 	}
 	if v.IsViewerAccepted() {
 		response.MeetingPoint = v.MeetingPoint

@@ -13,7 +13,7 @@ type Profile struct {
 	RecentClimbs []outings.Detail
 }
 
-// Totals aggregates completed outings.
+// Totals aggregates completed outings. One that turned back counts only in OutingCount.
 type Totals struct {
 	OutingCount      int
 	SummitCount      int
@@ -29,7 +29,7 @@ func (p Profile) ToAPI() api.ClimberProfile {
 		SummitCount:          p.Totals.SummitCount,
 		HighestAltitudeM:     api.ToNullable(p.Totals.HighestAltitudeM),
 		RecentClimbs: api.MapSlice(p.RecentClimbs, func(climb outings.Detail) api.Climb {
-			return api.Climb{OutingID: climb.ID, StartAt: climb.StartAt, Summit: climb.Summit.ToAPI()}
+			return api.Climb{OutingID: climb.ID, StartAt: climb.StartAt, Summit: climb.Summit.ToAPI(), Outcome: climb.Outcome}
 		}),
 	}
 }

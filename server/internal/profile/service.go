@@ -44,8 +44,9 @@ func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (P
 	db := s.db.WithContext(ctx)
 	profile := Profile{User: user}
 	err = db.Table("(?) AS climbs", queryClimbs(db, viewerID, userID)).
-		Select(`count(*) AS outing_count, count(DISTINCT summit_id) AS summit_count,
-			max("Summit__altitude_m") AS highest_altitude_m`).
+		Select(`count(*) AS outing_count,
+			count(DISTINCT summit_id) FILTER (WHERE ` + outings.NotTurnedBackCondition + `) AS summit_count,
+			max("Summit__altitude_m") FILTER (WHERE ` + outings.NotTurnedBackCondition + `) AS highest_altitude_m`).
 		Scan(&profile.Totals).Error
 	if err != nil {
 		return Profile{}, fmt.Errorf("count climbs: %w", err)

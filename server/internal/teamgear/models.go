@@ -13,9 +13,10 @@ import (
 // Member is an accepted participant with the totals of their checklist.
 type Member struct {
 	account.PublicUser
-	EntryCount   int
-	PackedCount  int
-	TotalWeightG int
+	EntryCount        int
+	PackedCount       int
+	TotalWeightG      int
+	IsWeightEstimated bool
 }
 
 // Team is an outing's members and their team entries.
@@ -31,10 +32,11 @@ func (t Team) ToAPI() api.TeamGear {
 
 func toAPIMember(member Member) api.TeamMember {
 	return api.TeamMember{
-		User:         *member.ToAPI(),
-		EntryCount:   member.EntryCount,
-		PackedCount:  member.PackedCount,
-		TotalWeightG: member.TotalWeightG,
+		User:              *member.ToAPI(),
+		EntryCount:        member.EntryCount,
+		PackedCount:       member.PackedCount,
+		TotalWeightG:      member.TotalWeightG,
+		IsWeightEstimated: api.OmitZero(member.IsWeightEstimated),
 	}
 }
 

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/checklist"
 	"firnline/internal/outings"
@@ -30,13 +31,15 @@ const listMembersSQL = `
 	JOIN users ON users.id = participations.user_id
 	CROSS JOIN LATERAL (
 		SELECT count(*) AS entry_count, count(*) FILTER (WHERE packed) AS packed_count,
-			COALESCE(sum(COALESCE((item_snapshot->>'weight_g')::integer, item.weight_g) * entry.quantity), 0) AS total_weight_g
+			COALESCE(sum(COALESCE((item_snapshot->>'weight_g')::integer, item.weight_g, (unowned_item->>'weight_g')::integer)
+				* entry.quantity), 0) AS total_weight_g,
+			bool_or(CASE WHEN item_snapshot IS NULL AND item.id IS NOT NULL THEN item.is_weight_estimated
+				ELSE (COALESCE(item_snapshot, unowned_item)->>'is_weight_estimated')::boolean END) IS TRUE AS is_weight_estimated
 		FROM checklist_entries entry
-		JOIN gear_items item ON item.id = entry.gear_item_id
+		LEFT JOIN gear_items item ON item.id = entry.gear_item_id AND item.owner_id = entry.user_id
 		WHERE entry.outing_id = participations.outing_id AND entry.user_id = users.id
 	) totals
-	WHERE participations.outing_id = ? AND participations.status = 'accepted'
-		AND deletion_requested_at IS NULL AND suspended_at IS NULL
+	WHERE participations.outing_id = ? AND ` + outings.AcceptedCondition + ` AND ` + account.ActiveCondition + `
 	ORDER BY participations.created_at, users.id`
 
 // Get returns an outing's team. It returns outings.ErrNotFound unless viewerID is a member.

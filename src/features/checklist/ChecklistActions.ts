@@ -5,6 +5,7 @@ import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
 import {
   createGearItemsWrite,
+  createGearItemWrite,
   createItemFromType,
   getGearType,
   splitEntryQuantities,
@@ -15,13 +16,14 @@ import { playHaptic } from '@/lib/haptics';
 import { formatCount } from '@/lib/text';
 import { useWriteQueue, type WriteDefinition, type WriteQueue } from '@/sync';
 
+import { createUnownedItemFromType, toInventoryItem } from './acquisition';
 import { getChecklistQuery } from './api';
 import { applyPackingWrites } from './applyChecklistWrites';
-import { createEntry, MAX_ENTRY_COUNT } from './entries';
+import { createEntry, createUnownedEntry, MAX_ENTRY_COUNT } from './entries';
 import { getEssentialId } from './essentials';
 import { getCarrierId, type ChecklistPlan } from './plan';
 import type { Suggestion } from './suggestions';
-import type { Entry, EntryChanges } from './types';
+import type { Acquisition, Entry, EntryChanges } from './types';
 import {
   addEntriesWrite,
   filterByOuting,
@@ -114,14 +116,37 @@ export class ChecklistActions {
     this.updateEntry(entry, quantities.kept);
   }
 
-  /** Lists the suggested items. One that is not owned joins the inventory with its typical weight. */
-  acceptSuggestions(suggestions: readonly Suggestion[]): void {
-    const choices = suggestions.map(({ essential, item: ownedItem, quantity }) => {
-      const item =
-        ownedItem ?? createItemFromType(getGearType(getEssentialId(essential)), quantity);
-      const isTeam = essential.isTeam ?? false;
-      const entry = createEntry(item, { quantity, isTeam, wornQuantity: essential.isWorn ? 1 : 0 });
-      return { entry, newItem: ownedItem ? undefined : item };
+  /** Creates the inventory item of a bought entry. The toast's action calls `onEdit`. */
+  moveToInventory(entry: Entry, onEdit?: () => void): void {
+    const message = `${entry.item.name} is now in your gear`;
+    this.queue
+      .submit(createGearItemWrite, toInventoryItem(entry))
+      .then(() =>
+        showToast({ message, ...(onEdit && { actionLabel: 'Add details', onAction: onEdit }) }),
+      )
+      .catch(showErrorToast);
+  }
+
+  /**
+   * Lists the suggested items. One that is not owned gets its type's typical weight, and joins the
+   * inventory unless `acquisition` is given.
+   */
+  acceptSuggestions(suggestions: readonly Suggestion[], acquisition?: Acquisition): void {
+    const choices = suggestions.map(({ essential, item, quantity }) => {
+      const changes = {
+        quantity,
+        isTeam: essential.isTeam ?? false,
+        wornQuantity: essential.isWorn ? 1 : 0,
+      };
+      if (item) return { entry: createEntry(item, changes) };
+      const gearType = getGearType(getEssentialId(essential));
+      if (acquisition) {
+        return {
+          entry: createUnownedEntry(createUnownedItemFromType(gearType, acquisition), changes),
+        };
+      }
+      const newItem = createItemFromType(gearType, quantity);
+      return { entry: createEntry(newItem, changes), newItem };
     });
     const entries = choices.map(({ entry }) => entry);
     const newEntries = this.selectUnlisted(entries);

@@ -12,10 +12,14 @@ type ChecklistQuery = UseQueryOptions<CachedChecklist, Error, CachedChecklist, s
   queryKey: DataTag<string[], CachedChecklist, Error>;
 };
 
-export function toCachedChecklist({ items }: Pick<Schemas['Checklist'], 'items'>): CachedChecklist {
+export function toCachedChecklist({
+  items,
+  dismissedEssentialIds,
+}: Omit<Schemas['Checklist'], 'nextCursor'>): CachedChecklist {
   return {
     entries: items.map(({ packed, ...entry }) => entry),
     packedIds: items.filter((entry) => entry.packed).map((entry) => entry.gearItemId),
+    ...(dismissedEssentialIds && { dismissedEssentialIds }),
   };
 }
 

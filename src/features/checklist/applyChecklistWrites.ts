@@ -1,11 +1,13 @@
 import { isWriteOf, PendingView, type QueuedWrite } from '@/sync';
 
-import { applyEntryChanges, getEntryId } from './entries';
+import { applyDismissal, applyEntryChanges, getEntryId, listImpliedTicks } from './entries';
 import type { Entry } from './types';
 import {
   addEntriesWrite,
   putEntryWrite,
   removeEntryWrite,
+  setDismissedWrite,
+  setOutcomesWrite,
   setPackedWrite,
   unpackAllWrite,
   updateEntryWrite,
@@ -34,6 +36,10 @@ export function applyEntryWrites(
       view.updateRow(gearItemId, (entry) => applyEntryChanges(entry, changes));
     } else if (isWriteOf(write, removeEntryWrite)) {
       view.removeRow(write.payload.gearItemId);
+    } else if (isWriteOf(write, setOutcomesWrite)) {
+      for (const { gearItemId, outcome } of write.payload.reports) {
+        view.updateRow(gearItemId, (entry) => ({ ...entry, outcome }));
+      }
     }
   }
   return view;
@@ -58,9 +64,24 @@ export function applyPackingWrites(
       setPacked(write.payload.gearItemId, write.payload.packed);
     } else if (isWriteOf(write, removeEntryWrite)) {
       setPacked(write.payload.gearItemId, false);
+    } else if (isWriteOf(write, setOutcomesWrite)) {
+      for (const { gearItemId } of listImpliedTicks(write.payload.reports))
+        setPacked(gearItemId, true);
     } else if (isWriteOf(write, unpackAllWrite)) {
       for (const gearItemId of [...packedIds]) setPacked(gearItemId, false);
     }
   }
   return { packedIds, pendingIds };
+}
+
+/** Returns one outing's dismissed essentials as they will be once its `writes` are acknowledged. */
+export function applyDismissalWrites(
+  cachedIds: string[],
+  writes: readonly QueuedWrite[],
+): string[] {
+  return writes.reduce(
+    (ids, write) =>
+      isWriteOf(write, setDismissedWrite) ? applyDismissal(ids, write.payload) : ids,
+    cachedIds,
+  );
 }

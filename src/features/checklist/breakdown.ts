@@ -2,7 +2,7 @@ import type { GearCategory, GearTypeId } from '@/features/gear';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 
 import type { ChecklistItem, Entry } from './types';
-import { getEntryWeight } from './weights';
+import { hasEstimatedEntry, sumEntryWeights } from './weights';
 
 /** The gear categories, with `other` divided in three. */
 type WeightGroup = GearCategory | 'pack' | 'foodAndWater';
@@ -10,6 +10,7 @@ type WeightGroup = GearCategory | 'pack' | 'foodAndWater';
 export interface WeightShare {
   group: WeightGroup;
   weightG: number;
+  isEstimated: boolean;
 }
 
 export const WEIGHT_GROUP_LABELS: Record<WeightGroup, string> = {
@@ -36,12 +37,10 @@ function getWeightGroup({ category, gearType }: ChecklistItem): WeightGroup {
 
 /** Returns the weight of each group that has entries, heaviest first. */
 export function listWeightShares(entries: readonly Entry[]): WeightShare[] {
-  const weightsByGroup = new Map<WeightGroup, number>();
-  for (const entry of entries) {
-    const group = getWeightGroup(entry.item);
-    weightsByGroup.set(group, (weightsByGroup.get(group) ?? 0) + getEntryWeight(entry));
-  }
-  return [...weightsByGroup]
-    .map(([group, weightG]) => ({ group, weightG }))
+  return [...new Set(entries.map((entry) => getWeightGroup(entry.item)))]
+    .map((group) => {
+      const members = entries.filter((entry) => getWeightGroup(entry.item) === group);
+      return { group, weightG: sumEntryWeights(members), isEstimated: hasEstimatedEntry(members) };
+    })
     .sort((first, second) => second.weightG - first.weightG);
 }

@@ -1,9 +1,12 @@
 import { API_LIMITS } from '@/api/limits.gen';
 import { findGearType, type Inventory, type NewGearItem } from '@/features/gear';
+import { createId } from '@/lib/id';
 
-import type { ChecklistItem, Entry, EntryChanges } from './types';
+import type { ChecklistItem, Entry, EntryChanges, OutcomeReport, UnownedItem } from './types';
 
 export const MAX_ENTRY_COUNT = API_LIMITS.maxChecklistEntryCount;
+
+const UNOWNED_ITEM_STATE = { condition: 'good', expiresOn: null } as const;
 
 export function getEntryId(entry: Pick<Entry, 'gearItemId'>): string {
   return entry.gearItemId;
@@ -23,6 +26,7 @@ export function toChecklistItem(item: ChecklistItem): ChecklistItem {
     usageFrequency: item.usageFrequency,
     lentUntil: item.lentUntil,
     needsInspection: item.needsInspection,
+    isWeightEstimated: item.isWeightEstimated,
   };
 }
 
@@ -37,6 +41,12 @@ export function createEntry(item: NewGearItem, changes: EntryChanges = {}): Entr
     item: toChecklistItem(item),
   };
   return applyEntryChanges(entry, changes);
+}
+
+/** Returns an entry to rent, borrow or buy, which has no inventory item. */
+export function createUnownedEntry(unownedItem: UnownedItem, changes: EntryChanges = {}): Entry {
+  const item = { ...unownedItem, ...UNOWNED_ITEM_STATE, id: createId(), quantity: 1, notes: '' };
+  return createEntry(item, { ...changes, unownedItem });
 }
 
 type EntryTemplate = Pick<Entry, 'gearItemId' | 'quantity' | 'wornQuantity'> & { isTeam?: boolean };
@@ -55,10 +65,11 @@ export function createEntriesFrom(
 }
 
 /** Applies `changes` as the server does: it caps `wornQuantity`, and only team gear has a carrier. */
-export function applyEntryChanges(entry: Entry, changes: EntryChanges): Entry {
+export function applyEntryChanges(entry: Entry, { unownedItem, ...changes }: EntryChanges): Entry {
   const changed = { ...entry, ...changes };
   return {
     ...changed,
+    item: unownedItem ? { ...unownedItem, ...UNOWNED_ITEM_STATE } : entry.item,
     wornQuantity: Math.min(changed.wornQuantity, changed.quantity),
     carrierId: changed.isTeam ? changed.carrierId : null,
   };
@@ -77,4 +88,24 @@ export function applyTicks(packedIds: readonly string[], ticks: readonly Tick[])
     else ids.delete(gearItemId);
   }
   return [...ids];
+}
+
+/** Returns the ticks that `reports` imply: whatever has an outcome went along. */
+export function listImpliedTicks(reports: readonly OutcomeReport[]): Tick[] {
+  return reports.flatMap(({ gearItemId, outcome }) =>
+    outcome ? { gearItemId, packed: true } : [],
+  );
+}
+
+export interface Dismissal {
+  essentialIds: string[];
+  isDismissed: boolean;
+}
+
+export function applyDismissal(
+  dismissedIds: readonly string[],
+  { essentialIds, isDismissed }: Dismissal,
+): string[] {
+  const otherIds = dismissedIds.filter((id) => !essentialIds.includes(id));
+  return isDismissed ? [...otherIds, ...essentialIds] : otherIds;
 }

@@ -80,7 +80,7 @@ export function describeEntry(entry: PlannedEntry): string | undefined {
   const remarks = [
     wornQuantity > 0 && (wornQuantity === entry.quantity ? 'Wearing' : `Wearing ${wornQuantity}`),
     describeShortage(entry.quantity, entry.ownedQuantity),
-    !entry.warning && isAgeUnknown(entry.item) && 'Age unknown',
+    !entry.warning && entry.item.acquisition !== 'buy' && isAgeUnknown(entry.item) && 'Age unknown',
   ].filter(Boolean);
   return remarks.length > 0 ? remarks.join(' · ') : undefined;
 }

@@ -20,14 +20,12 @@ import type { QueuedWrite } from '@/sync';
 import { applyEntryWrites } from './applyChecklistWrites';
 import { getEntryId, toChecklistItem } from './entries';
 import type { Entry } from './types';
-import { summarizeWeights, type WeightSummary } from './weights';
+import { hasEstimatedEntry, summarizeWeights, type WeightSummary } from './weights';
 
 export interface PlannedEntry extends Entry {
   warning: GearWarning | null;
   /** Undefined when the item is not in the loaded inventory, or the outing is closed. */
   ownedQuantity: number | undefined;
-  /** True while the inventory item has a catalog weight. */
-  isWeightEstimated: boolean;
   isPending: boolean;
 }
 
@@ -87,7 +85,6 @@ export function buildPlan(sources: PlanSources): ChecklistPlan {
         item,
         warning: getGearWarning(liveItem ?? item, warningDates),
         ownedQuantity: liveItem?.quantity,
-        isWeightEstimated: liveItem?.isWeightEstimated ?? false,
         isPending: view.pendingKeys.has(entry.gearItemId),
       };
     });
@@ -147,6 +144,20 @@ export function listTeamEntries(
 export const getOwnLoad = memoizeByIdentity((plan: ChecklistPlan): Load =>
   computeLoad(plan.userId, plan.weights.totalG, listTeamEntries(plan, new Set())),
 );
+
+/** Reports whether the load of `member` includes an estimate, of their own or of what they carry. */
+export function isLoadEstimated(
+  member: Pick<TeamMember, 'isWeightEstimated'> & { userId: string },
+  teamEntries: readonly TeamEntry[],
+): boolean {
+  const carriedEntries = teamEntries.filter((entry) => entry.carrierId === member.userId);
+  return Boolean(member.isWeightEstimated) || hasEstimatedEntry(carriedEntries);
+}
+
+export function isOwnLoadEstimated(plan: ChecklistPlan): boolean {
+  const member = { userId: plan.userId, isWeightEstimated: plan.weights.isEstimated };
+  return isLoadEstimated(member, plan.partnerEntries);
+}
 
 /** Reports whether the outing has a seat for anyone else, without which team gear has no meaning. */
 export function allowsPartners(outing: Outing): boolean {

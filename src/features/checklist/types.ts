@@ -3,8 +3,15 @@ import type { Outing } from '@/features/outings';
 
 export type ChecklistItem = Schemas['ChecklistItem'];
 
+/** Gear that is listed without being in the inventory. */
+export type UnownedItem = Schemas['UnownedItem'];
+export type Acquisition = Schemas['Acquisition'];
+
 /** What is planned for one item. Whether it is packed is kept apart, in `packedIds`. */
 export type Entry = Omit<Schemas['ChecklistEntry'], 'packed'>;
+
+export type EntryOutcome = Schemas['EntryOutcome'];
+export type OutcomeReport = Schemas['DebriefEntry'];
 
 export type EntryChanges = Omit<Schemas['ChecklistEntryPatch'], 'packed'>;
 
@@ -12,6 +19,7 @@ export type EntryChanges = Omit<Schemas['ChecklistEntryPatch'], 'packed'>;
 export interface CachedChecklist {
   entries: Entry[];
   packedIds: string[];
+  dismissedEssentialIds?: string[];
 }
 
 /** The sheet that the checklist screen shows. */
@@ -21,6 +29,7 @@ export type ChecklistSheet =
         'menu' | 'picker' | 'suggestions' | 'warnings' | 'breakdown' | 'kit' | 'saveKit' | 'copy';
     }
   | { name: 'entry' | 'item'; gearItemId: string }
+  | { name: 'unownedItem'; gearItemId?: string }
   | { name: 'copyPreview'; source: Outing };
 
 export type OpenSheet = (sheet: ChecklistSheet) => void;

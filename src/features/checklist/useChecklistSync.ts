@@ -8,6 +8,7 @@ import { useIsOnline } from '@/sync';
 
 import { CHECKLIST_QUERY_KEY, getChecklistQuery } from './api';
 import { useChecklists } from './useChecklists';
+import { useLocalDismissalUpload } from './useDismissals';
 
 const NO_OUTINGS: Outing[] = [];
 const COPY_SOURCE_COUNT = 5;
@@ -23,6 +24,8 @@ export function useChecklistSync(): void {
   const outings = useUpcomingOutings().data;
   const pastOutings = usePastOutings().data ?? NO_OUTINGS;
   useChecklists(outings ?? NO_OUTINGS);
+  useLocalDismissalUpload(outings ?? NO_OUTINGS);
+  useLocalDismissalUpload(pastOutings);
   useQueries({
     queries: pastOutings
       .slice(0, COPY_SOURCE_COUNT)

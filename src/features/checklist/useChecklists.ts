@@ -112,6 +112,7 @@ export interface ChecklistSummary {
   entryCount: number;
   packedCount: number;
   totalWeightG: number;
+  isWeightEstimated: boolean;
   /** Includes the partners' team gear. */
   warningCount: number;
 }
@@ -124,6 +125,7 @@ export function summarizeChecklist(
     entryCount: plan.entries.length,
     packedCount: countPacked(plan.entries, packing.packedIds),
     totalWeightG: plan.weights.totalG,
+    isWeightEstimated: plan.weights.isEstimated,
     warningCount: plan.warnings.length,
   };
 }

@@ -11,11 +11,13 @@ export interface WeightSummary {
   consumableG: number;
   /** Entries whose item weighs 0 g, which the total cannot include. */
   unweighedCount: number;
+  isEstimated: boolean;
 }
 
 export interface CategoryGroup<Row extends Entry> {
   category: GearCategory;
   weightG: number;
+  isEstimated: boolean;
   entries: Row[];
 }
 
@@ -25,6 +27,10 @@ export function getEntryWeight({ item, quantity }: Pick<Entry, 'item' | 'quantit
 
 export function sumEntryWeights(entries: readonly Pick<Entry, 'item' | 'quantity'>[]): number {
   return entries.reduce((sumG, entry) => sumG + getEntryWeight(entry), 0);
+}
+
+export function hasEstimatedEntry(entries: readonly Pick<Entry, 'item'>[]): boolean {
+  return entries.some((entry) => entry.item.isWeightEstimated);
 }
 
 /** A consumable counts as consumable only, whatever its `wornQuantity`. */
@@ -44,6 +50,7 @@ export function summarizeWeights(entries: readonly Entry[]): WeightSummary {
     wornG,
     consumableG,
     unweighedCount: entries.filter((entry) => entry.item.weightG === 0).length,
+    isEstimated: hasEstimatedEntry(entries),
   };
 }
 
@@ -56,7 +63,14 @@ export function groupEntriesByCategory<Row extends Entry>(
       .filter((entry) => entry.item.category === category)
       .sort((first, second) => compareNames(first.item.name, second.item.name));
     return members.length > 0
-      ? [{ category, weightG: sumEntryWeights(members), entries: members }]
+      ? [
+          {
+            category,
+            weightG: sumEntryWeights(members),
+            isEstimated: hasEstimatedEntry(members),
+            entries: members,
+          },
+        ]
       : [];
   });
 }

@@ -12,9 +12,17 @@ import {
   type QueuedWrite,
 } from '@/sync';
 
+import { findUnownedItem } from './acquisition';
 import { getChecklistQuery, toCachedChecklist } from './api';
-import { applyTicks, getEntryId, type Tick } from './entries';
-import type { CachedChecklist, Entry, EntryChanges } from './types';
+import {
+  applyDismissal,
+  applyTicks,
+  getEntryId,
+  listImpliedTicks,
+  type Dismissal,
+  type Tick,
+} from './entries';
+import type { CachedChecklist, Entry, EntryChanges, OutcomeReport } from './types';
 
 type StoredEntry = Schemas['ChecklistEntry'];
 
@@ -50,9 +58,13 @@ function listEntryPaths(payload: EntryPayload): string[] {
 function updateChecklist(
   queryClient: QueryClient,
   { outingId }: ChecklistPayload,
-  update: (checklist: CachedChecklist) => CachedChecklist,
+  update: (checklist: CachedChecklist) => Partial<CachedChecklist>,
 ): void {
-  updateCachedData(queryClient, getChecklistQuery(outingId), (cached) => cached && update(cached));
+  updateCachedData(
+    queryClient,
+    getChecklistQuery(outingId),
+    (cached) => cached && { ...cached, ...update(cached) },
+  );
 }
 
 function cacheEntries(
@@ -72,8 +84,7 @@ function cacheEntry(queryClient: QueryClient, payload: ChecklistPayload, entry: 
 }
 
 function cacheTicks(queryClient: QueryClient, payload: ChecklistPayload, ticks: Tick[]): void {
-  updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
-    entries,
+  updateChecklist(queryClient, payload, ({ packedIds }) => ({
     packedIds: applyTicks(packedIds, ticks),
   }));
 }
@@ -92,7 +103,15 @@ export const addEntriesWrite = defineWrite<
   send: (client, { outingId, entries }) =>
     client.post('/outings/{id}/gear', {
       path: { id: outingId },
-      body: { entries: entries.map(({ item, carrierId, ...fields }) => fields) },
+      body: {
+        entries: entries.map(({ gearItemId, quantity, wornQuantity, isTeam, item }) => ({
+          gearItemId,
+          quantity,
+          wornQuantity,
+          isTeam,
+          unownedItem: findUnownedItem(item),
+        })),
+      },
     }),
   acknowledge: cacheEntries,
 });
@@ -107,7 +126,14 @@ export const putEntryWrite = defineWrite<EntryPayload & StoredEntry, StoredEntry
     const { quantity, packed, wornQuantity, isTeam, carrierId } = payload;
     return client.put('/outings/{id}/gear/{gearItemId}', {
       path: getEntryPath(payload),
-      body: { quantity, packed, wornQuantity, isTeam, carrierId },
+      body: {
+        quantity,
+        packed,
+        wornQuantity,
+        isTeam,
+        carrierId,
+        unownedItem: findUnownedItem(payload.item),
+      },
     });
   },
   acknowledge: cacheEntry,
@@ -116,7 +142,8 @@ export const putEntryWrite = defineWrite<EntryPayload & StoredEntry, StoredEntry
 export const updateEntryWrite = defineWrite<EntryPayload & { changes: EntryChanges }, StoredEntry>({
   type: 'checklist.update',
   describe: ({ name }) => `Change ${name} on a checklist`,
-  listDetails: ({ changes }, unitSystem) => listChangeDetails(changes, unitSystem),
+  listDetails: ({ changes: { unownedItem, ...changes } }, unitSystem) =>
+    listChangeDetails({ ...unownedItem, ...changes }, unitSystem),
   ...trackChangedFields<EntryPayload & { changes: EntryChanges }>(getFieldsPath),
   requires: getEntryRequirements,
   send: (client, payload) =>
@@ -181,14 +208,57 @@ export const unpackAllWrite = defineWrite({
   send: (client, { outingId }) =>
     client.patch('/outings/{id}/gear', { path: { id: outingId }, body: { packed: false } }),
   acknowledge: (queryClient, payload) => {
-    updateChecklist(queryClient, payload, ({ entries }) => ({ entries, packedIds: [] }));
+    updateChecklist(queryClient, payload, () => ({ packedIds: [] }));
+  },
+});
+
+export const setDismissedWrite = defineWrite({
+  type: 'checklist.setDismissed',
+  describe: ({ essentialIds, isDismissed }: ChecklistPayload & Dismissal) =>
+    `${isDismissed ? 'Dismiss' : 'Restore'} ${formatCount(essentialIds.length, 'suggestion')}`,
+  requires: ({ outingId }) => [getResourceKey('outing', outingId)],
+  sets: ({ outingId, essentialIds }) =>
+    essentialIds.map((id) => `checklist/${outingId}/dismissals/${id}`),
+  send: (client, { outingId, ...body }) =>
+    client.patch('/outings/{id}/suggestions', { path: { id: outingId }, body }),
+  acknowledge: (queryClient, payload) => {
+    updateChecklist(queryClient, payload, ({ dismissedEssentialIds = [] }) => ({
+      dismissedEssentialIds: applyDismissal(dismissedEssentialIds, payload),
+    }));
+  },
+});
+
+export const setOutcomesWrite = defineWrite({
+  type: 'checklist.setOutcomes',
+  describe: ({ summitName }: ChecklistPayload & { summitName: string; reports: OutcomeReport[] }) =>
+    `Gear debrief of ${summitName}`,
+  requires: ({ outingId }) => [getResourceKey('outing', outingId)],
+  sets: ({ outingId, reports }) =>
+    reports.map(({ gearItemId }) => `checklist/${outingId}/outcomes/${gearItemId}`),
+  send: (client, { outingId, reports }) =>
+    client.patch('/outings/{id}/debrief', { path: { id: outingId }, body: { entries: reports } }),
+  acknowledge: (queryClient, payload) => {
+    const reportsById = new Map(payload.reports.map((report) => [report.gearItemId, report]));
+    updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
+      entries: entries.map((entry) => {
+        const report = reportsById.get(entry.gearItemId);
+        return report ? { ...entry, outcome: report.outcome } : entry;
+      }),
+      packedIds: applyTicks(packedIds, listImpliedTicks(payload.reports)),
+    }));
   },
 });
 
 /** The writes that change `CachedChecklist.entries`. */
-export const entryWrites = [addEntriesWrite, putEntryWrite, updateEntryWrite, removeEntryWrite];
+export const entryWrites = [
+  addEntriesWrite,
+  putEntryWrite,
+  updateEntryWrite,
+  removeEntryWrite,
+  setOutcomesWrite,
+];
 
-export const checklistWrites = [...entryWrites, setPackedWrite, unpackAllWrite];
+export const checklistWrites = [...entryWrites, setPackedWrite, unpackAllWrite, setDismissedWrite];
 
 /** Returns the checklist writes among `writes` that belong to one outing. */
 export function filterByOuting(writes: readonly QueuedWrite[], outingId: string): QueuedWrite[] {

@@ -12,7 +12,7 @@ export { proposeGearType } from './catalog/proposeGearType';
 export { canBeWorn } from './catalog/typeTraits';
 export { GearIcon } from './components/GearIcon';
 export { GearWarningBadge } from './components/GearWarningBadge';
-export { GEAR_LIMITS, INVENTORY_FULL_MESSAGE } from './limits';
+export { GEAR_LIMITS } from './limits';
 export { createGearEvent } from './events';
 export { applyEventEffects, findLastInspectionDate } from './incidents';
 export { getRetirement } from './retirement';

@@ -6,6 +6,7 @@ const packing = {
   outingId: 'outing-1',
   summitName: 'Weissmies',
   firstDay: '2027-07-17',
+  entryCount: 21,
   unpackedCount: 8,
   warningCount: 1,
 };
@@ -71,6 +72,14 @@ test('an outing is announced two days before it starts', () => {
       body: '8 items still to pack and 1 gear warning.',
       url: 'firnline://outings/outing-1/checklist',
     },
+  ]);
+});
+
+test('an outing with an empty checklist gets its reminder', () => {
+  const emptyPacking = { ...packing, entryCount: 0, unpackedCount: 0, warningCount: 0 };
+
+  expect(getPackingReminders([emptyPacking], today)).toMatchObject([
+    { body: 'Nothing on your gear checklist yet.' },
   ]);
 });
 

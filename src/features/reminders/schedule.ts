@@ -31,6 +31,7 @@ export interface OutingPacking {
   outingId: string;
   summitName: string;
   firstDay: CalendarDate;
+  entryCount: number;
   unpackedCount: number;
   warningCount: number;
 }
@@ -101,25 +102,28 @@ export function getInspectionReminders(
   ];
 }
 
-/** Returns a reminder for each outing with unpacked items or warnings, unless its day has passed. */
+/** Returns a reminder for each outing with an empty list, unpacked items or warnings, unless its day has passed. */
 export function getPackingReminders(
   packings: readonly OutingPacking[],
   today: CalendarDate,
 ): Reminder[] {
-  return packings.flatMap(({ outingId, summitName, firstDay, unpackedCount, warningCount }) => {
-    const date = addCalendarDays(firstDay, -PACKING_LEAD_DAY_COUNT);
-    const facts = [
-      unpackedCount > 0 && `${formatCount(unpackedCount, 'item')} still to pack`,
-      warningCount > 0 && formatCount(warningCount, 'gear warning'),
-    ].filter(Boolean);
-    if (facts.length === 0 || date < today) return [];
-    return {
-      id: `packing-${outingId}`,
-      title: `${summitName} is in two days`,
-      body: `${facts.join(' and ')}.`,
-      url: createDeepLink(`outings/${outingId}/checklist`),
-      date,
-      time: '18:00',
-    };
-  });
+  return packings.flatMap(
+    ({ outingId, summitName, firstDay, entryCount, unpackedCount, warningCount }) => {
+      const date = addCalendarDays(firstDay, -PACKING_LEAD_DAY_COUNT);
+      const facts = [
+        entryCount === 0 && 'Nothing on your gear checklist yet',
+        unpackedCount > 0 && `${formatCount(unpackedCount, 'item')} still to pack`,
+        warningCount > 0 && formatCount(warningCount, 'gear warning'),
+      ].filter(Boolean);
+      if (facts.length === 0 || date < today) return [];
+      return {
+        id: `packing-${outingId}`,
+        title: `${summitName} is in two days`,
+        body: `${facts.join(' and ')}.`,
+        url: createDeepLink(`outings/${outingId}/checklist`),
+        date,
+        time: '18:00',
+      };
+    },
+  );
 }

@@ -41,12 +41,11 @@ export function useReminderSync(): void {
   );
   const packingReminders = useMemo(() => {
     if (!packings || !isEnabled.packing) return [];
-    const outingPackings = packings.map(({ outing, unpackedCount, warningCount }) => ({
+    const outingPackings = packings.map(({ outing, ...counts }) => ({
       outingId: outing.id,
       summitName: outing.summit.name,
       firstDay: getFirstDay(outing),
-      unpackedCount,
-      warningCount,
+      ...counts,
     }));
     return getPackingReminders(outingPackings, today);
   }, [packings, isEnabled.packing, today]);

@@ -18,8 +18,13 @@ import { radius, spacing, weightGroupColors } from '@/theme';
 
 import { listWeightShares, WEIGHT_GROUP_LABELS } from '../breakdown';
 import { formatQuantity, formatUnweighedCount } from '../formatters';
-import { getOwnLoad, type ChecklistPlan } from '../plan';
-import { getEntryWeight, getHeaviestEntries } from '../weights';
+import { getCarrierId, getOwnLoad, isOwnLoadEstimated, type ChecklistPlan } from '../plan';
+import {
+  getEntryWeight,
+  getHeaviestEntries,
+  hasEstimatedEntry,
+  summarizeWeights,
+} from '../weights';
 
 const HEAVIEST_ENTRY_COUNT = 5;
 
@@ -31,7 +36,7 @@ interface BreakdownSheetProps {
 
 export function BreakdownSheet({ plan, isOpen, onClose }: BreakdownSheetProps): ReactElement {
   const { formatWeight } = useWeightFormatter();
-  const subtitle = `${formatWeight(plan.weights.totalG)} in ${formatCount(plan.entries.length, 'item')}`;
+  const subtitle = `${formatWeight(plan.weights.totalG, plan.weights.isEstimated)} in ${formatCount(plan.entries.length, 'item')}`;
   return (
     <Sheet
       isOpen={isOpen}
@@ -50,14 +55,16 @@ function Breakdown({ plan }: { plan: ChecklistPlan }): ReactElement {
   const { entries, weights } = plan;
   const shares = listWeightShares(entries);
   const heaviestEntries = getHeaviestEntries(entries, HEAVIEST_ENTRY_COUNT);
-  const estimateCount = entries.filter((entry) => entry.isWeightEstimated).length;
+  const estimates = entries.filter((entry) => entry.item.isWeightEstimated);
+  const estimateCount = estimates.length;
+  const estimatedWeights = summarizeWeights(estimates);
   const renderFigures = (weightG: number, isEstimated = false): ReactElement => (
     <View style={styles.figures}>
       <Text variant="figureSmall" color="textSecondary">
         {weights.totalG > 0 ? Math.round((weightG / weights.totalG) * 100) : 0}%
       </Text>
       <Text variant="figure" align="right" style={styles.weight}>
-        {(isEstimated ? '~' : '') + formatWeight(weightG)}
+        {formatWeight(weightG, isEstimated)}
       </Text>
     </View>
   );
@@ -65,9 +72,18 @@ function Breakdown({ plan }: { plan: ChecklistPlan }): ReactElement {
     <View>
       <Card style={styles.summary}>
         <View style={styles.columns}>
-          <StatColumn label="Base" value={formatWeight(weights.baseG)} />
-          <StatColumn label="Wearing" value={formatWeight(weights.wornG)} />
-          <StatColumn label="Consumable" value={formatWeight(weights.consumableG)} />
+          <StatColumn
+            label="Base"
+            value={formatWeight(weights.baseG, estimatedWeights.baseG > 0)}
+          />
+          <StatColumn
+            label="Wearing"
+            value={formatWeight(weights.wornG, estimatedWeights.wornG > 0)}
+          />
+          <StatColumn
+            label="Consumable"
+            value={formatWeight(weights.consumableG, estimatedWeights.consumableG > 0)}
+          />
         </View>
         <StackedBar
           label={shares
@@ -93,14 +109,14 @@ function Breakdown({ plan }: { plan: ChecklistPlan }): ReactElement {
       <LoadGroup plan={plan} />
       <GroupLabel label="By category" />
       <ListGroup>
-        {shares.map(({ group, weightG }) => (
+        {shares.map(({ group, weightG, isEstimated }) => (
           <ListRow
             key={group}
             title={WEIGHT_GROUP_LABELS[group]}
             leading={
               <View style={[styles.swatch, { backgroundColor: weightGroupColors[group] }]} />
             }
-            trailing={renderFigures(weightG)}
+            trailing={renderFigures(weightG, isEstimated)}
           />
         ))}
       </ListGroup>
@@ -114,7 +130,7 @@ function Breakdown({ plan }: { plan: ChecklistPlan }): ReactElement {
                 title={entry.item.name}
                 titleSuffix={formatQuantity(entry.quantity)}
                 leading={<GearIcon gearType={entry.item.gearType} category={entry.item.category} />}
-                trailing={renderFigures(getEntryWeight(entry), entry.isWeightEstimated)}
+                trailing={renderFigures(getEntryWeight(entry), entry.item.isWeightEstimated)}
               />
             ))}
           </ListGroup>
@@ -129,15 +145,26 @@ function LoadGroup({ plan }: { plan: ChecklistPlan }): ReactElement | null {
   const { formatWeight } = useWeightFormatter();
   const { loadG, receivedG, handedOverG } = getOwnLoad(plan);
   if (receivedG === 0 && handedOverG === 0) return null;
+  const received = plan.partnerEntries.filter((entry) => entry.carrierId === plan.userId);
+  const handedOver = plan.entries.filter((entry) => getCarrierId(plan, entry) !== null);
   return (
     <>
-      <GroupLabel label="My load on the climb" trailing={formatWeight(loadG)} />
+      <GroupLabel
+        label="My load on the climb"
+        trailing={formatWeight(loadG, isOwnLoadEstimated(plan))}
+      />
       <ListGroup>
         {receivedG > 0 && (
-          <ListRow title="Carrying for others" trailing={`+${formatWeight(receivedG)}`} />
+          <ListRow
+            title="Carrying for others"
+            trailing={`+${formatWeight(receivedG, hasEstimatedEntry(received))}`}
+          />
         )}
         {handedOverG > 0 && (
-          <ListRow title="Carried by others" trailing={`−${formatWeight(handedOverG)}`} />
+          <ListRow
+            title="Carried by others"
+            trailing={`−${formatWeight(handedOverG, hasEstimatedEntry(handedOver))}`}
+          />
         )}
       </ListGroup>
     </>

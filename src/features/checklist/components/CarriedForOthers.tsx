@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { GroupLabel, ListGroup } from '@/components/ui';
 import { TeamEntryRow } from '@/features/teamGear';
-import { useWeightFormatter } from '@/lib/weight';
 
 import type { ChecklistPlan } from '../plan';
-import { sumEntryWeights } from '../weights';
+import { useEntryWeightFormatter } from '../useEntryWeightFormatter';
 import { describeOwnership } from '../formatters';
 
 /** The partners' items that the user carries. Their owners bring and tick them. */
@@ -15,14 +14,14 @@ export const CarriedForOthers = memo(function CarriedForOthers({
 }: {
   plan: ChecklistPlan;
 }): ReactElement | null {
-  const { formatWeight } = useWeightFormatter();
+  const formatEntryWeight = useEntryWeightFormatter();
   const entries = plan.partnerEntries.filter((entry) => entry.carrierId === plan.userId);
   if (entries.length === 0) return null;
   return (
     <View>
       <GroupLabel
         label="Carrying for others"
-        trailing={formatWeight(sumEntryWeights(entries))}
+        trailing={formatEntryWeight(entries)}
         style={styles.label}
       />
       <ListGroup>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { IconTile, ListGroup, ListRow } from '@/components/ui';
 import { GearItemSheet, GearPickerSheet, useInventory } from '@/features/gear';
 import { KitPickerSheet, SaveKitSheet } from '@/features/kits';
 
@@ -13,6 +14,7 @@ import { CopyPreviewSheet } from './CopyPreviewSheet';
 import { CopySourceSheet } from './CopySourceSheet';
 import { EntrySheet } from './EntrySheet';
 import { SuggestionsSheet } from './SuggestionsSheet';
+import { UnownedItemSheet } from './UnownedItemSheet';
 import { WarningsSheet } from './WarningsSheet';
 
 interface ChecklistSheetsProps {
@@ -38,7 +40,7 @@ export function ChecklistSheets({
     onClose,
   });
   const editedEntry =
-    sheet?.name === 'entry'
+    sheet && 'gearItemId' in sheet
       ? plan.entries.find((entry) => entry.gearItemId === sheet.gearItemId)
       : undefined;
   const editedItem =
@@ -52,12 +54,28 @@ export function ChecklistSheets({
       <SuggestionsSheet {...getSheetProps('suggestions')} plan={plan} />
       <WarningsSheet {...getSheetProps('warnings')} plan={plan} />
       <BreakdownSheet {...getSheetProps('breakdown')} plan={plan} />
-      <EntrySheet plan={plan} entry={editedEntry} openSheet={openSheet} onClose={onClose} />
+      <EntrySheet
+        plan={plan}
+        entry={sheet?.name === 'entry' ? editedEntry : undefined}
+        openSheet={openSheet}
+        onClose={onClose}
+      />
+      <UnownedItemSheet {...getSheetProps('unownedItem')} plan={plan} entry={editedEntry} />
       <GearItemSheet isOpen={editedItem !== undefined} item={editedItem} onClose={onClose} />
       <GearPickerSheet
         {...getSheetProps('picker')}
         excludedIds={plan.listedIds}
         warningDates={plan.warningDates}
+        listHeader={
+          <ListGroup>
+            <ListRow
+              title="Something to rent, borrow or buy"
+              leading={<IconTile icon="cart-outline" />}
+              hasChevron
+              onPress={() => openSheet({ name: 'unownedItem' })}
+            />
+          </ListGroup>
+        }
         onPick={(items) => actions.addEntries(items.map((item) => createEntry(item)))}
       />
       <KitPickerSheet

@@ -23,7 +23,9 @@ export function ChecklistSummaryCard({ outing }: { outing: Outing }): ReactEleme
   const isPlanned = outing.status === 'planned';
   const hasEntries = summary !== undefined && summary.entryCount > 0;
   const emptyHeadline = isPlanned ? 'Plan your gear' : 'Nothing was listed';
-  const loadedHeadline = hasEntries ? formatWeight(summary.totalWeightG) : emptyHeadline;
+  const loadedHeadline = hasEntries
+    ? formatWeight(summary.totalWeightG, summary.isWeightEstimated)
+    : emptyHeadline;
   const headline = summary ? loadedHeadline : 'Not loaded yet';
   const warningCount = isPlanned ? (summary?.warningCount ?? 0) : 0;
   const warnings = warningCount > 0 && formatCount(warningCount, 'warning');

@@ -5,13 +5,13 @@ import { Button, EmptyState, getRowPosition, ListRow, ListSheet } from '@/compon
 import { GearIcon, GearWarningBadge, getGearWarning, useInventory } from '@/features/gear';
 import type { Outing } from '@/features/outings';
 import { formatCount } from '@/lib/text';
-import { useWeightFormatter } from '@/lib/weight';
 
 import { useChecklistActions } from '../ChecklistActions';
 import { createEntriesFrom } from '../entries';
 import type { ChecklistPlan } from '../plan';
 import { useChecklists } from '../useChecklists';
-import { getEntryWeight, groupEntriesByCategory, sumEntryWeights } from '../weights';
+import { useEntryWeightFormatter } from '../useEntryWeightFormatter';
+import { groupEntriesByCategory } from '../weights';
 import { formatOutingTitle, formatQuantity } from '../formatters';
 
 interface CopyPreviewSheetProps {
@@ -23,7 +23,7 @@ interface CopyPreviewSheetProps {
 
 /** Shows what copying the checklist of `source` would add. */
 export function CopyPreviewSheet({ plan, source, onClose }: CopyPreviewSheetProps): ReactElement {
-  const { formatWeight } = useWeightFormatter();
+  const formatEntryWeight = useEntryWeightFormatter();
   const actions = useChecklistActions(plan);
   const inventory = useInventory();
   const [sourcePlan] = useChecklists(useMemo(() => (source ? [source] : []), [source]));
@@ -47,7 +47,7 @@ export function CopyPreviewSheet({ plan, source, onClose }: CopyPreviewSheetProp
             titleSuffix={formatQuantity(entry.quantity)}
             subtitle={warning && <GearWarningBadge warning={warning} />}
             leading={<GearIcon gearType={entry.item.gearType} category={entry.item.category} />}
-            trailing={formatWeight(getEntryWeight(entry))}
+            trailing={formatEntryWeight([entry])}
             position={getRowPosition(index, entries.length)}
           />
         );
@@ -70,7 +70,7 @@ export function CopyPreviewSheet({ plan, source, onClose }: CopyPreviewSheetProp
       footer={
         entries.length > 0 && (
           <Button
-            label={`Add ${formatCount(entries.length, 'item')} · ${formatWeight(sumEntryWeights(entries))}`}
+            label={`Add ${formatCount(entries.length, 'item')} · ${formatEntryWeight(entries)}`}
             onPress={() => {
               actions.addEntries(entries);
               onClose();

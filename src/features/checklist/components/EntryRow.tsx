@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { PendingBadge } from '@/components/query';
 import { Badge, Checkbox, Icon, ListRow, Text, Touchable, type RowPosition } from '@/components/ui';
 import { GearWarningBadge } from '@/features/gear';
+import { describeAcquisition } from '@/lib/acquisition';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
-import { useWeightFormatter } from '@/lib/weight';
 import { sizes, spacing } from '@/theme';
 
 import type { ChecklistActions } from '../ChecklistActions';
 import type { ChecklistPlan, PlannedEntry } from '../plan';
 import type { OpenSheet } from '../types';
-import { getEntryWeight } from '../weights';
+import { useEntryWeightFormatter } from '../useEntryWeightFormatter';
 import { describeEntry, describeTeamRole, formatQuantity } from '../formatters';
 
 /** A write that the server acknowledges sooner than this is never marked as pending. */
@@ -42,14 +42,13 @@ export const EntryRow = memo(function EntryRow({
   openSheet,
 }: EntryRowProps): ReactElement {
   const { item, warning, gearItemId } = entry;
-  const { formatWeight } = useWeightFormatter();
+  const formatEntryWeight = useEntryWeightFormatter();
   const isEntryMarked = useDelayedFlag(entry.isPending);
   const isTickMarked = useDelayedFlag(isTickPending) && !isEntryMarked;
-  const estimateMark = entry.isWeightEstimated ? '~' : '';
-  const weight =
-    item.weightG === 0 ? 'No weight' : estimateMark + formatWeight(getEntryWeight(entry));
+  const weight = item.weightG === 0 ? 'No weight' : formatEntryWeight([entry]);
   const quantity = formatQuantity(entry.quantity);
   const description = describeEntry(entry);
+  const acquisition = describeAcquisition(item, isPacked);
   const teamRole = describeTeamRole(plan, entry);
   const pendingLabel = (isEntryMarked || isTickMarked) && 'pending';
   const label = [
@@ -57,6 +56,7 @@ export const EntryRow = memo(function EntryRow({
     quantity,
     weight.replace('~', 'about '),
     warning?.label,
+    acquisition,
     teamRole,
     description,
     pendingLabel,
@@ -66,9 +66,10 @@ export const EntryRow = memo(function EntryRow({
     title: item.name,
     titleSuffix: quantity,
     position,
-    subtitle: (warning || teamRole || description || isEntryMarked) && (
+    subtitle: (warning || acquisition || teamRole || description || isEntryMarked) && (
       <>
         {warning && <GearWarningBadge warning={warning} />}
+        {acquisition && <Badge label={acquisition} tone="accent" />}
         {teamRole && <Badge label={teamRole} tone="accent" />}
         {description && <Text variant="secondary">{description}</Text>}
         {isEntryMarked && <PendingBadge />}

@@ -59,7 +59,7 @@ export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps)
   const saveChanges = (): void => {
     if (isDirty) actions.updateEntry(entry, changes);
   };
-  const weight = formatWeight(getEntryWeight(draft));
+  const weight = formatWeight(getEntryWeight(draft), item.isWeightEstimated);
   const shortage = describeShortage(draft.quantity, ownedQuantity);
 
   return (
@@ -70,7 +70,7 @@ export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps)
       title={item.name}
       subtitle={
         draft.quantity > 1
-          ? `${draft.quantity} × ${formatWeight(item.weightG)} = ${weight}`
+          ? `${draft.quantity} × ${formatWeight(item.weightG, item.isWeightEstimated)} = ${weight}`
           : weight
       }
       footer={
@@ -134,6 +134,27 @@ export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps)
             onPress={() => {
               saveChanges();
               openSheet({ name: 'item', gearItemId });
+            }}
+          />
+        )}
+        {item.acquisition && (
+          <ListRow
+            title="Edit name, weight or how you get it"
+            hasChevron
+            onPress={() => {
+              saveChanges();
+              openSheet({ name: 'unownedItem', gearItemId });
+            }}
+          />
+        )}
+        {item.acquisition === 'buy' && (
+          <ListRow
+            title="Bought it: add to my gear"
+            titleColor="accent"
+            onPress={() => {
+              saveChanges();
+              actions.moveToInventory(draft, () => openSheet({ name: 'item', gearItemId }));
+              onClose();
             }}
           />
         )}

@@ -1,19 +1,19 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, GroupLabel, ListGroup, ListRow, showToast, useConfirm } from '@/components/ui';
+import { Button, GroupLabel, ListGroup, ListRow, showToast } from '@/components/ui';
 import { GearIcon, getGearType, useInventory } from '@/features/gear';
-import { useWeightFormatter } from '@/lib/weight';
 
 import { useChecklistActions } from '../ChecklistActions';
 import { getEssentialId } from '../essentials';
 import type { ChecklistPlan } from '../plan';
 import { listMissingTeamGear, type Suggestion } from '../suggestions';
+import type { Acquisition } from '../types';
+import { AcquisitionMenu } from './AcquisitionMenu';
 
 /** "Nobody is bringing": the team essentials for which no item without a warning is listed. */
 export function MissingTeamGear({ plan }: { plan: ChecklistPlan }): ReactElement | null {
-  const { formatWeight } = useWeightFormatter();
-  const confirm = useConfirm();
+  const [unownedGap, setUnownedGap] = useState<Suggestion>();
   const actions = useChecklistActions(plan);
   const inventory = useInventory().data;
   const gaps = useMemo(
@@ -22,17 +22,9 @@ export function MissingTeamGear({ plan }: { plan: ChecklistPlan }): ReactElement
   );
   if (gaps.length === 0) return null;
 
-  async function addMissingTeamItem(gap: Suggestion): Promise<void> {
-    const { name, weightG } = getGearType(getEssentialId(gap.essential));
-    const isConfirmed =
-      gap.item !== undefined ||
-      (await confirm({
-        title: `Add ${name} to your gear?`,
-        message: `You have none to spare in good order. It is added with a typical weight of ${formatWeight(weightG)}, which you can correct later.`,
-        confirmLabel: 'Add and bring it',
-      }));
-    if (!isConfirmed) return;
-    actions.acceptSuggestions([gap]);
+  function addMissingTeamItem(gap: Suggestion, acquisition?: Acquisition): void {
+    const { name } = getGearType(getEssentialId(gap.essential));
+    actions.acceptSuggestions([gap], acquisition);
     showToast({ message: `You’re bringing ${gap.item?.name ?? name}` });
   }
 
@@ -57,13 +49,19 @@ export function MissingTeamGear({ plan }: { plan: ChecklistPlan }): ReactElement
                   accessibilityLabel={`I’ll bring it: ${name}`}
                   variant="secondary"
                   size="small"
-                  onPress={() => addMissingTeamItem(gap)}
+                  onPress={() => (gap.item ? addMissingTeamItem(gap) : setUnownedGap(gap))}
                 />
               }
             />
           );
         })}
       </ListGroup>
+      <AcquisitionMenu
+        hasOwnedOption
+        suggestion={unownedGap}
+        onSelect={addMissingTeamItem}
+        onClose={() => setUnownedGap(undefined)}
+      />
     </View>
   );
 }

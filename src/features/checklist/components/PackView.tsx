@@ -2,11 +2,12 @@ import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'reac
 import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
-import { Chip, EmptyState, GroupLabel, Notice, VirtualList } from '@/components/ui';
+import { EmptyState, GroupLabel, Notice, VirtualList } from '@/components/ui';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
 
+import { listEntriesToGet } from '../acquisition';
 import { useChecklistActions } from '../ChecklistActions';
 import { buildPackRows, type PackRow } from '../packRows';
 import { countPacked, type ChecklistPlan } from '../plan';
@@ -15,6 +16,8 @@ import { usePacking } from '../useChecklists';
 import { groupEntriesByCategory } from '../weights';
 import { CarriedForOthers } from './CarriedForOthers';
 import { EntryRow } from './EntryRow';
+import { PackFilterChips, type PackFilter } from './PackFilterChips';
+import { ShoppingListButton } from './ShoppingListButton';
 import { WarningBanner } from './WarningBanner';
 import { WeightCard } from './WeightCard';
 
@@ -33,12 +36,21 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
   const { formatWeight } = useWeightFormatter();
   const actions = useChecklistActions(plan);
   const { packedIds, pendingIds } = usePacking(plan.outing);
-  const [isHidingPacked, setIsHidingPacked] = useState(false);
+  const [selectedFilter, setFilter] = useState<PackFilter>('all');
   const refreshProps = usePullToRefresh(refetch);
 
   const groups = useMemo(() => groupEntriesByCategory(plan.entries), [plan.entries]);
-  const hiddenIds = isHidingPacked && !plan.isReadOnly ? packedIds : undefined;
-  const rows = useMemo(() => buildPackRows(groups, hiddenIds), [groups, hiddenIds]);
+  const hasUnownedEntries = plan.entries.some(({ item }) => item.acquisition);
+  const isFilterOffered = !plan.isReadOnly && (selectedFilter !== 'toGet' || hasUnownedEntries);
+  const filter = isFilterOffered ? selectedFilter : 'all';
+  const entriesToGet = listEntriesToGet(plan.entries, packedIds);
+  const allRows = useMemo(() => buildPackRows(groups), [groups]);
+  const rows =
+    filter === 'all'
+      ? allRows
+      : buildPackRows(groups, (entry) =>
+          filter === 'toGet' ? entriesToGet.includes(entry) : !packedIds.has(entry.gearItemId),
+        );
   const entryCount = plan.entries.length;
   const packedCount = countPacked(plan.entries, packedIds);
 
@@ -47,7 +59,7 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
       return (
         <CategoryLabel
           label={GEAR_CATEGORY_LABELS[row.category]}
-          trailing={formatWeight(row.weightG)}
+          trailing={formatWeight(row.weightG, row.isEstimated)}
         />
       );
     }
@@ -79,20 +91,15 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
           message={`This outing is ${plan.outing.status}. Its list stays as it was.`}
         />
       ) : (
-        <View role="radiogroup" aria-label="Show" style={styles.filters}>
-          <Chip
-            role="radio"
-            label={`All ${entryCount}`}
-            isSelected={!isHidingPacked}
-            onPress={() => setIsHidingPacked(false)}
-          />
-          <Chip
-            role="radio"
-            label={`To pack ${entryCount - packedCount}`}
-            isSelected={isHidingPacked}
-            onPress={() => setIsHidingPacked(true)}
-          />
-        </View>
+        <PackFilterChips
+          counts={{
+            all: entryCount,
+            toPack: entryCount - packedCount,
+            toGet: hasUnownedEntries ? entriesToGet.length : undefined,
+          }}
+          value={filter}
+          onChange={setFilter}
+        />
       )}
     </View>
   );
@@ -110,14 +117,26 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
           isInline
           icon="checkmark-done"
           iconTone="success"
-          title="All packed"
-          message="Everything on your list is ticked off."
+          title={filter === 'toGet' ? 'Nothing left to get' : 'All packed'}
+          message={
+            filter === 'toGet'
+              ? 'What you rent, borrow or buy is ticked off.'
+              : 'Everything on your list is ticked off.'
+          }
         />
       }
       ListFooterComponent={
         <View style={styles.footer}>
-          <CarriedForOthers plan={plan} />
-          {footer}
+          {filter === 'toGet' ? (
+            entriesToGet.length > 0 && (
+              <ShoppingListButton outing={plan.outing} entries={entriesToGet} />
+            )
+          ) : (
+            <>
+              <CarriedForOthers plan={plan} />
+              {footer}
+            </>
+          )}
         </View>
       }
       {...refreshProps}
@@ -132,10 +151,5 @@ const getRowType = (row: PackRow): string => row.type;
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
   header: { gap: spacing.sm },
-  filters: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    marginBottom: -spacing.sm,
-  },
   footer: { gap: spacing.gap, paddingTop: spacing.gap },
 });

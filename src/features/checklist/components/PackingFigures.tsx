@@ -30,7 +30,10 @@ export function PackingFigures({ summary, color }: PackingFiguresProps): ReactEl
       </Text>
       {' packed · '}
       <Text variant="figureSmall" color={color}>
-        {formatWeight(summary.totalWeightG).replaceAll(' ', NO_BREAK_SPACE)}
+        {formatWeight(summary.totalWeightG, summary.isWeightEstimated).replaceAll(
+          ' ',
+          NO_BREAK_SPACE,
+        )}
       </Text>
     </Text>
   );

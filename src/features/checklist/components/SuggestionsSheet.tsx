@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary } from '@/components/query';
@@ -26,6 +26,7 @@ import type { Suggestion } from '../suggestions';
 import type { ChecklistItem } from '../types';
 import { useSuggestions } from '../useSuggestions';
 import { formatQuantity, formatSuggestionsTitle } from '../formatters';
+import { AcquisitionMenu } from './AcquisitionMenu';
 
 interface SuggestionsSheetProps {
   plan: ChecklistPlan;
@@ -47,6 +48,7 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
   const actions = useChecklistActions(plan);
   const inventory = useInventory();
   const report = useSuggestions(plan);
+  const [neededSuggestion, setNeededSuggestion] = useState<Suggestion>();
   const owned = report?.suggestions.filter((suggestion) => suggestion.item) ?? [];
   const unowned = report?.suggestions.filter((suggestion) => !suggestion.item) ?? [];
   // Accepting in bulk must not create a rope without a warning for a user whose only rope has expired.
@@ -64,16 +66,41 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
 
   function renderOpenRow(suggestion: Suggestion): ReactElement {
     const { name } = getSuggestedItem(suggestion);
-    const unownedLabel = suggestion.isTypeOwned ? 'I have more' : 'I have it';
-    return (
-      <SuggestionRow key={getEssentialId(suggestion.essential)} suggestion={suggestion}>
+    const ownedLabel = suggestion.isTypeOwned ? 'I have more' : 'I have it';
+    const acceptSuggestion = (): void => actions.acceptSuggestions([suggestion]);
+    const choices = !suggestion.item && (
+      <>
         <Button
-          label={suggestion.item ? 'Add' : unownedLabel}
-          accessibilityLabel={suggestion.item ? `Add ${name}` : `${unownedLabel}: ${name}`}
+          label={ownedLabel}
+          accessibilityLabel={`${ownedLabel}: ${name}`}
           variant="secondary"
           size="small"
-          onPress={() => actions.acceptSuggestions([suggestion])}
+          onPress={acceptSuggestion}
         />
+        <Button
+          label="I need one"
+          accessibilityLabel={`I need one: ${name}`}
+          variant="neutral"
+          size="small"
+          onPress={() => setNeededSuggestion(suggestion)}
+        />
+      </>
+    );
+    return (
+      <SuggestionRow
+        key={getEssentialId(suggestion.essential)}
+        suggestion={suggestion}
+        choices={choices}
+      >
+        {suggestion.item && (
+          <Button
+            label="Add"
+            accessibilityLabel={`Add ${name}`}
+            variant="secondary"
+            size="small"
+            onPress={acceptSuggestion}
+          />
+        )}
         <IconButton
           icon="close"
           label={`Dismiss ${name}`}
@@ -103,7 +130,10 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
   const footer =
     owned.length > 0 ? (
       <Button
-        label={`Add ${formatCount(owned.length, 'item')} · ${formatWeight(ownedWeightG)}`}
+        label={`Add ${formatCount(owned.length, 'item')} · ${formatWeight(
+          ownedWeightG,
+          owned.some(({ item }) => item?.isWeightEstimated),
+        )}`}
         onPress={() => acceptAll(owned)}
       />
     ) : missing.length > 1 ? (
@@ -137,7 +167,7 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
             />
             <SuggestionGroup
               label="Not in your inventory"
-              hint="“I have it” adds it to your gear, at a typical weight."
+              hint="“I have it” adds it to your gear. “I need one” lists it to rent, borrow or buy."
               rows={missing.map(renderOpenRow)}
             />
             <SuggestionGroup
@@ -147,6 +177,11 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
           </View>
         )}
       </QueryBoundary>
+      <AcquisitionMenu
+        suggestion={neededSuggestion}
+        onSelect={(suggestion, acquisition) => actions.acceptSuggestions([suggestion], acquisition)}
+        onClose={() => setNeededSuggestion(undefined)}
+      />
     </Sheet>
   );
 }
@@ -176,9 +211,12 @@ function SuggestionGroup({
 
 function SuggestionRow({
   suggestion,
+  choices,
   children,
 }: {
   suggestion: Suggestion;
+  /** Buttons under the reason, where two would not fit beside it. */
+  choices?: ReactNode;
   children: ReactNode;
 }): ReactElement {
   const { formatWeight } = useWeightFormatter();
@@ -193,10 +231,13 @@ function SuggestionRow({
       subtitle={
         item ? (
           <Text variant="figureSmall" color="textSecondary">
-            {formatWeight(weightG * quantity)}
+            {formatWeight(weightG * quantity, item.isWeightEstimated)}
           </Text>
         ) : (
-          reason
+          <View style={styles.details}>
+            <Text variant="secondary">{reason}</Text>
+            {choices && <View style={styles.choices}>{choices}</View>}
+          </View>
         )
       }
       leading={!isCompact && <GearIcon gearType={gearType} category={category} />}
@@ -208,5 +249,7 @@ function SuggestionRow({
 const styles = StyleSheet.create({
   coverage: { marginTop: spacing.gap },
   hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm, marginTop: -spacing.xs },
+  details: { flex: 1 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
   dismiss: { marginLeft: -spacing.xs, marginRight: -spacing.md },
 });

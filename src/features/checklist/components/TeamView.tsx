@@ -17,10 +17,10 @@ import { useWeightFormatter } from '@/lib/weight';
 import { useIsOnline } from '@/sync';
 import { spacing } from '@/theme';
 
-import { findPartnerName, listTeamEntries, type ChecklistPlan } from '../plan';
+import { findPartnerName, isLoadEstimated, listTeamEntries, type ChecklistPlan } from '../plan';
 import type { OpenSheet } from '../types';
 import { summarizeChecklist, usePacking } from '../useChecklists';
-import { sumEntryWeights } from '../weights';
+import { hasEstimatedEntry, sumEntryWeights } from '../weights';
 import { describeOwnership } from '../formatters';
 import { MissingTeamGear } from './MissingTeamGear';
 import { WarningBanner } from './WarningBanner';
@@ -58,6 +58,7 @@ function TeamList({
     (member) => ({
       member,
       loadG: computeLoad(member.user.id, member.totalWeightG, entries).loadG,
+      isEstimated: isLoadEstimated({ ...member, userId: member.user.id }, entries),
     }),
   );
   const heaviestLoadG = Math.max(...loads.map(({ loadG }) => loadG));
@@ -91,7 +92,10 @@ function TeamList({
           )}
           <WarningBanner plan={plan} openSheet={openSheet} />
           {!plan.isReadOnly && <MissingTeamGear plan={plan} />}
-          <GroupLabel label="Team gear" trailing={formatWeight(sumEntryWeights(entries))} />
+          <GroupLabel
+            label="Team gear"
+            trailing={formatWeight(sumEntryWeights(entries), hasEstimatedEntry(entries))}
+          />
         </View>
       }
       ListEmptyComponent={
@@ -105,13 +109,20 @@ function TeamList({
       }
       ListFooterComponent={
         <View>
-          <GroupLabel label="Who carries what" trailing={formatWeight(combinedLoadG)} />
-          {loads.map(({ member, loadG }, index) => (
+          <GroupLabel
+            label="Who carries what"
+            trailing={formatWeight(
+              combinedLoadG,
+              loads.some((load) => load.isEstimated),
+            )}
+          />
+          {loads.map(({ member, loadG, isEstimated }, index) => (
             <MemberLoadRow
               key={member.user.id}
               member={member}
               name={findPartnerName(plan, member.user.id) ?? 'You'}
               loadG={loadG}
+              isEstimated={isEstimated}
               heaviestLoadG={heaviestLoadG}
               position={getRowPosition(index, loads.length)}
             />

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ProgressBar, Text } from '@/components/ui';
-import { useWeightFormatter } from '@/lib/weight';
+import { markEstimate, useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
 
 import { formatUnweighedCount } from '../formatters';
-import { getOwnLoad, type ChecklistPlan } from '../plan';
+import { getOwnLoad, isOwnLoadEstimated, type ChecklistPlan } from '../plan';
 
 interface WeightCardProps {
   plan: ChecklistPlan;
@@ -17,10 +17,9 @@ interface WeightCardProps {
 /** The total and the packing progress. It stays short, so that the list starts on screen. */
 export function WeightCard({ plan, packedCount, onPress }: WeightCardProps): ReactElement {
   const { formatWeight, formatWeightParts } = useWeightFormatter();
-  const { totalG, unweighedCount } = plan.weights;
+  const { totalG, unweighedCount, isEstimated } = plan.weights;
   const entryCount = plan.entries.length;
   const total = formatWeightParts(totalG);
-  const isEstimated = plan.entries.some((entry) => entry.isWeightEstimated);
   const { loadG } = getOwnLoad(plan);
   const progressLabel = `${packedCount} of ${entryCount} packed`;
   const labelParts = [
@@ -44,7 +43,7 @@ export function WeightCard({ plan, packedCount, onPress }: WeightCardProps): Rea
             Total weight
           </Text>
           <Text variant="figureLarge" color="onSummary">
-            {isEstimated ? `~${total.value}` : total.value}
+            {markEstimate(total.value, isEstimated)}
             <Text variant="figure" color="onSummarySecondary">
               {` ${total.unit}`}
             </Text>
@@ -59,7 +58,7 @@ export function WeightCard({ plan, packedCount, onPress }: WeightCardProps): Rea
           </Text>
           {loadG !== totalG && (
             <Text variant="secondary" color="onSummarySecondary" align="right">
-              My load {formatWeight(loadG)}
+              My load {formatWeight(loadG, isOwnLoadEstimated(plan))}
             </Text>
           )}
         </View>

@@ -12,6 +12,7 @@ interface MemberLoadRowProps {
   member: TeamMember;
   name: string;
   loadG: number;
+  isEstimated: boolean;
   /** The load that fills the bar. */
   heaviestLoadG: number;
   position: RowPosition;
@@ -21,6 +22,7 @@ export function MemberLoadRow({
   member,
   name,
   loadG,
+  isEstimated,
   heaviestLoadG,
   position,
 }: MemberLoadRowProps): ReactElement {
@@ -38,7 +40,7 @@ export function MemberLoadRow({
               {entryCount === 0 ? 'No checklist yet' : `${packedCount}/${entryCount} packed`}
             </Text>
           </View>
-          <Text variant="figure">{formatWeight(loadG)}</Text>
+          <Text variant="figure">{formatWeight(loadG, isEstimated)}</Text>
         </View>
         <ProgressBar progress={loadG / heaviestLoadG} label={`Load of ${name}`} />
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Badge, ListRow, Text, type RowPosition } from '@/components/ui';
 import { GearIcon, GearWarningBadge, isAgeUnknown, type GearWarning } from '@/features/gear';
+import { describeAcquisition } from '@/lib/acquisition';
 import { useWeightFormatter } from '@/lib/weight';
 
 import type { TeamEntry } from '../team';
@@ -22,13 +23,15 @@ export function TeamEntryRow({
   position,
   onPress,
 }: TeamEntryRowProps): ReactElement {
-  const weight = useWeightFormatter().formatWeight(item.weightG * quantity);
-  const ageNote = !warning && isAgeUnknown(item) && 'Age unknown';
+  const weight = useWeightFormatter().formatWeight(item.weightG * quantity, item.isWeightEstimated);
+  const ageNote = !warning && item.acquisition !== 'buy' && isAgeUnknown(item) && 'Age unknown';
+  const acquisition = describeAcquisition(item, packed);
   const label = [
     item.name,
     description,
     packed ? 'packed' : 'not packed',
     warning?.label,
+    acquisition,
     ageNote,
     weight,
   ];
@@ -41,6 +44,7 @@ export function TeamEntryRow({
         <>
           <Text variant="secondary">{description}</Text>
           {warning && <GearWarningBadge warning={warning} />}
+          {acquisition && <Badge label={acquisition} tone="accent" />}
           {ageNote && <Badge label={ageNote} tone="neutral" />}
           {packed && <Badge label="Packed" tone="success" icon="checkmark" />}
         </>

@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { SubmitErrorNotice } from '@/components/query';
+import { Button, ChipGroup, Sheet, Stepper } from '@/components/ui';
+import {
+  BLANK_ITEM_FIELDS,
+  GEAR_LIMITS,
+  NameField,
+  useGearItemForm,
+  WeightField,
+  type GearItemFields,
+} from '@/features/gear';
+import { createOptions, GEAR_CATEGORY_LABELS } from '@/lib/labels';
+import { useOpenCount } from '@/lib/useOpenCount';
+import { spacing } from '@/theme';
+
+import { toInventoryItem, toUnownedItem } from '../acquisition';
+import { useChecklistActions } from '../ChecklistActions';
+import { createUnownedEntry } from '../entries';
+import type { ChecklistPlan } from '../plan';
+import type { Acquisition, Entry } from '../types';
+import { AcquisitionField } from './AcquisitionField';
+
+const USER_EDIT = { shouldDirty: true, shouldTouch: true };
+
+interface UnownedItemSheetProps {
+  plan: ChecklistPlan;
+  /** The entry to edit. Without it the sheet adds one. */
+  entry: Entry | undefined;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Adds or edits an entry that has no inventory item. */
+export function UnownedItemSheet(props: UnownedItemSheetProps): ReactElement {
+  return <UnownedItemSheetContent key={useOpenCount(props.isOpen)} {...props} />;
+}
+
+function UnownedItemSheetContent({
+  plan,
+  entry,
+  isOpen,
+  onClose,
+}: UnownedItemSheetProps): ReactElement {
+  const actions = useChecklistActions(plan);
+  const initialAcquisition = entry?.item.acquisition ?? 'rent';
+  const [acquisition, setAcquisition] = useState<Acquisition>(initialAcquisition);
+  const { form, submitForm } = useGearItemForm(
+    { ...BLANK_ITEM_FIELDS, ...(entry && toInventoryItem(entry)) },
+    saveFields,
+  );
+  const [category, quantity] = useWatch({ control: form.control, name: ['category', 'quantity'] });
+
+  function saveFields(fields: GearItemFields): Promise<void> {
+    const unownedItem = toUnownedItem(fields, acquisition);
+    if (entry) actions.updateEntry(entry, { unownedItem, quantity: fields.quantity });
+    else actions.addEntries([createUnownedEntry(unownedItem, { quantity: fields.quantity })]);
+    onClose();
+    return Promise.resolve();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      size="large"
+      title="Rent, borrow or buy"
+      subtitle="For this outing only. It stays out of your gear."
+      isDirty={form.formState.isDirty || acquisition !== initialAcquisition}
+      footer={
+        <Button
+          label={entry ? 'Save' : 'Add to my list'}
+          onPress={submitForm}
+          isLoading={form.formState.isSubmitting}
+        />
+      }
+    >
+      <SubmitErrorNotice control={form.control} />
+      <NameField form={form} />
+      <AcquisitionField value={acquisition} onChange={setAcquisition} />
+      <View style={styles.row}>
+        <WeightField form={form} style={styles.cell} />
+        <Stepper
+          label="Quantity"
+          value={quantity}
+          min={1}
+          max={GEAR_LIMITS.quantity}
+          onChange={(value) => form.setValue('quantity', value, USER_EDIT)}
+          style={styles.cell}
+        />
+      </View>
+      <ChipGroup
+        label="Category"
+        columnCount={3}
+        options={createOptions(GEAR_CATEGORY_LABELS)}
+        value={category}
+        onChange={(value) => form.setValue('category', value, USER_EDIT)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.gap },
+  cell: { flex: 1 },
+});
