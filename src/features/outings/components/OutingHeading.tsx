@@ -13,6 +13,8 @@ import { ConditionBadges } from './ConditionBadges';
 import { PhaseBadge } from './PhaseBadge';
 
 export function OutingHeading({ outing, now }: { outing: Outing; now: Date }): ReactElement {
+  // The dates of several days fill a line of their own.
+  const routeSeparator = outing.endsOn ? '\n' : ' · ';
   return (
     <View style={styles.heading}>
       <View style={styles.titleLine}>
@@ -28,7 +30,7 @@ export function OutingHeading({ outing, now }: { outing: Outing; now: Date }): R
         </View>
       </View>
       <Text color="textSecondary">
-        {[outing.routeName, formatScheduleForDevice(outing)].filter(Boolean).join(' · ')}
+        {[outing.routeName, formatScheduleForDevice(outing)].filter(Boolean).join(routeSeparator)}
       </Text>
       {outing.meetingPoint !== '' && (
         <Text color="textSecondary" selectable>
