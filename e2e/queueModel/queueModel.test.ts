@@ -8,6 +8,8 @@ import { createEntry } from '@/features/checklist/entries';
 import * as checklist from '@/features/checklist/writes';
 import { inventoryQuery } from '@/features/gear/api';
 import { applyGearWrites } from '@/features/gear/applyGearWrites';
+import { createGearEvent } from '@/features/gear/events';
+import { applyEventEffects } from '@/features/gear/incidents';
 import * as gear from '@/features/gear/writes';
 import { createNewGearItem } from '@/testing/gearFixtures';
 import { TestDevice } from '@/testing/TestDevice';
@@ -22,9 +24,31 @@ const SEED = Number(process.env.QUEUE_MODEL_SEED ?? 1);
  * deletes it. The expected result then does not depend on which device's write arrives first.
  */
 const FIELD_EDITS = [
-  () => [{ name: `Item ${pickInteger(1_000)}` }, { condition: pickOne(['good', 'retire']) }],
-  () => [{ weightG: pickInteger(3) * 100 }, { expiresOn: pickOne([null, '2031-05-31']) }],
+  () => [
+    { name: `Item ${pickInteger(1_000)}` },
+    { condition: pickOne(['good', 'retire']) },
+    { manufacturedOn: pickOne([null, '2021-03-01']) },
+  ],
+  () => [
+    { weightG: pickInteger(3) * 100 },
+    { expiresOn: pickOne([null, '2031-05-31']) },
+    pickOne([
+      { lentTo: 'Jonas', lentUntil: '2031-01-20' },
+      { lentTo: null, lentUntil: null },
+    ]),
+  ],
 ];
+
+const EVENT_KINDS = [
+  'fall',
+  'damage',
+  'repair',
+  'inspection_passed',
+  'inspection_passed',
+  'inspection_failed',
+];
+/** Few days, so that falls and inspections from both devices share one. */
+const EVENT_DATES = ['2024-06-14', '2024-06-15'];
 
 let randomState = SEED;
 const outingId = randomUUID();
@@ -50,9 +74,21 @@ function pickOne(values) {
   return values[pickInteger(values.length)];
 }
 
+/** Leaves out what is unset or only the server knows, and keys the events by id. */
+function summarizeItem({ completedOutingCount, revision, events = [], ...fields }) {
+  return {
+    ...Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null)),
+    events: new Map(events.map((event) => [event.id, event])),
+  };
+}
+
+function summarizeItems(items) {
+  return new Map(items.map((item) => [item.id, summarizeItem(item)]));
+}
+
 function summarizeState(items, { entries, packedIds }) {
   return {
-    items: new Map(items.map(({ completedOutingCount, ...item }) => [item.id, item])),
+    items: summarizeItems(items),
     entries: new Map(
       entries.map(({ gearItemId, quantity }) => [
         gearItemId,
@@ -101,6 +137,7 @@ function generateEdit(device) {
     return [gear.createGearItemWrite, newItem];
   }
   const { id, name } = item;
+  if (getRandom() < 0.3) return generateHistoryEdit(item);
   if (creatorById.get(id) !== device || getRandom() < 0.2) {
     const changes = pickOne(FIELD_EDITS[devices.indexOf(device)]());
     Object.assign(expectedItems.get(id) ?? {}, changes);
@@ -112,6 +149,20 @@ function generateEdit(device) {
     return [gear.deleteGearItemWrite, { id, name }];
   }
   return generateChecklistEdit(item);
+}
+
+/** Either device logs events on any item, and deletes those that it sees. */
+function generateHistoryEdit({ id, name, events: eventsById }) {
+  const events = [...eventsById.values()];
+  const expectedItem = expectedItems.get(id) ?? {};
+  if (events.length > 0 && getRandom() < 0.25) {
+    const eventId = pickOne(events).id;
+    expectedItem.events = expectedItem.events?.filter((event) => event.id !== eventId);
+    return [gear.deleteGearEventWrite, { id, name, eventId }];
+  }
+  const event = createGearEvent({ events }, pickOne(EVENT_KINDS), pickOne(EVENT_DATES));
+  expectedItem.events = [...(expectedItem.events ?? []), event];
+  return [gear.addGearEventWrite, { id, name, event }];
 }
 
 function generateChecklistEdit(item) {
@@ -181,7 +232,9 @@ test(`two devices and the server agree after ${EDIT_COUNT} edits over a faulty n
   }
   await Promise.all(devices.map(refetchQueries));
 
-  const expectedState = { items: expectedItems, entries: expectedEntries };
+  // The app's rules give the expected warnings here, so this also compares them with the server's.
+  const items = summarizeItems([...expectedItems.values()].map(applyEventEffects));
+  const expectedState = { items, entries: expectedEntries };
   const serverChecklist = await apiClient.get('/outings/{id}/gear', { path: { id: outingId } });
   expect(
     summarizeState((await apiClient.get('/gear')).items, toCachedChecklist(serverChecklist)),
@@ -190,7 +243,7 @@ test(`two devices and the server agree after ${EDIT_COUNT} edits over a faulty n
   // The only writes left are edits of items that the other device had deleted.
   const unexplainedWrites = devices
     .flatMap((device) => device.writes)
-    .filter(({ type, payload }) => type !== 'gear.update' || expectedItems.has(payload.id));
+    .filter(({ type, payload }) => !type.startsWith('gear.') || expectedItems.has(payload.id));
   expect(unexplainedWrites).toEqual([]);
   expect(Math.min(...Object.values(network.faultCounts))).toBeGreaterThan(10);
 });

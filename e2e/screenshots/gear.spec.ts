@@ -1,4 +1,4 @@
-import { test } from '../support';
+import { expect, test } from '../support';
 import { addItem, editItem, fillField, getRow, pressButton, waitForSheet } from '../support/gear';
 
 test('inventory', async ({ device, page, capture, signInSeeded }) => {
@@ -43,6 +43,9 @@ test('adding gear', async ({ device, page, capture, user }) => {
   await capture('gear-add');
 
   await pressButton(page, 'Sling');
+  await page.getByRole('textbox', { name: 'Weight of one' }).hover();
+  await page.mouse.wheel(0, 400);
+  await expect(page.getByRole('textbox', { name: 'Notes' })).toBeInViewport();
   await getRow(page, 'First used').click();
   await waitForSheet(page);
   await fillField(page, 'Year', '2024');
@@ -56,7 +59,10 @@ test('adding gear', async ({ device, page, capture, user }) => {
 
   await pressButton(page, 'Save and add another');
   await page.getByText('Added Sling').waitFor();
-  await page.getByRole('radio', { name: 'Rope' }).click();
+  await page
+    .getByRole('radiogroup', { name: 'Category' })
+    .getByRole('radio', { name: 'Rope' })
+    .click();
   await fillField(page, 'Name', 'Old faithful');
   await capture('gear-add-another');
 

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '@/lib/memoize';
 
 import { findGearType } from './catalog/gearTypes';
-import { proposeGearType } from './catalog/proposeGearType';
+import { mayBeLoadBearing, proposeGearType } from './catalog/proposeGearType';
 import type { GearItem } from './types';
 
 /** The `gearType` of an item whose owner answered that no type of the catalog fits. */
@@ -11,11 +11,13 @@ export type TypeFields = Pick<GearItem, 'name' | 'category' | 'gearType'>;
 
 /** Reports whether `item` has no type although its category or name points to safety gear. */
 export const isTypeUnanswered = memoizeByIdentity(
-  ({ name, category, gearType }: TypeFields): boolean =>
-    gearType === null &&
-    (category === 'rope' ||
-      category === 'protection' ||
-      Boolean(proposeGearType(name)?.isLoadBearing)),
+  ({ name, category, gearType }: TypeFields): boolean => {
+    if (gearType !== null) return false;
+    if (category === 'rope' || category === 'protection') return true;
+    // Other is the default. Any other category was chosen, so only a certain name overrules it.
+    if (category === 'other') return mayBeLoadBearing(name);
+    return proposeGearType(name)?.isLoadBearing ?? false;
+  },
 );
 
 /** Reports whether a life can depend on `item`. One whose type is unanswered counts. */

@@ -14,7 +14,7 @@ export const CAMPING_TYPES = {
     icon: 'bunk-bed-outline',
     weightG: 97,
     terms:
-      'liner, sleeping bag liner, huttenschlafsack, seidenschlafsack, inlett, drap de sac, sac a viande, sacco lenzuolo, saco sabana',
+      'hut liner, silk liner, cotton liner, sleeping bag liner, huttenschlafsack, seidenschlafsack, inlett, drap de sac, sac a viande, sacco lenzuolo, saco sabana',
   },
   'sleeping-bag': {
     name: 'Sleeping bag',

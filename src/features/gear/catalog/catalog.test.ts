@@ -1,5 +1,6 @@
+import productNames from './fixtures/productNames.json';
 import { GEAR_TYPES } from './gearTypes';
-import { proposeGearType } from './proposeGearType';
+import { guessGearType, proposeGearType } from './proposeGearType';
 import { searchGearTypes } from './searchGearTypes';
 
 const NAMES_BY_TYPE = {
@@ -61,6 +62,35 @@ test.each([
   '',
 ])('"%s" gets no type', (name) => {
   expect(proposeGearType(name)).toBeUndefined();
+});
+
+describe('of 200 model-labelled product names', () => {
+  const results = Object.entries(productNames).flatMap(([expectedId, names]) =>
+    names.map((name) => ({ name, expectedId, id: proposeGearType(name)?.id ?? 'none' })),
+  );
+
+  test('none gets a wrong type', () => {
+    expect(results.filter(({ id, expectedId }) => id !== 'none' && id !== expectedId)).toEqual([]);
+  });
+
+  test('only models that a brand gives to several products, and one rare one, get no type', () => {
+    const untypedResults = results.filter(
+      ({ id, expectedId }) => id === 'none' && id !== expectedId,
+    );
+
+    expect(untypedResults.map(({ name }) => name)).toEqual([
+      'Black Diamond Momentum',
+      'Black Diamond Vision MIPS',
+      'Beal Jammy 50cm',
+    ]);
+  });
+});
+
+test('a noun before an unknown word is only a guess', () => {
+  expect([proposeGearType('Helmet Anna'), guessGearType('Helmet Anna')?.id]).toEqual([
+    undefined,
+    'helmet',
+  ]);
 });
 
 test('every name and term in the catalog proposes its own type', () => {

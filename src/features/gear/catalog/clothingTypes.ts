@@ -53,7 +53,8 @@ export const CLOTHING_TYPES = {
     name: 'Fleece',
     icon: 'layers-outline',
     weightG: 335,
-    terms: 'fleece, midlayer, mid layer, fleecejacke, -pullover, polaire, pile, forro polar',
+    terms:
+      'fleece, fleece jacket, fleece hoody, fleece hoodie, fleece vest, midlayer, mid layer, fleecejacke, -pullover, polaire, pile, forro polar',
   },
   'base-layer': {
     name: 'Base layer',
@@ -67,7 +68,7 @@ export const CLOTHING_TYPES = {
     icon: 'hanger',
     weightG: 629,
     terms:
-      'trouser, pant, berghose, tourenhose, softshellhose, wanderhose, hose, pantalon, pantaloni, pantalones',
+      'trouser, pant, soft shell pant, soft shell trouser, berghose, tourenhose, softshellhose, wanderhose, hose, pantalon, pantaloni, pantalones',
   },
   'rain-trousers': {
     name: 'Rain trousers',

@@ -48,7 +48,7 @@ export const OTHER_TYPES = {
     icon: 'snowshoeing',
     weightG: 1800,
     isWearable: true,
-    terms: 'snowshoe, schneeschuhe, raquette, ciaspole, racchette da neve, raqueta',
+    terms: 'snowshoe, snow shoe, schneeschuhe, raquette, ciaspole, racchette da neve, raqueta',
   },
   'first-aid-kit': {
     name: 'First-aid kit',

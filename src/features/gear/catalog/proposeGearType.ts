@@ -1,21 +1,14 @@
-import { normalizeSearchText } from '@/lib/text';
-
-import { GEAR_TYPES, type GearType } from './gearTypes';
-
-/** Nouns that turn a name into an accessory of its type: a rope bag is not a rope. */
-const ACCESSORY_TERMS = `bag, sack, case, cover, pouch, holder, clip, strap, leash, protector,
-  protection, guard, cap, tip, basket, stake, peg, footprint, stand, filter, purification, tablet,
-  charger, cable, battery, batteries, wax, brush, mount, lace, shoe, tent pole, pack liner, rope tarp,
-  action cam, gopro, -sack, -tasche, -beutel, -hulle, -schutz, -halter, sac, housse, etui, sacca,
-  sacco, custodia, porta, bolsa, funda`.split(/,\s+/);
-
-/** Terms that often qualify another noun, as in "casque ski". They count only on their own. */
-const WEAK_TERMS = new Set(['ski', 'sci', 'esqui', 'water', 'gas', 'shell', 'fleece', 'pack']);
-
-/** Words after which a name only describes its noun, as in "Helmet with headlamp clips". */
-const QUALIFIER_WORDS = new Set(
-  ', with w for in and incl mit fur und avec pour et de d a da di con per para y e'.split(' '),
-);
+import { findGearType, GEAR_TYPES, getGearType, type GearType } from './gearTypes';
+import { parseName, splitWords, type NameWord } from './nameWords';
+import { findProductTypeId, hasRopeDimensions, hasSafetyBrand } from './productTypes';
+import {
+  ACCESSORY_TERMS,
+  DESCRIPTIVE_WORDS,
+  GARMENT_WORDS,
+  MODIFIER_WORDS,
+  QUALIFIER_WORDS,
+  WEAK_TERMS,
+} from './vocabulary';
 
 const GERMAN_ENDINGS = ['', 'e', 'n'];
 const MAX_TERM_WORD_COUNT = 4;
@@ -26,13 +19,6 @@ interface TermMatch {
   wordCount: number;
   /** Among several matches the highest rank wins, and then the last, which is the English noun. */
   rank: number;
-}
-
-/** Splits into normalized words. Punctuation that starts a description becomes a "," word. */
-function splitWords(text: string): string[] {
-  const separatedText = normalizeSearchText(text).replace(/[(;:+&]| [-–] /g, ',');
-  const words = separatedText.match(/[a-z]+|,(?!\d)/g) ?? [];
-  return words.map((word) => word.replace(/(..)s$/, '$1'));
 }
 
 const matchesByTerm = new Map<string, TermMatch>();
@@ -71,22 +57,67 @@ function findLongestMatch(words: string[], startIndex: number): TermMatch | unde
 function findInvertedMatch(words: string[]): TermMatch | undefined {
   const commaIndex = words.indexOf(',');
   if (commaIndex < 1) return undefined;
-  return matchesByTerm.get(`${words[commaIndex + 1]} ${words[commaIndex - 1]}`);
+  const match = matchesByTerm.get(`${words[commaIndex + 1]} ${words[commaIndex - 1]}`);
+  return match?.gearType ? match : undefined;
 }
 
-/** Returns the catalog type that an item's `name` most likely denotes, if any. */
-export function proposeGearType(name: string): GearType | undefined {
-  const words = splitWords(name);
-  const invertedType = findInvertedMatch(words)?.gearType;
-  if (invertedType) return invertedType;
+/** Reports whether `noun` may only qualify `nextWord`, as "water" does in "water resistant". */
+function isModifier(noun: NameWord | undefined, nextWord: NameWord | undefined): boolean {
+  if (!noun || !nextWord || noun.isPhraseEnd) return false;
+  if (QUALIFIER_WORDS.has(nextWord.text) || DESCRIPTIVE_WORDS.has(nextWord.text)) return false;
+  return MODIFIER_WORDS.has(noun.text) || WEAK_TERMS.has(noun.text);
+}
 
-  let bestMatch: TermMatch | undefined;
+/** Returns the match of the noun that the name is about, and whether that noun may be a modifier. */
+function findNoun(nameWords: NameWord[]): { match?: TermMatch; isDoubtful: boolean } {
+  const words = nameWords.map(({ text }) => text);
+  let noun = { match: findInvertedMatch(words), isDoubtful: false };
+  if (noun.match) return noun;
   let index = 0;
   while (index < words.length) {
-    if (bestMatch && QUALIFIER_WORDS.has(words[index] ?? '')) break;
+    if (noun.match && QUALIFIER_WORDS.has(words[index] ?? '')) break;
     const match = findLongestMatch(words, index);
-    if (match && match.rank >= (bestMatch?.rank ?? 0)) bestMatch = match;
     index += match?.wordCount ?? 1;
+    if (match && match.rank >= (noun.match?.rank ?? 0)) {
+      noun = { match, isDoubtful: isModifier(nameWords[index - 1], nameWords[index]) };
+    }
   }
-  return bestMatch?.gearType ?? undefined;
+  return noun;
+}
+
+interface Recognition {
+  gearType?: GearType;
+  /** Without a `gearType`, it means an unknown product of a maker of safety gear. */
+  isDoubtful: boolean;
+}
+
+function recognizeName(name: string): Recognition {
+  const words = parseName(name);
+  const { match, isDoubtful } = findNoun(words);
+  const gearType = match?.gearType ?? undefined;
+  if (words.some(({ text }) => GARMENT_WORDS.has(text))) {
+    return gearType?.category === 'clothing' ? { gearType, isDoubtful } : { isDoubtful: false };
+  }
+  if (gearType && !isDoubtful) return { gearType, isDoubtful };
+  if (hasRopeDimensions(name)) return { gearType: getGearType('rope'), isDoubtful: false };
+  if (match) return gearType ? { gearType, isDoubtful } : { isDoubtful: false };
+  const productType = findGearType(findProductTypeId(name) ?? null);
+  return { gearType: productType, isDoubtful: !productType && hasSafetyBrand(name) };
+}
+
+/** Returns the type that `name` denotes. A wrong type is worse than none, so a doubt gives none. */
+export function proposeGearType(name: string): GearType | undefined {
+  const { gearType, isDoubtful } = recognizeName(name);
+  return isDoubtful ? undefined : gearType;
+}
+
+/** Returns the type that `name` may denote, also when in doubt. Use it only to ask the owner. */
+export function guessGearType(name: string): GearType | undefined {
+  return recognizeName(name).gearType;
+}
+
+/** Reports whether `name` denotes load-bearing gear, or might. */
+export function mayBeLoadBearing(name: string): boolean {
+  const { gearType, isDoubtful } = recognizeName(name);
+  return gearType?.isLoadBearing ?? isDoubtful;
 }

@@ -25,7 +25,7 @@ export const PROTECTION_TYPES = {
     quantity: 3,
     isLoadBearing: true,
     terms:
-      'locking carabiner, locking, locking biner, locker, screwgate, screwgate carabiner, screw gate, screw gate carabiner, hms, hms carabiner, hms karabiner, schraubkarabiner, verschlusskarabiner, schrauber, karabiner mit schraubverschluss, mousqueton a vis, mousqueton hms, moschettone a ghiera, moschettone hms, mosqueton de seguridad, mosqueton hms',
+      'locking carabiner, locking, locking biner, locker, screw lock, screwgate, screwgate carabiner, screw gate, screw gate carabiner, hms, hms carabiner, hms karabiner, schraubkarabiner, verschlusskarabiner, schrauber, karabiner mit schraubverschluss, mousqueton a vis, mousqueton hms, moschettone a ghiera, moschettone hms, mosqueton de seguridad, mosqueton hms',
   },
   carabiner: {
     name: 'Carabiner',
@@ -34,7 +34,7 @@ export const PROTECTION_TYPES = {
     quantity: 2,
     isLoadBearing: true,
     terms:
-      'carabiner, -karabiner, biner, wiregate, snapgate, schnapper, mousqueton, moschettone, moschettoni, mosqueton, mosquetones',
+      'carabiner, -karabiner, biner, wiregate, wire gate, snapgate, schnapper, mousqueton, moschettone, moschettoni, mosqueton, mosquetones',
   },
   'belay-device': {
     name: 'Belay device',
@@ -42,7 +42,7 @@ export const PROTECTION_TYPES = {
     weightG: 62,
     isLoadBearing: true,
     terms:
-      'belay device, belay plate, descender, atc, reverso, grigri, sicherungsgerat, abseilgerat, assureur, descendeur, assicuratore, discensore, secchiello, asegurador',
+      'belay device, belay plate, rappel device, descender, atc, reverso, grigri, mega jul, giga jul, sicherungsgerat, abseilgerat, assureur, descendeur, assicuratore, discensore, secchiello, asegurador',
   },
   pulley: {
     name: 'Pulley',
@@ -66,7 +66,7 @@ export const PROTECTION_TYPES = {
     isTeam: true,
     isLoadBearing: true,
     terms:
-      'quickdraw, quick draw, alpine draw, expressset, express set, expressschlinge, expressschlingen, exe, exen, degaine, rinvio, rinvii, cinta express',
+      'quickdraw, quick draw, quickpack, alpine draw, expressset, express set, expressschlinge, expressschlingen, exe, exen, degaine, rinvio, rinvii, cinta express',
   },
   cams: {
     name: 'Cam',
@@ -176,6 +176,6 @@ export const PROTECTION_TYPES = {
     name: 'Avalanche probe',
     icon: 'ray-end',
     weightG: 201,
-    terms: 'probe, -sonde, sonda',
+    terms: 'probe, probe pole, -sonde, sonda',
   },
 } as const satisfies Record<string, GearTypeDefinition>;

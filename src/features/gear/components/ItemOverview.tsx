@@ -36,7 +36,7 @@ export function ItemOverview({ isPending, ...props }: ItemOverviewProps): ReactE
           tone="warning"
           icon="time"
           title={loanWarning.label}
-          actionLabel="It’s back"
+          actionLabel="Mark returned"
           onAction={() => updateItem({ lentTo: null, lentUntil: null }).catch(showErrorToast)}
         />
       )}

@@ -12,7 +12,7 @@ import {
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 
 import { GEAR_TYPES, type GearType } from '../catalog/gearTypes';
-import { proposeGearType } from '../catalog/proposeGearType';
+import { guessGearType } from '../catalog/proposeGearType';
 import { searchGearTypes } from '../catalog/searchGearTypes';
 import { GearIcon } from '../components/GearIcon';
 import type { TypeFields } from '../typeQuestion';
@@ -27,9 +27,9 @@ interface GearTypeSheetProps {
 
 /** Returns every type: the one that the name denotes, then those of the item's category. */
 function listLikelyTypesFirst({ name, category }: TypeFields): GearType[] {
-  const proposedType = proposeGearType(name);
+  const guessedType = guessGearType(name);
   const categoryTypes = GEAR_TYPES.filter((gearType) => gearType.category === category);
-  return [...new Set([...(proposedType ? [proposedType] : []), ...categoryTypes, ...GEAR_TYPES])];
+  return [...new Set([...(guessedType ? [guessedType] : []), ...categoryTypes, ...GEAR_TYPES])];
 }
 
 export function GearTypeSheet({

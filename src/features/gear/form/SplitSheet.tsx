@@ -52,7 +52,7 @@ function SplitSheetContent({ item, onSplit, ...sheetProps }: SplitSheetProps): R
       {...sheetProps}
       size="large"
       title="Split"
-      subtitle="Give some of them dates and a history of their own."
+      subtitle="Give some of them their own dates."
       isDirty={form.formState.isDirty}
       footer={
         <Button

@@ -77,8 +77,8 @@ export function InspectionStep({
       title: `Retire ${item.name}?`,
       message:
         item.quantity > 1
-          ? `All ${item.quantity} are marked retire. If only some failed, split them off on the item’s screen first.`
-          : 'It is marked retire on every list.',
+          ? `All ${item.quantity} will be marked retire. If only some failed, split those off first.`
+          : 'It will be marked retire on every list.',
       confirmLabel: 'Retire',
       isDestructive: true,
     });

@@ -128,7 +128,7 @@ test('a loan sends the borrower and the date', async () => {
 
 test('a returned item loses its loan', async () => {
   const { fakeApi } = await renderItem({ ...rope, lentTo: 'Jonas', lentUntil: '2099-01-20' });
-  await pressControl('It’s back');
+  await pressControl('Mark returned');
 
   expect(await waitForBody(fakeApi, patchRoute)).toEqual({ lentTo: null, lentUntil: null });
 });
