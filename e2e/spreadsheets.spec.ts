@@ -38,3 +38,72 @@ test('an exported inventory imports as already owned', async ({ device, page, si
 
   await expect(page.getByRole('button', { name: 'Nothing new to add' })).toBeVisible();
 });
+
+test('a changed register updates its items, and lifts a warning only with a tick', async ({
+  device,
+  page,
+  user,
+}) => {
+  const register = readFileSync(`${SAMPLE_DIRECTORY}/register.csv`, 'utf8');
+  const changedRegister = register.replace(',170,', ',165,').replace('Retired', 'ok');
+  const getItems = async () =>
+    (await getData(user.api.GET('/gear'))).items.sort((first, second) =>
+      first.name.localeCompare(second.name),
+    );
+  const chooseText = async (text) => {
+    await device.open('/gear/import');
+    await chooseSpreadsheet(page, {
+      name: 'Rack.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(text),
+    });
+    await page.getByRole('switch', { name: 'Also save as a kit' }).click();
+  };
+  await device.open('/gear', user);
+  await chooseText(register);
+  await expect(page.getByText('2 items will have a warning')).toBeVisible();
+  await page.getByRole('button', { name: 'Add 3 items' }).click();
+  await expect(page.getByText('Added 3 items')).toBeVisible();
+
+  await chooseText(changedRegister);
+  await expect(page.getByText('Weight: 170 g → 165 g')).toBeVisible();
+  await page.getByRole('button', { name: 'Update 1 item' }).click();
+  await expect.poll(getItems).toMatchObject([
+    { name: 'Beal Joker 9.1', condition: 'retire' },
+    { name: 'Edelrid Jay', manufacturedOn: '2012-03-01', events: [{ kind: 'inspection_passed' }] },
+    { name: 'Petzl Sirocco', weightG: 165 },
+  ]);
+
+  await chooseText(changedRegister);
+  await page.getByRole('checkbox', { name: /Condition: Retire → Good/ }).click();
+  await page.getByRole('button', { name: 'Update 1 item' }).click();
+  await expect.poll(async () => (await getItems())[0].condition).toBe('good');
+  expect((await getData(user.api.GET('/kits'))).items).toHaveLength(1);
+});
+
+test('a workbook imports from the chosen sheet', async ({ device, page, user }) => {
+  await device.open('/gear/import', user);
+  await chooseSpreadsheet(page, `${SAMPLE_DIRECTORY}/register.xlsx`);
+  await page.getByRole('radio', { name: 'Retired' }).click();
+  await page.getByRole('button', { name: 'Add 1 item' }).click();
+
+  await expect
+    .poll(async () => (await getData(user.api.GET('/gear'))).items)
+    .toMatchObject([{ name: 'Beal Joker 9.1', condition: 'retire' }]);
+});
+
+test('an unmapped status reaches the server as a flag for inspection', async ({
+  device,
+  page,
+  user,
+}) => {
+  await device.open('/gear/paste', user);
+  await page.getByLabel('Your list').fill('Item\tStatus\nGrey rope\task the club');
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await page.getByRole('button', { name: 'Add 1 item' }).click();
+
+  await expect(page.getByText('Added 1 item')).toBeVisible();
+  await expect
+    .poll(async () => (await getData(user.api.GET('/gear'))).items)
+    .toMatchObject([{ needsInspection: true }]);
+});

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { test } from '../support';
 import { chooseSpreadsheet, SAMPLE_DIRECTORY } from '../support/spreadsheets';
 
@@ -16,4 +18,47 @@ test('spreadsheet import', async ({ device, page, capture, signInSeeded }) => {
     await page.getByText(expectedText).first().waitFor();
     await capture(screenshotName);
   }
+});
+
+test('register import', async ({ device, page, capture, user }) => {
+  await device.open('/gear/import', user);
+  await chooseSpreadsheet(page, `${SAMPLE_DIRECTORY}/register.xlsx`);
+  await page.getByText('1 column ignored').waitFor();
+  await capture('import-workbook');
+  await page.getByRole('tab', { name: 'Columns' }).click();
+  await capture('import-columns');
+  await page.getByRole('button', { name: 'Owner, Ignored' }).click();
+  await capture('import-column-role');
+  await page.getByRole('radio', { name: 'Name', exact: true }).click();
+
+  await chooseSpreadsheet(page, `${SAMPLE_DIRECTORY}/conditions.csv`);
+  await page.getByText('Grey rope').scrollIntoViewIfNeeded();
+  await capture('import-unknown-status');
+
+  await chooseSpreadsheet(page, `${SAMPLE_DIRECTORY}/register.csv`);
+  await page.getByRole('button', { name: 'Add 3 items' }).click();
+  await page.getByText('Added 3 items').waitFor();
+  await device.open('/gear/import');
+  const text = readFileSync(`${SAMPLE_DIRECTORY}/register.csv`, 'utf8')
+    .replace(',170,', ',165,2025-10-04')
+    .replace('Retired', 'ok');
+  await chooseSpreadsheet(page, {
+    name: 'register.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
+  await page.getByText('Row 1 · Column titles').scrollIntoViewIfNeeded();
+  await capture('import-changes');
+});
+
+test('pasted list', async ({ device, page, capture, user }) => {
+  await device.open('/gear/paste', user);
+  await page.getByLabel('Your list').waitFor();
+  await capture('paste-empty');
+  await page
+    .getByLabel('Your list')
+    .fill(readFileSync(`${SAMPLE_DIRECTORY}/pasted-list.txt`, 'utf8'));
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await page.getByText('Row 1 · Heading').scrollIntoViewIfNeeded();
+  await capture('paste-preview');
 });

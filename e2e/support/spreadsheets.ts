@@ -1,6 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 
-export const SAMPLE_DIRECTORY = 'src/features/spreadsheets/csv/fixtures';
+export const SAMPLE_DIRECTORY = 'src/features/spreadsheets/reader/fixtures';
 
 /** Picks a file on the import screen. */
 export async function chooseSpreadsheet(

@@ -52,3 +52,8 @@ const nameCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base
 export function compareNames(first: string, second: string): number {
   return nameCollator.compare(first, second);
 }
+
+/** Returns the first `maxLength` code points of `text`. */
+export function truncateCodePoints(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
+}

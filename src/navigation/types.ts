@@ -67,6 +67,7 @@ export type RootStackParams = {
   DeleteAccount: undefined;
 
   GearImport: undefined;
+  GearPaste: undefined;
 
   Summit: { summitId: string };
   HomeArea: undefined;

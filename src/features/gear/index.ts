@@ -14,13 +14,25 @@ export { GearIcon } from './components/GearIcon';
 export { GearWarningBadge } from './components/GearWarningBadge';
 export { GEAR_LIMITS } from './limits';
 export { createGearEvent } from './events';
-export { applyEventEffects, findLastInspectionDate } from './incidents';
+export {
+  applyEventEffects,
+  findLastInspectionDate,
+  hasFailedInspection,
+  listOpenIncidents,
+} from './incidents';
+export { GEAR_EVENT_LABELS } from './labels';
 export { getRetirement } from './retirement';
 export { splitEntryQuantities, type ItemSplit } from './split';
-export { isLoadBearing, isTypeUnanswered } from './typeQuestion';
+export { isLoadBearing, isTypeUnanswered, NO_GEAR_TYPE } from './typeQuestion';
 export type { GearCategory, GearEvent, GearItem, GearItemFields, NewGearItem } from './types';
 export { useInventory } from './useInventory';
-export { getGearWarning, isAgeUnknown, type GearWarning, type WarningDates } from './warnings';
+export {
+  getGearWarning,
+  isAgeUnknown,
+  type GearWarning,
+  type WarningDates,
+  type WarningFields,
+} from './warnings';
 export {
   addGearEventWrite,
   createGearItemsWrite,

@@ -1,8 +1,9 @@
 export { KitList } from './components/KitList';
 export { KitPickerSheet } from './components/KitPickerSheet';
 export { SaveKitSheet } from './components/SaveKitSheet';
+export { getKitPatch } from './kitChanges';
 export type { KitSummary } from './kitSummaries';
 export { getKitLimitError, kitNameSchema } from './limits';
 export { useKits } from './useKits';
-export { createKitWrite } from './writes';
+export { createKitWrite, updateKitWrite } from './writes';
 export { useSplitKitEntries } from './useSplitKitEntries';

@@ -1,83 +1,125 @@
-import { API_LIMITS } from '@/api/limits.gen';
-import { GEAR_CATEGORIES, proposeGearType, type GearItem, type NewGearItem } from '@/features/gear';
-import { readCategory, type GearCsvItem } from './csv';
-import { memoizeByIdentity } from '@/lib/memoize';
-import { normalizeSearchText } from '@/lib/text';
+import {
+  applyEventEffects,
+  type GearEvent,
+  type GearItem,
+  type NewGearItem,
+  type WarningFields,
+} from '@/features/gear';
+import type { CalendarDate } from '@/lib/calendarDate';
 
-/** The API's limit for a `gearType` value. */
-const MAX_GEAR_TYPE_LENGTH = API_LIMITS.GearItemCreate.gearType.maxLength;
+import { compareItem, type ItemChange } from './itemChanges';
+import { matchItems } from './matchItems';
+import {
+  getWarningFields,
+  proposeItem,
+  type EventDraft,
+  type ItemFields,
+  type ProposedItem,
+} from './proposeItem';
+import type { SheetItem } from './reader';
 
-export interface ImportRow {
-  source: GearCsvItem;
-  item: Omit<NewGearItem, 'id'>;
-  /** The id of the inventory item with the same name and weight. */
-  ownedItemId?: string;
+export interface ImportRow extends ProposedItem {
+  /** The inventory item that the row matches. */
+  ownedItem?: GearItem;
+  update?: ItemChange;
+  /** The changes that would remove or postpone a warning. */
+  removal?: ItemChange;
+}
+
+/** The user's ticks, by row key. */
+export interface ImportSelection {
+  /** The new rows and the updates that are unticked. */
+  excludedKeys: ReadonlySet<string>;
+  /** The removals that are ticked, by `getRemovalKey`. */
+  acceptedRemovalKeys: ReadonlySet<string>;
+}
+
+export interface ItemUpdate {
+  id: string;
+  name: string;
+  changes: Partial<ItemFields>;
+  events: GearEvent[];
 }
 
 export interface ImportPlan {
   items: NewGearItem[];
+  updates: ItemUpdate[];
   kitEntries: { gearItemId: string; quantity: number; wornQuantity: number }[];
 }
 
-// Both are memoized, because each queued batch changes the inventory and rebuilds the rows.
-const getIdentityKey = memoizeByIdentity(
-  ({ name, weightG }: { name: string; weightG: number }) =>
-    `${String(weightG)} ${normalizeSearchText(name)}`,
-);
-
-const proposeItem = memoizeByIdentity((source: GearCsvItem): ImportRow['item'] => {
-  const { name, weightG, condition, expiresOn, isConsumable, isWeightEstimated, notes } = source;
-  const { categoryText, gearType: statedType } = source;
-  const proposedType = statedType === undefined ? proposeGearType(name) : undefined;
-  const statedCategory = GEAR_CATEGORIES.find(
-    (category) => category === categoryText.toLowerCase(),
-  );
-  return {
-    name,
-    weightG,
-    condition,
-    expiresOn,
-    isConsumable,
-    isWeightEstimated,
-    notes,
-    quantity: Math.max(source.quantity, 1),
-    gearType: statedType?.slice(0, MAX_GEAR_TYPE_LENGTH) ?? proposedType?.id ?? null,
-    category: statedCategory ?? proposedType?.category ?? readCategory(categoryText) ?? 'other',
-  };
-});
-
-/** Proposes a category and type for each parsed item, and finds those already in `inventory`. */
+/** Proposes an item for each of `sources`, and compares it with its match in `inventory`. */
 export function buildImportRows(
-  sources: GearCsvItem[],
+  sources: readonly SheetItem[],
   inventory: readonly GearItem[],
+  today: CalendarDate,
 ): ImportRow[] {
-  const ownedIdsByKey = new Map<string, string[]>();
-  for (const item of inventory) {
-    const key = getIdentityKey(item);
-    const ownedIds = ownedIdsByKey.get(key) ?? [];
-    ownedIds.push(item.id);
-    ownedIdsByKey.set(key, ownedIds);
-  }
-  // Each owned item matches one row, so two equal rows stay two items.
-  return sources.map((source) => ({
-    source,
-    item: proposeItem(source),
-    ownedItemId: ownedIdsByKey.get(getIdentityKey(source))?.pop(),
-  }));
+  const proposals = sources.map((source) => proposeItem(source, today));
+  const matches = matchItems(proposals, inventory);
+  return proposals.map((proposal) => {
+    const ownedItem = matches.get(proposal);
+    return ownedItem
+      ? { ...proposal, ownedItem, ...compareItem(proposal, ownedItem, today) }
+      : proposal;
+  });
 }
 
-/** Returns the items to create, and kit entries for every row whose quantity is not 0. */
+/** The key holds the item and the change, so a tick never carries over to another one. */
+export function getRemovalKey(removal: ItemChange): string {
+  return JSON.stringify(removal);
+}
+
+export function isRowAdded(row: ImportRow, { excludedKeys }: ImportSelection): boolean {
+  return !row.ownedItem && !excludedKeys.has(row.source.key);
+}
+
+/** Returns the ticked changes of a row that matches an owned item. */
+export function listSelectedChanges(
+  { source, update, removal }: ImportRow,
+  { excludedKeys, acceptedRemovalKeys }: ImportSelection,
+): ItemChange[] {
+  return [
+    ...(update && !excludedKeys.has(source.key) ? [update] : []),
+    ...(removal && acceptedRemovalKeys.has(getRemovalKey(removal)) ? [removal] : []),
+  ];
+}
+
+function mergeFields(changes: ItemChange[]): Partial<ItemFields> {
+  return changes.reduce((fields, change) => ({ ...fields, ...change.fields }), {});
+}
+
+/** Returns what decides the warning of the row's item after the import. */
+export function getResultingFields(row: ImportRow, selection: ImportSelection): WarningFields {
+  if (!row.ownedItem) return getWarningFields(row);
+  const changes = listSelectedChanges(row, selection);
+  if (changes.length === 0) return row.ownedItem;
+  const drafts = changes.flatMap(({ events }) => events).map((event) => ({ ...event, id: '' }));
+  const events = [...(row.ownedItem.events ?? []), ...drafts];
+  return applyEventEffects({ ...row.ownedItem, ...mergeFields(changes), events });
+}
+
+/** Returns what to save. The kit has every owned or added row whose quantity is not 0. */
 export function buildImportPlan(
-  rows: ImportRow[],
-  { shouldSkipOwned, createId }: { shouldSkipOwned: boolean; createId: () => string },
+  rows: readonly ImportRow[],
+  selection: ImportSelection,
+  createId: () => string,
 ): ImportPlan {
-  const plan: ImportPlan = { items: [], kitEntries: [] };
-  for (const { source, item, ownedItemId } of rows) {
-    const reusedId = shouldSkipOwned ? ownedItemId : undefined;
-    const gearItemId = reusedId ?? createId();
-    if (reusedId === undefined) plan.items.push({ ...item, id: gearItemId });
+  const createEvents = (drafts: EventDraft[]): GearEvent[] =>
+    drafts.map((draft) => ({ ...draft, id: createId() }));
+  const plan: ImportPlan = { items: [], updates: [], kitEntries: [] };
+  for (const row of rows) {
+    const { source, ownedItem } = row;
+    if (!ownedItem && !isRowAdded(row, selection)) continue;
+    const id = ownedItem?.id ?? createId();
+    const changes = listSelectedChanges(row, selection);
+    if (!ownedItem) {
+      const events = createEvents(row.events);
+      plan.items.push({ ...row.fields, id, ...(events.length > 0 && { events }) });
+    } else if (changes.length > 0) {
+      const events = createEvents(changes.flatMap((change) => change.events));
+      plan.updates.push({ id, name: ownedItem.name, changes: mergeFields(changes), events });
+    }
     const { quantity, wornQuantity } = source;
-    if (quantity > 0) plan.kitEntries.push({ gearItemId, quantity, wornQuantity });
+    if (quantity > 0) plan.kitEntries.push({ gearItemId: id, quantity, wornQuantity });
   }
   return plan;
 }

@@ -1,10 +1,11 @@
 import type { Schemas } from '@/api/types';
 import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
-import { GEAR_CATEGORIES, useInventory } from '@/features/gear';
-import { formatGearCsv, type GearCsvRow } from './csv';
+import { findLastInspectionDate, GEAR_CATEGORIES, useInventory } from '@/features/gear';
 import { compareNames, normalizeSearchText } from '@/lib/text';
 import { useServices } from '@/services';
+
+import { formatGearCsv, type GearCsvRow } from './formatGearCsv';
 
 const MAX_FILE_STEM_LENGTH = 60;
 
@@ -40,7 +41,14 @@ function useShareRows(): (title: string, rows: GearCsvRow[]) => Promise<void> {
 export function useExportInventory(): () => Promise<void> {
   const shareRows = useShareRows();
   const { data: inventory } = useInventory();
-  return () => shareRows('gear', inventory?.items ?? []);
+  return () =>
+    shareRows(
+      'gear',
+      (inventory?.items ?? []).map((item) => ({
+        ...item,
+        inspectedOn: findLastInspectionDate(item.events),
+      })),
+    );
 }
 
 /** Returns a function that shares a checklist as a CSV file named after `title`. */
@@ -54,9 +62,25 @@ export function useExportChecklist(): (
     shareRows(
       title,
       entries.map(({ gearItemId = '', item, quantity, wornQuantity, isTeam }) => {
-        const { notes = '', isWeightEstimated = false } =
-          inventory?.itemsById.get(gearItemId) ?? {};
-        return { ...item, notes, isWeightEstimated, quantity, wornQuantity, isTeam };
+        const {
+          notes = '',
+          isWeightEstimated = false,
+          serialNumber,
+          lentTo,
+          events,
+        } = inventory?.itemsById.get(gearItemId) ?? {};
+        const inspectedOn = findLastInspectionDate(events);
+        return {
+          ...item,
+          notes,
+          isWeightEstimated,
+          serialNumber,
+          lentTo,
+          inspectedOn,
+          quantity,
+          wornQuantity,
+          isTeam,
+        };
       }),
     );
 }

@@ -1,30 +1,54 @@
 import { useMemo, useState } from 'react';
 
-import { API_LIMITS } from '@/api/limits.gen';
 import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
-import { createGearItemsWrite, GEAR_LIMITS, type GearItem } from '@/features/gear';
-import type { GearCsvItem } from './csv';
-import { createKitWrite, getKitLimitError, kitNameSchema, useKits } from '@/features/kits';
+import { GEAR_LIMITS, getGearWarning, type GearItem } from '@/features/gear';
+import { getKitLimitError, kitNameSchema, useKits, type KitSummary } from '@/features/kits';
+import type { CalendarDate } from '@/lib/calendarDate';
+import { useToday } from '@/lib/clock';
 import { createId } from '@/lib/id';
-import { formatCount } from '@/lib/text';
+import { formatCount, normalizeSearchText } from '@/lib/text';
 import { useWriteQueue } from '@/sync';
 
-import { buildImportPlan, buildImportRows, type ImportRow } from './importPlan';
+import {
+  buildImportPlan,
+  buildImportRows,
+  getResultingFields,
+  isRowAdded,
+  listSelectedChanges,
+  type ImportPlan,
+  type ImportRow,
+  type ImportSelection,
+} from './importPlan';
+import { queueItems, queueKit } from './queueImport';
+import type { SheetItem } from './reader';
+import { useToggledKeys } from './useToggledKeys';
 
-/** The API's limit for one batch. */
-const BATCH_ITEM_COUNT = API_LIMITS.GearItemBatchCreate.items.maxItems;
+export interface ImportTotals {
+  weightG: number;
+  addedCount: number;
+  updatedCount: number;
+  /** The items that will have a warning after the import. */
+  warningCount: number;
+  kitEntryCount: number;
+}
 
 export interface ImportForm {
   rows: ImportRow[];
-  ownedCount: number;
-  newItemCount: number;
-  shouldSkipOwned: boolean;
-  setShouldSkipOwned: (shouldSkip: boolean) => void;
-  /** Null when no kit is to be made. */
+  selection: ImportSelection;
+  toggleRow: (key: string) => void;
+  toggleRemoval: (key: string) => void;
+  totals: ImportTotals;
+  /** The rows that match an owned item, whether or not `shouldMatch` is on. */
+  matchCount: number;
+  shouldMatch: boolean;
+  setShouldMatch: (shouldMatch: boolean) => void;
+  /** Null when no kit is to be saved. */
   kitName: string | null;
   setKitName: (name: string | null) => void;
   kitNameError?: string;
+  /** The kit of that name, which the import updates. */
+  existingKit?: KitSummary;
   /** Why the import cannot go ahead, in words for users. */
   limitError?: string;
   isImporting: boolean;
@@ -32,69 +56,110 @@ export interface ImportForm {
   queueImport: () => Promise<boolean>;
 }
 
-export function useImportForm(sources: GearCsvItem[], inventory: readonly GearItem[]): ImportForm {
+export function useImportForm(
+  sources: SheetItem[],
+  liveInventory: readonly GearItem[],
+): ImportForm {
   const writeQueue = useWriteQueue();
-  const [shouldSkipOwned, setShouldSkipOwned] = useState(true);
+  const today = useToday();
+  const kits = useKits().data;
+  const [shouldMatch, setShouldMatch] = useState(true);
   const [kitName, setKitName] = useState<string | null>(null);
-  const [isImporting, setIsImporting] = useState(false);
-  const rows = useMemo(() => buildImportRows(sources, inventory), [sources, inventory]);
+  const [excludedKeys, toggleRow] = useToggledKeys();
+  const [acceptedRemovalKeys, toggleRemoval] = useToggledKeys();
+  // Each queued batch changes the inventory, and would have every row compared again.
+  const [frozenInventory, setFrozenInventory] = useState<readonly GearItem[]>();
+  const inventory = frozenInventory ?? liveInventory;
 
-  const ownedCount = rows.filter((row) => row.ownedItemId).length;
-  const newItemCount = rows.length - (shouldSkipOwned ? ownedCount : 0);
-  const kitCount = useKits().data?.length ?? 0;
-  const kitEntryCount = sources.filter((source) => source.quantity > 0).length;
-  const limitError =
-    getInventoryLimitError(inventory.length, newItemCount) ??
-    (kitName === null ? undefined : getKitLimitError(kitCount + 1, kitEntryCount));
+  const matchedRows = useMemo(
+    () => buildImportRows(sources, inventory, today),
+    [sources, inventory, today],
+  );
+  const rows = useMemo(
+    () => (shouldMatch ? matchedRows : buildImportRows(sources, [], today)),
+    [shouldMatch, matchedRows, sources, today],
+  );
+  const selection = useMemo(
+    () => ({ excludedKeys, acceptedRemovalKeys }),
+    [excludedKeys, acceptedRemovalKeys],
+  );
+  const totals = useMemo(() => sumRows(rows, selection, today), [rows, selection, today]);
+
   const parsedKitName = kitName === null ? undefined : kitNameSchema.safeParse(kitName);
+  const existingKit = kits?.find(
+    ({ name }) => normalizeSearchText(name) === normalizeSearchText(kitName ?? ''),
+  );
+
+  function getKitError(): string | undefined {
+    if (kitName === null) return undefined;
+    if (!kits) return 'Your kits haven’t loaded yet. Connect, or import without a kit.';
+    return getKitLimitError(kits.length + (existingKit ? 0 : 1), totals.kitEntryCount);
+  }
 
   async function queueImport(): Promise<boolean> {
-    const { items, kitEntries } = buildImportPlan(rows, { shouldSkipOwned, createId });
-    setIsImporting(true);
+    const plan = buildImportPlan(rows, selection, createId);
+    setFrozenInventory(inventory);
     try {
-      for (let start = 0; start < items.length; start += BATCH_ITEM_COUNT) {
-        await writeQueue.enqueue(createGearItemsWrite, {
-          items: items.slice(start, start + BATCH_ITEM_COUNT),
-        });
-      }
+      await queueItems(writeQueue, plan);
       if (parsedKitName?.success) {
-        await writeQueue.enqueue(createKitWrite, {
-          id: createId(),
-          name: parsedKitName.data,
-          entries: kitEntries,
-        });
+        await queueKit(writeQueue, parsedKitName.data, plan.kitEntries, existingKit);
       }
     } catch (error) {
       showErrorToast(error);
-      setIsImporting(false);
+      setFrozenInventory(undefined);
       return false;
     }
-    showToast({
-      message: items.length > 0 ? `Added ${formatCount(items.length, 'item')}` : 'Kit saved',
-    });
+    showToast({ message: describeResult(plan) });
     return true;
   }
 
   return {
     rows,
-    ownedCount,
-    newItemCount,
-    shouldSkipOwned,
-    setShouldSkipOwned,
+    selection,
+    toggleRow,
+    toggleRemoval,
+    totals,
+    matchCount: matchedRows.filter(({ ownedItem }) => ownedItem).length,
+    shouldMatch,
+    setShouldMatch,
     kitName,
     setKitName,
     kitNameError: parsedKitName?.error?.issues[0]?.message,
-    limitError: isImporting ? undefined : limitError,
-    isImporting,
+    existingKit,
+    limitError: getInventoryLimitError(inventory.length, totals.addedCount) ?? getKitError(),
+    isImporting: frozenInventory !== undefined,
     queueImport,
   };
 }
 
-function getInventoryLimitError(ownedCount: number, newItemCount: number): string | undefined {
-  const freeCount = Math.max(GEAR_LIMITS.itemCount - ownedCount, 0);
-  if (newItemCount > freeCount) {
-    return `Your inventory has room for ${formatCount(freeCount, 'more item')}. Remove some rows from the file.`;
-  }
+function sumRows(rows: ImportRow[], selection: ImportSelection, today: CalendarDate): ImportTotals {
+  const addedRows = rows.filter((row) => isRowAdded(row, selection));
+  const listedRows = [...addedRows, ...rows.filter(({ ownedItem }) => ownedItem)];
+  return {
+    weightG: listedRows.reduce(
+      (sum, { source, ownedItem }) =>
+        sum + (source.weightG || (ownedItem?.weightG ?? 0)) * source.quantity,
+      0,
+    ),
+    addedCount: addedRows.length,
+    updatedCount: rows.filter((row) => listSelectedChanges(row, selection).length > 0).length,
+    warningCount: listedRows.filter((row) =>
+      getGearWarning(getResultingFields(row, selection), { today }),
+    ).length,
+    kitEntryCount: listedRows.filter(({ source }) => source.quantity > 0).length,
+  };
+}
 
-  return undefined;
+function describeResult({ items, updates }: ImportPlan): string {
+  const addedText = `Added ${formatCount(items.length, 'item')}`;
+  const updatedText = formatCount(updates.length, 'item');
+  if (updates.length === 0) return items.length > 0 ? addedText : 'Kit saved';
+  return items.length > 0 ? `${addedText} and updated ${updatedText}` : `Updated ${updatedText}`;
+}
+
+export function getInventoryLimitError(ownedCount: number, addedCount: number): string | undefined {
+  const freeCount = Math.max(GEAR_LIMITS.itemCount - ownedCount, 0);
+  return addedCount > freeCount
+    ? `Your inventory has room for ${formatCount(freeCount, 'more item')}. Leave out some rows.`
+    : undefined;
 }

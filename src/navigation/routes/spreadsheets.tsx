@@ -1,7 +1,13 @@
 import { GearImportScreen } from '@/features/spreadsheets/screens/GearImportScreen';
+import { GearPasteScreen } from '@/features/spreadsheets/screens/GearPasteScreen';
 
 import { Stack } from '../stack';
 
-export const spreadsheetPaths = { GearImport: 'gear/import' };
+export const spreadsheetPaths = { GearImport: 'gear/import', GearPaste: 'gear/paste' };
 
-export const spreadsheetRoutes = <Stack.Screen name="GearImport" component={GearImportScreen} />;
+export const spreadsheetRoutes = (
+  <>
+    <Stack.Screen name="GearImport" component={GearImportScreen} />
+    <Stack.Screen name="GearPaste" component={GearPasteScreen} />
+  </>
+);

@@ -143,10 +143,18 @@ function GearMenu(): ReactElement {
           },
           {
             label: 'Import a spreadsheet',
-            description: 'A CSV or TSV file, also from LighterPack',
+            description: 'Excel or CSV, also from LighterPack',
             icon: 'download-outline',
             onPress: (): void => {
               navigation.navigate('GearImport');
+            },
+          },
+          {
+            label: 'Paste a list',
+            description: 'From your notes or a message',
+            icon: 'clipboard-outline',
+            onPress: (): void => {
+              navigation.navigate('GearPaste');
             },
           },
           {

@@ -19,7 +19,8 @@ export function ImportIntroduction(): ReactElement {
         Bring your list
       </Text>
       <Text color="textSecondary">
-        Choose a CSV or TSV file. You’ll see every row before anything is added.
+        Choose a packing list or a safety register. You’ll see every row and column before anything
+        is saved.
       </Text>
       <Card isPadded={false}>
         {[SAMPLE_HEADER, ...SAMPLE_ROWS].map((cells, rowIndex) => (
@@ -41,7 +42,12 @@ export function ImportIntroduction(): ReactElement {
         <ListRow
           leading={<IconTile icon="grid-outline" />}
           title="Excel, Numbers or Google Sheets"
-          subtitle="Save the sheet as CSV UTF-8. Columns can be in any order, in English, German, French, Italian or Spanish."
+          subtitle="An .xlsx or CSV UTF-8 file. Columns can be in any order, in English, German, French, Italian or Spanish."
+        />
+        <ListRow
+          leading={<IconTile icon="shield-checkmark-outline" />}
+          title="Safety registers"
+          subtitle="Serial numbers, dates, inspections and status are kept. Import again to update."
         />
         <ListRow
           leading={<IconTile icon="bag-personal-outline" />}

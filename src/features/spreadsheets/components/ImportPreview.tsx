@@ -1,79 +1,79 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListGroup, Notice, Screen, SwitchRow, TextField } from '@/components/ui';
+import { Button, Notice, Screen } from '@/components/ui';
 import type { GearItem } from '@/features/gear';
-import type { GearCsvItem, InvalidRow } from '../csv';
+import { formatNumber } from '@/lib/numbers';
 import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme';
 
+import type { GearSheet } from '../reader';
 import { useImportForm, type ImportForm } from '../useImportForm';
-import type { SpreadsheetFile } from '../useSpreadsheetFile';
+import type { ImportSource } from '../useImportSource';
+import { ImportOptions } from './ImportOptions';
 import { ImportQuestions } from './ImportQuestions';
 import { ImportRowList } from './ImportRowList';
 import { ImportSummaryCard } from './ImportSummaryCard';
+import { PreviewTabs } from './PreviewTabs';
+import { SheetChips } from './SheetChips';
 
 interface ImportPreviewProps {
-  file: SpreadsheetFile;
-  result: { items: GearCsvItem[]; invalidRows: InvalidRow[] };
+  source: ImportSource;
+  sheet: GearSheet;
   inventory: readonly GearItem[];
   header: ReactElement;
   onImported: () => void;
 }
 
-function getSubmitLabel({ newItemCount, kitName, isImporting }: ImportForm): string {
-  if (isImporting) return 'Adding';
-  if (newItemCount > 0) return `Add ${formatCount(newItemCount, 'item')}`;
+function getSubmitLabel({ totals, kitName, isImporting }: ImportForm): string {
+  const { addedCount, updatedCount } = totals;
+  if (isImporting) return 'Saving';
+  if (addedCount > 0 && updatedCount > 0) {
+    return `Add ${formatNumber(addedCount)}, update ${formatNumber(updatedCount)}`;
+  }
+  if (addedCount > 0) return `Add ${formatCount(addedCount, 'item')}`;
+  if (updatedCount > 0) return `Update ${formatCount(updatedCount, 'item')}`;
   return kitName === null ? 'Nothing new to add' : 'Save kit';
 }
 
+function getDefaultKitName({
+  sheetNames,
+  sheetIndex,
+  fileName = 'Pasted list',
+}: ImportSource): string {
+  const fileStem = fileName.replace(/\.\w+$/, '');
+  return [fileStem, sheetNames[sheetIndex]].filter(Boolean).join(' ');
+}
+
 export function ImportPreview({
-  file,
-  result,
+  source,
+  sheet,
   inventory,
   header,
   onImported,
 }: ImportPreviewProps): ReactElement {
-  const form = useImportForm(result.items, inventory);
-  const { rows, ownedCount, kitName, kitNameError, limitError } = form;
-  const hasNothingToSave = form.newItemCount === 0 && kitName === null;
+  const form = useImportForm(sheet.items, inventory);
+  const { totals, kitName, kitNameError, limitError } = form;
+  const hasNothingToSave = totals.addedCount + totals.updatedCount === 0 && kitName === null;
 
-  const listHeader = (
+  const renderHeader = (ignoredColumnsNotice: ReactElement | null): ReactElement => (
     <View style={styles.listHeader}>
+      <SheetChips source={source} />
       <ImportSummaryCard
-        rows={rows}
-        ownedCount={ownedCount}
-        refusedCount={result.invalidRows.length}
+        weightG={totals.weightG}
+        warningCount={totals.warningCount}
+        countsByLabel={{
+          New: totals.addedCount,
+          Changed: totals.updatedCount,
+          Refused: sheet.invalidRows.length,
+          Skipped: sheet.skippedRows.length,
+        }}
       />
       {limitError && <Notice tone="danger" message={limitError} />}
-      <ImportQuestions file={file} />
-      {rows.length > 0 && (
-        <ListGroup>
-          {ownedCount > 0 && (
-            <SwitchRow
-              title={`Skip ${formatCount(ownedCount, 'item')} you already own`}
-              subtitle="Same name and weight"
-              value={form.shouldSkipOwned}
-              onChange={form.setShouldSkipOwned}
-            />
-          )}
-          <SwitchRow
-            title="Also save as a kit"
-            subtitle="Add the whole list to an outing in one tap"
-            value={kitName !== null}
-            onChange={(hasKit) => {
-              form.setKitName(hasKit ? file.name.replace(/\.\w+$/, '') : null);
-            }}
-          />
-        </ListGroup>
-      )}
-      {kitName !== null && (
-        <TextField
-          label="Kit name"
-          value={kitName}
-          error={kitNameError}
-          onChangeText={form.setKitName}
-        />
+      {ignoredColumnsNotice}
+      <ImportQuestions source={source} />
+      {form.rows.length > 0 && (
+        <ImportOptions form={form} defaultKitName={getDefaultKitName(source)} />
       )}
     </View>
   );
@@ -92,7 +92,13 @@ export function ImportPreview({
         />
       }
     >
-      <ImportRowList rows={rows} invalidRows={result.invalidRows} header={listHeader} />
+      <PreviewTabs
+        source={source}
+        tables={sheet.tables}
+        renderRows={(notice) => (
+          <ImportRowList source={source} sheet={sheet} form={form} header={renderHeader(notice)} />
+        )}
+      />
     </Screen>
   );
 }

@@ -1,104 +1,152 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
+  Badge,
   buildGroupRows,
   GroupLabel,
-  IconTile,
   ListRow,
-  Text,
+  MenuSheet,
   VirtualList,
+  type GroupRow,
   type RowPosition,
 } from '@/components/ui';
-import { GearIcon, GearWarningBadge, getGearWarning } from '@/features/gear';
-import type { InvalidRow } from '../csv';
-import { formatDate } from '@/lib/calendarDate';
-import { useToday } from '@/lib/clock';
-import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
+import type { GearItem } from '@/features/gear';
+import { createOptions } from '@/lib/labels';
 import { formatNumber } from '@/lib/numbers';
-import { useWeightFormatter } from '@/lib/weight';
+import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme';
 
-import type { ImportRow } from '../importPlan';
+import { getRemovalKey, getResultingFields, type ImportRow } from '../importPlan';
+import type { ItemChange } from '../itemChanges';
+import { STATUS_LABELS } from '../labels';
+import type { GearSheet, InvalidRow, SkippedRow, UnknownStatus } from '../reader';
+import type { ImportForm } from '../useImportForm';
+import type { ImportSource } from '../useImportSource';
+import { ChangeRow, NewItemRow, UnchangedRow } from './ItemRows';
+import { RefusedListRow, SkippedListRow } from './SourceRows';
+
+type Entry =
+  | { type: 'status'; status: UnknownStatus }
+  | { type: 'refused'; row: InvalidRow }
+  | { type: 'removal' | 'update'; row: ImportRow; change: ItemChange }
+  | { type: 'new'; row: ImportRow }
+  | { type: 'unchanged'; item: GearItem }
+  | { type: 'skipped'; row: SkippedRow };
 
 interface ImportRowListProps {
-  rows: ImportRow[];
-  invalidRows: InvalidRow[];
+  source: ImportSource;
+  sheet: GearSheet;
+  form: ImportForm;
   header: ReactElement;
 }
 
-export function ImportRowList({ rows, invalidRows, header }: ImportRowListProps): ReactElement {
-  const listRows = useMemo(
-    () => [
-      ...buildGroupRows<ImportRow | InvalidRow>('Refused rows', invalidRows),
-      ...buildGroupRows(
-        'New',
-        rows.filter((row) => !row.ownedItemId),
-      ),
-      ...buildGroupRows(
-        'Already owned',
-        rows.filter((row) => row.ownedItemId),
-      ),
-    ],
-    [rows, invalidRows],
-  );
-
-  return (
-    <VirtualList
-      data={listRows}
-      getItemType={(row) => row.kind}
-      ListHeaderComponent={header}
-      contentContainerStyle={styles.list}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item: row }) => {
-        if (row.kind === 'label')
-          return <GroupLabel label={row.label} trailing={formatNumber(row.itemCount)} />;
-        if (!('reason' in row.item)) return <PreviewRow row={row.item} position={row.position} />;
-        const { rowNumber, name, reason } = row.item;
-        return (
-          <ListRow
-            position={row.position}
-            leading={<IconTile icon="warning" tone="danger" />}
-            title={[`Row ${String(rowNumber)}`, name].filter(Boolean).join(' · ')}
-            subtitle={reason}
-          />
-        );
-      }}
-    />
+/** What needs a decision comes first. */
+function buildListRows(sheet: GearSheet, rows: ImportRow[]): GroupRow<Entry>[] {
+  const listChanges = (type: 'removal' | 'update'): Entry[] =>
+    rows.flatMap((row) => (row[type] ? { type, row, change: row[type] } : []));
+  const entriesByLabel: Record<string, Entry[]> = {
+    'What do these mean?': sheet.unknownStatuses.map((status) => ({ type: 'status', status })),
+    'Refused rows': sheet.invalidRows.map((row) => ({ type: 'refused', row })),
+    'Tick to remove or postpone a warning': listChanges('removal'),
+    Changed: listChanges('update'),
+    New: rows.flatMap((row) => (row.ownedItem ? [] : { type: 'new', row })),
+    'Not read as items': sheet.skippedRows.map((row) => ({ type: 'skipped', row })),
+    'Already owned': rows.flatMap(({ ownedItem, update, removal }) =>
+      ownedItem && !update && !removal ? { type: 'unchanged', item: ownedItem } : [],
+    ),
+  };
+  return Object.entries(entriesByLabel).flatMap(([label, entries]) =>
+    buildGroupRows(label, entries),
   );
 }
 
-function PreviewRow({ row, position }: { row: ImportRow; position: RowPosition }): ReactElement {
-  const { formatWeight } = useWeightFormatter();
-  const { item, source } = row;
-  const warning = getGearWarning(item, { today: useToday() });
-  const details = [
-    GEAR_CATEGORY_LABELS[item.category],
-    item.quantity > 1 && `${formatWeight(item.weightG)} each`,
-    !warning && item.expiresOn && `Expires ${formatDate(item.expiresOn)}`,
-    source.quantity === 0 && 'Not in the total',
-  ];
+export function ImportRowList({ source, sheet, form, header }: ImportRowListProps): ReactElement {
+  const { rows, selection } = form;
+  const listRows = useMemo(() => buildListRows(sheet, rows), [sheet, rows]);
+  const [editedStatus, setEditedStatus] = useState<UnknownStatus>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function renderStatus(status: UnknownStatus, position: RowPosition): ReactElement {
+    const answer = source.answers.statuses?.get(status.key);
+    const answerLabel = answer ? STATUS_LABELS[answer] : 'Choose';
+    const rowCountText = formatCount(status.rowCount, 'row');
+    return (
+      <ListRow
+        position={position}
+        title={`“${status.text}”`}
+        subtitle={answer ? rowCountText : `${rowCountText} · Safety gear gets “Inspect before use”`}
+        trailing={<Badge label={answerLabel} tone={answer ? 'accent' : 'warning'} />}
+        label={`Meaning of ${status.text}, ${answerLabel}`}
+        hasChevron
+        onPress={() => {
+          setEditedStatus(status);
+          setIsMenuOpen(true);
+        }}
+      />
+    );
+  }
+
+  function renderEntry(entry: Entry, position: RowPosition): ReactElement {
+    if (entry.type === 'status') return renderStatus(entry.status, position);
+    if (entry.type === 'refused') return <RefusedListRow row={entry.row} position={position} />;
+    if (entry.type === 'unchanged') return <UnchangedRow item={entry.item} position={position} />;
+    if (entry.type === 'skipped') {
+      return <SkippedListRow row={entry.row} position={position} source={source} />;
+    }
+    const isRemoval = entry.type === 'removal';
+    const key = isRemoval ? getRemovalKey(entry.change) : entry.row.source.key;
+    const tickProps = {
+      position,
+      isChecked: isRemoval
+        ? selection.acceptedRemovalKeys.has(key)
+        : !selection.excludedKeys.has(key),
+      onPress: (): void => {
+        (isRemoval ? form.toggleRemoval : form.toggleRow)(key);
+      },
+    };
+    if (entry.type === 'new') return <NewItemRow {...tickProps} proposal={entry.row} />;
+    const resultingFields = getResultingFields(entry.row, selection);
+    return <ChangeRow {...tickProps} change={entry.change} resultingFields={resultingFields} />;
+  }
+
   return (
-    <ListRow
-      position={position}
-      leading={<GearIcon gearType={item.gearType} category={item.category} />}
-      title={item.name}
-      titleSuffix={item.quantity > 1 ? `×${String(item.quantity)}` : undefined}
-      subtitle={
-        <>
-          <Text variant="secondary" style={styles.details}>
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-          {warning && <GearWarningBadge warning={warning} />}
-        </>
-      }
-      trailing={formatWeight(item.weightG * item.quantity)}
-    />
+    <>
+      <VirtualList
+        data={listRows}
+        extraData={selection}
+        getItemType={(row) => (row.kind === 'label' ? row.kind : row.item.type)}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: row }) =>
+          row.kind === 'label' ? (
+            <GroupLabel label={row.label} trailing={formatNumber(row.itemCount)} />
+          ) : (
+            renderEntry(row.item, row.position)
+          )
+        }
+      />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => {
+          setIsMenuOpen(false);
+        }}
+        title={`“${editedStatus?.text ?? ''}” means`}
+        actions={createOptions(STATUS_LABELS).map(({ value, label }) => ({
+          label,
+          onPress: (): void => {
+            if (!editedStatus) return;
+            const statuses = new Map(source.answers.statuses).set(editedStatus.key, value);
+            source.addAnswers({ statuses });
+          },
+        }))}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { flexShrink: 1 },
   list: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
 });

@@ -1,59 +1,50 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, StatColumn, Text } from '@/components/ui';
+import { Card, Icon, StatColumn, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/numbers';
+import { formatCount } from '@/lib/text';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
 
-import type { ImportRow } from '../importPlan';
-
 interface ImportSummaryCardProps {
-  rows: ImportRow[];
-  ownedCount: number;
-  refusedCount: number;
+  weightG: number;
+  countsByLabel: Record<string, number>;
+  warningCount: number;
 }
 
 export function ImportSummaryCard({
-  rows,
-  ownedCount,
-  refusedCount,
+  weightG,
+  countsByLabel,
+  warningCount,
 }: ImportSummaryCardProps): ReactElement {
   const { formatWeight } = useWeightFormatter();
-  const totalG = rows.reduce((sum, { source }) => sum + source.weightG * source.quantity, 0);
   return (
     <Card variant="summary">
       <Text variant="label" color="onSummarySecondary">
         Total weight
       </Text>
       <Text variant="figureDisplay" color="onSummary">
-        {formatWeight(totalG)}
+        {formatWeight(weightG)}
       </Text>
-      <View style={styles.statistics}>
-        <StatColumn
-          isOnSummary
-          style={styles.column}
-          label="Rows"
-          value={formatNumber(rows.length)}
-        />
-        <StatColumn
-          isOnSummary
-          style={styles.column}
-          label="Owned"
-          value={formatNumber(ownedCount)}
-        />
-        <StatColumn
-          isOnSummary
-          style={styles.column}
-          label="Refused"
-          value={formatNumber(refusedCount)}
-        />
+      <View style={styles.row}>
+        {Object.entries(countsByLabel).map(([label, count]) => (
+          <StatColumn key={label} isOnSummary label={label} value={formatNumber(count)} />
+        ))}
       </View>
+      {warningCount > 0 && (
+        <View style={styles.row}>
+          <Icon name="warning" size={16} color="summaryDanger" />
+          <Text variant="secondaryStrong" color="summaryDanger" style={styles.warningText}>
+            {`${formatCount(warningCount, 'item')} will have a warning`}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  statistics: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.md },
+  warningText: { flexShrink: 1 },
 });

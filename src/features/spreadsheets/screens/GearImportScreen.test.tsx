@@ -58,3 +58,28 @@ test('the preview flags an expired item', async () => {
 
   expect(await screen.findByText('Expired 2 May 2020')).toBeOnTheScreen();
 });
+
+test('one tap turns a total into an item', async () => {
+  await chooseFile('Item,g\nHelmet,240\nTotal,240');
+  await pressButton('Make item of row 3');
+
+  expect(await screen.findByRole('button', { name: 'Add 2 items' })).toBeOnTheScreen();
+});
+
+test('an ignored column can be mapped', async () => {
+  await chooseFile('Item,g,Verdikt\nRope,2400,replace');
+  await pressButton(/1 column ignored/);
+  await pressButton('Verdikt, Ignored');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Condition or status' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Rows' }));
+
+  expect(await screen.findByText('Marked retire')).toBeOnTheScreen();
+});
+
+test('an unknown status can be mapped', async () => {
+  await chooseFile('Item,g,Status\nRope,2400,C');
+  await pressButton('Meaning of C, Choose');
+  await userEvent.press(await screen.findByText('Retire'));
+
+  expect(await screen.findByText('Marked retire')).toBeOnTheScreen();
+});

@@ -1,0 +1,131 @@
+import type { CalendarDate } from '@/lib/calendarDate';
+
+import { readDateCell, type DateKind } from './dateCell';
+import type { ColumnRole } from './headerSynonyms';
+import { getCell, listCells, type Layout } from './layout';
+import { readHeadingStatus, type Section } from './Section';
+import { findRetiredPhrase, readStatusCell } from './statusCell';
+import {
+  isCellProblem,
+  type CellProblem,
+  type ParseOptions,
+  type SafetyFields,
+  type Status,
+  type UnknownStatus,
+} from './types';
+import { readFlagCell } from './valueCells';
+import { isEmptyCell } from './words';
+
+export const DATE_KINDS = {
+  expiry: 'deadline',
+  manufacturedOn: 'past',
+  firstUsedOn: 'past',
+  purchasedOn: 'past',
+  inspectedOn: 'past',
+  lentUntil: 'deadline',
+} as const satisfies Partial<Record<ColumnRole, DateKind>>;
+
+export type DateRole = keyof typeof DATE_KINDS;
+
+type DateFields = Pick<
+  SafetyFields,
+  'expiresOn' | 'manufacturedOn' | 'firstUsedOn' | 'inspectedOn' | 'lentUntil'
+>;
+
+/** Worst first. */
+const CONDITIONS = ['retire', 'worn', 'good', 'new'] as const;
+const TEXT_ROLES: ColumnRole[] = ['name', 'model', 'description', 'notes'];
+
+/** Reads the statuses and dates of rows, and collects the statuses that it does not know. */
+export class SafetyReader {
+  readonly unknownStatusesByKey = new Map<string, UnknownStatus>();
+
+  constructor(private readonly options: ParseOptions) {}
+
+  /** The only problem is a date whose order the user must choose. Where cells disagree, the worst counts. */
+  readRow(layout: Layout, cells: string[], section: Section): SafetyFields | CellProblem {
+    const unreadCells: string[] = [];
+    const statuses = new Set<Status | undefined>([
+      ...section.statuses,
+      readHeadingStatus(getCell(layout, cells, 'category')),
+    ]);
+    for (const { title, cell } of listCells(layout, cells, 'condition')) {
+      if (isEmptyCell(cell)) continue;
+      const status = readStatusCell(cell) ?? this.mapUnknownStatus(cell);
+      if (status) statuses.add(status);
+      else unreadCells.push(formatUnreadCell(title, cell));
+    }
+    for (const { title, cell } of listCells(layout, cells, 'retired')) {
+      if (cell.includes('?')) unreadCells.push(formatUnreadCell(title, cell));
+      else if (readFlagCell(cell)) statuses.add('retire');
+    }
+    if (statuses.has('failed')) statuses.add('retire');
+    const hasUnknownStatus = unreadCells.length > 0;
+
+    const dates = this.readDates(layout, cells, unreadCells);
+    if (isCellProblem(dates)) return dates;
+    const condition = CONDITIONS.find((candidate) => statuses.has(candidate)) ?? null;
+    const inspectionReason = statuses.has('inspect')
+      ? 'The list marks it for inspection.'
+      : findRemark(layout, cells, condition);
+    const hasFailedInspection = statuses.has('failed');
+    return {
+      ...dates,
+      condition,
+      hasUnknownStatus,
+      hasFailedInspection,
+      inspectionReason,
+      unreadCells,
+    };
+  }
+
+  private mapUnknownStatus(text: string): Status | undefined {
+    const key = text.toLowerCase();
+    const unknownStatus = this.unknownStatusesByKey.get(key) ?? { key, text, rowCount: 0 };
+    unknownStatus.rowCount += 1;
+    this.unknownStatusesByKey.set(key, unknownStatus);
+    return this.options.statuses?.get(key);
+  }
+
+  /** Appends the cells that are no dates to `unreadCells`. */
+  private readDates(
+    layout: Layout,
+    cells: string[],
+    unreadCells: string[],
+  ): DateFields | CellProblem {
+    const { dateOrder: order, today } = this.options;
+    const dates: Partial<Record<DateRole, CalendarDate[]>> = {};
+    for (const [role, kind] of Object.entries(DATE_KINDS) as [DateRole, DateKind][]) {
+      for (const { title, cell } of listCells(layout, cells, role)) {
+        const date = readDateCell(cell, { kind, order, today });
+        if (isCellProblem(date)) return date;
+        if (date === undefined) unreadCells.push(formatUnreadCell(title, cell));
+        if (date) dates[role] = [...(dates[role] ?? []), date].sort();
+      }
+    }
+    return {
+      expiresOn: dates.expiry?.[0] ?? null,
+      manufacturedOn: dates.manufacturedOn?.[0] ?? null,
+      firstUsedOn: dates.firstUsedOn?.[0] ?? dates.purchasedOn?.[0] ?? null,
+      inspectedOn: dates.inspectedOn?.at(-1) ?? null,
+      lentUntil: dates.lentUntil?.[0] ?? null,
+    };
+  }
+}
+
+function formatUnreadCell(title: string, cell: string): string {
+  return title === '' ? cell : `${title}: ${cell}`;
+}
+
+/** A row with no status can still condemn its item, as in "Old rope (do not use)". */
+function findRemark(
+  layout: Layout,
+  cells: string[],
+  condition: SafetyFields['condition'],
+): string | null {
+  if (condition !== null) return null;
+  const text = TEXT_ROLES.flatMap((role) => listCells(layout, cells, role)).find(({ cell }) =>
+    findRetiredPhrase(cell),
+  );
+  return text ? `The list says “${text.cell}”.` : null;
+}
