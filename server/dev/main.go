@@ -22,6 +22,7 @@ import (
 	"firnline/internal/app"
 	"firnline/internal/clock"
 	"firnline/internal/database"
+	"firnline/internal/pages"
 )
 
 const databasePoolSize = 16
@@ -84,6 +85,7 @@ func serve(ctx context.Context, settings settings) error {
 	config := app.Config{
 		JWTSecret:      "development-only-signing-secret",
 		BcryptCost:     bcrypt.MinCost,
+		PublicURL:      pages.PublicURL(settings.PublicURL),
 		MediaDirectory: settings.MediaDirectory,
 		RedisNamespace: settings.databaseConfig.Database,
 		RunsWorker:     true,

@@ -19,6 +19,7 @@ type settings struct {
 	Host           string     `env:"HOST" envDefault:"127.0.0.1"`
 	Port           string     `env:"PORT" envDefault:"8080"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	PublicURL      string     `env:"PUBLIC_URL,expand" envDefault:"http://${HOST}:${PORT}"`
 	MediaDirectory string     `env:"MEDIA_DIRECTORY"`
 
 	databaseConfig      *pgx.ConnConfig

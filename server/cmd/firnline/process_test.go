@@ -60,6 +60,7 @@ func startProcess(t *testing.T) process {
 		"REDIS_URL=unix://" + filepath.Join(t.TempDir(), "missing.sock"),
 		"SMTP_HOST=" + smtpHost,
 		"SMTP_PORT=" + smtpPort,
+		"PUBLIC_URL=https://firnline.example",
 		"MAIL_FROM=firnline@example.com",
 		"HOST=127.0.0.1",
 		"PORT=0",

@@ -15,6 +15,7 @@ import (
 	"firnline/internal/clock"
 	"firnline/internal/database"
 	"firnline/internal/mail"
+	"firnline/internal/pages"
 )
 
 const bcryptCost = 12
@@ -57,6 +58,7 @@ func serve(ctx context.Context) error {
 	application, err := app.New(app.Config{
 		JWTSecret:      settings.JWTSecret,
 		BcryptCost:     bcryptCost,
+		PublicURL:      pages.PublicURL(settings.PublicURL),
 		MediaDirectory: settings.MediaDirectory,
 		RedisNamespace: settings.RedisNamespace,
 		TrustedProxies: settings.TrustedProxies,

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/url"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -23,6 +25,7 @@ type serveSettings struct {
 	RedisNamespace string     `env:"REDIS_NAMESPACE" envDefault:"firnline"`
 	JWTSecret      string     `env:"JWT_SECRET"`
 	MediaDirectory string     `env:"MEDIA_DIRECTORY,notEmpty"`
+	PublicURL      string     `env:"PUBLIC_URL"`
 	Host           string     `env:"HOST"`
 	Port           string     `env:"PORT" envDefault:"8443"`
 	TLSCertFile    string     `env:"TLS_CERT_FILE"`
@@ -43,6 +46,10 @@ func parseServeSettings(environment map[string]string) (serveSettings, error) {
 	errs := []error{env.ParseWithOptions(&settings, env.Options{Environment: environment})}
 	if len(settings.JWTSecret) < minJWTSecretBytes {
 		errs = append(errs, fmt.Errorf("JWT_SECRET must have at least %d bytes", minJWTSecretBytes))
+	}
+	settings.PublicURL = strings.TrimSuffix(settings.PublicURL, "/")
+	if parsed, err := url.Parse(settings.PublicURL); err != nil || parsed.Host == "" || settings.PublicURL != "https://"+parsed.Host {
+		errs = append(errs, errors.New("PUBLIC_URL must be this server's https address without a path, such as https://firnline.example.com"))
 	}
 	if (settings.TLSCertFile == "") != (settings.TLSKeyFile == "") {
 		errs = append(errs, errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together"))

@@ -78,15 +78,18 @@ func (c *Client) SendRaw(method, path, contentType string, body []byte) *Respons
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
-	httpResponse, err := c.server.httpClient.Do(request)
-	require.NoError(t, err)
-	defer httpResponse.Body.Close()
-	responseBody, err := io.ReadAll(httpResponse.Body)
-	require.NoError(t, err)
-
-	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, t: t}
+	response := c.server.sendRequest(request)
 	assert.NoError(t, validateResponse(request, response), "the response to %s %s violates openapi.yaml", method, path)
 	return response
+}
+
+func (s *Server) sendRequest(request *http.Request) *Response {
+	httpResponse, err := s.httpClient.Do(request)
+	require.NoError(s.t, err)
+	defer httpResponse.Body.Close()
+	responseBody, err := io.ReadAll(httpResponse.Body)
+	require.NoError(s.t, err)
+	return &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, t: s.t}
 }
 
 var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {

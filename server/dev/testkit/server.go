@@ -78,6 +78,7 @@ func NewServerOnDatabase(t testing.TB, databaseConfig *pgtestdb.Config, options 
 	config := app.Config{
 		JWTSecret:      "test-only-signing-secret-of-32-bytes",
 		BcryptCost:     bcrypt.MinCost,
+		PublicURL:      PublicURL,
 		MediaDirectory: t.TempDir(),
 		RedisNamespace: databaseConfig.Database,
 	}

@@ -10,6 +10,7 @@ import (
 	"firnline/internal/assistant"
 	"firnline/internal/clock"
 	"firnline/internal/mail"
+	"firnline/internal/pages"
 	"firnline/internal/payments"
 )
 
@@ -17,6 +18,8 @@ import (
 type Config struct {
 	JWTSecret  string
 	BcryptCost int
+	// PublicURL is the origin of the public pages, which mails and shared links point to.
+	PublicURL pages.PublicURL
 	// MediaDirectory holds uploaded files.
 	MediaDirectory string
 	// RedisNamespace prefixes every Redis key, queue and channel, so that servers with

@@ -127,7 +127,21 @@ func writeError(c fiber.Ctx, err error) error {
 	if appError.RetryAfter > 0 {
 		c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
 	}
-	return c.Status(appError.Status).JSON(body)
+	c.Status(appError.Status)
+	if render, ok := c.Locals(errorRendererKey{}).(ErrorRenderer); ok {
+		return render(c, appError.Message)
+	}
+	return c.JSON(body)
+}
+
+// ErrorRenderer writes the body of an error response whose status is set.
+type ErrorRenderer func(c fiber.Ctx, message string) error
+
+type errorRendererKey struct{}
+
+// SetErrorRenderer replaces the JSON error body for this request.
+func SetErrorRenderer(c fiber.Ctx, render ErrorRenderer) {
+	c.Locals(errorRendererKey{}, render)
 }
 
 // ToAppError returns what a client is told about err. A transient failure is a 503, because the
