@@ -15,6 +15,7 @@ test("acceptance 5: a completed outing comes first in the summit's recent outing
   await page.getByRole('tab', { name: 'Past' }).click();
 
   await page.getByRole('button', { name: /^Mark completed/ }).click();
+  await page.getByRole('radio', { name: 'Reached the top' }).click();
   await page.getByRole('button', { name: 'Complete', exact: true }).click();
   await page.getByRole('button', { name: /^Mönch,.*Completed$/ }).click();
   await page.getByRole('button', { name: /Bernese Alps/ }).click();

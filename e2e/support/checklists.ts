@@ -31,7 +31,15 @@ export async function listItem(
   fields: ItemFields,
   entryFields: Partial<Schemas['ChecklistEntryPut']> = {},
 ): Promise<void> {
-  const { id: gearItemId, quantity } = await createItem(owner, fields);
+  await putEntry(owner, outing, await createItem(owner, fields), entryFields);
+}
+
+export async function putEntry(
+  owner: TestUser,
+  outing: Schemas['Outing'],
+  { id: gearItemId, quantity }: Pick<Schemas['GearItem'], 'id' | 'quantity'>,
+  entryFields: Partial<Schemas['ChecklistEntryPut']> = {},
+): Promise<void> {
   await getData(
     owner.api.PUT('/outings/{id}/gear/{gearItemId}', {
       params: { path: { id: outing.id, gearItemId } },

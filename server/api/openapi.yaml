@@ -1792,6 +1792,8 @@ components:
         firstDay: { type: string, format: date, description: In the summit's time zone. }
         lastDay: { type: string, format: date }
         packedItemIds: { type: array, items: { type: string, format: uuid } }
+        outcome: { $ref: '#/components/schemas/OutingOutcome' }
+        entryOutcomes: { type: object, description: By item id., additionalProperties: { $ref: '#/components/schemas/EntryOutcome' } }
     GearOutingPage:
       type: object
       required: [ items, nextCursor ]

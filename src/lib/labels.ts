@@ -7,6 +7,19 @@ export const LEVEL_LABELS: Record<Schemas['Level'], string> = {
   expert: 'Expert',
 };
 
+export const OUTING_OUTCOME_LABELS: Record<Schemas['OutingOutcome'], string> = {
+  summited: 'Reached the top',
+  turned_back: 'Turned back',
+};
+
+export const ENTRY_OUTCOME_LABELS: Record<Schemas['EntryOutcome'], string> = {
+  unused: 'Unused',
+  fall: 'Took a fall',
+  damaged: 'Damaged',
+  used_up: 'Used up',
+  lost: 'Lost',
+};
+
 export const ACTIVITY_TYPE_LABELS: Record<Schemas['ActivityType'], string> = {
   alpinism: 'Alpinism',
   rock: 'Rock',

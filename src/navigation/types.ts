@@ -53,6 +53,8 @@ export type RootStackParams = {
   NotificationSettings: undefined;
 
   Outing: { outingId: string };
+  OutingResult: { outingId: string };
+  Debrief: { outingId: string };
   /** `writeId` names a refused write to correct. */
   OutingEditor: { outingId?: string; summitId?: string; writeId?: string } | undefined;
   Invitation: { code?: string } | undefined;

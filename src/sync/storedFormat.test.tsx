@@ -40,6 +40,14 @@ test('shows the stored checklist with its unsent writes', async () => {
   ).toBeOnTheScreen();
 });
 
+test('keeps the stored dismissal of a suggestion', async () => {
+  await renderStoredApp(`outings/${buildOuting().id}/checklist`);
+
+  await pressControl(/suggestions$/);
+
+  expect(await screen.findByRole('button', { name: 'Restore Headlamp' })).toBeOnTheScreen();
+});
+
 test('shows the stored and the unsent outings', async () => {
   await renderStoredApp('outings');
 
@@ -64,6 +72,7 @@ test('shows the stored feed', async () => {
 test('lists every stored write under Unsent changes', async () => {
   await renderStoredApp('settings/unsent');
 
-  const writeCount = Object.keys(formatV1.requestsByWriteType).length;
+  // The stored dismissal of a suggestion becomes one more write.
+  const writeCount = Object.keys(formatV1.requestsByWriteType).length + 1;
   expect(await screen.findByText(String(writeCount))).toBeOnTheScreen();
 });

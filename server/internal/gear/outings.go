@@ -21,6 +21,9 @@ type Outing struct {
 	FirstDay      time.Time
 	EndsOn        *time.Time
 	PackedItemIDs []uuid.UUID `gorm:"column:packed_item_ids;serializer:json"`
+	Outcome       *api.OutingOutcome
+	// EntryOutcomes is keyed by item id, and nil without a debrief.
+	EntryOutcomes *map[string]api.EntryOutcome `gorm:"serializer:json"`
 }
 
 // ToAPI returns the outing's response.
@@ -31,12 +34,15 @@ func (o Outing) ToAPI() api.GearOuting {
 		FirstDay:      types.Date{Time: o.FirstDay},
 		LastDay:       types.Date{Time: api.GetOrDefault(o.EndsOn, o.FirstDay)},
 		PackedItemIds: o.PackedItemIDs,
+		Outcome:       o.Outcome,
+		EntryOutcomes: o.EntryOutcomes,
 	}
 }
 
 const outingColumns = `outings.id, start_at, ends_on, summits.name AS summit_name,
 	CAST(start_at AT TIME ZONE summits.time_zone AS date) AS first_day,
-	jsonb_agg(gear_item_id ORDER BY gear_item_id) AS packed_item_ids`
+	jsonb_agg(gear_item_id ORDER BY gear_item_id) AS packed_item_ids, outings.outcome,
+	jsonb_object_agg(gear_item_id, checklist_entries.outcome) FILTER (WHERE checklist_entries.outcome IS NOT NULL) AS entry_outcomes`
 
 // ListOutings returns a page of the completed outings for which the owner packed anything. The
 // oldest come first, so that a further outing changes only the last page.

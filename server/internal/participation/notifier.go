@@ -24,6 +24,7 @@ var (
 	kindRescheduled         = newKind("outing_rescheduled", api.NotificationCategoryOutingChanges, "{actor} rescheduled the {subject} outing")
 	kindMoved               = newKind("outing_moved", api.NotificationCategoryOutingChanges, "{actor} changed your outing's summit to {subject}")
 	kindMeetingPointChanged = newKind("meeting_point_changed", api.NotificationCategoryOutingChanges, "{actor} changed the meeting point for {subject}")
+	kindCompleted           = newKind("outing_completed", api.NotificationCategoryOutingChanges, "{actor} completed the {subject} outing. How did your gear do?")
 	kindCancelled           = newKind("outing_cancelled", api.NotificationCategoryOutingChanges, "{actor} cancelled the {subject} outing")
 )
 
@@ -107,10 +108,18 @@ func (n Notifier) HandleSummitChange(tx *gorm.DB, previous, current summits.Summ
 // HandleClose is the outings.CloseHook that notifies participants and requesters of a cancellation.
 func (n Notifier) HandleClose(tx *gorm.DB, outing outings.Outing) error {
 	userIDs, err := n.publishChange(tx, outing)
-	if err != nil || outing.Status != api.OutingStatusCancelled {
+	if err != nil {
 		return err
 	}
-	return n.sendNotice(tx, kindCancelled, outing, api.GetOrDefault(outing.OrganizerID, uuid.Nil), userIDs...)
+	organizerID := api.GetOrDefault(outing.OrganizerID, uuid.Nil)
+	if outing.Status == api.OutingStatusCancelled {
+		return n.sendNotice(tx, kindCancelled, outing, organizerID, userIDs...)
+	}
+	participantIDs, err := outings.ListAcceptedUserIDs(tx, outing.ID)
+	if err != nil {
+		return err
+	}
+	return n.sendNotice(tx, kindCompleted, outing, organizerID, participantIDs...)
 }
 
 // publishChange sends outing_changed to the participants and requesters, whose ids it returns, and to otherUserIDs.

@@ -8,13 +8,13 @@ export type PackRow =
   | { type: 'category'; key: string; category: GearCategory; weightG: number; isEstimated: boolean }
   | { type: 'entry'; key: string; entry: PlannedEntry; position: RowPosition };
 
-/** Flattens `groups` to the entries that `isVisible` accepts. A subtotal always covers its whole category. */
+/** Flattens `groups` without `hiddenIds`. A subtotal always covers its whole category. */
 export function buildPackRows(
   groups: readonly CategoryGroup<PlannedEntry>[],
-  isVisible: (entry: PlannedEntry) => boolean = () => true,
+  hiddenIds?: ReadonlySet<string>,
 ): PackRow[] {
   return groups.flatMap(({ category, weightG, isEstimated, entries }): PackRow[] => {
-    const visibleEntries = entries.filter(isVisible);
+    const visibleEntries = entries.filter((entry) => !hiddenIds?.has(entry.gearItemId));
     if (visibleEntries.length === 0) return [];
     return [
       { type: 'category', key: category, category, weightG, isEstimated },

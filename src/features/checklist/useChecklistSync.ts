@@ -9,14 +9,14 @@ import { useIsOnline } from '@/sync';
 import { CHECKLIST_QUERY_KEY, getChecklistQuery } from './api';
 import { useChecklists } from './useChecklists';
 import { useLocalDismissalUpload } from './useDismissals';
+import { PAST_CHECKLIST_COUNT } from './usePastChecklists';
 
 const NO_OUTINGS: Outing[] = [];
-const COPY_SOURCE_COUNT = 5;
 const UNUSED_RETENTION_MS = 90 * 86_400_000;
 
 /**
  * Keeps on the phone the checklist and team gear of every upcoming outing, and the latest past
- * checklists to copy from. Evicts the others once they are old.
+ * checklists, for copies and hints. Evicts the others once they are old.
  */
 export function useChecklistSync(): void {
   const queryClient = useQueryClient();
@@ -28,7 +28,7 @@ export function useChecklistSync(): void {
   useLocalDismissalUpload(pastOutings);
   useQueries({
     queries: pastOutings
-      .slice(0, COPY_SOURCE_COUNT)
+      .slice(0, PAST_CHECKLIST_COUNT)
       .filter((outing) => outing.pendingWrite !== 'create')
       .map((outing) => ({ ...getChecklistQuery(outing.id), refetchOnWindowFocus: false })),
   });

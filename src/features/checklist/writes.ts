@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
 import { listChangeDetails, listFirstNames } from '@/lib/changeDetails';
+import { gearOutingsQuery, inventoryQuery } from '@/features/gear';
 import { formatCount } from '@/lib/text';
 import {
   defineWrite,
@@ -246,6 +247,8 @@ export const setOutcomesWrite = defineWrite({
       }),
       packedIds: applyTicks(packedIds, listImpliedTicks(payload.reports)),
     }));
+    for (const { queryKey } of [gearOutingsQuery, inventoryQuery])
+      void queryClient.invalidateQueries({ queryKey });
   },
 });
 

@@ -64,7 +64,8 @@ export function applyOutingWrites(
       const { id, summit, changes } = write.payload;
       changeOuting(id, () => ({ ...changes, ...(changes.summitId && { summit }) }));
     } else if (isWriteOf(write, completeOutingWrite)) {
-      changeOuting(write.payload.id, () => ({ status: 'completed', joinRequests: [] }));
+      const { id, result } = write.payload;
+      changeOuting(id, () => ({ ...result, status: 'completed', joinRequests: [] }));
     } else if (isWriteOf(write, joinOutingWrite)) {
       view.addRow(write.payload);
       changeOuting(write.payload.id, (outing) =>

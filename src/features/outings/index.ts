@@ -7,3 +7,4 @@ export { getOutingDifficulty, isAtLeastGrade } from './grades';
 export { formatStart, getFirstDay, getLastDay, getPhase } from './schedule';
 export type { Outing } from './types';
 export { useOuting, usePastOutings, useUpcomingOutings } from './useOutings';
+export { completeOutingWrite } from './writes';

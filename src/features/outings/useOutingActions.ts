@@ -9,12 +9,7 @@ import { getIsOnline, useWriteQueue } from '@/sync';
 import { cancelOuting } from './api';
 import { cacheOuting } from './cache';
 import type { Outing, PublicUser } from './types';
-import {
-  completeOutingWrite,
-  joinOutingWrite,
-  setParticipationWrite,
-  type ParticipationPayload,
-} from './writes';
+import { joinOutingWrite, setParticipationWrite, type ParticipationPayload } from './writes';
 
 export interface OutingActions {
   join: () => void;
@@ -22,7 +17,6 @@ export interface OutingActions {
   accept: (user: PublicUser) => void;
   decline: (user: PublicUser) => void;
   remove: (user: PublicUser) => void;
-  complete: () => void;
   /** `bookingWarning` says what happens to a linked guide booking. */
   cancel: (bookingWarning?: string) => void;
   isBusy: boolean;
@@ -69,16 +63,6 @@ export function useOutingActions(outing: Outing): OutingActions {
     if (isConfirmed) await setStatus(user, 'declined');
   }
 
-  async function complete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Mark ${summit.name} completed?`,
-      message: 'The outing and its gear checklists can’t be changed afterwards.',
-      confirmLabel: 'Complete',
-      cancelLabel: 'Not yet',
-    });
-    if (isConfirmed) await writeQueue.submit(completeOutingWrite, { id, summit });
-  }
-
   async function cancel(bookingWarning: string | undefined): Promise<void> {
     if (!getIsOnline()) {
       showToast({ message: 'Cancelling an outing needs a connection.' });
@@ -105,7 +89,6 @@ export function useOutingActions(outing: Outing): OutingActions {
     accept: (user) => mutate(() => setStatus(user, 'accepted')),
     decline: (user) => mutate(() => decline(user, 'Decline')),
     remove: (user) => mutate(() => decline(user, 'Remove')),
-    complete: () => mutate(complete),
     cancel: (bookingWarning) => mutate(() => cancel(bookingWarning)),
     isBusy: mutation.isPending,
     errorMessage: mutation.error ? getErrorMessage(mutation.error) : undefined,

@@ -62,11 +62,19 @@ export const updateOutingWrite = defineWrite<UpdatePayload, Outing>({
   },
 });
 
-export const completeOutingWrite = defineWrite<OutingPayload, Outing>({
+/** With a `result` it also corrects that of a completed outing. */
+export const completeOutingWrite = defineWrite<
+  OutingPayload & { result?: Schemas['OutingResult'] },
+  Outing
+>({
   type: 'outing.complete',
   describe: ({ summit }) => `Mark ${summit.name} completed`,
   requires: getOutingKeys,
-  send: (client, { id }) => client.post('/outings/{id}/complete', { path: { id } }),
+  sets: ({ id }) => [`outing/${id}/result`],
+  send: (client, { id, result }) =>
+    result
+      ? client.put('/outings/{id}/result', { path: { id }, body: result })
+      : client.post('/outings/{id}/complete', { path: { id } }),
   acknowledge: (queryClient, _payload, outing) => {
     cacheOuting(queryClient, outing);
     reloadGearUsage(queryClient);

@@ -1,6 +1,7 @@
 import { assistantPaths, assistantRoutes } from './assistant';
 import { chatPaths, chatRoutes } from './chat';
 import { checklistPaths, checklistRoutes } from './checklist';
+import { debriefPaths, debriefRoutes } from './debrief';
 import { emergencyPaths, emergencyRoutes } from './emergency';
 import { feedPaths, feedRoutes } from './feed';
 import { gearPaths, gearRoutes } from './gear';
@@ -17,6 +18,7 @@ export const signedInPaths = {
   ...assistantPaths,
   ...chatPaths,
   ...checklistPaths,
+  ...debriefPaths,
   ...emergencyPaths,
   ...feedPaths,
   ...gearPaths,
@@ -34,6 +36,7 @@ export const signedInRoutes = (
     {assistantRoutes}
     {chatRoutes}
     {checklistRoutes}
+    {debriefRoutes}
     {emergencyRoutes}
     {feedRoutes}
     {gearRoutes}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { PendingBadge } from '@/components/query';
 import { Badge, Checkbox, Icon, ListRow, Text, Touchable, type RowPosition } from '@/components/ui';
-import { GearWarningBadge } from '@/features/gear';
+import { formatItemSuffix, GearWarningBadge } from '@/features/gear';
 import { describeAcquisition } from '@/lib/acquisition';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { sizes, spacing } from '@/theme';
@@ -12,7 +12,7 @@ import type { ChecklistActions } from '../ChecklistActions';
 import type { ChecklistPlan, PlannedEntry } from '../plan';
 import type { OpenSheet } from '../types';
 import { useEntryWeightFormatter } from '../useEntryWeightFormatter';
-import { describeEntry, describeTeamRole, formatQuantity } from '../formatters';
+import { describeEntry, describeTeamRole } from '../formatters';
 
 /** A write that the server acknowledges sooner than this is never marked as pending. */
 const PENDING_DELAY_MS = 600;
@@ -23,6 +23,8 @@ interface EntryRowProps {
   position: RowPosition;
   isPacked: boolean;
   isTickPending: boolean;
+  /** What a debrief said about the item. */
+  hint: string | undefined;
   actions: ChecklistActions;
   openSheet: OpenSheet;
 }
@@ -38,6 +40,7 @@ export const EntryRow = memo(function EntryRow({
   position,
   isPacked,
   isTickPending,
+  hint,
   actions,
   openSheet,
 }: EntryRowProps): ReactElement {
@@ -46,8 +49,8 @@ export const EntryRow = memo(function EntryRow({
   const isEntryMarked = useDelayedFlag(entry.isPending);
   const isTickMarked = useDelayedFlag(isTickPending) && !isEntryMarked;
   const weight = item.weightG === 0 ? 'No weight' : formatEntryWeight([entry]);
-  const quantity = formatQuantity(entry.quantity);
-  const description = describeEntry(entry);
+  const quantity = formatItemSuffix(item, entry.quantity);
+  const description = [describeEntry(entry), hint].filter(Boolean).join(' · ') || undefined;
   const acquisition = describeAcquisition(item, isPacked);
   const teamRole = describeTeamRole(plan, entry);
   const pendingLabel = (isEntryMarked || isTickMarked) && 'pending';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import {
@@ -11,7 +12,7 @@ import {
   Stepper,
   SwitchRow,
 } from '@/components/ui';
-import { GEAR_LIMITS } from '@/features/gear';
+import { canBeWorn, GEAR_LIMITS } from '@/features/gear';
 import { getChangedFields } from '@/lib/forms';
 import { useWeightFormatter } from '@/lib/weight';
 
@@ -41,6 +42,7 @@ function getEntryChanges(
 /** Edits how many of an item go, how many are worn, and who carries it. */
 export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps): ReactElement {
   const { formatWeight } = useWeightFormatter();
+  const navigation = useNavigation();
   const actions = useChecklistActions(plan);
   const [edits, setEdits] = useState<EntryChanges>({});
   const sheetProps = { onClose, onDidClose: (): void => setEdits({}) };
@@ -107,7 +109,7 @@ export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps)
           max={GEAR_LIMITS.quantity}
           onChange={(quantity) => editDraft({ quantity })}
         />
-        {!item.isConsumable && (
+        {!item.isConsumable && (canBeWorn(item) || entry.wornQuantity > 0) && (
           <Stepper
             label="Wearing"
             value={draft.wornQuantity}
@@ -134,6 +136,17 @@ export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps)
             onPress={() => {
               saveChanges();
               openSheet({ name: 'item', gearItemId });
+            }}
+          />
+        )}
+        {ownedQuantity !== undefined && (
+          <ListRow
+            title="History and inspection"
+            hasChevron
+            onPress={() => {
+              saveChanges();
+              onClose();
+              navigation.navigate('GearItem', { itemId: gearItemId });
             }}
           />
         )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
 import { EmptyState, GroupLabel, Notice, VirtualList } from '@/components/ui';
-import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
+import { ENTRY_OUTCOME_LABELS, GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
 
@@ -12,7 +12,9 @@ import { useChecklistActions } from '../ChecklistActions';
 import { buildPackRows, type PackRow } from '../packRows';
 import { countPacked, type ChecklistPlan } from '../plan';
 import type { OpenSheet } from '../types';
+import { getUsageHint } from '../usageHints';
 import { usePacking } from '../useChecklists';
+import { usePastChecklists } from '../usePastChecklists';
 import { groupEntriesByCategory } from '../weights';
 import { CarriedForOthers } from './CarriedForOthers';
 import { EntryRow } from './EntryRow';
@@ -37,6 +39,7 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
   const actions = useChecklistActions(plan);
   const { packedIds, pendingIds } = usePacking(plan.outing);
   const [selectedFilter, setFilter] = useState<PackFilter>('all');
+  const pastChecklists = usePastChecklists();
   const refreshProps = usePullToRefresh(refetch);
 
   const groups = useMemo(() => groupEntriesByCategory(plan.entries), [plan.entries]);
@@ -44,13 +47,9 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
   const isFilterOffered = !plan.isReadOnly && (selectedFilter !== 'toGet' || hasUnownedEntries);
   const filter = isFilterOffered ? selectedFilter : 'all';
   const entriesToGet = listEntriesToGet(plan.entries, packedIds);
-  const allRows = useMemo(() => buildPackRows(groups), [groups]);
-  const rows =
-    filter === 'all'
-      ? allRows
-      : buildPackRows(groups, (entry) =>
-          filter === 'toGet' ? entriesToGet.includes(entry) : !packedIds.has(entry.gearItemId),
-        );
+  const hiddenIds = filter === 'toPack' ? packedIds : undefined;
+  const packRows = useMemo(() => buildPackRows(groups, hiddenIds), [groups, hiddenIds]);
+  const rows = filter === 'toGet' ? buildPackRows(groupEntriesByCategory(entriesToGet)) : packRows;
   const entryCount = plan.entries.length;
   const packedCount = countPacked(plan.entries, packedIds);
 
@@ -70,6 +69,11 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
         position={row.position}
         isPacked={packedIds.has(row.key)}
         isTickPending={pendingIds.has(row.key)}
+        hint={
+          plan.isReadOnly
+            ? row.entry.outcome && ENTRY_OUTCOME_LABELS[row.entry.outcome]
+            : getUsageHint(row.entry, pastChecklists)
+        }
         actions={actions}
         openSheet={openSheet}
       />

@@ -13,7 +13,7 @@ import {
   Text,
   useIsCompact,
 } from '@/components/ui';
-import { GearIcon, getGearType, useInventory } from '@/features/gear';
+import { formatItemSuffix, GearIcon, getGearType, useInventory } from '@/features/gear';
 import { OutingConditions } from '@/features/outings';
 import { formatCount } from '@/lib/text';
 import { useWeightFormatter } from '@/lib/weight';
@@ -227,7 +227,7 @@ function SuggestionRow({
   return (
     <ListRow
       title={name}
-      titleSuffix={formatQuantity(quantity)}
+      titleSuffix={item ? formatItemSuffix(item, quantity) : formatQuantity(quantity)}
       subtitle={
         item ? (
           <Text variant="figureSmall" color="textSecondary">

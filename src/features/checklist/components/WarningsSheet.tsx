@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button, ListGroup, ListRow, Notice, Sheet } from '@/components/ui';
@@ -16,6 +17,7 @@ interface WarningsSheetProps {
 }
 
 export function WarningsSheet({ plan, isOpen, onClose }: WarningsSheetProps): ReactElement {
+  const navigation = useNavigation();
   const actions = useChecklistActions(plan);
   const partnerEntries = plan.partnerEntries.filter((entry) => entry.warning);
 
@@ -43,6 +45,11 @@ export function WarningsSheet({ plan, isOpen, onClose }: WarningsSheetProps): Re
                 title={entry.item.name}
                 subtitle={<GearWarningBadge warning={entry.warning} />}
                 leading={<GearIcon gearType={entry.item.gearType} category={entry.item.category} />}
+                label={`${entry.item.name}, ${entry.warning.label}`}
+                onPress={() => {
+                  onClose();
+                  navigation.navigate('GearItem', { itemId: entry.gearItemId });
+                }}
                 action={
                   <Button
                     label="Remove"

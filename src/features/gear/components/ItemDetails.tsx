@@ -82,6 +82,7 @@ export function ItemDetails({ item, onEdit }: ItemDetailsProps): ReactElement {
         }
         renderItem={({ item: row, index }) => (
           <TimelineRowView
+            itemId={item.id}
             row={row}
             position={getRowPosition(index, rows.length)}
             today={today}

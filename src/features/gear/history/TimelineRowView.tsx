@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { IconTile, ListRow, type IconName, type RowPosition, type Tone } from '@/components/ui';
 import { formatDate, type CalendarDate } from '@/lib/calendarDate';
+import { ENTRY_OUTCOME_LABELS, OUTING_OUTCOME_LABELS } from '@/lib/labels';
 
 import { GEAR_EVENT_LABELS } from '../labels';
 import type { GearEvent, GearEventKind } from '../types';
@@ -19,6 +20,7 @@ const EVENT_ICONS: Record<GearEventKind, { icon: IconName; tone: Tone }> = {
 
 interface TimelineRowViewProps {
   row: TimelineRow;
+  itemId: string;
   position: RowPosition;
   today: CalendarDate;
   onPressEvent: (event: GearEvent) => void;
@@ -26,16 +28,26 @@ interface TimelineRowViewProps {
 
 export function TimelineRowView({
   row,
+  itemId,
   position,
   today,
   onPressEvent,
 }: TimelineRowViewProps): ReactElement {
   const navigation = useNavigation();
   if (row.kind === 'outing') {
+    const { outcome, entryOutcomes } = row.outing;
+    const itemOutcome = entryOutcomes?.[itemId];
+    // A fall or damage has a row of its own, which the owner can delete.
+    const hasOwnRow = itemOutcome === 'fall' || itemOutcome === 'damaged';
+    const details = [
+      formatOutingDays(row.outing, today),
+      outcome === 'turned_back' && OUTING_OUTCOME_LABELS[outcome],
+      itemOutcome && !hasOwnRow && ENTRY_OUTCOME_LABELS[itemOutcome],
+    ];
     return (
       <ListRow
         title={row.outing.summitName}
-        subtitle={formatOutingDays(row.outing, today)}
+        subtitle={details.filter(Boolean).join(' · ')}
         leading={<IconTile icon="image-filter-hdr" />}
         position={position}
         onPress={() => navigation.navigate('Outing', { outingId: row.id })}

@@ -1,28 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button, Text } from '@/components/ui';
+import { Button } from '@/components/ui';
 
 import type { Outing } from '../types';
-import { useOutingActions } from '../useOutingActions';
 
-/** Completes an ended outing from its card. */
+/** Starts completing an ended outing from its card. */
 export function CompleteButton({ outing }: { outing: Outing }): ReactElement {
-  const { complete, errorMessage } = useOutingActions(outing);
+  const navigation = useNavigation();
   return (
-    <>
-      <Button
-        label="Mark completed"
-        accessibilityLabel={`Mark completed: ${outing.summit.name}`}
-        icon="checkmark-circle-outline"
-        variant="text"
-        size="medium"
-        onPress={complete}
-      />
-      {errorMessage && (
-        <Text variant="secondary" color="danger" role="alert" align="center">
-          {errorMessage}
-        </Text>
-      )}
-    </>
+    <Button
+      label="Mark completed"
+      accessibilityLabel={`Mark completed: ${outing.summit.name}`}
+      icon="checkmark-circle-outline"
+      variant="text"
+      size="medium"
+      onPress={() => navigation.navigate('OutingResult', { outingId: outing.id })}
+    />
   );
 }

@@ -77,7 +77,12 @@ function ParticipantButtons({
         disabled={outing.pendingWrite === 'create'}
         onPress={() => navigation.navigate('Thread', { outingId: outing.id })}
       />
-      {canComplete && <Button label="Mark completed" onPress={actions.complete} />}
+      {canComplete && (
+        <Button
+          label="Mark completed"
+          onPress={() => navigation.navigate('OutingResult', { outingId: outing.id })}
+        />
+      )}
       {phase === 'completed' && (
         <Button
           label="Share this climb"

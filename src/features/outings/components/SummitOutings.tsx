@@ -17,6 +17,7 @@ import {
 import { useCurrentUser } from '@/features/account';
 import { countDaysBetween, formatDate } from '@/lib/calendarDate';
 import { useToday } from '@/lib/clock';
+import { OUTING_OUTCOME_LABELS } from '@/lib/labels';
 import { formatRelativeDate } from '@/lib/relativeTime';
 
 import { getSummitOutingsQuery } from '../api';
@@ -107,14 +108,21 @@ function OpenOutingRow({ outing }: { outing: Outing }): ReactElement {
 function RecentOutingRow({ row }: { row: Schemas['RecentOuting'] }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { climber, date, outingId, postId, participantCount = 1 } = row;
+  const { climber, date, outingId, postId, outcome, conditionsNote, participantCount = 1 } = row;
   const isRecent = countDaysBetween(date, today) <= MAX_RELATIVE_DAY_COUNT;
   const dateText = isRecent ? formatRelativeDate(date, today) : formatDate(date, today);
+  const details = [
+    dateText,
+    outcome && OUTING_OUTCOME_LABELS[outcome],
+    postId && 'Shared in a post',
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow
       testID="recent-outing"
       title={formatParty(climber?.displayName ?? FORMER_MEMBER_NAME, participantCount)}
-      subtitle={postId ? `${dateText} · Shared in a post` : dateText}
+      subtitle={conditionsNote ? `${details}\n“${conditionsNote}”` : details}
       leading={<ClimberAvatar climber={climber} />}
       hasChevron
       onPress={() => {

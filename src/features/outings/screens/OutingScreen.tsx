@@ -21,6 +21,7 @@ import {
 import { useCurrentUser } from '@/features/account';
 import { OutingBookingRow, useOutingRefundMessage } from '@/features/bookings';
 import { ChecklistSummaryCard } from '@/features/checklist';
+import { DebriefGroup } from '@/features/debrief';
 import { EmergencyCardRow } from '@/features/emergency';
 import { useNow } from '@/lib/clock';
 import type { RootScreenProps } from '@/navigation/types';
@@ -148,6 +149,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
               {isUpcoming(outing, now) && <DaylightCard outing={outing} canEdit={canEdit} />}
             </View>
             {isUpcoming(outing, now) && <SafetyGroup outing={outing} />}
+            {phase === 'completed' && <DebriefGroup outing={outing} />}
             <ParticipantList outing={outing} phase={phase} actions={actions} />
             <OutingPlan outing={outing} />
             {canEdit && (

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { GradeBadge, SummitArtwork } from '@/components/shared';
 import { GroupLabel, ListGroup, ListRow } from '@/components/ui';
 import { formatDate } from '@/lib/calendarDate';
+import { OUTING_OUTCOME_LABELS } from '@/lib/labels';
 import { useLengthFormatter } from '@/lib/length';
 import { splitInstant } from '@/lib/zonedTime';
 
@@ -16,11 +17,11 @@ export function RecentClimbs({ climbs }: { climbs: Schemas['Climb'][] }): ReactE
     <>
       <GroupLabel label="Completed outings" />
       <ListGroup>
-        {climbs.map(({ outingId, startAt, summit }) => (
+        {climbs.map(({ outingId, startAt, summit, outcome }) => (
           <ListRow
             key={outingId}
             title={summit.name}
-            subtitle={`${formatDate(splitInstant(startAt, summit.timeZone).date)} · ${formatAltitude(summit.altitudeM)}`}
+            subtitle={`${formatDate(splitInstant(startAt, summit.timeZone).date)} · ${outcome === 'turned_back' ? OUTING_OUTCOME_LABELS[outcome] : formatAltitude(summit.altitudeM)}`}
             leading={
               <SummitArtwork
                 id={summit.id}

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Badge, ListRow, Text, type RowPosition } from '@/components/ui';
-import { GearIcon, GearWarningBadge, isAgeUnknown, type GearWarning } from '@/features/gear';
+import {
+  formatItemSuffix,
+  GearIcon,
+  GearWarningBadge,
+  isAgeUnknown,
+  type GearWarning,
+} from '@/features/gear';
 import { describeAcquisition } from '@/lib/acquisition';
 import { useWeightFormatter } from '@/lib/weight';
 
@@ -38,7 +44,7 @@ export function TeamEntryRow({
   return (
     <ListRow
       title={item.name}
-      titleSuffix={quantity > 1 ? `×${quantity}` : undefined}
+      titleSuffix={formatItemSuffix(item, quantity)}
       leading={<GearIcon gearType={item.gearType} category={item.category} />}
       subtitle={
         <>

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Badge, ListRow, type RowPosition } from '@/components/ui';
+import type { Entry, EntryOutcome } from '@/features/checklist';
+import { GearIcon } from '@/features/gear';
+import { ENTRY_OUTCOME_LABELS } from '@/lib/labels';
+
+interface SavedOutcomeRowProps {
+  entry: Entry;
+  outcome: EntryOutcome;
+  isOwned: boolean;
+  position: RowPosition;
+}
+
+/** An outcome that has already changed the inventory. It opens the item, where a mistake is corrected. */
+export function SavedOutcomeRow({
+  entry,
+  outcome,
+  isOwned,
+  position,
+}: SavedOutcomeRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { name, gearType, category } = entry.item;
+  return (
+    <ListRow
+      title={name}
+      label={`${name}, ${ENTRY_OUTCOME_LABELS[outcome]}`}
+      subtitle={<Badge label={ENTRY_OUTCOME_LABELS[outcome]} tone="danger" />}
+      leading={<GearIcon gearType={gearType} category={category} />}
+      position={position}
+      hasChevron={isOwned}
+      onPress={
+        isOwned
+          ? (): void => navigation.navigate('GearItem', { itemId: entry.gearItemId })
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { DebriefGroup } from './components/DebriefGroup';

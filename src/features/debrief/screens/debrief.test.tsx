@@ -1,0 +1,85 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildStoredEntry } from '@/testing/checklistFixtures';
+import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { createGearItem } from '@/testing/gearFixtures';
+import { pressControl } from '@/testing/gearScreens';
+import { buildOuting } from '@/testing/outingFixtures';
+import { renderApp } from '@/testing/renderApp';
+
+const camera = createGearItem({ name: 'Camera', category: 'other' });
+const endedOuting = buildOuting({ startAt: '2020-07-17T04:00:00Z' });
+const completedOuting = { ...endedOuting, status: 'completed' };
+
+function renderOuting(outing, screenPath, entryFields = {}, routes = {}) {
+  return renderApp({
+    path: `outings/${outing.id}/${screenPath}`,
+    routes: {
+      'GET /gear': createPage([camera]),
+      'GET /outings': createPage([]),
+      'GET /outings/*': outing,
+      'GET /outings/*/gear': createPage([
+        buildStoredEntry(camera, { packed: true, ...entryFields }),
+      ]),
+      ...routes,
+    },
+  });
+}
+
+test('completing needs a result', async () => {
+  await renderOuting(endedOuting, 'result');
+
+  await pressControl('Complete');
+
+  expect(await screen.findByText('Say whether you reached the top.')).toBeOnTheScreen();
+});
+
+test('a refused completion says why', async () => {
+  const refusal = createErrorResponse(409, 'This outing is cancelled.');
+  await renderOuting(endedOuting, 'result', {}, { 'PUT /outings/*/result': refusal });
+
+  await pressControl(/^Turned back/, 'radio');
+  await pressControl('Complete');
+
+  expect(await screen.findByText('This outing is cancelled.')).toBeOnTheScreen();
+});
+
+test('the debrief sends what was marked', async () => {
+  const { fakeApi } = await renderOuting(completedOuting, 'debrief');
+
+  await pressControl('Unused', 'checkbox');
+  await pressControl('Save 1 change');
+
+  await waitFor(() => {
+    expect(fakeApi.requests.find(({ route }) => route.endsWith('/debrief'))?.body).toEqual({
+      entries: [{ gearItemId: camera.id, outcome: 'unused' }],
+    });
+  });
+});
+
+test('deleting a lost item asks first', async () => {
+  await renderOuting(completedOuting, 'debrief');
+
+  await pressControl('Lost', 'checkbox');
+  await pressControl('Save 1 change');
+
+  expect(await screen.findByText('Delete 1 lost item?')).toBeOnTheScreen();
+});
+
+test('saved damage cannot be reported a second time', async () => {
+  await renderOuting(completedOuting, 'debrief', { outcome: 'damaged' });
+
+  expect(await screen.findByRole('button', { name: 'Camera, Damaged' })).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+test('the next checklist hints at gear that three debriefs marked unused', async () => {
+  const pastOutings = ['1', '2', '3'].map((id) => ({ ...completedOuting, id }));
+  const routes = {
+    'GET /outings': ({ query }) => createPage(query.scope === 'past' ? pastOutings : []),
+  };
+
+  await renderOuting(buildOuting(), 'checklist', { outcome: 'unused' }, routes);
+
+  expect(await screen.findByText('Unused on your last 3 outings')).toBeOnTheScreen();
+});

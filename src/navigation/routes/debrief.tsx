@@ -1,0 +1,16 @@
+import { DebriefScreen } from '@/features/debrief/screens/DebriefScreen';
+import { OutingResultScreen } from '@/features/debrief/screens/OutingResultScreen';
+
+import { Stack } from '../stack';
+
+export const debriefPaths = {
+  Debrief: 'outings/:outingId/debrief',
+  OutingResult: 'outings/:outingId/result',
+};
+
+export const debriefRoutes = (
+  <>
+    <Stack.Screen name="Debrief" component={DebriefScreen} />
+    <Stack.Screen name="OutingResult" component={OutingResultScreen} />
+  </>
+);
