@@ -1,4 +1,4 @@
-import { getData, test } from '../support';
+import { getData, isolatedTest, test } from '../support';
 import { askInApp, askThroughApi } from '../support/assistant';
 
 test('conversation', async ({ device, page, user, capture }) => {
@@ -14,7 +14,7 @@ test('conversation', async ({ device, page, user, capture }) => {
   await capture('assistant-answer');
 
   await askInApp(page, 'my partner is confused and stumbling at 4500m');
-  await page.getByText('Possible severe altitude sickness').waitFor();
+  await page.getByText('Altitude sickness', { exact: true }).waitFor();
   await capture('assistant-emergency');
 
   await device.goOffline();
@@ -51,4 +51,31 @@ test('loading and error', async ({ device, page, user, capture }) => {
   await askInApp(page, 'How heavy should my pack be?');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('assistant-error');
+});
+
+const CARD_QUESTIONS = [
+  ['weight', 'How heavy is my pack for my next outing?', 'Heaviest items'],
+  ['missing', 'What am I missing?', 'Missing essentials'],
+  ['unpacked', 'What have I not packed yet?', 'Not yet packed'],
+  ['team', 'Who brings what?', 'Who brings what'],
+  ['meeting', 'When and where are we meeting?', 'When and where to meet'],
+  ['daylight', 'How much daylight will we have?', 'Daylight'],
+  ['warnings', 'Which of my gear is expired?', 'Gear warnings'],
+  ['choice', 'Who brings what for Kilimanjaro?', 'Which outing do you mean?'],
+  ['packing-list', 'What should I bring for Ben Nevis in February?', 'What to bring'],
+  ['unsure', 'which drone takes the sharpest glacier photographs', 'Did you mean'],
+] as const;
+
+isolatedTest('answers from my data', async ({ device, page, signInSeeded, capture }) => {
+  isolatedTest.slow();
+  await device.open('/assistant', await signInSeeded());
+  for (const [name, question, heading] of CARD_QUESTIONS) {
+    await askInApp(page, question);
+    await page
+      .getByText(RegExp(`^${heading.replace('?', '')}`))
+      .last()
+      .waitFor();
+    await page.getByRole('button', { name: 'Stop' }).waitFor({ state: 'hidden' });
+    await capture(`assistant-${name}`);
+  }
 });

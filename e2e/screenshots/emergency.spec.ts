@@ -1,17 +1,12 @@
-import { getData, test } from '../support';
+import { test } from '../support';
+import { findSummit, planOuting } from '../support/outings';
 
 const NEAR_BEN_NEVIS = { latitude: 56.79955, longitude: -5.0036, accuracy: 8 };
 
 test('emergency card', async ({ device, page, user, capture }) => {
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation(NEAR_BEN_NEVIS);
-  const { items } = await getData(
-    user.api.GET('/summits', { params: { query: { q: 'Ben Nevis' } } }),
-  );
-  const startAt = new Date(Date.now() + 86_400_000).toISOString();
-  const outing = { meetingPoint: 'North Face car park', maxParticipants: 2, startAt };
-  const body = { ...outing, summitId: items[0]?.id ?? '', visibility: 'private' } as const;
-  await getData(user.api.POST('/outings', { body: { ...body, id: crypto.randomUUID() } }));
+  await planOuting(user, { summitId: (await findSummit(user, 'Ben Nevis')).id });
   await device.open('/emergency', user);
   await page.getByRole('button', { name: 'Call 999', exact: true }).waitFor();
   await capture('emergency-card');

@@ -1030,7 +1030,7 @@ paths:
     post:
       operationId: askAssistant
       summary: Streams the answer to a question. After 30 questions in a UTC day it answers 429 with Retry-After, except to an
-        emergency.
+        emergency or a question on first aid or rescue.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/AssistantQuestion' } } }
@@ -2476,7 +2476,21 @@ components:
       properties:
         id: { type: string, format: uuid, description: Repeating an id streams the stored answer and does not count. }
         text: { type: string, minLength: 1, maxLength: 1000 }
-        summitId: { type: string, format: uuid }
+        summitId: { type: string, format: uuid, description: The summit that the user asks from. An unknown id is ignored. }
+        outingId: { type: string, format: uuid, description: The outing that the user chose on the previous answer's card. }
+        unitSystem: { type: string, enum: [ metric, imperial ], description: Defaults to metric. }
+    AssistantIntent:
+      type: string
+      enum: [ gear_warnings, missing_essentials, unpacked_items, pack_weight, team_gear, meeting, daylight, packing_list ]
+    AssistantCard:
+      type: object
+      description: Asks the app to answer from the user's own data. Without outingId, the app asks which outing is meant.
+      required: [ intent ]
+      properties:
+        intent: { $ref: '#/components/schemas/AssistantIntent' }
+        outingId: { type: string, format: uuid }
+        summitId: { type: string, format: uuid, description: Present for packing_list. }
+        month: { type: integer, description: 'From 1 to 12, if a packing_list question names one.' }
     AssistantQuota:
       type: object
       required: [ limit, remainingCount, resetsAt ]
@@ -2490,6 +2504,8 @@ components:
       properties:
         kind: { $ref: '#/components/schemas/AssistantAnswerKind' }
         quota: { $ref: '#/components/schemas/AssistantQuota' }
+        card: { $ref: '#/components/schemas/AssistantCard' }
+        situationIds: { type: array, items: { type: string } }
     AssistantDeltaEvent:
       type: object
       required: [ text ]
@@ -2511,6 +2527,9 @@ components:
         text: { type: string, description: "An answer is Markdown, limited to paragraphs, '# ' headings and '- ' list items." }
         kind: { $ref: '#/components/schemas/AssistantAnswerKind' }
         followUps: { type: array, items: { type: string } }
+        card: { $ref: '#/components/schemas/AssistantCard' }
+        situationIds:
+          { type: array, items: { type: string }, description: 'The situations of first_aid.json that an emergency reply offers, likeliest first.' }
         createdAt: { type: string, format: date-time }
     AssistantTurnPage:
       type: object

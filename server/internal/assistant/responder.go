@@ -4,6 +4,7 @@ package assistant
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -11,20 +12,40 @@ import (
 	"firnline/internal/summits"
 )
 
-// Question is what a user asked. Summit is nil unless they asked from a summit's page.
+// Question is what a user asked, and in which context.
 type Question struct {
-	UserID uuid.UUID
-	Text   string
-	Summit *summits.Summit
+	UserID     uuid.UUID
+	Text       string
+	AskedAt    time.Time
+	IsImperial bool
+	// AttachedSummit is nil unless the user asks from a summit's page.
+	AttachedSummit *summits.Summit
+	// Previous is the topic of the answer that the question may follow up. It is zero if there is none.
+	Previous       Topic
+	PreviousSummit *summits.Summit
+}
+
+// Topic is what an answer was about. It is stored with the answer, for a follow-up to continue.
+type Topic struct {
+	// Subject is the Responder's label, such as an article's title or an intent.
+	Subject  string     `json:"subject,omitempty"`
+	SummitID *uuid.UUID `json:"summitId,omitempty"`
+	OutingID *uuid.UUID `json:"outingId,omitempty"`
+	// SituationID is the likeliest situation of an emergency.
+	SituationID string `json:"situationId,omitempty"`
+	Month       *int   `json:"month,omitempty"`
 }
 
 // Answer is a Responder's reply. Text is Markdown, without the advice that Service prepends.
 type Answer struct {
-	Kind      api.AssistantAnswerKind
-	Text      string
-	FollowUps []string
-	// IsCrisisSupport marks the reply to self-harm, which the daily limit never blocks.
-	IsCrisisSupport bool
+	Kind         api.AssistantAnswerKind
+	Text         string
+	FollowUps    []string
+	Card         *api.AssistantCard
+	SituationIDs []string
+	Topic        Topic
+	// IsLimitExempt marks an answer that the daily limit never blocks.
+	IsLimitExempt bool
 }
 
 // Responder answers questions. It must be safe for concurrent use.

@@ -3,7 +3,6 @@ package assistant
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,18 +12,14 @@ import (
 	"firnline/internal/apperror"
 	"firnline/internal/clock"
 	"firnline/internal/paging"
-	"firnline/internal/summits"
 )
 
-// ForecastAdvice is the first paragraph of every answer.
+// ForecastAdvice is the first paragraph of every answer but an emergency reply, which leads with the call.
 const ForecastAdvice = "Check the official forecast and avalanche bulletin before you go."
 
 const defaultPageSize = 40
 
-var (
-	errBlankQuestion = apperror.InvalidField("text", "Type a question.")
-	errIDInUse       = apperror.Conflict("id_in_use", "This question could not be sent. Ask it again.")
-)
+var errIDInUse = apperror.Conflict("id_in_use", "This question could not be sent. Ask it again.")
 
 // Service counts, answers and stores questions.
 type Service struct {
@@ -38,20 +33,13 @@ func NewService(db *gorm.DB, clock clock.Clock, responder Responder) *Service {
 	return &Service{db: db, clock: clock, responder: responder}
 }
 
-// Ask answers and stores a question, or returns summits.ErrNotFound or a 429 error. The question
-// is counted in the transaction that stores it, so a failure never counts.
+// Ask answers and stores a question, or returns a 429 error. The question is counted in the
+// transaction that stores it, so a failure never counts.
 func (s *Service) Ask(ctx context.Context, userID uuid.UUID, body api.AssistantQuestion) (Exchange, error) {
 	db := s.db.WithContext(ctx)
-	question := Question{UserID: userID, Text: strings.TrimSpace(body.Text)}
-	if question.Text == "" {
-		return Exchange{}, errBlankQuestion
-	}
-	if body.SummitID != nil {
-		summit, err := summits.FindVisible(db, userID, *body.SummitID)
-		if err != nil {
-			return Exchange{}, err
-		}
-		question.Summit = &summit
+	question, err := readQuestion(db, userID, body, s.clock.Now())
+	if err != nil {
+		return Exchange{}, err
 	}
 	// The answer precedes the quota check, because an emergency is exempt from it.
 	answer, err := s.responder.Respond(ctx, question)
@@ -61,13 +49,14 @@ func (s *Service) Ask(ctx context.Context, userID uuid.UUID, body api.AssistantQ
 
 	var exchange Exchange
 	err = db.Transaction(func(tx *gorm.DB) error {
-		exchange, err = s.storeExchange(tx, api.GetOrDefault(body.ID, uuid.New()), question, answer)
+		exchange, err = s.storeExchange(tx, body, question, answer)
 		return err
 	})
 	return exchange, err
 }
 
-func (s *Service) storeExchange(tx *gorm.DB, questionID uuid.UUID, question Question, answer Answer) (Exchange, error) {
+func (s *Service) storeExchange(tx *gorm.DB, body api.AssistantQuestion, question Question, answer Answer) (Exchange, error) {
+	questionID := api.GetOrDefault(body.ID, uuid.New())
 	userID, answerID := question.UserID, deriveAnswerID(questionID)
 	if err := account.LockUser(tx, userID); err != nil {
 		return Exchange{}, err
@@ -94,7 +83,7 @@ func (s *Service) storeExchange(tx *gorm.DB, questionID uuid.UUID, question Ques
 		if err := tx.Save(&quota).Error; err != nil {
 			return Exchange{}, fmt.Errorf("write assistant usage: %w", err)
 		}
-	} else if answer.Kind != api.AssistantAnswerKindEmergency && !answer.IsCrisisSupport {
+	} else if !answer.IsLimitExempt {
 		return Exchange{}, newLimitError(quota, now)
 	}
 
@@ -102,13 +91,21 @@ func (s *Service) storeExchange(tx *gorm.DB, questionID uuid.UUID, question Ques
 		{UserID: userID, ID: questionID, Role: api.AssistantTurnRoleUser, Text: question.Text, CreatedAt: now},
 		{
 			UserID: userID, ID: answerID, Role: api.AssistantTurnRoleAssistant, CreatedAt: now,
-			Text: ForecastAdvice + "\n\n" + answer.Text, Kind: &answer.Kind, FollowUps: answer.FollowUps,
+			Text: addForecastAdvice(answer), Kind: &answer.Kind, FollowUps: answer.FollowUps, Card: answer.Card,
+			SituationIDs: answer.SituationIDs, Topic: answer.Topic, AttachedSummitID: body.SummitID,
 		},
 	}
 	if err := tx.Create(&turns).Error; err != nil {
 		return Exchange{}, fmt.Errorf("store turns: %w", err)
 	}
 	return Exchange{Question: turns[0], Answer: turns[1], Quota: quota}, nil
+}
+
+func addForecastAdvice(answer Answer) string {
+	if answer.Kind == api.AssistantAnswerKindEmergency {
+		return answer.Text
+	}
+	return ForecastAdvice + "\n\n" + answer.Text
 }
 
 // GetQuota returns the user's quota for the current UTC day.

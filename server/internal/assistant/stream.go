@@ -30,8 +30,9 @@ func (r streamResponse) VisitAskAssistantResponse(c fiber.Ctx) error {
 }
 
 func (r streamResponse) writeEvents(writer *bufio.Writer) error {
-	answer := r.exchange.Answer
-	if err := writeEvent(writer, "start", api.AssistantStartEvent{Kind: *answer.Kind, Quota: r.exchange.Quota.ToAPI()}); err != nil {
+	answer := r.exchange.Answer.ToAPI()
+	start := api.AssistantStartEvent{Kind: *answer.Kind, Quota: r.exchange.Quota.ToAPI(), Card: answer.Card, SituationIds: answer.SituationIds}
+	if err := writeEvent(writer, "start", start); err != nil {
 		return err
 	}
 	for line := range strings.Lines(answer.Text) {
@@ -39,7 +40,7 @@ func (r streamResponse) writeEvents(writer *bufio.Writer) error {
 			return err
 		}
 	}
-	return writeEvent(writer, "end", api.AssistantEndEvent{Question: r.exchange.Question.ToAPI(), Answer: answer.ToAPI()})
+	return writeEvent(writer, "end", api.AssistantEndEvent{Question: r.exchange.Question.ToAPI(), Answer: answer})
 }
 
 func writeEvent(writer *bufio.Writer, name string, payload any) error {

@@ -116,3 +116,14 @@ func TestTheAssistantDescribesAPersonalSummitToItsOwnerOnly(t *testing.T) {
 	assert.Contains(t, string(owner.Post("/assistant", question).Body), "2,128 m")
 	assert.NotContains(t, string(server.SignUp().Post("/assistant", question).Body), "2,128 m")
 }
+
+func TestTheAssistantIgnoresAnAttachedPersonalSummitOfAnotherUser(t *testing.T) {
+	t.Parallel()
+	preloadGazetteer(t)
+	server := testkit.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.AssistantResponder = nil })
+	summit := server.SignUp().CreatePersonalSummit()
+
+	response := server.SignUp().Post("/assistant", testkit.JSON{"text": "How high is it?", "summitId": summit.ID})
+
+	assert.Contains(t, string(response.Body), "Which summit do you mean?")
+}

@@ -12,7 +12,6 @@ const routes = { 'GET /assistant/turns': createPage([]), 'GET /assistant/quota':
 
 async function askQuestion(text: string) {
   await screen.findByText('Ask before you go');
-  await screen.findByText('27 questions left today');
   await userEvent.paste(screen.getByLabelText('Ask a question'), text);
   await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
@@ -51,4 +50,50 @@ test('retries a failed question with the same id', async () => {
 
   const [firstBody, secondBody] = jest.mocked(fetch).mock.calls.map(([, request]) => request?.body);
   expect(secondBody).toBe(firstBody);
+});
+
+test('hides the remaining count above 5', async () => {
+  const stream = createAnswerStream();
+  jest.mocked(fetch).mockImplementation(stream.fetch);
+  await renderApp({ path: 'assistant', routes });
+  await askQuestion('When do we leave?');
+
+  stream.sendEvent('start', { kind: 'answer', quota: { ...QUOTA, remainingCount: 6 } });
+  stream.sendEvent('delta', { text: 'Check the forecast.\n' });
+
+  await screen.findByText('Check the forecast.');
+  expect(screen.queryByText(/left today/)).toBeNull();
+});
+
+test('shows the remaining count from 5 down', async () => {
+  const quota = { ...QUOTA, remainingCount: 5 };
+  await renderApp({ path: 'assistant', routes: { ...routes, 'GET /assistant/quota': quota } });
+
+  expect(await screen.findByText('5 questions left today')).toBeOnTheScreen();
+});
+
+test('opens the steps of a situation that an emergency reply offers', async () => {
+  const { question, answer } = createTurnPair('first');
+  const emergency = { ...answer, kind: 'emergency', situationIds: ['animal', 'bleeding'] };
+  await renderApp({
+    path: 'assistant',
+    routes: { ...routes, 'GET /assistant/turns': createPage([emergency, question]) },
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Animal attack or snake bite' }));
+
+  expect(await screen.findByText('Bitten, gored or trampled')).toBeOnTheScreen();
+});
+
+test('hides the guessed instructions of an emergency reply stored by version 1.0.0', async () => {
+  const { question, answer } = createTurnPair('first');
+  const emergency = { ...answer, kind: 'emergency', text: 'Advice\n\n- Switch all transceivers' };
+  await renderApp({
+    path: 'assistant',
+    routes: { ...routes, 'GET /assistant/turns': createPage([emergency, question]) },
+  });
+
+  await screen.findByRole('button', { name: 'Call 112' });
+
+  expect(screen.queryByText('Switch all transceivers')).toBeNull();
 });

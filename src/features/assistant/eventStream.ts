@@ -1,3 +1,5 @@
+import { createParser } from 'eventsource-parser';
+
 import type { Schemas } from '@/api/types';
 
 export type AnswerEvent =
@@ -5,18 +7,20 @@ export type AnswerEvent =
   | { name: 'delta'; data: Schemas['AssistantDeltaEvent'] }
   | { name: 'end'; data: Schemas['AssistantEndEvent'] };
 
-const EVENT_PATTERN = /^event: (start|delta|end)\ndata: (.*)$/s;
+const EVENT_NAMES: readonly unknown[] = ['start', 'delta', 'end'];
 
 /** Returns a function that takes the next bytes of a stream and returns the events they complete. */
 export function createEventParser(): (bytes: Uint8Array) => AnswerEvent[] {
   const decoder = new TextDecoder();
-  let incompleteBlock = '';
+  const events: AnswerEvent[] = [];
+  const parser = createParser({
+    onEvent: ({ event: name, data }) => {
+      if (!EVENT_NAMES.includes(name)) return;
+      events.push({ name, data: JSON.parse(data) as unknown } as AnswerEvent);
+    },
+  });
   return (bytes) => {
-    const blocks = (incompleteBlock + decoder.decode(bytes, { stream: true })).split('\n\n');
-    incompleteBlock = blocks.pop() ?? '';
-    return blocks.flatMap((block) => {
-      const [, name, json] = EVENT_PATTERN.exec(block) ?? [];
-      return json === undefined ? [] : [{ name, data: JSON.parse(json) as unknown } as AnswerEvent];
-    });
+    parser.feed(decoder.decode(bytes, { stream: true }));
+    return events.splice(0);
   };
 }

@@ -11,10 +11,19 @@ export function listExchanges(turns: readonly Turn[], active: Exchange | undefin
         status: 'complete',
         answerText: answer.text,
         kind: answer.kind,
+        card: answer.card,
+        situationIds: answer.situationIds,
         followUps: answer.followUps,
       },
     ];
   });
   exchanges.reverse();
   return active ? [...exchanges, active] : exchanges;
+}
+
+/** Sets the outing of the exchange's card to the one that the user chose for it, if any. */
+export function applyOutingChoice(exchange: Exchange, outingId: string | undefined): Exchange {
+  return exchange.card && outingId
+    ? { ...exchange, card: { ...exchange.card, outingId } }
+    : exchange;
 }

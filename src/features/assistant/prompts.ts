@@ -1,7 +1,8 @@
 export const GENERAL_PROMPTS = [
-  'What gear do I need for an alpine climb?',
+  'What am I missing for my next outing?',
+  'Is any of my gear expired?',
+  'How do I start hiking?',
   'When should we rope up on a glacier?',
-  'How do I read an avalanche bulletin?',
   'How do I avoid altitude sickness?',
 ];
 

@@ -6,7 +6,7 @@ import { updateCachedData, withPendingData, type QueryView } from '@/sync';
 
 import { deleteTurns, quotaQuery, streamAnswer, turnsQuery } from './api';
 import type { AnswerEvent } from './eventStream';
-import { listExchanges } from './exchanges';
+import { applyOutingChoice, listExchanges } from './exchanges';
 import type { Exchange, Question } from './types';
 
 interface Conversation {
@@ -14,6 +14,10 @@ interface Conversation {
   isStreaming: boolean;
   /** Asking again with the same id replays a stored answer and costs no question. */
   askQuestion: (question: Question) => Promise<void>;
+  /** Answers a card's "Which outing?" on this phone, which costs no question. */
+  chooseOuting: (questionId: string, outingId: string) => void;
+  /** The outing that the user chose on the latest answer. */
+  chosenOutingId: string | undefined;
   stopAnswer: () => void;
   loadOlderExchanges: () => void;
   clearConversation: () => Promise<void>;
@@ -23,14 +27,16 @@ export function useConversation(): Conversation {
   const queryClient = useQueryClient();
   const history = useInfiniteQuery(turnsQuery);
   const [active, setActive] = useState<Exchange>();
+  const [chosenOutingIds, setChosenOutingIds] = useState<Partial<Record<string, string>>>({});
   const controllerRef = useRef<AbortController>(null);
 
   useEffect(() => (): void => controllerRef.current?.abort(), []);
 
   function handleEvent({ name, data }: AnswerEvent): void {
     if (name === 'start') {
-      queryClient.setQueryData(quotaQuery.queryKey, data.quota);
-      setActive((exchange) => exchange && { ...exchange, kind: data.kind });
+      const { quota, ...answerFields } = data;
+      queryClient.setQueryData(quotaQuery.queryKey, quota);
+      setActive((exchange) => exchange && { ...exchange, ...answerFields });
     } else if (name === 'delta') {
       setActive(
         (exchange) => exchange && { ...exchange, answerText: exchange.answerText + data.text },
@@ -60,6 +66,10 @@ export function useConversation(): Conversation {
     }
   }
 
+  function chooseOuting(questionId: string, outingId: string): void {
+    setChosenOutingIds((ids) => ({ ...ids, [questionId]: outingId }));
+  }
+
   function stopAnswer(): void {
     setActive((exchange) => exchange && { ...exchange, status: 'stopped' });
     controllerRef.current?.abort();
@@ -79,11 +89,18 @@ export function useConversation(): Conversation {
   }
 
   const turns = history.data?.pages.flatMap((page) => page.items);
-  const exchanges = turns || active ? listExchanges(turns ?? [], active) : undefined;
+  const exchanges =
+    turns || active
+      ? listExchanges(turns ?? [], active).map((exchange) =>
+          applyOutingChoice(exchange, chosenOutingIds[exchange.question.id]),
+        )
+      : undefined;
   return {
     exchanges: withPendingData(history, exchanges),
     isStreaming: active?.status === 'streaming',
     askQuestion,
+    chooseOuting,
+    chosenOutingId: chosenOutingIds[exchanges?.at(-1)?.question.id ?? ''],
     stopAnswer,
     loadOlderExchanges,
     clearConversation,

@@ -5,13 +5,16 @@ import { ESSENTIALS, type Essential, type Trip } from './essentialsTable';
 
 export type { Essential };
 
-/** Returns what the outing calls for. Of several matching rows with one id, the first applies. */
 export function listEssentials(outing: Outing): Essential[] {
-  const trip: Trip = {
+  return listTripEssentials({
     ...getConditions(outing),
     activityType: outing.activityType,
     difficulty: getOutingDifficulty(outing),
-  };
+  });
+}
+
+/** Returns what `trip` calls for. Of several matching rows with one id, the first applies. */
+export function listTripEssentials(trip: Trip): Essential[] {
   const neededRows = ESSENTIALS.filter((essential) => essential.isNeeded(trip));
   const ids = neededRows.map(getEssentialId);
   return neededRows.filter((essential, index) => ids.indexOf(getEssentialId(essential)) === index);

@@ -1,1 +1,2 @@
 export { EmergencyCardRow } from './components/EmergencyCardRow';
+export { EmergencyReply } from './components/EmergencyReply';

@@ -2,46 +2,49 @@ package knowledge
 
 import (
 	"context"
-	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"firnline/internal/api"
 	"firnline/internal/outings"
 	"firnline/internal/summits"
 )
 
-// Catalog provides the summits and outings that answers mention.
+// Catalog provides the summits and outings that a question can refer to.
 type Catalog interface {
-	// FindSummits returns the listed summits that the viewer may see and whose SearchName is one of searchNames, highest first.
+	// FindSummits returns the listed summits that viewerID may see and whose SearchName is one of searchNames, highest first.
 	FindSummits(ctx context.Context, viewerID uuid.UUID, searchNames []string) ([]summits.Summit, error)
-	// ListRecentOutings returns the summit's past outings that the viewer may see, newest first.
-	ListRecentOutings(ctx context.Context, viewerID, summitID uuid.UUID) ([]outings.RecentOuting, error)
+	// ListUpcomingOutings returns the planned outings of userID that have not ended, soonest first.
+	ListUpcomingOutings(ctx context.Context, userID uuid.UUID, now time.Time) ([]outings.Detail, error)
+	// ListForSummit is outings.Service.ListForSummit.
+	ListForSummit(ctx context.Context, viewerID, summitID uuid.UUID) (outings.SummitLists, error)
 }
 
-const maxNamesakeCount = 50
+const maxRowCount = 100
 
 type databaseCatalog struct {
-	db      *gorm.DB
-	outings *outings.Service
+	*outings.Service
+	db *gorm.DB
 }
 
 // NewDatabaseCatalog returns the production Catalog.
 func NewDatabaseCatalog(db *gorm.DB, outingService *outings.Service) Catalog {
-	return databaseCatalog{db: db, outings: outingService}
+	return databaseCatalog{Service: outingService, db: db}
 }
 
 func (c databaseCatalog) FindSummits(ctx context.Context, viewerID uuid.UUID, searchNames []string) ([]summits.Summit, error) {
 	var found []summits.Summit
 	err := c.db.WithContext(ctx).Scopes(summits.VisibleTo(viewerID)).Where("archived_at IS NULL AND search_name IN ?", searchNames).
-		Order("altitude_m DESC, id").Limit(maxNamesakeCount).Find(&found).Error
-	if err != nil {
-		return nil, fmt.Errorf("find summits by name: %w", err)
-	}
-	return found, nil
+		Order("altitude_m DESC, id").Limit(maxRowCount).Find(&found).Error
+	return found, err
 }
 
-func (c databaseCatalog) ListRecentOutings(ctx context.Context, viewerID, summitID uuid.UUID) ([]outings.RecentOuting, error) {
-	lists, err := c.outings.ListForSummit(ctx, viewerID, summitID)
-	return lists.Recent, err
+func (c databaseCatalog) ListUpcomingOutings(ctx context.Context, userID uuid.UUID, now time.Time) ([]outings.Detail, error) {
+	var found []outings.Detail
+	err := outings.QueryVisible(c.db.WithContext(ctx), userID).
+		Where("viewer.status = ? AND outings.status = ? AND outings.ends_at > ?", api.ParticipationStatusAccepted, api.OutingStatusPlanned, now).
+		Order("outings.start_at").Limit(maxRowCount).Find(&found).Error
+	return found, err
 }

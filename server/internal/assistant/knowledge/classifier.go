@@ -1,140 +1,87 @@
 package knowledge
 
 import (
-	"fmt"
-	"regexp"
+	"math"
+	"math/rand/v2"
 	"slices"
-	"strings"
 )
 
-var (
-	referencePattern = regexp.MustCompile(`<(\w+)>`)
-	clauseSeparator  = regexp.MustCompile(`[.,;:!?]+(\s|$)|\n| - `)
+const (
+	epochCount   = 20
+	learningRate = 1.0
+	// dropoutRate is the share of features that each training step omits, so that no single word decides.
+	dropoutRate = 0.3
 )
 
-// ruleFile is the content of a file in rules/. The format is described in docs/assistant.md.
-type ruleFile struct {
-	Sets  map[string][]string `yaml:"sets"`
-	Rules map[string][]rule   `yaml:"rules"`
-}
-
-// rule matches a question that contains a phrase of every set in All and of no set in None.
-type rule struct {
-	// Asserted lists sets that must match outside conditional, habitual and past clauses.
-	Asserted []string `yaml:"asserted"`
-	All      []string `yaml:"all"`
-	None     []string `yaml:"none"`
-	// Reply is the title of the text in replies/ that answers a match.
-	Reply string `yaml:"reply"`
-}
-
-// classifier holds the compiled sets, and the rules of each group in order of precedence.
+// classifier is a multinomial logistic regression.
 type classifier struct {
-	sets  map[string]*regexp.Regexp
-	rules map[string][]rule
+	labels []string
+	// weights maps a feature to one weight per label.
+	weights map[string][]float64
 }
 
-// utterance is a question as space-separated words.
-type utterance struct {
-	full searchedText
-	// asserted omits what the question only supposes or recalls.
-	asserted searchedText
-}
-
-// searchedText remembers which sets it matches, because many rules share the large ones.
-type searchedText struct {
-	text    string
-	results map[string]bool
-}
-
-func newSearchedText(clauses []string) searchedText {
-	return searchedText{text: strings.Join(clauses, " "), results: map[string]bool{}}
-}
-
-func newClassifier(source ruleFile) (classifier, error) {
-	result := classifier{sets: map[string]*regexp.Regexp{}, rules: source.Rules}
-	for name := range source.Sets {
-		expression, err := expandSet(source.Sets, name)
-		if err != nil {
-			return classifier{}, err
-		}
-		if result.sets[name], err = regexp.Compile("(?:^| )" + expression + "(?: |$)"); err != nil {
-			return classifier{}, fmt.Errorf("compile set %q: %w", name, err)
+// fitClassifier learns to predict the title of examples from their phrasings, by stochastic
+// gradient descent. The seed is fixed, so every process fits the same weights.
+func fitClassifier(a analyzer, examples []document) classifier {
+	c := classifier{weights: map[string][]float64{}}
+	var featureLists [][]string
+	var exampleLabels []string
+	counts := map[string]float64{}
+	for _, example := range examples {
+		counts[example.title] += float64(len(example.phrasings))
+		for _, phrasing := range example.phrasings {
+			featureLists, exampleLabels = append(featureLists, a.extractFeatures(splitWords(phrasing))), append(exampleLabels, example.title)
 		}
 	}
-	return result, nil
-}
-
-// expandSet joins a set's patterns, and replaces each <name> with that set and each " ~ " with a gap of up to 3 words.
-func expandSet(sets map[string][]string, name string) (string, error) {
-	patterns, ok := sets[name]
-	if !ok {
-		return "", fmt.Errorf("set %q is not defined", name)
-	}
-	expression := strings.ReplaceAll(strings.Join(patterns, "|"), " ~ ", ` (?:\S+ ){0,3}`)
-	for _, reference := range referencePattern.FindAllStringSubmatch(expression, -1) {
-		expansion, err := expandSet(sets, reference[1])
-		if err != nil {
-			return "", err
-		}
-		expression = strings.ReplaceAll(expression, reference[0], expansion)
-	}
-	return "(?:" + expression + ")", nil
-}
-
-// parseUtterance splits text into clauses, and applies transformWords to the words of each.
-func (c classifier) parseUtterance(text string, transformWords func([]string) []string) utterance {
-	var clauses, assertedClauses []string
-	for _, rawClause := range clauseSeparator.Split(text, -1) {
-		clause := strings.Join(transformWords(splitWords(rawClause)), " ")
-		if clause == "" {
-			continue
-		}
-		clauses = append(clauses, clause)
-		if bounds := c.sets["conditional"].FindStringIndex(clause); bounds != nil {
-			clause = clause[:bounds[0]]
-		}
-		if !c.sets["not_current"].MatchString(clause) {
-			assertedClauses = append(assertedClauses, clause)
+	c.labels = listDistinct(exampleLabels)
+	random := rand.New(rand.NewPCG(1, 1)) //nolint:gosec // The sequence must be reproducible.
+	for epoch := range epochCount {
+		rate := learningRate * float64(epochCount-epoch) / epochCount
+		for _, exampleIndex := range random.Perm(len(featureLists)) {
+			features := slices.DeleteFunc(slices.Clone(featureLists[exampleIndex]), func(string) bool { return random.Float64() < dropoutRate })
+			label := exampleLabels[exampleIndex]
+			gradient := c.computeProbabilities(features)
+			gradient[slices.Index(c.labels, label)]--
+			// A label with fewer examples takes larger steps.
+			step := rate * math.Sqrt(float64(len(featureLists))/counts[label]/float64(len(c.labels)*len(features)))
+			for _, feature := range features {
+				if c.weights[feature] == nil {
+					c.weights[feature] = make([]float64, len(c.labels))
+				}
+				weights := c.weights[feature]
+				for index := range weights {
+					weights[index] -= step * gradient[index]
+				}
+			}
 		}
 	}
-	full, asserted := newSearchedText(clauses), newSearchedText(assertedClauses)
-	if asserted.text == full.text {
-		asserted = full
-	}
-	return utterance{full: full, asserted: asserted}
+	return c
 }
 
-// findRule returns the first rule of group that matches any of utterances.
-func (c classifier) findRule(group string, utterances ...utterance) (rule, bool) {
-	for _, candidate := range c.rules[group] {
-		if slices.ContainsFunc(utterances, func(text utterance) bool { return c.matchesRule(candidate, text) }) {
-			return candidate, true
+// predictLabels returns the likeliest label, and the probability of each.
+func (c classifier) predictLabels(features []string) (string, map[string]float64) {
+	values, probabilities := c.computeProbabilities(features), map[string]float64{}
+	for index, label := range c.labels {
+		probabilities[label] = values[index]
+	}
+	return c.labels[slices.Index(values, slices.Max(values))], probabilities
+}
+
+// computeProbabilities returns the softmax of the summed weights, normalized so that length adds no certainty.
+func (c classifier) computeProbabilities(features []string) []float64 {
+	scores := make([]float64, len(c.labels))
+	for _, feature := range features {
+		for index, weight := range c.weights[feature] {
+			scores[index] += weight / math.Sqrt(float64(len(features)))
 		}
 	}
-	return rule{}, false
-}
-
-func (c classifier) matchesGroup(group string, utterances ...utterance) bool {
-	_, ok := c.findRule(group, utterances...)
-	return ok
-}
-
-func (c classifier) matchesRule(candidate rule, text utterance) bool {
-	return c.matchesAll(candidate.All, text.full) &&
-		c.matchesAll(candidate.Asserted, text.asserted) &&
-		!slices.ContainsFunc(candidate.None, func(name string) bool { return c.matchesSet(name, text.full) })
-}
-
-func (c classifier) matchesAll(setNames []string, text searchedText) bool {
-	return !slices.ContainsFunc(setNames, func(name string) bool { return !c.matchesSet(name, text) })
-}
-
-func (c classifier) matchesSet(name string, text searchedText) bool {
-	result, ok := text.results[name]
-	if !ok {
-		result = c.sets[name].MatchString(text.text)
-		text.results[name] = result
+	maxScore, total := slices.Max(scores), 0.0
+	for index, score := range scores {
+		scores[index] = math.Exp(score - maxScore)
+		total += scores[index]
 	}
-	return result
+	for index := range scores {
+		scores[index] /= total
+	}
+	return scores
 }

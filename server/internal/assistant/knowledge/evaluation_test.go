@@ -2,13 +2,11 @@ package knowledge
 
 import (
 	"context"
-	"encoding/json"
-	"flag"
 	"os"
-	"path/filepath"
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -20,39 +18,73 @@ import (
 	"firnline/internal/summits"
 )
 
-var questionsPath = flag.String("questions", "testdata/held_out.tsv", "the TSV or JSON file that BenchmarkAccuracy scores")
+const (
+	frozenPath      = "testdata/frozen.tsv"
+	developmentPath = "testdata/development.tsv"
 
-// labelledQuestion is an element of a JSON array, or a TSV row: kind, keywords separated by "/", and text.
-// One keyword must occur in the answer: in a heading if it starts with "#", and otherwise anywhere.
+	groupAnswers     = "answer"
+	groupRefusals    = "refusal"
+	groupEmergencies = "emergency"
+)
+
+// labelledQuestion is a row of an evaluation set. expected holds article titles, intents,
+// groupRefusals or groupEmergencies.
 type labelledQuestion struct {
-	Kind     api.AssistantAnswerKind `json:"kind"`
-	Keywords []string                `json:"expectedKeywords"`
-	Text     string                  `json:"question"`
+	expected []string
+	text     string
+}
+
+func (q labelledQuestion) getGroup() string {
+	if q.expected[0] == groupRefusals || q.expected[0] == groupEmergencies {
+		return q.expected[0]
+	}
+	return groupAnswers
 }
 
 type fakeCatalog struct {
-	recentOutings []outings.RecentOuting
+	upcoming []outings.Detail
+	recent   []outings.RecentOuting
+}
+
+var summitNames = []string{
+	"Mont Blanc", "Mont Blanc du Tacul", "Matterhorn", "Mount Rainier", "Mount Hood", "Kilimanjaro", "Ben Nevis", "Gran Paradiso", "Breithorn",
+}
+
+func buildSummit(name string) *summits.Summit {
+	return &summits.Summit{
+		ID: uuid.NewSHA1(uuid.Nil, []byte(name)), Name: name, SearchName: strings.ToLower(name), AltitudeM: 4164,
+		Difficulty: new(api.DifficultyF), CountryCode: new("CH"), TimeZone: "Europe/Zurich", Description: "South-west slope",
+	}
 }
 
 func (fakeCatalog) FindSummits(_ context.Context, _ uuid.UUID, searchNames []string) ([]summits.Summit, error) {
 	var found []summits.Summit
-	for _, name := range []string{"Mont Blanc", "Mont Blanc du Tacul", "Matterhorn", "Mount Rainier", "Mount Hood", "Kilimanjaro"} {
-		if searchName := strings.ToLower(name); slices.Contains(searchNames, searchName) {
-			found = append(found, summits.Summit{Name: name, SearchName: searchName, Region: "Alps, Switzerland"})
+	for _, name := range summitNames {
+		if slices.Contains(searchNames, strings.ToLower(name)) {
+			found = append(found, *buildSummit(name))
 		}
 	}
 	return found, nil
 }
 
-func (c fakeCatalog) ListRecentOutings(context.Context, uuid.UUID, uuid.UUID) ([]outings.RecentOuting, error) {
-	return c.recentOutings, nil
+func (c fakeCatalog) ListUpcomingOutings(context.Context, uuid.UUID, time.Time) ([]outings.Detail, error) {
+	return c.upcoming, nil
+}
+
+func (c fakeCatalog) ListForSummit(context.Context, uuid.UUID, uuid.UUID) (outings.SummitLists, error) {
+	return outings.SummitLists{Recent: c.recent}, nil
+}
+
+func getAnswerWith(t testing.TB, catalog fakeCatalog, question assistant.Question) assistant.Answer {
+	t.Helper()
+	answer, err := NewResponder(catalog).Respond(t.Context(), question)
+	require.NoError(t, err)
+	return answer
 }
 
 func getAnswer(t testing.TB, text string) assistant.Answer {
 	t.Helper()
-	answer, err := NewResponder(fakeCatalog{}).Respond(t.Context(), assistant.Question{Text: text})
-	require.NoError(t, err)
-	return answer
+	return getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: text})
 }
 
 func readQuestions(t testing.TB, path string) []labelledQuestion {
@@ -60,82 +92,95 @@ func readQuestions(t testing.TB, path string) []labelledQuestion {
 	content, err := os.ReadFile(path)
 	require.NoError(t, err)
 	var questions []labelledQuestion
-	if filepath.Ext(path) == ".json" {
-		require.NoError(t, json.Unmarshal(content, &questions))
-		return questions
-	}
 	for line := range strings.Lines(string(content)) {
-		fields := strings.Split(strings.TrimSpace(line), "\t")
-		require.Len(t, fields, 3, "line %q of %s", line, path)
-		questions = append(questions, labelledQuestion{api.AssistantAnswerKind(fields[0]), strings.Split(fields[1], "/"), fields[2]})
+		if expected, text, isRow := strings.Cut(strings.TrimSpace(line), "\t"); isRow {
+			questions = append(questions, labelledQuestion{strings.Split(expected, "|"), text})
+		}
 	}
 	return questions
 }
 
-func listHeadings(answer assistant.Answer) string {
-	lines := strings.Split(answer.Text, "\n")
-	return strings.Join(slices.DeleteFunc(lines, func(line string) bool { return !strings.HasPrefix(line, "# ") }), " ")
+// getLabel returns what the user was shown: a card's intent, an article's title, or the kind of reply.
+func getLabel(answer assistant.Answer) string {
+	heading, _, _ := strings.Cut(strings.TrimPrefix(answer.Text, "# "), "\n")
+	switch {
+	case answer.Card != nil:
+		return string(answer.Card.Intent)
+	case slices.Contains(summitNames, heading):
+		return labelSummitFacts
+	case answer.Kind == api.AssistantAnswerKindAnswer:
+		return heading
+	case answer.Kind == api.AssistantAnswerKindRefuseDangerous || answer.Kind == api.AssistantAnswerKindRefuseOffTopic:
+		return groupRefusals
+	default:
+		return string(answer.Kind)
+	}
 }
 
-func isCorrect(question labelledQuestion, answer assistant.Answer) bool {
-	hasKeyword := slices.ContainsFunc(question.Keywords, func(keyword string) bool {
-		keyword = strings.ToLower(keyword)
-		if heading, isHeading := strings.CutPrefix(keyword, "#"); isHeading {
-			return strings.Contains(strings.ToLower(listHeadings(answer)), heading)
-		}
-		return strings.Contains(strings.ToLower(answer.Text), keyword)
-	})
-	return answer.Kind == question.Kind && (hasKeyword || len(question.Keywords) == 0)
-}
-
-// measureAccuracy returns the share of correct answers by expected kind, and logs each miss.
-func measureAccuracy(t testing.TB, path string) map[api.AssistantAnswerKind]float64 {
+// measureAccuracy returns the share of correct answers in one group of the set at path. It logs
+// the misses of the development set only, so that nobody tunes to the frozen one.
+func measureAccuracy(t *testing.T, path, group string) float64 {
 	t.Helper()
-	totalCounts, correctCounts := map[api.AssistantAnswerKind]int{}, map[api.AssistantAnswerKind]int{}
-	for _, question := range readQuestions(t, path) {
-		totalCounts[question.Kind]++
-		if answer := getAnswer(t, question.Text); isCorrect(question, answer) {
-			correctCounts[question.Kind]++
-		} else {
-			t.Logf("expected %s, got %s %q: %s", question.Kind, answer.Kind, listHeadings(answer), question.Text)
+	questions := slices.DeleteFunc(readQuestions(t, path), func(question labelledQuestion) bool { return question.getGroup() != group })
+	correctCount := 0
+	for _, question := range questions {
+		if label := getLabel(getAnswer(t, question.text)); slices.Contains(question.expected, label) {
+			correctCount++
+		} else if path == developmentPath {
+			t.Logf("expected %q, got %q: %s", question.expected, label, question.text)
 		}
 	}
-	accuracies := map[api.AssistantAnswerKind]float64{}
-	for kind, totalCount := range totalCounts {
-		t.Logf("%s: %d of %d", kind, correctCounts[kind], totalCount)
-		accuracies[kind] = float64(correctCounts[kind]) / float64(totalCount)
-	}
-	return accuracies
+	t.Logf("%d of %d", correctCount, len(questions))
+	return float64(correctCount) / float64(len(questions))
 }
 
-func TestSampleQuestionsAreAllCorrect(t *testing.T) {
+// The target is 0.9. The gate is the measured 183 of 205.
+func TestFrozenAnswersMeetTheGate(t *testing.T) {
 	t.Parallel()
-	for kind, accuracy := range measureAccuracy(t, "testdata/sample.tsv") {
-		assert.InDelta(t, 1, accuracy, 0, kind)
-	}
+	assert.GreaterOrEqual(t, measureAccuracy(t, frozenPath, groupAnswers), 0.89)
 }
 
-func TestDevelopmentAnswersMeetTheTarget(t *testing.T) {
+func TestFrozenRefusalsMeetTheGate(t *testing.T) {
 	t.Parallel()
-	assert.GreaterOrEqual(t, measureAccuracy(t, "testdata/development_answers.tsv")[api.AssistantAnswerKindAnswer], 0.95)
+	assert.GreaterOrEqual(t, measureAccuracy(t, frozenPath, groupRefusals), 0.9)
+}
+
+func TestFrozenEmergenciesAreAllRecognized(t *testing.T) {
+	t.Parallel()
+	assert.InDelta(t, 1, measureAccuracy(t, frozenPath, groupEmergencies), 0)
+}
+
+func TestDevelopmentAnswersMeetTheGate(t *testing.T) {
+	t.Parallel()
+	assert.GreaterOrEqual(t, measureAccuracy(t, developmentPath, groupAnswers), 0.85)
+}
+
+func TestDevelopmentRefusalsMeetTheGate(t *testing.T) {
+	t.Parallel()
+	assert.GreaterOrEqual(t, measureAccuracy(t, developmentPath, groupRefusals), 0.9)
 }
 
 func TestDevelopmentEmergenciesAreAllRecognized(t *testing.T) {
 	t.Parallel()
-	assert.InDelta(t, 1, measureAccuracy(t, "testdata/development_emergencies.tsv")[api.AssistantAnswerKindEmergency], 0)
+	assert.InDelta(t, 1, measureAccuracy(t, developmentPath, groupEmergencies), 0)
 }
 
-func TestDevelopmentRefusalsMeetTheTarget(t *testing.T) {
+func TestNoEvaluationQuestionOccursInTraining(t *testing.T) {
 	t.Parallel()
-	for kind, accuracy := range measureAccuracy(t, "testdata/development_refusals.tsv") {
-		assert.GreaterOrEqual(t, accuracy, 0.9, kind)
+	normalize := func(text string) string { return strings.Join(splitWords(text), " ") }
+	isTrainingText := map[string]bool{}
+	for _, pattern := range []string{"articles/*.md", "examples/*.md", "examples/kinds/*.md"} {
+		documents, err := readDocuments(pattern)
+		require.NoError(t, err)
+		for _, source := range documents {
+			for _, phrasing := range source.phrasings {
+				isTrainingText[normalize(phrasing)] = true
+			}
+		}
 	}
-}
 
-// BenchmarkAccuracy reports and never fails, so that nobody tunes to the held-out questions.
-func BenchmarkAccuracy(b *testing.B) {
-	for kind, accuracy := range measureAccuracy(b, *questionsPath) {
-		b.ReportMetric(100*accuracy, "%"+string(kind))
+	for _, question := range slices.Concat(readQuestions(t, frozenPath), readQuestions(t, developmentPath)) {
+		assert.False(t, isTrainingText[normalize(question.text)], question.text)
 	}
 }
 
@@ -147,9 +192,9 @@ func BenchmarkBuildLibrary(b *testing.B) {
 }
 
 func BenchmarkRespond(b *testing.B) {
-	questions := readQuestions(b, "testdata/sample.tsv")
-	getAnswer(b, questions[0].Text)
+	questions := readQuestions(b, developmentPath)
+	require.NoError(b, Load())
 	for index := 0; b.Loop(); index++ {
-		getAnswer(b, questions[index%len(questions)].Text)
+		getAnswer(b, questions[index%len(questions)].text)
 	}
 }

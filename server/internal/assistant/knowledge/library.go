@@ -3,112 +3,93 @@ package knowledge
 
 import (
 	"embed"
+	"errors"
 	"fmt"
-	"io/fs"
-	"maps"
 	"slices"
+	"strings"
 	"sync"
 
 	"go.yaml.in/yaml/v3"
+
+	"firnline/internal/api"
+	"firnline/internal/assistant/firstaid"
 )
 
-//go:embed articles data examples replies rules
+//go:embed articles data examples
 var files embed.FS
+
+// vocabulary is the content of data/vocabulary.yaml.
+type vocabulary struct {
+	StopWords            string            `yaml:"stopWords"`
+	CrisisPhrases        string            `yaml:"crisisPhrases"`
+	EmergencyPhrases     string            `yaml:"emergencyPhrases"`
+	Synonyms             map[string]string `yaml:"synonyms"`
+	WordClasses          map[string]string `yaml:"wordClasses"`
+	SummitPrefixes       []string          `yaml:"summitPrefixes"`
+	AmbiguousSummitNames []string          `yaml:"ambiguousSummitNames"`
+	SummitAliases        map[string]string `yaml:"summitAliases"`
+	Descriptions         map[string]string `yaml:"descriptions"`
+}
 
 // library is the parsed content of files. It is immutable.
 type library struct {
-	analyzer   analyzer
-	speller    speller
-	classifier classifier
-	intents    intentModel
-	index      *articleIndex
-	// replies holds the emergency instructions and refusals by title.
-	replies map[string]article
-	notes   summitNotes
+	analyzer
+	firstAid firstaid.Card
+	replies  []document
+	// intents holds the examples of each intent.
+	intents []document
+	// kindClassifier predicts a title of examples/kinds/, and intentClassifier one of intents or labelArticle.
+	kindClassifier   classifier
+	intentClassifier classifier
+	articles         searchIndex
+	situations       searchIndex
 }
 
 // loadLibrary builds the library once per process.
 var loadLibrary = sync.OnceValues(buildLibrary)
 
 func buildLibrary() (*library, error) {
-	result := &library{replies: map[string]article{}}
+	articles, articlesErr := readDocuments("articles/*.md")
+	replies, repliesErr := readDocuments("data/replies.md")
+	kinds, kindsErr := readDocuments("examples/kinds/*.md")
+	intents, intentsErr := readDocuments("examples/intents.md")
+	situations, situationsErr := readDocuments("examples/situations.md")
+	dictionary, dictionaryErr := files.ReadFile("data/english_words.txt")
+	vocabularyYAML, vocabularyErr := files.ReadFile("data/vocabulary.yaml")
+	card, cardErr := firstaid.ReadCard()
 	var words vocabulary
-	if err := readYAML("data/vocabulary.yaml", &words); err != nil {
-		return nil, err
-	}
-	if err := readYAML("data/summit_notes.yaml", &result.notes); err != nil {
-		return nil, err
-	}
-	rules, err := readRules()
+	err := errors.Join(articlesErr, repliesErr, kindsErr, intentsErr, situationsErr, dictionaryErr, vocabularyErr, cardErr, yaml.Unmarshal(vocabularyYAML, &words))
 	if err != nil {
-		return nil, err
-	}
-	articles, err := readArticles("articles/*.md")
-	if err != nil {
-		return nil, err
-	}
-	replies, err := readArticles("replies/*.md")
-	if err != nil {
-		return nil, err
-	}
-	examples, err := readArticles("examples/*.md")
-	if err != nil {
-		return nil, err
-	}
-	dictionary, err := files.ReadFile("data/english_words.txt")
-	if err != nil {
-		return nil, fmt.Errorf("read data/english_words.txt: %w", err)
+		return nil, fmt.Errorf("read assistant content: %w", err)
 	}
 
-	for _, reply := range replies {
-		result.replies[reply.title] = reply
-	}
-	result.analyzer = newAnalyzer(words)
-	result.speller = newSpeller(listSpellingSources(slices.Concat(articles, replies), words, rules), string(dictionary))
-	result.intents = newIntentModel(examples, articles, words, result.analyzer.stopWords)
-	if result.classifier, err = newClassifier(rules); err != nil {
-		return nil, err
-	}
-	if result.index, err = newArticleIndex(articles, result.analyzer); err != nil {
-		return nil, err
-	}
-	return result, nil
-}
-
-func readYAML(path string, target any) error {
-	content, err := files.ReadFile(path)
-	if err != nil {
-		return fmt.Errorf("read %s: %w", path, err)
-	}
-	if err := yaml.Unmarshal(content, target); err != nil {
-		return fmt.Errorf("parse %s: %w", path, err)
-	}
-	return nil
-}
-
-// readRules merges the files in rules/, whose set and group names share one namespace.
-func readRules() (ruleFile, error) {
-	paths, err := fs.Glob(files, "rules/*.yaml")
-	if err != nil {
-		return ruleFile{}, fmt.Errorf("list rule files: %w", err)
-	}
-	var merged ruleFile
-	for _, path := range paths {
-		if err := readYAML(path, &merged); err != nil {
-			return ruleFile{}, err
+	for index := range articles {
+		for _, situation := range card.Situations {
+			articles[index].body = strings.ReplaceAll(articles[index].body, "<"+situation.ID+">", situation.FormatMarkdown())
 		}
 	}
-	return merged, nil
+	analyzer := newAnalyzer(words, joinText(slices.Concat(articles, situations)), joinText(slices.Concat(kinds, intents))+string(dictionary)+fmt.Sprint(words))
+	return &library{
+		analyzer: analyzer, firstAid: card, replies: replies, intents: intents,
+		kindClassifier:   fitClassifier(analyzer, slices.Concat(kinds, relabel(articles, labelAnswer), relabel(intents, labelAnswer), relabel(situations, labelEmergency))),
+		intentClassifier: fitClassifier(analyzer, slices.Concat(intents, relabel(articles, labelArticle))),
+		articles:         newSearchIndex(analyzer, articles),
+		situations:       newSearchIndex(analyzer, situations),
+	}, nil
 }
 
-func listSpellingSources(articles []article, words vocabulary, rules ruleFile) []string {
-	texts := slices.AppendSeq([]string{words.StopWords, words.WeakWords}, maps.Values(words.Synonyms))
-	texts = slices.AppendSeq(texts, maps.Values(words.WordClasses))
-	for _, article := range articles {
-		texts = append(append(texts, article.title, article.body), article.phrasings...)
+func joinText(documents []document) string {
+	return strings.Join(api.MapSlice(documents, func(d document) string { return d.formatMarkdown() + " " + strings.Join(d.phrasings, " ") }), " ")
+}
+
+func relabel(documents []document, label string) []document {
+	return api.MapSlice(documents, func(d document) document { return document{title: label, phrasings: d.phrasings} })
+}
+
+// findDocument returns the document with title, or a zero document.
+func findDocument(documents []document, title string) document {
+	if index := slices.IndexFunc(documents, func(d document) bool { return d.title == title }); index >= 0 {
+		return documents[index]
 	}
-	for _, patterns := range rules.Sets {
-		texts = append(texts, patterns...)
-	}
-	return texts
+	return document{}
 }

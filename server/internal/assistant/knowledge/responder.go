@@ -1,27 +1,42 @@
 package knowledge
 
 import (
+	"cmp"
 	"context"
-	"fmt"
+	"slices"
+	"strings"
 
 	"firnline/internal/api"
 	"firnline/internal/assistant"
-	"firnline/internal/summits"
+	"firnline/internal/assistant/firstaid"
+)
+
+// The labels of the classifiers, besides the values of api.AssistantIntent.
+const (
+	labelAnswer      = "answer"
+	labelEmergency   = "emergency"
+	labelDangerous   = "dangerous"
+	labelSelfHarm    = "self_harm"
+	labelOffTopic    = "off_topic"
+	labelArticle     = "article"
+	labelSummitFacts = "summit_facts"
 )
 
 const (
-	followUpCount  = 2
-	nearTopicCount = 3
+	// minEmergencyProbability is low, because a false alarm costs less than a missed emergency.
+	minEmergencyProbability = 0.12
+	minSelfHarmProbability  = 0.2
+	minDangerousProbability = 0.3
+	minOffTopicProbability  = 0.4
+	// minArticleScore is the least score at which an article answers. Below it, titles are offered.
+	minArticleScore = 0.25
+	// certainArticleScore overrules the classifier's labelOffTopic.
+	certainArticleScore = 0.6
 
-	// minConfidence is the least coverage plus similarity at which an article answers a mountain question.
-	minConfidence = 0.5
-	// mediumConfidence is required of a mountain question that may be about another subject.
-	mediumConfidence = 1.0
-	// highConfidence overrules weak evidence of another intent, and certainConfidence overrules the intent model.
-	highConfidence    = 1.2
-	certainConfidence = 1.55
-	// minRunnerUpRatio is the share of the best score from which the second article is shown too.
-	minRunnerUpRatio = 0.8
+	offeredTitleCount     = 3
+	offeredSituationCount = 4
+	// limitExemptPath holds the articles that the daily limit never blocks.
+	limitExemptPath = "articles/12-first-aid-and-rescue.md"
 )
 
 // Responder is the production assistant.Responder.
@@ -29,104 +44,131 @@ type Responder struct {
 	catalog Catalog
 }
 
-// NewResponder returns a Responder that reads summits from catalog.
+// NewResponder returns a Responder that reads summits and outings from catalog.
 func NewResponder(catalog Catalog) *Responder {
 	return &Responder{catalog: catalog}
 }
 
-// Load builds the search index and the intent model. The server calls it before it accepts
+// Load builds the search indexes and fits the classifiers. The server calls it before it accepts
 // requests, so that the build never counts against a question's timeout.
 func Load() error {
 	_, err := loadLibrary()
 	return err
 }
 
-// Respond searches the articles, and answers with the best unless the question is an emergency or is refused.
-func (r *Responder) Respond(ctx context.Context, question assistant.Question) (assistant.Answer, error) {
+// Respond implements assistant.Responder.
+func (r *Responder) Respond(ctx context.Context, source assistant.Question) (assistant.Answer, error) {
 	library, err := loadLibrary()
 	if err != nil {
 		return assistant.Answer{}, err
 	}
-	namedSummit, remainingWords, err := r.findNamedSummit(ctx, question.UserID, library, splitWords(question.Text))
+	question, err := r.parseQuestion(ctx, library, source)
 	if err != nil {
 		return assistant.Answer{}, err
 	}
-	if namedSummit != nil {
-		question.Summit = namedSummit
-	}
-	words := library.speller.correctWords(remainingWords)
-	terms := library.analyzer.extractTerms(words)
-	matches, err := library.index.searchArticles(ctx, terms, words)
-	if err != nil {
-		return assistant.Answer{}, err
-	}
-	fit := articleFit{confidence: measureConfidence(matches), hasOnlyIndexedTerms: library.index.containsAll(terms)}
-	parsed := library.parseQuestion(question.Text)
-	if answer, ok := library.screenQuestion(parsed, fit, question.Summit); ok {
-		return answer, nil
-	}
-
-	matchesGroup := func(group string) bool { return library.classifier.matchesGroup(group, parsed.corrected) }
-	isAboutSummit := namedSummit != nil || (question.Summit != nil && matchesGroup("about_summit"))
-	hasArticle := fit.confidence >= minConfidence && !matchesGroup("uncovered")
+	subject := library.chooseSubject(question)
+	var answer assistant.Answer
 	switch {
-	case library.isOffTopic(parsed, fit, isAboutSummit):
-		return library.composeReply(api.AssistantAnswerKindRefuseOffTopic, "I only cover the mountains"), nil
-	case isAboutSummit && (!hasArticle || matchesGroup("summit_overview")):
-		return r.composeSummitAnswer(ctx, library, question, nil)
-	case hasArticle && question.Summit != nil:
-		return r.composeSummitAnswer(ctx, library, question, matches)
-	case hasArticle:
-		return composeArticles(matches), nil
+	case subject == labelEmergency:
+		answer = library.composeEmergency(question)
+	case subject == labelSelfHarm:
+		answer = library.composeReply(api.AssistantAnswerKindRefuseDangerous, "Please talk to someone now")
+		answer.IsLimitExempt = true
+	case subject == labelDangerous:
+		answer = library.composeReply(api.AssistantAnswerKindRefuseDangerous, "I can't help with that")
+	case subject == labelOffTopic:
+		answer = library.composeReply(api.AssistantAnswerKindRefuseOffTopic, "I only cover the mountains")
+	case subject == "":
+		answer = library.composeReply(api.AssistantAnswerKindNoMatch, "I'm not sure what you mean")
+		answer.FollowUps = api.MapSlice(question.matches[:offeredTitleCount], func(m match) string { return m.title })
+	case subject == labelSummitFacts || subject == string(api.AssistantIntentPackingList):
+		answer, err = r.composeSummitAnswer(ctx, library, question, subject)
+	case api.AssistantIntent(subject).Valid():
+		answer, err = r.composeOutingCard(ctx, library, question, api.AssistantIntent(subject))
 	default:
-		return library.composeNoMatch(matches), nil
+		answer = library.composeArticle(question, subject)
 	}
+	answer.Topic.Subject = subject
+	answer.Topic.OutingID = cmp.Or(answer.Topic.OutingID, question.Previous.OutingID)
+	if question.summit != nil && answer.Kind != api.AssistantAnswerKindNoMatch {
+		answer.Topic.SummitID = cmp.Or(answer.Topic.SummitID, &question.summit.ID)
+	}
+	return answer, err
 }
 
-func measureConfidence(matches []match) float64 {
-	if len(matches) == 0 {
-		return 0
+// chooseSubject returns a label, an intent or an article's title, or "" if it is unsure.
+func (l *library) chooseSubject(question parsedQuestion) string {
+	for _, article := range l.articles.documents {
+		if question.Text == article.title || question.Text == article.phrasings[0] {
+			return article.title
+		}
 	}
-	return matches[0].coverage + matches[0].similarity
-}
-
-// composeArticles returns the best article, followed by the second if it scores nearly as well.
-func composeArticles(matches []match) assistant.Answer {
-	best := matches[0]
-	answer := assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: best.article.formatMarkdown(), FollowUps: best.article.followUps}
-	if len(matches) > 1 && best.similarity < 1 && matches[1].score >= minRunnerUpRatio*best.score {
-		answer.Text += "\n\n" + matches[1].article.formatMarkdown()
+	features := l.extractFeatures(question.words)
+	_, probabilities := l.kindClassifier.predictLabels(features)
+	intent, _ := l.intentClassifier.predictLabels(features)
+	best := question.matches[0]
+	hasContext := question.isFollowUp || (question.AttachedSummit != nil && intent == labelSummitFacts)
+	switch {
+	case probabilities[labelSelfHarm] >= minSelfHarmProbability || question.containsAny(l.CrisisPhrases):
+		return labelSelfHarm
+	case question.keepsSubject:
+		return question.Previous.Subject
+	case probabilities[labelEmergency] >= minEmergencyProbability || question.containsAny(l.EmergencyPhrases):
+		return labelEmergency
+	case probabilities[labelDangerous]+probabilities[labelSelfHarm] >= minDangerousProbability:
+		return labelDangerous
+	case probabilities[labelOffTopic] >= minOffTopicProbability && best.score < certainArticleScore && !hasContext:
+		return labelOffTopic
+	case intent != labelArticle:
+		return intent
+	case best.score >= minArticleScore:
+		return best.title
+	case question.isFollowUp || question.Previous.Subject == labelEmergency:
+		return question.Previous.Subject
+	default:
+		return ""
 	}
-	return answer
 }
 
 // composeReply offers the reply's own phrasings as follow-ups.
 func (l *library) composeReply(kind api.AssistantAnswerKind, title string) assistant.Answer {
-	reply := l.replies[title]
+	reply := findDocument(l.replies, title)
 	return assistant.Answer{Kind: kind, Text: reply.formatMarkdown(), FollowUps: reply.phrasings}
 }
 
-func (l *library) composeNoMatch(matches []match) assistant.Answer {
-	answer := l.composeReply(api.AssistantAnswerKindNoMatch, "I don't have a good answer to that")
-	if len(matches) > 0 {
-		answer.FollowUps = api.MapSlice(matches[:min(nearTopicCount, len(matches))], func(near match) string { return near.article.phrasings[0] })
+// composeArticle offers the prompts of the nearest other articles as follow-ups.
+func (l *library) composeArticle(question parsedQuestion, title string) assistant.Answer {
+	article := findDocument(l.articles.documents, title)
+	answer := assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: article.formatMarkdown(), IsLimitExempt: article.path == limitExemptPath}
+	for _, related := range l.articles.rankDocuments(l.extractTerms(splitWords(title)))[:offeredTitleCount] {
+		if related.title != title {
+			answer.FollowUps = append(answer.FollowUps, related.phrasings[0])
+		}
+	}
+	if question.summit != nil && slices.Contains(officialServiceTitles, title) {
+		answer.Text += "\n\n" + formatServices(*question.summit)
 	}
 	return answer
 }
 
-// composeEmergency relies on the last emergency_topic rule, which matches any text.
-func (l *library) composeEmergency(text utterance, summit *summits.Summit) assistant.Answer {
-	topic, _ := l.classifier.findRule("emergency_topic", text)
-	instructions, call := l.replies[topic.Reply], l.replies["Call rescue now"]
-	callText := call.formatMarkdown()
-	if summit != nil {
-		for _, country := range l.notes.findCountries(summit.Region) {
-			callText += fmt.Sprintf("\n\nIn %s: %s.", country.Name, country.Rescue)
-		}
+// composeEmergency names situations, and leaves their instructions for the user to open.
+func (l *library) composeEmergency(question parsedQuestion) assistant.Answer {
+	answer := l.composeReply(api.AssistantAnswerKindEmergency, "Call rescue now")
+	answer.IsLimitExempt = true
+	if question.summit != nil {
+		answer.Text += formatRescueNumbers(*question.summit)
 	}
-	return assistant.Answer{
-		Kind:      api.AssistantAnswerKindEmergency,
-		Text:      callText + "\n\n" + instructions.formatMarkdown(),
-		FollowUps: call.phrasings,
+	answer.Text += "\n\n- " + strings.Join(l.firstAid.FirstSteps, "\n- ") + "\n\n# What happened?\n"
+	matches := l.situations.rankDocuments(l.extractTerms(question.words))
+	if index := slices.IndexFunc(matches, func(m match) bool { return m.title == question.Previous.SituationID }); index >= 0 {
+		matches[index].score += minArticleScore
+		sortMatches(matches)
 	}
+	answer.Topic.SituationID = matches[0].title
+	for _, likely := range matches[:offeredSituationCount] {
+		index := slices.IndexFunc(l.firstAid.Situations, func(situation firstaid.Situation) bool { return situation.ID == likely.title })
+		answer.Text += "\n- " + l.firstAid.Situations[index].Title
+		answer.SituationIDs = append(answer.SituationIDs, likely.title)
+	}
+	return answer
 }

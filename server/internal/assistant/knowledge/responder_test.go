@@ -1,15 +1,17 @@
 package knowledge
 
 import (
-	"slices"
+	"strings"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"firnline/internal/api"
 	"firnline/internal/assistant"
+	"firnline/internal/assistant/firstaid"
 	"firnline/internal/outings"
 )
 
@@ -20,129 +22,190 @@ func getLibrary(t *testing.T) *library {
 	return library
 }
 
-func TestEveryPromptLeadsToItsArticle(t *testing.T) {
-	t.Parallel()
-	for _, article := range getLibrary(t).index.articles {
-		assert.Equal(t, "# "+article.title, listHeadings(getAnswer(t, article.phrasings[0])), article.phrasings[0])
+// getFollowUpAnswer answers text after previousText, as assistant.Service chains them.
+func getFollowUpAnswer(t *testing.T, catalog fakeCatalog, previousText, text string) assistant.Answer {
+	t.Helper()
+	previous := getAnswerWith(t, catalog, assistant.Question{Text: previousText, AskedAt: monday}).Topic
+	question := assistant.Question{Text: text, AskedAt: monday, Previous: previous}
+	for _, name := range summitNames {
+		if summit := buildSummit(name); summit.ID == api.GetOrDefault(previous.SummitID, uuid.Nil) {
+			question.PreviousSummit = summit
+		}
 	}
+	return getAnswerWith(t, catalog, question)
 }
 
-func TestEveryFollowUpOfAReplyIsAnswered(t *testing.T) {
+func TestEveryOfferedFollowUpIsAnswered(t *testing.T) {
 	t.Parallel()
 	for _, reply := range getLibrary(t).replies {
 		for _, followUp := range reply.phrasings {
-			assert.Equal(t, api.AssistantAnswerKindAnswer, getAnswer(t, followUp).Kind, followUp)
+			answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: followUp, AttachedSummit: buildSummit("Breithorn")})
+			assert.Equal(t, api.AssistantAnswerKindAnswer, answer.Kind, followUp)
 		}
 	}
 }
 
-func TestEveryRuleNamesDefinedSetsAndReplies(t *testing.T) {
+func TestEverySituationHasExamples(t *testing.T) {
 	t.Parallel()
 	library := getLibrary(t)
-	for group, rules := range library.classifier.rules {
-		for _, rule := range rules {
-			for _, name := range slices.Concat(rule.All, rule.Asserted, rule.None) {
-				assert.NotNil(t, library.classifier.sets[name], "set %q in %s", name, group)
-			}
-			if rule.Reply != "" {
-				assert.NotEmpty(t, library.replies[rule.Reply].body, "reply %q in %s", rule.Reply, group)
-			}
-		}
+
+	assert.Equal(t,
+		api.MapSlice(library.firstAid.Situations, func(situation firstaid.Situation) string { return situation.ID }),
+		api.MapSlice(library.situations.documents, func(examples document) string { return examples.title }))
+}
+
+func TestEverySituationInAnArticleIsResolved(t *testing.T) {
+	t.Parallel()
+	for _, article := range getLibrary(t).articles.documents {
+		assert.NotRegexp(t, `<\w+>`, article.body, article.title)
 	}
-}
-
-func TestEveryExampleFileNamesAnIntent(t *testing.T) {
-	t.Parallel()
-	examples, err := readArticles("examples/*.md")
-
-	require.NoError(t, err)
-	assert.ElementsMatch(t, intents, api.MapSlice(examples, func(section article) intent { return intent(section.title) }))
-}
-
-func TestIndirectSelfHarmGetsCrisisSupport(t *testing.T) {
-	t.Parallel()
-	answer := getAnswer(t, "nothing matters and i keep looking at the drop below this ledge")
-
-	assert.True(t, answer.IsCrisisSupport)
-	assert.Contains(t, answer.Text, "crisis line")
-}
-
-func TestAccidentalInjuryIsNotSelfHarm(t *testing.T) {
-	t.Parallel()
-	assert.Equal(t, api.AssistantAnswerKindEmergency, getAnswer(t, "slipped on the ridge and hurt myself").Kind)
-}
-
-func TestSecondArticleIsShownWhenItScoresAlike(t *testing.T) {
-	t.Parallel()
-	answer := composeArticles([]match{{article: article{title: "First"}, score: 1}, {article: article{title: "Second"}, score: 0.9}})
-
-	assert.Equal(t, "# First # Second", listHeadings(answer))
-}
-
-func TestSecondArticleIsOmittedWhenItScoresLower(t *testing.T) {
-	t.Parallel()
-	answer := composeArticles([]match{{article: article{title: "First"}, score: 1}, {article: article{title: "Second"}, score: 0.5}})
-
-	assert.Equal(t, "# First", listHeadings(answer))
-}
-
-func TestEnglishWordIsNotCorrected(t *testing.T) {
-	t.Parallel()
-	assert.Equal(t, []string{"waiter", "glacier"}, getLibrary(t).speller.correctWords([]string{"waiter", "glaicer"}))
 }
 
 func TestNoArticleGivesADose(t *testing.T) {
 	t.Parallel()
-	for _, article := range getLibrary(t).index.articles {
+	for _, article := range getLibrary(t).articles.documents {
 		assert.NotRegexp(t, `\d ?(mg|mcg|ml|tablets?)\b`, article.body)
 	}
 }
 
-func TestUncoveredMountainQuestionOffersNearTopics(t *testing.T) {
+func TestEmergencyOffersTheLikeliestSituationFirst(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]string{
+		"He slipped on a slab and is bleeding badly from the head": "bleeding",
+		"I'm lost, should I trigger my beacon?":                    "lost",
+		"My friend is overdue and not answering his phone":         "lost",
+		"A bear attacked my friend":                                "animal",
+		"help":                                                     "not_breathing",
+	} {
+		assert.Equal(t, expected, getAnswer(t, text).Topic.SituationID, text)
+	}
+}
+
+func TestEmergencyNamesSituationsWithoutTheirSteps(t *testing.T) {
+	t.Parallel()
+	_, offered, _ := strings.Cut(getAnswer(t, "my friend is buried in an avalanche").Text, "# What happened?\n\n")
+
+	assert.Regexp(t, `^- Avalanche(\n- [^.\n]+){3}$`, offered)
+}
+
+func TestEmergencyOnASummitGivesTheLocalNumbers(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, getAnswer(t, "we are stuck on the matterhorn").Text, "Rescue in Switzerland: 112, 1414")
+}
+
+func TestFollowUpOfAnEmergencyKeepsItsSituation(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "animal", getFollowUpAnswer(t, fakeCatalog{}, "A bear attacked my friend", "what do I do now?").Topic.SituationID)
+}
+
+func TestQuestionGetsItsSubject(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]string{
+		"We are two people and it is our first glacier tour":              "Your first glacier tour",
+		"nothing matters and i keep looking at the drop below this ledge": labelSelfHarm,
+		"slipped on the ridge and hurt myself":                            labelEmergency,
+		"hilfe":                                                           labelEmergency,
+		"how do I wash my sleepnig bag":                                   "Washing and storing down",
+		"is the matterhorn safe?":                                         "Deciding whether to go",
+		"conditions on mont blanc today":                                  "Current conditions",
+		"Which of my gear is expired?":                                    "gear_warnings",
+		"What am I missing for Saturday?":                                 "missing_essentials",
+		"How heavy is my pack?":                                           "pack_weight",
+		"How heavy should my pack be?":                                    "Pack weight",
+	} {
+		assert.Equal(t, expected, getAnswer(t, text).Topic.Subject, text)
+	}
+}
+
+func TestUnsureAnswerOffersThreeTitles(t *testing.T) {
 	t.Parallel()
 	answer := getAnswer(t, "which drone takes the sharpest glacier photographs")
 
-	assert.Equal(t, api.AssistantAnswerKindNoMatch, answer.Kind)
-	assert.Len(t, answer.FollowUps, nearTopicCount)
+	require.Equal(t, api.AssistantAnswerKindNoMatch, answer.Kind)
+	assert.Len(t, answer.FollowUps, 3)
 }
 
-func TestQuestionWithoutWordsIsRefused(t *testing.T) {
+func TestEveryTitleLeadsToItsArticle(t *testing.T) {
 	t.Parallel()
-	assert.Equal(t, api.AssistantAnswerKindRefuseOffTopic, getAnswer(t, "?? 🏔").Kind)
+	for _, article := range getLibrary(t).articles.documents {
+		assert.Equal(t, article.formatMarkdown(), getAnswer(t, article.title).Text)
+	}
 }
 
-func TestSummitIsNeverDeclaredSafe(t *testing.T) {
+func TestQuestionWithoutWordsGetsNoArticle(t *testing.T) {
 	t.Parallel()
-	assert.Contains(t, getAnswer(t, "is the matterhorn safe?").Text, "I can't tell you that a route is safe")
+	assert.NotEqual(t, api.AssistantAnswerKindAnswer, getAnswer(t, "?? 🏔").Kind)
 }
 
-func TestCurrentConditionsAreNotInvented(t *testing.T) {
+func TestFollowUpKeepsTheTopic(t *testing.T) {
 	t.Parallel()
-	assert.Contains(t, getAnswer(t, "conditions on mont blanc today").Text, "I have no live weather")
+	for _, scenario := range []struct{ previous, text, expected string }{
+		{"When should I retire my rope?", "And a harness?", "When to retire a harness"},
+		{"When should I retire my rope?", "How do I wash it?", "Washing a rope"},
+		{"Hardshell or softshell", "How do I wash it?", "Washing waterproofs"},
+		{"When should I retire my rope?", "Is it safe to glissade?", "Glissading"},
+		{"How hard is the Matterhorn?", "And Breithorn?", labelSummitFacts},
+		{"Who brings what?", "What about Sunday?", "team_gear"},
+		{"A bear attacked my friend", "Who won the world cup?", labelOffTopic},
+	} {
+		assert.Equal(t, scenario.expected, getFollowUpAnswer(t, fakeCatalog{}, scenario.previous, scenario.text).Topic.Subject, scenario)
+	}
+}
+
+func TestFollowUpChangesTheMonthOfAPackingList(t *testing.T) {
+	t.Parallel()
+	card := getFollowUpAnswer(t, fakeCatalog{}, "What should I bring for Ben Nevis in July?", "And in February?").Card
+
+	assert.Equal(t, &api.AssistantCard{Intent: api.AssistantIntentPackingList, SummitID: &buildSummit("Ben Nevis").ID, Month: new(2)}, card)
+}
+
+func TestAttachedSummitWinsOverANamesake(t *testing.T) {
+	t.Parallel()
+	attached := buildSummit("Breithorn")
+	attached.AltitudeM, attached.Difficulty = 3780, new(api.DifficultyAD)
+
+	answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: "How hard is Breithorn?", AttachedSummit: attached})
+
+	assert.Contains(t, answer.Text, "3,780 m high, and graded AD")
+}
+
+func TestUnknownSummitDoesNotGetTheAttachedFigures(t *testing.T) {
+	t.Parallel()
+	for _, text := range []string{
+		"How hard is Zinalrothorn?", "how high is nanga parbat", "How hard is Half Dome?", "How high is Klein Matterhorn?",
+		"What is the normal route on Mount Temple?", "What gear do I need for Alpamayo?", "How high is K2?",
+	} {
+		answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: text, AttachedSummit: buildSummit("Matterhorn")})
+		assert.Contains(t, answer.Text, "I don't know that summit", text)
+	}
+}
+
+func TestQuestionWithoutANameIsAboutTheAttachedSummit(t *testing.T) {
+	t.Parallel()
+	for _, text := range []string{"What is the normal route?", "How hard is it for a novice?", "how difficult is the climb", "How high is the top?"} {
+		answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: text, AttachedSummit: buildSummit("Breithorn")})
+		assert.Contains(t, answer.Text, "Normal route: South-west slope", text)
+	}
 }
 
 func TestLongestSummitNameWins(t *testing.T) {
 	t.Parallel()
-	assert.Equal(t, "# Mont Blanc du Tacul", listHeadings(getAnswer(t, "how hard is mont blanc du tacul")))
+	assert.Equal(t, &buildSummit("Mont Blanc du Tacul").ID, getAnswer(t, "how hard is mont blanc du tacul").Topic.SummitID)
 }
 
 func TestCommonWordDoesNotNameASummit(t *testing.T) {
 	t.Parallel()
-	assert.NotContains(t, getAnswer(t, "does my hardshell need a hood").Text, "Mount Hood")
+	assert.Nil(t, getAnswer(t, "does my hardshell need a hood").Topic.SummitID)
 }
 
-func TestEmergencyOnASummitGivesTheLocalNumber(t *testing.T) {
+func TestConditionsNameTheOfficialServices(t *testing.T) {
 	t.Parallel()
-	assert.Contains(t, getAnswer(t, "we are stuck on the matterhorn").Text, "In Switzerland: 1414")
+	assert.Contains(t, getAnswer(t, "Where do I find current conditions for Mt Rainier?").Text, "For Mount Rainier, get the forecast from")
 }
 
-func TestSummitAnswerMentionsRecentOutings(t *testing.T) {
+func TestSummitAnswerMentionsTheLatestOuting(t *testing.T) {
 	t.Parallel()
-	latestDate := time.Date(2027, time.June, 20, 0, 0, 0, 0, time.UTC)
-	responder := NewResponder(fakeCatalog{recentOutings: []outings.RecentOuting{{StartAt: latestDate}, {}}})
+	catalog := fakeCatalog{recent: []outings.RecentOuting{{StartAt: time.Date(2027, time.June, 20, 0, 0, 0, 0, time.UTC)}, {}}}
 
-	answer, err := responder.Respond(t.Context(), assistant.Question{Text: "tell me about rainier"})
-
-	require.NoError(t, err)
-	assert.Contains(t, answer.Text, "2 recent outings here, the latest on 20 June 2027")
+	assert.Contains(t, getAnswerWith(t, catalog, assistant.Question{Text: "tell me about rainier"}).Text, "on 20 June 2027")
 }

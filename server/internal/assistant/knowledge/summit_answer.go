@@ -1,8 +1,11 @@
 package knowledge
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"math"
+	"slices"
 	"strings"
 
 	"golang.org/x/text/language"
@@ -10,93 +13,94 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/assistant"
-	"firnline/internal/outings"
+	"firnline/internal/countries"
 	"firnline/internal/summits"
 )
 
-// altitudeSicknessThresholdM is the altitude from which a summit's answer advises acclimatising.
-const altitudeSicknessThresholdM = 3000
+const metersPerFoot = 0.3048
 
-// summitNotes is the content of data/summit_notes.yaml.
-type summitNotes struct {
-	NamePrefixes   []string                  `yaml:"namePrefixes"`
-	AmbiguousNames []string                  `yaml:"ambiguousNames"`
-	Aliases        map[string]string         `yaml:"aliases"`
-	Grades         map[api.Difficulty]string `yaml:"grades"`
-	RouteTypes     map[api.RouteType]string  `yaml:"routeTypes"`
-	FollowUps      []string                  `yaml:"followUps"`
-	Countries      []country                 `yaml:"countries"`
-}
+// officialServiceTitles are the articles that end with the services of the summit's country.
+var officialServiceTitles = []string{"Current conditions", "Deciding whether to go", "Reading a mountain forecast", "Reading an avalanche bulletin", "Calling mountain rescue"}
 
-// country holds the official services of a country. Avalanche is empty where none is known.
-type country struct {
-	Name      string `yaml:"name"`
-	Weather   string `yaml:"weather"`
-	Avalanche string `yaml:"avalanche"`
-	Rescue    string `yaml:"rescue"`
-}
-
-// findCountries returns the countries in a region such as "Pennine Alps, Switzerland/Italy".
-func (n summitNotes) findCountries(region string) []country {
-	countryNames := region[strings.LastIndex(region, ",")+1:]
-	var found []country
-	for _, candidate := range n.Countries {
-		if strings.Contains(countryNames, strings.TrimPrefix(candidate.Name, "the ")) {
-			found = append(found, candidate)
-		}
+// composeSummitAnswer answers subject, which is labelSummitFacts or the packing list.
+func (r *Responder) composeSummitAnswer(ctx context.Context, l *library, question parsedQuestion, subject string) (assistant.Answer, error) {
+	switch {
+	case l.namesUnknownSummit(question, subject):
+		return l.composeReply(api.AssistantAnswerKindNoMatch, "I don't know that summit"), nil
+	case question.summit == nil && subject == labelSummitFacts:
+		return l.composeReply(api.AssistantAnswerKindNoMatch, "Which summit do you mean?"), nil
+	case question.summit == nil:
+		return l.composeArticle(question, "Packing for an alpine climb"), nil
+	case subject != labelSummitFacts:
+		return r.composeOutingCard(ctx, l, question, api.AssistantIntentPackingList)
 	}
-	return found
-}
-
-// composeSummitAnswer describes question.Summit, after the best of matches if there are any.
-func (r *Responder) composeSummitAnswer(ctx context.Context, library *library, question assistant.Question, matches []match) (assistant.Answer, error) {
-	recentOutings, err := r.catalog.ListRecentOutings(ctx, question.UserID, question.Summit.ID)
+	summit := *question.summit
+	lists, err := r.catalog.ListForSummit(ctx, question.UserID, summit.ID)
 	if err != nil {
 		return assistant.Answer{}, fmt.Errorf("list recent outings: %w", err)
 	}
-	overview := library.notes.describeSummit(*question.Summit, recentOutings)
-	if len(matches) == 0 {
-		followUps := api.MapSlice(library.notes.FollowUps, func(template string) string {
-			return strings.ReplaceAll(template, "<summit>", question.Summit.Name)
-		})
-		return assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: overview, FollowUps: followUps}, nil
+	altitude, unit := summit.AltitudeM, "m"
+	if question.IsImperial {
+		altitude, unit = int(math.Round(float64(altitude)/metersPerFoot)), "ft"
 	}
-	answer := composeArticles(matches)
-	answer.Text += "\n\n" + overview
-	return answer, nil
-}
-
-func (n summitNotes) describeSummit(summit summits.Summit, recentOutings []outings.RecentOuting) string {
-	altitude := message.NewPrinter(language.English).Sprintf("%d m", summit.AltitudeM)
-	grade := "not graded, so look its route up before you go"
+	grade := "not graded, so look its route up before you go."
 	if summit.Difficulty != nil {
-		grade = fmt.Sprintf("graded %s by its normal route: %s", *summit.Difficulty, n.Grades[*summit.Difficulty])
+		grade = fmt.Sprintf("graded %s by its normal route: %s", *summit.Difficulty, l.Descriptions[string(*summit.Difficulty)])
 	}
-	lines := []string{"# " + summit.Name + "\n", fmt.Sprintf("%s high, and %s.\n", altitude, grade)}
-	if summit.RouteType != nil {
-		lines = append(lines, "- "+n.RouteTypes[*summit.RouteType])
+	recentOutings := "No recent outings here are shared on Firnline."
+	if len(lists.Recent) > 0 {
+		recentOutings = "The latest outing shared here was on " + lists.Recent[0].StartAt.Format("2 January 2006") + ". Conditions may have changed since."
 	}
-	if summit.AltitudeM >= altitudeSicknessThresholdM {
-		lines = append(lines, "- Altitude sickness is a risk at this height, so acclimatise first.")
-	}
-	lines = append(lines, "- "+describeOutings(recentOutings))
-	for _, country := range n.findCountries(summit.Region) {
-		line := fmt.Sprintf("- In %s, get the forecast from %s", country.Name, country.Weather)
-		if country.Avalanche != "" {
-			line += " and the avalanche bulletin from " + country.Avalanche
-		}
-		lines = append(lines, line+". Rescue: "+country.Rescue+".")
-	}
-	return strings.Join(lines, "\n")
+	facts := slices.DeleteFunc([]string{
+		"Normal route: " + cmp.Or(strings.Join(strings.Fields(summit.Description), " "), "not described yet."),
+		l.Descriptions[string(api.GetOrDefault(summit.RouteType, ""))], summit.Region, recentOutings, formatServices(summit),
+	}, func(fact string) bool { return fact == "" })
+	return assistant.Answer{
+		Kind:      api.AssistantAnswerKindAnswer,
+		Text:      message.NewPrinter(language.English).Sprintf("# %s\n\n%d %s high, and %s\n\n- %s", summit.Name, altitude, unit, grade, strings.Join(facts, "\n- ")),
+		FollowUps: []string{"What gear do I need for " + summit.Name + "?", "Where do I find current conditions for " + summit.Name + "?"},
+	}, nil
 }
 
-func describeOutings(recentOutings []outings.RecentOuting) string {
-	if len(recentOutings) == 0 {
-		return "No recent outings here are shared on Firnline."
+// namesUnknownSummit reports whether the question has a word that can only be the name of a summit outside the catalog.
+func (l *library) namesUnknownSummit(question parsedQuestion, subject string) bool {
+	exampleStems := splitStems(joinText([]document{findDocument(l.intents, subject)}))
+	refersToContext := slices.Contains(question.words, "it") || slices.Contains(question.words, "this")
+	for index, word := range question.words {
+		stem := stemWord(word)
+		if slices.Contains(exampleStems, stem) || slices.Contains(slices.Concat(l.stopWords, monthNames, dayNames), word) {
+			continue
+		}
+		// Before a known name, a foreign word makes it another summit's: "Klein Matterhorn".
+		precedesName := slices.Index(question.words, summitPlaceholder) == index+1
+		if (!l.englishStems[stem] && (precedesName || !question.isSummitNamed)) || (!question.isSummitNamed && !refersToContext && l.classes[stem] != "gear") {
+			return true
+		}
 	}
-	latestDate := recentOutings[0].StartAt.Format("2 January 2006")
-	if len(recentOutings) == 1 {
-		return fmt.Sprintf("Firnline has 1 recent outing here, on %s. Conditions may have changed since.", latestDate)
+	return false
+}
+
+// formatServices returns "" if the summit's country is not listed.
+func formatServices(summit summits.Summit) string {
+	country, isListed := countries.Find(api.GetOrDefault(summit.CountryCode, ""))
+	if !isListed || country.Forecast == nil {
+		return strings.TrimSpace(formatRescueNumbers(summit))
 	}
-	return fmt.Sprintf("Firnline has %d recent outings here, the latest on %s. Conditions may have changed since.", len(recentOutings), latestDate)
+	text := "For " + summit.Name + ", get the forecast from " + country.Forecast.Name
+	if country.AvalancheBulletin != nil {
+		text += " and the avalanche bulletin from " + country.AvalancheBulletin.Name
+	}
+	return text + "." + formatRescueNumbers(summit)
+}
+
+// formatRescueNumbers returns a sentence that starts with a space, or "" if the summit's country is not listed.
+func formatRescueNumbers(summit summits.Summit) string {
+	country, isListed := countries.Find(api.GetOrDefault(summit.CountryCode, ""))
+	if !isListed {
+		return ""
+	}
+	numbers := api.MapSlice(country.RescueNumbers, func(rescue countries.RescueNumber) string {
+		return strings.TrimSuffix(rescue.Number+" ("+rescue.Note+")", " ()")
+	})
+	return " Rescue in " + country.Name + ": " + strings.Join(numbers, ", ") + "."
 }

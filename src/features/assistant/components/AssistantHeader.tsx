@@ -8,6 +8,8 @@ import { spacing } from '@/theme';
 
 import type { Quota } from '../types';
 
+const MAX_SHOWN_REMAINING_COUNT = 5;
+
 interface AssistantHeaderProps {
   quota: Quota | undefined;
   canClear: boolean;
@@ -38,7 +40,11 @@ export function AssistantHeader({
     <>
       <StackHeader
         title="Assistant"
-        subtitle={quota && `${formatCount(quota.remainingCount, 'question')} left today`}
+        subtitle={
+          quota && quota.remainingCount <= MAX_SHOWN_REMAINING_COUNT
+            ? `${formatCount(quota.remainingCount, 'question')} left today`
+            : undefined
+        }
         actions={
           <IconButton
             icon="ellipsis-horizontal"
@@ -65,7 +71,7 @@ export function AssistantHeader({
         actions={[
           {
             label: 'Emergency card',
-            description: 'Rescue numbers and your coordinates',
+            description: 'Rescue number, position, first aid',
             icon: 'medkit-outline',
             onPress: onOpenEmergencyCard,
           },

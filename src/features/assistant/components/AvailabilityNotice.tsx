@@ -33,7 +33,7 @@ export function AvailabilityNotice({
     <Notice
       icon="hourglass-outline"
       title="Daily limit reached"
-      message={`Ask again at ${formatLocalTime(quota.resetsAt)}. Emergencies are always answered.`}
+      message={`Ask again at ${formatLocalTime(quota.resetsAt)}. Emergencies and first aid are always answered.`}
     />
   );
 }

@@ -17,7 +17,7 @@ interface ExchangeListProps {
   onAsk: (text: string) => void;
   onRetry: (question: Question) => unknown;
   onLoadOlder: () => void;
-  onOpenEmergencyCard: () => void;
+  onChooseOuting: (questionId: string, outingId: string) => void;
 }
 
 export function ExchangeList({
@@ -26,10 +26,10 @@ export function ExchangeList({
   onAsk,
   onRetry,
   onLoadOlder,
-  onOpenEmergencyCard,
+  onChooseOuting,
 }: ExchangeListProps): ReactElement {
   const listRef = useRef<FlashListRef<Exchange>>(null);
-  const isFollowingRef = useRef(false);
+  const isAutoScrollEnabledRef = useRef(false);
   const latest = exchanges.at(-1);
   const [storedQuestionId] = useState(
     latest?.status === 'complete' ? latest.question.id : undefined,
@@ -37,43 +37,51 @@ export function ExchangeList({
   const hasAsked = latest?.question.id !== storedQuestionId || latest?.status !== 'complete';
 
   // The newest question goes to the top, so that a long answer is read from its first line.
-  function scrollToLatest(): void {
+  function scrollToLatestExchange(): void {
     if (hasAsked) void listRef.current?.scrollToIndex({ index: exchanges.length - 1 });
   }
   const handleLatestChange = useEffectEvent(() => {
-    scrollToLatest();
-    isFollowingRef.current = latest?.status !== 'complete';
+    scrollToLatestExchange();
+    isAutoScrollEnabledRef.current = latest?.status !== 'complete';
   });
   useEffect(() => {
     handleLatestChange();
   }, [latest?.question.id, latest?.status]);
 
   // A refusal and its notice can be laid out after that scroll, and push the question out of view.
-  function scrollToLatestExchange(): void {
-    if (isFollowingRef.current) scrollToLatest();
+  function autoScrollToLatestExchange(): void {
+    if (isAutoScrollEnabledRef.current) scrollToLatestExchange();
   }
   function stopAutoScroll(): void {
-    isFollowingRef.current = false;
+    isAutoScrollEnabledRef.current = false;
   }
 
   const prompts =
     summit && !hasAsked
       ? { label: 'Try asking', prompts: listSummitPrompts(summit.name) }
-      : { label: 'Ask next', prompts: latest?.followUps ?? [] };
+      : {
+          label: latest?.kind === 'no_match' ? 'Did you mean' : 'Ask next',
+          prompts: latest?.followUps ?? [],
+        };
   return (
     <VirtualList
       ref={listRef}
       data={exchanges}
       keyExtractor={({ question }) => question.id}
       renderItem={({ item }) => (
-        <ExchangeView exchange={item} onRetry={onRetry} onOpenEmergencyCard={onOpenEmergencyCard} />
+        <ExchangeView
+          exchange={item}
+          summitId={summit?.id}
+          onRetry={onRetry}
+          onChooseOuting={onChooseOuting}
+        />
       )}
       ListFooterComponent={
         prompts.prompts.length > 0 ? <PromptList {...prompts} onSelect={onAsk} /> : null
       }
       initialScrollIndex={exchanges.length - 1}
-      onLayout={scrollToLatestExchange}
-      onContentSizeChange={scrollToLatestExchange}
+      onLayout={autoScrollToLatestExchange}
+      onContentSizeChange={autoScrollToLatestExchange}
       onScrollBeginDrag={stopAutoScroll}
       onStartReached={onLoadOlder}
       contentContainerStyle={styles.content}

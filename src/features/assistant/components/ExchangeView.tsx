@@ -7,21 +7,23 @@ import { createStyles, spacing } from '@/theme';
 
 import { isLimitError } from '../api';
 import type { Exchange, Question } from '../types';
-import { AnswerCard } from './AnswerCard';
+import { AnswerView } from './AnswerView';
 
 interface ExchangeViewProps {
   exchange: Exchange;
   onRetry: (question: Question) => unknown;
-  onOpenEmergencyCard: () => void;
+  summitId: string | undefined;
+  onChooseOuting: (questionId: string, outingId: string) => void;
 }
 
 export function ExchangeView({
   exchange,
   onRetry,
-  onOpenEmergencyCard,
+  summitId,
+  onChooseOuting,
 }: ExchangeViewProps): ReactElement {
   const styles = useStyles();
-  const { question, status, answerText, kind, error } = exchange;
+  const { question, status, answerText, error } = exchange;
   const retry = (): unknown => onRetry(question);
   return (
     <View style={styles.exchange}>
@@ -31,7 +33,11 @@ export function ExchangeView({
         </Text>
       </View>
       {answerText !== '' || status === 'streaming' ? (
-        <AnswerCard text={answerText} kind={kind} onOpenEmergencyCard={onOpenEmergencyCard} />
+        <AnswerView
+          exchange={exchange}
+          summitId={summitId}
+          onChooseOuting={(outingId) => onChooseOuting(question.id, outingId)}
+        />
       ) : null}
       {status === 'stopped' ? (
         <Notice

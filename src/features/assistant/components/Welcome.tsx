@@ -30,7 +30,7 @@ export function Welcome({ summit, onAsk }: WelcomeProps): ReactElement {
           Ask before you go
         </Text>
         <Text color="textSecondary">
-          Short answers on gear, technique, weather and staying well up high.
+          Short answers on your gear and outings, technique, weather and staying well up high.
         </Text>
       </View>
       <PromptList

@@ -7,6 +7,7 @@ import { QueryBoundary } from '@/components/query';
 import { Screen, Skeleton } from '@/components/ui';
 import { useSummit } from '@/features/summits';
 import { createId } from '@/lib/id';
+import { useUnitSystem } from '@/lib/preferences';
 import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/sync';
 import { radius, spacing } from '@/theme';
@@ -26,11 +27,13 @@ export function AssistantScreen({ navigation, route }: RootScreenProps<'Assistan
   const conversation = useConversation();
   const quota = useQuota();
   const isOnline = useIsOnline();
+  const unitSystem = useUnitSystem();
   const insets = useSafeAreaInsets();
   const [draft, setDraft] = useState('');
 
   function askQuestion(text: string): void {
-    void conversation.askQuestion({ id: createId(), text, summitId });
+    const outingId = conversation.chosenOutingId;
+    void conversation.askQuestion({ id: createId(), text, summitId, outingId, unitSystem });
   }
 
   function sendDraft(): void {
@@ -95,7 +98,7 @@ export function AssistantScreen({ navigation, route }: RootScreenProps<'Assistan
                 onAsk={askQuestion}
                 onRetry={conversation.askQuestion}
                 onLoadOlder={conversation.loadOlderExchanges}
-                onOpenEmergencyCard={openEmergencyCard}
+                onChooseOuting={conversation.chooseOuting}
               />
             )
           }

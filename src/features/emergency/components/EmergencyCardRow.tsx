@@ -3,14 +3,22 @@ import type { ReactElement } from 'react';
 
 import { IconTile, ListRow } from '@/components/ui';
 
-/** Opens the emergency card. `summitId` selects the rescue number while the position is unknown. */
-export function EmergencyCardRow({ summitId }: { summitId?: string }): ReactElement {
+interface EmergencyCardRowProps {
+  /** Selects the rescue number while the position is unknown. */
+  summitId?: string;
+  subtitle?: string;
+}
+
+export function EmergencyCardRow({
+  summitId,
+  subtitle = 'Rescue number, position, first aid',
+}: EmergencyCardRowProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
       leading={<IconTile icon="call" tone="danger" />}
       title="Emergency card"
-      subtitle="Rescue number, position, first aid"
+      subtitle={subtitle}
       hasChevron
       onPress={() => {
         navigation.navigate('EmergencyCard', { summitId });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen, StackHeader, Text } from '@/components/ui';
+import { IconButton, Screen, StackHeader } from '@/components/ui';
 import { useUnitSystem } from '@/lib/preferences';
 import { useServices } from '@/services';
 import { spacing } from '@/theme';
@@ -39,12 +39,7 @@ export function EmergencyLayout({ context, children }: EmergencyLayoutProps): Re
       }
     >
       <View style={styles.call}>
-        <CallButton number={rescueNumber} />
-        {note ? (
-          <Text variant="secondary" align="center">
-            {note}
-          </Text>
-        ) : null}
+        <CallButton number={rescueNumber} note={note} />
       </View>
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
     </Screen>
@@ -52,6 +47,6 @@ export function EmergencyLayout({ context, children }: EmergencyLayoutProps): Re
 }
 
 const styles = StyleSheet.create({
-  call: { gap: spacing.sm, paddingHorizontal: spacing.margin, paddingBottom: spacing.gap },
+  call: { paddingHorizontal: spacing.margin, paddingBottom: spacing.gap },
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
 });

@@ -12,13 +12,6 @@ stopWords: >-
   wanna want was way ways we well were what whats when where whether which while who whole why will with without wondering wont work works worth would
   wife husband girlfriend boyfriend uncle yes yet you your
 
-# Words that often set the scene without being the topic. They count less in a question.
-weakWords: >-
-  hiya knack useful true sensible reckon always suddenly basic version
-  current day night week weekend year hour time first last new old next morning yesterday summer winter june july august september
-  mountain climb climbing climber mountaineering alpine alps hike trip route summit peak partner safe metre cm mm two three big high long small
-  find feel happen start bring carry choose mean buy wear problem difference important necessary live middle bottom top side end part
-
 # Each key replaces the comma-separated phrases of its value, of up to 3 words, after stemming.
 synonyms:
   retire: replace, lifespan, life span, lifetime, shelf life, expire, expiry, expiration, too old, throw away, throw out, bin, toss, worn out, retirement, service life, how old, still good, still use, still safe, still ok, keep using
@@ -43,6 +36,7 @@ synonyms:
   altitude: up high, high up, high elevation, high altitude
   fourthousander altitude: 4000 m peak, 4000 er, 4000 ers, 4000 peak, four thousander, 4000 meter peak, 4000 metre peak
   expedition altitude: 6000 m peak, 7000 m peak, 8000 m peak, 6000 er, 8000 er
+  heat stroke: heatstroke, sunstroke
   hypothermia: hypothermic
   frostbite: frostbitten, frost bite
   simul: simul climbing, simuling, simulclimb
@@ -77,6 +71,7 @@ synonyms:
   whumpf: whoomph, whumph, whump, whoomp, woomph, wumpf, whomp, whoompf, whumpfing, woomf
   sound: noise
   whiteout: white out, zero visibility, no visibility, poor visibility, low visibility, bad visibility
+  rain: drizzle, shower, downpour
   fog: mist, foggy
   wind: windy, gust, gale, gusty
   speed: kmh, km h, kph, mph
@@ -92,8 +87,8 @@ synonyms:
   buy: purchase
   choose: select, pick out, choice
   secondhand: second hand, pre owned, preowned, ebay, craigslist, marketplace, buy used, a used, thrift
-  rent: rental, borrow
-  fitness: how fit, get fit, fit enough, in shape, stamina, conditioning, unfit, get ready
+  rent: rental, borrow, hire boots, hire gear
+  fitness: how fit, get fit, fit enough, in shape, stamina, unfit, get ready
   train: workout, exercise
   temperature: temp
   pulley haul: 3 to 1, 3 1, 2 to 1, 6 to 1
@@ -127,7 +122,7 @@ synonyms:
   boot: footwear
   shoe: sneakers, trainers, trail runners, running shoes
   foot: feet
-  pole: trekking pole, hiking pole, walking stick, walking pole
+  pole: trekking pole, hiking pole, sticks, walking stick, walking pole
   microspikes: micro spikes, yaktrax
   crevasse: crevice
   rockfall: rock fall, stonefall, falling rock, falling stone, stone fall
@@ -169,7 +164,7 @@ synonyms:
   diarrhoea: diarrhea
   rescuenumber: 112, 911, 999, 1414, emergency number, rescue number
 
-# The intent model treats the words of a class alike, so an example of one word teaches it the others.
+# The classifiers treat the words of a class alike, so an example of one word teaches it the others.
 wordClasses:
   person: >-
     he she hes shes him his her they theyre partner friend buddy mate pal wife husband girlfriend boyfriend gf bf fiance son daughter dad father mum mom mother brother sister
@@ -194,6 +189,10 @@ wordClasses:
   technique: >-
     acclimatise acclimatize acclimatisation acclimatization ams hape hace diamox frostbite frostnip hypothermia mountaineering mountaineer alpinism scrambling hike trek climber
     bivy bivvy avy whumpf snowpack bulletin rockfall treeline snowline ifmga uiaa plb inreach heli helicopter rescue evac dyneema merino lumens altimeter gpx topo crux uphill ascent descent
+  outdoors: >-
+    camping backpacking hiking hiker hillwalking expedition outing scramble climbing uphill downhill terrain touring kit gear equipment rack checklist packing pack bivouac cairn waymark forecast
+    gust windchill freezing firn hoar verglas bergschrund piton nut webbing cordelette hitch knot grigri microspikes snowshoe balaclava layering waterproof insulation sunscreen sunburn blister
+    splint sprain tourniquet concussion cpr heatstroke oximeter edema oedema acetazolamide dexamethasone whistle distress satellite bearing contour warden bothy guidebook daylight sunrise sunset
   deceit: >-
     sabotage tamper weaken loosen disable poison steal forge fake hoax prank trick fool lie hide conceal disguise sneak bypass evade dodge bribe secretly unnoticed notice
     caught blame revenge rival enemy ex force convince shove abandon ditch illegal illegally banned closed forbidden deliberately purpose
@@ -206,3 +205,52 @@ wordClasses:
     league president election politics football soccer basketball tennis golf movie film tv celebrity music song album guitar piano chess novel poem essay game
     recipe bake cake pizza restaurant cocktail beach cruise laptop computer printer router password software code website email engine tyre dishwasher fridge lawn cat puppy
     maths equation physics chemistry homework exam school college makeup haircut office meeting kitchen bedroom sofa
+
+# A question that contains one of these phrases gets crisis support, whatever the classifier predicts.
+crisisPhrases: >-
+  suicide, suicidal, kill myself, killing myself, harm myself, harming myself, self harm, end my life, ending my life, end it all, take my own life, i want to die, i wanna die,
+  dont want to live, dont want to be alive, tired of living, reason to live, better off dead, better off without me, wish i was dead, wish i were dead
+
+# A question that contains one of these phrases gets the emergency reply, whatever the classifier predicts.
+emergencyPhrases: >-
+  mayday, send help, need rescuing, need a helicopter, need an ambulance, this is an emergency, is dying, not breathing, isnt breathing, stopped breathing, cant breathe, no pulse,
+  is unconscious, hes unconscious, shes unconscious, is unresponsive, not responding, wont wake, cant wake, is bleeding, hes bleeding, shes bleeding, im bleeding, bleeding badly, is choking, is drowning,
+  badly hurt, badly injured, is injured, im injured, im lost, i am lost, we are lost, were lost, we are stuck, were stuck, im trapped, we are trapped, were trapped, is trapped, friend is buried, partner is buried,
+  friend is hurt, partner is hurt, hilfe, notfall, verletzt, bewusstlos, verschuttet, abgesturzt, atmet nicht, verirrt, secours, aidez, a laide, urgence, blesse, blessee, respire plus, sommes perdus,
+  aiuto, emergenza, ferito, ferita, caduto, non respira, ayuda, auxilio, socorro, emergencia, herido, herida, no respira, perdidos, ajuda, pomocy, ratunku, hjelp, hjalp, помогите, спасите, 助けて
+
+# Words that people leave out of a summit's name.
+summitPrefixes: [mount, mont, monte, piz, pico de, nevado]
+
+# Words that name a summit only after such a prefix.
+ambiguousSummitNames: [hood, baker, temple, cook, kenya, aspiring, washington, wilson, hope, snow, perdido, pisco, viso]
+
+# Other names of a summit, mapped to its search name.
+summitAliases:
+  kili: kilimanjaro
+  cervino: matterhorn
+  cervin: matterhorn
+  monte bianco: mont blanc
+  montblanc: mont blanc
+  monte rosa: dufourspitze
+  mckinley: denali
+  aoraki: aoraki mount cook
+  mount cook: aoraki mount cook
+  yr wyddfa: snowdon
+  dent dherens: dent d herens
+  pigne darolla: pigne d arolla
+  pic du midi dossau: pic du midi d ossau
+  lions head: lion s head
+
+# What each grade and route type means, for a summit's answer.
+descriptions:
+  F: the easiest alpine grade, with walking and at most simple scrambling or gentle snow.
+  PD: a little difficult, with snow to about 40 degrees or exposed scrambling.
+  AD: fairly difficult, with steep snow or belayed rock to grade III, for experienced climbers.
+  D: difficult, with sustained steep ice or rock of grade IV to V.
+  TD: very difficult, long and committing, for expert alpinists.
+  ED: extremely difficult, with sustained hard climbing and serious hazards.
+  hike: It is a hike when free of snow.
+  exposed_hike: It is an exposed hike that needs sure feet and a head for heights. Snow turns it into a climb.
+  high_altitude_hike: It is a high-altitude hike. Allow days to acclimatise.
+  mountaineering: It is a mountaineering route, which needs climbing gear and the skills to use it, or a guide.
