@@ -1382,6 +1382,10 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Summit' } }
         isTruncated: { type: boolean, description: True if lower summits were left out. }
+        sample:
+          type: array
+          description: Present if isTruncated. Up to 36 of the lower summits, spread over the viewport.
+          items: { $ref: '#/components/schemas/Summit' }
     CatalogCenter:
       type: object
       required: [ center ]

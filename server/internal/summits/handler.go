@@ -111,7 +111,15 @@ func (h Handler) ListViewportSummits(ctx context.Context, request api.ListViewpo
 	if err != nil {
 		return nil, err
 	}
-	return api.ListViewportSummits200JSONResponse{Items: api.MapSlice(summits, Summit.ToAPI), IsTruncated: isTruncated}, nil
+	response := api.ListViewportSummits200JSONResponse{Items: api.MapSlice(summits, Summit.ToAPI), IsTruncated: isTruncated}
+	if isTruncated {
+		sample, err := h.service.SampleViewport(ctx, auth.GetUserID(ctx), request.Params, summits)
+		if err != nil {
+			return nil, err
+		}
+		response.Sample = new(api.MapSlice(sample, Summit.ToAPI))
+	}
+	return response, nil
 }
 
 // GetCatalogCenter serves GET /map/center.

@@ -88,6 +88,23 @@ func TestViewportKeepsTheHighest200(t *testing.T) {
 	assert.Equal(t, 1051, viewport.Items[199].AltitudeM)
 }
 
+func TestTruncatedViewportSamplesTheAreasThatItsHighestSummitsLeaveEmpty(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	highSummit := server.CreateSummit(withPosition(28, 87), withProfile(7000, api.DifficultyD))
+	copySummit(t, server, highSummit, 250, func(summit *summits.Summit, _ int) { summit.Lat, summit.AltitudeM = 28.1, 6000 })
+	server.CreateSummit(withName("Mount Fuji"), withPosition(35.36, 138.73), withProfile(3776, api.DifficultyF))
+	server.CreateSummit(withName("Hoei"), withPosition(35.34, 138.75), withProfile(2693, api.DifficultyF))
+	server.CreateSummit(withName("Mauna Kea"), withPosition(19.82, -155.47), withProfile(4207, api.DifficultyF))
+	server.CreateSummit(withName("Too low"), withPosition(55, 160), withProfile(900, api.DifficultyF))
+	server.CreateSummit(withName("Archived"), withPosition(15, 121), archiveSummit)
+
+	response := server.SignUp().Get("/map/summits?west=80&south=10&east=-130&north=60&minAltitudeM=1000")
+
+	sample := *testkit.Decode[api.ViewportSummits](response, http.StatusOK).Sample
+	assert.ElementsMatch(t, []string{"Mount Fuji", "Mauna Kea"}, api.MapSlice(sample, func(summit api.Summit) string { return summit.Name }))
+}
+
 func TestViewportRefusesInvalidRanges(t *testing.T) {
 	t.Parallel()
 	climber := testkit.NewServer(t).SignUp()

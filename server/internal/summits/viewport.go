@@ -33,6 +33,19 @@ const (
 
 var hikeRouteTypes = []api.RouteType{api.RouteTypeHike, api.RouteTypeExposedHike, api.RouteTypeHighAltitudeHike}
 
+// matchingFilter selects the unarchived summits with the grades and route types of params.
+func matchingFilter(params api.ListViewportSummitsParams) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		if params.Difficulty != nil {
+			query = query.Where("difficulty IN ?", *params.Difficulty)
+		}
+		if api.GetOrDefault(params.IsHikeOnly, false) {
+			query = query.Where("route_type IN ?", hikeRouteTypes)
+		}
+		return query.Where("archived_at IS NULL")
+	}
+}
+
 // ListInViewport returns the highest unarchived summits that match params, and whether lower ones were left out.
 func (s *Service) ListInViewport(ctx context.Context, viewerID uuid.UUID, params api.ListViewportSummitsParams) ([]Summit, bool, error) {
 	minAltitude := api.GetOrDefault(params.MinAltitudeM, 0)
@@ -50,14 +63,8 @@ func (s *Service) ListInViewport(ctx context.Context, viewerID uuid.UUID, params
 
 	var summits []Summit
 	for _, longitudes := range longitudeRanges {
-		query := s.db.WithContext(ctx).Scopes(VisibleTo(viewerID)).Where("archived_at IS NULL").
+		query := s.db.WithContext(ctx).Scopes(VisibleTo(viewerID), matchingFilter(params)).
 			Where(insideBoxCondition, longitudes[0], params.South, minAltitude, longitudes[1], params.North, maxAltitude)
-		if params.Difficulty != nil {
-			query = query.Where("difficulty IN ?", *params.Difficulty)
-		}
-		if api.GetOrDefault(params.IsHikeOnly, false) {
-			query = query.Where("route_type IN ?", hikeRouteTypes)
-		}
 		var rows []Summit
 		if err := query.Order(highestFirstOrder).Clauses(database.FastStartLimit{RowCount: maxViewportSummitCount + 1}).Find(&rows).Error; err != nil {
 			return nil, false, fmt.Errorf("query viewport: %w", err)

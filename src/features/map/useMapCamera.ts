@@ -10,7 +10,7 @@ import type { MapCamera } from '@/services';
 import type { Place } from './api';
 import { useRequestPosition } from './usePosition';
 
-export const ZOOM_LEVELS = { area: 7.6, range: 8.8, place: 9.2, summit: 11 };
+export const ZOOM_LEVELS = { area: 7.6, range: 8.8, place: 9.2, summit: 11, position: 12.5 };
 /** The Alps, for an empty catalog and no home area. */
 const FALLBACK_CAMERA: MapCamera = { lat: 46.3, lng: 8.2, zoom: 6 };
 

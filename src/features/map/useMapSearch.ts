@@ -32,6 +32,11 @@ function createPositionPlace(position: Coordinates): Place {
   };
 }
 
+/** Reports whether `place` stands for pasted coordinates. */
+export function isPosition(place: Place): boolean {
+  return parseCoordinates(place.name) !== null;
+}
+
 /** Searches summits and places for `text`, and prefers those near `origin`. */
 export function useMapSearch(text: string, origin: Coordinates | null): MapSearchResults {
   const queryClient = useQueryClient();

@@ -66,3 +66,12 @@ test('keeps a summit below the cutoff of a truncated answer', () => {
   );
   expect(getNames(merged)).toEqual(['Dom', 'Niesen']);
 });
+
+test('keeps the sample of a truncated viewport', () => {
+  const viewport = {
+    items: [buildSummit('Dom')],
+    isTruncated: true,
+    sample: [buildSummit('Rigi')],
+  };
+  expect(getNames(mergeViewport([], viewport, ALPS, NO_FILTER))).toEqual(['Dom', 'Rigi']);
+});

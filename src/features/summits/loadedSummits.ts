@@ -1,3 +1,4 @@
+import type { Schemas } from '@/api/types';
 import { getDistanceKm, isInBounds, type Coordinates, type MapBounds } from '@/lib/geo';
 
 import type { Summit, SummitFilter } from './types';
@@ -52,7 +53,7 @@ export function findNearbySummits(
 /** Merges a viewport's answer, and drops the loaded summits that it would have listed but did not. */
 export function mergeViewport(
   loaded: readonly Summit[],
-  { items, isTruncated }: { items: Summit[]; isTruncated: boolean },
+  { items, isTruncated, sample = [] }: Schemas['ViewportSummits'],
   bounds: MapBounds,
   filter: SummitFilter,
 ): Summit[] {
@@ -64,6 +65,6 @@ export function mergeViewport(
     matchesFilter(summit, filter);
   return mergeSummits(
     loaded.filter((summit) => !isCovered(summit)),
-    items,
+    [...items, ...sample],
   );
 }

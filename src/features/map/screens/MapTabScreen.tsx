@@ -25,6 +25,7 @@ import { PersistentSheet } from '../components/PersistentSheet';
 import { formatSheetTitle, SummitsInView } from '../components/SummitsInView';
 import { EMPTY_FILTER, isFilterActive } from '../filters';
 import { useMapCamera, ZOOM_LEVELS } from '../useMapCamera';
+import { isPosition } from '../useMapSearch';
 import { useLastKnownPosition } from '../usePosition';
 import { useDebouncedBounds } from '../useDebouncedBounds';
 
@@ -203,7 +204,8 @@ function MapExplorer(): ReactElement {
         onOpenChange={setIsSearchOpen}
         onPlaceChange={(nextPlace) => {
           setPlace(nextPlace);
-          if (nextPlace) moveCamera(nextPlace, ZOOM_LEVELS.place);
+          if (!nextPlace) return;
+          moveCamera(nextPlace, isPosition(nextPlace) ? ZOOM_LEVELS.position : ZOOM_LEVELS.place);
         }}
         onSelectSummit={revealSummit}
         onAddPeak={setNewPeakText}
