@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, getData, test } from './support';
+import { chooseMenuAction, createItem, fetchEntries, getChecklistPath } from './support/checklists';
+import { planOuting } from './support/outings';
 import { chooseSpreadsheet, SAMPLE_DIRECTORY } from './support/spreadsheets';
 
 const SAMPLE_PATH = `${SAMPLE_DIRECTORY}/lighterpack-export.csv`;
@@ -106,4 +108,36 @@ test('an unmapped status reaches the server as a flag for inspection', async ({
   await expect
     .poll(async () => (await getData(user.api.GET('/gear'))).items)
     .toMatchObject([{ needsInspection: true }]);
+});
+
+test('a list pasted onto a checklist uses owned gear, and adds nothing twice', async ({
+  device,
+  page,
+  user,
+}) => {
+  const helmet = await createItem(user, { name: 'Sirocco', gearType: 'helmet', weightG: 170 });
+  const outing = await planOuting(user);
+  const pasteList = async () => {
+    await chooseMenuAction(page, 'Paste a list');
+    await page.getByLabel('Your list').fill('- [ ] Helmet (240g)\n- [ ] 2 ice screws 85 g');
+    await page.getByRole('button', { name: 'Preview' }).click();
+  };
+  await device.open(getChecklistPath(outing), user);
+  await pasteList();
+  await page.getByRole('radio', { name: 'Borrow' }).click();
+  await page.getByRole('button', { name: 'Add 2 items' }).click();
+
+  await expect.poll(() => fetchEntries(user, outing)).toHaveLength(2);
+  expect(await fetchEntries(user, outing)).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ gearItemId: helmet.id }),
+      expect.objectContaining({
+        quantity: 2,
+        item: expect.objectContaining({ acquisition: 'borrow', weightG: 85 }),
+      }),
+    ]),
+  );
+  expect((await getData(user.api.GET('/gear'))).items).toMatchObject([{ weightG: 170 }]);
+  await pasteList();
+  await expect(page.getByRole('button', { name: 'Nothing new to add' })).toBeVisible();
 });

@@ -141,7 +141,9 @@ function generateEdit(device) {
   if (creatorById.get(id) !== device || getRandom() < 0.2) {
     const changes = pickOne(FIELD_EDITS[devices.indexOf(device)]());
     Object.assign(expectedItems.get(id) ?? {}, changes);
-    return [gear.updateGearItemWrite, { id, name, changes }];
+    return getRandom() < 0.3
+      ? [gear.updateGearItemsWrite, { updates: [{ id, name, changes, events: [] }] }]
+      : [gear.updateGearItemWrite, { id, name, changes }];
   }
   if (getRandom() < 0.1) {
     expectedItems.delete(id);

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { test } from '../support';
+import { createItem, getChecklistPath } from '../support/checklists';
+import { planOuting } from '../support/outings';
 import { chooseSpreadsheet, SAMPLE_DIRECTORY } from '../support/spreadsheets';
 
 test('spreadsheet import', async ({ device, page, capture, signInSeeded }) => {
@@ -32,7 +34,7 @@ test('register import', async ({ device, page, capture, user }) => {
   await page.getByRole('radio', { name: 'Name', exact: true }).click();
 
   await chooseSpreadsheet(page, `${SAMPLE_DIRECTORY}/conditions.csv`);
-  await page.getByText('Grey rope').scrollIntoViewIfNeeded();
+  await page.getByText('What do these mean?').waitFor();
   await capture('import-unknown-status');
 
   await chooseSpreadsheet(page, `${SAMPLE_DIRECTORY}/register.csv`);
@@ -61,4 +63,13 @@ test('pasted list', async ({ device, page, capture, user }) => {
   await page.getByRole('button', { name: 'Preview' }).click();
   await page.getByText('Row 1 · Heading').scrollIntoViewIfNeeded();
   await capture('paste-preview');
+});
+
+test('list pasted onto a checklist', async ({ device, page, capture, user }) => {
+  await createItem(user, { name: 'Petzl Sirocco', gearType: 'helmet', category: 'protection' });
+  await device.open(`${getChecklistPath(await planOuting(user))}/paste`, user);
+  await page.getByLabel('Your list').fill('Helmet\n2 ice screws 85 g');
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await page.getByText('Match by type too').waitFor();
+  await capture('paste-checklist');
 });

@@ -296,6 +296,13 @@ paths:
       responses:
         '201': { description: The stored item., content: { application/json: { schema: { $ref: '#/components/schemas/GearItem' } } } }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateGearItems
+      summary: Changes fields and adds events, for all items or none. A deleted item is skipped.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearItemBatchUpdate' } } } }
+      responses:
+        '204': { description: The changes are stored. }
+        default: { $ref: '#/components/responses/Error' }
   /gear/changes:
     get:
       operationId: listGearChanges
@@ -1523,6 +1530,20 @@ components:
       required: [ items ]
       properties:
         items: { type: array, minItems: 1, maxItems: 1000, items: { $ref: '#/components/schemas/GearItemCreate' } }
+    GearItemBatchUpdate:
+      type: object
+      additionalProperties: false
+      required: [ updates ]
+      properties:
+        updates: { type: array, minItems: 1, maxItems: 250, items: { $ref: '#/components/schemas/GearItemUpdate' } }
+    GearItemUpdate:
+      type: object
+      additionalProperties: false
+      required: [ id, changes, events ]
+      properties:
+        id: { type: string, format: uuid }
+        changes: { $ref: '#/components/schemas/GearItemPatch' }
+        events: { type: array, maxItems: 2, items: { $ref: '#/components/schemas/GearEvent' } }
     GearItemPatch:
       type: object
       additionalProperties: false

@@ -19,6 +19,7 @@ export type RootStackParams = {
 
   Thread: { threadId: string } | { userId: string } | { outingId: string };
 
+  ChecklistPaste: { outingId: string };
   Checklist: { outingId: string; view?: 'mine' | 'team' };
 
   /** `summitId` selects the rescue number while the position is unknown. */

@@ -56,6 +56,7 @@ func (f *fixture) declareRequests() map[string]request {
 		"createGearItems": {notFound, nil, JSON{"items": []JSON{testkit.NewGearItemBody(item)}}},
 		"getGearItem":     {notFound, item, nil},
 		"updateGearItem":  {notFound, item, JSON{"weightG": 1}},
+		"updateGearItems": {notFound, nil, JSON{"updates": []JSON{{"id": item["id"], "changes": JSON{"weightG": 1}, "events": []JSON{{"id": uuid.New(), "kind": "fall", "occurredOn": "2024-06-15"}}}}}},
 		"deleteGearItem":  {notFound, item, nil},
 		"addGearEvent":    {notFound, item, JSON{"id": uuid.New(), "kind": "fall", "occurredOn": "2024-06-15"}},
 		"deleteGearEvent": {notFound, JSON{"id": f.item.ID, "eventId": uuid.New()}, nil},

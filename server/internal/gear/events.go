@@ -92,13 +92,17 @@ func hasFailedInspection(events []Event) bool {
 // event that is stored or deleted already stays as it is.
 func (s *Service) AddEvent(ctx context.Context, ownerID, itemID uuid.UUID, request api.GearEvent) (Item, error) {
 	return s.editHistory(ctx, ownerID, itemID, func(tx *gorm.DB) error {
-		event := newEvent(itemID, request)
-		if _, err := insertEvents(tx, []Event{event}); err != nil {
-			return err
-		}
-		err := tx.Unscoped().Take(&Event{}, "id = ? AND gear_item_id = ?", event.ID, itemID).Error
-		return database.MapNotFound(err, errEventIDUsed)
+		return insertEvent(tx, newEvent(itemID, request))
 	})
+}
+
+// insertEvent inserts event if its id is new, and refuses an id that another item's event has.
+func insertEvent(tx *gorm.DB, event Event) error {
+	if _, err := insertEvents(tx, []Event{event}); err != nil {
+		return err
+	}
+	err := tx.Unscoped().Take(&Event{}, "id = ? AND gear_item_id = ?", event.ID, event.GearItemID).Error
+	return database.MapNotFound(err, errEventIDUsed)
 }
 
 // DeleteEvent removes an event from an item's history, if it is there, and returns the item.
@@ -108,33 +112,38 @@ func (s *Service) DeleteEvent(ctx context.Context, ownerID, itemID, eventID uuid
 	})
 }
 
-// editHistory runs edit under the item's row lock, and stores in the item what its events now imply.
+// editHistory commits applyHistoryEdit, and returns the item.
 func (s *Service) editHistory(ctx context.Context, ownerID, itemID uuid.UUID, edit func(tx *gorm.DB) error) (Item, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&Item{}, "id = ? AND owner_id = ?", itemID, ownerID).Error
-		if err != nil {
-			return database.MapNotFound(err, ErrNotFound)
-		}
-		if err := edit(tx); err != nil {
-			return err
-		}
-		var events []Event
-		if err := tx.Find(&events, "gear_item_id = ?", itemID).Error; err != nil {
-			return fmt.Errorf("list events: %w", err)
-		}
-		if len(events) > api.MaxGearEventCount {
-			return errHistoryFull
-		}
-		return tx.Model(&Item{ID: itemID}).Updates(database.Changes{
-			"needs_inspection":      hasOpenIncident(events),
-			"has_failed_inspection": hasFailedInspection(events),
-		}).Error
+		return applyHistoryEdit(tx, ownerID, itemID, edit)
 	})
 	if err != nil {
 		return Item{}, err
 	}
 	s.onChange(itemID)
 	return s.Get(ctx, ownerID, itemID)
+}
+
+// applyHistoryEdit runs edit under the item's row lock, and stores in the item what its events now imply.
+func applyHistoryEdit(tx *gorm.DB, ownerID, itemID uuid.UUID, edit func(tx *gorm.DB) error) error {
+	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&Item{}, "id = ? AND owner_id = ?", itemID, ownerID).Error
+	if err != nil {
+		return database.MapNotFound(err, ErrNotFound)
+	}
+	if err := edit(tx); err != nil {
+		return err
+	}
+	var events []Event
+	if err := tx.Find(&events, "gear_item_id = ?", itemID).Error; err != nil {
+		return fmt.Errorf("list events: %w", err)
+	}
+	if len(events) > api.MaxGearEventCount {
+		return errHistoryFull
+	}
+	return tx.Model(&Item{ID: itemID}).Updates(database.Changes{
+		"needs_inspection":      hasOpenIncident(events),
+		"has_failed_inspection": hasFailedInspection(events),
+	}).Error
 }
 
 // insertEvents inserts the events whose ids are new, and returns their number. It refuses an event

@@ -64,6 +64,14 @@ func (h Handler) UpdateGearItem(ctx context.Context, request api.UpdateGearItemR
 	return api.UpdateGearItem200JSONResponse(item.ToAPI()), nil
 }
 
+// UpdateGearItems serves PATCH /gear.
+func (h Handler) UpdateGearItems(ctx context.Context, request api.UpdateGearItemsRequestObject) (api.UpdateGearItemsResponseObject, error) {
+	if err := h.service.UpdateBatch(ctx, auth.GetUserID(ctx), request.Body.Updates); err != nil {
+		return nil, err
+	}
+	return api.UpdateGearItems204Response{}, nil
+}
+
 // DeleteGearItem serves DELETE /gear/{id}.
 func (h Handler) DeleteGearItem(ctx context.Context, request api.DeleteGearItemRequestObject) (api.DeleteGearItemResponseObject, error) {
 	if err := h.service.Delete(ctx, auth.GetUserID(ctx), request.ID); err != nil {

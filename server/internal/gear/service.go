@@ -152,8 +152,19 @@ func insertNewItems(tx *gorm.DB, items []Item, itemIDs []uuid.UUID) error {
 
 // Update sets only the fields in patch, so that edits of different fields from two devices both survive.
 func (s *Service) Update(ctx context.Context, ownerID, itemID uuid.UUID, patch api.GearItemPatch) (Item, error) {
-	if err := rejectFutureAge(s.db, api.FromNullableDate(patch.ManufacturedOn), api.FromNullableDate(patch.FirstUsedOn)); err != nil {
+	if err := patchItem(s.db.WithContext(ctx), ownerID, itemID, patch); err != nil {
 		return Item{}, err
+	}
+	item, err := s.Get(ctx, ownerID, itemID)
+	if err == nil {
+		s.onChange(itemID)
+	}
+	return item, err
+}
+
+func patchItem(db *gorm.DB, ownerID, itemID uuid.UUID, patch api.GearItemPatch) error {
+	if err := rejectFutureAge(db, api.FromNullableDate(patch.ManufacturedOn), api.FromNullableDate(patch.FirstUsedOn)); err != nil {
+		return err
 	}
 	changes := database.Changes{}
 	database.SetTrimmedField(changes, "name", patch.Name)
@@ -172,15 +183,10 @@ func (s *Service) Update(ctx context.Context, ownerID, itemID uuid.UUID, patch a
 	database.SetNullableField(changes, "serial_number", patch.SerialNumber)
 	database.SetNullableField(changes, "lent_to", patch.LentTo)
 	database.SetNullableDate(changes, "lent_until", patch.LentUntil)
-	err := s.db.WithContext(ctx).Model(&Item{}).Where("id = ? AND owner_id = ?", itemID, ownerID).Updates(changes).Error
-	if err != nil {
-		return Item{}, fmt.Errorf("update item: %w", err)
+	if err := db.Model(&Item{}).Where("id = ? AND owner_id = ?", itemID, ownerID).Updates(changes).Error; err != nil {
+		return fmt.Errorf("update item: %w", err)
 	}
-	item, err := s.Get(ctx, ownerID, itemID)
-	if err == nil {
-		s.onChange(itemID)
-	}
-	return item, err
+	return nil
 }
 
 // Delete marks an item deleted. It succeeds for a deleted or unknown item, and returns

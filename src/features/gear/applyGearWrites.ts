@@ -1,6 +1,7 @@
 import { getRowId, isWriteOf, PendingView, upsertRows, type QueuedWrite } from '@/sync';
 
 import { applyEventEffects } from './incidents';
+import { applyItemUpdate } from './itemUpdates';
 import { toGearItem } from './toGearItem';
 import type { GearEvent, GearItem } from './types';
 import {
@@ -9,6 +10,7 @@ import {
   createGearItemWrite,
   deleteGearEventWrite,
   deleteGearItemWrite,
+  updateGearItemsWrite,
   updateGearItemWrite,
 } from './writes';
 
@@ -44,6 +46,10 @@ export function applyGearWrites(
       for (const item of write.payload.items) view.addRow(toGearItem(item));
     } else if (isWriteOf(write, updateGearItemWrite)) {
       view.updateRow(write.payload.id, (item) => ({ ...item, ...write.payload.changes }));
+    } else if (isWriteOf(write, updateGearItemsWrite)) {
+      for (const update of write.payload.updates) {
+        view.updateRow(update.id, (item) => applyItemUpdate(item, update));
+      }
     } else if (isWriteOf(write, addGearEventWrite)) {
       view.updateRow(write.payload.id, (item) => addEvent(item, write.payload.event));
     } else if (isWriteOf(write, deleteGearEventWrite)) {

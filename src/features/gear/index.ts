@@ -20,6 +20,7 @@ export {
   hasFailedInspection,
   listOpenIncidents,
 } from './incidents';
+export type { GearItemUpdate } from './itemUpdates';
 export { GEAR_EVENT_LABELS } from './labels';
 export { getRetirement } from './retirement';
 export { splitEntryQuantities, type ItemSplit } from './split';
@@ -39,6 +40,7 @@ export {
   createGearItemWrite,
   deleteGearItemWrite,
   gearWrites,
+  updateGearItemsWrite,
   updateGearItemWrite,
 } from './writes';
 export { GearPickerSheet } from './components/GearPickerSheet';

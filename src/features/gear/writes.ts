@@ -6,6 +6,7 @@ import {
   defineWrite,
   getResourceKey,
   getRowId,
+  omitFields,
   PendingView,
   trackChangedFields,
   updateCachedData,
@@ -14,6 +15,7 @@ import {
 import type { RootNavigation } from '@/sync/writeDefinition';
 
 import { deletedItemIdsQuery, inventoryQuery } from './api';
+import { applyItemUpdate, type GearItemUpdate } from './itemUpdates';
 import { GEAR_EVENT_LABELS } from './labels';
 import { toGearItem } from './toGearItem';
 import type { GearEvent, GearItem, GearItemPatch, NewGearItem } from './types';
@@ -80,6 +82,36 @@ export const updateGearItemWrite = defineWrite({
   },
 });
 
+export const updateGearItemsWrite = defineWrite({
+  type: 'gear.updateMany',
+  describe: ({ updates }: { updates: GearItemUpdate[] }) =>
+    `Edit ${formatCount(updates.length, 'item')}`,
+  listDetails: ({ updates }) => listFirstNames(updates.map((update) => update.name)),
+  sets: ({ updates }) =>
+    updates.flatMap(({ id, changes, events }) => [
+      ...Object.keys(changes).map((field) => `gear/${id}/${field}`),
+      ...events.map((event) => `gear/${id}/events/${event.id}`),
+    ]),
+  omitPaths: ({ updates }, isOmitted) => ({
+    updates: updates.map((update) => ({
+      ...update,
+      changes: omitFields(update.changes, (field) => isOmitted(`gear/${update.id}/${field}`)),
+    })),
+  }),
+  requires: ({ updates }) => updates.map(({ id }) => getResourceKey('gear', id)),
+  send: (client, { updates }) =>
+    client.patch('/gear', { body: { updates: updates.map(({ name, ...update }) => update) } }),
+  acknowledge: (queryClient, { updates }) => {
+    updateCachedData(queryClient, inventoryQuery, (inventory) => {
+      if (!inventory) return undefined;
+      const view = new PendingView(inventory, getRowId);
+      for (const update of updates)
+        view.updateRow(update.id, (item) => applyItemUpdate(item, update));
+      return view.rows;
+    });
+  },
+});
+
 export const deleteGearItemWrite = defineWrite({
   type: 'gear.delete',
   describe: ({ name }: { id: string; name: string }) => `Delete ${name}`,
@@ -123,6 +155,7 @@ export const gearWrites = [
   createGearItemWrite,
   createGearItemsWrite,
   updateGearItemWrite,
+  updateGearItemsWrite,
   deleteGearItemWrite,
   addGearEventWrite,
   deleteGearEventWrite,

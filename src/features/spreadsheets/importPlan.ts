@@ -2,6 +2,7 @@ import {
   applyEventEffects,
   type GearEvent,
   type GearItem,
+  type GearItemUpdate,
   type NewGearItem,
   type WarningFields,
 } from '@/features/gear';
@@ -34,16 +35,9 @@ export interface ImportSelection {
   acceptedRemovalKeys: ReadonlySet<string>;
 }
 
-export interface ItemUpdate {
-  id: string;
-  name: string;
-  changes: Partial<ItemFields>;
-  events: GearEvent[];
-}
-
 export interface ImportPlan {
   items: NewGearItem[];
-  updates: ItemUpdate[];
+  updates: GearItemUpdate[];
   kitEntries: { gearItemId: string; quantity: number; wornQuantity: number }[];
 }
 

@@ -1,28 +1,27 @@
 import { API_LIMITS } from '@/api/limits.gen';
-import { addGearEventWrite, createGearItemsWrite, updateGearItemWrite } from '@/features/gear';
+import { createGearItemsWrite, GEAR_LIMITS, updateGearItemsWrite } from '@/features/gear';
 import { createKitWrite, getKitPatch, updateKitWrite, type KitSummary } from '@/features/kits';
 import { createId } from '@/lib/id';
+import { formatCount } from '@/lib/text';
 import type { WriteQueue } from '@/sync';
 
 import type { ImportPlan } from './importPlan';
 
-/** The API's limit for one batch. */
-const BATCH_ITEM_COUNT = API_LIMITS.GearItemBatchCreate.items.maxItems;
+function splitIntoBatches<Row>(rows: Row[], batchSize: number): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, index) =>
+    rows.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
 
 export async function queueItems(
   writeQueue: WriteQueue,
   { items, updates }: Pick<ImportPlan, 'items' | 'updates'>,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_ITEM_COUNT) {
-    await writeQueue.enqueue(createGearItemsWrite, {
-      items: items.slice(start, start + BATCH_ITEM_COUNT),
-    });
+  for (const batch of splitIntoBatches(items, API_LIMITS.GearItemBatchCreate.items.maxItems)) {
+    await writeQueue.enqueue(createGearItemsWrite, { items: batch });
   }
-  for (const { id, name, changes, events } of updates) {
-    if (Object.keys(changes).length > 0) {
-      await writeQueue.enqueue(updateGearItemWrite, { id, name, changes });
-    }
-    for (const event of events) await writeQueue.enqueue(addGearEventWrite, { id, name, event });
+  for (const batch of splitIntoBatches(updates, API_LIMITS.GearItemBatchUpdate.updates.maxItems)) {
+    await writeQueue.enqueue(updateGearItemsWrite, { updates: batch });
   }
 }
 
@@ -40,4 +39,11 @@ export async function queueKit(
   const changes = getKitPatch(existingKit, { ...existingKit, entries });
   if (Object.keys(changes).length === 0) return;
   await writeQueue.enqueue(updateKitWrite, { id: existingKit.id, name: existingKit.name, changes });
+}
+
+export function getInventoryLimitError(ownedCount: number, addedCount: number): string | undefined {
+  const freeCount = Math.max(GEAR_LIMITS.itemCount - ownedCount, 0);
+  return addedCount > freeCount
+    ? `Your inventory has room for ${formatCount(freeCount, 'more item')}. Leave out some rows.`
+    : undefined;
 }

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { showErrorToast } from '@/components/query';
 import { showToast } from '@/components/ui';
-import { GEAR_LIMITS, getGearWarning, type GearItem } from '@/features/gear';
+import { getGearWarning, type GearItem } from '@/features/gear';
 import { getKitLimitError, kitNameSchema, useKits, type KitSummary } from '@/features/kits';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { useToday } from '@/lib/clock';
@@ -20,9 +20,9 @@ import {
   type ImportRow,
   type ImportSelection,
 } from './importPlan';
-import { queueItems, queueKit } from './queueImport';
+import { getInventoryLimitError, queueItems, queueKit } from './queueImport';
 import type { SheetItem } from './reader';
-import { useToggledKeys } from './useToggledKeys';
+import { useImportSelection, type RowChoices } from './useImportSelection';
 
 export interface ImportTotals {
   weightG: number;
@@ -33,11 +33,7 @@ export interface ImportTotals {
   kitEntryCount: number;
 }
 
-export interface ImportForm {
-  rows: ImportRow[];
-  selection: ImportSelection;
-  toggleRow: (key: string) => void;
-  toggleRemoval: (key: string) => void;
+export interface ImportForm extends RowChoices {
   totals: ImportTotals;
   /** The rows that match an owned item, whether or not `shouldMatch` is on. */
   matchCount: number;
@@ -65,8 +61,7 @@ export function useImportForm(
   const kits = useKits().data;
   const [shouldMatch, setShouldMatch] = useState(true);
   const [kitName, setKitName] = useState<string | null>(null);
-  const [excludedKeys, toggleRow] = useToggledKeys();
-  const [acceptedRemovalKeys, toggleRemoval] = useToggledKeys();
+  const { selection, toggleRow, toggleRemoval } = useImportSelection();
   // Each queued batch changes the inventory, and would have every row compared again.
   const [frozenInventory, setFrozenInventory] = useState<readonly GearItem[]>();
   const inventory = frozenInventory ?? liveInventory;
@@ -78,10 +73,6 @@ export function useImportForm(
   const rows = useMemo(
     () => (shouldMatch ? matchedRows : buildImportRows(sources, [], today)),
     [shouldMatch, matchedRows, sources, today],
-  );
-  const selection = useMemo(
-    () => ({ excludedKeys, acceptedRemovalKeys }),
-    [excludedKeys, acceptedRemovalKeys],
   );
   const totals = useMemo(() => sumRows(rows, selection, today), [rows, selection, today]);
 
@@ -155,11 +146,4 @@ function describeResult({ items, updates }: ImportPlan): string {
   const updatedText = formatCount(updates.length, 'item');
   if (updates.length === 0) return items.length > 0 ? addedText : 'Kit saved';
   return items.length > 0 ? `${addedText} and updated ${updatedText}` : `Updated ${updatedText}`;
-}
-
-export function getInventoryLimitError(ownedCount: number, addedCount: number): string | undefined {
-  const freeCount = Math.max(GEAR_LIMITS.itemCount - ownedCount, 0);
-  return addedCount > freeCount
-    ? `Your inventory has room for ${formatCount(freeCount, 'more item')}. Leave out some rows.`
-    : undefined;
 }

@@ -1,13 +1,19 @@
+import { ChecklistPasteScreen } from '@/features/checklist/screens/ChecklistPasteScreen';
 import { GearImportScreen } from '@/features/spreadsheets/screens/GearImportScreen';
 import { GearPasteScreen } from '@/features/spreadsheets/screens/GearPasteScreen';
 
 import { Stack } from '../stack';
 
-export const spreadsheetPaths = { GearImport: 'gear/import', GearPaste: 'gear/paste' };
+export const spreadsheetPaths = {
+  GearImport: 'gear/import',
+  GearPaste: 'gear/paste',
+  ChecklistPaste: 'outings/:outingId/checklist/paste',
+};
 
 export const spreadsheetRoutes = (
   <>
     <Stack.Screen name="GearImport" component={GearImportScreen} />
     <Stack.Screen name="GearPaste" component={GearPasteScreen} />
+    <Stack.Screen name="ChecklistPaste" component={ChecklistPasteScreen} />
   </>
 );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { showErrorToast } from '@/components/query';
@@ -25,6 +26,7 @@ export function ChecklistMenu({
   onClose,
   openSheet,
 }: ChecklistMenuProps): ReactElement {
+  const navigation = useNavigation();
   const { sharing } = useServices();
   const unitSystem = useUnitSystem();
   const confirm = useConfirm();
@@ -65,6 +67,11 @@ export function ChecklistMenu({
           label: 'Copy from another outing',
           icon: 'copy-outline',
           onPress: (): void => openSheet({ name: 'copy' }),
+        },
+        isEditable && {
+          label: 'Paste a list',
+          icon: 'clipboard-outline',
+          onPress: (): void => navigation.navigate('ChecklistPaste', { outingId: plan.outing.id }),
         },
         hasEntries && {
           label: 'Save as a kit',

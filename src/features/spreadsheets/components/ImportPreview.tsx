@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, Screen } from '@/components/ui';
-import type { GearItem } from '@/features/gear';
 import { formatNumber } from '@/lib/numbers';
 import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme';
 
-import type { GearSheet } from '../reader';
 import { useImportForm, type ImportForm } from '../useImportForm';
 import type { ImportSource } from '../useImportSource';
 import { ImportOptions } from './ImportOptions';
@@ -16,12 +14,9 @@ import { ImportRowList } from './ImportRowList';
 import { ImportSummaryCard } from './ImportSummaryCard';
 import { PreviewTabs } from './PreviewTabs';
 import { SheetChips } from './SheetChips';
+import type { PreviewProps } from './SourceBoundary';
 
-interface ImportPreviewProps {
-  source: ImportSource;
-  sheet: GearSheet;
-  inventory: readonly GearItem[];
-  header: ReactElement;
+interface ImportPreviewProps extends PreviewProps {
   onImported: () => void;
 }
 

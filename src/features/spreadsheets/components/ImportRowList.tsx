@@ -20,8 +20,8 @@ import { spacing } from '@/theme';
 import { getRemovalKey, getResultingFields, type ImportRow } from '../importPlan';
 import type { ItemChange } from '../itemChanges';
 import { STATUS_LABELS } from '../labels';
-import type { GearSheet, InvalidRow, SkippedRow, UnknownStatus } from '../reader';
-import type { ImportForm } from '../useImportForm';
+import type { GearSheet, InvalidRow, SheetItem, SkippedRow, UnknownStatus } from '../reader';
+import type { RowChoices } from '../useImportSelection';
 import type { ImportSource } from '../useImportSource';
 import { ChangeRow, NewItemRow, UnchangedRow } from './ItemRows';
 import { RefusedListRow, SkippedListRow } from './SourceRows';
@@ -31,13 +31,13 @@ type Entry =
   | { type: 'refused'; row: InvalidRow }
   | { type: 'removal' | 'update'; row: ImportRow; change: ItemChange }
   | { type: 'new'; row: ImportRow }
-  | { type: 'unchanged'; item: GearItem }
+  | { type: 'unchanged'; item: GearItem; line: SheetItem }
   | { type: 'skipped'; row: SkippedRow };
 
 interface ImportRowListProps {
   source: ImportSource;
   sheet: GearSheet;
-  form: ImportForm;
+  form: RowChoices;
   header: ReactElement;
 }
 
@@ -51,10 +51,10 @@ function buildListRows(sheet: GearSheet, rows: ImportRow[]): GroupRow<Entry>[] {
     'Tick to remove or postpone a warning': listChanges('removal'),
     Changed: listChanges('update'),
     New: rows.flatMap((row) => (row.ownedItem ? [] : { type: 'new', row })),
-    'Not read as items': sheet.skippedRows.map((row) => ({ type: 'skipped', row })),
-    'Already owned': rows.flatMap(({ ownedItem, update, removal }) =>
-      ownedItem && !update && !removal ? { type: 'unchanged', item: ownedItem } : [],
+    'Already owned': rows.flatMap(({ source, ownedItem, update, removal }) =>
+      ownedItem && !update && !removal ? { type: 'unchanged', item: ownedItem, line: source } : [],
     ),
+    'Not read as items': sheet.skippedRows.map((row) => ({ type: 'skipped', row })),
   };
   return Object.entries(entriesByLabel).flatMap(([label, entries]) =>
     buildGroupRows(label, entries),
@@ -90,7 +90,8 @@ export function ImportRowList({ source, sheet, form, header }: ImportRowListProp
   function renderEntry(entry: Entry, position: RowPosition): ReactElement {
     if (entry.type === 'status') return renderStatus(entry.status, position);
     if (entry.type === 'refused') return <RefusedListRow row={entry.row} position={position} />;
-    if (entry.type === 'unchanged') return <UnchangedRow item={entry.item} position={position} />;
+    if (entry.type === 'unchanged')
+      return <UnchangedRow item={entry.item} line={entry.line} position={position} />;
     if (entry.type === 'skipped') {
       return <SkippedListRow row={entry.row} position={position} source={source} />;
     }

@@ -18,12 +18,14 @@ import { formatDate } from '@/lib/calendarDate';
 import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { useUnitSystem } from '@/lib/preferences';
+import { normalizeSearchText } from '@/lib/text';
 import { formatWeight } from '@/lib/weight';
 import { spacing } from '@/theme';
 
 import { formatDifferences } from '../changeText';
 import type { ItemChange } from '../itemChanges';
 import { getWarningFields, type ProposedItem } from '../proposeItem';
+import type { SheetItem } from '../reader';
 
 interface TickedRowProps {
   position: RowPosition;
@@ -39,8 +41,9 @@ export function NewItemRow({
   const { fields, source } = proposal;
   const warning = getGearWarning(getWarningFields(proposal), { today: useToday() });
   const retiresOn = warning ? undefined : getRetirement(fields)?.date;
+  const typeName = findGearType(fields.gearType)?.name;
   const details = [
-    findGearType(fields.gearType)?.name ?? GEAR_CATEGORY_LABELS[fields.category],
+    typeName && typeName !== fields.name ? typeName : GEAR_CATEGORY_LABELS[fields.category],
     fields.serialNumber,
     fields.quantity > 1 && fields.weightG > 0 && `${formatWeight(fields.weightG, unitSystem)} each`,
     retiresOn && `Expires ${formatDate(retiresOn)}`,
@@ -94,21 +97,27 @@ export function ChangeRow({
 
 export function UnchangedRow({
   item,
+  line,
   position,
 }: {
   item: GearItem;
+  line: SheetItem;
   position: RowPosition;
 }): ReactElement {
   const unitSystem = useUnitSystem();
   const warning = getGearWarning(item, { today: useToday() });
+  const quantity = line.hasQuantity && line.quantity > 0 ? line.quantity : item.quantity;
+  const hasOtherName = normalizeSearchText(line.name) !== normalizeSearchText(item.name);
   return (
     <ListRow
       position={position}
       leading={<GearIcon gearType={item.gearType} category={item.category} />}
       title={item.name}
-      titleSuffix={formatItemSuffix(item, item.quantity)}
-      subtitle={warning && <GearWarningBadge warning={warning} />}
-      trailing={formatItemWeight(item, unitSystem)}
+      titleSuffix={formatItemSuffix(item, quantity)}
+      subtitle={
+        warning ? <GearWarningBadge warning={warning} /> : hasOtherName && `For “${line.name}”`
+      }
+      trailing={formatItemWeight({ ...item, quantity }, unitSystem)}
     />
   );
 }

@@ -2,19 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, IconButton, StackHeader, useDiscardGuard } from '@/components/ui';
 
-import { useImportSource, type ImportSource } from '../useImportSource';
+import { useImportSource } from '../useImportSource';
 import { PasteForm } from './PasteForm';
-
-interface PasteStepProps {
-  source: ImportSource;
-  header: ReactElement;
-  retryButton: ReactElement;
-  onImported: () => void;
-}
+import { SourceBoundary, type PreviewProps } from './SourceBoundary';
 
 interface PasteFlowProps {
   description: string;
-  renderPreview: (props: PasteStepProps) => ReactElement;
+  /** The preview calls `finishImport` once it has saved the list. */
+  renderPreview: (props: PreviewProps, finishImport: () => void) => ReactElement;
   /** Leaves the screen after the list is saved. */
   onImported: () => void;
 }
@@ -50,13 +45,18 @@ export function PasteFlow({
       />
     );
   }
-  return renderPreview({
-    source,
-    header,
-    retryButton: <Button label="Edit the list" onPress={clearSource} />,
-    onImported: () => {
-      allowRemoval();
-      onImported();
-    },
-  });
+  return (
+    <SourceBoundary
+      source={source}
+      header={header}
+      retryButton={<Button label="Edit the list" onPress={clearSource} />}
+    >
+      {(props) =>
+        renderPreview(props, () => {
+          allowRemoval();
+          onImported();
+        })
+      }
+    </SourceBoundary>
+  );
 }

@@ -4,7 +4,8 @@ import { Button, FormScreen, IconButton, StackHeader } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { ImportIntroduction } from '../components/ImportIntroduction';
-import { InventoryImport } from '../components/InventoryImport';
+import { ImportPreview } from '../components/ImportPreview';
+import { SourceBoundary } from '../components/SourceBoundary';
 import { useImportSource } from '../useImportSource';
 
 export function GearImportScreen({ navigation }: RootScreenProps<'GearImport'>): ReactElement {
@@ -40,13 +41,19 @@ export function GearImportScreen({ navigation }: RootScreenProps<'GearImport'>):
     );
   }
   return (
-    <InventoryImport
+    <SourceBoundary
       source={source}
       header={header}
       retryButton={<Button label="Choose another file" onPress={pickFile} />}
-      onImported={() => {
-        navigation.popTo('Tabs', { screen: 'Gear' });
-      }}
-    />
+    >
+      {(props) => (
+        <ImportPreview
+          {...props}
+          onImported={() => {
+            navigation.popTo('Tabs', { screen: 'Gear' });
+          }}
+        />
+      )}
+    </SourceBoundary>
   );
 }

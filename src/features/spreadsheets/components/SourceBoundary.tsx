@@ -1,27 +1,34 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/query';
 import { Screen } from '@/components/ui';
-import { useInventory } from '@/features/gear';
+import { useInventory, type GearItem } from '@/features/gear';
 
+import type { GearSheet } from '../reader';
 import type { ImportSource } from '../useImportSource';
-import { ImportPreview } from './ImportPreview';
 import { ImportProblem } from './ImportProblem';
 
-interface InventoryImportProps {
+export interface PreviewProps {
+  source: ImportSource;
+  sheet: GearSheet;
+  inventory: readonly GearItem[];
+  header: ReactElement;
+}
+
+interface SourceBoundaryProps {
   source: ImportSource;
   header: ReactElement;
   retryButton: ReactElement;
-  onImported: () => void;
+  children: (props: PreviewProps) => ReactElement;
 }
 
-/** Takes a file or a pasted text into the inventory. */
-export function InventoryImport({
+/** Renders a preview once `source` is readable and the inventory is loaded. */
+export function SourceBoundary({
   source,
   header,
   retryButton,
-  onImported,
-}: InventoryImportProps): ReactElement {
+  children,
+}: SourceBoundaryProps): ReactElement {
   const inventoryQuery = useInventory();
   const { result } = source;
   if ('error' in result) {
@@ -42,14 +49,9 @@ export function InventoryImport({
       </Screen>
     );
   }
+  const inventory = inventoryQuery.data.items;
+  // Another file or sheet starts with fresh ticks.
   return (
-    <ImportPreview
-      key={source.id}
-      source={source}
-      sheet={result}
-      inventory={inventoryQuery.data.items}
-      header={header}
-      onImported={onImported}
-    />
+    <Fragment key={source.id}>{children({ source, sheet: result, inventory, header })}</Fragment>
   );
 }
