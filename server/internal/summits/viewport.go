@@ -27,11 +27,11 @@ const (
 	// positionExpression is the key of summits_position_idx.
 	positionExpression = "cube(ARRAY[lng, lat, altitude_m])"
 	insideBoxCondition = positionExpression + " <@ cube(ARRAY[?, ?, ?]::float8[], ARRAY[?, ?, ?]::float8[])"
+	// isHikeCondition is the predicate of summits_hike_position_idx. An unknown route type fails it.
+	isHikeCondition = "route_type <> 'mountaineering'"
 	// highestFirstOrder is the negated upper bound of the third dimension, which the index can sort by.
 	highestFirstOrder = positionExpression + " ~> -6"
 )
-
-var hikeRouteTypes = []api.RouteType{api.RouteTypeHike, api.RouteTypeExposedHike, api.RouteTypeHighAltitudeHike}
 
 // matchingFilter selects the unarchived summits with the grades and route types of params.
 func matchingFilter(params api.ListViewportSummitsParams) func(*gorm.DB) *gorm.DB {
@@ -40,7 +40,7 @@ func matchingFilter(params api.ListViewportSummitsParams) func(*gorm.DB) *gorm.D
 			query = query.Where("difficulty IN ?", *params.Difficulty)
 		}
 		if api.GetOrDefault(params.IsHikeOnly, false) {
-			query = query.Where("route_type IN ?", hikeRouteTypes)
+			query = query.Where(isHikeCondition)
 		}
 		return query.Where("archived_at IS NULL")
 	}
