@@ -76,6 +76,14 @@ test('empty catalog', async ({ device, page, signInSeeded, capture }) => {
   await capture('summit-catalog-empty');
 });
 
+test('empty catalog of a climber', async ({ device, page, user, capture }) => {
+  await answerWithEmptyCatalog(page);
+  await device.open('/', user);
+  await page.getByText('Start with your own peak').waitFor();
+  await waitForMap(page);
+  await capture('map-empty-climber');
+});
+
 test('home area', async ({ device, page, user, capture }) => {
   await device.open('/settings/home-area', user);
   await page.getByText('Where do you set out from?').waitFor();

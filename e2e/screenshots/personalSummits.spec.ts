@@ -2,6 +2,7 @@ import { isolatedTest, test } from '../support';
 import { fillField, pressButton } from '../support/gear';
 import { pressSheetButton } from '../support/journeys';
 import { waitForMap } from '../support/map';
+import { planOuting } from '../support/outings';
 import { createPersonalSummit, updateSummit } from '../support/summits';
 
 const LONG_NAME = 'Grosses Schreckhorn Südwestpfeiler, Biwakplatz am Schrund II';
@@ -50,6 +51,19 @@ test('my peaks', async ({ device, page, user, capture }) => {
 
   await pressButton(page, 'Back');
   await capture('own-peaks');
+});
+
+test('an ungraded peak on an outing', async ({ device, page, user, capture }) => {
+  const summit = await createPersonalSummit(user, { name: LONG_NAME });
+  await planOuting(user, { summitId: summit.id, visibility: 'private' });
+  await device.open('/outings', user);
+  const card = page.getByRole('button', { name: /^Grosses Schreckhorn.*not graded/ });
+  await card.waitFor();
+  await capture('outings-ungraded');
+
+  await card.click();
+  await page.getByRole('button', { name: /^Gear checklist/ }).waitFor();
+  await capture('outing-ungraded');
 });
 
 isolatedTest('proposed peaks', async ({ device, page, user, signInSeeded, capture }) => {

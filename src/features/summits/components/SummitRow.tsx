@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PendingBadge } from '@/components/query';
 import { GradeBadge, SummitArtwork } from '@/components/shared';
-import { ListRow, Text, type RowPosition } from '@/components/ui';
+import { Icon, ListRow, Text, type RowPosition } from '@/components/ui';
 import { formatGrade } from '@/lib/difficulties';
 import { useLengthFormatter } from '@/lib/length';
+import { spacing } from '@/theme';
 
 import { formatLocation } from '../formatters';
 import { findMatchedAlternateName } from '../searchSummits';
@@ -32,19 +33,29 @@ export function SummitRow({
   const name = alternateName ? `${summit.name} (${alternateName})` : summit.name;
   const location = formatLocation(summit);
   const altitude = useLengthFormatter().formatAltitude(altitudeM);
+  const labelParts = [
+    name,
+    altitude,
+    formatGrade(difficulty),
+    location,
+    isPersonal && 'added by a climber',
+    isPending && 'pending',
+  ];
   return (
     <ListRow
       title={name}
-      titleSuffix={isPersonal ? 'personal' : undefined}
-      label={`${name}, ${altitude}, ${formatGrade(difficulty)}, ${location}${isPersonal ? ', personal' : ''}${isPending ? ', pending' : ''}`}
+      label={labelParts.filter(Boolean).join(', ')}
       leading={<SummitArtwork id={id} difficulty={difficulty} altitudeM={altitudeM} size={44} />}
       subtitle={
-        <Text variant="secondary" numberOfLines={1} style={styles.subtitle}>
-          <Text variant="figureSmall" color="textSecondary">
-            {altitude}
+        <View style={styles.subtitle}>
+          {isPersonal && <Icon name="person-circle-outline" size={15} color="accent" />}
+          <Text variant="secondary" numberOfLines={1} style={styles.details}>
+            <Text variant="figureSmall" color="textSecondary">
+              {altitude}
+            </Text>
+            {` · ${location}`}
           </Text>
-          {` · ${location}`}
-        </Text>
+        </View>
       }
       trailing={isPending ? <PendingBadge /> : <GradeBadge difficulty={difficulty} />}
       position={position}
@@ -55,4 +66,7 @@ export function SummitRow({
   );
 }
 
-const styles = StyleSheet.create({ subtitle: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  subtitle: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  details: { flexShrink: 1 },
+});
