@@ -1321,7 +1321,7 @@ components:
         description: { type: string }
         timeZone: { type: string, description: An IANA time zone name. }
         routeType: { nullable: true, allOf: [ { $ref: '#/components/schemas/RouteType' } ] }
-        countryCode: { type: string, description: The ISO 3166-1 alpha-2 code of the nearest place. Absent if none is near. }
+        countryCode: { type: string, description: The ISO 3166-1 alpha-2 code of the position. Absent far from any place. }
         isArchived: { type: boolean, description: Present only when true. }
         isPersonal: { type: boolean, description: 'Present only when true: a climber added it, and it is not in the catalog.' }
         proposalStatus: { $ref: '#/components/schemas/SummitProposalStatus' }
@@ -1352,7 +1352,7 @@ components:
         region: { type: string, maxLength: 120 }
         routeType: { nullable: true, allOf: [ { $ref: '#/components/schemas/RouteType' } ] }
         description: { type: string, maxLength: 2000 }
-        timeZone: { type: string, maxLength: 60, description: That of the nearest place if absent or empty. }
+        timeZone: { type: string, maxLength: 60, description: That of the position if absent or empty. }
         isPersonal: { type: boolean, description: 'Defaults to false for a moderator, and must be true for anyone else.' }
     SummitPatch:
       type: object

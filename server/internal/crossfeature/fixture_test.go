@@ -13,6 +13,7 @@ import (
 	"firnline/dev/testkit"
 	"firnline/internal/account"
 	"firnline/internal/api"
+	"firnline/internal/geocode"
 )
 
 const (
@@ -50,6 +51,9 @@ type fixture struct {
 
 func newFixture(t *testing.T, server *testkit.Server) *fixture {
 	t.Helper()
+	// This keeps the race detector's slow load of the gazetteer outside a request's timeout.
+	_, err := geocode.Locate(geocode.Position{})
+	require.NoError(t, err)
 	f := &fixture{t: t, server: server, moderator: server.SignUpWithRole(api.RoleModerator)}
 	f.owner = server.SignUp(testkit.JSON{"displayName": ownerName})
 	f.addSummit()

@@ -66,6 +66,8 @@ type gazetteer struct {
 	index []indexEntry
 	// latitudeIndex has the indexes of places from south to north.
 	latitudeIndex []int32
+	// countryCodesByTimeZone has the countries of each zone's places. Most zones have one.
+	countryCodesByTimeZone map[string][]string
 }
 
 // getGazetteer loads the gazetteer on first use, so that it does not delay start-up.
@@ -96,6 +98,7 @@ func loadGazetteer() (*gazetteer, error) {
 	}
 	slices.SortFunc(g.index, func(first, second indexEntry) int { return strings.Compare(first.key, second.key) })
 	g.latitudeIndex = sortByLatitude(g.places)
+	g.countryCodesByTimeZone = groupCountryCodesByTimeZone(g.places)
 	return g, scanner.Err()
 }
 

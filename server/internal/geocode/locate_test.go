@@ -45,3 +45,18 @@ func TestEveryCountryOfTheGazetteerHasACode(t *testing.T) {
 		require.NotEmpty(t, place.area.countryCode, place.area.country)
 	}
 }
+
+func TestLocateStaysOnThePositionsSideOfABorder(t *testing.T) {
+	t.Parallel()
+	for expectedCode, position := range map[string]Position{
+		"CH": {Lat: 45.9369, Lng: 7.8668},    // Dufourspitze
+		"AR": {Lat: -32.6532, Lng: -70.0109}, // Aconcagua
+		"SE": {Lat: 67.9044, Lng: 18.5283},   // Kebnekaise
+		"CA": {Lat: 60.5672, Lng: -140.4053}, // Mount Logan
+	} {
+		location, err := Locate(position)
+
+		require.NoError(t, err)
+		assert.Equal(t, &expectedCode, location.CountryCode)
+	}
+}

@@ -28,7 +28,7 @@ func newSummitBody(overrides testkit.JSON) testkit.JSON {
 // preloadGazetteer keeps the race detector's slow load outside a request's timeout.
 func preloadGazetteer(t *testing.T) {
 	t.Helper()
-	_, err := geocode.SearchPlaces("", nil)
+	_, err := geocode.Locate(geocode.Position{})
 	require.NoError(t, err)
 }
 

@@ -12,7 +12,7 @@ interface GradeBadgeProps {
 }
 
 export function GradeBadge({ difficulty }: GradeBadgeProps): ReactElement {
-  if (difficulty === null) return <Badge label={NOT_GRADED_LABEL} />;
+  if (difficulty === null) return <Badge label={NOT_GRADED_LABEL} style={styles.container} />;
   return (
     <View accessible role="img" aria-label={`Grade ${difficulty}`} style={styles.container}>
       <View style={[styles.badge, { backgroundColor: gradeColors[difficulty] }]}>
@@ -25,7 +25,7 @@ export function GradeBadge({ difficulty }: GradeBadgeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row' },
+  container: { flexDirection: 'row', flexShrink: 0 },
   badge: {
     minWidth: 28,
     paddingHorizontal: 6,

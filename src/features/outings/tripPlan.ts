@@ -21,7 +21,7 @@ export function formatTripPlan(outing: Outing, expectedReturn: ZonedDateTime): s
   const unnamedCount = participantCount - participants.length;
   return [
     `Trip plan: ${summit.name}, ${formatAltitude(summit.altitudeM)}`,
-    summit.region,
+    ...(summit.region ? [summit.region] : []),
     `Summit position: ${summit.lat.toFixed(4)}, ${summit.lng.toFixed(4)}`,
     `Activity: ${ACTIVITY_TYPE_LABELS[outing.activityType]}, ${formatGrade(getOutingDifficulty(outing))}`,
     ...(outing.routeName ? [`Route: ${outing.routeName}`] : []),

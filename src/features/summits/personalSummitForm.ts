@@ -1,4 +1,3 @@
-import findTimeZone from '@photostructure/tz-lookup';
 import { z } from 'zod/v3';
 
 import { parseCoordinates } from '@/lib/coordinates';
@@ -66,9 +65,11 @@ export function createInputFromSummit(summit: Summit, unitSystem: UnitSystem): P
   };
 }
 
-/** The phone finds the time zone, so that an outing planned offline starts at the right instant. */
-export function createPersonalSummit(id: string, fields: PersonalSummitFields): Summit {
-  const timeZone = findTimeZone(fields.lat, fields.lng);
+export function createPersonalSummit(
+  id: string,
+  fields: PersonalSummitFields,
+  timeZone: string,
+): Summit {
   return {
     id,
     ...fields,
@@ -80,14 +81,14 @@ export function createPersonalSummit(id: string, fields: PersonalSummitFields): 
   };
 }
 
-/** Returns the fields that differ from what the form showed for `summit`, and a moved one's time zone. */
+/** Returns the fields that differ from what the form showed for `summit`, with `timeZone` if it has moved. */
 export function getPersonalSummitChanges(
   summit: Summit,
   fields: PersonalSummitFields,
+  timeZone: string,
 ): PersonalSummitChanges {
   const shownPosition = parseCoordinates(formatPosition(summit));
   const { lat, lng, ...changes } = getChangedFields({ ...summit, ...shownPosition }, fields);
   if (lat === undefined && lng === undefined) return changes;
-  const timeZone = findTimeZone(fields.lat, fields.lng);
   return { ...changes, lat: fields.lat, lng: fields.lng, timeZone };
 }

@@ -38,6 +38,31 @@ describe('Adding a peak', () => {
     expect(screen.getByText('Pending')).toBeTruthy();
   });
 
+  test('sends the time zone that the phone finds', async () => {
+    const getBody = await openApp('profile/peaks', { 'POST /summits': PILATUS });
+    await fillNewPeak('40.099, -105.616');
+    await pressButton('Save peak');
+    await waitFor(() => {
+      expect(getBody('POST /summits')).toMatchObject({ timeZone: 'America/Denver' });
+    });
+  });
+
+  test('prefers the server’s time zone once it has loaded', async () => {
+    const getBody = await openApp('profile/peaks', {
+      'GET /map/surroundings': {
+        nearestPlace: { ...TEST_PLACE, timeZone: 'Europe/Vaduz' },
+        summits: [TEST_SUMMIT],
+      },
+      'POST /summits': PILATUS,
+    });
+    await fillNewPeak('46.13, 8.01');
+    await screen.findByText('Weissmies');
+    await pressButton('Save peak');
+    await waitFor(() => {
+      expect(getBody('POST /summits')).toMatchObject({ timeZone: 'Europe/Vaduz' });
+    });
+  });
+
   test('shows a refusal in the sheet', async () => {
     await openApp('profile/peaks', { 'POST /summits': createErrorResponse(409, 'Too many.') });
     await fillNewPeak();

@@ -31,6 +31,7 @@ const SECTIONS: Record<string, Record<string, string>> = {
     Summits:
       'Positions and altitudes include Wikidata and Open Peaks (CC0) and Natural Earth (public domain).',
     Map: '© Mapbox, © OpenStreetMap contributors.',
+    'Time zones': '© OpenStreetMap contributors, under ODbL.',
     Spelling: 'SCOWL word list, © Kevin Atkinson.',
     'Type and icons':
       'DM Sans and DM Mono (OFL), Ionicons (MIT), Material Design Icons (Apache 2.0).',

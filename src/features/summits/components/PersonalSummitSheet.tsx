@@ -1,4 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
@@ -24,6 +25,7 @@ import {
   type PersonalSummitInput,
 } from '../personalSummitForm';
 import { ALTITUDE_UNIT_NAMES } from '../summitForm';
+import { findTimeZone } from '../timeZone';
 import type { Summit } from '../types';
 import { useCachedSummits } from '../useLoadedSummits';
 import { useNearbySummits } from '../useSummits';
@@ -60,6 +62,7 @@ function SheetContent({
   onSelect,
 }: PersonalSummitSheetProps): ReactElement {
   const queue = useWriteQueue();
+  const queryClient = useQueryClient();
   const unitSystem = useUnitSystem();
   const [newId] = useState(createId);
   const { personalSummits } = useCachedSummits();
@@ -71,10 +74,7 @@ function SheetContent({
   const { control, formState } = form;
   const positionText = useDebouncedValue(useWatch({ control, name: 'position' }));
   const position = useMemo(() => parseCoordinates(positionText), [positionText]);
-  const nearbySummits = useNearbySummits(
-    isOpen && !summit ? position : null,
-    ({ id }) => id !== newId,
-  );
+  const nearbySummits = useNearbySummits(isOpen ? position : null, ({ id }) => id !== newId);
   const otherSummitCount = personalSummits.filter(({ id }) => id !== newId).length;
   const isAtLimit = !summit && otherSummitCount >= API_LIMITS.maxPersonalSummitCount;
 
@@ -84,13 +84,13 @@ function SheetContent({
   }
 
   async function addSummit(fields: PersonalSummitFields): Promise<void> {
-    const newSummit = createPersonalSummit(newId, fields);
+    const newSummit = createPersonalSummit(newId, fields, findTimeZone(queryClient, fields));
     await queue.submit(createSummitWrite, newSummit);
     selectSummit(newSummit);
   }
 
   async function editSummit(stored: Summit, fields: PersonalSummitFields): Promise<void> {
-    const changes = getPersonalSummitChanges(stored, fields);
+    const changes = getPersonalSummitChanges(stored, fields, findTimeZone(queryClient, fields));
     if (Object.keys(changes).length > 0) {
       await queue.submit(updateSummitWrite, { id: stored.id, name: fields.name, changes });
     }
@@ -142,7 +142,7 @@ function SheetContent({
       <PinField control={control} center={center} />
       <NearbySummitList
         title="Is it one of these?"
-        nearbySummits={nearbySummits}
+        nearbySummits={summit ? [] : nearbySummits}
         actionLabel="Use this"
         onSelect={selectSummit}
       />
