@@ -1,6 +1,6 @@
 import { buildDevServer } from '../../scripts/devServer';
 import { startServer, type TestServer } from '../support/server';
-import { signUpUser } from '../support/users';
+import { getData, signUpUser } from '../support/users';
 
 /** Jest shares `globalThis` between its global setup and teardown. */
 export const setupState = globalThis as { queueModelServer?: TestServer };
@@ -10,5 +10,9 @@ export default async function startServerWithUser(): Promise<void> {
   const server = await startServer();
   setupState.queueModelServer = server;
   process.env.QUEUE_MODEL_URL = server.url;
-  process.env.QUEUE_MODEL_TOKEN = (await signUpUser(server.url)).token;
+  process.env.QUEUE_MODEL_DATABASE_URL = server.databaseUrl;
+  const { api, token, user, password } = await signUpUser(server.url);
+  const secondSession = await getData(api.POST('/auth/login', { body: { email: user.email, password } }));
+  process.env.QUEUE_MODEL_TOKEN = token;
+  process.env.QUEUE_MODEL_SECOND_TOKEN = secondSession.token;
 }

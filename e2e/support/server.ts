@@ -18,6 +18,7 @@ const DEFAULT_DATABASE_URL = 'postgres://localhost:5432?sslmode=disable';
 /** A dev server with a seeded database of its own. */
 export interface TestServer {
   url: string;
+  databaseUrl: string;
   /** Returns everything that the server has logged. */
   getLog(): string;
   /** Stops the server, then deletes its database and media files. */
@@ -67,5 +68,5 @@ export async function startServer(): Promise<TestServer> {
     await stop();
     throw new Error(`The dev server did not start:\n${getLog()}`, { cause });
   }
-  return { url, getLog, stop };
+  return { url, databaseUrl: databaseUrl.href, getLog, stop };
 }
