@@ -2,6 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { BackgroundSync } from '@/BackgroundSync';
+import { DefaultScreenNotice } from '@/components/query';
+import { ScreenNoticeContext } from '@/components/ui';
 import { useSessionState } from '@/features/account';
 import { useServices } from '@/services';
 import { UserStoreProvider } from '@/sync';
@@ -14,6 +16,7 @@ import { signedOutRoutes } from './routes/account';
 import { Stack } from './stack';
 
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+const SCREEN_NOTICE = <DefaultScreenNotice />;
 const DOCUMENT_TITLE = { formatter: (): string => 'Firnline' };
 
 export function RootNavigator(): ReactElement | null {
@@ -40,12 +43,14 @@ export function RootNavigator(): ReactElement | null {
   return (
     <UserStoreProvider store={sessionState.store}>
       <BackgroundSync />
+      <ScreenNoticeContext value={SCREEN_NOTICE}>
       <NavigationContainer theme={theme} linking={linkings.signedIn} documentTitle={DOCUMENT_TITLE}>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={MainTabs} />
           {signedInRoutes}
         </Stack.Navigator>
       </NavigationContainer>
+</ScreenNoticeContext>
     </UserStoreProvider>
   );
 }

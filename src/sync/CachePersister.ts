@@ -1,7 +1,7 @@
 import { hashKey, type Query, type QueryClient } from '@tanstack/react-query';
 import { z } from 'zod/v3';
 
-import { keepOffline } from './queryCache';
+import { keepOffline, RETENTIONS } from './queryCache';
 import type { RecordStore } from './RecordStore';
 import { syncStates, syncStateSchema } from './syncState';
 
@@ -10,7 +10,7 @@ const MAX_STORED_PAGE_COUNT = 2;
 
 const storedQuerySchema = z.object({
   queryKey: z.array(z.unknown()).readonly(),
-  retention: z.enum(['always', 'recent']),
+  retention: z.enum(RETENTIONS),
   updatedAt: z.number(),
   data: z.unknown().refine((data) => data !== undefined),
   syncState: syncStateSchema.optional(),

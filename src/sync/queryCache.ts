@@ -2,8 +2,14 @@ import { QueryClient, type DataTag, type QueryKey } from '@tanstack/react-query'
 
 import { NetworkError } from '@/api/errors';
 
-/** `always` is kept until sign-out or removal. `recent` shares a bounded, newest-first budget. */
-export type Retention = 'always' | 'recent';
+/**
+ * `always` is kept until sign-out or removal. `recent` shares a bounded, newest-first budget.
+ * `observed` is kept while it is on screen, so that the next start can confirm it without a download.
+ */
+export const RETENTIONS = ['always', 'recent', 'observed'] as const;
+export type Retention = (typeof RETENTIONS)[number];
+
+const OBSERVED_GC_TIME_MS = 60_000;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -18,7 +24,7 @@ interface OfflineOptions {
 
 /** Spread into query options to keep the query's data on the phone. */
 export function keepOffline(retention: Retention): OfflineOptions {
-  return { meta: { retention }, gcTime: Infinity };
+  return { meta: { retention }, gcTime: retention === 'observed' ? OBSERVED_GC_TIME_MS : Infinity };
 }
 
 export function createQueryClient(): QueryClient {

@@ -63,7 +63,9 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 	}
 	router := fiber.New(config)
 	router.Server().HeaderReceived = getRequestConfig
-	router.Use(requestid.New(), newRequestLogger(logger), helmet.New(), disableCaching)
+	router.Use(requestid.New(), newRequestLogger(logger), setCommonHeaders)
+	// Only a file can open in a browser. On JSON, these headers would outweigh most bodies.
+	router.Use("/media", helmet.New())
 	router.Use(recover.New(recover.Config{
 		EnableStackTrace: true,
 		StackTraceHandler: func(c fiber.Ctx, value any) {
@@ -84,7 +86,8 @@ func isMediaRequest(c fiber.Ctx) bool {
 	return strings.HasPrefix(c.Path(), "/media/")
 }
 
-func disableCaching(c fiber.Ctx) error {
+func setCommonHeaders(c fiber.Ctx) error {
+	c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
 	c.Set(fiber.HeaderCacheControl, "no-store")
 	return c.Next()
 }

@@ -24,7 +24,7 @@ export function QueryBoundary<Data>({
   skeleton = <SkeletonList style={!isInline && styles.skeleton} />,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
-  useStaleDataReport(query);
+  useStaleDataReport(isInline ? undefined : query);
   const { data, error, isPaused, refetch } = query;
   if (data !== undefined && !isNotFoundError(error)) return children(data);
   if (isPaused) return <ErrorState isInline={isInline} isOffline onRetry={refetch} />;

@@ -9,7 +9,7 @@ import { formatCount } from '@/lib/text';
 import { useIsOnline, useWriteCounts } from '@/sync';
 import { spacing } from '@/theme';
 
-import { useStaleData, type StaleData } from './staleData';
+import { useHasRegisteredNotice, useNoticeRegistration, useStaleData, type StaleData } from './staleData';
 
 const MIN_SHOWN_AGE_MS = 60_000;
 
@@ -28,12 +28,12 @@ function joinParts(...parts: (string | false | undefined)[]): string {
  * Goes under a screen's header. Says when changes were refused, when the phone is offline, and how
  * old the screen's data is when it could not be refreshed.
  */
-export function SyncNotice(): ReactElement | null {
+export function SyncNotice(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { pendingCount, failedCount } = useWriteCounts();
-  const staleData = useStaleData();
-  const age = formatAge(staleData, useNow());
+  const age = formatAge(useStaleData(), useNow());
+  useNoticeRegistration();
   const openUnsentChanges = (): void => {
     navigation.navigate('UnsentChanges');
   };
@@ -53,16 +53,26 @@ export function SyncNotice(): ReactElement | null {
     const pending =
       pendingCount > 0 && `${formatCount(pendingCount, 'change')} saved on this phone`;
     return (
-      <Notice
-        tone="neutral"
-        icon="cloud-offline-outline"
-        message={joinParts('Offline', joinParts(pending, age) || 'showing what’s on this phone')}
+      <OfflineNotice
+        details={joinParts(pending, age) || 'showing what’s on this phone'}
         onPress={pendingCount > 0 ? openUnsentChanges : undefined}
-        style={styles.notice}
       />
     );
   }
+  return <StaleDataNotice />;
+}
+
+/** Stands in on a screen without a `SyncNotice`, and says only how old its data is. */
+export function DefaultScreenNotice(): ReactElement | null {
+  return useHasRegisteredNotice() ? null : <StaleDataNotice />;
+}
+
+function StaleDataNotice(): ReactElement | null {
+  const isOnline = useIsOnline();
+  const staleData = useStaleData();
+  const age = formatAge(staleData, useNow());
   if (staleData.length === 0) return null;
+  if (!isOnline) return age ? <OfflineNotice details={age} /> : null;
   return (
     <Notice
       tone="warning"
@@ -70,6 +80,18 @@ export function SyncNotice(): ReactElement | null {
       message={joinParts('Couldn’t refresh', age)}
       actionLabel="Refresh"
       onAction={() => Promise.all(staleData.map((data) => data.refetch()))}
+      style={styles.notice}
+    />
+  );
+}
+
+function OfflineNotice({ details, onPress }: { details: string; onPress?: () => void }): ReactElement {
+  return (
+    <Notice
+      tone="neutral"
+      icon="cloud-offline-outline"
+      message={joinParts('Offline', details)}
+      onPress={onPress}
       style={styles.notice}
     />
   );

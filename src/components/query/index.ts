@@ -4,7 +4,7 @@ export { PagedList } from './PagedList';
 export { PendingBadge } from './PendingBadge';
 export { QueryBoundary } from './QueryBoundary';
 export { SubmitErrorNotice } from './SubmitErrorNotice';
-export { SyncNotice } from './SyncNotice';
+export { DefaultScreenNotice, SyncNotice } from './SyncNotice';
 export { showErrorToast } from './showErrorToast';
 export { useDeleteWithUndo } from './useDeleteWithUndo';
 export { usePullToRefresh } from './usePullToRefresh';

@@ -16,16 +16,22 @@ export interface StaleData {
 
 const useStaleDataStore = create<Record<string, StaleData | undefined>>(() => ({}));
 
+/** The keys of the routes that place a `SyncNotice` themselves. */
+const useNoticeRoutesStore = create<Record<string, boolean>>(() => ({}));
+
+function isStale({ data, error, isPaused }: QueryView<unknown>): boolean {
+  return data !== undefined && (isPaused || (error !== null && !isNotFoundError(error)));
+}
+
 /** Tells the screen's `SyncNotice` while `query` shows data that it could not refresh. */
-export function useStaleDataReport(query: QueryView<unknown>): void {
+export function useStaleDataReport(query: QueryView<unknown> | undefined): void {
   const reportId = useId();
   const routeKey = useContext(NavigationRouteContext)?.key;
-  const hasFailed = query.isPaused || (query.error !== null && !isNotFoundError(query.error));
-  const updatedAt = hasFailed && query.data !== undefined ? query.dataUpdatedAt : undefined;
-  const { refetch } = query;
+  const updatedAt = query && isStale(query) ? query.dataUpdatedAt : undefined;
+  const refetch = query?.refetch;
 
   useEffect(() => {
-    if (updatedAt === undefined) return undefined;
+    if (updatedAt === undefined || !refetch) return undefined;
     useStaleDataStore.setState({ [reportId]: { routeKey, updatedAt, refetch } });
     return (): void => {
       useStaleDataStore.setState(({ [reportId]: removed, ...reports }) => reports, true);
@@ -43,4 +49,19 @@ export function useStaleData(): StaleData[] {
       ),
     ),
   );
+}
+
+export function useNoticeRegistration(): void {
+  const routeKey = useContext(NavigationRouteContext)?.key ?? '';
+  useEffect(() => {
+    useNoticeRoutesStore.setState({ [routeKey]: true });
+    return (): void => {
+      useNoticeRoutesStore.setState(({ [routeKey]: removed, ...routes }) => routes, true);
+    };
+  }, [routeKey]);
+}
+
+export function useHasRegisteredNotice(): boolean {
+  const routeKey = useContext(NavigationRouteContext)?.key ?? '';
+  return useNoticeRoutesStore((routes) => routeKey in routes);
 }

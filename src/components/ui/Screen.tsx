@@ -1,11 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme';
 
 import { ActionBar } from './ActionBar';
+
+/** What every screen with margins shows under its header. */
+export const ScreenNoticeContext = createContext<ReactNode>(null);
 
 export interface ScreenProps {
   children: ReactNode;
@@ -28,6 +31,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const notice = useContext(ScreenNoticeContext);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   return (
     <View
@@ -38,6 +42,7 @@ export function Screen({
       ]}
     >
       {header}
+      {!isFullBleed && notice}
       <View style={styles.body}>{children}</View>
       {footer ? <ActionBar bottomInset={bottomInset}>{footer}</ActionBar> : null}
     </View>

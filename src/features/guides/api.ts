@@ -32,6 +32,7 @@ export function useGuidePins(bounds: MapBounds | null): Schemas['GuidePin'][] {
     queryFn: async ({ signal }) =>
       bounds ? (await apiClient.get('/guide-pins', { query: bounds, signal })).items : NO_PINS,
     placeholderData: keepPreviousData,
+    ...keepOffline('observed'),
   });
   return bounds ? (data ?? NO_PINS) : NO_PINS;
 }

@@ -131,6 +131,7 @@ export function createViewportQuery(bounds: MapBounds | null, filter: SummitFilt
         }
       : skipToken,
     placeholderData: keepPreviousData,
+    ...keepOffline('observed'),
     gcTime: 0,
   });
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
-import { QueryBoundary } from '@/components/query';
+import { QueryBoundary, SyncNotice } from '@/components/query';
 import { MiniMap, ProfileScrollView } from '@/components/shared';
 import {
   Badge,
@@ -79,6 +79,7 @@ export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>): Re
           </>
         }
       >
+        <SyncNotice />
         <View style={styles.content}>
           <ProfileDetails profile={profile} />
           <View style={styles.area}>

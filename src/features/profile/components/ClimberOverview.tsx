@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { usePullToRefresh } from '@/components/query';
+import { SyncNotice, usePullToRefresh } from '@/components/query';
 import { ProfileScrollView } from '@/components/shared';
 import { Badge, GroupLabel, Screen, Text } from '@/components/ui';
 import { PostGrid } from '@/features/feed';
@@ -49,6 +49,7 @@ export function ClimberOverview({
           </>
         }
       >
+        <SyncNotice />
         <View style={styles.content}>
           <View style={styles.blocks}>
             <ClimbStatistics profile={profileQuery.data} />
