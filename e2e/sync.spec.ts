@@ -3,14 +3,20 @@ import { fetchEntries, getChecklistPath, getWeightCard, listItem } from './suppo
 import { addItem, getRow, pressButton } from './support/gear';
 import { addPartner, planOuting } from './support/outings';
 
-test('a phone that stays on a checklist learns that the rope is retired', async ({ device, page, user }) => {
+test('a phone that stays on a checklist learns that the rope is retired', async ({
+  device,
+  page,
+  user,
+}) => {
   const outing = await planOuting(user);
   await listItem(user, outing, { name: 'Rope' });
   const [{ gearItemId: id }] = await fetchEntries(user, outing);
   await device.open(getChecklistPath(outing), user);
   await page.getByRole('checkbox').waitFor();
 
-  await getData(user.api.PATCH('/gear/{id}', { params: { path: { id } }, body: { condition: 'retire' } }));
+  await getData(
+    user.api.PATCH('/gear/{id}', { params: { path: { id } }, body: { condition: 'retire' } }),
+  );
 
   await expect(page.getByText(/retire/i).first()).toBeVisible();
 });
@@ -37,12 +43,18 @@ test("a partner's private tick shows in Team", async ({ device, page, user, sign
   await page.getByText('0/1 packed').waitFor();
 
   const params = { path: { id: outing.id, gearItemId } };
-  await getData(partner.api.PATCH('/outings/{id}/gear/{gearItemId}', { params, body: { packed: true } }));
+  await getData(
+    partner.api.PATCH('/outings/{id}/gear/{gearItemId}', { params, body: { packed: true } }),
+  );
 
   await expect(page.getByText('1/1 packed')).toBeVisible();
 });
 
-test('an inventory that cannot refresh says how old it is, until it can', async ({ device, page, user }) => {
+test('an inventory that cannot refresh says how old it is, until it can', async ({
+  device,
+  page,
+  user,
+}) => {
   await addItem(user);
   await device.open('/gear', user);
   await getRow(page, 'Harness').waitFor();

@@ -56,7 +56,9 @@ async function forwardRequest(config: InternalAxiosRequestConfig): Promise<Axios
   const url = httpTransport.getUri({ ...config, baseURL: process.env.QUEUE_MODEL_URL });
   const body = Buffer.from(config.data ?? '');
   const isSecondDevice = config.headers.Authorization === `Bearer token-${SECOND_DEVICE_ID}`;
-  const token = process.env[isSecondDevice ? 'QUEUE_MODEL_SECOND_TOKEN' : 'QUEUE_MODEL_TOKEN'];
+  const token = isSecondDevice
+    ? process.env.QUEUE_MODEL_SECOND_TOKEN
+    : process.env.QUEUE_MODEL_TOKEN;
   const request = createRequest(url, {
     method: config.method?.toUpperCase(),
     headers: {

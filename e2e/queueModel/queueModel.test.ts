@@ -132,7 +132,9 @@ async function restartDevice(device) {
 
 /** Updates the expected state, and returns the write that makes the same edit. */
 function generateEdit(device) {
-  const item = pickOne([...getVisibleState(device).items.values()].filter(({ id }) => creatorById.has(id)));
+  const item = pickOne(
+    [...getVisibleState(device).items.values()].filter(({ id }) => creatorById.has(id)),
+  );
   if (!item || getRandom() < 0.12) {
     const newItem = createNewGearItem({ id: randomUUID() });
     expectedItems.set(newItem.id, { ...newItem });
@@ -220,7 +222,9 @@ async function drainQueues() {
     await device.reconnect();
     // The only writes left are edits of items that the other device had deleted.
     expect(
-      device.writes.filter(({ type, payload }) => !type.startsWith('gear.') || expectedItems.has(payload.id)),
+      device.writes.filter(
+        ({ type, payload }) => !type.startsWith('gear.') || expectedItems.has(payload.id),
+      ),
     ).toEqual([]);
     await device.store.writeQueue.discard(...device.writes.map(({ id }) => id));
   }
@@ -243,7 +247,9 @@ async function expectAgreement() {
 /** Returns the function that restores both the server and the expected state. */
 function backUpState() {
   const backup = createBackup();
-  const [items, entries] = structuredClone([expectedItems, expectedEntries].map((rows) => [...rows]));
+  const [items, entries] = structuredClone(
+    [expectedItems, expectedEntries].map((rows) => [...rows]),
+  );
   return async () => {
     restoreBackup(backup);
     [expectedItems, expectedEntries] = [new Map(items), new Map(entries)];
@@ -285,7 +291,9 @@ test('two devices and the server agree after edits and deletions over a faulty n
 
   await expectAgreement();
   expect(Math.min(...Object.values(network.faultCounts))).toBeGreaterThan(5);
-  expect(countRequests(/\/gear\/changes\?since=/)).toBeGreaterThan(3 * countRequests(/\/gear\/changes$/));
+  expect(countRequests(/\/gear\/changes\?since=/)).toBeGreaterThan(
+    3 * countRequests(/\/gear\/changes$/),
+  );
 });
 
 test('they agree on a transaction that commits after later ones were pulled', async () => {
@@ -293,7 +301,9 @@ test('they agree on a transaction that commits after later ones were pulled', as
   const item = createNewGearItem({ id: randomUUID() });
   await apiClient.post('/gear', { body: item });
   expectedItems.set(item.id, item);
-  const commitTransaction = await beginTransaction(`UPDATE gear_items SET notes = 'Late' WHERE id = '${item.id}'`);
+  const commitTransaction = await beginTransaction(
+    `UPDATE gear_items SET notes = 'Late' WHERE id = '${item.id}'`,
+  );
   try {
     await makeEditsOverFaultyNetwork();
     await expectAgreement();

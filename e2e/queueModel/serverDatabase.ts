@@ -11,14 +11,21 @@ function getDatabaseArgument(): string {
 
 /** Returns the SQL that restores the server's database to its present state. */
 export function createBackup(): string {
-  return execFileSync('pg_dump', ['--clean', getDatabaseArgument()], { encoding: 'utf8', maxBuffer: Infinity });
+  return execFileSync('pg_dump', ['--clean', getDatabaseArgument()], {
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
 }
 
 /** Also ends the server's connections, whose prepared statements refer to the dropped tables. */
 export function restoreBackup(backup: string): void {
-  execFileSync('psql', [...PSQL_ARGUMENTS, '--single-transaction', '--file=-', getDatabaseArgument()], {
-    input: backup + DISCONNECT_SERVER_SQL,
-  });
+  execFileSync(
+    'psql',
+    [...PSQL_ARGUMENTS, '--single-transaction', '--file=-', getDatabaseArgument()],
+    {
+      input: backup + DISCONNECT_SERVER_SQL,
+    },
+  );
 }
 
 /** Runs `statement` in a transaction, and returns the function that commits it. */

@@ -12,7 +12,9 @@ export default async function startServerWithUser(): Promise<void> {
   process.env.QUEUE_MODEL_URL = server.url;
   process.env.QUEUE_MODEL_DATABASE_URL = server.databaseUrl;
   const { api, token, user, password } = await signUpUser(server.url);
-  const secondSession = await getData(api.POST('/auth/login', { body: { email: user.email, password } }));
+  const secondSession = await getData(
+    api.POST('/auth/login', { body: { email: user.email, password } }),
+  );
   process.env.QUEUE_MODEL_TOKEN = token;
   process.env.QUEUE_MODEL_SECOND_TOKEN = secondSession.token;
 }

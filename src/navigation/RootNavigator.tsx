@@ -44,13 +44,17 @@ export function RootNavigator(): ReactElement | null {
     <UserStoreProvider store={sessionState.store}>
       <BackgroundSync />
       <ScreenNoticeContext value={SCREEN_NOTICE}>
-      <NavigationContainer theme={theme} linking={linkings.signedIn} documentTitle={DOCUMENT_TITLE}>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name="Tabs" component={MainTabs} />
-          {signedInRoutes}
-        </Stack.Navigator>
-      </NavigationContainer>
-</ScreenNoticeContext>
+        <NavigationContainer
+          theme={theme}
+          linking={linkings.signedIn}
+          documentTitle={DOCUMENT_TITLE}
+        >
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            {signedInRoutes}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ScreenNoticeContext>
     </UserStoreProvider>
   );
 }

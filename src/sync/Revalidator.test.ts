@@ -1,4 +1,4 @@
-import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
 import { currentUserQuery } from '@/features/account';
 import { inventoryQuery } from '@/features/gear';
@@ -60,6 +60,23 @@ describe('tagged queries', () => {
     updateCachedData(device.store.queryClient, currentUserQuery, () => ({ displayName: 'Ann' }));
 
     expect(await fetchQueries(currentUserQuery)).toEqual([{ displayName: 'Anna' }]);
+  });
+
+  test('are checked again after a download that began before the event', async () => {
+    const { queryClient, revalidator } = device.store;
+    fakeApi.routes['POST /sync'] = { changedUrls: ['/me'] };
+    let revalidation;
+    fakeApi.routes['GET /me'] = () => {
+      revalidation ??= revalidator.revalidateQueries(() => true);
+      return createTaggedResponse({ displayName: 'Anna' }, 'me-2');
+    };
+    const unsubscribe = new QueryObserver(queryClient, currentUserQuery).subscribe(() => undefined);
+
+    await fetchQueries(currentUserQuery);
+    await revalidation;
+    unsubscribe();
+
+    expect(getRoutes()).toEqual(['POST /sync', 'GET /me', 'POST /sync', 'GET /me']);
   });
 
   test('fetch directly when the server fails at the check', async () => {

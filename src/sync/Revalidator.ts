@@ -38,7 +38,8 @@ export class Revalidator {
     this.queryClient.getQueryCache().subscribe((event) => {
       const query = event.query as Query;
       // What an unobserved query merged into another one, such as the loaded summits, may be evicted.
-      if (event.type === 'observerRemoved' && query.meta?.retention === 'observed') syncStates.delete(query);
+      if (event.type === 'observerRemoved' && query.meta?.retention === 'observed')
+        syncStates.delete(query);
       if (event.type !== 'updated' || event.action.type !== 'success') return;
       const fetchedState = event.action.manual ? undefined : this.fetchedStates.get(query);
       syncStates.set(query, fetchedState ?? { listVersion: syncStates.get(query)?.listVersion });

@@ -9,7 +9,12 @@ import { formatCount } from '@/lib/text';
 import { useIsOnline, useWriteCounts } from '@/sync';
 import { spacing } from '@/theme';
 
-import { useHasRegisteredNotice, useNoticeRegistration, useStaleData, type StaleData } from './staleData';
+import {
+  useHasRegisteredNotice,
+  useNoticeRegistration,
+  useStaleData,
+  type StaleData,
+} from './staleData';
 
 const MIN_SHOWN_AGE_MS = 60_000;
 
@@ -51,7 +56,8 @@ export function SyncNotice(): ReactElement {
   }
   if (!isOnline) {
     const pending =
-      pendingCount > 0 && `${formatCount(pendingCount, 'change')} saved on this phone`;
+      pendingCount > 0 &&
+      `${formatCount(pendingCount, 'change')} ${age ? 'to send' : 'saved on this phone'}`;
     return (
       <OfflineNotice
         details={joinParts(pending, age) || 'showing what’s on this phone'}
@@ -85,7 +91,13 @@ function StaleDataNotice(): ReactElement | null {
   );
 }
 
-function OfflineNotice({ details, onPress }: { details: string; onPress?: () => void }): ReactElement {
+function OfflineNotice({
+  details,
+  onPress,
+}: {
+  details: string;
+  onPress?: () => void;
+}): ReactElement {
   return (
     <Notice
       tone="neutral"
