@@ -1,5 +1,12 @@
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
+
+import { parseApiUrl } from './src/adapters/apiUrl';
+
+// The address is inlined at bundling, and a release bundle without it would crash at launch.
+if (process.env.NODE_ENV === 'production') parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 const APPLICATION_ID = 'app.firnline';
 // Android's default of 6 MB is too small for the offline cache of a full inventory.
@@ -36,7 +43,9 @@ const config: ExpoConfig = {
     '@rnmapbox/maps',
     '@react-native-community/datetimepicker',
     'expo-font',
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // `allowBackup` does not stop a device transfer from Android 12 on. This plugin's extraction
+    // rules do: they include only shared preferences, and so neither AsyncStorage nor files.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [
       'expo-image-picker',
       {
@@ -54,7 +63,9 @@ const config: ExpoConfig = {
           'Firnline uses your location to show the summits and guides near you, and your position in an emergency.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and Apple rejects such a binary without this text.
+        motionUsagePermission:
+          'Firnline does not read your motion activity. Its location library includes this feature.',
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1F6378' }],

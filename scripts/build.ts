@@ -3,10 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseApiUrl } from '../src/adapters/apiUrl';
 import { expoEnvironment } from './expoEnvironment';
 
 const OUTPUT_DIRECTORY = 'dist';
+const PLACEHOLDER_API_URL = 'https://firnline.invalid';
 const MAX_BUNDLE_BYTES = 7_000_000;
 const DEV_ONLY_SOURCE = /^\/?(dev|e2e|src\/testing)\//;
 
@@ -36,15 +36,20 @@ function checkBundle(platform: string, bundlePath: string): void {
 }
 
 const exportArguments = ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
-if (process.env.EXPO_PUBLIC_API_URL === undefined) {
-  console.warn('EXPO_PUBLIC_API_URL is not set: these bundles can be checked, but will not start.');
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? PLACEHOLDER_API_URL;
+if (apiUrl === PLACEHOLDER_API_URL) {
+  console.warn(
+    'EXPO_PUBLIC_API_URL is not set: these bundles can be checked, but reach no server.',
+  );
 } else {
-  parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
   // Metro's cache can hold the address that an earlier build inlined.
   exportArguments.push('--clear');
 }
 
-execFileSync('expo', exportArguments, { stdio: 'inherit', env: expoEnvironment });
+execFileSync('expo', exportArguments, {
+  stdio: 'inherit',
+  env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: apiUrl },
+});
 
 const { fileMetadata } = readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json')) as ExportMetadata;
 for (const [platform, { bundle }] of Object.entries(fileMetadata)) {

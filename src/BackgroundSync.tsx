@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackgroundTask } from '@/components/query';
 import { useChatSync } from '@/features/chat/useChatSync';
 import { useChecklistSync } from '@/features/checklist/useChecklistSync';
 import { useGearSync } from '@/features/gear/useGearSync';
@@ -11,23 +12,21 @@ import { usePersonalSummitSync } from '@/features/summits/useLoadedSummits';
 import { useTeamGearSync } from '@/features/teamGear/useTeamGearSync';
 import { useLiveRefresh, useRealtimeConnection } from '@/realtime';
 
-/** Keeps the data that must open offline up to date, whichever screen is showing. */
-export function BackgroundSync(): ReactElement {
-  useRealtimeConnection();
-  useLiveRefresh();
-  useGearSync();
-  useChatSync();
-  useChecklistSync();
-  useKitSync();
-  useNotificationSync();
-  useOutingSync();
-  usePersonalSummitSync();
-  useTeamGearSync();
-  return <ReminderSync />;
-}
+const SYNC_HOOKS = [
+  useRealtimeConnection,
+  useLiveRefresh,
+  useGearSync,
+  useChatSync,
+  useChecklistSync,
+  useKitSync,
+  useNotificationSync,
+  useOutingSync,
+  usePersonalSummitSync,
+  useTeamGearSync,
+  useReminderSync,
+];
 
-/** A component of its own, because it renders on every tick and the other hooks need not. */
-function ReminderSync(): null {
-  useReminderSync();
-  return null;
+/** Keeps the data that must open offline up to date, whichever screen is showing. */
+export function BackgroundSync(): ReactElement[] {
+  return SYNC_HOOKS.map((useSync, index) => <BackgroundTask key={index} useTask={useSync} />);
 }

@@ -50,6 +50,7 @@ export const notifications: Notifications = {
       showBanner(notification);
     }
   },
+  takeLaunchUrl: () => null,
   onTap(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);

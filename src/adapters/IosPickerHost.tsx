@@ -11,7 +11,7 @@ export interface PickerRequest {
   title: string;
   pickerProps: {
     mode: 'date' | 'time';
-    timeZoneName: string;
+    timeZoneName?: string;
     value: Date;
     minimumDate?: Date;
     maximumDate?: Date;

@@ -6,12 +6,12 @@ import type { DatePicker } from '@/services';
 
 import { IosPickerHost, openIosPicker, type PickerRequest } from './IosPickerHost';
 
-// The pickers run in UTC, where no date or time falls into a daylight saving gap.
-const TIME_ZONE = 'UTC';
+const DATE_FORMAT = 'yyyy-MM-dd';
 const DEFAULT_TIME = '06:00';
 
-function parseDateTime(date: string, time = '12:00'): Date {
-  return new Date(`${date}T${time}:00Z`);
+/** Android reads the bounds in the device's zone whatever `timeZoneName` says, so dates are local. */
+function parseLocalNoon(date: string): Date {
+  return new Date(`${date}T12:00:00`);
 }
 
 function openAndroidPicker(request: PickerRequest): Promise<Date | null> {
@@ -31,7 +31,7 @@ function openPicker(request: PickerRequest): Promise<Date | null> {
 
 export const datePicker: DatePicker = {
   async pickDate({ title, value, minimumDate, maximumDate }) {
-    let initialDate = value ?? format(new Date(), 'yyyy-MM-dd');
+    let initialDate = value ?? format(new Date(), DATE_FORMAT);
     // iOS shows an out-of-range value as the nearest bound, without reporting a change.
     if (minimumDate && initialDate < minimumDate) initialDate = minimumDate;
     if (maximumDate && initialDate > maximumDate) initialDate = maximumDate;
@@ -39,13 +39,12 @@ export const datePicker: DatePicker = {
       title,
       pickerProps: {
         mode: 'date',
-        timeZoneName: TIME_ZONE,
-        value: parseDateTime(initialDate),
-        minimumDate: minimumDate ? parseDateTime(minimumDate) : undefined,
-        maximumDate: maximumDate ? parseDateTime(maximumDate) : undefined,
+        value: parseLocalNoon(initialDate),
+        minimumDate: minimumDate ? parseLocalNoon(minimumDate) : undefined,
+        maximumDate: maximumDate ? parseLocalNoon(maximumDate) : undefined,
       },
     });
-    return date?.toISOString().slice(0, 10) ?? null;
+    return date && format(date, DATE_FORMAT);
   },
 
   async pickTime({ title, value }) {
@@ -53,8 +52,9 @@ export const datePicker: DatePicker = {
       title,
       pickerProps: {
         mode: 'time',
-        timeZoneName: TIME_ZONE,
-        value: parseDateTime('2000-01-01', value ?? DEFAULT_TIME),
+        // No time falls into a daylight saving gap in UTC.
+        timeZoneName: 'UTC',
+        value: new Date(`2000-01-01T${value ?? DEFAULT_TIME}:00Z`),
       },
     });
     return date?.toISOString().slice(11, 16) ?? null;

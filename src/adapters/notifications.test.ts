@@ -67,13 +67,10 @@ test('shows nothing without permission', async () => {
   expect(ExpoNotifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
-test('delivers the tap that launched the app', () => {
+test('returns the URL of the tap that launched the app', () => {
   (ExpoNotifications.getLastNotificationResponse as jest.Mock).mockReturnValueOnce(tapResponse);
-  const listener = jest.fn();
 
-  notifications.onTap(listener);
-
-  expect(listener).toHaveBeenCalledWith('firnline://gear');
+  expect(notifications.takeLaunchUrl()).toBe('firnline://gear');
 });
 
 test('delivers a tap while the app runs', () => {

@@ -77,21 +77,22 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   });
 }
 
-function onTap(listener: (url: string) => void): () => void {
-  function handleResponse(response: ExpoNotifications.NotificationResponse): void {
-    // Otherwise the next subscriber would receive the same tap as a launch response.
-    ExpoNotifications.clearLastNotificationResponse();
-    const url = response.notification.request.content.data?.url;
-    if (typeof url === 'string') {
-      listener(url);
-    }
-  }
+/** Returns the URL of `response`, and clears it so that it is not taken for a launch later. */
+function takeUrl(response: ExpoNotifications.NotificationResponse | null): string | null {
+  ExpoNotifications.clearLastNotificationResponse();
+  const url = response?.notification.request.content.data?.url;
+  return typeof url === 'string' ? url : null;
+}
 
-  const launchResponse = ExpoNotifications.getLastNotificationResponse();
-  if (launchResponse) {
-    handleResponse(launchResponse);
-  }
-  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+function takeLaunchUrl(): string | null {
+  return takeUrl(ExpoNotifications.getLastNotificationResponse());
+}
+
+function onTap(listener: (url: string) => void): () => void {
+  const subscription = ExpoNotifications.addNotificationResponseReceivedListener((response) => {
+    const url = takeUrl(response);
+    if (url !== null) listener(url);
+  });
   return () => {
     subscription.remove();
   };
@@ -117,5 +118,12 @@ export function createNotifications(): Notifications {
     return lastReplacement;
   }
 
-  return { getPermission, requestPermission, replaceScheduled, showNotification, onTap };
+  return {
+    getPermission,
+    requestPermission,
+    replaceScheduled,
+    showNotification,
+    takeLaunchUrl,
+    onTap,
+  };
 }

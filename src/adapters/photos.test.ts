@@ -10,6 +10,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -78,4 +79,18 @@ test('lowers the quality until the file fits 2 MB', async () => {
     uri: 'quality-0.6',
     size: API_LIMITS.maxPhotoBytes,
   });
+});
+
+test('recovers the photo that Android kept for a destroyed activity', async () => {
+  const photo = { uri: 'file:///camera.jpg', width: 4000, height: 3000 };
+  (ImagePicker.getPendingResultAsync as jest.Mock).mockResolvedValueOnce({ assets: [photo] });
+
+  expect(await createPhotos(jest.fn()).recoverPhoto()).toEqual(photo);
+});
+
+test('recovers no photo from a failed capture', async () => {
+  const failure = { code: 'ERR_CAMERA', message: 'The camera failed' };
+  (ImagePicker.getPendingResultAsync as jest.Mock).mockResolvedValueOnce(failure);
+
+  expect(await createPhotos(jest.fn()).recoverPhoto()).toBeNull();
 });

@@ -42,6 +42,13 @@ async function takePhoto(): Promise<CameraResult> {
   return asset ? { status: 'taken', photo: toPhoto(asset) } : { status: 'cancelled' };
 }
 
+/** Android may destroy the app's activity behind the camera, and then keeps the result for this. */
+async function recoverPhoto(): Promise<Photo | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset ? toPhoto(asset) : null;
+}
+
 async function encodeJpeg(photo: Photo, maxEdge: number, quality: number): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(photo.uri);
   if (Math.max(photo.width, photo.height) > maxEdge) {
@@ -70,5 +77,5 @@ export function createPhotos(getFileSize: (uri: string) => Promise<number>): Pho
     throw new Error(`Photo ${photo.uri} exceeds ${MAX_PHOTO_BYTES} bytes at the lowest quality`);
   }
 
-  return { pickPhotos, takePhoto, compressPhoto };
+  return { pickPhotos, takePhoto, recoverPhoto, compressPhoto };
 }

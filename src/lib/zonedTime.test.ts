@@ -25,3 +25,22 @@ test.each([
 ])('formats an instant on the clock of %s', (timeZone, expected) => {
   expect(formatInstant('2027-07-17T02:30:00Z', timeZone, '2027-01-10')).toBe(expected);
 });
+
+test('uses the former name of a zone that the device does not know', () => {
+  const DateTimeFormat = Intl.DateTimeFormat;
+  const spy = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid time zone');
+    return new DateTimeFormat(locale, options);
+  });
+
+  const { time } = splitInstant('2027-01-17T05:00:00Z', 'Europe/Kyiv');
+
+  spy.mockRestore();
+  expect(time).toBe('07:00');
+});
+
+test('uses the device’s clock for an unknown zone without an equivalent', () => {
+  const instant = composeInstant('2027-01-17', '07:00', 'Europe/Unknown');
+
+  expect(splitInstant(instant, 'Europe/Unknown')).toEqual({ date: '2027-01-17', time: '07:00' });
+});

@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
 import { formatWeekdayDate, getToday, type CalendarDate } from './calendarDate';
@@ -9,9 +9,39 @@ export interface ZonedDateTime {
   time: string;
 }
 
+/** For zones that were named after Android 7's data, an older zone with the same clock. */
+const EQUIVALENT_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Argentina/Ushuaia',
+  'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'America/Argentina/Ushuaia',
+  'Asia/Atyrau': 'Asia/Aqtau',
+  'Asia/Famagusta': 'Asia/Nicosia',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Europe/Samara',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+const resolvedZones = new Map<string, string | undefined>();
+
+/** Returns `timeZone` or its equivalent if the device knows it, else undefined for its own zone. */
+function resolveTimeZone(timeZone: string): string | undefined {
+  if (!resolvedZones.has(timeZone)) {
+    const knownZone = [timeZone, EQUIVALENT_ZONES[timeZone]].find(
+      (zone) => zone !== undefined && !Number.isNaN(tzOffset(zone, new Date())),
+    );
+    resolvedZones.set(timeZone, knownZone);
+  }
+  return resolvedZones.get(timeZone);
+}
+
 /** Returns the wall-clock date and time of `instant` in the IANA zone `timeZone`. */
 export function splitInstant(instant: string | Date, timeZone: string): ZonedDateTime {
-  const zonedDate = new TZDate(new Date(instant).getTime(), timeZone);
+  const knownZone = resolveTimeZone(timeZone);
+  const deviceDate = new Date(instant);
+  const zonedDate = knownZone ? new TZDate(deviceDate.getTime(), knownZone) : deviceDate;
   return { date: format(zonedDate, 'yyyy-MM-dd'), time: format(zonedDate, 'HH:mm') };
 }
 
@@ -20,6 +50,8 @@ export function splitInstant(instant: string | Date, timeZone: string): ZonedDat
  * A time that a daylight saving change skips moves forward by the length of the gap.
  */
 export function composeInstant(date: CalendarDate, time: string, timeZone: string): string {
+  const knownZone = resolveTimeZone(timeZone);
+  if (!knownZone) return new Date(`${date}T${time}:00`).toISOString();
   const wallClock = new Date(`${date}T${time}:00Z`);
   const zonedDate = new TZDate(
     wallClock.getUTCFullYear(),
@@ -27,7 +59,7 @@ export function composeInstant(date: CalendarDate, time: string, timeZone: strin
     wallClock.getUTCDate(),
     wallClock.getUTCHours(),
     wallClock.getUTCMinutes(),
-    timeZone,
+    knownZone,
   );
   return new Date(zonedDate.getTime()).toISOString();
 }

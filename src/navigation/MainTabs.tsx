@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { MessagesTabScreen } from '@/features/chat/screens/MessagesTabScreen';
 import { FeedTabScreen } from '@/features/feed/screens/FeedTabScreen';
+import { useRecoveredPhoto } from '@/features/feed/useRecoveredPhoto';
 import { GearTabScreen } from '@/features/gear/screens/GearTabScreen';
 import { MapTabScreen } from '@/features/map/screens/MapTabScreen';
 import { OutingsTabScreen } from '@/features/outings/screens/OutingsTabScreen';
@@ -13,6 +14,7 @@ import type { TabParams } from './types';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactElement {
+  useRecoveredPhoto();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, freezeOnBlur: true }}

@@ -24,3 +24,12 @@ test('a link does not open again for the next user who signs in', async () => {
 
   expect(await signedIn.getInitialURL()).toBeNull();
 });
+
+test('a notification that launches the app is the initial URL', async () => {
+  const notifications = {
+    ...createFakeServices().notifications,
+    takeLaunchUrl: () => 'firnline://gear',
+  };
+
+  expect(await createLinkings(notifications).signedIn.getInitialURL()).toBe('firnline://gear');
+});

@@ -15,7 +15,9 @@ interface Linkings {
 
 /** A link that arrives before sign-in, such as an invitation, opens once, right after it. */
 export function createLinkings(notifications: Notifications): Linkings {
-  let deferredUrl: Promise<string | null> = Linking.getInitialURL();
+  let deferredUrl: Promise<string | null> = Promise.resolve(
+    notifications.takeLaunchUrl() ?? Linking.getInitialURL(),
+  );
 
   function subscribeToLinks(listener: (url: string) => void): () => void {
     const linkSubscription = Linking.addEventListener('url', ({ url }) => {

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Photo } from '@/services';
+
 export type TabParams = Record<'Map' | 'Outings' | 'Gear' | 'Feed' | 'Messages', undefined>;
 
 /** What an outing passes along to the booking form. */
@@ -28,7 +30,7 @@ export type RootStackParams = {
 
   Post: { postId: string };
   /** `writeId` names a refused draft to correct. */
-  Composer: { outingId?: string; summitId?: string; writeId?: string } | undefined;
+  Composer: { outingId?: string; summitId?: string; writeId?: string; photo?: Photo } | undefined;
   BlockList: undefined;
   ReportQueue: undefined;
 

@@ -20,9 +20,8 @@ export interface Notifications {
   /** Replaces the whole schedule with the earliest 64 future entries, which is iOS's limit. */
   replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
-  /**
-   * Calls `listener` with the URL of each tapped notification, including the one that launched
-   * the app. Returns the function that unsubscribes.
-   */
+  /** Returns the URL of the notification whose tap launched the app, or null. It does so once. */
+  takeLaunchUrl(): string | null;
+  /** Calls `listener` with the URL of each later tap. Returns the function that unsubscribes. */
   onTap(listener: (url: string) => void): () => void;
 }

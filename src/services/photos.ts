@@ -23,6 +23,8 @@ export interface Photos {
   /** Opens the photo library. `limit` is at least 1. */
   pickPhotos(limit: number): Promise<PhotoSelection>;
   takePhoto(): Promise<CameraResult>;
+  /** Returns, once, a photo that was taken or picked while the system had ended the app. */
+  recoverPhoto(): Promise<Photo | null>;
   /** Encodes `photo` as a temporary JPEG file of at most 2 MB. */
   compressPhoto(photo: Photo): Promise<CompressedPhoto>;
 }

@@ -35,6 +35,7 @@ function createFakeNotifications(): Notifications {
     requestPermission: jest.fn().mockResolvedValue('granted'),
     replaceScheduled: jest.fn().mockResolvedValue(undefined),
     showNotification: jest.fn().mockResolvedValue(undefined),
+    takeLaunchUrl: jest.fn(() => null),
     onTap: jest.fn(() => jest.fn()),
   };
 }
@@ -43,6 +44,7 @@ function createFakePhotos(): Photos {
   return {
     pickPhotos: jest.fn().mockResolvedValue({ photos: [], rejectedCount: 0 }),
     takePhoto: jest.fn().mockResolvedValue({ status: 'cancelled' }),
+    recoverPhoto: jest.fn().mockResolvedValue(null),
     compressPhoto: jest.fn(async (photo) => ({
       ...photo,
       name: 'photo.jpg',

@@ -1,3 +1,4 @@
+export { BackgroundTask } from './BackgroundTask';
 export { ConnectionRequiredNotice } from './ConnectionRequiredNotice';
 export { NextPageButton } from './NextPageButton';
 export { PagedList } from './PagedList';

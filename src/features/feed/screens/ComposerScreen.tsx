@@ -45,10 +45,11 @@ function SummitComposer({ summitId }: { summitId: string }): ReactElement {
 }
 
 export function ComposerScreen({ route }: RootScreenProps<'Composer'>): ReactElement {
-  const { outingId, summitId, writeId } = route.params ?? {};
+  const { outingId, summitId, writeId, photo } = route.params ?? {};
   const refusedWrite = useDrafts().find(({ id }) => id === writeId);
   if (outingId) return <OutingComposer outingId={outingId} />;
   if (summitId) return <SummitComposer summitId={summitId} />;
+  if (photo) return <ComposerForm initialValues={{ photos: [photo] }} />;
   if (!refusedWrite) return <ComposerForm />;
 
   const { summit, outing, caption, photos } = refusedWrite.payload;
