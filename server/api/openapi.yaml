@@ -14,6 +14,8 @@ x-limits:
   maxKitEntryCount: 1000
   maxChecklistEntryCount: 1000
   maxOutingDurationDays: 120
+  # A safety plan's alarmAt is at most this long after the outing's last day.
+  maxAlarmDelayDays: 3
   maxPersonalSummitCount: 200
   maxPhotoBytes: 2097152
   maxCertificateBytes: 8388608
@@ -613,6 +615,86 @@ paths:
       parameters: [ { $ref: '#/components/parameters/Id' }, { $ref: '#/components/parameters/GearItemId' } ]
       responses:
         '204': { description: The entry is removed. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/safety-plans:
+    get:
+      operationId: listSafetyPlans
+      summary: The caller's safety plans, each until 7 days after its outing.
+      responses:
+        '200': { description: The plans., content: { application/json: { schema: { $ref: '#/components/schemas/SafetyOverview' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/safety-plan:
+    put:
+      operationId: saveSafetyPlan
+      summary: Sets the caller's home contact and arms the alarm. A new contact is mailed the trip plan.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SafetyPlanSave' } } } }
+      responses:
+        '200': { description: The plan., content: { application/json: { schema: { $ref: '#/components/schemas/SafetyPlan' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: extendSafetyPlan
+      summary: Postpones the caller's alarm. An alarmAt that is not later changes nothing.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SafetyPlanExtension' } } } }
+      responses:
+        '200': { description: The plan., content: { application/json: { schema: { $ref: '#/components/schemas/SafetyPlan' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeSafetyPlan
+      summary: Ends the caller's alarm, revokes its page and forgets the contact.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '204': { description: The plan is removed. }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/check-in:
+    post:
+      operationId: createCheckIn
+      summary: Reports that the caller, or the whole party, is down.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/CheckIn' } } } }
+      responses:
+        '200': { description: The caller's plans., content: { application/json: { schema: { $ref: '#/components/schemas/SafetyOverview' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/shared-lists:
+    get:
+      operationId: listSharedLists
+      summary: The pages that the caller has shared of this outing.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The lists., content: { application/json: { schema: { $ref: '#/components/schemas/SharedLists' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/shared-lists/{kind}:
+    put:
+      operationId: shareList
+      summary: Publishes the content as a page. A repeat replaces the content and keeps the address.
+      parameters: [ { $ref: '#/components/parameters/Id' }, { name: kind, in: path, required: true, schema: { $ref: '#/components/schemas/SharedListKind' } } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SharedListContent' } } } }
+      responses:
+        '200': { description: The list., content: { application/json: { schema: { $ref: '#/components/schemas/SharedList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: revokeSharedList
+      summary: Deletes the page.
+      parameters: [ { $ref: '#/components/parameters/Id' }, { name: kind, in: path, required: true, schema: { $ref: '#/components/schemas/SharedListKind' } } ]
+      responses:
+        '204': { description: The page is gone. }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/calendar-file:
+    get:
+      operationId: exportOutingEvent
+      summary: The outing as a calendar event. Accepted participants only.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The file., content: { application/json: { schema: { $ref: '#/components/schemas/CalendarFile' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/calendar-file:
+    get:
+      operationId: exportBookingEvent
+      summary: The booking as an all-day calendar event.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The file., content: { application/json: { schema: { $ref: '#/components/schemas/CalendarFile' } } } }
         default: { $ref: '#/components/responses/Error' }
   /outings/{id}/team-gear:
     get:
@@ -1808,6 +1890,111 @@ components:
       properties:
         outingId: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/OutingStatus' }
+    SafetyPlanSave:
+      type: object
+      additionalProperties: false
+      required: [ contactName, contactEmail, alarmAt ]
+      properties:
+        contactName: { type: string, minLength: 1, maxLength: 60, pattern: '[^\s\p{Z}]' }
+        contactEmail: { type: string, minLength: 1, maxLength: 254 }
+        alarmAt: { type: string, format: date-time }
+        contactPhone: { type: string, maxLength: 30 }
+        climberPhone: { type: string, maxLength: 30 }
+        car: { type: string, maxLength: 120 }
+        note: { type: string, maxLength: 1000 }
+    SafetyPlanExtension:
+      type: object
+      additionalProperties: false
+      required: [ alarmAt ]
+      properties:
+        alarmAt: { type: string, format: date-time }
+    CheckIn:
+      type: object
+      additionalProperties: false
+      required: [ coversParty ]
+      properties:
+        coversParty: { type: boolean }
+        madeAt: { type: string, format: date-time, description: A partner's alarm that was set or extended later stays armed. }
+    HomeContact:
+      type: object
+      required: [ contactName, contactEmail, contactPhone, climberPhone, car ]
+      properties:
+        contactName: { type: string }
+        contactEmail: { type: string }
+        contactPhone: { type: string }
+        climberPhone: { type: string }
+        car: { type: string }
+    SafetyPlanStatus:
+      type: string
+      description: Only armed and alerted are cover. alerted means that the mail server has accepted the overdue mail.
+      enum: [ armed, alerted, checked_in, declined, mail_refused, ended ]
+    SafetyPlan:
+      type: object
+      required: [ outingId, summitName, timeZone, contact, note, alarmAt, status, isMailPending, pageUrl ]
+      properties:
+        outingId: { type: string, format: uuid }
+        summitName: { type: string }
+        timeZone: { type: string, description: The summit's. }
+        contact: { $ref: '#/components/schemas/HomeContact' }
+        note: { type: string }
+        alarmAt: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/SafetyPlanStatus' }
+        isMailPending: { type: boolean, description: The mail server has not yet accepted a mail that the contact is owed. }
+        pageUrl: { type: string }
+    SafetyOverview:
+      type: object
+      required: [ plans, partnerAlarmOutingIds ]
+      properties:
+        plans: { type: array, items: { $ref: '#/components/schemas/SafetyPlan' } }
+        rememberedContact: { $ref: '#/components/schemas/HomeContact' }
+        partnerAlarmOutingIds:
+          type: array
+          description: The caller's outings on which another participant's alarm is armed.
+          items: { type: string, format: uuid }
+    SafetyPlanChange:
+      type: object
+      required: [ outingId ]
+      properties:
+        outingId: { type: string, format: uuid }
+    SharedListKind: { type: string, enum: [ checklist, team_gear ] }
+    SharedListRow:
+      type: object
+      additionalProperties: false
+      required: [ text, figure ]
+      properties:
+        text: { type: string, maxLength: 200 }
+        figure: { type: string, maxLength: 40 }
+        detail: { type: string, maxLength: 200 }
+        warning: { type: string, maxLength: 200 }
+        isHeading: { type: boolean, description: A heading starts a section. }
+    SharedListContent:
+      type: object
+      description: The page's text, as the sharer previewed it.
+      additionalProperties: false
+      required: [ title, subtitle, total, summary, rows ]
+      properties:
+        title: { type: string, minLength: 1, maxLength: 130 }
+        subtitle: { type: string, maxLength: 200 }
+        total: { type: string, maxLength: 40 }
+        summary: { type: string, maxLength: 100 }
+        rows: { type: array, maxItems: 2000, items: { $ref: '#/components/schemas/SharedListRow' } }
+    SharedList:
+      type: object
+      required: [ kind, pageUrl, sharedAt ]
+      properties:
+        kind: { $ref: '#/components/schemas/SharedListKind' }
+        pageUrl: { type: string }
+        sharedAt: { type: string, format: date-time }
+    SharedLists:
+      type: object
+      required: [ lists ]
+      properties:
+        lists: { type: array, description: At most one of each kind., items: { $ref: '#/components/schemas/SharedList' } }
+    CalendarFile:
+      type: object
+      required: [ content ]
+      properties:
+        content: { type: string, description: The text of an .ics file. }
     GearOuting:
       type: object
       required: [ id, summitName, firstDay, lastDay, packedItemIds ]
@@ -2082,6 +2269,7 @@ components:
       properties:
         own_write: { $ref: '#/components/schemas/OwnWrite' }
         outing_changed: { $ref: '#/components/schemas/OutingChange' }
+        safety_plan_changed: { $ref: '#/components/schemas/SafetyPlanChange' }
         team_progress_changed: { $ref: '#/components/schemas/TeamProgressChange' }
         team_gear_changed: { $ref: '#/components/schemas/TeamGearChange' }
         notification: { $ref: '#/components/schemas/Notification' }

@@ -59,6 +59,7 @@ func serve(ctx context.Context) error {
 		JWTSecret:      settings.JWTSecret,
 		BcryptCost:     bcryptCost,
 		PublicURL:      pages.PublicURL(settings.PublicURL),
+		Apps:           settings.Apps,
 		MediaDirectory: settings.MediaDirectory,
 		RedisNamespace: settings.RedisNamespace,
 		TrustedProxies: settings.TrustedProxies,

@@ -9,6 +9,8 @@ import (
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+
+	"firnline/internal/applinks"
 )
 
 const minJWTSecretBytes = 32
@@ -21,6 +23,7 @@ type DatabaseSettings struct {
 
 type serveSettings struct {
 	DatabaseSettings
+	Apps           applinks.Config
 	RedisURL       string     `env:"REDIS_URL,notEmpty"`
 	RedisNamespace string     `env:"REDIS_NAMESPACE" envDefault:"firnline"`
 	JWTSecret      string     `env:"JWT_SECRET"`

@@ -7,6 +7,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
+	"firnline/internal/applinks"
 	"firnline/internal/assistant"
 	"firnline/internal/clock"
 	"firnline/internal/mail"
@@ -20,6 +21,8 @@ type Config struct {
 	BcryptCost int
 	// PublicURL is the origin of the public pages, which mails and shared links point to.
 	PublicURL pages.PublicURL
+	// Apps describes the published phone apps, for invitation links.
+	Apps applinks.Config
 	// MediaDirectory holds uploaded files.
 	MediaDirectory string
 	// RedisNamespace prefixes every Redis key, queue and channel, so that servers with

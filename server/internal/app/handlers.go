@@ -5,6 +5,7 @@ import (
 	"firnline/internal/assistant"
 	"firnline/internal/blocks"
 	"firnline/internal/bookings"
+	"firnline/internal/calendar"
 	"firnline/internal/chat"
 	"firnline/internal/checklist"
 	"firnline/internal/datasync"
@@ -21,6 +22,8 @@ import (
 	"firnline/internal/participation"
 	"firnline/internal/passwordreset"
 	"firnline/internal/profile"
+	"firnline/internal/safetyplan"
+	"firnline/internal/sharedlists"
 	"firnline/internal/summits"
 	"firnline/internal/teamgear"
 )
@@ -31,6 +34,7 @@ type handlers struct {
 	assistantHandler
 	blocksHandler
 	bookingsHandler
+	calendarHandler
 	chatHandler
 	checklistHandler
 	dataSyncHandler
@@ -48,6 +52,8 @@ type handlers struct {
 	participationHandler
 	passwordResetHandler
 	profileHandler
+	safetyPlanHandler
+	sharedListsHandler
 	summitsHandler
 	teamGearHandler
 }
@@ -58,6 +64,7 @@ type (
 	assistantHandler     = assistant.Handler
 	blocksHandler        = blocks.Handler
 	bookingsHandler      = bookings.Handler
+	calendarHandler      = calendar.Handler
 	chatHandler          = chat.Handler
 	checklistHandler     = checklist.Handler
 	dataSyncHandler      = datasync.Handler
@@ -74,6 +81,8 @@ type (
 	participationHandler = participation.Handler
 	passwordResetHandler = passwordreset.Handler
 	profileHandler       = profile.Handler
+	safetyPlanHandler    = safetyplan.Handler
+	sharedListsHandler   = sharedlists.Handler
 	summitsHandler       = summits.Handler
 	teamGearHandler      = teamgear.Handler
 )

@@ -9,10 +9,12 @@ import (
 
 	"firnline/internal/account"
 	"firnline/internal/api"
+	"firnline/internal/applinks"
 	"firnline/internal/assistant"
 	"firnline/internal/assistant/knowledge"
 	"firnline/internal/blocks"
 	"firnline/internal/bookings"
+	"firnline/internal/calendar"
 	"firnline/internal/chat"
 	"firnline/internal/checklist"
 	"firnline/internal/datasync"
@@ -34,6 +36,8 @@ import (
 	"firnline/internal/profile"
 	"firnline/internal/ratelimit"
 	"firnline/internal/realtime"
+	"firnline/internal/safetyplan"
+	"firnline/internal/sharedlists"
 	"firnline/internal/summits"
 	"firnline/internal/teamgear"
 )
@@ -68,8 +72,13 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	summitService := summits.NewService(db)
 	outingNotifier := participation.NewNotifier(notificationService, hub)
 	summitEditor := summits.NewEditor(db, outingNotifier.HandleSummitChange)
-	outingService := outings.NewService(db, clock, outingNotifier.HandleUpdate)
+	outingService := outings.NewService(db, clock)
 	participationService := participation.NewService(db, clock, limiter, outingService)
+	sharedListService := sharedlists.NewService(db, clock, limiter)
+	safetyService := safetyplan.NewService(safetyplan.Dependencies{
+		DB: db, Clock: clock, Logger: logger, Limiter: limiter, Queue: queue, MailSender: dependencies.MailSender,
+		Hub: hub, Notifications: notificationService, Outings: outingService, PublicURL: config.PublicURL,
+	})
 
 	// Guides.
 	bookingService := bookings.NewService(db, clock, logger, limiter, notificationService, dependencies.PaymentProcessor)
@@ -92,23 +101,27 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	assistantService := assistant.NewService(db, clock, responder)
 
 	// Blocking, suspension and deletion.
-	withdrawUser := newWithdrawUser(hub, outingService, bookingService)
+	withdrawUser := newWithdrawUser(hub, outingService, bookingService, safetyService)
 	blockService := blocks.NewService(db)
 	moderationService := moderation.NewService(db, limiter, feedService, outbox, withdrawUser)
 	deletionService := deletion.NewService(db, clock, accountService, mediaService, outbox, withdrawUser)
 
 	// Subscriptions. The hooks of one event run in this order.
 	gearService.OnDelete(kits.RemoveItem, checklistService.RemoveItem)
-	outingService.OnClose(outingNotifier.HandleClose, checklist.FreezeEntries, bookingService.CancelOutingBooking)
+	outingService.OnUpdate(outingNotifier.HandleUpdate, safetyService.HandleOutingUpdate)
+	outingService.OnClose(outingNotifier.HandleClose, checklist.FreezeEntries, bookingService.CancelOutingBooking, safetyService.HandleOutingClose)
 	outingService.OnParticipationChange(outingNotifier.HandleParticipationChange)
 	outingService.OnParticipantAccept(teamMembership.HandleAccept, chatService.PublishMemberChange)
-	outingService.OnParticipantLeave(teamMembership.HandleLeave, chatService.PublishMemberChange)
+	outingService.OnParticipantLeave(teamMembership.HandleLeave, chatService.PublishMemberChange, safetyService.HandleLeave, sharedlists.HandleLeave)
 
 	// Recurring work.
 	queue.Schedule("delete expired rate limits", time.Hour, limiter.DeleteExpired)
 	queue.Schedule("delete expired sessions", time.Hour, accountService.DeleteExpiredSessions)
 	queue.Schedule("delete expired notifications", time.Hour, notificationService.DeleteExpired)
 	queue.Schedule("delete expired uploads", time.Hour, mediaService.DeleteExpired)
+	queue.Schedule("deliver safety plan mail", safetyplan.DeliveryInterval, safetyService.DeliverDueMail)
+	queue.Schedule("delete expired safety plans", time.Minute, safetyService.DeleteExpired)
+	queue.Schedule("delete expired shared lists", time.Hour, sharedListService.DeleteExpired)
 	queue.Schedule("apply booking deadlines", time.Minute, bookingService.ApplyDeadlines)
 	queue.Schedule("retry payments", 15*time.Second, bookingService.RetryPayments)
 	queue.Schedule("purge deleted accounts", time.Hour, deletionService.PurgeDueAccounts)
@@ -127,6 +140,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		assistant.NewHandler(assistantService),
 		blocks.NewHandler(blockService),
 		bookings.NewHandler(bookingService),
+		calendar.NewHandler(db, clock, bookingService),
 		chat.NewHandler(chatService),
 		checklist.NewHandler(checklistService),
 		datasync.NewHandler(etagReader),
@@ -144,6 +158,8 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		participation.NewHandler(participationService),
 		passwordreset.NewHandler(passwordResetService),
 		profile.NewHandler(profileService),
+		safetyplan.NewHandler(safetyService),
+		sharedlists.NewHandler(sharedListService, config.PublicURL),
 		summits.NewHandler(summitService, summitEditor),
 		teamgear.NewHandler(teamGearService),
 	}
@@ -156,6 +172,10 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	}
 	a.Router.Use(datasync.NewWriteAnnouncer(db, hub))
 	a.Router.Get("/socket", hub.NewEndpoint(accountService.Authenticate))
+	applinks.RegisterRoutes(a.Router, config.Apps)
+	participationService.RegisterPages(a.Router, config.Apps)
+	safetyService.RegisterPages(a.Router)
+	sharedListService.RegisterPages(a.Router)
 	if err := httpserver.RegisterOperations(a.Router, operations, accountService.Authenticate); err != nil {
 		return nil, err
 	}
@@ -173,7 +193,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 }
 
 // newWithdrawUser returns the sequence that deletion and suspension share.
-func newWithdrawUser(hub *realtime.Hub, outingService *outings.Service, bookingService *bookings.Service) account.WithdrawFunc {
+func newWithdrawUser(hub *realtime.Hub, outingService *outings.Service, bookingService *bookings.Service, safetyService *safetyplan.Service) account.WithdrawFunc {
 	steps := []account.WithdrawFunc{
 		account.RevokeSessions,
 		// Cancelling an outing also locks its booking. Taking all locks first keeps the order
@@ -182,6 +202,8 @@ func newWithdrawUser(hub *realtime.Hub, outingService *outings.Service, bookingS
 		bookings.LockOpen,
 		outingService.WithdrawUser,
 		bookingService.CancelUserBookings,
+		safetyService.WithdrawUser,
+		sharedlists.WithdrawUser,
 	}
 	return func(tx *gorm.DB, userID uuid.UUID) error {
 		hub.DisconnectUser(tx, userID)

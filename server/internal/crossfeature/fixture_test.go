@@ -63,8 +63,19 @@ func newFixture(t *testing.T, server *testkit.Server) *fixture {
 	outing := f.owner.CreateOuting(testkit.JSON{"summitId": f.summit.ID, "meetingPoint": privateText, "notes": privateText, "maxParticipants": 20})
 	f.outing = testkit.Decode[api.Outing](f.owner.Put("/outings/"+outing.ID.String()+"/invitation", nil), http.StatusOK)
 	f.post = f.owner.CreatePost(testkit.JSON{"summitId": f.summit.ID, "caption": publicText})
+	f.owner.Put("/outings/"+f.outing.ID.String()+"/safety-plan", f.newSafetyPlanBody()).RequireStatus(http.StatusOK)
+	f.owner.Put("/outings/"+f.outing.ID.String()+"/shared-lists/checklist", newSharedListBody()).RequireStatus(http.StatusOK)
 	f.addListRows()
 	return f
+}
+
+func (f *fixture) newSafetyPlanBody() testkit.JSON {
+	return testkit.JSON{"contactName": privateText, "contactEmail": "sam@example.com", "alarmAt": f.outing.StartAt.Add(10 * time.Hour), "note": privateText}
+}
+
+func newSharedListBody() testkit.JSON {
+	rows := []testkit.JSON{{"text": privateText, "figure": "600 g"}}
+	return testkit.JSON{"title": "Gear for Jungfrau", "subtitle": "", "total": "600 g", "summary": "", "rows": rows}
 }
 
 func newSummitBody() testkit.JSON {

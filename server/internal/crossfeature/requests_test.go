@@ -91,6 +91,17 @@ func (f *fixture) declareRequests() map[string]request {
 		"redeemInvitation":    {invalid, nil, JSON{"code": "AAAAA-AAAAA"}},
 		"listSummitOutings":   {ok, summit, nil},
 
+		"listSafetyPlans":    {ok, nil, nil},
+		"saveSafetyPlan":     {notFound, outing, f.newSafetyPlanBody()},
+		"extendSafetyPlan":   {notFound, outing, JSON{"alarmAt": f.outing.StartAt.Add(12 * time.Hour)}},
+		"removeSafetyPlan":   {notFound, outing, nil},
+		"createCheckIn":      {notFound, outing, JSON{"coversParty": true}},
+		"listSharedLists":    {notFound, outing, nil},
+		"shareList":          {notFound, JSON{"id": f.outing.ID, "kind": "checklist"}, newSharedListBody()},
+		"revokeSharedList":   {notFound, JSON{"id": f.outing.ID, "kind": "checklist"}, nil},
+		"exportOutingEvent":  {notFound, outing, nil},
+		"exportBookingEvent": {notFound, booking, nil},
+
 		"listSummits":              {ok, nil, nil},
 		"createSummit":             {created, nil, newSummitBody()},
 		"getSummit":                {ok, summit, nil},

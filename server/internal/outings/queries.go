@@ -52,6 +52,23 @@ func LockVisible(tx *gorm.DB, viewerID, outingID uuid.UUID) (Detail, error) {
 	return FindVisible(tx, viewerID, outingID)
 }
 
+// FindAsParticipant is FindVisible, and returns ErrNotFound unless userID is accepted.
+func FindAsParticipant(db *gorm.DB, userID, outingID uuid.UUID) (Detail, error) {
+	detail, err := FindVisible(db, userID, outingID)
+	if err == nil && !detail.IsViewerAccepted() {
+		return Detail{}, ErrNotFound
+	}
+	return detail, err
+}
+
+// LockAsParticipant is Lock followed by FindAsParticipant.
+func LockAsParticipant(tx *gorm.DB, userID, outingID uuid.UUID) (Detail, error) {
+	if _, err := Lock(tx, outingID); err != nil {
+		return Detail{}, err
+	}
+	return FindAsParticipant(tx, userID, outingID)
+}
+
 // ListAcceptedUserIDs returns the organizer and the accepted participants.
 func ListAcceptedUserIDs(db *gorm.DB, outingID uuid.UUID) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID

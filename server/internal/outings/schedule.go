@@ -38,6 +38,13 @@ func computeEndsAt(startAt time.Time, endsOn *time.Time, timeZone string) (time.
 	return clock.GetDayStart(lastDay.AddDate(0, 0, 1), location), nil
 }
 
+// GetLastDayTime returns the instant at which clocks in location show timeOfDay, a valid HH:MM, on the last day.
+func (o Outing) GetLastDayTime(timeOfDay string, location *time.Location) time.Time {
+	year, month, day := o.EndsAt.Add(-time.Second).In(location).Date()
+	parsed, _ := time.Parse("15:04", timeOfDay)
+	return time.Date(year, month, day, parsed.Hour(), parsed.Minute(), 0, 0, location)
+}
+
 // validateExpectedReturn returns a 422 error if the outing's expected return is not after its start.
 func validateExpectedReturn(outing Outing, timeZone string) error {
 	if outing.ExpectedReturnTime == nil {

@@ -40,7 +40,7 @@ type CloseHook func(tx *gorm.DB, outing Outing) error
 type Service struct {
 	db                 *gorm.DB
 	clock              clock.Clock
-	onUpdate           UpdateHook
+	updateHooks        []UpdateHook
 	closeHooks         []CloseHook
 	participationHooks []ParticipationHook
 	acceptHooks        []ParticipantHook
@@ -48,8 +48,13 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, onUpdate UpdateHook) *Service {
-	return &Service{db: db, clock: clock, onUpdate: onUpdate}
+func NewService(db *gorm.DB, clock clock.Clock) *Service {
+	return &Service{db: db, clock: clock}
+}
+
+// OnUpdate registers hooks. Call it only while wiring.
+func (s *Service) OnUpdate(hooks ...UpdateHook) {
+	s.updateHooks = append(s.updateHooks, hooks...)
 }
 
 // OnClose registers hooks. Call it only while wiring.
@@ -146,7 +151,12 @@ func (s *Service) Update(ctx context.Context, organizerID, outingID uuid.UUID, p
 		if err := tx.Save(&current).Error; err != nil {
 			return fmt.Errorf("update outing: %w", err)
 		}
-		return s.onUpdate(tx, previous.Outing, current)
+		for _, hook := range s.updateHooks {
+			if err := hook(tx, previous.Outing, current); err != nil {
+				return err
+			}
+		}
+		return nil
 	})
 	if err != nil {
 		return View{}, err

@@ -1,0 +1,307 @@
+package safetyplan
+
+import (
+	"context"
+	"crypto/rand"
+	"fmt"
+	"log/slog"
+	netmail "net/mail"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"firnline/internal/account"
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/clock"
+	"firnline/internal/database"
+	"firnline/internal/jobs"
+	"firnline/internal/mail"
+	"firnline/internal/notifications"
+	"firnline/internal/outings"
+	"firnline/internal/pages"
+	"firnline/internal/ratelimit"
+	"firnline/internal/realtime"
+)
+
+const (
+	maxAlarmDelay = api.MaxAlarmDelayDays * 24 * time.Hour
+	retention     = 7 * 24 * time.Hour
+)
+
+var (
+	errInvalidEmail     = apperror.InvalidField("contactEmail", "Enter a valid email address.")
+	errContactDeclined  = apperror.InvalidField("contactEmail", "This person declined for this outing. Choose someone else.")
+	errAlarmNotInFuture = apperror.InvalidField("alarmAt", "Choose a time in the future.")
+	errAlarmBeforeStart = apperror.InvalidField("alarmAt", "Choose a time after the outing starts.")
+	errAlarmTooLate     = apperror.InvalidField("alarmAt", fmt.Sprintf("Choose a time within %d days of the outing's last day.", api.MaxAlarmDelayDays))
+	errNotArmed         = apperror.Conflict("alarm_not_set", "No alarm is set for this outing.")
+	errNotStarted       = apperror.Conflict("outing_not_started", "You can check in once the outing has started.")
+
+	saveRule   = ratelimit.Rule{Name: "safety-plan-save", MaxAttempts: 20, Window: time.Hour}
+	extendRule = ratelimit.Rule{Name: "safety-plan-extend", MaxAttempts: 20, Window: time.Hour}
+)
+
+// Dependencies holds what a Service uses.
+type Dependencies struct {
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Logger        *slog.Logger
+	Limiter       *ratelimit.Limiter
+	Queue         *jobs.Queue
+	MailSender    mail.Sender
+	Hub           *realtime.Hub
+	Notifications *notifications.Service
+	Outings       *outings.Service
+	PublicURL     pages.PublicURL
+}
+
+// Service owns safety plans. A change locks the outing, if it needs to, before the plans.
+type Service struct {
+	Dependencies
+}
+
+// NewService returns a Service and registers its job.
+func NewService(dependencies Dependencies) *Service {
+	s := &Service{dependencies}
+	jobs.Register(s.Queue, deliverJobKind, s.deliverMail)
+	return s
+}
+
+// GetOverview returns userID's plans, soonest alarm first.
+func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (Overview, error) {
+	db := s.DB.WithContext(ctx)
+	overview := Overview{PartnerAlarmOutingIDs: []uuid.UUID{}}
+	err := db.Joins("Outing").Joins("Outing.Summit").Order("alarm_at, safety_plans.id").
+		Find(&overview.Plans, "user_id = ? AND NOT is_removed", userID).Error
+	if err != nil {
+		return Overview{}, fmt.Errorf("list safety plans: %w", err)
+	}
+	var remembered []homeContact
+	if err := db.Find(&remembered, "user_id = ?", userID).Error; err != nil {
+		return Overview{}, fmt.Errorf("query home contact: %w", err)
+	}
+	if len(remembered) > 0 {
+		overview.RememberedContact = &remembered[0].Contact
+	}
+	err = db.Model(&Plan{}).Joins("JOIN participations USING (outing_id)").Scopes(outings.WhereAccepted).
+		Where("participations.user_id = ? AND safety_plans.user_id <> ? AND state = ? AND NOT is_mail_refused", userID, userID, stateArmed).
+		Distinct().Order("outing_id").Pluck("outing_id", &overview.PartnerAlarmOutingIDs).Error
+	return overview, err
+}
+
+// Save sets userID's contact and arms the alarm. The same address keeps its page, and gets no second
+// mail. Another address gets a new page, and the previous contact is told that their alarm has ended.
+func (s *Service) Save(ctx context.Context, userID, outingID uuid.UUID, request api.SafetyPlanSave) (Plan, error) {
+	contact, err := parseContact(request)
+	if err != nil {
+		return Plan{}, err
+	}
+	if err := s.Limiter.Consume(ctx, saveRule, userID.String()); err != nil {
+		return Plan{}, err
+	}
+	var plan Plan
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		detail, err := outings.LockAsParticipant(tx, userID, outingID)
+		if err != nil {
+			return err
+		}
+		if detail.Status == api.OutingStatusCancelled {
+			return outings.ErrClosed
+		}
+		if plan, err = s.replacePlan(tx, userID, outingID, contact.ContactEmail); err != nil {
+			return err
+		}
+		plan.Outing = plannedOuting{Outing: detail.Outing, Summit: detail.Summit}
+		plan.Contact, plan.Note, plan.IsMailRefused = contact, strings.TrimSpace(api.GetOrDefault(request.Note, "")), false
+		if err := s.armPlan(tx, &plan, request.AlarmAt); err != nil {
+			return err
+		}
+		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&homeContact{UserID: userID, Contact: contact}).Error
+	})
+	return plan, err
+}
+
+func parseContact(request api.SafetyPlanSave) (Contact, error) {
+	toSingleLine := func(text *string) string { return strings.Join(strings.Fields(api.GetOrDefault(text, "")), " ") }
+	email := account.NormalizeEmail(request.ContactEmail)
+	if address, err := netmail.ParseAddress(email); err != nil || address.Address != email {
+		return Contact{}, errInvalidEmail
+	}
+	return Contact{
+		ContactName:  toSingleLine(&request.ContactName),
+		ContactEmail: email,
+		ContactPhone: toSingleLine(request.ContactPhone),
+		ClimberPhone: toSingleLine(request.ClimberPhone),
+		Car:          toSingleLine(request.Car),
+	}, nil
+}
+
+// replacePlan returns the user's plan if it has contactEmail. Otherwise it removes that plan and returns a new, unsaved one.
+func (s *Service) replacePlan(tx *gorm.DB, userID, outingID uuid.UUID, contactEmail string) (Plan, error) {
+	plans, err := lockPlans(tx, "outing_id = ? AND user_id = ?", outingID, userID)
+	if err != nil {
+		return Plan{}, err
+	}
+	result := Plan{ID: uuid.New(), OutingID: outingID, UserID: userID, PageToken: rand.Text()}
+	for _, plan := range plans {
+		switch {
+		case plan.ContactEmail == contactEmail && plan.State == stateDeclined:
+			return Plan{}, errContactDeclined
+		case plan.IsRemoved:
+		case plan.ContactEmail == contactEmail:
+			result = plan
+		default:
+			if err := s.removePlan(tx, &plan); err != nil {
+				return Plan{}, err
+			}
+		}
+	}
+	return result, nil
+}
+
+// armPlan needs plan.Outing. It returns a 422 error if alarmAt is out of range.
+func (s *Service) armPlan(tx *gorm.DB, plan *Plan, alarmAt time.Time) error {
+	now := s.Clock.Now()
+	switch {
+	case !alarmAt.After(now):
+		return errAlarmNotInFuture
+	case !alarmAt.After(plan.Outing.StartAt):
+		return errAlarmBeforeStart
+	case alarmAt.After(plan.Outing.EndsAt.Add(maxAlarmDelay)):
+		return errAlarmTooLate
+	}
+	plan.State, plan.AlarmAt, plan.ArmedAt, plan.CheckedInAt = stateArmed, alarmAt.UTC().Truncate(time.Microsecond), now, nil
+	return s.storePlan(tx, plan)
+}
+
+// Extend moves userID's armed alarm to alarmAt, also after it has gone off. An alarmAt that is not
+// later changes nothing, so a late or repeated request never shortens the time.
+func (s *Service) Extend(ctx context.Context, userID, outingID uuid.UUID, alarmAt time.Time) (Plan, error) {
+	if err := s.Limiter.Consume(ctx, extendRule, userID.String()); err != nil {
+		return Plan{}, err
+	}
+	var plan Plan
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		detail, err := outings.LockAsParticipant(tx, userID, outingID)
+		if err != nil {
+			return err
+		}
+		err = tx.Clauses(database.ForUpdate).Take(&plan, "outing_id = ? AND user_id = ? AND state = ?", outingID, userID, stateArmed).Error
+		if err != nil {
+			return database.MapNotFound(err, errNotArmed)
+		}
+		plan.Outing = plannedOuting{Outing: detail.Outing, Summit: detail.Summit}
+		if !alarmAt.After(plan.AlarmAt) {
+			return nil
+		}
+		return s.armPlan(tx, &plan, alarmAt)
+	})
+	return plan, err
+}
+
+// CheckIn ends userID's alarm, and with request.CoversParty those of the other participants. It leaves
+// a partner's alarm that was set or extended after request.MadeAt, because that partner was still out.
+func (s *Service) CheckIn(ctx context.Context, userID, outingID uuid.UUID, request api.CheckIn) error {
+	madeAt := api.GetOrDefault(request.MadeAt, s.Clock.Now())
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		detail, err := outings.LockAsParticipant(tx, userID, outingID)
+		if err != nil {
+			return err
+		}
+		if s.Clock.Now().Before(detail.StartAt) {
+			return errNotStarted
+		}
+		plans, err := lockPlans(tx, "outing_id = ? AND state = ? AND (user_id = ? OR (? AND armed_at <= ?))",
+			outingID, stateArmed, userID, request.CoversParty, madeAt)
+		if err != nil {
+			return err
+		}
+		return s.checkInPlans(tx, plans, userID)
+	})
+}
+
+func (s *Service) checkInPlans(tx *gorm.DB, plans []Plan, actorID uuid.UUID) error {
+	for _, plan := range plans {
+		plan.State, plan.CheckedInAt = stateCheckedIn, new(s.Clock.Now())
+		if err := s.storePlan(tx, &plan); err != nil {
+			return err
+		}
+		if err := s.notifyClimber(tx, plan, kindCheckedIn, actorID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// Remove ends userID's alarm, revokes its page, and forgets the contact.
+func (s *Service) Remove(ctx context.Context, userID, outingID uuid.UUID) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := outings.LockAsParticipant(tx, userID, outingID); err != nil {
+			return err
+		}
+		var plan Plan
+		query := tx.Clauses(database.ForUpdate).Find(&plan, "outing_id = ? AND user_id = ? AND NOT is_removed", outingID, userID)
+		if query.Error != nil || query.RowsAffected == 0 {
+			return query.Error
+		}
+		if err := forgetContact(tx, plan); err != nil {
+			return err
+		}
+		return s.removePlan(tx, &plan)
+	})
+}
+
+func (s *Service) removePlan(tx *gorm.DB, plan *Plan) error {
+	if plan.State == stateArmed {
+		plan.State = stateEnded
+	}
+	plan.IsRemoved = true
+	return s.storePlan(tx, plan)
+}
+
+// DeleteExpired deletes the plans of outings that ended or were cancelled at least retention ago.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	now := s.Clock.Now()
+	return s.DB.WithContext(ctx).Exec(`
+		DELETE FROM safety_plans USING outings
+		WHERE outings.id = outing_id AND (state <> ? OR alarm_at < ?)
+			AND least(ends_at, CASE WHEN outings.status = 'cancelled' THEN closed_at END) <= ?`,
+		stateArmed, now, now.Add(-retention)).Error
+}
+
+// storePlan saves a plan that tx has locked, schedules its next mail, and refreshes the party's apps.
+func (s *Service) storePlan(tx *gorm.DB, plan *Plan) error {
+	now := s.Clock.Now()
+	kind, dueAt := plan.getNextMail(now)
+	plan.MailDueAt = nil
+	if kind != mailNone {
+		plan.MailDueAt = &dueAt
+	}
+	if err := tx.Omit(clause.Associations).Save(plan).Error; err != nil {
+		return fmt.Errorf("save safety plan: %w", err)
+	}
+	userIDs, err := outings.ListAcceptedUserIDs(tx, plan.OutingID)
+	if err != nil {
+		return err
+	}
+	s.Hub.Publish(tx, userIDs, realtime.Event{Type: "safety_plan_changed", Data: api.SafetyPlanChange{OutingID: plan.OutingID}})
+	if kind == mailNone || dueAt.After(now) {
+		return nil
+	}
+	// The job only spares the wait for the next run of DeliverDueMail.
+	return s.Queue.Enqueue(tx, deliverJobKind, plan.ID)
+}
+
+func forgetContact(tx *gorm.DB, plan Plan) error {
+	return tx.Delete(&homeContact{}, "user_id = ? AND contact_email = ?", plan.UserID, plan.ContactEmail).Error
+}
+
+func lockPlans(tx *gorm.DB, condition string, arguments ...any) ([]Plan, error) {
+	var plans []Plan
+	err := tx.Clauses(database.ForUpdate).Where(condition, arguments...).Order("id").Find(&plans).Error
+	return plans, err
+}
