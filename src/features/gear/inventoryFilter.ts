@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@/lib/calendarDate';
+import { memoizeByIdentity } from '@/lib/memoize';
 
 import { GEAR_CATEGORIES } from './catalog/gearTypes';
 import type { GearCategory, GearItem } from './types';
@@ -13,10 +14,11 @@ export interface InventoryOverview {
   attentionIds: ReadonlySet<string>;
 }
 
-function needsAttention(item: GearItem, today: CalendarDate): boolean {
+// Keyed by item, so that an edit judges one item and not the inventory.
+const needsAttention = memoizeByIdentity((item: GearItem, today: CalendarDate): boolean => {
   const warning = getGearWarning(item, { today });
   return warning !== null && warning.kind !== 'lent';
-}
+});
 
 export function getInventoryOverview(
   items: readonly GearItem[],

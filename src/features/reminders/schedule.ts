@@ -83,8 +83,10 @@ export function getInspectionReminders(
   items: readonly GearItem[],
   today: CalendarDate,
 ): Reminder[] {
+  // This runs at every start, where recognizing thousands of untyped names would be too slow.
+  const typedItems = items.filter((item) => item.gearType !== null);
   const lastDates = new Set(
-    selectInspectedItems(items).map(
+    selectInspectedItems(typedItems).map(
       ({ events }) => findLastInspectionDate(events) ?? DEFAULT_INSPECTION_DATE,
     ),
   );
