@@ -1571,6 +1571,9 @@ components:
         serialNumber: { type: string, nullable: true }
         lentTo: { type: string, nullable: true }
         lentUntil: { type: string, format: date, nullable: true, description: Set while the item is lent out. }
+        overriddenCondition:
+          allOf: [ { $ref: '#/components/schemas/GearCondition' } ]
+          description: The condition that the owner set, while a failed inspection overrides it. Read only.
         needsInspection: { type: boolean, description: An incident has no passed inspection after it. Read only. }
         events:
           type: array

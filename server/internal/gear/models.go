@@ -83,6 +83,10 @@ func ResolveCondition(stored api.GearCondition, hasFailedInspection bool) api.Ge
 
 // ToAPI returns the item's response.
 func (i Item) ToAPI() api.GearItem {
+	var overriddenCondition *api.GearCondition
+	if i.HasFailedInspection {
+		overriddenCondition = &i.Condition
+	}
 	return addRevision(api.GearItem{
 		ID:                   i.ID,
 		Name:                 i.Name,
@@ -101,6 +105,7 @@ func (i Item) ToAPI() api.GearItem {
 		SerialNumber:         api.OmitNil(i.SerialNumber),
 		LentTo:               api.OmitNil(i.LentTo),
 		LentUntil:            api.OmitNilDate(i.LentUntil),
+		OverriddenCondition:  overriddenCondition,
 		NeedsInspection:      api.OmitZero(i.NeedsInspection),
 		Events:               api.OmitEmpty(api.MapSlice(i.Events, Event.ToAPI)),
 		CompletedOutingCount: i.CompletedOutingCount,

@@ -1,7 +1,7 @@
 import { getRowId, isWriteOf, PendingView, upsertRows, type QueuedWrite } from '@/sync';
 
 import { applyEventEffects } from './incidents';
-import { applyItemUpdate } from './itemUpdates';
+import { applyChanges, applyItemUpdate } from './itemUpdates';
 import { toGearItem } from './toGearItem';
 import type { GearEvent, GearItem } from './types';
 import {
@@ -45,7 +45,7 @@ export function applyGearWrites(
     } else if (isWriteOf(write, createGearItemsWrite)) {
       for (const item of write.payload.items) view.addRow(toGearItem(item));
     } else if (isWriteOf(write, updateGearItemWrite)) {
-      view.updateRow(write.payload.id, (item) => ({ ...item, ...write.payload.changes }));
+      view.updateRow(write.payload.id, (item) => applyChanges(item, write.payload.changes));
     } else if (isWriteOf(write, updateGearItemsWrite)) {
       for (const update of write.payload.updates) {
         view.updateRow(update.id, (item) => applyItemUpdate(item, update));

@@ -35,15 +35,23 @@ export function findLastInspectionDate(
     .at(-1);
 }
 
+type EventFields = Pick<GearItem, 'condition' | 'events' | 'needsInspection' | 'overriddenCondition'>;
+
 /**
- * Sets `condition` and `needsInspection` from the item's `events`, as the server does. It returns
- * `item` itself when they are right already.
+ * Sets the fields that follow from the item's `events`, as the server does. It returns `item`
+ * itself when they are right already.
  */
-export function applyEventEffects<
-  Item extends Pick<GearItem, 'condition' | 'events' | 'needsInspection'>,
->(item: Item): Item {
-  const condition = hasFailedInspection(item.events) ? 'retire' : item.condition;
-  const needsInspection = listOpenIncidents(item.events).length > 0 || undefined;
-  const isCurrent = condition === item.condition && needsInspection === item.needsInspection;
-  return isCurrent ? item : { ...item, condition, needsInspection };
+export function applyEventEffects<Item extends EventFields>(item: Item): Item {
+  const ownCondition = item.overriddenCondition ?? item.condition;
+  const hasFailed = hasFailedInspection(item.events);
+  const effects = {
+    condition: hasFailed ? 'retire' : ownCondition,
+    overriddenCondition: hasFailed ? ownCondition : undefined,
+    needsInspection: listOpenIncidents(item.events).length > 0 || undefined,
+  };
+  const isCurrent =
+    effects.condition === item.condition &&
+    effects.overriddenCondition === item.overriddenCondition &&
+    effects.needsInspection === item.needsInspection;
+  return isCurrent ? item : { ...item, ...effects };
 }

@@ -10,7 +10,7 @@ export type GearItemPatch = Schemas['GearItemPatch'];
 
 /** An item to create, with its client-generated id and every field that a stored item always has. */
 export type NewGearItem = Schemas['GearItemCreate'] &
-  Omit<GearItem, 'completedOutingCount' | 'needsInspection' | 'revision'>;
+  Omit<GearItem, 'completedOutingCount' | 'needsInspection' | 'overriddenCondition' | 'revision'>;
 
 /** What the form edits. */
 export type GearItemFields = Required<Omit<NewGearItem, 'id' | 'events' | 'lentTo' | 'lentUntil'>>;
