@@ -52,6 +52,11 @@ test('a rope that took a fall warns a partner until it passes an inspection', as
     await expect(partnerWarning).toBeHidden();
   });
 
+  await test.step('the history has the outing before it is sent', async () => {
+    await device.open(`/gear/${rope.id}`);
+    await expect(page.getByRole('button', { name: /^Mönch.*Turned back/ })).toBeVisible();
+  });
+
   await test.step('the partner is warned on the next outing', async () => {
     await device.goOnline();
     await expect(partnerWarning).toBeVisible();

@@ -39,10 +39,14 @@ func (o Outing) ToAPI() api.GearOuting {
 	}
 }
 
-const outingColumns = `outings.id, start_at, ends_on, summits.name AS summit_name,
+const packedEntriesSQL = `FROM checklist_entries entry
+	WHERE entry.outing_id = outings.id AND entry.user_id = participations.user_id AND packed`
+
+// outingColumns aggregates in subqueries, which PostgreSQL runs only for the rows of the page.
+const outingColumns = `outings.id, start_at, ends_on, outings.outcome, summits.name AS summit_name,
 	CAST(start_at AT TIME ZONE summits.time_zone AS date) AS first_day,
-	jsonb_agg(gear_item_id ORDER BY gear_item_id) AS packed_item_ids, outings.outcome,
-	jsonb_object_agg(gear_item_id, checklist_entries.outcome) FILTER (WHERE checklist_entries.outcome IS NOT NULL) AS entry_outcomes`
+	(SELECT jsonb_agg(gear_item_id ORDER BY gear_item_id) ` + packedEntriesSQL + `) AS packed_item_ids,
+	(SELECT jsonb_object_agg(gear_item_id, entry.outcome) ` + packedEntriesSQL + ` AND entry.outcome IS NOT NULL) AS entry_outcomes`
 
 // ListOutings returns a page of the completed outings for which the owner packed anything. The
 // oldest come first, so that a further outing changes only the last page.
@@ -53,9 +57,10 @@ func (s *Service) ListOutings(ctx context.Context, ownerID uuid.UUID, params api
 	}
 	query := s.db.WithContext(ctx).Table("outings").Select(outingColumns).
 		Joins("JOIN summits ON summits.id = outings.summit_id").
-		Joins("JOIN checklist_entries ON checklist_entries.outing_id = outings.id").
-		Where("checklist_entries.user_id = ? AND packed AND outings.status = ?", ownerID, api.OutingStatusCompleted).
-		Group("outings.id, summits.id").Order("start_at, outings.id")
+		Joins("JOIN participations ON participations.outing_id = outings.id").
+		Where("participations.user_id = ? AND outings.status = ?", ownerID, api.OutingStatusCompleted).
+		Where("EXISTS (SELECT " + packedEntriesSQL + ")").
+		Order("start_at, outings.id")
 	if after != nil {
 		query = query.Where("(start_at, outings.id) > (?, ?)", after.Time, after.ID)
 	}

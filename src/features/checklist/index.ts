@@ -13,6 +13,7 @@ export { useChecklist, usePacking } from './useChecklists';
 export { useEntryWeightFormatter } from './useEntryWeightFormatter';
 export { useSplitChecklistEntries } from './useSplitChecklistEntries';
 export { useSuggestions } from './useSuggestions';
+export { useUnsentGearOutings } from './useUnsentGearOutings';
 export { useChecklistsWithItem, useUpcomingPacking } from './useUpcomingChecklists';
 export { getHeaviestEntries, groupEntriesByCategory } from './weights';
 export { setOutcomesWrite } from './writes';

@@ -35,7 +35,10 @@ export function findLastInspectionDate(
     .at(-1);
 }
 
-type EventFields = Pick<GearItem, 'condition' | 'events' | 'needsInspection' | 'overriddenCondition'>;
+type EventFields = Pick<
+  GearItem,
+  'condition' | 'events' | 'needsInspection' | 'overriddenCondition'
+>;
 
 /**
  * Sets the fields that follow from the item's `events`, as the server does. It returns `item`

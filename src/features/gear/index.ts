@@ -25,7 +25,14 @@ export { GEAR_EVENT_LABELS } from './labels';
 export { getRetirement } from './retirement';
 export { splitEntryQuantities, type ItemSplit } from './split';
 export { isLoadBearing, isTypeUnanswered, NO_GEAR_TYPE } from './typeQuestion';
-export type { GearCategory, GearEvent, GearItem, GearItemFields, NewGearItem } from './types';
+export type {
+  GearCategory,
+  GearEvent,
+  GearItem,
+  GearItemFields,
+  GearOuting,
+  NewGearItem,
+} from './types';
 export { useInventory } from './useInventory';
 export {
   getGearWarning,

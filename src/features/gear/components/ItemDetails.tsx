@@ -5,24 +5,26 @@ import { StyleSheet } from 'react-native';
 import { QueryBoundary, usePullToRefresh } from '@/components/query';
 import { Card, getRowPosition, GroupLabel, SkeletonList, Text, VirtualList } from '@/components/ui';
 import { useToday } from '@/lib/clock';
-import { getRowId, withPendingData } from '@/sync';
+import { getRowId, upsertRows, withPendingData } from '@/sync';
 import { spacing } from '@/theme';
 
 import { gearOutingsQuery } from '../api';
 import { EventMenu } from '../history/EventMenu';
 import { buildTimeline, countDaysOut } from '../history/timeline';
 import { TimelineRowView } from '../history/TimelineRowView';
-import type { GearEvent, GearItem } from '../types';
+import type { GearEvent, GearItem, GearOuting } from '../types';
 import { useInventory } from '../useInventory';
 import { ItemOverview } from './ItemOverview';
 
 interface ItemDetailsProps {
   item: GearItem;
+  /** The outings completed on this phone that the server does not know of yet. */
+  unsentOutings: GearOuting[];
   onEdit: () => void;
 }
 
 /** An item's overview, above the timeline of its outings and events. */
-export function ItemDetails({ item, onEdit }: ItemDetailsProps): ReactElement {
+export function ItemDetails({ item, unsentOutings, onEdit }: ItemDetailsProps): ReactElement {
   const today = useToday();
   const inventory = useInventory();
   const outingsQuery = useQuery(gearOutingsQuery);
@@ -30,13 +32,13 @@ export function ItemDetails({ item, onEdit }: ItemDetailsProps): ReactElement {
     Promise.all([inventory.refetch(), outingsQuery.refetch()]),
   );
   const [selectedEvent, setSelectedEvent] = useState<GearEvent>();
-  const outings = useMemo(
-    () =>
-      item.completedOutingCount === 0
-        ? []
-        : outingsQuery.data?.filter(({ packedItemIds }) => packedItemIds.includes(item.id)),
-    [outingsQuery.data, item.id, item.completedOutingCount],
-  );
+  const outings = useMemo(() => {
+    // An item that was never out need not wait for the list.
+    if (!outingsQuery.data && item.completedOutingCount > 0) return undefined;
+    return upsertRows(unsentOutings, outingsQuery.data ?? [], getRowId).filter(
+      ({ packedItemIds }) => packedItemIds.includes(item.id),
+    );
+  }, [outingsQuery.data, unsentOutings, item.id, item.completedOutingCount]);
   const dayCount = useMemo(() => outings && countDaysOut(outings), [outings]);
   const rows = useMemo(
     () => buildTimeline(item.events ?? [], outings ?? []),

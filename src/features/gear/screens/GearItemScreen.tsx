@@ -11,6 +11,7 @@ import {
   SkeletonList,
   StackHeader,
 } from '@/components/ui';
+import { useUnsentGearOutings } from '@/features/checklist';
 import type { RootScreenProps } from '@/navigation/types';
 import { radius, spacing } from '@/theme';
 
@@ -21,6 +22,7 @@ import { GearItemSheets, type ItemSheetName } from './GearItemSheets';
 
 export function GearItemScreen({ route, navigation }: RootScreenProps<'GearItem'>): ReactElement {
   const inventory = useInventory();
+  const unsentOutings = useUnsentGearOutings();
   const [sheetName, setSheetName] = useState<ItemSheetName | null>(null);
   const item = inventory.data?.itemsById.get(route.params.itemId);
   const openEditor = (): void => setSheetName('edit');
@@ -64,7 +66,7 @@ export function GearItemScreen({ route, navigation }: RootScreenProps<'GearItem'
       }
     >
       <SyncNotice />
-      <ItemDetails item={item} onEdit={openEditor} />
+      <ItemDetails item={item} unsentOutings={unsentOutings} onEdit={openEditor} />
       <GearItemSheets item={item} sheetName={sheetName} onChange={setSheetName} />
     </Screen>
   );
