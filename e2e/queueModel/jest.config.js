@@ -8,4 +8,6 @@ module.exports = {
   globalSetup: '<rootDir>/e2e/queueModel/startServer.ts',
   globalTeardown: '<rootDir>/e2e/queueModel/stopServer.ts',
   testTimeout: 300_000,
+  // The files share one server and its database.
+  maxWorkers: 1,
 };
