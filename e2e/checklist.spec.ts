@@ -194,6 +194,6 @@ test.describe('team gear', () => {
     await device.open(`${getChecklistPath(outing)}?view=team`);
 
     await expect(page.getByText(ROPE.name)).toBeVisible();
-    await expect(page.getByText('Updated 3 hours ago')).toBeVisible();
+    await expect(page.getByText('Updated 3 hours ago', { exact: true })).toBeVisible();
   });
 });

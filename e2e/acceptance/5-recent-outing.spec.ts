@@ -22,5 +22,6 @@ test("acceptance 5: a completed outing comes first in the summit's recent outing
 
   const recentOutings = page.getByTestId('recent-outing');
   await expect(recentOutings.first()).toContainText(user.user.displayName);
+  await expect(recentOutings.first()).toContainText('Reached the top');
   await expect(recentOutings.nth(1)).toContainText('Aiko Tanaka');
 });

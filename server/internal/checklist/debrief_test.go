@@ -53,3 +53,14 @@ func TestPlannedOutingHasNoDebrief(t *testing.T) {
 	f := newFixture(t)
 	f.reportEntry(testkit.JSON{"outcome": "unused"}).RequireStatus(http.StatusConflict)
 }
+
+func TestOutcomeReachesTheGearHistory(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.completeOuting()
+
+	f.reportEntry(testkit.JSON{"outcome": "unused"}).RequireStatus(http.StatusNoContent)
+
+	outing := testkit.Decode[api.GearOutingPage](f.lena.Get("/gear/outings"), http.StatusOK).Items[0]
+	assert.Equal(t, api.EntryOutcomeUnused, (*outing.EntryOutcomes)[f.item.ID.String()])
+}

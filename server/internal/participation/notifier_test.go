@@ -98,6 +98,17 @@ func TestEditingNotesRefreshesParticipantsWithoutANotification(t *testing.T) {
 	assert.Empty(t, p.jonas.GetMail())
 }
 
+func TestCompletionAsksPartnersForTheirDebrief(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+	p.server.Clock.Set(p.outing.StartAt)
+
+	p.lena.Post(p.path+"/complete", nil).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Lena completed the Mönch outing. How did your gear do?"}, getMailSubjects(p.jonas))
+}
+
 func TestCancellationNotifiesEveryParticipantButTheOrganizer(t *testing.T) {
 	t.Parallel()
 	p := newParty(t)

@@ -14,7 +14,6 @@ import {
   TeamGearAge,
 } from '@/features/teamGear';
 import { useWeightFormatter } from '@/lib/weight';
-import { useIsOnline } from '@/sync';
 import { spacing } from '@/theme';
 
 import { findPartnerName, isLoadEstimated, listTeamEntries, type ChecklistPlan } from '../plan';
@@ -50,7 +49,6 @@ function TeamList({
 }: TeamViewProps & { updatedAt?: number }): ReactElement {
   const { formatWeight } = useWeightFormatter();
   const user = useCurrentUser();
-  const isOnline = useIsOnline();
   const packing = usePacking(plan.outing);
   const refreshProps = usePullToRefresh(refetch);
   const entries = useMemo(() => listTeamEntries(plan, packing.packedIds), [plan, packing]);
@@ -85,11 +83,6 @@ function TeamList({
       )}
       ListHeaderComponent={
         <View>
-          {!isOnline && updatedAt !== undefined && (
-            <View style={styles.age}>
-              <TeamGearAge updatedAt={updatedAt} />
-            </View>
-          )}
           <WarningBanner plan={plan} openSheet={openSheet} />
           {!plan.isReadOnly && <MissingTeamGear plan={plan} />}
           <GroupLabel
@@ -128,7 +121,7 @@ function TeamList({
             />
           ))}
           <View style={styles.footnote}>
-            {updatedAt === undefined || !isOnline ? (
+            {updatedAt === undefined ? (
               <Text variant="secondary" align="center">
                 Partners see your team gear and your totals, never the rest of your list.
               </Text>
@@ -145,7 +138,5 @@ function TeamList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
-
-  age: { paddingBottom: spacing.sm },
   footnote: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
 });

@@ -12,7 +12,7 @@ import { OutingBoundary } from '../components/OutingBoundary';
 
 export function DebriefScreen({ navigation, route }: RootScreenProps<'Debrief'>): ReactElement {
   return (
-    <OutingBoundary outingId={route.params.outingId} title="How did your gear do?">
+    <OutingBoundary outingId={route.params.outingId} title="Gear debrief">
       {(outing, header) => (
         <Debrief outing={outing} header={header} onDone={() => navigation.goBack()} />
       )}
