@@ -53,7 +53,10 @@ function pickUnownedItem() {
 function getVisibleState(device, model) {
   const cached = device.store.queryClient.getQueryData(checklistQuery.queryKey);
   const { packedIds } = views.applyPackingWrites(cached.packedIds, device.writes);
-  const dismissedIds = views.applyDismissalWrites(cached.dismissedEssentialIds ?? [], device.writes);
+  const dismissedIds = views.applyDismissalWrites(
+    cached.dismissedEssentialIds ?? [],
+    device.writes,
+  );
   const entries = views
     .applyEntryWrites(cached.entries, device.writes)
     .rows.filter(({ gearItemId }) => model.createdIds.has(gearItemId))
@@ -184,7 +187,12 @@ beforeAll(async () => {
 afterAll(() => Promise.all(models.map(({ device }) => device.stop())));
 
 test('two devices agree on unowned entries and dismissals', async () => {
-  await makeEditsOverFaultyNetwork(() => [generateAddition, generateEntryEdit, generateEntryEdit, generateDismissal]);
+  await makeEditsOverFaultyNetwork(() => [
+    generateAddition,
+    generateEntryEdit,
+    generateEntryEdit,
+    generateDismissal,
+  ]);
 
   await expectAgreement();
 });
@@ -212,5 +220,7 @@ test('they agree on late edits, debriefs and the result of the completed outing'
   ]);
 
   await expectAgreement();
-  expect(await apiClient.get('/outings/{id}', { path: { id: outingId } })).toMatchObject(expectedResult);
+  expect(await apiClient.get('/outings/{id}', { path: { id: outingId } })).toMatchObject(
+    expectedResult,
+  );
 });

@@ -64,7 +64,6 @@ export function useExportChecklist(): (
       entries.map(({ gearItemId = '', item, quantity, wornQuantity, isTeam }) => {
         const {
           notes = '',
-          isWeightEstimated = false,
           serialNumber,
           lentTo,
           events,
@@ -73,7 +72,7 @@ export function useExportChecklist(): (
         return {
           ...item,
           notes,
-          isWeightEstimated,
+          isWeightEstimated: item.isWeightEstimated ?? false,
           serialNumber,
           lentTo,
           inspectedOn,

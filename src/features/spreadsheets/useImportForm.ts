@@ -26,6 +26,7 @@ import { useImportSelection, type RowChoices } from './useImportSelection';
 
 export interface ImportTotals {
   weightG: number;
+  isWeightEstimated: boolean;
   addedCount: number;
   updatedCount: number;
   /** The items that will have a warning after the import. */
@@ -131,6 +132,9 @@ function sumRows(rows: ImportRow[], selection: ImportSelection, today: CalendarD
       (sum, { source, ownedItem }) =>
         sum + (source.weightG || (ownedItem?.weightG ?? 0)) * source.quantity,
       0,
+    ),
+    isWeightEstimated: listedRows.some(
+      (row) => getResultingFields(row, selection).isWeightEstimated,
     ),
     addedCount: addedRows.length,
     updatedCount: rows.filter((row) => listSelectedChanges(row, selection).length > 0).length,

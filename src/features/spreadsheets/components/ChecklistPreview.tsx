@@ -62,6 +62,7 @@ export function ChecklistPreview({
           (sum, row) => sum + (row.ownedItem ?? row.fields).weightG * row.source.quantity,
           0,
         )}
+        isWeightEstimated={addedRows.some((row) => (row.ownedItem ?? row.fields).isWeightEstimated)}
         warningCount={form.warningCount}
         countsByLabel={{
           Owned: ownedCount,

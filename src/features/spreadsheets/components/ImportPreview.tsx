@@ -56,6 +56,7 @@ export function ImportPreview({
       <SheetChips source={source} />
       <ImportSummaryCard
         weightG={totals.weightG}
+        isWeightEstimated={totals.isWeightEstimated}
         warningCount={totals.warningCount}
         countsByLabel={{
           New: totals.addedCount,

@@ -9,12 +9,14 @@ import { spacing } from '@/theme';
 
 interface ImportSummaryCardProps {
   weightG: number;
+  isWeightEstimated: boolean;
   countsByLabel: Record<string, number>;
   warningCount: number;
 }
 
 export function ImportSummaryCard({
   weightG,
+  isWeightEstimated,
   countsByLabel,
   warningCount,
 }: ImportSummaryCardProps): ReactElement {
@@ -25,7 +27,7 @@ export function ImportSummaryCard({
         Total weight
       </Text>
       <Text variant="figureDisplay" color="onSummary">
-        {formatWeight(weightG)}
+        {formatWeight(weightG, isWeightEstimated)}
       </Text>
       <View style={styles.row}>
         {Object.entries(countsByLabel).map(([label, count]) => (

@@ -19,7 +19,6 @@ import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { useUnitSystem } from '@/lib/preferences';
 import { normalizeSearchText } from '@/lib/text';
-import { formatWeight } from '@/lib/weight';
 import { spacing } from '@/theme';
 
 import { formatDifferences } from '../changeText';
@@ -45,7 +44,9 @@ export function NewItemRow({
   const details = [
     typeName && typeName !== fields.name ? typeName : GEAR_CATEGORY_LABELS[fields.category],
     fields.serialNumber,
-    fields.quantity > 1 && fields.weightG > 0 && `${formatWeight(fields.weightG, unitSystem)} each`,
+    fields.quantity > 1 &&
+      fields.weightG > 0 &&
+      `${formatItemWeight({ ...fields, quantity: 1 }, unitSystem)} each`,
     retiresOn && `Expires ${formatDate(retiresOn)}`,
     source.quantity === 0 && 'Not in the total',
   ];
