@@ -133,8 +133,8 @@ function sumRows(rows: ImportRow[], selection: ImportSelection, today: CalendarD
         sum + (source.weightG || (ownedItem?.weightG ?? 0)) * source.quantity,
       0,
     ),
-    isWeightEstimated: listedRows.some(
-      (row) => getResultingFields(row, selection).isWeightEstimated,
+    isWeightEstimated: listedRows.some(({ source, ownedItem }) =>
+      source.weightG > 0 ? source.isWeightEstimated : ownedItem?.isWeightEstimated,
     ),
     addedCount: addedRows.length,
     updatedCount: rows.filter((row) => listSelectedChanges(row, selection).length > 0).length,
