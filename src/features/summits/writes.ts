@@ -1,8 +1,14 @@
 import type { Schemas } from '@/api/types';
-import { defineWrite, getResourceKey } from '@/sync';
+import { defineWrite, getResourceKey, trackChangedFields } from '@/sync';
 
 import { cachePersonalSummit, cacheRemoval } from './cache';
 import type { PersonalSummitChanges, Summit } from './types';
+
+interface UpdatePayload {
+  id: string;
+  name: string;
+  changes: PersonalSummitChanges;
+}
 
 function getSummitKeys({ id }: { id: string }): string[] {
   return [getResourceKey('summit', id)];
@@ -22,15 +28,13 @@ export const createSummitWrite = defineWrite<Summit, Summit>({
   },
 });
 
-export const updateSummitWrite = defineWrite<
-  { id: string; name: string; changes: PersonalSummitChanges },
-  Summit
->({
+export const updateSummitWrite = defineWrite<UpdatePayload, Summit>({
   type: 'summit.update',
   describe: ({ name, changes: { isProposed } }) => {
     if (isProposed === undefined) return `Edit the peak ${name}`;
     return isProposed ? `Propose ${name} for the catalog` : `Withdraw the proposal of ${name}`;
   },
+  ...trackChangedFields<UpdatePayload>(({ id }) => `summit/${id}`),
   requires: getSummitKeys,
   send: (client, { id, changes }) => client.patch('/summits/{id}', { path: { id }, body: changes }),
   acknowledge: (queryClient, _payload, summit) => {
@@ -41,6 +45,7 @@ export const updateSummitWrite = defineWrite<
 export const removeSummitWrite = defineWrite<Summit, Schemas['SummitRemoval']>({
   type: 'summit.remove',
   describe: ({ name }) => `Remove the peak ${name}`,
+  sets: ({ id }) => [`summit/${id}`],
   requires: getSummitKeys,
   send: (client, { id }) => client.delete('/summits/{id}', { path: { id } }),
   acknowledge: cacheRemoval,

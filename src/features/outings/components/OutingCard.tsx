@@ -102,7 +102,7 @@ const useStyles = createStyles(({ colors }) => ({
   pastBanner: { minHeight: 92 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 6 },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 4 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -54,7 +54,14 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xxs,
   },
-  group: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   conditions: { paddingTop: 6 },
   name: { flexShrink: 1 },
 });
