@@ -82,3 +82,12 @@ test('opens first aid offline after a restart', async ({ device, page, user }) =
 
   await expect(page.getByRole('heading', { name: 'Stop the bleeding' })).toBeVisible();
 });
+
+test('scrolls the offered titles into view', async ({ device, page, user }) => {
+  await askThroughApi(user, 2);
+  await device.open('/assistant', user);
+
+  await askInApp(page, 'which drone takes the sharpest glacier photographs');
+
+  await expect(page.getByRole('heading', { name: 'Did you mean' })).toBeInViewport();
+});

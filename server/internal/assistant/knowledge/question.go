@@ -58,9 +58,10 @@ func (r *Responder) parseQuestion(ctx context.Context, l *library, source assist
 	question.matches = l.articles.rankDocuments(terms)
 
 	text, previous := strings.Join(question.words, " "), source.Previous.Subject
-	question.isFollowUp = previous != "" && (len(terms) == 0 || (len(terms) <= maxFollowUpTermCount && followUpPattern.MatchString(text)))
+	question.isFollowUp = previous != "" && len(terms) <= maxFollowUpTermCount && followUpPattern.MatchString(text)
 	question.keepsSubject = (findDocument(l.intents, previous).title != "" && ellipsisPattern.MatchString(text)) ||
-		(previous == labelEmergency && (question.isFollowUp || casualtyPattern.MatchString(text)))
+		(previous == labelEmergency && (len(terms) == 0 || question.isFollowUp || casualtyPattern.MatchString(text))) ||
+		(previous == labelSelfHarm && len(terms) == 0)
 	if question.isFollowUp && findDocument(l.articles.documents, previous).title != "" {
 		// Of the articles that match, prefer those near the previous one: "How do I wash it?"
 		for _, related := range l.articles.rankDocuments(l.extractTerms(splitWords(previous))) {

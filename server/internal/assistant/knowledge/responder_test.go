@@ -146,6 +146,8 @@ func TestFollowUpKeepsTheTopic(t *testing.T) {
 		{"When should I retire my rope?", "Is it safe to glissade?", "Glissading"},
 		{"How hard is the Matterhorn?", "And Breithorn?", labelSummitFacts},
 		{"Who brings what?", "What about Sunday?", "team_gear"},
+		{"i want to end my life", "what should I do?", labelSelfHarm},
+		{"When should I retire my rope?", "thanks", labelOffTopic},
 		{"A bear attacked my friend", "Who won the world cup?", labelOffTopic},
 	} {
 		assert.Equal(t, scenario.expected, getFollowUpAnswer(t, fakeCatalog{}, scenario.previous, scenario.text).Topic.Subject, scenario)

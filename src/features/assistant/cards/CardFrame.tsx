@@ -5,7 +5,7 @@ import { ListGroup, ListRow, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/numbers';
 import { spacing } from '@/theme';
 
-const COLLAPSED_ROW_COUNT = 6;
+const COLLAPSED_ROW_COUNT = 5;
 /** The rows are not virtualized. The card's action opens the full list. */
 const MAX_ROW_COUNT = 40;
 

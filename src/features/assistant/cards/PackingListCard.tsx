@@ -16,6 +16,7 @@ import {
 import { useSummit, type Summit } from '@/features/summits';
 import { getToday, type CalendarDate } from '@/lib/calendarDate';
 import { useToday } from '@/lib/clock';
+import { formatCount } from '@/lib/text';
 
 import { CardFrame } from './CardFrame';
 import { OpenChecklistButton } from './OpenChecklistButton';
@@ -61,13 +62,17 @@ function EssentialList({ summit, month }: { summit: Summit; month?: number }): R
         difficulty: summit.difficulty,
       });
 
-  const rows = essentials.map((essential) => {
+  const usableTypes = new Set(
+    items?.filter((item) => !getGearWarning(item, { today })).map(({ gearType }) => gearType),
+  );
+  const unownedFirst = essentials
+    .map((essential) => ({
+      essential,
+      isOwned: essential.gearTypes.some((gearType) => usableTypes.has(gearType)),
+    }))
+    .sort((first, second) => Number(first.isOwned) - Number(second.isOwned));
+  const rows = unownedFirst.map(({ essential, isOwned }) => {
     const { id, name, category } = getGearType(getEssentialId(essential));
-    const isOwned = items?.some(
-      (item) =>
-        essential.gearTypes.some((gearType) => gearType === item.gearType) &&
-        !getGearWarning(item, { today }),
-    );
     return (
       <ListRow
         key={id}
@@ -82,7 +87,7 @@ function EssentialList({ summit, month }: { summit: Summit; month?: number }): R
     <CardFrame
       title="What to bring"
       subtitle={`${summit.name} in ${format(midMonth, 'LLLL')}`}
-      summary={`A starting point for ${outing ? 'your outing' : 'a day trip'}: check your route.`}
+      summary={`${formatCount(essentials.length, 'essential')} for ${outing ? 'your outing' : 'a day trip'}, with those you lack first. Check them against your route.`}
       rows={rows}
     >
       {outing ? (

@@ -42,13 +42,13 @@ export function ExchangeList({
   }
   const handleLatestChange = useEffectEvent(() => {
     scrollToLatestExchange();
-    isAutoScrollEnabledRef.current = latest?.status !== 'complete';
+    isAutoScrollEnabledRef.current = true;
   });
   useEffect(() => {
     handleLatestChange();
   }, [latest?.question.id, latest?.status]);
 
-  // A refusal and its notice can be laid out after that scroll, and push the question out of view.
+  // A card, a notice or the prompts can be laid out after that scroll, which then falls short.
   function autoScrollToLatestExchange(): void {
     if (isAutoScrollEnabledRef.current) scrollToLatestExchange();
   }
@@ -69,16 +69,19 @@ export function ExchangeList({
       data={exchanges}
       keyExtractor={({ question }) => question.id}
       renderItem={({ item }) => (
-        <ExchangeView
-          exchange={item}
-          summitId={summit?.id}
-          onRetry={onRetry}
-          onChooseOuting={onChooseOuting}
-        />
+        <>
+          <ExchangeView
+            exchange={item}
+            summitId={summit?.id}
+            onRetry={onRetry}
+            onChooseOuting={onChooseOuting}
+          />
+          {/* Not a list footer, whose height scrollToIndex leaves out. */}
+          {item === latest && prompts.prompts.length > 0 && (
+            <PromptList {...prompts} onSelect={onAsk} />
+          )}
+        </>
       )}
-      ListFooterComponent={
-        prompts.prompts.length > 0 ? <PromptList {...prompts} onSelect={onAsk} /> : null
-      }
       initialScrollIndex={exchanges.length - 1}
       onLayout={autoScrollToLatestExchange}
       onContentSizeChange={autoScrollToLatestExchange}

@@ -38,9 +38,14 @@ export function SituationScreen({ route }: RootScreenProps<'Situation'>): ReactE
           </View>
         ))}
         {mentionsCpr && CPR_SITUATION && situation !== CPR_SITUATION ? (
-          <ListGroup>
-            <SituationRow situation={CPR_SITUATION} summitId={summitId} />
-          </ListGroup>
+          <View style={styles.section}>
+            <Text role="heading" variant="bodyStrong" style={styles.sectionTitle}>
+              How to give CPR
+            </Text>
+            <ListGroup>
+              <SituationRow situation={CPR_SITUATION} summitId={summitId} />
+            </ListGroup>
+          </View>
         ) : null}
         <PositionCard context={context} />
       </View>
