@@ -70,7 +70,7 @@ export class ItemReader {
   private buildRow(row: SheetRow, fields: ItemFields | CellProblem): SheetItem | InvalidRow {
     return isCellProblem(fields)
       ? { ...row, reason: fields.problem, missingAnswer: fields.missingAnswer }
-      : { ...row, ...fields };
+      : { key: row.key, rowNumber: row.rowNumber, ...fields };
   }
 
   private getCell(cells: string[], role: ColumnRole): string {
@@ -177,9 +177,6 @@ export class ItemReader {
       this.layout.columnsByRole.has(role) ? readFlagCell(this.getCell(cells, role)) : null;
     const wornQuantity = Math.trunc(Number(this.getCell(cells, 'wornQuantity'))) || 0;
     return {
-      ...texts,
-      ...amount,
-      ...safetyFields,
       modelName,
       typeText,
       exportedType,
@@ -192,6 +189,9 @@ export class ItemReader {
       isWeightEstimated: readFlag('estimated'),
       usageFrequency: readUsageCell(this.getCell(cells, 'usageFrequency')),
       categoryText: this.section.heading,
+      ...texts,
+      ...amount,
+      ...safetyFields,
     };
   }
 

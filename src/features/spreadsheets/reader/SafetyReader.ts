@@ -2,8 +2,8 @@ import type { CalendarDate } from '@/lib/calendarDate';
 
 import { readDateCell, type DateKind } from './dateCell';
 import type { ColumnRole } from './headerSynonyms';
-import { getCell, listCells, type Layout } from './layout';
-import { readHeadingStatus, type Section } from './Section';
+import { listCells, type Layout } from './layout';
+import type { Section } from './Section';
 import { findRetiredPhrase, readStatusCell } from './statusCell';
 import {
   isCellProblem,
@@ -32,6 +32,7 @@ type DateFields = Pick<
   'expiresOn' | 'manufacturedOn' | 'firstUsedOn' | 'inspectedOn' | 'lentUntil'
 >;
 
+const DATE_ENTRIES = Object.entries(DATE_KINDS) as [DateRole, DateKind][];
 /** Worst first. */
 const CONDITIONS = ['retire', 'worn', 'good', 'new'] as const;
 const TEXT_ROLES: ColumnRole[] = ['name', 'model', 'description', 'notes'];
@@ -45,10 +46,7 @@ export class SafetyReader {
   /** The only problem is a date whose order the user must choose. Where cells disagree, the worst counts. */
   readRow(layout: Layout, cells: string[], section: Section): SafetyFields | CellProblem {
     const unreadCells: string[] = [];
-    const statuses = new Set<Status | undefined>([
-      ...section.statuses,
-      readHeadingStatus(getCell(layout, cells, 'category')),
-    ]);
+    const statuses = new Set<Status | undefined>(section.statuses);
     for (const { title, cell } of listCells(layout, cells, 'condition')) {
       if (isEmptyCell(cell)) continue;
       const status = readStatusCell(cell) ?? this.mapUnknownStatus(cell);
@@ -70,12 +68,12 @@ export class SafetyReader {
       : findRemark(layout, cells, condition);
     const hasFailedInspection = statuses.has('failed');
     return {
-      ...dates,
       condition,
       hasUnknownStatus,
       hasFailedInspection,
       inspectionReason,
       unreadCells,
+      ...dates,
     };
   }
 
@@ -95,7 +93,7 @@ export class SafetyReader {
   ): DateFields | CellProblem {
     const { dateOrder: order, today } = this.options;
     const dates: Partial<Record<DateRole, CalendarDate[]>> = {};
-    for (const [role, kind] of Object.entries(DATE_KINDS) as [DateRole, DateKind][]) {
+    for (const [role, kind] of DATE_ENTRIES) {
       for (const { title, cell } of listCells(layout, cells, role)) {
         const date = readDateCell(cell, { kind, order, today });
         if (isCellProblem(date)) return date;

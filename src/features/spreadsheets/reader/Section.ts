@@ -8,7 +8,7 @@ const FILLER_WORDS =
   slings, ausrustung, material, psa, seile, materiel, epi, cordes, attrezzatura, materiale, dpi,
   equipo, equipos, cuerdas`);
 
-export type HeadingStatus = 'retire' | 'inspect';
+type HeadingStatus = 'retire' | 'inspect';
 
 interface Warning {
   status: HeadingStatus;
@@ -24,7 +24,7 @@ function readWordsStatus(words: string[]): ReturnType<typeof readStatusCell> {
 }
 
 /** Reads what a heading, a category or a sheet's name says about the items under it. */
-export function readHeadingStatus(heading: string): HeadingStatus | undefined {
+function readHeadingStatus(heading: string): HeadingStatus | undefined {
   const words = splitWords(heading).filter((word) => word !== '#');
   const status = words.length > MAX_HEADING_WORD_COUNT ? undefined : readWordsStatus(words);
   if (status === 'retire' || status === 'failed') return 'retire';
@@ -46,6 +46,7 @@ export class Section {
   /** The weight of the items since the last heading or total. */
   weightG = 0;
   private warning?: Warning;
+  private categoryStatus?: HeadingStatus;
   private readonly sheetStatus?: HeadingStatus;
 
   constructor(sheetName: string) {
@@ -54,11 +55,12 @@ export class Section {
 
   /** The statuses that a sheet or a heading such as "Retired" gives to its items. */
   get statuses(): (HeadingStatus | undefined)[] {
-    return [this.sheetStatus, this.warning?.status];
+    return [this.sheetStatus, this.categoryStatus, this.warning?.status];
   }
 
   startCategory(heading: string): void {
     this.heading = heading.replace(/^#+\s*/, '');
+    this.categoryStatus = readHeadingStatus(heading);
     this.weightG = 0;
   }
 

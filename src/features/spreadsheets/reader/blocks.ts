@@ -1,13 +1,10 @@
-import { getFilledCells } from './cells';
+import { getFilledCells, MAX_COLUMN_COUNT } from './cells';
 import { proposeRolesFromContent, proposeRolesFromTitles } from './columnRoles';
 import { findHeader, isHeaderRow, NAME_ROLES, readWeightHeader, type Header } from './header';
 import type { ColumnRole } from './headerSynonyms';
 import { buildLayout, type Layout } from './layout';
 import type { ImportAnswers, SheetColumn, TableRow } from './types';
 import { readWeightUnit } from './words';
-
-/** Bounds the work on a file with very long rows. Later cells are beyond the header. */
-const MAX_COLUMN_COUNT = 200;
 
 /** The rows under one header. A sheet can hold several, stacked or side by side. */
 export interface Block {

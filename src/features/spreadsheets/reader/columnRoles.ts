@@ -1,4 +1,4 @@
-import { getFilledCells, startsWithNumber } from './cells';
+import { getFilledCells, MAX_VALUE_LENGTH, startsWithNumber } from './cells';
 import { NAME_ROLES, rankTitleRoles, readWeightHeader } from './header';
 import { HEADER_SYNONYMS, type ColumnRole, type TitledRole } from './headerSynonyms';
 import { findRetiredPhrase, readStatusCell } from './statusCell';
@@ -123,7 +123,7 @@ export function proposeRolesFromContent(
 function getSampleCells(rows: TableRow[], index: number): string[] {
   return rows
     .slice(0, SAMPLE_ROW_COUNT)
-    .map(({ cells }) => cells[index] ?? '')
+    .map(({ cells }) => cells[index]?.slice(0, MAX_VALUE_LENGTH) ?? '')
     .filter((cell) => !isBlankCell(cell));
 }
 

@@ -1,6 +1,7 @@
 import { addCalendarDays, isCalendarDate, type CalendarDate } from '@/lib/calendarDate';
 import { normalizeSearchText } from '@/lib/text';
 
+import { MAX_VALUE_LENGTH } from './cells';
 import type { CellProblem, DateOrder } from './types';
 import { isEmptyCell } from './words';
 
@@ -42,7 +43,7 @@ interface DateContext {
 type DateParts = [year: string, month?: string, day?: string];
 
 function normalizeDateText(cell: string): string {
-  return normalizeSearchText(cell).replace(TIME_PATTERN, '');
+  return cell.length > MAX_VALUE_LENGTH ? '' : normalizeSearchText(cell).replace(TIME_PATTERN, '');
 }
 
 /** Returns the order that a day above 12 proves, unless `cells` prove both or neither. */

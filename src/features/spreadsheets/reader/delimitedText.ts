@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { hasContent, normalizeCell } from './cells';
+import { hasContent, normalizeRow } from './cells';
 import { MAX_TABLE_ROW_COUNT } from './errors';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './header';
 import { hasListMarker, isMarkdownTable } from './listText';
@@ -87,7 +87,7 @@ function splitRows(text: string, delimiter: string, maxRowCount: number): SplitT
     step: ({ data, errors }, parser) => {
       rowNumber += 1;
       if (errors.length > 0) result.malformedRowNumber = rowNumber;
-      const cells = data.map(normalizeCell);
+      const cells = normalizeRow(data);
       if (hasContent(cells)) result.rows.push({ rowNumber, cells });
       if (errors.length > 0 || result.rows.length >= maxRowCount) parser.abort();
     },

@@ -68,6 +68,7 @@ export function rankTitleRoles(title: string): ReadonlyMap<TitledRole, number> {
 }
 
 export function readWeightHeader(title: string): WeightHeader | undefined {
+  if (title.length > MAX_TITLE_LENGTH) return undefined;
   if (/[%$€£?]/.test(title) || HEADER_SYNONYMS.unit.has(normalizePhrase(title))) return undefined;
   const words = splitWords(title);
   if (words.some((word) => /\d/.test(word) || NON_WEIGHT_WORD_PATTERN.test(word))) return undefined;
@@ -116,7 +117,7 @@ function scoreHeaderRow(titles: string[], isBelowData: boolean): number {
 export function isHeaderRow(cells: string[]): boolean {
   const titles = getFilledCells(cells);
   // A title can start with an ordinal, as in "1st use".
-  if (titles.length < 2 || titles.some((title) => /^[^\p{L}]*\d[^\p{L}]*$/u.test(title)))
+  if (titles.length < 2 || titles.some((title) => /\d/.test(title) && !/\p{L}/u.test(title)))
     return false;
   const knownTitles = titles.filter((title) => {
     const roles = rankTitleRoles(title);

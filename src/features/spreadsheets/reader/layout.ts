@@ -68,7 +68,9 @@ export function listCells(
   cells: string[],
   role: ColumnRole,
 ): { title: string; cell: string }[] {
-  return (layout.columnsByRole.get(role) ?? []).flatMap(({ title, index }) =>
-    cells[index] ? { title, cell: cells[index] } : [],
-  );
+  const columns = layout.columnsByRole.get(role);
+  if (!columns) return [];
+  return columns
+    .map(({ title, index }) => ({ title, cell: cells[index] ?? '' }))
+    .filter(({ cell }) => cell !== '');
 }

@@ -1,4 +1,4 @@
-import { hasContent, normalizeCell } from './cells';
+import { hasContent, normalizeRow } from './cells';
 import { MAX_TABLE_ROW_COUNT } from './errors';
 import { rankTitleRoles } from './header';
 import { splitListLine } from './listLine';
@@ -8,7 +8,7 @@ import type { Table, TableRow } from './types';
 const LIST_MARKER_PATTERN =
   /^(?:[-*+–]\s+|[-*](?=\p{L})|[•◦‣▪▫·●○■]\s*|\d{1,3}[.)]\s+)?(?:\[[ x✓]?\]\s*|[☐☑☒□✓✔✅⬜]\ufe0f?\s*)?/iu;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6}\s/;
-const TABLE_RULER_PATTERN = /^[ \t]*\|?[ \t]*:?-+:?[ \t]*\|[-:| \t]*$/m;
+const TABLE_RULER_PATTERN = /^[ \t]*(?:\|[ \t]*)?:?-+:?[ \t]*\|[-:| \t]*$/m;
 
 export function hasListMarker(line: string): boolean {
   return line.replace(LIST_MARKER_PATTERN, '') !== line;
@@ -54,8 +54,6 @@ function removeMarkup(line: string): string {
 }
 
 function splitTableLine(line: string): string[] {
-  return line
-    .replace(/^\||\|$/g, '')
-    .split(/(?<!\\)\|/)
-    .map((cell) => normalizeCell(cell.replaceAll('\\|', '|')));
+  const cells = line.replace(/^\||\|$/g, '').split(/(?<!\\)\|/);
+  return normalizeRow(cells.map((cell) => cell.replaceAll('\\|', '|')));
 }

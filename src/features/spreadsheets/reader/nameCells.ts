@@ -27,7 +27,9 @@ export function readName(layout: Layout, cells: string[]): RowName {
   const nameRole = [...nameRoles, 'description' as const, 'type' as const].find(
     (role) => getText(role) !== '' && (role === 'name' || !isEmptyCell(getText(role))),
   );
-  const modelName = nameRole ? getText(nameRole).replace(/\s*\n\s*|\u00a0/g, ' ') : '';
+  const modelName = nameRole
+    ? getText(nameRole).replace(/\s+/g, (gap) => (/[\n\u00a0]/.test(gap) ? ' ' : gap))
+    : '';
 
   const brand = isEmptyCell(getText('brand')) ? '' : getText('brand');
   const isProductName =

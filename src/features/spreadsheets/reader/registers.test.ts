@@ -181,6 +181,13 @@ describe('headings', () => {
     ]);
   });
 
+  test('a category applies to its own rows', () => {
+    expect(listConditions('Category,Item,g\nRetired,Rope,1\nClimbing,Axe,1')).toEqual([
+      'retire',
+      null,
+    ]);
+  });
+
   test('a title above the header applies', () => {
     expect(listConditions('Matériel réformé\nNom;Marque;Année\nCorde;Beal;2015')).toEqual([
       'retire',

@@ -1,5 +1,6 @@
 import { parseDecimal, type WeightUnit } from '@/lib/weightUnits';
 
+import { MAX_VALUE_LENGTH } from './cells';
 import { getCell, type Layout, type WeightColumn } from './layout';
 import { isCellProblem, type CellProblem, type PointMeaning, type TableRow } from './types';
 import { detectPointMeaning, PER_METER_PATTERN, readWeightCell } from './weightCell';
@@ -30,7 +31,10 @@ export function createWeightReader(
   const weightCells = rows.flatMap(({ cells }) =>
     weightColumns.map(({ index }) => cells[index] ?? ''),
   );
-  const pointMeaning = detectPointMeaning(weightCells, formatPointMeaning);
+  const pointMeaning = detectPointMeaning(
+    weightCells.filter((cell) => cell.length <= MAX_VALUE_LENGTH),
+    formatPointMeaning,
+  );
   const splitColumns = findSplitColumns(weightColumns, rows);
   const columnGroups = splitColumns ? [splitColumns] : weightColumns.map((column) => [column]);
   // A unit column describes the one weight column whose title names no unit.
@@ -40,6 +44,8 @@ export function createWeightReader(
     const cell = cells[column.index] ?? '';
     const unitCell =
       column === unitColumnTarget || !column.unit ? getCell(layout, cells, 'unit') : '';
+    if (cell.length + unitCell.length > MAX_VALUE_LENGTH)
+      return { problem: 'The weight is not a number.' };
     const rowUnit = readWeightUnit(unitCell.replace(PER_METER_PATTERN, ''));
     if (!rowUnit && !isBlankCell(unitCell) && !isBlankCell(cell)) {
       return { problem: `“${unitCell}” is not a unit of weight. Use g, kg, oz or lb.` };
