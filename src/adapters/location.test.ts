@@ -4,11 +4,13 @@ import { location } from './location';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
+const getPermission = ExpoLocation.getForegroundPermissionsAsync as jest.Mock;
 const requestPermission = ExpoLocation.requestForegroundPermissionsAsync as jest.Mock;
 const getCurrentPosition = ExpoLocation.getCurrentPositionAsync as jest.Mock;
 const getLastKnownPosition = ExpoLocation.getLastKnownPositionAsync as jest.Mock;
@@ -16,6 +18,8 @@ const getLastKnownPosition = ExpoLocation.getLastKnownPositionAsync as jest.Mock
 const FIX = { coords: { latitude: 46.5, longitude: 8, accuracy: 12 }, timestamp: 1000 };
 
 beforeEach(() => {
+  jest.clearAllMocks();
+  getPermission.mockResolvedValue({ granted: false });
   getLastKnownPosition.mockResolvedValue(null);
   getCurrentPosition.mockResolvedValue(FIX);
   jest.useFakeTimers();
@@ -56,6 +60,14 @@ test('returns an old position if no new fix arrives', async () => {
   getLastKnownPosition.mockImplementation(async (limits) => (limits ? null : FIX));
 
   expect(await location.requestPosition()).toMatchObject({ status: 'granted', timestamp: 1000 });
+});
+
+test('does not prompt again once access is granted', async () => {
+  getPermission.mockResolvedValue({ granted: true });
+
+  await location.requestPosition();
+
+  expect(requestPermission).not.toHaveBeenCalled();
 });
 
 test('reports a refused permission as denied', async () => {

@@ -32,7 +32,11 @@ async function readCurrentPosition(): Promise<ExpoLocation.LocationObject | null
 
 async function requestPosition(): Promise<PositionResult> {
   try {
-    const permission = await ExpoLocation.requestForegroundPermissionsAsync();
+    // With approximate access, Android would answer each request with another dialog.
+    const currentPermission = await ExpoLocation.getForegroundPermissionsAsync();
+    const permission = currentPermission.granted
+      ? currentPermission
+      : await ExpoLocation.requestForegroundPermissionsAsync();
     if (!permission.granted) {
       return { status: 'denied' };
     }

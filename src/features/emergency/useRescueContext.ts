@@ -10,6 +10,7 @@ import { findNearbySummit, type NearbySummit } from './position';
 import { DEFAULT_RESCUE_NUMBER, findRescueCountry } from './rescueNumbers';
 
 const POSITION_QUERY_KEY = ['emergency', 'position'];
+const DEVICE_QUERY_OPTIONS = { networkMode: 'always', staleTime: 0, gcTime: 0 } as const;
 
 export interface RescueContext {
   /** Undefined until the user has been asked for location access, and during the first read. */
@@ -33,18 +34,24 @@ export function useRescueContext(summitId: string | undefined): RescueContext {
   const outings = useUpcomingOutings().data ?? [];
   const summits = [...outings.map(({ summit }) => summit), ...useLoadedSummits()];
 
+  // Both refetch in the foreground, which picks up a change made in Settings.
+  const { data: hasPermission = false } = useQuery({
+    queryKey: ['emergency', 'locationPermission'],
+    queryFn: () => location.hasPermission(),
+    ...DEVICE_QUERY_OPTIONS,
+  });
   const query = useQuery({
     queryKey: POSITION_QUERY_KEY,
-    queryFn: async () => ((await location.hasPermission()) ? location.requestPosition() : null),
-    networkMode: 'always',
-    gcTime: 0,
+    queryFn: () => location.requestPosition(),
+    enabled: hasPermission,
+    ...DEVICE_QUERY_OPTIONS,
   });
   const request = useMutation({
     mutationFn: () => location.requestPosition(),
     onSuccess: (result) => queryClient.setQueryData(POSITION_QUERY_KEY, result),
   });
 
-  const positionResult = query.data ?? request.data;
+  const positionResult = query.data;
   const position = positionResult?.status === 'granted' ? positionResult : undefined;
   const plannedSummit =
     summits.find(({ id }) => id === summitId) ??
