@@ -12,6 +12,10 @@ const FIELD_LABELS: Record<string, string> = {
   endsOn: 'Last day',
   displayName: 'Name',
   homeName: 'Home area',
+  altitudeM: 'Altitude (m)',
+  lat: 'Latitude',
+  lng: 'Longitude',
+  difficulty: 'Grade',
 };
 const HIDDEN_FIELDS = new Set(['id', 'homeLat', 'homeLng']);
 const MAX_VALUE_LENGTH = 60;

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { listChangeDetails } from '@/lib/changeDetails';
 import { defineWrite, getResourceKey, trackChangedFields } from '@/sync';
 
 import { cachePersonalSummit, cacheRemoval } from './cache';
@@ -34,6 +35,8 @@ export const updateSummitWrite = defineWrite<UpdatePayload, Summit>({
     if (isProposed === undefined) return `Edit the peak ${name}`;
     return isProposed ? `Propose ${name} for the catalog` : `Withdraw the proposal of ${name}`;
   },
+  listDetails: ({ changes: { isProposed, ...changes } }, unitSystem) =>
+    listChangeDetails(changes, unitSystem),
   ...trackChangedFields<UpdatePayload>(({ id }) => `summit/${id}`),
   requires: getSummitKeys,
   send: (client, { id, changes }) => client.patch('/summits/{id}', { path: { id }, body: changes }),
