@@ -12,6 +12,10 @@ const APPLICATION_ID = 'app.firnline';
 // Android's default of 6 MB is too small for the offline cache of a full inventory.
 const ASYNC_STORAGE_LIMIT_MB = 200;
 
+// The server hosts the association files. Both systems verify only an https host.
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Firnline',
   slug: 'firnline',
@@ -23,10 +27,17 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/invitation/' }],
+    })),
     // A restored backup would replay the write queue of another device.
     allowBackup: false,
     adaptiveIcon: {

@@ -4,6 +4,7 @@ import { BackgroundTask } from '@/components/query';
 import { useChatSync } from '@/features/chat/useChatSync';
 import { useChecklistSync } from '@/features/checklist/useChecklistSync';
 import { useGearSync } from '@/features/gear/useGearSync';
+import { useAlarmSync } from '@/features/homeContact/useAlarm';
 import { useKitSync } from '@/features/kits/useKitSync';
 import { useNotificationSync } from '@/features/notifications/useNotificationSync';
 import { useOutingSync } from '@/features/outings/useOutingSync';
@@ -18,6 +19,7 @@ const SYNC_HOOKS = [
   useGearSync,
   useChatSync,
   useChecklistSync,
+  useAlarmSync,
   useKitSync,
   useNotificationSync,
   useOutingSync,

@@ -3,6 +3,7 @@ import { chatWrites } from '@/features/chat/writes';
 import { checklistWrites } from '@/features/checklist/writes';
 import { feedWrites } from '@/features/feed/writes';
 import { gearWrites } from '@/features/gear/writes';
+import { alarmWrites } from '@/features/homeContact/writes';
 import { kitWrites } from '@/features/kits/writes';
 import { notificationWrites } from '@/features/notifications/writes';
 import { outingWrites } from '@/features/outings/writes';
@@ -14,6 +15,7 @@ import type { WriteDefinition } from '@/sync';
 /** Every kind of queued write. The queue needs them at start, before any screen has mounted. */
 export const writeDefinitions: readonly WriteDefinition[] = [
   ...accountWrites,
+  ...alarmWrites,
   ...chatWrites,
   ...checklistWrites,
   ...feedWrites,

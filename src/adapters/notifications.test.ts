@@ -5,6 +5,7 @@ import { createNotifications } from './notifications';
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => mockScheduledIds.splice(0)),
   scheduleNotificationAsync: jest.fn(async ({ identifier }) => mockScheduledIds.push(identifier)),
@@ -81,4 +82,14 @@ test('delivers a tap while the app runs', () => {
   addListener.mock.lastCall[0](tapResponse);
 
   expect(listener).toHaveBeenCalledWith('firnline://gear');
+});
+
+test('a tap on a button delivers that button’s URL', async () => {
+  const actions = [{ title: 'Extend', url: 'firnline://extend' }];
+  await notifications.replaceScheduled([{ ...createReminder(1), actions }]);
+  const [request] = (ExpoNotifications.scheduleNotificationAsync as jest.Mock).mock.lastCall;
+  const response = { actionIdentifier: 'Extend', notification: { request } };
+  (ExpoNotifications.getLastNotificationResponse as jest.Mock).mockReturnValueOnce(response);
+
+  expect(notifications.takeLaunchUrl()).toBe('firnline://extend');
 });

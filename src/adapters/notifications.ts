@@ -43,6 +43,20 @@ async function requestPermission(): Promise<NotificationPermission> {
   return toPermission(await ExpoNotifications.requestPermissionsAsync());
 }
 
+/** The system takes a notification's buttons from its category. An action's identifier is its title. */
+async function prepareContent(notification: ScheduledNotification): Promise<ExpoNotifications.NotificationContentInput> {
+  const content = toContent(notification);
+  const { actions } = notification;
+  if (!actions) return content;
+  const categoryIdentifier = actions.map(({ title }) => title.replaceAll(/\W/g, '')).join('_');
+  await ExpoNotifications.setNotificationCategoryAsync(
+    categoryIdentifier,
+    actions.map(({ title }) => ({ identifier: title, buttonTitle: title, options: { opensAppToForeground: true } })),
+  );
+  const actionUrls = Object.fromEntries(actions.map(({ title, url }) => [title, url]));
+  return { ...content, categoryIdentifier, data: { ...content.data, ...actionUrls } };
+}
+
 async function writeSchedule(notifications: ScheduledNotification[]): Promise<void> {
   await ExpoNotifications.cancelAllScheduledNotificationsAsync();
   if ((await getPermission()) !== 'granted') {
@@ -56,7 +70,7 @@ async function writeSchedule(notifications: ScheduledNotification[]): Promise<vo
   for (const notification of upcoming) {
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: notification.id,
-      content: toContent(notification),
+      content: await prepareContent(notification),
       trigger: {
         type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
         date: notification.triggerAt,
@@ -80,7 +94,8 @@ async function showNotification(notification: LocalNotification): Promise<void> 
 /** Returns the URL of `response`, and clears it so that it is not taken for a launch later. */
 function takeUrl(response: ExpoNotifications.NotificationResponse | null): string | null {
   ExpoNotifications.clearLastNotificationResponse();
-  const url = response?.notification.request.content.data?.url;
+  const data = response?.notification.request.content.data;
+ const url = data?.[response?.actionIdentifier ?? ''] ?? data?.url;
   return typeof url === 'string' ? url : null;
 }
 

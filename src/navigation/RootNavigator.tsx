@@ -20,8 +20,8 @@ const SCREEN_NOTICE = <DefaultScreenNotice />;
 const DOCUMENT_TITLE = { formatter: (): string => 'Firnline' };
 
 export function RootNavigator(): ReactElement | null {
-  const { notifications } = useServices();
-  const [linkings] = useState(() => createLinkings(notifications));
+  const services = useServices();
+  const [linkings] = useState(() => createLinkings(services));
   const sessionState = useSessionState();
   const theme = useNavigationTheme();
 

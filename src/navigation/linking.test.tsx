@@ -8,7 +8,7 @@ const INVITATION_URL = 'firnline://invitation/ABCDE23456';
 
 function launchWithInvitation() {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(INVITATION_URL);
-  return createLinkings(createFakeServices().notifications);
+  return createLinkings(createFakeServices());
 }
 
 test('a link that launches the app opens after sign-in', async () => {

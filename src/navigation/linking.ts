@@ -2,7 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 
 import { DEEP_LINK_PREFIX } from '@/lib/deepLinks';
-import type { Notifications } from '@/services';
+import type { Services } from '@/services';
 
 import { signedInPaths } from './routes';
 import { signedOutPaths } from './routes/account';
@@ -14,7 +14,8 @@ interface Linkings {
 }
 
 /** A link that arrives before sign-in, such as an invitation, opens once, right after it. */
-export function createLinkings(notifications: Notifications): Linkings {
+export function createLinkings({ notifications, apiUrl }: Services): Linkings {
+  const prefixes = [DEEP_LINK_PREFIX, apiUrl];
   let deferredUrl: Promise<string | null> = Promise.resolve(
     notifications.takeLaunchUrl() ?? Linking.getInitialURL(),
   );
@@ -32,7 +33,7 @@ export function createLinkings(notifications: Notifications): Linkings {
 
   return {
     signedOut: {
-      prefixes: [DEEP_LINK_PREFIX],
+      prefixes,
       config: { initialRouteName: 'SignIn', screens: signedOutPaths },
       getInitialURL: () => null,
       subscribe: () =>
@@ -41,7 +42,7 @@ export function createLinkings(notifications: Notifications): Linkings {
         }),
     },
     signedIn: {
-      prefixes: [DEEP_LINK_PREFIX],
+      prefixes,
       config: {
         initialRouteName: 'Tabs',
         screens: {

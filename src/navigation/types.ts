@@ -60,6 +60,8 @@ export type RootStackParams = {
   Debrief: { outingId: string };
   /** `writeId` names a refused write to correct. */
   OutingEditor: { outingId?: string; summitId?: string; writeId?: string } | undefined;
+  HomeContact: { outingId: string; action?: 'checkIn' | 'extend' };
+  HomeContactEditor: { outingId: string };
   Invitation: { code?: string } | undefined;
 
   Profile: undefined;

@@ -11,6 +11,8 @@ export interface LocalNotification {
 export interface ScheduledNotification extends LocalNotification {
   id: string;
   triggerAt: Date;
+  /** Buttons, each of which opens the app at its deep link. */
+  actions?: { title: string; url: string }[];
 }
 
 /** Local notifications. Without permission, nothing is shown or scheduled. */

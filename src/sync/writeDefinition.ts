@@ -6,7 +6,7 @@ import type { UnitSystem } from '@/lib/preferences';
 import type { Files } from '@/services';
 
 /** Each lane is its own first-in, first-out queue, so that an upload never delays a tick. */
-export const WRITE_LANES = ['data', 'media', 'chat'] as const;
+export const WRITE_LANES = ['data', 'media', 'chat', 'alarm'] as const;
 export type WriteLane = (typeof WRITE_LANES)[number];
 
 export interface WriteFailure {

@@ -33,3 +33,19 @@ export function getChecklistQuery(outingId: string): ChecklistQuery {
     ...keepOffline('always'),
   });
 }
+
+export function getSharedListsQuery(id: string): ReturnType<typeof queryOptions<Schemas['SharedLists'], Error, Schemas['SharedLists'], string[]>> {
+  return queryOptions({
+    queryKey: ['sharedLists', id],
+    queryFn: ({ signal }) => apiClient.get('/outings/{id}/shared-lists', { path: { id }, signal }),
+    staleTime: 0,
+  });
+}
+
+export function shareList(id: string, kind: Schemas['SharedListKind'], body: Schemas['SharedListContent']): Promise<Schemas['SharedList']> {
+  return apiClient.put('/outings/{id}/shared-lists/{kind}', { path: { id, kind }, body });
+}
+
+export async function revokeSharedList(id: string, kind: Schemas['SharedListKind']): Promise<void> {
+  await apiClient.delete('/outings/{id}/shared-lists/{kind}', { path: { id, kind } });
+}

@@ -4,7 +4,7 @@ import { createGearItem } from '@/testing/gearFixtures';
 import { buildOuting, TEST_CLIMBER, TEST_PARTNER } from '@/testing/outingFixtures';
 
 import { createEntriesFrom, createEntry } from './entries';
-import { formatChecklistText } from './formatChecklistText';
+import { buildPackList, buildTeamList, formatListText, toPageContent } from './sharedList';
 import { listTeamEntries } from './plan';
 
 const rope = createGearItem({ name: 'Rope', gearType: 'rope', category: 'rope', weightG: 2400 });
@@ -88,9 +88,8 @@ test('the shared text has ticks, quantities, subtotals and warnings', () => {
   const carabiner = createGearItem({ name: 'Carabiner', weightG: 60, quantity: 4 });
   const entries = [createEntry({ ...rope, condition: 'retire' }), createEntry(carabiner)];
 
-  const text = formatChecklistText(
-    buildTestPlan({ cachedEntries: entries }),
-    new Set([carabiner.id]),
+  const text = formatListText(
+ buildPackList(buildTestPlan({ cachedEntries: entries }), new Set([carabiner.id])),
     'metric',
   );
 
@@ -109,5 +108,17 @@ test('the shared text has ticks, quantities, subtotals and warnings', () => {
 test('the shared text marks an estimated weight', () => {
   const plan = buildTestPlan({ cachedEntries, ownedItems: [{ ...rope, isWeightEstimated: true }] });
 
-  expect(formatChecklistText(plan, new Set(), 'metric')).toContain('Rope · ~2.40 kg');
+  expect(formatListText(buildPackList(plan, new Set()), 'metric')).toContain('Rope · ~2.40 kg');
+});
+
+test('the shared team list is by carrier and has no personal gear', () => {
+  const plan = buildTestPlan({
+    cachedEntries: [createEntry(createGearItem({ name: 'Medication' }))],
+    teamGear: buildPartnerGear(rope, { carrierId: TEST_CLIMBER.id }),
+  });
+
+  expect(toPageContent(buildTeamList(plan, new Set(), 'Anna'), 'metric').rows).toEqual([
+    { text: 'Anna carries', figure: '2.40 kg', isHeading: true },
+    { text: 'Rope', figure: '2.40 kg', detail: expect.stringContaining('From Jonas Berger') },
+  ]);
 });

@@ -26,7 +26,7 @@ export interface CachedChecklist {
 export type ChecklistSheet =
   | {
       name:
-        'menu' | 'picker' | 'suggestions' | 'warnings' | 'breakdown' | 'kit' | 'saveKit' | 'copy';
+        'menu' | 'sharePage' | 'picker' | 'suggestions' | 'warnings' | 'breakdown' | 'kit' | 'saveKit' | 'copy';
     }
   | { name: 'entry' | 'item'; gearItemId: string }
   | { name: 'unownedItem'; gearItemId?: string }

@@ -6,7 +6,7 @@ export { SummitOutings } from './components/SummitOutings';
 export { deriveConditions, getConditions, UNSET_CONDITIONS, type Conditions } from './conditions';
 export { getOutingDifficulty, isAtLeastGrade } from './grades';
 export { getDefaultActivityType } from './outingForm';
-export { formatStart, getFirstDay, getLastDay, getPhase } from './schedule';
+export { formatStart, getExpectedReturnAt, getFirstDay, getLastDay, getPhase } from './schedule';
 export type { Outing } from './types';
 export { useOuting, usePastOutings, useUpcomingOutings } from './useOutings';
 export { completeOutingWrite } from './writes';

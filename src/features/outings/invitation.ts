@@ -1,5 +1,3 @@
-import { createDeepLink } from '@/lib/deepLinks';
-
 import { formatSchedule } from './schedule';
 import type { Outing } from './types';
 
@@ -10,10 +8,11 @@ export function formatInvitationCode(code: string): string {
   return `${code.slice(0, GROUP_LENGTH)}-${code.slice(GROUP_LENGTH)}`;
 }
 
-export function formatInvitation(outing: Outing, code: string): string {
+/** The link opens the app where it is installed, and otherwise a page of the server at `serverUrl`. */
+export function formatInvitation(outing: Outing, code: string, serverUrl: string): string {
   return [
     `Join me on ${outing.summit.name}: ${formatSchedule(outing)}.`,
-    createDeepLink(`invitation/${code}`),
+    `${serverUrl}/invitation/${code}`,
     `Or open Outings in Firnline and enter the code ${formatInvitationCode(code)}.`,
   ].join('\n\n');
 }

@@ -15,6 +15,8 @@ interface ReminderSettings {
   isEnabled: Record<ReminderKind, boolean>;
   /** Enabling asks for permission if the system can still prompt. Errors show as a toast. */
   setEnabled: (kind: ReminderKind, isEnabled: boolean) => Promise<void>;
+  /** Prompts if the system still can. Errors show as a toast. */
+  requestPermission: () => Promise<void>;
 }
 
 export function useReminderSettings(): ReminderSettings {
@@ -30,12 +32,19 @@ export function useReminderSettings(): ReminderSettings {
     staleTime: 0,
   });
 
+  async function requestPermission(): Promise<void> {
+    if (permission === 'granted') return;
+    try {
+      queryClient.setQueryData(PERMISSION_QUERY_KEY, await notifications.requestPermission());
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
   async function setEnabled(kind: ReminderKind, isEnabled: boolean): Promise<void> {
     try {
       await setChoices({ ...choices, [kind]: isEnabled });
-      if (isEnabled && permission !== 'granted') {
-        queryClient.setQueryData(PERMISSION_QUERY_KEY, await notifications.requestPermission());
-      }
+      if (isEnabled) await requestPermission();
     } catch (error) {
       showErrorToast(error);
     }
@@ -45,5 +54,6 @@ export function useReminderSettings(): ReminderSettings {
     permission,
     isEnabled: { expiry: true, inspection: true, packing: true, ...choices },
     setEnabled,
+    requestPermission,
   };
 }

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { showToast } from '@/components/ui';
 import { useUpcomingPacking } from '@/features/checklist';
 import { useInventory } from '@/features/gear';
+import { useCheckInReminders } from '@/features/homeContact';
 import { getFirstDay } from '@/features/outings';
 import { useToday } from '@/lib/clock';
 import { useServices, type ScheduledNotification } from '@/services';
@@ -22,13 +23,14 @@ function toNotification({ date, time, ...notification }: Reminder): ScheduledNot
   return { ...notification, triggerAt: new Date(`${date}T${time}:00`) };
 }
 
-/** Keeps the system's scheduled notifications equal to what the gear and checklists call for. */
+/** Keeps the system's scheduled notifications equal to what the gear, checklists and alarms call for. */
 export function useReminderSync(): void {
   const { notifications } = useServices();
   const { permission, isEnabled } = useReminderSettings();
   const today = useToday();
   const items = useInventory().data?.items;
   const packings = useUpcomingPacking();
+  const checkInReminders = useCheckInReminders();
   const scheduledJson = useRef<string>(undefined);
 
   const expiryReminders = useMemo(
@@ -56,11 +58,12 @@ export function useReminderSync(): void {
       return undefined;
     }
     const timer = setTimeout(() => {
-      const reminders = [...packingReminders, ...expiryReminders, ...inspectionReminders];
+      const gearReminders = [...packingReminders, ...expiryReminders, ...inspectionReminders];
+const reminders = [...checkInReminders, ...gearReminders.map(toNotification)];
       const json = JSON.stringify(reminders);
       if (json === scheduledJson.current) return;
       scheduledJson.current = json;
-      notifications.replaceScheduled(reminders.map(toNotification)).catch(() => {
+      notifications.replaceScheduled(reminders).catch(() => {
         scheduledJson.current = undefined;
         showToast({ message: 'Your reminders could not be updated.' });
       });
@@ -68,5 +71,5 @@ export function useReminderSync(): void {
     return (): void => {
       clearTimeout(timer);
     };
-  }, [notifications, permission, expiryReminders, inspectionReminders, packingReminders]);
+  }, [notifications, permission, checkInReminders, expiryReminders, inspectionReminders, packingReminders]);
 }

@@ -6,6 +6,7 @@ import { emergencyPaths, emergencyRoutes } from './emergency';
 import { feedPaths, feedRoutes } from './feed';
 import { gearPaths, gearRoutes } from './gear';
 import { guidePaths, guideRoutes } from './guides';
+import { homeContactPaths, homeContactRoutes } from './homeContact';
 import { moderationPaths, moderationRoutes } from './moderation';
 import { notificationPaths, notificationRoutes } from './notifications';
 import { outingPaths, outingRoutes } from './outings';
@@ -23,6 +24,7 @@ export const signedInPaths = {
   ...feedPaths,
   ...gearPaths,
   ...guidePaths,
+  ...homeContactPaths,
   ...moderationPaths,
   ...notificationPaths,
   ...outingPaths,
@@ -41,6 +43,7 @@ export const signedInRoutes = (
     {feedRoutes}
     {gearRoutes}
     {guideRoutes}
+    {homeContactRoutes}
     {moderationRoutes}
     {notificationRoutes}
     {outingRoutes}

@@ -14,6 +14,7 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
+import { useCalendarAction } from '@/features/calendar';
 import { formatWeekdayDate } from '@/lib/calendarDate';
 import { useNow } from '@/lib/clock';
 import { formatMoney } from '@/lib/money';
@@ -65,6 +66,7 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const actions = useBookingActions(booking);
+  const calendarAction = useCalendarAction('booking', booking);
   const refreshProps = usePullToRefresh(refetch);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { side, status, summit, outingId, closeReason } = booking;
@@ -154,6 +156,7 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
             icon: 'calendar-outline',
             onPress: () => navigation.navigate('Outing', { outingId }),
           },
+          isOpen && status !== 'requested' && calendarAction,
           isOpen &&
             !awaitsViewersAnswer && {
               label: 'Cancel booking',

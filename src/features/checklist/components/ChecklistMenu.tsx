@@ -4,17 +4,21 @@ import type { ReactElement } from 'react';
 import { showErrorToast } from '@/components/query';
 import { MenuSheet, useConfirm } from '@/components/ui';
 import { useExportChecklist } from '@/features/spreadsheets';
+import { hasPartners } from '@/features/teamGear';
 import { useUnitSystem } from '@/lib/preferences';
 import { useServices } from '@/services';
 
 import { useChecklistActions } from '../ChecklistActions';
-import { formatChecklistText } from '../formatChecklistText';
 import { countPacked, type ChecklistPlan } from '../plan';
+import { formatListText, type SharedListKind } from '../sharedList';
 import type { OpenSheet } from '../types';
+import { useSharedListBuilder } from '../useSharedListBuilder';
 import { formatOutingTitle } from '../formatters';
 
 interface ChecklistMenuProps {
   plan: ChecklistPlan;
+  /** The list that is on screen. */
+  listKind: SharedListKind;
   isOpen: boolean;
   onClose: () => void;
   openSheet: OpenSheet;
@@ -22,6 +26,7 @@ interface ChecklistMenuProps {
 
 export function ChecklistMenu({
   plan,
+  listKind,
   isOpen,
   onClose,
   openSheet,
@@ -34,10 +39,14 @@ export function ChecklistMenu({
   const exportChecklist = useExportChecklist();
   const isEditable = !plan.isReadOnly;
   const hasEntries = plan.entries.length > 0;
+  const buildList = useSharedListBuilder(plan, listKind);
+  const isTeamList = listKind === 'team_gear';
+  // Without the partners' part, a team list would look complete and not be.
+  const canShare = isTeamList ? plan.partners.length > 0 || !hasPartners(plan.outing) : hasEntries;
 
   function shareAsText(): void {
     sharing
-      .shareText(formatChecklistText(plan, actions.getPackedIds(), unitSystem))
+      .shareText(formatListText(buildList(), unitSystem))
       .catch(showErrorToast);
   }
 
@@ -78,7 +87,13 @@ export function ChecklistMenu({
           icon: 'bookmark-outline',
           onPress: (): void => openSheet({ name: 'saveKit' }),
         },
-        hasEntries && { label: 'Share as text', icon: 'share-outline', onPress: shareAsText },
+        canShare && {
+          label: isTeamList ? 'Share team gear as a page' : 'Share as a page',
+          description: 'A link for anyone without the app',
+          icon: 'link-outline',
+          onPress: (): void => openSheet({ name: 'sharePage' }),
+        },
+        canShare && { label: isTeamList ? 'Share team gear as text' : 'Share as text', icon: 'share-outline', onPress: shareAsText },
         hasEntries && {
           label: 'Export as a spreadsheet',
           icon: 'grid-outline',

@@ -7,18 +7,21 @@ import { KitPickerSheet, SaveKitSheet } from '@/features/kits';
 import { useChecklistActions } from '../ChecklistActions';
 import { createEntriesFrom, createEntry } from '../entries';
 import type { ChecklistPlan } from '../plan';
+import type { SharedListKind } from '../sharedList';
 import type { ChecklistSheet, OpenSheet } from '../types';
 import { BreakdownSheet } from './BreakdownSheet';
 import { ChecklistMenu } from './ChecklistMenu';
 import { CopyPreviewSheet } from './CopyPreviewSheet';
 import { CopySourceSheet } from './CopySourceSheet';
 import { EntrySheet } from './EntrySheet';
+import { SharePageSheet } from './SharePageSheet';
 import { SuggestionsSheet } from './SuggestionsSheet';
 import { UnownedItemSheet } from './UnownedItemSheet';
 import { WarningsSheet } from './WarningsSheet';
 
 interface ChecklistSheetsProps {
   plan: ChecklistPlan;
+  listKind: SharedListKind;
   sheet: ChecklistSheet | null;
   openSheet: OpenSheet;
   onClose: () => void;
@@ -27,6 +30,7 @@ interface ChecklistSheetsProps {
 /** Every sheet of the checklist screen. At most one, `sheet`, is open. */
 export function ChecklistSheets({
   plan,
+  listKind,
   sheet,
   openSheet,
   onClose,
@@ -50,7 +54,8 @@ export function ChecklistSheets({
   );
   return (
     <>
-      <ChecklistMenu {...getSheetProps('menu')} plan={plan} openSheet={openSheet} />
+      <ChecklistMenu {...getSheetProps('menu')} plan={plan} listKind={listKind} openSheet={openSheet} />
+<SharePageSheet {...getSheetProps('sharePage')} plan={plan} kind={listKind} />
       <SuggestionsSheet {...getSheetProps('suggestions')} plan={plan} />
       <WarningsSheet {...getSheetProps('warnings')} plan={plan} />
       <BreakdownSheet {...getSheetProps('breakdown')} plan={plan} />

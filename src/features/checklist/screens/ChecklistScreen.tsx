@@ -42,7 +42,7 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
 
   const hasTeamView = plan !== undefined && allowsPartners(plan.outing);
   const isTeamView = hasTeamView && view === 'team';
-  const hasMenu = plan !== undefined && (!plan.isReadOnly || plan.entries.length > 0);
+  const hasMenu = plan !== undefined && (!plan.isReadOnly || plan.entries.length > 0 || isTeamView);
 
   function refetchSources(): Promise<void> {
     return queryClient.refetchQueries({
@@ -104,6 +104,7 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
       {plan && (
         <ChecklistSheets
           plan={plan}
+          listKind={isTeamView ? 'team_gear' : 'checklist'}
           sheet={sheet}
           openSheet={setSheet}
           onClose={() => setSheet(null)}

@@ -11,6 +11,7 @@ import { spacing } from '@/theme';
 import { createInvitation, revokeInvitation } from '../api';
 import { cacheOuting } from '../cache';
 import { formatInvitation, formatInvitationCode } from '../invitation';
+import { formatSchedule } from '../schedule';
 import type { Outing } from '../types';
 
 interface InvitationSheetProps {
@@ -21,7 +22,7 @@ interface InvitationSheetProps {
 
 export function InvitationSheet({ outing, isOpen, onClose }: InvitationSheetProps): ReactElement {
   const queryClient = useQueryClient();
-  const { sharing } = useServices();
+  const { sharing, apiUrl } = useServices();
   const canReachOuting = useIsOnline() && outing.pendingWrite !== 'create';
   const code = outing.invitationCode;
   const toggleCode = useMutation({
@@ -34,7 +35,7 @@ export function InvitationSheet({ outing, isOpen, onClose }: InvitationSheetProp
   /** Shares the active code, which it first creates if there is none. */
   function shareInvitation(): void {
     const shareCode = ({ invitationCode }: Outing): void => {
-      if (invitationCode) share.mutate(formatInvitation(outing, invitationCode));
+      if (invitationCode) share.mutate(formatInvitation(outing, invitationCode, apiUrl));
     };
     if (code) shareCode(outing);
     else toggleCode.mutate(undefined, { onSuccess: shareCode });
@@ -75,7 +76,7 @@ export function InvitationSheet({ outing, isOpen, onClose }: InvitationSheetProp
         </Text>
       </Card>
       <Text color="textSecondary">
-        Anyone with the code can ask to join, and you decide who comes. Revoke it at any time.
+        The link shows only “Join me on {outing.summit.name}” and {formatSchedule(outing)}. Anyone with it can ask to join, and you decide who comes.
       </Text>
       {!canReachOuting && (
         <Notice

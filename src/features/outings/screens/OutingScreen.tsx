@@ -20,9 +20,11 @@ import {
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { OutingBookingRow, useOutingRefundMessage } from '@/features/bookings';
+import { useCalendarAction } from '@/features/calendar';
 import { ChecklistSummaryCard } from '@/features/checklist';
 import { DebriefGroup } from '@/features/debrief';
 import { EmergencyCardRow } from '@/features/emergency';
+import { HomeContactRow, OutingAlarmCard, useAlarm } from '@/features/homeContact';
 import { useNow } from '@/lib/clock';
 import type { RootScreenProps } from '@/navigation/types';
 import { radius, spacing } from '@/theme';
@@ -87,6 +89,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
   const now = useNow();
   const actions = useOutingActions(outing);
   const refundMessage = useOutingRefundMessage(outing.id);
+  const calendarAction = useCalendarAction('outing', outing);
   const refreshProps = usePullToRefresh(refetch);
   const [openSheet, setOpenSheet] = useState<'menu' | 'invitation' | 'tripPlan' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -145,10 +148,11 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
                   conditions={getConditions(outing)}
                 />
               )}
+              {isAccepted && <OutingAlarmCard outing={outing} />}
               {isAccepted && <ChecklistSummaryCard outing={outing} />}
               {isUpcoming(outing, now) && <DaylightCard outing={outing} canEdit={canEdit} />}
             </View>
-            {isUpcoming(outing, now) && <SafetyGroup outing={outing} />}
+            <SafetyGroup outing={outing} now={now} />
             {phase === 'completed' && <DebriefGroup outing={outing} />}
             <ParticipantList outing={outing} phase={phase} actions={actions} />
             <OutingPlan outing={outing} />
@@ -173,10 +177,11 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
           },
           canShareTripPlan && {
             label: 'Share trip plan',
-            description: 'Tell someone at home when to expect you',
+            description: 'As a message, with no alarm',
             icon: 'share-outline',
             onPress: () => setOpenSheet('tripPlan'),
           },
+          canShareTripPlan && outing.pendingWrite === undefined && calendarAction,
           canEdit && {
             label: 'Cancel outing',
             icon: 'close-circle-outline',
@@ -191,12 +196,16 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
   );
 }
 
-function SafetyGroup({ outing }: { outing: Outing }): ReactElement {
+/** A plan keeps the group on a past outing, because its alarm can outlast the last day. */
+function SafetyGroup({ outing, now }: { outing: Outing; now: Date }): ReactElement | null {
   const isAccepted = outing.participationStatus === 'accepted';
+  const { plan } = useAlarm(outing.id);
+  if (!isUpcoming(outing, now) && !plan) return null;
   return (
     <View>
       <GroupLabel label="Safety" />
       <ListGroup>
+        {isAccepted && <HomeContactRow outingId={outing.id} />}
         <ForecastRow summit={outing.summit} />
         {isAccepted && <EmergencyCardRow summitId={outing.summitId} />}
       </ListGroup>

@@ -1,0 +1,1 @@
+export { useCalendarAction } from './useCalendarAction';

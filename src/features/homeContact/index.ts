@@ -1,0 +1,4 @@
+export { useCheckInReminders } from './checkInReminders';
+export { HomeContactRow } from './components/HomeContactRow';
+export { OutingAlarmCard } from './components/OutingAlarmCard';
+export { useAlarm } from './useAlarm';

@@ -1,0 +1,90 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ConnectionRequiredNotice, QueryBoundary, SubmitErrorNotice } from '@/components/query';
+import { Button, FormScreen, FormTextField, GroupLabel, Notice, Screen, StackHeader, Text, useDiscardGuard } from '@/components/ui';
+import { formatStart, useOuting, type Outing } from '@/features/outings';
+import { useReminderSettings } from '@/features/reminders';
+import { setSubmitError } from '@/lib/forms';
+import type { RootScreenProps } from '@/navigation/types';
+import { useIsOnline } from '@/sync';
+
+import { cachePlan, safetyOverviewQuery, savePlan } from '../api';
+import { AlarmTimeFields } from '../components/AlarmTimeFields';
+import { ALARM_LIMITS_TEXT, isAwaitingCheckIn } from '../formatters';
+import { getInitialValues, planSchema } from '../planForm';
+import type { SafetyOverview } from '../types';
+import { useAlarm } from '../useAlarm';
+
+export function HomeContactEditorScreen({ route }: RootScreenProps<'HomeContactEditor'>): ReactElement {
+  const outingQuery = useOuting(route.params.outingId);
+  const overviewQuery = useQuery(safetyOverviewQuery);
+  if (outingQuery.data && overviewQuery.data) return <PlanForm outing={outingQuery.data} overview={overviewQuery.data} />;
+  return (
+    <Screen header={<StackHeader title="Home contact" />}>
+      <QueryBoundary query={outingQuery}>{() => <QueryBoundary query={overviewQuery}>{() => null}</QueryBoundary>}</QueryBoundary>
+    </Screen>
+  );
+}
+
+/** Saving is never queued: an alarm that the server has not confirmed is no cover. */
+function PlanForm({ outing, overview }: { outing: Outing; overview: SafetyOverview }): ReactElement {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { requestPermission } = useReminderSettings();
+  const { plan } = useAlarm(outing.id);
+  const canReachOuting = useIsOnline() && outing.pendingWrite === undefined;
+  const [defaultValues] = useState(() => getInitialValues(outing, overview, new Date()));
+  const form = useForm({ resolver: standardSchemaResolver(planSchema), defaultValues });
+  const { control, formState } = form;
+  const { allowRemoval } = useDiscardGuard(formState.isDirty);
+
+  const submitForm = form.handleSubmit(async (values) => {
+    try {
+      cachePlan(queryClient, outing.id, await savePlan(outing.id, values));
+    } catch (error) {
+      setSubmitError(form, error);
+      // A lost response may have armed the alarm.
+      void queryClient.invalidateQueries(safetyOverviewQuery);
+      return;
+    }
+    allowRemoval();
+    navigation.goBack();
+    await requestPermission();
+  });
+
+  const footer = (
+    <>
+      <SubmitErrorNotice control={control} onRetry={submitForm} />
+      <Button
+        label={isAwaitingCheckIn(plan) ? 'Save' : 'Set the alarm'}
+        disabled={!canReachOuting}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <FormScreen header={<StackHeader title="Home contact" subtitle={`${outing.summit.name} · ${formatStart(outing)}`} />} footer={footer}>
+      <ConnectionRequiredNotice action="set or change the alarm" />
+      <Text color="textSecondary">
+        We email them your trip plan now, and again if you haven’t checked in on time. They need no app.
+      </Text>
+      <FormTextField control={control} name="contactName" label="Their name" autoCapitalize="words" autoComplete="off" />
+      <FormTextField control={control} name="contactEmail" label="Their email" keyboardType="email-address" autoCapitalize="none" autoComplete="off" autoCorrect={false} />
+      <AlarmTimeFields control={control} outing={outing} />
+      <Notice tone="warning" message={ALARM_LIMITS_TEXT} />
+      <GroupLabel label="Optional" />
+      <FormTextField control={control} name="contactPhone" label="Their phone" hint="For an SMS when you have no internet." keyboardType="phone-pad" autoComplete="off" />
+      <FormTextField control={control} name="climberPhone" label="Your phone" keyboardType="phone-pad" autoComplete="tel" />
+      <FormTextField control={control} name="car" label="Car" hint="Make, color, plate and where it is parked." />
+      <FormTextField control={control} name="note" label="Note" hint="Escape routes, clothing, anything that helps a search." multiline />
+      <Text variant="secondary">
+        Their page shows the summit and its position, the route, the meeting point, the party’s names, the times, your phone, the car and the note. It is deleted 7 days after the outing.
+      </Text>
+    </FormScreen>
+  );
+}
