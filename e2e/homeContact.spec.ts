@@ -4,7 +4,13 @@ import { planOuting } from './support/outings';
 
 const SECONDS_PER_HOUR = 3600;
 
-test('a contact who declines on the trip plan shows as no cover', async ({ device, page, user, server, createDevice }) => {
+test('a contact who declines on the trip plan shows as no cover', async ({
+  device,
+  page,
+  user,
+  server,
+  createDevice,
+}) => {
   const outing = await planOuting(user);
   const contactEmail = `sam-${outing.id}@example.com`;
   await device.open(`/outings/${outing.id}`, user);
@@ -20,25 +26,32 @@ test('a contact who declines on the trip plan shows as no cover', async ({ devic
   await contactPage.getByRole('button', { name: 'Decline' }).click();
 
   await expect(contactPage.getByRole('heading', { name: 'You have declined' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Sam declined, Nobody will be alerted/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Sam declined, Nobody will be alerted/ }),
+  ).toBeVisible();
 });
 
-isolatedTest('an offline check-in becomes an all-clear after the overdue mail', async ({ device, page, user, server, advanceClock }) => {
-  const outing = await planOuting(user, { startAt: getInstantInHours(1) });
-  const { contactEmail } = await setHomeContact(user, outing.id, getInstantInHours(4));
-  await advanceClock(2 * SECONDS_PER_HOUR);
-  await device.open(`/outings/${outing.id}`, user);
-  const card = page.getByTestId('alarm-card');
-  await expect(card).toContainText('Sam is your home contact');
+isolatedTest(
+  'an offline check-in becomes an all-clear after the overdue mail',
+  async ({ device, page, user, server, advanceClock }) => {
+    const outing = await planOuting(user, { startAt: getInstantInHours(1) });
+    const { contactEmail } = await setHomeContact(user, outing.id, getInstantInHours(4));
+    await advanceClock(2 * SECONDS_PER_HOUR);
+    await device.open(`/outings/${outing.id}`, user);
+    const card = page.getByTestId('alarm-card');
+    await expect(card).toContainText('Sam is your home contact');
 
-  await device.goOffline();
-  await card.getByRole('button', { name: 'We’re down' }).click();
-  await page.getByRole('button', { name: /^I’m down/ }).click();
-  await expect(card).toContainText(/Your check-in has not been sent.*Sam will be alerted/);
-  await advanceClock(3 * SECONDS_PER_HOUR);
-  await waitForMail(server.url, contactEmail, /^Overdue/);
-  await device.goOnline();
+    await device.goOffline();
+    await card.getByRole('button', { name: 'We’re down' }).click();
+    await page.getByRole('button', { name: /^I’m down/ }).click();
+    await expect(card).toContainText(/Your check-in has not been sent.*Sam will be alerted/);
+    await advanceClock(3 * SECONDS_PER_HOUR);
+    await waitForMail(server.url, contactEmail, /^Overdue/);
+    await device.goOnline();
 
-  await waitForMail(server.url, contactEmail, /^All clear/);
-  await expect(page.getByRole('button', { name: /^You’re checked in, The alarm is off/ })).toBeVisible();
-});
+    await waitForMail(server.url, contactEmail, /^All clear/);
+    await expect(
+      page.getByRole('button', { name: /^You’re checked in, The alarm is off/ }),
+    ).toBeVisible();
+  },
+);

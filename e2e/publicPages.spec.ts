@@ -13,7 +13,10 @@ test('a shared invitation opens as a page', async ({ device, page, user }) => {
 
   await openLink(page, await device.readSharedText());
 
-  await expect(page.getByRole('link', { name: 'Open in Firnline' })).toHaveAttribute('href', /^firnline:\/\/invitation\/\w{10}$/);
+  await expect(page.getByRole('link', { name: 'Open in Firnline' })).toHaveAttribute(
+    'href',
+    /^firnline:\/\/invitation\/\w{10}$/,
+  );
 });
 
 test('a shared checklist opens as a page until it is revoked', async ({ device, page, user }) => {

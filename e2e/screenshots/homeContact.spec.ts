@@ -5,7 +5,10 @@ import { getInstantInHours, openLink, setHomeContact } from '../support/homeCont
 import { addPartner, planOuting } from '../support/outings';
 
 isolatedTest('a home contact', async ({ device, page, user, signUp, capture, advanceClock }) => {
-  const outing = await planOuting(user, { startAt: getInstantInHours(1), routeName: 'Southeast ridge' });
+  const outing = await planOuting(user, {
+    startAt: getInstantInHours(1),
+    routeName: 'Southeast ridge',
+  });
   await addPartner(user, await signUp({ displayName: 'Jonas Berger' }), outing.id);
   await device.open(`/outings/${outing.id}`, user);
   await page.getByRole('button', { name: /^Add a home contact/ }).click();

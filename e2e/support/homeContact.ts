@@ -16,7 +16,11 @@ export function getInstantInHours(hourCount: number): string {
 }
 
 /** Makes Sam the home contact, under an address of this test alone. */
-export async function setHomeContact(user: TestUser, id: string, alarmAt: string): Promise<{ contactEmail: string; pageUrl: string }> {
+export async function setHomeContact(
+  user: TestUser,
+  id: string,
+  alarmAt: string,
+): Promise<{ contactEmail: string; pageUrl: string }> {
   const contactEmail = `sam-${randomUUID().slice(0, 8)}@example.com`;
   const body = {
     contactName: 'Sam',
@@ -27,16 +31,24 @@ export async function setHomeContact(user: TestUser, id: string, alarmAt: string
     car: 'Red Fiat Panda, BE 12345, at Grindelwald Terminal',
     note: 'Orange jacket. If the weather turns we wait at the hut.',
   };
-  const { pageUrl } = await getData(user.api.PUT('/outings/{id}/safety-plan', { params: { path: { id } }, body }));
+  const { pageUrl } = await getData(
+    user.api.PUT('/outings/{id}/safety-plan', { params: { path: { id } }, body }),
+  );
   return { contactEmail, pageUrl };
 }
 
 /** Resolves with the first mail to `address` whose subject matches. */
-export async function waitForMail(serverUrl: string, address: string, subject: RegExp): Promise<Mail> {
+export async function waitForMail(
+  serverUrl: string,
+  address: string,
+  subject: RegExp,
+): Promise<Mail> {
   let mail: Mail | undefined;
   await expect(async () => {
     const response = await fetch(`${serverUrl}/dev/mail?to=${encodeURIComponent(address)}`);
-    mail = ((await response.json()) as { items: Mail[] }).items.find((item) => subject.test(item.subject));
+    mail = ((await response.json()) as { items: Mail[] }).items.find((item) =>
+      subject.test(item.subject),
+    );
     expect(mail).toBeDefined();
   }).toPass();
   return mail as Mail;

@@ -44,14 +44,20 @@ async function requestPermission(): Promise<NotificationPermission> {
 }
 
 /** The system takes a notification's buttons from its category. An action's identifier is its title. */
-async function prepareContent(notification: ScheduledNotification): Promise<ExpoNotifications.NotificationContentInput> {
+async function prepareContent(
+  notification: ScheduledNotification,
+): Promise<ExpoNotifications.NotificationContentInput> {
   const content = toContent(notification);
   const { actions } = notification;
   if (!actions) return content;
   const categoryIdentifier = actions.map(({ title }) => title.replaceAll(/\W/g, '')).join('_');
   await ExpoNotifications.setNotificationCategoryAsync(
     categoryIdentifier,
-    actions.map(({ title }) => ({ identifier: title, buttonTitle: title, options: { opensAppToForeground: true } })),
+    actions.map(({ title }) => ({
+      identifier: title,
+      buttonTitle: title,
+      options: { opensAppToForeground: true },
+    })),
   );
   const actionUrls = Object.fromEntries(actions.map(({ title, url }) => [title, url]));
   return { ...content, categoryIdentifier, data: { ...content.data, ...actionUrls } };
@@ -95,7 +101,7 @@ async function showNotification(notification: LocalNotification): Promise<void> 
 function takeUrl(response: ExpoNotifications.NotificationResponse | null): string | null {
   ExpoNotifications.clearLastNotificationResponse();
   const data = response?.notification.request.content.data;
- const url = data?.[response?.actionIdentifier ?? ''] ?? data?.url;
+  const url = data?.[response?.actionIdentifier ?? ''] ?? data?.url;
   return typeof url === 'string' ? url : null;
 }
 

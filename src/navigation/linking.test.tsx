@@ -31,5 +31,7 @@ test('a notification that launches the app is the initial URL', async () => {
     takeLaunchUrl: () => 'firnline://gear',
   };
 
-  expect(await createLinkings(notifications).signedIn.getInitialURL()).toBe('firnline://gear');
+  expect(await createLinkings(createFakeServices({ notifications })).signedIn.getInitialURL()).toBe(
+    'firnline://gear',
+  );
 });

@@ -6,14 +6,21 @@ import { useIsOnline } from '@/sync';
 import { fetchCalendarFile, type EventKind } from './api';
 
 /** Returns the menu action that shares an outing or a booking as an .ics file. */
-export function useCalendarAction(kind: EventKind, event: { id: string; summit: { name: string } }): MenuAction {
+export function useCalendarAction(
+  kind: EventKind,
+  event: { id: string; summit: { name: string } },
+): MenuAction {
   const { sharing } = useServices();
   const isOnline = useIsOnline();
 
   async function shareFile(): Promise<void> {
     try {
       const { content } = await fetchCalendarFile(kind, event.id);
-      await sharing.shareTextFile({ name: `${event.summit.name}.ics`, mimeType: 'text/calendar', content });
+      await sharing.shareTextFile({
+        name: `${event.summit.name}.ics`,
+        mimeType: 'text/calendar',
+        content,
+      });
     } catch (error) {
       showErrorToast(error);
     }

@@ -34,7 +34,11 @@ export function getChecklistQuery(outingId: string): ChecklistQuery {
   });
 }
 
-export function getSharedListsQuery(id: string): ReturnType<typeof queryOptions<Schemas['SharedLists'], Error, Schemas['SharedLists'], string[]>> {
+export function getSharedListsQuery(
+  id: string,
+): ReturnType<
+  typeof queryOptions<Schemas['SharedLists'], Error, Schemas['SharedLists'], string[]>
+> {
   return queryOptions({
     queryKey: ['sharedLists', id],
     queryFn: ({ signal }) => apiClient.get('/outings/{id}/shared-lists', { path: { id }, signal }),
@@ -42,7 +46,11 @@ export function getSharedListsQuery(id: string): ReturnType<typeof queryOptions<
   });
 }
 
-export function shareList(id: string, kind: Schemas['SharedListKind'], body: Schemas['SharedListContent']): Promise<Schemas['SharedList']> {
+export function shareList(
+  id: string,
+  kind: Schemas['SharedListKind'],
+  body: Schemas['SharedListContent'],
+): Promise<Schemas['SharedList']> {
   return apiClient.put('/outings/{id}/shared-lists/{kind}', { path: { id, kind }, body });
 }
 

@@ -89,7 +89,7 @@ test('the shared text has ticks, quantities, subtotals and warnings', () => {
   const entries = [createEntry({ ...rope, condition: 'retire' }), createEntry(carabiner)];
 
   const text = formatListText(
- buildPackList(buildTestPlan({ cachedEntries: entries }), new Set([carabiner.id])),
+    buildPackList(buildTestPlan({ cachedEntries: entries }), new Set([carabiner.id])),
     'metric',
   );
 

@@ -13,7 +13,9 @@ import { groupEntriesByCategory, hasEstimatedEntry, sumEntryWeights } from './we
 
 export type SharedListKind = Schemas['SharedListKind'];
 
-type SharedEntry = Pick<WarnedTeamEntry, 'item' | 'quantity' | 'packed' | 'warning'> & { note?: string };
+type SharedEntry = Pick<WarnedTeamEntry, 'item' | 'quantity' | 'packed' | 'warning'> & {
+  note?: string;
+};
 
 /** What is shared of a checklist, as a message or as a page. */
 export interface SharedList {
@@ -23,19 +25,29 @@ export interface SharedList {
 }
 
 /** Lists the user's own entries by category, and nothing of the partners'. */
-export function buildPackList({ outing, entries }: ChecklistPlan, packedIds: ReadonlySet<string>): SharedList {
+export function buildPackList(
+  { outing, entries }: ChecklistPlan,
+  packedIds: ReadonlySet<string>,
+): SharedList {
   return {
     title: `Gear for ${outing.summit.name}`,
     date: formatWeekdayDate(getFirstDay(outing)),
     sections: groupEntriesByCategory(entries).map((group) => ({
       label: GEAR_CATEGORY_LABELS[group.category],
-      entries: group.entries.map((entry) => ({ ...entry, packed: packedIds.has(entry.gearItemId) })),
+      entries: group.entries.map((entry) => ({
+        ...entry,
+        packed: packedIds.has(entry.gearItemId),
+      })),
     })),
   };
 }
 
 /** Lists the team gear by carrier, and nobody's personal gear. */
-export function buildTeamList(plan: ChecklistPlan, packedIds: ReadonlySet<string>, userName: string): SharedList {
+export function buildTeamList(
+  plan: ChecklistPlan,
+  packedIds: ReadonlySet<string>,
+  userName: string,
+): SharedList {
   const getName = (userId: string): string => findPartnerName(plan, userId) ?? userName;
   const entries = listTeamEntries(plan, packedIds);
   const carrierIds = [...new Set(entries.map(({ carrierId }) => carrierId))];
@@ -46,7 +58,10 @@ export function buildTeamList(plan: ChecklistPlan, packedIds: ReadonlySet<string
       label: `${getName(carrierId)} carries`,
       entries: entries
         .filter((entry) => entry.carrierId === carrierId)
-        .map((entry) => ({ ...entry, note: entry.ownerId === carrierId ? undefined : `From ${getName(entry.ownerId)}` })),
+        .map((entry) => ({
+          ...entry,
+          note: entry.ownerId === carrierId ? undefined : `From ${getName(entry.ownerId)}`,
+        })),
     })),
   };
 }
@@ -56,10 +71,16 @@ function joinParts(parts: (string | false | null | undefined)[], separator = ' Â
 }
 
 function formatTotal(entries: SharedEntry[], unitSystem: UnitSystem): string {
-  return markEstimate(formatWeight(sumEntryWeights(entries), unitSystem), hasEstimatedEntry(entries));
+  return markEstimate(
+    formatWeight(sumEntryWeights(entries), unitSystem),
+    hasEstimatedEntry(entries),
+  );
 }
 
-function summarizeList({ sections }: SharedList, unitSystem: UnitSystem): { total: string; summary: string } {
+function summarizeList(
+  { sections }: SharedList,
+  unitSystem: UnitSystem,
+): { total: string; summary: string } {
   const entries = sections.flatMap((section) => section.entries);
   return {
     total: formatTotal(entries, unitSystem),
@@ -67,7 +88,10 @@ function summarizeList({ sections }: SharedList, unitSystem: UnitSystem): { tota
   };
 }
 
-function toRow({ item, quantity, packed, warning, note }: SharedEntry, unitSystem: UnitSystem): Schemas['SharedListRow'] {
+function toRow(
+  { item, quantity, packed, warning, note }: SharedEntry,
+  unitSystem: UnitSystem,
+): Schemas['SharedListRow'] {
   return {
     text: joinParts([item.name, formatQuantity(quantity)], ' '),
     figure: formatItemWeight({ isWeightEstimated: false, ...item, quantity }, unitSystem),
@@ -89,7 +113,10 @@ export function formatListText(list: SharedList, unitSystem: UnitSystem): string
   return [heading, ...sections].map((lines) => lines.join('\n')).join('\n\n');
 }
 
-export function toPageContent(list: SharedList, unitSystem: UnitSystem): Schemas['SharedListContent'] {
+export function toPageContent(
+  list: SharedList,
+  unitSystem: UnitSystem,
+): Schemas['SharedListContent'] {
   return {
     title: list.title,
     subtitle: list.date,

@@ -26,7 +26,15 @@ export interface CachedChecklist {
 export type ChecklistSheet =
   | {
       name:
-        'menu' | 'sharePage' | 'picker' | 'suggestions' | 'warnings' | 'breakdown' | 'kit' | 'saveKit' | 'copy';
+        | 'menu'
+        | 'sharePage'
+        | 'picker'
+        | 'suggestions'
+        | 'warnings'
+        | 'breakdown'
+        | 'kit'
+        | 'saveKit'
+        | 'copy';
     }
   | { name: 'entry' | 'item'; gearItemId: string }
   | { name: 'unownedItem'; gearItemId?: string }

@@ -13,11 +13,17 @@ export const safetyOverviewQuery = queryOptions({
 });
 
 /** Replaces the cached plan of `outingId` with `plan`, or removes it if `plan` is null. */
-export function cachePlan(queryClient: QueryClient, outingId: string, plan: SafetyPlan | null): void {
+export function cachePlan(
+  queryClient: QueryClient,
+  outingId: string,
+  plan: SafetyPlan | null,
+): void {
   updateCachedData(queryClient, safetyOverviewQuery, (overview) => ({
     partnerAlarmOutingIds: [],
     ...overview,
-    plans: (overview?.plans ?? []).filter((cached) => cached.outingId !== outingId).concat(plan ?? []),
+    plans: (overview?.plans ?? [])
+      .filter((cached) => cached.outingId !== outingId)
+      .concat(plan ?? []),
   }));
   // The contact's mail may have been accepted or refused before this response arrived.
   void queryClient.invalidateQueries(safetyOverviewQuery);

@@ -29,5 +29,8 @@ function toReminder(plan: SafetyPlan): ScheduledNotification {
 /** Returns a reminder for each alarm that the server has armed, whatever is still unsent. */
 export function useCheckInReminders(): ScheduledNotification[] {
   const plans = useQuery(safetyOverviewQuery).data?.plans;
-  return useMemo(() => (plans ?? []).filter(({ status }) => status === 'armed').map(toReminder), [plans]);
+  return useMemo(
+    () => (plans ?? []).filter(({ status }) => status === 'armed').map(toReminder),
+    [plans],
+  );
 }

@@ -7,7 +7,14 @@ const AFTER_ALARM = new Date('2100-07-17T19:00:00Z');
 
 function buildAlarm(planFields = {}, alarmFields = {}) {
   const plan = buildSafetyPlan(planFields);
-  return { isLoaded: true, plan, hasPartnerAlarm: false, hasUnsentCheckIn: false, unsentAlarmAt: undefined, ...alarmFields };
+  return {
+    isLoaded: true,
+    plan,
+    hasPartnerAlarm: false,
+    hasUnsentCheckIn: false,
+    unsentAlarmAt: undefined,
+    ...alarmFields,
+  };
 }
 
 test('an armed alarm names the contact and the time', () => {
@@ -41,5 +48,7 @@ test('a passed alarm does not claim an alert that the server has not confirmed',
 });
 
 test('an alarm on another day names that day', () => {
-  expect(formatAlarmTime('2100-07-18T19:00:00Z', 'Europe/Zurich', BEFORE_ALARM)).toMatch(/^Sun 18 Jul 2100 at 21:00/);
+  expect(formatAlarmTime('2100-07-18T19:00:00Z', 'Europe/Zurich', BEFORE_ALARM)).toMatch(
+    /^Sun 18 Jul 2100 at 21:00/,
+  );
 });

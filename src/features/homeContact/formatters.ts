@@ -33,18 +33,29 @@ export function formatAlarmTime(alarmAt: string, timeZone: string, now: Date): s
 export function describeAlarm(alarm: Alarm, now: Date): AlarmDescription {
   const { plan } = alarm;
   if (!alarm.isLoaded) return describe('neutral', 'home', 'Home contact', 'Not loaded yet');
-  if (!plan) return describe('accent', 'home', 'Add a home contact', 'Someone to alert if you’re not back');
+  if (!plan)
+    return describe('accent', 'home', 'Add a home contact', 'Someone to alert if you’re not back');
   const name = plan.contact.contactName;
   switch (plan.status) {
     case 'declined':
       return describe('danger', 'alert-circle', `${name} declined`, 'Nobody will be alerted');
     case 'mail_refused':
-      return describe('danger', 'alert-circle', `The email to ${name} was refused`, 'Nobody will be alerted. Check the address, or tell them yourself');
+      return describe(
+        'danger',
+        'alert-circle',
+        `The email to ${name} was refused`,
+        'Nobody will be alerted. Check the address, or tell them yourself',
+      );
     case 'ended':
       return describe('neutral', 'home', 'Your alarm has ended', 'Nobody will be alerted');
     case 'checked_in':
       return plan.isMailPending
-        ? describe('warning', 'time', 'You’re checked in', `The all-clear to ${name} has not been sent yet`)
+        ? describe(
+            'warning',
+            'time',
+            'You’re checked in',
+            `The all-clear to ${name} has not been sent yet`,
+          )
         : describe('success', 'checkmark-circle', 'You’re checked in', 'The alarm is off');
     case 'armed':
     case 'alerted':
@@ -59,13 +70,25 @@ function describeAwaitedCheckIn(alarm: Alarm, plan: SafetyPlan, now: Date): Alar
   const pastAlert = `${name} ${plan.status === 'alerted' ? 'has been alerted' : `was due to be alerted ${time}`}`;
   if (alarm.hasUnsentCheckIn || alarm.unsentAlarmAt) {
     const title = `Your ${alarm.hasUnsentCheckIn ? 'check-in' : 'extension'} has not been sent`;
-    const message = isOverdue ? pastAlert : `${name} will be alerted ${time} unless it gets through`;
+    const message = isOverdue
+      ? pastAlert
+      : `${name} will be alerted ${time} unless it gets through`;
     return describe('danger', 'cloud-offline', title, message);
   }
   if (isOverdue) return describe('danger', 'alert-circle', 'You’re overdue', pastAlert);
   return plan.isMailPending
-    ? describe('warning', 'time', `The email to ${name} has not been sent yet`, `Check in ${time} at the latest`)
-    : describe('success', 'home', `${name} is your home contact`, `Alerted ${time} unless you check in`);
+    ? describe(
+        'warning',
+        'time',
+        `The email to ${name} has not been sent yet`,
+        `Check in ${time} at the latest`,
+      )
+    : describe(
+        'success',
+        'home',
+        `${name} is your home contact`,
+        `Alerted ${time} unless you check in`,
+      );
 }
 
 function describe(tone: Tone, icon: IconName, title: string, message: string): AlarmDescription {
@@ -73,7 +96,11 @@ function describe(tone: Tone, icon: IconName, title: string, message: string): A
 }
 
 /** Returns the SMS that stands in for the alarm's unsent write. */
-export function formatFallbackText({ hasUnsentCheckIn, unsentAlarmAt }: Alarm, plan: SafetyPlan, now: Date): string {
+export function formatFallbackText(
+  { hasUnsentCheckIn, unsentAlarmAt }: Alarm,
+  plan: SafetyPlan,
+  now: Date,
+): string {
   const news =
     !hasUnsentCheckIn && unsentAlarmAt
       ? `I'm OK but running late on ${plan.summitName}. I'll check in ${formatAlarmTime(unsentAlarmAt, plan.timeZone, now)}.`

@@ -25,11 +25,16 @@ test('a check-in that does not reach the server offers an SMS to the contact', a
   await screen.findByText('Your check-in has not been sent');
   await pressButton('Send an SMS');
 
-  expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/^sms:\+41795550123[&?]body=I'm%20down/));
+  expect(openUrl).toHaveBeenCalledWith(
+    expect.stringMatching(/^sms:\+41795550123[&?]body=I'm%20down/),
+  );
 });
 
 test('a reminder with both actions is scheduled an hour before the alarm', async () => {
-  const { services } = await renderApp({ routes, services: { notifications: { getPermission: async () => 'granted' } } });
+  const { services } = await renderApp({
+    routes,
+    services: { notifications: { getPermission: async () => 'granted' } },
+  });
 
   await waitFor(
     () =>
@@ -47,9 +52,16 @@ test('a reminder with both actions is scheduled an hour before the alarm', async
 });
 
 test('a failed save keeps the form and says why', async () => {
-  const overview = { plans: [], partnerAlarmOutingIds: [], rememberedContact: buildSafetyPlan().contact };
+  const overview = {
+    plans: [],
+    partnerAlarmOutingIds: [],
+    rememberedContact: buildSafetyPlan().contact,
+  };
   const refusal = createErrorResponse(409, 'This outing was cancelled.');
-  await renderApp({ path, routes: { ...routes, 'GET /me/safety-plans': overview, 'PUT /outings/*/safety-plan': refusal } });
+  await renderApp({
+    path,
+    routes: { ...routes, 'GET /me/safety-plans': overview, 'PUT /outings/*/safety-plan': refusal },
+  });
 
   await pressButton('Add a home contact');
   await pressButton('Set the alarm');

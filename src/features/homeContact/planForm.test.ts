@@ -7,14 +7,22 @@ const NOW = new Date('2100-07-01T12:00:00Z');
 
 test.each([
   ['21:00 on the last day', { endsOn: '2100-07-18' }, '2100-07-18T19:00:00.000Z'],
-  ['3 hours after the expected return', { expectedReturnTime: '22:30' }, '2100-07-17T23:30:00.000Z'],
+  [
+    '3 hours after the expected return',
+    { expectedReturnTime: '22:30' },
+    '2100-07-17T23:30:00.000Z',
+  ],
   ['3 hours after a late start', { startAt: '2100-07-17T20:00:00Z' }, '2100-07-17T23:00:00.000Z'],
 ])('the proposed alarm is %s', (_name, fields, expected) => {
   expect(proposeAlarmAt(buildOuting(fields), NOW)).toBe(expected);
 });
 
 test('a new plan starts from the remembered contact', () => {
-  const overview = { plans: [], partnerAlarmOutingIds: [], rememberedContact: buildSafetyPlan().contact };
+  const overview = {
+    plans: [],
+    partnerAlarmOutingIds: [],
+    rememberedContact: buildSafetyPlan().contact,
+  };
 
   expect(getInitialValues(buildOuting(), overview, NOW).contactEmail).toBe('sam@example.com');
 });

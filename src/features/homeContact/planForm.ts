@@ -25,7 +25,13 @@ export const planSchema = z.object({
 
 export type PlanValues = z.infer<typeof planSchema>;
 
-const EMPTY_CONTACT = { contactName: '', contactEmail: '', contactPhone: '', climberPhone: '', car: '' };
+const EMPTY_CONTACT = {
+  contactName: '',
+  contactEmail: '',
+  contactPhone: '',
+  climberPhone: '',
+  car: '',
+};
 
 /** Returns 3 hours after the expected return, or without one 21:00 on the last day. */
 export function proposeAlarmAt(outing: Outing, now: Date): string {
@@ -35,14 +41,21 @@ export function proposeAlarmAt(outing: Outing, now: Date): string {
       ? Date.parse(composeInstant(getLastDay(outing), DEFAULT_ALARM_TIME, outing.summit.timeZone))
       : returnMs + ALARM_MARGIN_MS;
   const earliestMs = Math.max(Date.parse(outing.startAt), now.getTime()) + ALARM_MARGIN_MS;
-  return new Date(Math.max(proposedMs, Math.ceil(earliestMs / QUARTER_HOUR_MS) * QUARTER_HOUR_MS)).toISOString();
+  return new Date(
+    Math.max(proposedMs, Math.ceil(earliestMs / QUARTER_HOUR_MS) * QUARTER_HOUR_MS),
+  ).toISOString();
 }
 
 /** Starts from the outing's plan, or else from the remembered contact. A contact who declined is left out. */
-export function getInitialValues(outing: Outing, overview: SafetyOverview | undefined, now: Date): PlanValues {
+export function getInitialValues(
+  outing: Outing,
+  overview: SafetyOverview | undefined,
+  now: Date,
+): PlanValues {
   const plan = overview?.plans.find(({ outingId }) => outingId === outing.id);
   const contact = plan?.contact ?? overview?.rememberedContact ?? EMPTY_CONTACT;
-  const isAlarmUsable = plan && new Date(plan.alarmAt) > now && new Date(plan.alarmAt) > new Date(outing.startAt);
+  const isAlarmUsable =
+    plan && new Date(plan.alarmAt) > now && new Date(plan.alarmAt) > new Date(outing.startAt);
   return {
     ...contact,
     ...(plan?.status === 'declined' && { contactName: '', contactEmail: '', contactPhone: '' }),

@@ -16,8 +16,10 @@ export function useAlarm(outingId: string): Alarm {
       write.payload.outingId === outingId,
   );
   const plan = overview?.plans.find((candidate) => candidate.outingId === outingId);
-  const extendedAlarmAt = writes.filter((write) => isWriteOf(write, extendAlarmWrite)).at(-1)?.payload.alarmAt;
-  const isExtensionUnsent = plan && extendedAlarmAt && new Date(extendedAlarmAt) > new Date(plan.alarmAt);
+  const extendedAlarmAt = writes.filter((write) => isWriteOf(write, extendAlarmWrite)).at(-1)
+    ?.payload.alarmAt;
+  const isExtensionUnsent =
+    plan && extendedAlarmAt && new Date(extendedAlarmAt) > new Date(plan.alarmAt);
   return {
     isLoaded: overview !== undefined,
     plan,

@@ -15,7 +15,10 @@ export const checkInWrite = defineWrite<AlarmPayload & Schemas['CheckIn'], Safet
   describe: ({ summitName }) => `Check in from ${summitName}`,
   sets: ({ outingId }) => [`alarm/${outingId}`],
   send: (client, { outingId, coversParty, madeAt }) =>
-    client.post('/outings/{id}/check-in', { path: { id: outingId }, body: { coversParty, madeAt } }),
+    client.post('/outings/{id}/check-in', {
+      path: { id: outingId },
+      body: { coversParty, madeAt },
+    }),
   acknowledge: (queryClient, _payload, overview) => {
     updateCachedData(queryClient, safetyOverviewQuery, () => overview);
     void queryClient.invalidateQueries(safetyOverviewQuery);

@@ -59,7 +59,7 @@ export function useReminderSync(): void {
     }
     const timer = setTimeout(() => {
       const gearReminders = [...packingReminders, ...expiryReminders, ...inspectionReminders];
-const reminders = [...checkInReminders, ...gearReminders.map(toNotification)];
+      const reminders = [...checkInReminders, ...gearReminders.map(toNotification)];
       const json = JSON.stringify(reminders);
       if (json === scheduledJson.current) return;
       scheduledJson.current = json;
@@ -71,5 +71,12 @@ const reminders = [...checkInReminders, ...gearReminders.map(toNotification)];
     return (): void => {
       clearTimeout(timer);
     };
-  }, [notifications, permission, checkInReminders, expiryReminders, inspectionReminders, packingReminders]);
+  }, [
+    notifications,
+    permission,
+    checkInReminders,
+    expiryReminders,
+    inspectionReminders,
+    packingReminders,
+  ]);
 }

@@ -45,9 +45,7 @@ export function ChecklistMenu({
   const canShare = isTeamList ? plan.partners.length > 0 || !hasPartners(plan.outing) : hasEntries;
 
   function shareAsText(): void {
-    sharing
-      .shareText(formatListText(buildList(), unitSystem))
-      .catch(showErrorToast);
+    sharing.shareText(formatListText(buildList(), unitSystem)).catch(showErrorToast);
   }
 
   async function confirmUnpackAll(): Promise<void> {
@@ -93,7 +91,11 @@ export function ChecklistMenu({
           icon: 'link-outline',
           onPress: (): void => openSheet({ name: 'sharePage' }),
         },
-        canShare && { label: isTeamList ? 'Share team gear as text' : 'Share as text', icon: 'share-outline', onPress: shareAsText },
+        canShare && {
+          label: isTeamList ? 'Share team gear as text' : 'Share as text',
+          icon: 'share-outline',
+          onPress: shareAsText,
+        },
         hasEntries && {
           label: 'Export as a spreadsheet',
           icon: 'grid-outline',

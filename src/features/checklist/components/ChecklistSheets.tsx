@@ -54,8 +54,13 @@ export function ChecklistSheets({
   );
   return (
     <>
-      <ChecklistMenu {...getSheetProps('menu')} plan={plan} listKind={listKind} openSheet={openSheet} />
-<SharePageSheet {...getSheetProps('sharePage')} plan={plan} kind={listKind} />
+      <ChecklistMenu
+        {...getSheetProps('menu')}
+        plan={plan}
+        listKind={listKind}
+        openSheet={openSheet}
+      />
+      <SharePageSheet {...getSheetProps('sharePage')} plan={plan} kind={listKind} />
       <SuggestionsSheet {...getSheetProps('suggestions')} plan={plan} />
       <WarningsSheet {...getSheetProps('warnings')} plan={plan} />
       <BreakdownSheet {...getSheetProps('breakdown')} plan={plan} />

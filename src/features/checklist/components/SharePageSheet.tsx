@@ -5,7 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { ConnectionRequiredNotice } from '@/components/query';
-import { Badge, Button, Card, GroupLabel, ListRow, ListSheet, Notice, showToast, Text, type RowPosition } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  GroupLabel,
+  ListRow,
+  ListSheet,
+  Notice,
+  showToast,
+  Text,
+  type RowPosition,
+} from '@/components/ui';
 import { useUnitSystem } from '@/lib/preferences';
 import { useServices } from '@/services';
 import { useIsOnline } from '@/sync';
@@ -36,7 +47,9 @@ export function SharePageSheet({ plan, kind, isOpen, onClose }: SharePageSheetPr
   const outingId = plan.outing.id;
   const canReachOuting = useIsOnline() && plan.outing.pendingWrite !== 'create';
   const listsQuery = getSharedListsQuery(outingId);
-  const isShared = useQuery({ ...listsQuery, enabled: isOpen && canReachOuting }).data?.lists.some((list) => list.kind === kind);
+  const isShared = useQuery({ ...listsQuery, enabled: isOpen && canReachOuting }).data?.lists.some(
+    (list) => list.kind === kind,
+  );
   const content = isOpen ? toPageContent(buildList(), unitSystem) : EMPTY_CONTENT;
   const change = useMutation({
     mutationFn: async (action: 'share' | 'revoke') => {
@@ -80,12 +93,15 @@ export function SharePageSheet({ plan, kind, isOpen, onClose }: SharePageSheetPr
       footer={footer}
       data={content.rows}
       getItemType={(row) => (row.isHeading ? 'heading' : 'entry')}
-      renderItem={({ item, index }) => <PreviewRow row={item} position={getPosition(content.rows, index)} />}
+      renderItem={({ item, index }) => (
+        <PreviewRow row={item} position={getPosition(content.rows, index)} />
+      )}
       ListHeaderComponent={
         <View style={styles.header}>
           <ConnectionRequiredNotice action="share or revoke a page" />
           <Text color="textSecondary">
-            Anyone with the link sees what is below, without the app, until you revoke it or 7 days after the outing.
+            Anyone with the link sees what is below, without the app, until you revoke it or 7 days
+            after the outing.
           </Text>
           <Card variant="summary" style={styles.summary}>
             <Text variant="bodyStrong" color="onSummary">

@@ -6,7 +6,12 @@ import type { Outing } from '@/features/outings';
 import { useNow } from '@/lib/clock';
 import { spacing } from '@/theme';
 
-import { describeAlarm, formatFallbackText, isAwaitingCheckIn, type AlarmDescription } from '../formatters';
+import {
+  describeAlarm,
+  formatFallbackText,
+  isAwaitingCheckIn,
+  type AlarmDescription,
+} from '../formatters';
 import { openSms } from '../openSms';
 import type { Alarm, AlarmAction } from '../types';
 import { CheckInSheet } from './CheckInSheet';
@@ -23,16 +28,29 @@ interface AlarmCardProps {
 
 function describePartnerAlarm({ hasUnsentCheckIn }: Alarm): AlarmDescription {
   return hasUnsentCheckIn
-    ? { tone: 'danger', icon: 'cloud-offline', title: 'Your check-in has not been sent', message: 'Your partner’s contact will be alerted unless it gets through' }
-    : { tone: 'accent', icon: 'people', title: 'A partner has not checked in', message: 'You can check in for the whole party' };
+    ? {
+        tone: 'danger',
+        icon: 'cloud-offline',
+        title: 'Your check-in has not been sent',
+        message: 'Your partner’s contact will be alerted unless it gets through',
+      }
+    : {
+        tone: 'accent',
+        icon: 'people',
+        title: 'A partner has not checked in',
+        message: 'You can check in for the whole party',
+      };
 }
 
 export function AlarmCard({ outing, alarm, action, onActionChange }: AlarmCardProps): ReactElement {
   const now = useNow();
   const { plan, hasUnsentCheckIn } = alarm;
-  const { tone, icon, title, message } = plan ? describeAlarm(alarm, now) : describePartnerAlarm(alarm);
+  const { tone, icon, title, message } = plan
+    ? describeAlarm(alarm, now)
+    : describePartnerAlarm(alarm);
   const awaitedPlan = isAwaitingCheckIn(plan) ? plan : undefined;
-  const canAct = now >= new Date(outing.startAt) && !hasUnsentCheckIn && (!plan || awaitedPlan !== undefined);
+  const canAct =
+    now >= new Date(outing.startAt) && !hasUnsentCheckIn && (!plan || awaitedPlan !== undefined);
   const closeSheet = (): void => onActionChange(undefined);
   return (
     <Card style={styles.card} testID="alarm-card">
@@ -48,25 +66,48 @@ export function AlarmCard({ outing, alarm, action, onActionChange }: AlarmCardPr
       {awaitedPlan && (hasUnsentCheckIn || alarm.unsentAlarmAt !== undefined) && (
         <>
           <Text variant="secondary">
-            Keep Firnline open until you have a connection. An SMS often gets through on a weaker signal.
+            Keep Firnline open until you have a connection. An SMS often gets through on a weaker
+            signal.
           </Text>
           <Button
             label="Send an SMS"
             icon="chatbox-outline"
             size="medium"
-            onPress={() => openSms(awaitedPlan.contact.contactPhone, formatFallbackText(alarm, awaitedPlan, new Date()))}
+            onPress={() =>
+              openSms(
+                awaitedPlan.contact.contactPhone,
+                formatFallbackText(alarm, awaitedPlan, new Date()),
+              )
+            }
           />
         </>
       )}
       {canAct && (
         <ButtonRow>
-          {awaitedPlan && <Button label="Extend" variant="secondary" size="medium" onPress={() => onActionChange('extend')} />}
+          {awaitedPlan && (
+            <Button
+              label="Extend"
+              variant="secondary"
+              size="medium"
+              onPress={() => onActionChange('extend')}
+            />
+          )}
           <Button label="We’re down" size="medium" onPress={() => onActionChange('checkIn')} />
         </ButtonRow>
       )}
-      <CheckInSheet outing={outing} hasOwnAlarm={plan !== undefined} isOpen={canAct && action === 'checkIn'} onClose={closeSheet} />
+      <CheckInSheet
+        outing={outing}
+        hasOwnAlarm={plan !== undefined}
+        isOpen={canAct && action === 'checkIn'}
+        onClose={closeSheet}
+      />
       {plan && (
-        <ExtendMenu plan={plan} unsentAlarmAt={alarm.unsentAlarmAt} isOpen={canAct && action === 'extend'} onClose={closeSheet} />
+        <ExtendMenu
+          plan={plan}
+          unsentAlarmAt={alarm.unsentAlarmAt}
+          isOpen={canAct && action === 'extend'}
+          onClose={closeSheet}
+        />
       )}
     </Card>
   );

@@ -29,9 +29,16 @@ export function AlarmTimeFields({ control, outing }: AlarmTimeFieldsProps): Reac
           error={fieldState.error?.message}
           style={styles.date}
         />
-        <TimeField label="At" value={time} onChange={(nextTime) => field.onChange(composeInstant(date, nextTime, timeZone))} style={styles.time} />
+        <TimeField
+          label="At"
+          value={time}
+          onChange={(nextTime) => field.onChange(composeInstant(date, nextTime, timeZone))}
+          style={styles.time}
+        />
       </View>
-      <Text variant="secondary">Local time at the summit. Leave enough time to get back to a signal.</Text>
+      <Text variant="secondary">
+        Local time at the summit. Leave enough time to get back to a signal.
+      </Text>
     </View>
   );
 }

@@ -14,14 +14,25 @@ interface CheckInSheetProps {
   onClose: () => void;
 }
 
-export function CheckInSheet({ outing, hasOwnAlarm, isOpen, onClose }: CheckInSheetProps): ReactElement {
+export function CheckInSheet({
+  outing,
+  hasOwnAlarm,
+  isOpen,
+  onClose,
+}: CheckInSheetProps): ReactElement {
   const queue = useWriteQueue();
   const hasPartners = outing.participantCount > 1;
 
   async function submitCheckIn(coversParty: boolean): Promise<void> {
-    const payload = { outingId: outing.id, summitName: outing.summit.name, coversParty, madeAt: new Date().toISOString() };
+    const payload = {
+      outingId: outing.id,
+      summitName: outing.summit.name,
+      coversParty,
+      madeAt: new Date().toISOString(),
+    };
     try {
-      if ((await queue.submit(checkInWrite, payload)) === 'saved') showToast({ message: 'Checked in. Welcome back.' });
+      if ((await queue.submit(checkInWrite, payload)) === 'saved')
+        showToast({ message: 'Checked in. Welcome back.' });
     } catch (error) {
       showErrorToast(error);
     }

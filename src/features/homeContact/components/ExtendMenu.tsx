@@ -20,7 +20,12 @@ interface ExtendMenuProps {
   onClose: () => void;
 }
 
-export function ExtendMenu({ plan, unsentAlarmAt, isOpen, onClose }: ExtendMenuProps): ReactElement {
+export function ExtendMenu({
+  plan,
+  unsentAlarmAt,
+  isOpen,
+  onClose,
+}: ExtendMenuProps): ReactElement {
   const queue = useWriteQueue();
   const now = useNow();
   const { outingId, summitName, timeZone } = plan;
@@ -37,7 +42,8 @@ export function ExtendMenu({ plan, unsentAlarmAt, isOpen, onClose }: ExtendMenuP
           label: formatCount(hourCount, 'hour', 'hours'),
           description: `Alarm ${formatAlarmTime(alarmAt, timeZone, now)}`,
           icon: 'time-outline',
-          onPress: () => queue.submit(extendAlarmWrite, { outingId, summitName, alarmAt }).catch(showErrorToast),
+          onPress: () =>
+            queue.submit(extendAlarmWrite, { outingId, summitName, alarmAt }).catch(showErrorToast),
         };
       })}
     />

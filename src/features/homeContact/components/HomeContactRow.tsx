@@ -18,7 +18,9 @@ export function HomeContactRow({ outingId }: { outingId: string }): ReactElement
       title={title}
       subtitle={message}
       hasChevron
-      onPress={() => navigation.navigate(hasNoPlan ? 'HomeContactEditor' : 'HomeContact', { outingId })}
+      onPress={() =>
+        navigation.navigate(hasNoPlan ? 'HomeContactEditor' : 'HomeContact', { outingId })
+      }
     />
   );
 }

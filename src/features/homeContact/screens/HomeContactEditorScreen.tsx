@@ -5,7 +5,17 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ConnectionRequiredNotice, QueryBoundary, SubmitErrorNotice } from '@/components/query';
-import { Button, FormScreen, FormTextField, GroupLabel, Notice, Screen, StackHeader, Text, useDiscardGuard } from '@/components/ui';
+import {
+  Button,
+  FormScreen,
+  FormTextField,
+  GroupLabel,
+  Notice,
+  Screen,
+  StackHeader,
+  Text,
+  useDiscardGuard,
+} from '@/components/ui';
 import { formatStart, useOuting, type Outing } from '@/features/outings';
 import { useReminderSettings } from '@/features/reminders';
 import { setSubmitError } from '@/lib/forms';
@@ -19,19 +29,30 @@ import { getInitialValues, planSchema } from '../planForm';
 import type { SafetyOverview } from '../types';
 import { useAlarm } from '../useAlarm';
 
-export function HomeContactEditorScreen({ route }: RootScreenProps<'HomeContactEditor'>): ReactElement {
+export function HomeContactEditorScreen({
+  route,
+}: RootScreenProps<'HomeContactEditor'>): ReactElement {
   const outingQuery = useOuting(route.params.outingId);
   const overviewQuery = useQuery(safetyOverviewQuery);
-  if (outingQuery.data && overviewQuery.data) return <PlanForm outing={outingQuery.data} overview={overviewQuery.data} />;
+  if (outingQuery.data && overviewQuery.data)
+    return <PlanForm outing={outingQuery.data} overview={overviewQuery.data} />;
   return (
     <Screen header={<StackHeader title="Home contact" />}>
-      <QueryBoundary query={outingQuery}>{() => <QueryBoundary query={overviewQuery}>{() => null}</QueryBoundary>}</QueryBoundary>
+      <QueryBoundary query={outingQuery}>
+        {() => <QueryBoundary query={overviewQuery}>{() => null}</QueryBoundary>}
+      </QueryBoundary>
     </Screen>
   );
 }
 
 /** Saving is never queued: an alarm that the server has not confirmed is no cover. */
-function PlanForm({ outing, overview }: { outing: Outing; overview: SafetyOverview }): ReactElement {
+function PlanForm({
+  outing,
+  overview,
+}: {
+  outing: Outing;
+  overview: SafetyOverview;
+}): ReactElement {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { requestPermission } = useReminderSettings();
@@ -68,22 +89,70 @@ function PlanForm({ outing, overview }: { outing: Outing; overview: SafetyOvervi
     </>
   );
   return (
-    <FormScreen header={<StackHeader title="Home contact" subtitle={`${outing.summit.name} · ${formatStart(outing)}`} />} footer={footer}>
+    <FormScreen
+      header={
+        <StackHeader
+          title="Home contact"
+          subtitle={`${outing.summit.name} · ${formatStart(outing)}`}
+        />
+      }
+      footer={footer}
+    >
       <ConnectionRequiredNotice action="set or change the alarm" />
       <Text color="textSecondary">
-        We email them your trip plan now, and again if you haven’t checked in on time. They need no app.
+        We email them your trip plan now, and again if you haven’t checked in on time. They need no
+        app.
       </Text>
-      <FormTextField control={control} name="contactName" label="Their name" autoCapitalize="words" autoComplete="off" />
-      <FormTextField control={control} name="contactEmail" label="Their email" keyboardType="email-address" autoCapitalize="none" autoComplete="off" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="contactName"
+        label="Their name"
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormTextField
+        control={control}
+        name="contactEmail"
+        label="Their email"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
       <AlarmTimeFields control={control} outing={outing} />
       <Notice tone="warning" message={ALARM_LIMITS_TEXT} />
       <GroupLabel label="Optional" />
-      <FormTextField control={control} name="contactPhone" label="Their phone" hint="For an SMS when you have no internet." keyboardType="phone-pad" autoComplete="off" />
-      <FormTextField control={control} name="climberPhone" label="Your phone" keyboardType="phone-pad" autoComplete="tel" />
-      <FormTextField control={control} name="car" label="Car" hint="Make, color, plate and where it is parked." />
-      <FormTextField control={control} name="note" label="Note" hint="Escape routes, clothing, anything that helps a search." multiline />
+      <FormTextField
+        control={control}
+        name="contactPhone"
+        label="Their phone"
+        hint="For an SMS when you have no internet."
+        keyboardType="phone-pad"
+        autoComplete="off"
+      />
+      <FormTextField
+        control={control}
+        name="climberPhone"
+        label="Your phone"
+        keyboardType="phone-pad"
+        autoComplete="tel"
+      />
+      <FormTextField
+        control={control}
+        name="car"
+        label="Car"
+        hint="Make, color, plate and where it is parked."
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note"
+        hint="Escape routes, clothing, anything that helps a search."
+        multiline
+      />
       <Text variant="secondary">
-        Their page shows the summit and its position, the route, the meeting point, the party’s names, the times, your phone, the car and the note. It is deleted 7 days after the outing.
+        Their page shows the summit and its position, the route, the meeting point, the party’s
+        names, the times, your phone, the car and the note. It is deleted 7 days after the outing.
       </Text>
     </FormScreen>
   );

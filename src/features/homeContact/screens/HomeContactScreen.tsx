@@ -3,7 +3,19 @@ import type { ReactElement } from 'react';
 import { Linking, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { QueryBoundary, showErrorToast, usePullToRefresh } from '@/components/query';
-import { Button, EmptyState, GroupLabel, IconTile, ListGroup, ListRow, Notice, Screen, StackHeader, Text, useConfirm } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  GroupLabel,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  StackHeader,
+  Text,
+  useConfirm,
+} from '@/components/ui';
 import { formatStart, useOuting, type Outing } from '@/features/outings';
 import { useReminderSettings } from '@/features/reminders';
 import type { RootScreenProps } from '@/navigation/types';
@@ -25,7 +37,10 @@ const EDIT_LABELS: Record<SafetyPlan['status'], string> = {
   mail_refused: 'Correct the address',
 };
 
-export function HomeContactScreen({ navigation, route }: RootScreenProps<'HomeContact'>): ReactElement {
+export function HomeContactScreen({
+  navigation,
+  route,
+}: RootScreenProps<'HomeContact'>): ReactElement {
   const { outingId, action } = route.params;
   const outingQuery = useOuting(outingId);
   const overviewQuery = useQuery(safetyOverviewQuery);
@@ -49,8 +64,16 @@ export function HomeContactScreen({ navigation, route }: RootScreenProps<'HomeCo
       );
     }
     return (
-      <ScrollView contentContainerStyle={styles.content} refreshControl={<RefreshControl {...refreshProps} />}>
-        <AlarmCard outing={loadedOuting} alarm={alarm} action={action} onActionChange={(nextAction) => navigation.setParams({ action: nextAction })} />
+      <ScrollView
+        contentContainerStyle={styles.content}
+        refreshControl={<RefreshControl {...refreshProps} />}
+      >
+        <AlarmCard
+          outing={loadedOuting}
+          alarm={alarm}
+          action={action}
+          onActionChange={(nextAction) => navigation.setParams({ action: nextAction })}
+        />
         {plan.status === 'armed' && <ReminderNotice />}
         <PlanDetails plan={plan} />
         <Text variant="secondary" style={styles.limits}>
@@ -63,11 +86,23 @@ export function HomeContactScreen({ navigation, route }: RootScreenProps<'HomeCo
 
   return (
     <Screen
-      header={<StackHeader title="Home contact" subtitle={outing && `${outing.summit.name} · ${formatStart(outing)}`} />}
-      footer={plan && canEdit && <Button label={EDIT_LABELS[plan.status]} variant="secondary" onPress={openEditor} />}
+      header={
+        <StackHeader
+          title="Home contact"
+          subtitle={outing && `${outing.summit.name} · ${formatStart(outing)}`}
+        />
+      }
+      footer={
+        plan &&
+        canEdit && (
+          <Button label={EDIT_LABELS[plan.status]} variant="secondary" onPress={openEditor} />
+        )
+      }
     >
       <QueryBoundary query={outingQuery}>
-        {(loadedOuting) => <QueryBoundary query={overviewQuery}>{() => renderContent(loadedOuting)}</QueryBoundary>}
+        {(loadedOuting) => (
+          <QueryBoundary query={overviewQuery}>{() => renderContent(loadedOuting)}</QueryBoundary>
+        )}
       </QueryBoundary>
     </Screen>
   );
@@ -82,7 +117,9 @@ function ReminderNotice(): ReactElement | null {
       icon="notifications-off-outline"
       message="Notifications are off, so you won’t be reminded to check in."
       actionLabel="Turn on"
-      onAction={() => (permission === 'denied' ? Linking.openSettings().catch(showErrorToast) : requestPermission())}
+      onAction={() =>
+        permission === 'denied' ? Linking.openSettings().catch(showErrorToast) : requestPermission()
+      }
     />
   );
 }
@@ -93,10 +130,28 @@ function PlanDetails({ plan }: { plan: SafetyPlan }): ReactElement {
     <View>
       <GroupLabel label="Trip plan" />
       <ListGroup>
-        <ListRow leading={<IconTile icon="mail-outline" />} title={contactName} subtitle={[contactEmail, contactPhone].filter(Boolean).join('\n')} />
-        {climberPhone !== '' && <ListRow leading={<IconTile icon="call-outline" />} title="Your phone" subtitle={climberPhone} />}
-        {car !== '' && <ListRow leading={<IconTile icon="car-outline" />} title="Car" subtitle={car} />}
-        {plan.note !== '' && <ListRow leading={<IconTile icon="document-text-outline" />} title="Note" subtitle={plan.note} />}
+        <ListRow
+          leading={<IconTile icon="mail-outline" />}
+          title={contactName}
+          subtitle={[contactEmail, contactPhone].filter(Boolean).join('\n')}
+        />
+        {climberPhone !== '' && (
+          <ListRow
+            leading={<IconTile icon="call-outline" />}
+            title="Your phone"
+            subtitle={climberPhone}
+          />
+        )}
+        {car !== '' && (
+          <ListRow leading={<IconTile icon="car-outline" />} title="Car" subtitle={car} />
+        )}
+        {plan.note !== '' && (
+          <ListRow
+            leading={<IconTile icon="document-text-outline" />}
+            title="Note"
+            subtitle={plan.note}
+          />
+        )}
         <ListRow
           leading={<IconTile icon="open-outline" />}
           title="See their page"
@@ -131,7 +186,16 @@ function RemoveButton({ plan }: { plan: SafetyPlan }): ReactElement {
     if (isConfirmed) removal.mutate();
   }
 
-  return <Button label="Remove contact" variant="dangerSecondary" size="medium" disabled={!isOnline} isLoading={removal.isPending} onPress={confirmRemoval} />;
+  return (
+    <Button
+      label="Remove contact"
+      variant="dangerSecondary"
+      size="medium"
+      disabled={!isOnline}
+      isLoading={removal.isPending}
+      onPress={confirmRemoval}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

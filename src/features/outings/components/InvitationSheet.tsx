@@ -76,7 +76,8 @@ export function InvitationSheet({ outing, isOpen, onClose }: InvitationSheetProp
         </Text>
       </Card>
       <Text color="textSecondary">
-        The link shows only “Join me on {outing.summit.name}” and {formatSchedule(outing)}. Anyone with it can ask to join, and you decide who comes.
+        The link shows only “Join me on {outing.summit.name}” and {formatSchedule(outing)}. Anyone
+        with it can ask to join, and you decide who comes.
       </Text>
       {!canReachOuting && (
         <Notice
