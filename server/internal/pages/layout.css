@@ -19,6 +19,7 @@ main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; max-widt
 h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.02em; }
 h2 { display: flex; justify-content: space-between; gap: 12px; margin: 12px 4px -4px; color: var(--secondary); font-size: 0.75rem; font-weight: 600; letter-spacing: 0.06em; text-transform: uppercase; }
 a { color: var(--accent); }
+a[href^='tel:'] { display: inline-block; padding: 4px 0; }
 small, .secondary { color: var(--secondary); }
 small { display: block; font-size: 0.8125rem; }
 .figure, .rows data, h2 data { font-family: 'DM Mono', ui-monospace, monospace; letter-spacing: 0; text-transform: none; white-space: nowrap; }

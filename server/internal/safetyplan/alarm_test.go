@@ -210,3 +210,22 @@ func TestRemovalEndsTheAlarmAndForgetsTheContact(t *testing.T) {
 	assert.Equal(t, []string{"Trip plan", "Alarm ended"}, f.listMailKinds())
 	assert.Nil(t, getOverview(f.lena).RememberedContact)
 }
+
+func TestRemovingAndAddingAContactIsLimited(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	for range 15 {
+		f.savePlan(f.lena).RequireStatus(http.StatusOK)
+		f.lena.Delete(f.path + "/safety-plan").RequireStatus(http.StatusNoContent)
+	}
+
+	f.savePlan(f.lena).RequireStatus(http.StatusTooManyRequests)
+}
+
+func TestLateExtensionOfAFewMinutesIsRefused(t *testing.T) {
+	t.Parallel()
+	f, _ := newArmedFixture(t)
+	f.runJobsAt(alarmAt)
+
+	f.lena.Patch(f.path+"/safety-plan", testkit.JSON{"alarmAt": alarmAt.Add(time.Minute)}).RequireFieldError("alarmAt")
+}

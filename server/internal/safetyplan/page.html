@@ -12,8 +12,8 @@
 <h2>{{if .IsOverdue}}What to do now{{else}}If they are overdue{{end}}</h2>
 <ol class="card">
 <li>Call and text {{.ClimberName}}{{with .ClimberPhone}} on <a href="tel:{{.}}">{{.}}</a>{{end}}, and anyone else in the party.</li>
-<li>If you cannot reach them, call
-{{range $index, $rescue := .RescueNumbers}}{{if $index}} or {{end}}<a href="tel:{{.Number}}"><strong>{{.Number}}</strong></a>{{with .Note}} ({{.}}){{end}}{{end}}{{with .CountryName}} in {{.}}{{end}}.
+<li>If you cannot reach them, call rescue{{with .CountryName}} in {{.}}{{end}}:
+{{range .RescueNumbers}}<p><a href="tel:{{.Number}}"><strong>{{.Number}}</strong></a> <span class="secondary">{{.Note}}</span></p>{{end}}
 <small>From another country, call your own emergency number and ask them to pass it on.</small></li>
 <li>Ask for mountain rescue, and read them this page.</li>
 </ol>

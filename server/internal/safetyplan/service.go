@@ -29,20 +29,24 @@ import (
 
 const (
 	maxAlarmDelay = api.MaxAlarmDelayDays * 24 * time.Hour
-	retention     = 7 * 24 * time.Hour
+	// minLateExtension bounds the mail that extensions cause. A rate limit would delay a check-in queued behind one.
+	minLateExtension = 15 * time.Minute
+	retention        = 7 * 24 * time.Hour
 )
 
 var (
-	errInvalidEmail     = apperror.InvalidField("contactEmail", "Enter a valid email address.")
-	errContactDeclined  = apperror.InvalidField("contactEmail", "This person declined for this outing. Choose someone else.")
-	errAlarmNotInFuture = apperror.InvalidField("alarmAt", "Choose a time in the future.")
-	errAlarmBeforeStart = apperror.InvalidField("alarmAt", "Choose a time after the outing starts.")
-	errAlarmTooLate     = apperror.InvalidField("alarmAt", fmt.Sprintf("Choose a time within %d days of the outing's last day.", api.MaxAlarmDelayDays))
-	errNotArmed         = apperror.Conflict("alarm_not_set", "No alarm is set for this outing.")
-	errNotStarted       = apperror.Conflict("outing_not_started", "You can check in once the outing has started.")
+	errInvalidEmail      = apperror.InvalidField("contactEmail", "Enter a valid email address.")
+	errContactDeclined   = apperror.InvalidField("contactEmail", "This person declined for this outing. Choose someone else.")
+	errAlarmNotInFuture  = apperror.InvalidField("alarmAt", "Choose a time in the future.")
+	errAlarmBeforeStart  = apperror.InvalidField("alarmAt", "Choose a time after the outing starts.")
+	errAlarmTooLate      = apperror.InvalidField("alarmAt", fmt.Sprintf("Choose a time within %d days of the outing's last day.", api.MaxAlarmDelayDays))
+	errExtensionTooShort = apperror.InvalidField("alarmAt", "Your alarm has gone off. Choose a time at least 15 minutes from now.")
+	errNotArmed          = apperror.Conflict("alarm_not_set", "No alarm is set for this outing.")
+	errNotStarted        = apperror.Conflict("outing_not_started", "You can check in once the outing has started.")
 
-	saveRule   = ratelimit.Rule{Name: "safety-plan-save", MaxAttempts: 20, Window: time.Hour}
-	extendRule = ratelimit.Rule{Name: "safety-plan-extend", MaxAttempts: 20, Window: time.Hour}
+	saveRule = ratelimit.Rule{Name: "safety-plan-save", MaxAttempts: 20, Window: time.Hour}
+	// newContactRule counts the saves that mail a new trip plan.
+	newContactRule = ratelimit.Rule{Name: "safety-plan-contact", MaxAttempts: 15, Window: 24 * time.Hour}
 )
 
 // Dependencies holds what a Service uses.
@@ -100,7 +104,7 @@ func (s *Service) Save(ctx context.Context, userID, outingID uuid.UUID, request 
 	if err != nil {
 		return Plan{}, err
 	}
-	if err := s.Limiter.Consume(ctx, saveRule, userID.String()); err != nil {
+	if err := s.authorizeSave(ctx, userID, outingID, contact.ContactEmail); err != nil {
 		return Plan{}, err
 	}
 	var plan Plan
@@ -123,6 +127,20 @@ func (s *Service) Save(ctx context.Context, userID, outingID uuid.UUID, request 
 		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&homeContact{UserID: userID, Contact: contact}).Error
 	})
 	return plan, err
+}
+
+// authorizeSave returns a 429 error if userID saves too often or mails too many trip plans.
+func (s *Service) authorizeSave(ctx context.Context, userID, outingID uuid.UUID, contactEmail string) error {
+	db := s.DB.WithContext(ctx)
+	if err := s.Limiter.Consume(ctx, saveRule, userID.String()); err != nil {
+		return err
+	}
+	isCurrentContact, err := database.Exists(db.Model(&Plan{}).
+		Where("outing_id = ? AND user_id = ? AND contact_email = ? AND NOT is_removed", outingID, userID, contactEmail))
+	if err != nil || isCurrentContact {
+		return err
+	}
+	return s.Limiter.Consume(ctx, newContactRule, userID.String())
 }
 
 func parseContact(request api.SafetyPlanSave) (Contact, error) {
@@ -181,9 +199,6 @@ func (s *Service) armPlan(tx *gorm.DB, plan *Plan, alarmAt time.Time) error {
 // Extend moves userID's armed alarm to alarmAt, also after it has gone off. An alarmAt that is not
 // later changes nothing, so a late or repeated request never shortens the time.
 func (s *Service) Extend(ctx context.Context, userID, outingID uuid.UUID, alarmAt time.Time) (Plan, error) {
-	if err := s.Limiter.Consume(ctx, extendRule, userID.String()); err != nil {
-		return Plan{}, err
-	}
 	var plan Plan
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		detail, err := outings.LockAsParticipant(tx, userID, outingID)
@@ -197,6 +212,10 @@ func (s *Service) Extend(ctx context.Context, userID, outingID uuid.UUID, alarmA
 		plan.Outing = plannedOuting{Outing: detail.Outing, Summit: detail.Summit}
 		if !alarmAt.After(plan.AlarmAt) {
 			return nil
+		}
+		now := s.Clock.Now()
+		if !now.Before(plan.AlarmAt) && alarmAt.Before(now.Add(minLateExtension)) {
+			return errExtensionTooShort
 		}
 		return s.armPlan(tx, &plan, alarmAt)
 	})
