@@ -13,6 +13,7 @@ x-limits:
   maxKitCount: 100
   maxKitEntryCount: 1000
   maxChecklistEntryCount: 1000
+  maxGuestEntryCount: 100
   maxOutingDurationDays: 120
   # A safety plan's alarmAt is at most this long after the outing's last day.
   maxAlarmDelayDays: 3
@@ -464,7 +465,7 @@ paths:
   /outings/{id}/participations:
     post:
       operationId: createParticipation
-      summary: Asks to join. Safe to repeat. A full outing answers 409 with the code outing_full.
+      summary: Asks to join, or joins if the caller is invited. Safe to repeat. A full outing answers 409 with the code outing_full.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       responses:
         '201':
@@ -477,8 +478,8 @@ paths:
     patch:
       operationId: updateParticipation
       summary: >-
-        The organizer sets accepted on a request, or declined on a request or a participant. Anyone else sets left on
-        their own. Safe to repeat.
+        The organizer sets accepted on a request, invited on a past partner, or declined on a request, an invitation or a
+        participant. Anyone else sets left on their own. Safe to repeat.
       parameters:
         - { $ref: '#/components/parameters/Id' }
         - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -490,6 +491,35 @@ paths:
             content: { application/json: { schema: { $ref: '#/components/schemas/Participation' } } }
           }
         default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/guests/{guestId}:
+    put:
+      operationId: putGuest
+      summary: Organizer only. Adds a guest, or renames one. A full outing answers 409 with the code outing_full.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: guestId, in: path, required: true, schema: { type: string, format: uuid } }
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GuestPut' } } } }
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteGuest
+      summary: Organizer only. Also removes the gear that the guest brings. Safe to repeat.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: guestId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/partners:
+    get:
+      operationId: listPastPartners
+      summary: The latest 50 climbers who shared a started outing with the caller, who can invite them by name.
+      responses:
+        '200': { description: The partners., content: { application/json: { schema: { $ref: '#/components/schemas/PartnerList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /outings/{id}/invitation:
     put:
       operationId: createInvitation
@@ -696,6 +726,46 @@ paths:
       responses:
         '200': { description: The file., content: { application/json: { schema: { $ref: '#/components/schemas/CalendarFile' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/guest-gear/{gearItemId}:
+    put:
+      operationId: putGuestEntry
+      summary: Organizer only. Adds or replaces team gear that a guest brings. The client chooses gearItemId.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: gearItemId, in: path, required: true, schema: { type: string, format: uuid } }
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GuestEntryPut' } } } }
+      responses:
+        '204': { description: Saved. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteGuestEntry
+      summary: Organizer only. Safe to repeat.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: gearItemId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204': { description: Removed. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /outings/{id}/required-gear:
+    put:
+      operationId: putRequiredGear
+      summary: Organizer only. Replaces the outing's requiredGear. Safe to repeat.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/RequiredGearPut' } } } }
+      responses:
+        '204': { description: Saved. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /outings/{id}/required-gear/reminders:
+    post:
+      operationId: sendRequiredGearReminders
+      summary: Organizer only. Notifies the participants who lack personal required gear, at most once an hour.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: How many were notified., content: { application/json: { schema: { $ref: '#/components/schemas/ReminderResult' } } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /outings/{id}/team-gear:
     get:
       operationId: getTeamGear
@@ -1719,7 +1789,45 @@ components:
     OutingStatus: { type: string, enum: [ planned, completed, cancelled ] }
     OutingVisibility: { type: string, enum: [ private, open ] }
     Overnight: { type: string, enum: [ none, hut, tent, bivouac ] }
-    ParticipationStatus: { type: string, enum: [ requested, accepted, declined, left ] }
+    ParticipationStatus: { type: string, enum: [ invited, requested, accepted, declined, left ] }
+    Guest:
+      type: object
+      required: [ id, name ]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+    GuestPut:
+      type: object
+      additionalProperties: false
+      required: [ name ]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 60, pattern: '[\p{L}\p{N}]' }
+    PartnerList:
+      type: object
+      required: [ items ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PublicUser' } }
+    RequiredGear:
+      type: object
+      additionalProperties: false
+      required: [ gearType, quantity ]
+      properties:
+        gearType: { type: string, maxLength: 60, pattern: '^[a-z][a-z0-9-]*$' }
+        alternativeGearTypes:
+          { type: array, maxItems: 10, description: Other types that count., items: { type: string, minLength: 1, maxLength: 60 } }
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        isTeam: { type: boolean, description: 'True if quantity is for the whole party, and not for each participant.' }
+    RequiredGearPut:
+      type: object
+      additionalProperties: false
+      required: [ items ]
+      properties:
+        items: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/RequiredGear' } }
+    ReminderResult:
+      type: object
+      required: [ recipientCount ]
+      properties:
+        recipientCount: { type: integer }
     Outing:
       type: object
       description: organizer is absent once that account is deleted. participationStatus is the caller's own, and absent if
@@ -1777,7 +1885,12 @@ components:
         overnight: { nullable: true, allOf: [ { $ref: '#/components/schemas/Overnight' } ] }
         meetingPoint: { type: string, description: Empty unless the caller is an accepted participant. }
         maxParticipants: { type: integer }
-        participantCount: { type: integer, description: 'Accepted participants, including the organizer.' }
+        participantCount: { type: integer, description: 'The taken seats: the organizer, accepted participants and guests.' }
+        guestCount: { type: integer, description: Absent if there are no guests. }
+        guests: { type: array, description: Only for accepted participants., items: { $ref: '#/components/schemas/Guest' } }
+        invitees: { type: array, description: Only for the organizer., items: { $ref: '#/components/schemas/PublicUser' } }
+        requiredGear: { type: array, description: Only for accepted participants., items: { $ref: '#/components/schemas/RequiredGear' } }
+        wasRemoved: { type: boolean, description: True if participationStatus went from accepted to declined. }
         participants:
           {
             type: array,
@@ -2095,7 +2208,7 @@ components:
             type: string,
             format: uuid,
             nullable: true,
-            description: 'The accepted participant who carries a team item. Null means its owner, and so does a former participant in a write.'
+            description: 'The accepted participant or guest who carries a team item. Null means its owner, and so does a former participant in a write.'
           }
         item: { $ref: '#/components/schemas/ChecklistItem' }
         outcome: { $ref: '#/components/schemas/EntryOutcome' }
@@ -2161,12 +2274,42 @@ components:
         isTeam: { type: boolean }
         carrierId: { type: string, format: uuid, nullable: true }
         unownedItem: { $ref: '#/components/schemas/UnownedItem' }
+    GuestEntryPut:
+      type: object
+      additionalProperties: false
+      required: [ guestId, name, category, weightG, gearType, isWeightEstimated, quantity, packed ]
+      properties:
+        guestId: { type: string, format: uuid }
+        carrierId: { type: string, format: uuid, description: A participant or guest. Defaults to guestId. }
+        name: { type: string, minLength: 1, maxLength: 120, pattern: '[^\s\p{Z}]' }
+        category: { $ref: '#/components/schemas/GearCategory' }
+        weightG: { type: integer, minimum: 0, maximum: 50000 }
+        gearType: { type: string, nullable: true, minLength: 1, maxLength: 60 }
+        isWeightEstimated: { type: boolean }
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        packed: { type: boolean }
+    PartyMember:
+      type: object
+      description: A PublicUser, or a guest, who has no level.
+      required: [ id, displayName, photoUrl ]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        level: { $ref: '#/components/schemas/Level' }
+        photoUrl: { type: string, nullable: true }
     TeamMember:
       type: object
       description: The figures cover the member's whole checklist, whose personal entries are never listed.
       required: [ user, entryCount, packedCount, totalWeightG ]
       properties:
-        user: { $ref: '#/components/schemas/PublicUser' }
+        user: { $ref: '#/components/schemas/PartyMember' }
+        isGuest: { type: boolean, description: A guest's figures cover only the team gear that they bring. }
+        coveredGear:
+          {
+            type: array,
+            description: The personal required gear that the member lists in full and without a warning.,
+            items: { $ref: '#/components/schemas/RequiredGear' }
+          }
         entryCount: { type: integer }
         packedCount: { type: integer }
         totalWeightG: { type: integer }

@@ -65,8 +65,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	gearService := gear.NewService(db, broadcaster.MarkItemChanged)
 	kitService := kits.NewService(db)
 	checklistService := checklist.NewService(db, clock, broadcaster.MarkChecklistChanged, broadcaster.MarkPrivateEntryTicked)
-	teamGearService := teamgear.NewService(db)
-	teamMembership := teamgear.NewMembership(notificationService, broadcaster)
+	teamAnnouncer := teamgear.NewAnnouncer(db, clock, notificationService)
 
 	// Outings.
 	summitService := summits.NewService(db)
@@ -74,6 +73,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	summitEditor := summits.NewEditor(db, outingNotifier.HandleSummitChange)
 	outingService := outings.NewService(db, clock)
 	participationService := participation.NewService(db, clock, limiter, outingService)
+	teamGearService := teamgear.NewService(db, clock, limiter, broadcaster, teamAnnouncer, outingNotifier.RefreshApps)
 	sharedListService := sharedlists.NewService(db, clock, limiter)
 	safetyService := safetyplan.NewService(safetyplan.Dependencies{
 		DB: db, Clock: clock, Logger: logger, Limiter: limiter, Queue: queue, MailSender: dependencies.MailSender,
@@ -108,11 +108,12 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 
 	// Subscriptions. The hooks of one event run in this order.
 	gearService.OnDelete(kits.RemoveItem, checklistService.RemoveItem)
-	outingService.OnUpdate(outingNotifier.HandleUpdate, safetyService.HandleOutingUpdate)
+	outingService.OnUpdate(outingNotifier.HandleUpdate, teamGearService.HandleUpdate, safetyService.HandleOutingUpdate)
 	outingService.OnClose(outingNotifier.HandleClose, checklist.FreezeEntries, bookingService.CancelOutingBooking, safetyService.HandleOutingClose)
 	outingService.OnParticipationChange(outingNotifier.HandleParticipationChange)
-	outingService.OnParticipantAccept(teamMembership.HandleAccept, chatService.PublishMemberChange)
-	outingService.OnParticipantLeave(teamMembership.HandleLeave, chatService.PublishMemberChange, safetyService.HandleLeave, sharedlists.HandleLeave)
+	outingService.OnParticipantAccept(teamGearService.HandleAccept, chatService.PublishMemberChange)
+	outingService.OnParticipantLeave(teamGearService.HandleLeave, chatService.PublishMemberChange, safetyService.HandleLeave, sharedlists.HandleLeave)
+	participationService.OnGuestChange(outingNotifier.RefreshApps, teamGearService.HandlePartyChange)
 
 	// Recurring work.
 	queue.Schedule("delete expired rate limits", time.Hour, limiter.DeleteExpired)
@@ -122,6 +123,8 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	queue.Schedule("deliver safety plan mail", safetyplan.DeliveryInterval, safetyService.DeliverDueMail)
 	queue.Schedule("delete expired safety plans", time.Minute, safetyService.DeleteExpired)
 	queue.Schedule("delete expired shared lists", time.Hour, sharedListService.DeleteExpired)
+	queue.Schedule("announce team gear changes", teamgear.AnnouncementInterval, teamAnnouncer.AnnounceChanges)
+	queue.Schedule("expire join requests", time.Minute, participationService.ExpireUnanswered)
 	queue.Schedule("apply booking deadlines", time.Minute, bookingService.ApplyDeadlines)
 	queue.Schedule("retry payments", 15*time.Second, bookingService.RetryPayments)
 	queue.Schedule("purge deleted accounts", time.Hour, deletionService.PurgeDueAccounts)

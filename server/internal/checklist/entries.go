@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"firnline/internal/api"
-	"firnline/internal/database"
 	"firnline/internal/gear"
 	"firnline/internal/outings"
 )
@@ -40,7 +39,7 @@ func (s *Service) PutEntry(ctx context.Context, key EntryKey, request api.Checkl
 			return gear.ErrNotFound
 		}
 		if entry.IsTeam {
-			if entry.CarrierID, err = resolveCarrierID(tx, key, api.FromNullable(request.CarrierID)); err != nil {
+			if entry.Carrier, err = ResolveCarrier(tx, key.OutingID, key.UserID, api.FromNullable(request.CarrierID)); err != nil {
 				return err
 			}
 		}
@@ -72,7 +71,7 @@ func (s *Service) UpdateEntry(ctx context.Context, key EntryKey, patch api.Check
 
 	var detail EntryDetail
 	err := s.editChecklist(ctx, key.UserID, key.OutingID, func(tx *gorm.DB) error {
-		carrierID, err := resolveCarrierID(tx, key, requestedCarrierID)
+		carrier, err := ResolveCarrier(tx, key.OutingID, key.UserID, requestedCarrierID)
 		if err != nil {
 			return err
 		}
@@ -81,7 +80,7 @@ func (s *Service) UpdateEntry(ctx context.Context, key EntryKey, patch api.Check
 				return err
 			}
 		}
-		detail, err = applyPatch(tx, key, patch, patchOptions{carrierID: carrierID})
+		detail, err = applyPatch(tx, key, patch, patchOptions{carrier: carrier})
 		return err
 	})
 	return detail, err
@@ -105,8 +104,8 @@ func updateUnownedItem(tx *gorm.DB, key EntryKey, item *ItemSnapshot) error {
 }
 
 type patchOptions struct {
-	// carrierID replaces the patch's own value, if that is specified.
-	carrierID *uuid.UUID
+	// carrier replaces the patch's own value, if that is specified.
+	carrier Carrier
 	// isPlannedOnly skips a closed outing without a lock: closing it sets item_snapshot on the same row.
 	isPlannedOnly bool
 }
@@ -120,7 +119,11 @@ const updateEntrySQL = `
 		carrier_id = CASE
 			WHEN NOT COALESCE(@isTeam, is_team) THEN NULL
 			WHEN @hasCarrierID THEN CAST(@carrierID AS uuid)
-			ELSE carrier_id END
+			ELSE carrier_id END,
+		guest_carrier_id = CASE
+			WHEN NOT COALESCE(@isTeam, is_team) THEN NULL
+			WHEN @hasCarrierID THEN CAST(@guestCarrierID AS uuid)
+			ELSE guest_carrier_id END
 	FROM participations
 	WHERE entry.outing_id = @outingID AND entry.user_id = @userID AND entry.gear_item_id = @gearItemID
 		AND (entry.item_snapshot IS NULL OR NOT @isPlannedOnly)
@@ -133,16 +136,17 @@ const updateEntrySQL = `
 func applyPatch(db *gorm.DB, key EntryKey, patch api.ChecklistEntryPatch, options patchOptions) (EntryDetail, error) {
 	var detail EntryDetail
 	result := db.Raw(updateEntrySQL, map[string]any{
-		"outingID":      key.OutingID,
-		"userID":        key.UserID,
-		"gearItemID":    key.GearItemID,
-		"quantity":      patch.Quantity,
-		"packed":        patch.Packed,
-		"wornQuantity":  patch.WornQuantity,
-		"isTeam":        patch.IsTeam,
-		"hasCarrierID":  patch.CarrierID.IsSpecified(),
-		"carrierID":     options.carrierID,
-		"isPlannedOnly": options.isPlannedOnly,
+		"outingID":       key.OutingID,
+		"userID":         key.UserID,
+		"gearItemID":     key.GearItemID,
+		"quantity":       patch.Quantity,
+		"packed":         patch.Packed,
+		"wornQuantity":   patch.WornQuantity,
+		"isTeam":         patch.IsTeam,
+		"hasCarrierID":   patch.CarrierID.IsSpecified(),
+		"carrierID":      options.carrier.CarrierID,
+		"guestCarrierID": options.carrier.GuestCarrierID,
+		"isPlannedOnly":  options.isPlannedOnly,
 	}).Find(&detail)
 	if result.Error != nil {
 		return EntryDetail{}, fmt.Errorf("update entry: %w", result.Error)
@@ -158,17 +162,4 @@ func (s *Service) DeleteEntry(ctx context.Context, key EntryKey) error {
 	return s.editChecklist(ctx, key.UserID, key.OutingID, func(tx *gorm.DB) error {
 		return tx.Delete(&Entry{}, entryKeyCondition, key.OutingID, key.UserID, key.GearItemID).Error
 	})
-}
-
-// resolveCarrierID returns the carrier to store, where nil means the entry's owner. A carrier who
-// has left resolves to nil, as if they had left after the write. A stranger is errInvalidCarrier.
-func resolveCarrierID(tx *gorm.DB, key EntryKey, carrierID *uuid.UUID) (resolvedID *uuid.UUID, err error) {
-	if carrierID != nil && *carrierID != key.UserID {
-		var participation outings.Participation
-		err = tx.Take(&participation, "outing_id = ? AND user_id = ?", key.OutingID, *carrierID).Error
-		if participation.Status == api.ParticipationStatusAccepted {
-			resolvedID = carrierID
-		}
-	}
-	return resolvedID, database.MapNotFound(err, errInvalidCarrier)
 }

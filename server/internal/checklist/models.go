@@ -27,8 +27,8 @@ type Entry struct {
 	Packed       bool
 	WornQuantity int
 	IsTeam       bool
-	CarrierID    *uuid.UUID
-	CreatedAt    time.Time
+	Carrier
+	CreatedAt time.Time
 	// UnownedItem applies until UserID has a gear item with the id GearItemID.
 	UnownedItem *ItemSnapshot     `gorm:"serializer:json"`
 	Outcome     *api.EntryOutcome `gorm:"->"`
@@ -121,7 +121,7 @@ func (d EntryDetail) ToAPI() api.ChecklistEntry {
 		Packed:       d.Packed,
 		WornQuantity: d.WornQuantity,
 		IsTeam:       d.IsTeam,
-		CarrierID:    api.ToNullable(d.CarrierID),
+		CarrierID:    api.ToNullable(d.GetCarrierID()),
 		Item:         d.Item.ToAPI(),
 		Outcome:      d.Outcome,
 	}

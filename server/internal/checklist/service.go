@@ -20,9 +20,8 @@ import (
 const lateEditPeriod = 14 * 24 * time.Hour
 
 var (
-	errEntryNotFound  = apperror.NotFound("This item is no longer on the checklist.")
-	errChecklistFull  = apperror.Conflict("checklist_full", "A checklist can hold up to 1,000 items.")
-	errInvalidCarrier = apperror.InvalidField("carrierId", "Only someone on this outing can carry team gear.")
+	errEntryNotFound = apperror.NotFound("This item is no longer on the checklist.")
+	errChecklistFull = apperror.Conflict("checklist_full", "A checklist can hold up to 1,000 items.")
 )
 
 // ChangeListener runs after a write to userID's checklist is committed. It must not block.

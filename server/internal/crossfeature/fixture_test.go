@@ -141,11 +141,22 @@ func (f *fixture) addGearRows() {
 	f.kit = testkit.Decode[api.Kit](f.owner.Post("/kits", kitBody), http.StatusCreated)
 	f.addTeamEntry(f.owner, f.item, f.partner)
 	f.addTeamEntry(f.partner, f.partner.CreateGearItem(), f.owner)
+	f.addGuestRows()
 	f.addCompletedOuting()
+}
+
+func (f *fixture) addGuestRows() {
+	path, guestID := "/outings/"+f.outing.ID.String(), uuid.New()
+	f.owner.Put(path+"/guests/"+guestID.String(), testkit.JSON{"name": privateText}).RequireStatus(http.StatusOK)
+	entry := testkit.NewGuestEntryBody(guestID, testkit.JSON{"name": privateText, "carrierId": f.owner.ID})
+	f.owner.Put(path+"/guest-gear/"+uuid.NewString(), entry).RequireStatus(http.StatusNoContent)
+	requiredGear := testkit.JSON{"items": []testkit.JSON{{"gearType": "helmet", "quantity": 1}}}
+	f.owner.Put(path+"/required-gear", requiredGear).RequireStatus(http.StatusNoContent)
 }
 
 func (f *fixture) addCompletedOuting() {
 	outing := f.owner.CreateOuting(testkit.JSON{"summitId": f.summit.ID, "startAt": f.server.Clock.Now().Add(time.Second)})
+	f.server.AddParticipant(outing.ID, f.partner)
 	path := "/outings/" + outing.ID.String()
 	f.owner.Put(path+"/gear/"+f.item.ID.String(), testkit.JSON{"quantity": 1, "packed": true}).RequireStatus(http.StatusOK)
 	f.server.Clock.Advance(time.Second)

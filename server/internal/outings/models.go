@@ -39,6 +39,7 @@ type Outing struct {
 	// Outcome is nil unless the organizer has reported it.
 	Outcome        *api.OutingOutcome
 	ConditionsNote string
+	RequiredGear   []api.RequiredGear `gorm:"serializer:json"`
 }
 
 // Conditions holds what the organizer has set. The app assumes each nil value.
@@ -61,19 +62,23 @@ func IsRescheduled(previous, current Outing) bool {
 
 // Participation is a row of participations. The organizer has an accepted one.
 type Participation struct {
-	OutingID  uuid.UUID `gorm:"primaryKey"`
-	UserID    uuid.UUID `gorm:"primaryKey"`
-	Status    api.ParticipationStatus
-	CreatedAt time.Time
+	OutingID uuid.UUID `gorm:"primaryKey"`
+	UserID   uuid.UUID `gorm:"primaryKey"`
+	Status   api.ParticipationStatus
+	// WasRemoved is true if Status changed from accepted to declined.
+	WasRemoved bool
+	CreatedAt  time.Time
 }
 
 // Detail is an outing as one viewer sees it. QueryVisible loads it.
 type Detail struct {
 	Outing
-	Summit           summits.Summit `gorm:"foreignKey:SummitID"`
-	ParticipantCount int            `gorm:"->"`
+	Summit summits.Summit `gorm:"foreignKey:SummitID"`
+	// ParticipantCount includes the guests.
+	ParticipantCount int `gorm:"->"`
 	// ParticipationStatus is the viewer's, and nil if they never asked to join.
 	ParticipationStatus *api.ParticipationStatus `gorm:"->"`
+	WasRemoved          bool                     `gorm:"->"`
 }
 
 // TableName implements GORM's schema.Tabler.

@@ -11,11 +11,24 @@ import (
 	"firnline/internal/database"
 )
 
+// Cause is why a participation changed, where its statuses do not tell.
+type Cause int
+
+const (
+	// CauseUser is an action of the organizer or of the participation's user.
+	CauseUser Cause = iota
+	// CauseExpiry is the start of an outing with an unanswered request or invitation.
+	CauseExpiry
+	// CauseSilent is a change of which nobody is notified.
+	CauseSilent
+)
+
 // ParticipationChange is one user's move between statuses. Previous is empty on their first request.
 type ParticipationChange struct {
 	UserID   uuid.UUID
 	Previous api.ParticipationStatus
 	Current  api.ParticipationStatus
+	Cause    Cause
 }
 
 // ParticipationHook runs in the transaction that stored change, under the outing's row lock.
@@ -49,10 +62,11 @@ func FindParticipationStatus(db *gorm.DB, outingID, userID uuid.UUID) (api.Parti
 
 // ChangeParticipation stores change on an outing that tx has locked, and runs the hooks. It checks no rule.
 func (s *Service) ChangeParticipation(tx *gorm.DB, outing Outing, change ParticipationChange) error {
+	wasRemoved := change.Previous == api.ParticipationStatusAccepted && change.Current == api.ParticipationStatusDeclined
 	err := tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "outing_id"}, {Name: "user_id"}},
-		DoUpdates: clause.AssignmentColumns([]string{"status"}),
-	}).Create(&Participation{OutingID: outing.ID, UserID: change.UserID, Status: change.Current}).Error
+		DoUpdates: clause.AssignmentColumns([]string{"status", "was_removed"}),
+	}).Create(&Participation{OutingID: outing.ID, UserID: change.UserID, Status: change.Current, WasRemoved: wasRemoved}).Error
 	if err != nil {
 		return fmt.Errorf("set participation status to %s: %w", change.Current, err)
 	}
@@ -100,7 +114,7 @@ func (s *Service) findUpcomingForUpdate(tx *gorm.DB, userID uuid.UUID) ([]Outing
 	var upcomingOutings []Outing
 	err := tx.Clauses(database.ForUpdate).
 		Joins("JOIN participations ON participations.outing_id = outings.id").
-		Where("participations.user_id = ?", userID).Scopes(WhereRequestedOrAccepted).
+		Where("participations.user_id = ?", userID).Scopes(WherePendingOrAccepted).
 		Where("outings.status = 'planned' AND outings.ends_at > ?", s.clock.Now()).
 		Order("outings.id").Find(&upcomingOutings).Error
 	if err != nil {

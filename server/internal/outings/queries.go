@@ -14,18 +14,16 @@ import (
 
 const defaultPageSize = 50
 
-const participantCountColumn = `(
-	SELECT count(*) FROM participations WHERE outing_id = outings.id AND ` + AcceptedCondition + `
-) AS participant_count`
+var participantCountColumn = formatPartySizeSQL("outings.id") + " AS participant_count"
 
 // QueryVisible selects the Details that viewerID may see. It is the one visibility rule for
 // lists and details. Further conditions can use "viewer", the viewer's participation row.
 func QueryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Model(&Detail{}).
-		Select([]string{"outings.*", "viewer.status AS participation_status", participantCountColumn}).
+		Select([]string{"outings.*", "viewer.status AS participation_status", "viewer.was_removed IS TRUE AS was_removed", participantCountColumn}).
 		Joins("LEFT JOIN participations viewer ON viewer.outing_id = outings.id AND viewer.user_id = ?", viewerID).
 		InnerJoins("Summit").
-		Where("outings.visibility = 'open' OR viewer.status IN ('requested', 'accepted')")
+		Where("outings.visibility = 'open' OR viewer.status IN ('invited', 'requested', 'accepted')")
 }
 
 // FindVisible returns an outing that viewerID may see, or ErrNotFound.
@@ -102,7 +100,7 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListO
 	switch api.GetOrDefault(params.Scope, api.OutingScopeUpcoming) {
 	case api.OutingScopeUpcoming:
 		query = QueryVisible(db, viewerID).Where(isUpcoming, now).
-			Where("viewer.status IN ('requested', 'accepted')").
+			Where("viewer.status IN ('invited', 'requested', 'accepted')").
 			Where("viewer.status = 'accepted' OR outings.start_at > ?", now)
 		query = orderSoonestFirst(query, after)
 	case api.OutingScopePast:

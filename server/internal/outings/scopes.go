@@ -13,9 +13,9 @@ func WhereAccepted(db *gorm.DB) *gorm.DB {
 	return db.Where(AcceptedCondition)
 }
 
-// WhereRequestedOrAccepted is WhereAccepted plus the requests that await an answer.
-func WhereRequestedOrAccepted(db *gorm.DB) *gorm.DB {
-	return db.Where("participations.status IN ('requested', 'accepted')")
+// WherePendingOrAccepted is WhereAccepted plus the requests and invitations that await an answer.
+func WherePendingOrAccepted(db *gorm.DB) *gorm.DB {
+	return db.Where("participations.status IN ('invited', 'requested', 'accepted')")
 }
 
 // WhereParticipant is a scope for the outings in which userID is accepted.

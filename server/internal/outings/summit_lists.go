@@ -54,7 +54,7 @@ func (r RecentOuting) ToAPI() api.RecentOuting {
 
 // recentSQL lists the completed outings that the viewer may open, and the started ones that a
 // visible post shares. A row that the viewer may not open has only the post and its author.
-const recentSQL = `
+var recentSQL = `
 	WITH recent AS (
 		SELECT outings.id, outings.start_at, outings.organizer_id, outings.outcome, outings.conditions_note,
 			access.can_open, post.id AS post_id, post.author_id
@@ -77,7 +77,7 @@ const recentSQL = `
 	)
 	SELECT start_at,
 		CASE WHEN can_open THEN recent.id END AS outing_id,
-		CASE WHEN can_open THEN (SELECT count(*) FROM participations WHERE outing_id = recent.id AND ` + AcceptedCondition + `) END AS participant_count,
+		CASE WHEN can_open THEN ` + formatPartySizeSQL("recent.id") + ` END AS participant_count,
 		CASE WHEN NOT can_open THEN post_id END AS post_id,
 		CASE WHEN can_open THEN outcome END AS outcome,
 		CASE WHEN can_open AND users.id IS NOT NULL

@@ -3,6 +3,7 @@ package participation
 import (
 	"context"
 
+	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/auth"
 )
@@ -60,4 +61,31 @@ func (h Handler) RedeemInvitation(ctx context.Context, request api.RedeemInvitat
 		return nil, err
 	}
 	return api.RedeemInvitation200JSONResponse(outing.ToAPI()), nil
+}
+
+// PutGuest serves PUT /outings/{id}/guests/{guestId}.
+func (h Handler) PutGuest(ctx context.Context, request api.PutGuestRequestObject) (api.PutGuestResponseObject, error) {
+	outing, err := h.service.PutGuest(ctx, auth.GetUserID(ctx), request.ID, request.GuestID, request.Body.Name)
+	if err != nil {
+		return nil, err
+	}
+	return api.PutGuest200JSONResponse(outing.ToAPI()), nil
+}
+
+// DeleteGuest serves DELETE /outings/{id}/guests/{guestId}.
+func (h Handler) DeleteGuest(ctx context.Context, request api.DeleteGuestRequestObject) (api.DeleteGuestResponseObject, error) {
+	outing, err := h.service.DeleteGuest(ctx, auth.GetUserID(ctx), request.ID, request.GuestID)
+	if err != nil {
+		return nil, err
+	}
+	return api.DeleteGuest200JSONResponse(outing.ToAPI()), nil
+}
+
+// ListPastPartners serves GET /me/partners.
+func (h Handler) ListPastPartners(ctx context.Context, _ api.ListPastPartnersRequestObject) (api.ListPastPartnersResponseObject, error) {
+	partners, err := h.service.ListPastPartners(ctx, auth.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return api.ListPastPartners200JSONResponse{Items: api.MapSlice(partners, func(user account.PublicUser) api.PublicUser { return *user.ToAPI() })}, nil
 }

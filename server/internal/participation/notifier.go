@@ -3,7 +3,7 @@ package participation
 import (
 	"fmt"
 	"slices"
-	"time"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,6 +20,11 @@ var (
 	kindLeft                = newKind("participant_left", api.NotificationCategoryOutingChanges, "{actor} left your {subject} outing")
 	kindAccepted            = newKind("join_accepted", api.NotificationCategoryRequestAnswers, "{actor} accepted your request to join {subject}")
 	kindDeclined            = newKind("join_declined", api.NotificationCategoryRequestAnswers, "{actor} declined your request to join {subject}")
+	kindExpired             = newKind("join_expired", api.NotificationCategoryRequestAnswers, "The {subject} outing started before your request was answered, so you are not on it")
+	kindInvited             = newKind("outing_invited", api.NotificationCategoryJoinRequests, "{actor} invited you to the {subject} outing")
+	kindInviteeJoined       = newKind("invitation_accepted", api.NotificationCategoryRequestAnswers, "{actor} joined your {subject} outing")
+	kindInviteeDeclined     = newKind("invitation_declined", api.NotificationCategoryRequestAnswers, "{actor} can't join your {subject} outing")
+	kindChanged             = newKind("outing_edited", api.NotificationCategoryOutingChanges, "{actor} changed the {subject} outing")
 	kindRemoved             = newKind("participant_removed", api.NotificationCategoryOutingChanges, "{actor} removed you from the {subject} outing")
 	kindRescheduled         = newKind("outing_rescheduled", api.NotificationCategoryOutingChanges, "{actor} rescheduled the {subject} outing")
 	kindMoved               = newKind("outing_moved", api.NotificationCategoryOutingChanges, "{actor} changed your outing's summit to {subject}")
@@ -50,7 +55,18 @@ func (n Notifier) HandleParticipationChange(tx *gorm.DB, outing outings.Outing, 
 	}
 	organizerID := api.GetOrDefault(outing.OrganizerID, uuid.Nil)
 	wasAccepted := change.Previous == api.ParticipationStatusAccepted
+	wasInvited := change.Previous == api.ParticipationStatusInvited
 	switch {
+	case change.Cause == outings.CauseExpiry && !wasInvited:
+		return n.sendNotice(tx, kindExpired, outing, uuid.Nil, change.UserID)
+	case change.Cause != outings.CauseUser:
+		return nil
+	case change.Current == api.ParticipationStatusInvited:
+		return n.sendNotice(tx, kindInvited, outing, organizerID, change.UserID)
+	case change.Current == api.ParticipationStatusAccepted && wasInvited:
+		return n.sendNotice(tx, kindInviteeJoined, outing, change.UserID, organizerID)
+	case change.Current == api.ParticipationStatusLeft && wasInvited:
+		return n.sendNotice(tx, kindInviteeDeclined, outing, change.UserID, organizerID)
 	case change.Current == api.ParticipationStatusRequested:
 		return n.sendNotice(tx, kindRequested, outing, change.UserID, organizerID)
 	case change.Current == api.ParticipationStatusAccepted:
@@ -66,28 +82,53 @@ func (n Notifier) HandleParticipationChange(tx *gorm.DB, outing outings.Outing, 
 	}
 }
 
-// HandleUpdate is the outings.UpdateHook that notifies participants and requesters of a new date
-// or summit, and accepted participants of a new meeting point.
+// HandleUpdate is the outings.UpdateHook that lists every change with its new value. Requesters and
+// invitees are told only of what they can see.
 func (n Notifier) HandleUpdate(tx *gorm.DB, previous, current outings.Outing) error {
 	userIDs, err := n.publishChange(tx, current)
 	if err != nil {
 		return err
 	}
-	organizerID := api.GetOrDefault(current.OrganizerID, uuid.Nil)
-	switch {
-	case previous.SummitID != current.SummitID:
-		return n.sendNotice(tx, kindMoved, current, organizerID, userIDs...)
-	case outings.IsRescheduled(previous, current):
-		return n.sendNotice(tx, kindRescheduled, current, organizerID, userIDs...)
-	case previous.MeetingPoint != current.MeetingPoint:
-		acceptedIDs, err := outings.ListAcceptedUserIDs(tx, current.ID)
-		if err != nil {
-			return err
-		}
-		return n.sendNotice(tx, kindMeetingPointChanged, current, organizerID, acceptedIDs...)
-	default:
+	acceptedIDs, err := outings.ListAcceptedUserIDs(tx, current.ID)
+	if err != nil {
+		return err
+	}
+	summit, err := summits.Find(tx, current.SummitID)
+	if err != nil {
+		return err
+	}
+	schedule, err := formatSchedule(current, summit.TimeZone)
+	if err != nil {
+		return err
+	}
+	changes := listChanges(previous, current, summit, schedule)
+	if err := n.sendChanges(tx, current, summit, changes, acceptedIDs); err != nil {
+		return err
+	}
+	pendingIDs := slices.DeleteFunc(userIDs, func(userID uuid.UUID) bool { return slices.Contains(acceptedIDs, userID) })
+	publicChanges := slices.DeleteFunc(changes, func(change fieldChange) bool { return change.isPrivate })
+	return n.sendChanges(tx, current, summit, publicChanges, pendingIDs)
+}
+
+func (n Notifier) sendChanges(tx *gorm.DB, outing outings.Outing, summit summits.Summit, changes []fieldChange, recipientIDs []uuid.UUID) error {
+	if len(changes) == 0 {
 		return nil
 	}
+	kind := changes[0].kind
+	if len(changes) > 1 && kind != kindMoved {
+		kind = kindChanged
+	}
+	lines := api.MapSlice(changes, func(change fieldChange) string { return change.line })
+	return n.notifications.Notify(tx, notifications.Notice{
+		Kind: kind, RecipientIDs: recipientIDs, ActorID: api.GetOrDefault(outing.OrganizerID, uuid.Nil),
+		SubjectID: outing.ID, SubjectName: summit.Name, Detail: strings.Join(lines, "\n"),
+	})
+}
+
+// RefreshApps makes the open apps of an outing's participants reload it, and notifies nobody.
+func (n Notifier) RefreshApps(tx *gorm.DB, outing outings.Outing) error {
+	_, err := n.publishChange(tx, outing)
+	return err
 }
 
 // HandleSummitChange is the summits.ChangeHook that keeps planned outings at their local time,
@@ -98,7 +139,7 @@ func (n Notifier) HandleSummitChange(tx *gorm.DB, previous, current summits.Summ
 		return err
 	}
 	for _, outing := range planned {
-		if _, err := n.publishChange(tx, outing); err != nil {
+		if err := n.RefreshApps(tx, outing); err != nil {
 			return err
 		}
 	}
@@ -122,10 +163,10 @@ func (n Notifier) HandleClose(tx *gorm.DB, outing outings.Outing) error {
 	return n.sendNotice(tx, kindCompleted, outing, organizerID, participantIDs...)
 }
 
-// publishChange sends outing_changed to the participants and requesters, whose ids it returns, and to otherUserIDs.
+// publishChange sends outing_changed to the participants, requesters and invitees, whose ids it returns, and to otherUserIDs.
 func (n Notifier) publishChange(tx *gorm.DB, outing outings.Outing, otherUserIDs ...uuid.UUID) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID
-	err := tx.Model(&outings.Participation{}).Scopes(outings.WhereRequestedOrAccepted).
+	err := tx.Model(&outings.Participation{}).Scopes(outings.WherePendingOrAccepted).
 		Where("outing_id = ?", outing.ID).Pluck("user_id", &userIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list participants and requesters: %w", err)
@@ -152,18 +193,4 @@ func (n Notifier) sendNotice(tx *gorm.DB, kind notifications.Kind, outing outing
 	return n.notifications.Notify(tx, notifications.Notice{
 		Kind: kind, RecipientIDs: recipientIDs, ActorID: actorID, SubjectID: outing.ID, SubjectName: summit.Name, Detail: schedule,
 	})
-}
-
-// formatSchedule returns "Sat 17 Jul 2027, 04:30 local time", followed by the last day if that is a later one.
-func formatSchedule(outing outings.Outing, timeZone string) (string, error) {
-	location, err := time.LoadLocation(timeZone)
-	if err != nil {
-		return "", fmt.Errorf("load summit time zone: %w", err)
-	}
-	startAt := outing.StartAt.In(location)
-	schedule := startAt.Format("Mon 2 Jan 2006, 15:04") + " local time"
-	if outing.EndsOn != nil && outing.EndsOn.Format(time.DateOnly) != startAt.Format(time.DateOnly) {
-		schedule += ", until " + outing.EndsOn.Format("Mon 2 Jan")
-	}
-	return schedule, nil
 }

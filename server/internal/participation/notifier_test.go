@@ -86,7 +86,7 @@ func TestNewMeetingPointNotifiesOnlyAcceptedParticipants(t *testing.T) {
 	assert.Empty(t, requester.GetMail())
 }
 
-func TestEditingNotesRefreshesParticipantsWithoutANotification(t *testing.T) {
+func TestEditingNotesRefreshesParticipants(t *testing.T) {
 	t.Parallel()
 	p := newParty(t)
 	p.server.AddParticipant(p.outing.ID, p.jonas)
@@ -95,7 +95,55 @@ func TestEditingNotesRefreshesParticipantsWithoutANotification(t *testing.T) {
 	p.lena.Patch(p.path, testkit.JSON{"notes": "Bring poles"}).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, p.outing.ID, testkit.ReadEvent[api.OutingChange](socket, "outing_changed").OutingID)
-	assert.Empty(t, p.jonas.GetMail())
+}
+
+func TestEditListsEveryChangeWithItsNewValue(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+
+	p.lena.Patch(p.path, testkit.JSON{
+		"startAt": "2027-07-17T02:30:00Z", "meetingPoint": "Hut terrace", "activityType": "ice", "hasGlacier": true, "notes": "Bring\npoles",
+	}).RequireStatus(http.StatusOK)
+
+	notices := listNotifications(p.jonas)
+	require.Len(t, notices, 1)
+	assert.Equal(t, "Start: Sat 17 Jul 2027, 04:30 local time\nMeeting point: Hut terrace\nActivity: Ice\nGlacier: yes\nNotes: Bring poles", notices[0].Detail)
+}
+
+func TestRequesterLearnsOnlyThePublicChanges(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.join(p.jonas).RequireStatus(http.StatusCreated)
+
+	p.lena.Patch(p.path, testkit.JSON{"routeName": "Nollen", "meetingPoint": "Hut terrace", "notes": "Bring poles"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "Route: Nollen", listNotifications(p.jonas)[0].Detail)
+}
+
+func TestRepeatedEditNotifiesNobody(t *testing.T) {
+	t.Parallel()
+	p := newParty(t, testkit.JSON{"notes": "Bring poles"})
+	p.server.AddParticipant(p.outing.ID, p.jonas)
+
+	p.lena.Patch(p.path, testkit.JSON{"notes": "Bring poles"}).RequireStatus(http.StatusOK)
+
+	assert.Empty(t, listNotifications(p.jonas))
+}
+
+func TestRequestThatIsOpenAtTheStartIsAnsweredOnce(t *testing.T) {
+	t.Parallel()
+	p := newParty(t)
+	p.join(p.jonas).RequireStatus(http.StatusCreated)
+
+	p.server.Clock.Set(p.outing.StartAt)
+	p.server.RunJobs()
+	p.server.RunJobs()
+
+	notices := listNotifications(p.jonas)
+	require.Len(t, notices, 1)
+	assert.Equal(t, "join_expired", notices[0].Kind)
+	assert.Empty(t, p.getOuting(p.lena).JoinRequests)
 }
 
 func TestCompletionAsksPartnersForTheirDebrief(t *testing.T) {

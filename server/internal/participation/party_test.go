@@ -55,3 +55,7 @@ func getNames(users []api.PublicUser) []string {
 func listOutings(client *testkit.Client, scope string) []api.Outing {
 	return testkit.Decode[api.OutingPage](client.Get("/outings?scope="+scope), http.StatusOK).Items
 }
+
+func listNotifications(client *testkit.Client) []api.Notification {
+	return testkit.Decode[api.NotificationPage](client.Get("/notifications"), http.StatusOK).Items
+}

@@ -20,6 +20,7 @@ var (
 	errFull                 = apperror.Conflict("outing_full", "Outing full")
 	errStarted              = apperror.Conflict("outing_started", "This outing has already started.")
 	errDeclined             = apperror.Conflict("request_declined", "The organizer declined. You can ask again with an invitation code.")
+	errRemoved              = apperror.Conflict("request_declined", "The organizer removed you. You can ask again with an invitation code.")
 	errNoRequest            = apperror.Conflict("no_request", "This climber is no longer asking to join.")
 	errOrganizerCannotLeave = apperror.Conflict("organizer_cannot_leave", "The organizer can't leave. Cancel the outing instead.")
 	errUnavailable          = apperror.Forbidden("You can't join this outing.")
@@ -46,10 +47,11 @@ func (d Detail) ToAPI() api.Participation {
 
 // Service applies the rules of joining and leaving, each under the outing's row lock.
 type Service struct {
-	db      *gorm.DB
-	clock   clock.Clock
-	limiter *ratelimit.Limiter
-	outings *outings.Service
+	db         *gorm.DB
+	clock      clock.Clock
+	limiter    *ratelimit.Limiter
+	outings    *outings.Service
+	guestHooks []GuestHook
 }
 
 // NewService returns a Service.
@@ -57,7 +59,7 @@ func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, outi
 	return &Service{db: db, clock: clock, limiter: limiter, outings: outingService}
 }
 
-// Join asks to join an outing that userID may see. A repeat changes nothing.
+// Join asks to join an outing that userID may see, or joins it if they are invited. A repeat changes nothing.
 func (s *Service) Join(ctx context.Context, userID, outingID uuid.UUID) (Detail, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		detail, err := outings.LockVisible(tx, userID, outingID)
@@ -65,6 +67,9 @@ func (s *Service) Join(ctx context.Context, userID, outingID uuid.UUID) (Detail,
 			return err
 		}
 		status := api.GetOrDefault(detail.ParticipationStatus, "")
+		if detail.WasRemoved {
+			return errRemoved
+		}
 		if status == api.ParticipationStatusDeclined {
 			return errDeclined
 		}
@@ -86,7 +91,11 @@ func (s *Service) addRequest(tx *gorm.DB, outing outings.Outing, userID uuid.UUI
 	if err := s.requireCapacity(tx, outing); err != nil {
 		return err
 	}
-	return s.outings.ChangeParticipation(tx, outing, outings.ParticipationChange{UserID: userID, Previous: status, Current: api.ParticipationStatusRequested})
+	change := outings.ParticipationChange{UserID: userID, Previous: status, Current: api.ParticipationStatusRequested}
+	if status == api.ParticipationStatusInvited {
+		change.Current = api.ParticipationStatusAccepted
+	}
+	return s.outings.ChangeParticipation(tx, outing, change)
 }
 
 // requireReachableOrganizer returns one 403 error for a deleted or suspended organizer and for a
@@ -99,12 +108,14 @@ func requireReachableOrganizer(tx *gorm.DB, outing outings.Outing, userID uuid.U
 	return err
 }
 
-// SetStatus answers userID's request, removes them, or lets them leave. A repeat changes nothing.
+// SetStatus invites userID, answers their request, removes them, or lets them leave. A repeat changes nothing.
 func (s *Service) SetStatus(ctx context.Context, callerID, outingID, userID uuid.UUID, status api.ParticipationStatus) (Detail, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		switch {
 		case status == api.ParticipationStatusRequested:
 			return errStatusRequested
+		case status == api.ParticipationStatusInvited:
+			return s.invitePartner(tx, callerID, outingID, userID)
 		case status != api.ParticipationStatusLeft:
 			return s.decideRequest(tx, callerID, outingID, userID, status)
 		case callerID != userID:
@@ -135,6 +146,9 @@ func (s *Service) decideRequest(tx *gorm.DB, organizerID, outingID, userID uuid.
 		return errOrganizerCannotLeave
 	case previous == api.ParticipationStatusLeft && status == api.ParticipationStatusDeclined:
 		return nil
+	case previous == api.ParticipationStatusInvited && status == api.ParticipationStatusDeclined:
+		withdrawal := outings.ParticipationChange{UserID: userID, Previous: previous, Current: api.ParticipationStatusLeft, Cause: outings.CauseSilent}
+		return s.outings.ChangeParticipation(tx, detail.Outing, withdrawal)
 	case !isRequestedOrAccepted(previous):
 		return errNoRequest
 	case detail.Status != api.OutingStatusPlanned:
@@ -160,7 +174,7 @@ func (s *Service) leaveOuting(tx *gorm.DB, outingID, userID uuid.UUID) error {
 		return err
 	case previous == "":
 		return outings.ErrNotFound
-	case !isRequestedOrAccepted(previous):
+	case previous == api.ParticipationStatusLeft || previous == api.ParticipationStatusDeclined:
 		return nil
 	case outing.IsOrganizer(userID):
 		return errOrganizerCannotLeave
@@ -186,8 +200,8 @@ func (s *Service) requireCapacity(tx *gorm.DB, outing outings.Outing) error {
 	if err := s.requireJoinable(outing); err != nil {
 		return err
 	}
-	acceptedUserIDs, err := outings.ListAcceptedUserIDs(tx, outing.ID)
-	if err == nil && len(acceptedUserIDs) >= outing.MaxParticipants {
+	takenSeatCount, err := outings.CountTakenSeats(tx, outing.ID)
+	if err == nil && takenSeatCount >= outing.MaxParticipants {
 		return errFull
 	}
 	return err

@@ -39,6 +39,7 @@
 <h2>Party of {{.Party.ParticipantCount}}</h2>
 <ul class="rows">
 {{range .Party.Participants}}<li>{{.DisplayName}}</li>{{end}}
+{{with .Party.Guests}}{{range .}}<li>{{.Name}}</li>{{end}}{{end}}
 </ul>
 
 {{with .Note}}

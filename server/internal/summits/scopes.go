@@ -13,7 +13,7 @@ const isVisible = `NOT summits.is_personal OR summits.created_by = @viewer OR EX
 	SELECT FROM outings WHERE summit_id = summits.id AND visibility = 'open'
 	UNION ALL
 	SELECT FROM outings JOIN participations ON outing_id = outings.id
-	WHERE summit_id = summits.id AND user_id = @viewer AND participations.status IN ('requested', 'accepted')
+	WHERE summit_id = summits.id AND user_id = @viewer AND participations.status IN ('invited', 'requested', 'accepted')
 	UNION ALL
 	SELECT FROM posts WHERE summit_id = summits.id AND author_id = @viewer AND deleted_at IS NULL
 	UNION ALL

@@ -14,6 +14,7 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/checklist"
+	"firnline/internal/database"
 	"firnline/internal/realtime"
 )
 
@@ -62,6 +63,11 @@ func (b *Broadcaster) MarkChecklistChanged(outingID, userID uuid.UUID) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	b.changedChecklists[checklistKey{OutingID: outingID, UserID: userID}] = struct{}{}
+}
+
+// markChangedAfterCommit tells everyone but userID, which is uuid.Nil to tell all.
+func (b *Broadcaster) markChangedAfterCommit(tx *gorm.DB, outingID, userID uuid.UUID) {
+	database.AfterCommit(tx, func() { b.MarkChecklistChanged(outingID, userID) })
 }
 
 // MarkItemChanged is a gear.ChangeListener. It marks every planned checklist that lists the item.

@@ -25,3 +25,36 @@ func (h Handler) GetTeamGear(ctx context.Context, request api.GetTeamGearRequest
 	}
 	return api.GetTeamGear200JSONResponse(team.ToAPI()), nil
 }
+
+// PutGuestEntry serves PUT /outings/{id}/guest-gear/{gearItemId}.
+func (h Handler) PutGuestEntry(ctx context.Context, request api.PutGuestEntryRequestObject) (api.PutGuestEntryResponseObject, error) {
+	if err := h.service.PutGuestEntry(ctx, auth.GetUserID(ctx), request.ID, request.GearItemID, *request.Body); err != nil {
+		return nil, err
+	}
+	return api.PutGuestEntry204Response{}, nil
+}
+
+// DeleteGuestEntry serves DELETE /outings/{id}/guest-gear/{gearItemId}.
+func (h Handler) DeleteGuestEntry(ctx context.Context, request api.DeleteGuestEntryRequestObject) (api.DeleteGuestEntryResponseObject, error) {
+	if err := h.service.DeleteGuestEntry(ctx, auth.GetUserID(ctx), request.ID, request.GearItemID); err != nil {
+		return nil, err
+	}
+	return api.DeleteGuestEntry204Response{}, nil
+}
+
+// PutRequiredGear serves PUT /outings/{id}/required-gear.
+func (h Handler) PutRequiredGear(ctx context.Context, request api.PutRequiredGearRequestObject) (api.PutRequiredGearResponseObject, error) {
+	if err := h.service.SetRequiredGear(ctx, auth.GetUserID(ctx), request.ID, request.Body.Items); err != nil {
+		return nil, err
+	}
+	return api.PutRequiredGear204Response{}, nil
+}
+
+// SendRequiredGearReminders serves POST /outings/{id}/required-gear/reminders.
+func (h Handler) SendRequiredGearReminders(ctx context.Context, request api.SendRequiredGearRemindersRequestObject) (api.SendRequiredGearRemindersResponseObject, error) {
+	recipientCount, err := h.service.RemindUncovered(ctx, auth.GetUserID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.SendRequiredGearReminders200JSONResponse{RecipientCount: recipientCount}, nil
+}

@@ -3,6 +3,7 @@ package teamgear
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 	"slices"
 
@@ -11,18 +12,27 @@ import (
 
 	"firnline/internal/account"
 	"firnline/internal/api"
-	"firnline/internal/checklist"
+	"firnline/internal/clock"
 	"firnline/internal/outings"
+	"firnline/internal/ratelimit"
 )
 
-// Service reads team gear. Entries are written through package checklist.
+// OutingHook runs in the transaction that changes an outing's required gear, under its row lock.
+type OutingHook func(tx *gorm.DB, outing outings.Outing) error
+
+// Service owns the required gear and the guests' entries. Users' entries are written through package checklist.
 type Service struct {
-	db *gorm.DB
+	db             *gorm.DB
+	clock          clock.Clock
+	limiter        *ratelimit.Limiter
+	broadcaster    *Broadcaster
+	announcer      *Announcer
+	onOutingChange OutingHook
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB) *Service {
-	return &Service{db: db}
+func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, broadcaster *Broadcaster, announcer *Announcer, onOutingChange OutingHook) *Service {
+	return &Service{db: db, clock: clock, limiter: limiter, broadcaster: broadcaster, announcer: announcer, onOutingChange: onOutingChange}
 }
 
 const listMembersSQL = `
@@ -45,7 +55,7 @@ const listMembersSQL = `
 // Get returns an outing's team. It returns outings.ErrNotFound unless viewerID is a member.
 func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (Team, error) {
 	var team Team
-	// Both queries read one snapshot, so that the totals include exactly the listed entries.
+	// All queries read one snapshot, so that the totals include exactly the listed entries.
 	options := &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Raw(listMembersSQL, outingID).Find(&team.Members).Error; err != nil {
@@ -55,8 +65,16 @@ func (s *Service) Get(ctx context.Context, viewerID, outingID uuid.UUID) (Team, 
 		if !slices.Contains(memberIDs, viewerID) {
 			return outings.ErrNotFound
 		}
-		return tx.Scopes(checklist.WithItems).
-			Find(&team.Entries, "outing_id = ? AND user_id IN ? AND is_team", outingID, memberIDs).Error
+		var outing outings.Outing
+		err := errors.Join(tx.Take(&outing, "id = ?", outingID).Error, tx.Order("created_at, gear_item_id").Find(&team.Entries, "outing_id = ?", outingID).Error)
+		if err != nil {
+			return fmt.Errorf("load outing and team entries: %w", err)
+		}
+		if team.Guests, err = outings.ListGuests(tx, outingID); err != nil {
+			return fmt.Errorf("list guests: %w", err)
+		}
+		team.CoveredGear, err = s.listCoveredGear(tx, outing, memberIDs)
+		return err
 	}, options)
 	return team, err
 }

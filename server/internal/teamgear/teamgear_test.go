@@ -88,7 +88,7 @@ func TestPersonalEntryCountsInTotalsOnly(t *testing.T) {
 
 	assert.NotContains(t, string(response.Body), "Medication")
 	assert.NotContains(t, string(response.Body), medication.ID.String())
-	partner := api.PublicUser{ID: f.jonas.ID, DisplayName: "Jonas", Level: f.jonas.Level, PhotoURL: f.jonas.PhotoURL}
+	partner := api.PartyMember{ID: f.jonas.ID, DisplayName: "Jonas", Level: &f.jonas.Level, PhotoURL: f.jonas.PhotoURL}
 	expected := api.TeamMember{User: partner, EntryCount: 2, PackedCount: 1, TotalWeightG: 2460}
 	assert.Contains(t, testkit.Decode[api.TeamGear](response, http.StatusOK).Members, expected)
 }

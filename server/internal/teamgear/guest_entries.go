@@ -1,0 +1,88 @@
+package teamgear
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"firnline/internal/api"
+	"firnline/internal/apperror"
+	"firnline/internal/checklist"
+	"firnline/internal/database"
+	"firnline/internal/outings"
+)
+
+var (
+	errUnknownGuest        = apperror.InvalidField("guestId", "This guest is no longer on the outing.")
+	errTooManyGuestEntries = apperror.Conflict("too_many_guest_entries", "Guests can bring up to 100 items to an outing.")
+)
+
+// guestEntry is a row of guest_entries.
+type guestEntry struct {
+	OutingID   uuid.UUID `gorm:"primaryKey"`
+	GearItemID uuid.UUID `gorm:"primaryKey"`
+	GuestID    uuid.UUID
+	Item       checklist.ItemSnapshot `gorm:"serializer:json"`
+	Quantity   int
+	Packed     bool
+	checklist.Carrier
+	CreatedAt time.Time
+}
+
+// PutGuestEntry adds or replaces team gear that a guest brings.
+func (s *Service) PutGuestEntry(ctx context.Context, organizerID, outingID, gearItemID uuid.UUID, request api.GuestEntryPut) error {
+	entry := guestEntry{
+		OutingID: outingID, GearItemID: gearItemID, GuestID: request.GuestID, Quantity: request.Quantity, Packed: request.Packed,
+		Item: checklist.ItemSnapshot{
+			Name:              strings.TrimSpace(request.Name),
+			Category:          request.Category,
+			WeightG:           request.WeightG,
+			GearType:          api.FromNullable(request.GearType),
+			Condition:         api.GearConditionGood,
+			IsWeightEstimated: request.IsWeightEstimated,
+		},
+	}
+	return s.editGuestEntries(ctx, organizerID, outingID, func(tx *gorm.DB) (err error) {
+		if err := tx.Take(&outings.Guest{}, "id = ? AND outing_id = ?", request.GuestID, outingID).Error; err != nil {
+			return database.MapNotFound(err, errUnknownGuest)
+		}
+		if entry.Carrier, err = checklist.ResolveCarrier(tx, outingID, request.GuestID, request.CarrierID); err != nil {
+			return err
+		}
+		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&entry).Error; err != nil {
+			return fmt.Errorf("upsert guest entry: %w", err)
+		}
+		var entryCount int64
+		err = tx.Model(&guestEntry{}).Where("outing_id = ?", outingID).Count(&entryCount).Error
+		if err == nil && entryCount > api.MaxGuestEntryCount {
+			return errTooManyGuestEntries
+		}
+		return err
+	})
+}
+
+// DeleteGuestEntry removes team gear that a guest brings. It succeeds if there is none.
+func (s *Service) DeleteGuestEntry(ctx context.Context, organizerID, outingID, gearItemID uuid.UUID) error {
+	return s.editGuestEntries(ctx, organizerID, outingID, func(tx *gorm.DB) error {
+		return tx.Delete(&guestEntry{}, "outing_id = ? AND gear_item_id = ?", outingID, gearItemID).Error
+	})
+}
+
+func (s *Service) editGuestEntries(ctx context.Context, organizerID, outingID uuid.UUID, edit func(tx *gorm.DB) error) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		outing, err := outings.LockAsOrganizer(tx, organizerID, outingID)
+		if err != nil {
+			return err
+		}
+		if outing.ClosedAt != nil {
+			return outings.ErrClosed
+		}
+		s.broadcaster.markChangedAfterCommit(tx, outingID, organizerID)
+		return edit(tx)
+	})
+}

@@ -1,0 +1,124 @@
+package teamgear_test
+
+import (
+	"net/http"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"firnline/dev/testkit"
+	"firnline/internal/api"
+)
+
+var twoScrews = testkit.JSON{"gearType": "ice-screw", "quantity": 2, "alternativeGearTypes": []string{"piton"}}
+
+func (f fixture) putRequiredGear(caller *testkit.Client, items ...testkit.JSON) *testkit.Response {
+	return caller.Put(f.outingPath+"/required-gear", testkit.JSON{"items": append([]testkit.JSON{}, items...)})
+}
+
+func (f fixture) listPersonalItem(fields testkit.JSON, quantity int) {
+	item := f.jonas.CreateGearItem(fields)
+	f.jonas.Put(f.getEntryPath(item), testkit.JSON{"quantity": quantity, "packed": false}).RequireStatus(http.StatusOK)
+}
+
+func (f fixture) getJonasCoveredGear() []api.RequiredGear {
+	members := f.getTeamGear().Members
+	index := slices.IndexFunc(members, func(member api.TeamMember) bool { return member.User.ID == f.jonas.ID })
+	return api.GetOrDefault(members[index].CoveredGear, nil)
+}
+
+func (f fixture) sendReminders() *testkit.Response {
+	return f.lena.Post(f.outingPath+"/required-gear/reminders", nil)
+}
+
+func TestCoverageOfRequiredGear(t *testing.T) {
+	t.Parallel()
+	for name, scenario := range map[string]struct {
+		item      testkit.JSON
+		quantity  int
+		isCovered bool
+	}{
+		"full quantity":    {testkit.JSON{"gearType": "ice-screw"}, 2, true},
+		"alternative type": {testkit.JSON{"gearType": "piton"}, 2, true},
+		"too few":          {testkit.JSON{"gearType": "ice-screw"}, 1, false},
+		"other type":       {testkit.JSON{"gearType": "helmet"}, 2, false},
+		"with a warning":   {testkit.JSON{"gearType": "ice-screw", "condition": "retire"}, 2, false},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			f := newFixture(t)
+			f.putRequiredGear(f.lena, twoScrews).RequireStatus(http.StatusNoContent)
+
+			f.listPersonalItem(scenario.item, scenario.quantity)
+
+			assert.Equal(t, scenario.isCovered, f.getJonasCoveredGear() != nil)
+		})
+	}
+}
+
+func TestCoverageRevealsNothingElseOfAChecklist(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.putRequiredGear(f.lena, twoScrews).RequireStatus(http.StatusNoContent)
+	f.listPersonalItem(testkit.JSON{"gearType": "ice-screw", "name": "Secret screw"}, 7)
+
+	assert.NotContains(t, string(f.lena.Get(f.teamPath).Body), "Secret")
+	assert.Equal(t, 2, f.getJonasCoveredGear()[0].Quantity)
+}
+
+func TestRepeatedListNotifiesOnce(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.putRequiredGear(f.lena, twoScrews).RequireStatus(http.StatusNoContent)
+	f.putRequiredGear(f.lena, twoScrews).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []string{"Ice screw ×2"}, f.listNoticeDetails(f.jonas))
+}
+
+func TestEmptyListClearsTheRequiredGear(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.putRequiredGear(f.lena, twoScrews).RequireStatus(http.StatusNoContent)
+
+	f.putRequiredGear(f.lena).RequireStatus(http.StatusNoContent)
+
+	assert.Nil(t, testkit.Decode[api.Outing](f.jonas.Get(f.outingPath), http.StatusOK).RequiredGear)
+}
+
+func TestParticipantCannotSetTheRequiredGear(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.putRequiredGear(f.jonas, twoScrews).RequireStatus(http.StatusForbidden)
+}
+
+func TestDuplicateRequiredTypeIsRefused(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.putRequiredGear(f.lena, twoScrews, twoScrews).RequireFieldError("items")
+}
+
+func TestReminderReachesOnlyUncoveredParticipants(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.putRequiredGear(f.lena, twoScrews, testkit.JSON{"gearType": "rope", "quantity": 1, "isTeam": true}).RequireStatus(http.StatusNoContent)
+	f.listPersonalItem(testkit.JSON{"gearType": "ice-screw"}, 2)
+	aiko := f.addParticipant()
+
+	result := testkit.Decode[api.ReminderResult](f.sendReminders(), http.StatusOK)
+
+	assert.Equal(t, 1, result.RecipientCount)
+	assert.Equal(t, []string{"Not on your list in good order: Ice screw ×2"}, f.listNoticeDetails(aiko))
+}
+
+func TestSecondReminderWithinAnHourIsRefused(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.putRequiredGear(f.lena, twoScrews).RequireStatus(http.StatusNoContent)
+	f.sendReminders().RequireStatus(http.StatusOK)
+
+	f.sendReminders().RequireStatus(http.StatusTooManyRequests)
+}
