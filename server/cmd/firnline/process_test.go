@@ -40,23 +40,20 @@ type process struct {
 	peer *testkit.Server
 }
 
-func startProcess(t *testing.T) process {
+// newCommand returns the firnline command with Redis and SMTP down. Each of settings overrides a default.
+func newCommand(t *testing.T, name string, settings ...string) *exec.Cmd {
 	t.Helper()
-	peer := testkit.NewServer(t)
-	peer.Clock.Set(time.Now())
 	smtpProxy := testkit.NewProxy(t, "")
 	smtpProxy.SetDown(true)
 	smtpHost, smtpPort, err := net.SplitHostPort(smtpProxy.Address)
 	require.NoError(t, err)
 
-	p := process{Cmd: exec.CommandContext(t.Context(), os.Args[0], "serve"), log: &testkit.Log{}, peer: peer}
-	p.Stdout, p.Stderr = p.log, p.log
-	p.Env = []string{
+	command := exec.CommandContext(t.Context(), os.Args[0], name)
+	command.Env = append([]string{
 		runMainVariable + "=1",
-		"DATABASE_URL=" + peer.DatabaseURL,
 		"DATABASE_POOL_SIZE=6",
-		"JWT_SECRET=" + peer.App.Config.JWTSecret,
-		"MEDIA_DIRECTORY=" + peer.App.Config.MediaDirectory,
+		"JWT_SECRET=" + strings.Repeat("s", 32),
+		"MEDIA_DIRECTORY=" + t.TempDir(),
 		"REDIS_URL=unix://" + filepath.Join(t.TempDir(), "missing.sock"),
 		"SMTP_HOST=" + smtpHost,
 		"SMTP_PORT=" + smtpPort,
@@ -65,7 +62,15 @@ func startProcess(t *testing.T) process {
 		"HOST=127.0.0.1",
 		"PORT=0",
 		"TRUSTED_PROXIES=127.0.0.1",
-	}
+	}, settings...)
+	return command
+}
+
+// startServe runs `firnline serve` until the test ends, and returns once it listens.
+func startServe(t *testing.T, settings ...string) process {
+	t.Helper()
+	p := process{Cmd: newCommand(t, "serve", settings...), log: &testkit.Log{}}
+	p.Stdout, p.Stderr = p.log, p.log
 	require.NoError(t, p.Start())
 	t.Cleanup(func() {
 		_ = p.Wait()
@@ -75,6 +80,15 @@ func startProcess(t *testing.T) process {
 	})
 	require.Eventually(t, func() bool { return listeningAddressPattern.MatchString(p.log.String()) }, testkit.WaitTimeout, testkit.PollInterval)
 	p.url = "http://" + listeningAddressPattern.FindStringSubmatch(p.log.String())[1]
+	return p
+}
+
+func startProcess(t *testing.T) process {
+	t.Helper()
+	peer := testkit.NewServer(t)
+	peer.Clock.Set(time.Now())
+	p := startServe(t, "DATABASE_URL="+peer.DatabaseURL, "JWT_SECRET="+peer.App.Config.JWTSecret, "MEDIA_DIRECTORY="+peer.App.Config.MediaDirectory)
+	p.peer = peer
 	return p
 }
 

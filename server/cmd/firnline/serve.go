@@ -15,6 +15,7 @@ import (
 	"firnline/internal/clock"
 	"firnline/internal/database"
 	"firnline/internal/mail"
+	"firnline/internal/media"
 	"firnline/internal/pages"
 )
 
@@ -27,6 +28,7 @@ func serve(ctx context.Context) error {
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
 	app.SetRedisLogger(logger)
+	app.SetDefaultMemoryLimit()
 
 	mailSender, err := mail.NewSMTPSender(mail.SMTPConfig{
 		Host:     settings.SMTPHost,
@@ -44,6 +46,12 @@ func serve(ctx context.Context) error {
 		return err
 	}
 	defer pool.Close()
+	if err := database.RequireMigrated(ctx, pool); err != nil {
+		return err
+	}
+	if err := (media.DiskStorage{Directory: settings.MediaDirectory}).RequireWritable(); err != nil {
+		return fmt.Errorf("MEDIA_DIRECTORY is not writable: %w", err)
+	}
 	db, err := database.NewGORM(pool, clock.System{})
 	if err != nil {
 		return err

@@ -181,12 +181,6 @@ func SetRole(tx *gorm.DB, userID uuid.UUID, role api.Role) error {
 	return tx.Model(&User{ID: userID}).Update("role", role).Error
 }
 
-// LockUser serializes the transactions of one user, for limits such as the inventory size.
-func LockUser(tx *gorm.DB, userID uuid.UUID) error {
-	err := tx.Clauses(database.ForUpdate).Select("id").Take(&User{}, "id = ?", userID).Error
-	return database.MapNotFound(err, ErrNotFound)
-}
-
 // roundCoordinate keeps 2 decimals, about 1 km, so that no street address is stored.
 func roundCoordinate(field nullable.Nullable[float64]) nullable.Nullable[float64] {
 	if degrees := api.FromNullable(field); degrees != nil {

@@ -50,6 +50,24 @@ func QueryActiveSessions(db *gorm.DB) *gorm.DB {
 // Authenticate resolves token with one query, or returns auth.ErrUnauthenticated.
 // A database failure is a different error, so an outage signs nobody out.
 func (s *Service) Authenticate(ctx context.Context, token string) (auth.Caller, error) {
+	sessionID, err := s.parseToken(token)
+	if err != nil {
+		return auth.Caller{}, auth.ErrUnauthenticated
+	}
+	caller := auth.Caller{SessionID: sessionID}
+	err = QueryActiveSessions(s.db.WithContext(ctx)).Select("users.id AS user_id, users.role").
+		Where("sessions.id = ?", sessionID).Take(&caller).Error
+	return caller, database.MapNotFound(err, auth.ErrUnauthenticated)
+}
+
+// IsSignedToken reports whether this server issued token and it has not expired. It makes no query.
+func (s *Service) IsSignedToken(token string) bool {
+	_, err := s.parseToken(token)
+	return err == nil
+}
+
+// parseToken verifies token and returns the id of its session.
+func (s *Service) parseToken(token string) (uuid.UUID, error) {
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(token, &claims,
 		func(*jwt.Token) (any, error) { return []byte(s.config.JWTSecret), nil },
@@ -60,16 +78,9 @@ func (s *Service) Authenticate(ctx context.Context, token string) (auth.Caller, 
 		jwt.WithTimeFunc(s.clock.Now),
 	)
 	if err != nil {
-		return auth.Caller{}, auth.ErrUnauthenticated
+		return uuid.Nil, err
 	}
-	sessionID, err := uuid.Parse(claims.ID)
-	if err != nil {
-		return auth.Caller{}, auth.ErrUnauthenticated
-	}
-	caller := auth.Caller{SessionID: sessionID}
-	err = QueryActiveSessions(s.db.WithContext(ctx)).Select("users.id AS user_id, users.role").
-		Where("sessions.id = ?", sessionID).Take(&caller).Error
-	return caller, database.MapNotFound(err, auth.ErrUnauthenticated)
+	return uuid.Parse(claims.ID)
 }
 
 // LogOut revokes caller's token.

@@ -174,12 +174,12 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		a.Router.Use(middleware)
 	}
 	a.Router.Use(datasync.NewWriteAnnouncer(db, hub))
-	a.Router.Get("/socket", hub.NewEndpoint(accountService.Authenticate))
+	a.Router.Get("/socket", hub.NewEndpoint(accountService))
 	applinks.RegisterRoutes(a.Router, config.Apps)
 	participationService.RegisterPages(a.Router, config.Apps)
 	safetyService.RegisterPages(a.Router)
 	sharedListService.RegisterPages(a.Router)
-	if err := httpserver.RegisterOperations(a.Router, operations, accountService.Authenticate); err != nil {
+	if err := httpserver.RegisterOperations(a.Router, operations, accountService); err != nil {
 		return nil, err
 	}
 

@@ -108,3 +108,19 @@ func Migrate(ctx context.Context, pool *sql.DB) error {
 	}
 	return nil
 }
+
+// RequireMigrated returns an error if the database lacks a migration of this release.
+func RequireMigrated(ctx context.Context, pool *sql.DB) error {
+	provider, err := NewMigrationProvider(pool)
+	if err != nil {
+		return fmt.Errorf("load migrations: %w", err)
+	}
+	hasPending, err := provider.HasPending(ctx)
+	if err != nil {
+		return fmt.Errorf("read applied migrations: %w", err)
+	}
+	if hasPending {
+		return errors.New("the database of DATABASE_URL has pending migrations: run `firnline migrate`")
+	}
+	return nil
+}

@@ -43,9 +43,16 @@ func IsTransient(err error) bool {
 		return true
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return slices.ContainsFunc(transientStatePrefixes, func(prefix string) bool { return strings.HasPrefix(pgError.Code, prefix) })
+		return isStalePlan(pgError) ||
+			slices.ContainsFunc(transientStatePrefixes, func(prefix string) bool { return strings.HasPrefix(pgError.Code, prefix) })
 	}
 	return slices.ContainsFunc(transientErrors, func(target error) bool { return errors.Is(err, target) })
+}
+
+// isStalePlan reports a prepared statement whose table gained a column. pgx then prepares it again.
+// Other errors share its code, feature_not_supported, and the message depends on the locale.
+func isStalePlan(pgError *pgconn.PgError) bool {
+	return pgError.Code == "0A000" && pgError.Routine == "RevalidateCachedQuery"
 }
 
 // MapNotFound returns notFoundError if err reports a missing row, and err otherwise.

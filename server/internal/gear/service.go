@@ -205,12 +205,21 @@ func (s *Service) Delete(ctx context.Context, ownerID, itemID uuid.UUID) error {
 				return err
 			}
 		}
-		return nil
+		return eraseItemText(tx, itemID)
 	})
 	if err == nil {
 		s.onChange(itemID)
 	}
 	return err
+}
+
+// eraseItemText removes what the owner wrote from a deleted item, whose row only blocks a replayed create.
+func eraseItemText(tx *gorm.DB, itemID uuid.UUID) error {
+	erasedFields := database.Changes{"name": "", "notes": "", "serial_number": nil, "lent_to": nil}
+	if err := tx.Unscoped().Model(&Item{ID: itemID}).Updates(erasedFields).Error; err != nil {
+		return fmt.Errorf("erase text of item: %w", err)
+	}
+	return tx.Unscoped().Delete(&Event{}, "gear_item_id = ?", itemID).Error
 }
 
 // LockItems returns the set of itemIDs that are in the owner's inventory, and blocks their

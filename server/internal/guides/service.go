@@ -52,7 +52,7 @@ func (s *Service) GetApplication(ctx context.Context, userID uuid.UUID) (Applica
 
 // lockProfile locks the user first, which also serializes a first application.
 func lockProfile(tx *gorm.DB, userID uuid.UUID) (Profile, error) {
-	if err := account.LockUser(tx, userID); err != nil {
+	if err := account.LockAnyUser(tx, userID); err != nil {
 		return Profile{}, err
 	}
 	var profile Profile

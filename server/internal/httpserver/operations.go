@@ -17,8 +17,13 @@ import (
 // requestTimeout is below the app's 15 s. Fiber does not cancel a context on disconnect.
 const requestTimeout = 12 * time.Second
 
-// Authenticator resolves a bearer token, or returns auth.ErrUnauthenticated.
-type Authenticator func(ctx context.Context, token string) (auth.Caller, error)
+// Authenticator checks bearer tokens.
+type Authenticator interface {
+	// Authenticate resolves token, or returns auth.ErrUnauthenticated.
+	Authenticate(ctx context.Context, token string) (auth.Caller, error)
+	// IsSignedToken checks token without a query, before a large body is read.
+	IsSignedToken(token string) bool
+}
 
 // operation is what the contract declares about one route.
 type operation struct {
@@ -27,11 +32,19 @@ type operation struct {
 	parameters openapi3.Parameters
 	// bodySchema is nil unless the operation takes a JSON body.
 	bodySchema *openapi3.Schema
+	// maxBodyBytes is 0 unless the operation takes a token and a body.
+	maxBodyBytes int
 }
 
 // RegisterOperations serves the contract's operations with handler. A request reaches
 // handler only once it is authenticated and valid.
-func RegisterOperations(router fiber.Router, handler api.StrictServerInterface, authenticate Authenticator) error {
+func RegisterOperations(router *fiber.App, handler api.StrictServerInterface, authenticator Authenticator) error {
+	document, err := contract.Load()
+	if err != nil {
+		return fmt.Errorf("load openapi.yaml: %w", err)
+	}
+	bodyLimiter{operations: indexOperations(document), isSignedToken: authenticator.IsSignedToken}.install(router)
+
 	return registerGuardedOperations(router, handler, func(c fiber.Ctx, operation operation, next fiber.Handler) error {
 		ctx := auth.WithClientIP(c.Context(), c.IP())
 		// A stream is written after its handler returns, and sets its own deadline.
@@ -41,7 +54,7 @@ func RegisterOperations(router fiber.Router, handler api.StrictServerInterface, 
 			defer cancel()
 		}
 		if !operation.isPublic {
-			caller, err := authenticate(ctx, getBearerToken(c))
+			caller, err := authenticator.Authenticate(ctx, parseBearerToken(c.Get(fiber.HeaderAuthorization)))
 			if err != nil {
 				return err
 			}
@@ -95,6 +108,12 @@ func indexOperations(document *openapi3.T) map[string]operation {
 			if body := definition.RequestBody; body != nil && body.Value.Content[fiber.MIMEApplicationJSON] != nil {
 				indexed.bodySchema = body.Value.Content[fiber.MIMEApplicationJSON].Schema.Value
 			}
+			if definition.RequestBody != nil && !indexed.isPublic {
+				indexed.maxBodyBytes = maxUploadBodyBytes
+				if indexed.bodySchema != nil {
+					indexed.maxBodyBytes = maxJSONBodyBytes
+				}
+			}
 			if response := definition.Responses.Status(fiber.StatusOK); response != nil {
 				indexed.isStream = response.Value.Content["text/event-stream"] != nil
 			}
@@ -104,8 +123,8 @@ func indexOperations(document *openapi3.T) map[string]operation {
 	return operations
 }
 
-func getBearerToken(c fiber.Ctx) string {
-	scheme, token, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
+func parseBearerToken(authorization string) string {
+	scheme, token, _ := strings.Cut(authorization, " ")
 	if !strings.EqualFold(scheme, "Bearer") {
 		return ""
 	}

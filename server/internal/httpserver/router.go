@@ -17,7 +17,6 @@ import (
 	"github.com/gofiber/fiber/v3/middleware/helmet"
 	"github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/gofiber/fiber/v3/middleware/requestid"
-	"github.com/valyala/fasthttp"
 
 	"firnline/internal/api"
 	"firnline/internal/apperror"
@@ -25,12 +24,9 @@ import (
 )
 
 const (
-	maxBodyBytes = 10 << 20
-	// minUploadBytesPerSecond is 32 kbit/s. A request's body extends readTimeout at that rate.
-	minUploadBytesPerSecond = 4000
-	readTimeout             = 2 * time.Minute
-	writeTimeout            = 2 * time.Minute
-	idleTimeout             = 2 * time.Minute
+	readTimeout  = 2 * time.Minute
+	writeTimeout = 2 * time.Minute
+	idleTimeout  = 2 * time.Minute
 )
 
 var (
@@ -48,11 +44,13 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		Immutable:               true,
 		CaseSensitive:           true,
 		DisableHeadAutoRegister: true,
-		BodyLimit:               maxBodyBytes,
-		ReadTimeout:             readTimeout,
-		WriteTimeout:            writeTimeout,
-		IdleTimeout:             idleTimeout,
-		ErrorHandler:            writeError,
+		BodyLimit:               maxSmallBodyBytes,
+		// The upload handler reads the raw body, so parsing it first would only make copies.
+		DisablePreParseMultipartForm: true,
+		ReadTimeout:                  readTimeout,
+		WriteTimeout:                 writeTimeout,
+		IdleTimeout:                  idleTimeout,
+		ErrorHandler:                 writeError,
 	}
 	if len(trustedProxies) > 0 {
 		config.TrustProxy = true
@@ -62,7 +60,6 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		config.EnableIPValidation = true
 	}
 	router := fiber.New(config)
-	router.Server().HeaderReceived = getRequestConfig
 	router.Use(requestid.New(), newRequestLogger(logger), setCommonHeaders)
 	// Only a file can open in a browser. On JSON, these headers would outweigh most bodies.
 	router.Use("/media", helmet.New())
@@ -74,11 +71,6 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 	}))
 	router.Use(compress.New(compress.Config{Next: isMediaRequest}), newETagMiddleware())
 	return router
-}
-
-func getRequestConfig(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
-	bodyBytes := min(max(header.ContentLength(), 0), maxBodyBytes)
-	return fasthttp.RequestConfig{ReadTimeout: readTimeout + time.Duration(bodyBytes/minUploadBytesPerSecond)*time.Second}
 }
 
 // isMediaRequest reports whether the response is a file, which is compressed already and never changes.

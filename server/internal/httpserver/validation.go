@@ -1,11 +1,13 @@
 package httpserver
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -19,11 +21,10 @@ import (
 )
 
 const (
-	// maxJSONBodyBytes fits a batch of 1,000 gear items with the longest notes.
-	maxJSONBodyBytes       = 5 << 20
-	maxPublicJSONBodyBytes = 16 << 10
-	minYear                = 1900
-	maxYear                = 2200
+	// maxJSONTokenCount bounds the memory of a parsed body. A batch of 1,000 gear items has about 60,000.
+	maxJSONTokenCount = 200_000
+	minYear           = 1900
+	maxYear           = 2200
 	// validatedBodyKey is the Locals key from which the generated handlers bind the body.
 	validatedBodyKey = "x-oapi-codegen-validated-body"
 )
@@ -34,7 +35,6 @@ var (
 )
 
 var schemaOptions = []openapi3.SchemaValidationOption{
-	openapi3.MultiErrors(),
 	openapi3.VisitAsRequest(),
 	openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
 		"uuid":      openapi3.NewCallbackValidator(validateUUID),
@@ -42,6 +42,9 @@ var schemaOptions = []openapi3.SchemaValidationOption{
 		"date-time": newTimeValidator(time.RFC3339),
 	}),
 }
+
+// allErrorsOptions report every invalid field. Their memory grows with the input, so they suit a small one only.
+var allErrorsOptions = append(slices.Clone(schemaOptions), openapi3.MultiErrors())
 
 // validateUUID refuses the nil UUID, because GORM takes a row with that key for one that is not stored yet.
 func validateUUID(text string) error {
@@ -69,7 +72,7 @@ func validateParameters(c fiber.Ctx, operation operation) error {
 	input := &openapi3filter.RequestValidationInput{
 		Request:    &http.Request{URL: &url.URL{RawQuery: string(c.Request().URI().QueryString())}},
 		PathParams: map[string]string{},
-		Options:    &openapi3filter.Options{SkipSettingDefaults: true, SchemaValidationOptions: schemaOptions},
+		Options:    &openapi3filter.Options{SkipSettingDefaults: true, SchemaValidationOptions: allErrorsOptions},
 	}
 	for _, values := range input.GetQueryParams() {
 		if !isStorableText(strings.Join(values, " ")) {
@@ -97,21 +100,37 @@ func validateBody(c fiber.Ctx, operation operation) error {
 		return nil
 	}
 	body := c.BodyRaw()
-	if len(body) > maxJSONBodyBytes || (operation.isPublic && len(body) > maxPublicJSONBodyBytes) {
-		return errBodyTooLarge
-	}
 	if !c.Is("json") {
 		return errNotJSON
+	}
+	options := allErrorsOptions
+	if len(body) > maxSmallBodyBytes {
+		if exceedsTokenLimit(body) {
+			return errBodyTooLarge
+		}
+		options = schemaOptions
 	}
 	value, err := ParseJSON(body)
 	if err != nil {
 		return err
 	}
-	if err := operation.bodySchema.VisitJSON(value, schemaOptions...); err != nil {
+	if err := operation.bodySchema.VisitJSON(value, options...); err != nil {
 		return newValidationError("", err)
 	}
 	c.Locals(validatedBodyKey, value)
 	return nil
+}
+
+// exceedsTokenLimit scans body without keeping its values. It leaves a syntax error to ParseJSON.
+func exceedsTokenLimit(body []byte) bool {
+	decoder := json.NewDecoder(bytes.NewReader(body))
+	decoder.UseNumber()
+	for range maxJSONTokenCount + 1 {
+		if _, err := decoder.Token(); err != nil {
+			return false
+		}
+	}
+	return true
 }
 
 // ParseJSON decodes a client's JSON. It returns a 400 error if encodedValue is malformed, and

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"fmt"
 	"image"
+	"image/color"
 	"image/draw"
 	"image/jpeg"
 	"net/http"
@@ -15,13 +16,15 @@ import (
 )
 
 const (
-	// maxPixelCount admits a 24-megapixel photo, and bounds the memory of a decode.
+	// maxPixelCount admits a 24-megapixel photo.
 	maxPixelCount = 25_000_000
 	// maxSourceEdge bounds the resampling tables, which grow with the edge and not with the area.
 	maxSourceEdge = 20_000
 	maxStoredEdge = 2048
 	thumbnailEdge = 640
 	jpegQuality   = 82
+	// decodeBudgetBytes is the memory that all concurrent decodes share.
+	decodeBudgetBytes = 290_000_000
 )
 
 var (
@@ -30,6 +33,7 @@ var (
 	errPhotoType           = apperror.InvalidField("file", "Choose a JPEG or PNG photo.")
 	errCertificateType     = apperror.InvalidField("file", "Choose a PDF, JPEG or PNG file.")
 	errTooManyPixels       = apperror.InvalidField("file", "This image is too large. It can have up to 25 megapixels.")
+	errTooMuchMemory       = apperror.InvalidField("file", "This image is too large to process. Choose a smaller copy.")
 	errCorruptImage        = apperror.InvalidField("file", "This image is damaged and can't be opened.")
 )
 
@@ -42,7 +46,7 @@ type Content struct {
 	Height      int
 }
 
-// validateFile checks size, type and dimensions from the header of data alone, and returns its content type.
+// validateFile checks the size and type of data, and returns its content type.
 func validateFile(purpose api.MediaPurpose, data []byte) (string, error) {
 	isCertificate := purpose == api.MediaPurposeCertificate
 	contentType := http.DetectContentType(data)
@@ -52,7 +56,7 @@ func validateFile(purpose api.MediaPurpose, data []byte) (string, error) {
 	case !isCertificate && len(data) > api.MaxPhotoBytes:
 		return "", errPhotoTooLarge
 	case contentType == ContentTypeJPEG || contentType == "image/png":
-		return contentType, validateDimensions(data)
+		return contentType, nil
 	case isCertificate && contentType == ContentTypePDF:
 		return contentType, nil
 	case isCertificate:
@@ -62,15 +66,39 @@ func validateFile(purpose api.MediaPurpose, data []byte) (string, error) {
 	}
 }
 
-func validateDimensions(data []byte) error {
-	config, _, err := image.DecodeConfig(bytes.NewReader(data))
+// estimateDecodeBytes returns the memory that reencodeImage needs, from the header of data alone.
+// It returns a 422 error if the image is damaged or past a limit.
+func estimateDecodeBytes(data []byte) (int64, error) {
+	config, format, err := image.DecodeConfig(bytes.NewReader(data))
 	if err != nil || config.Width == 0 || config.Height == 0 {
-		return errCorruptImage
+		return 0, errCorruptImage
 	}
-	if max(config.Width, config.Height) > maxSourceEdge || config.Width*config.Height > maxPixelCount {
-		return errTooManyPixels
+	pixelCount := config.Width * config.Height
+	if max(config.Width, config.Height) > maxSourceEdge || pixelCount > maxPixelCount {
+		return 0, errTooManyPixels
 	}
-	return nil
+	// Resizing and encoding hold up to four RGBA copies at the stored size.
+	outputBytes := min(pixelCount, maxStoredEdge*maxStoredEdge) * 4 * 4
+	decodeBytes := int64(pixelCount*getDecodeBytesPerPixel(config.ColorModel, format, data) + outputBytes)
+	if decodeBytes > decodeBudgetBytes {
+		return 0, errTooMuchMemory
+	}
+	return decodeBytes, nil
+}
+
+// getDecodeBytesPerPixel counts the decoded image and one copy, for rotation or interlacing.
+func getDecodeBytesPerPixel(model color.Model, format string, data []byte) int {
+	progressiveJPEGMarker := []byte{0xff, 0xc2}
+	// A progressive JPEG also holds 4 bytes for each sample of each channel.
+	isProgressive := format == "jpeg" && bytes.Contains(data, progressiveJPEGMarker)
+	switch {
+	case model == color.CMYKModel:
+		return 28
+	case isProgressive, model == color.RGBA64Model, model == color.NRGBA64Model, model == color.Gray16Model:
+		return 18
+	default:
+		return 8
+	}
 }
 
 // reencodeImage applies the EXIF orientation and encodes the pixels alone, which drops all metadata.

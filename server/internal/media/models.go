@@ -24,8 +24,10 @@ type Media struct {
 	ContentType string
 	Width       int
 	Height      int
-	CreatedAt   time.Time
-	ExpiresAt   *time.Time
+	// SizeBytes includes the thumbnail. It is 0 for an upload of version 1.0.0.
+	SizeBytes int
+	CreatedAt time.Time
+	ExpiresAt *time.Time
 }
 
 // TableName implements GORM's schema.Tabler.

@@ -36,6 +36,18 @@ func (s DiskStorage) Put(_ context.Context, key string, data []byte) error {
 	return os.WriteFile(path, data, 0o600)
 }
 
+// RequireWritable creates the directory if it is missing, and returns an error unless a file can be created in it.
+func (s DiskStorage) RequireWritable() error {
+	if err := os.MkdirAll(s.Directory, 0o700); err != nil {
+		return err
+	}
+	file, err := os.CreateTemp(s.Directory, "write-check-*")
+	if err != nil {
+		return err
+	}
+	return errors.Join(file.Close(), os.Remove(file.Name()))
+}
+
 // Open implements Storage.
 func (s DiskStorage) Open(_ context.Context, key string) (io.ReadCloser, int64, error) {
 	file, err := os.Open(s.getPath(key))

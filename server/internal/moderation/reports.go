@@ -77,7 +77,7 @@ func lockReportedUser(tx *gorm.DB, request api.ReportCreate) (uuid.UUID, error) 
 	if err != nil {
 		return uuid.Nil, err
 	}
-	if err := account.LockUser(tx, userID); err != nil {
+	if err := account.LockAnyUser(tx, userID); err != nil {
 		return uuid.Nil, err
 	}
 	return findReportedUserID(tx, request)

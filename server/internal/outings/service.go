@@ -89,6 +89,9 @@ func (s *Service) Create(ctx context.Context, organizerID uuid.UUID, request api
 }
 
 func (s *Service) insertOuting(tx *gorm.DB, organizerID uuid.UUID, request api.OutingCreate) error {
+	if err := s.requireOutingQuota(tx, organizerID); err != nil {
+		return err
+	}
 	summit, err := findAvailableSummit(tx, organizerID, request.SummitID)
 	if err != nil {
 		return err

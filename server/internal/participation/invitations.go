@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"firnline/internal/account"
 	"firnline/internal/apperror"
 	"firnline/internal/auth"
 	"firnline/internal/database"
@@ -75,6 +76,9 @@ func (s *Service) RedeemInvitation(ctx context.Context, userID uuid.UUID, code s
 	}
 	var outing outings.Outing
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
 		if err := tx.Clauses(database.ForUpdate).Take(&outing, "invitation_code = ?", normalizeCode(code)).Error; err != nil {
 			return database.MapNotFound(err, errUnknownCode)
 		}

@@ -44,13 +44,13 @@ type inboundFrame struct {
 
 // NewEndpoint returns the handler that upgrades a request whose subprotocols are "bearer" and a
 // session token. Any origin is accepted, because no cookie authenticates a request.
-func (h *Hub) NewEndpoint(authenticate httpserver.Authenticator) fiber.Handler {
+func (h *Hub) NewEndpoint(authenticator httpserver.Authenticator) fiber.Handler {
 	upgrade := websocket.New(h.serveSocket, websocket.Config{Subprotocols: []string{subprotocol}})
 	return func(c fiber.Ctx) error {
 		_, token, _ := strings.Cut(c.Get(fiber.HeaderSecWebSocketProtocol), ",")
 		ctx, cancel := context.WithTimeout(c.Context(), handlerTimeout)
 		defer cancel()
-		caller, err := authenticate(ctx, strings.TrimSpace(token))
+		caller, err := authenticator.Authenticate(ctx, strings.TrimSpace(token))
 		if err != nil {
 			return err
 		}
