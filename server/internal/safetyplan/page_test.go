@@ -66,3 +66,14 @@ func TestContactWhoDeclinedCannotBeSetAgain(t *testing.T) {
 
 	assert.Contains(t, f.savePlan(f.lena).RequireFieldError("contactEmail"), "declined")
 }
+
+func TestPartyIncludesGuests(t *testing.T) {
+	t.Parallel()
+	f, plan := newArmedFixture(t)
+
+	f.lena.AddGuest(f.outing.ID, "Mira")
+
+	body := string(f.server.GetPage(plan.PageURL).Body)
+	assert.Contains(t, body, "Party of 2")
+	assert.Contains(t, body, "<li>Mira</li>")
+}

@@ -16,9 +16,12 @@ function formatDateTime({ date, time }: ZonedDateTime): string {
 
 /** Returns the text for someone at home. `expectedReturn` is on the summit's clock. */
 export function formatTripPlan(outing: Outing, expectedReturn: ZonedDateTime): string {
-  const { summit, participants, participantCount } = outing;
-  const names = participants.map(({ displayName }) => displayName).join(', ');
-  const unnamedCount = participantCount - participants.length;
+  const { summit, participants, guests = [], participantCount } = outing;
+  const names = [
+    ...participants.map(({ displayName }) => displayName),
+    ...guests.map(({ name }) => name),
+  ];
+  const unnamedCount = participantCount - names.length;
   return [
     `Trip plan: ${summit.name}, ${formatAltitude(summit.altitudeM)}`,
     ...(summit.region ? [summit.region] : []),
@@ -26,7 +29,7 @@ export function formatTripPlan(outing: Outing, expectedReturn: ZonedDateTime): s
     `Activity: ${ACTIVITY_TYPE_LABELS[outing.activityType]}, ${formatGrade(getOutingDifficulty(outing))}`,
     ...(outing.routeName ? [`Route: ${outing.routeName}`] : []),
     `Expected conditions: ${formatConditions(getConditions(outing))}`,
-    `Party of ${participantCount}: ${formatParty(names, unnamedCount + 1)}`,
+    `Party of ${participantCount}: ${formatParty(names.join(', '), unnamedCount + 1)}`,
     `Meeting point: ${outing.meetingPoint || 'not set'}`,
     `Start: ${formatDateTime(splitInstant(outing.startAt, summit.timeZone))}`,
     `Expected return: ${formatDateTime(expectedReturn)}`,
