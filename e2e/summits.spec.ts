@@ -28,6 +28,27 @@ test('a peak added from the map’s search offline is on the map after a restart
   await expect(page.getByRole('button', { name: /^Pilatus, 2,128 m, not graded/ })).toBeVisible();
 });
 
+test('another climber’s peak stays out of the offline search after it was opened', async ({
+  device,
+  page,
+  user,
+  signUp,
+}) => {
+  const owner = await signUp();
+  const summit = await createPersonalSummit(owner, { name: 'Dufourzahn' });
+  await planOuting(owner, { summitId: summit.id, visibility: 'open' });
+  await device.open(`/summits/${summit.id}`, user);
+  await page.getByRole('heading', { name: 'Dufourzahn' }).waitFor();
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: /^Dufourspitze/ }).waitFor();
+  await device.goOffline();
+
+  await page.getByRole('searchbox', SEARCH_BOX).fill('Dufour');
+  await page.getByRole('button', { name: 'Add your own peak' }).waitFor();
+
+  await expect(page.getByRole('button', { name: /^Dufourzahn/ })).toHaveCount(0);
+});
+
 test('a tap on the map places the pin', async ({ device, page, user }) => {
   await device.open('/profile/peaks', user);
   await pressButton(page, 'Add your own peak');

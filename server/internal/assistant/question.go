@@ -54,7 +54,7 @@ func findOptionalSummit(db *gorm.DB, userID uuid.UUID, summitID *uuid.UUID) (*su
 	if summitID == nil {
 		return nil, nil
 	}
-	summit, err := summits.FindVisible(db, userID, *summitID)
+	summit, err := summits.FindListed(db, userID, *summitID)
 	if errors.Is(err, summits.ErrNotFound) {
 		return nil, nil
 	}

@@ -132,7 +132,7 @@ func insertSummit(tx *gorm.DB, summit *Summit) error {
 // lockEditable locks a summit that caller owns or moderates. It returns ErrNotFound or a 403 error.
 func lockEditable(tx *gorm.DB, caller auth.Caller, summitID uuid.UUID) (Summit, error) {
 	var summit Summit
-	err := tx.Clauses(database.ForUpdate).Scopes(VisibleTo(caller.UserID)).Take(&summit, "id = ?", summitID).Error
+	err := tx.Clauses(database.ForUpdate).Scopes(visibleTo(caller.UserID)).Take(&summit, "id = ?", summitID).Error
 	switch {
 	case err != nil, caller.Role == api.RoleModerator:
 		return summit, database.MapNotFound(err, ErrNotFound)

@@ -45,13 +45,13 @@ func TestModeratorsListOnlyProposedSummits(t *testing.T) {
 	assert.Equal(t, []string{"Pilatus"}, listNames(p.moderator.Get(proposalsPath)))
 }
 
-func TestAnAdoptedSummitIsVisibleToEveryone(t *testing.T) {
+func TestAnAdoptedSummitIsListedForEveryone(t *testing.T) {
 	t.Parallel()
 	p := startWithProposal(t)
 
 	p.sendDecision(testkit.JSON{"action": "adopt"}).RequireStatus(http.StatusNoContent)
 
-	assertVisibility(t, p.server.SignUp(), p.summit, true)
+	assertListed(t, p.server.SignUp(), p.summit, true)
 }
 
 func TestAnAdoptedSummitNoLongerBelongsToItsCreator(t *testing.T) {

@@ -7,9 +7,11 @@ import (
 	"gorm.io/gorm"
 )
 
+const isListed = "NOT summits.is_personal OR summits.created_by = @viewer"
+
 // isVisible has one EXISTS over a union, which PostgreSQL runs per personal summit. It could
 // hash separate subqueries, and so read all outings and posts.
-const isVisible = `NOT summits.is_personal OR summits.created_by = @viewer OR EXISTS (
+const isVisible = isListed + ` OR EXISTS (
 	SELECT FROM outings WHERE summit_id = summits.id AND visibility = 'open'
 	UNION ALL
 	SELECT FROM outings JOIN participations ON outing_id = outings.id
@@ -24,9 +26,17 @@ const isVisible = `NOT summits.is_personal OR summits.created_by = @viewer OR EX
 		AND (client_id = @viewer OR (guide_id = @viewer AND authorized_at IS NOT NULL))
 )`
 
-// VisibleTo selects the catalog, viewerID's personal summits, and those of the outings, posts
-// and bookings that viewerID may see. Every summit query on a user's behalf has this scope.
-func VisibleTo(viewerID uuid.UUID) func(*gorm.DB) *gorm.DB {
+// ListedFor selects the catalog and viewerID's personal summits. It is the scope of every search,
+// map and assistant query.
+func ListedFor(viewerID uuid.UUID) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where("("+isListed+")", sql.Named("viewer", viewerID))
+	}
+}
+
+// visibleTo is ListedFor plus the summits of the outings, posts and bookings that viewerID may see.
+// It is the scope of a lookup by id.
+func visibleTo(viewerID uuid.UUID) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
 		return db.Where("("+isVisible+")", sql.Named("viewer", viewerID))
 	}

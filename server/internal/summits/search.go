@@ -59,7 +59,7 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListS
 
 // querySummits selects the summits that the search may return.
 func (s search) querySummits() *gorm.DB {
-	return s.db.Model(&Summit{}).Scopes(VisibleTo(s.viewerID)).Where(s.getArchiveCondition())
+	return s.db.Model(&Summit{}).Scopes(ListedFor(s.viewerID)).Where(s.getArchiveCondition())
 }
 
 func (s search) getArchiveCondition() string {

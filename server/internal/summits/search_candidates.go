@@ -40,7 +40,7 @@ func (s search) findCandidates(text string, keys []string) ([]Summit, error) {
 	if utf8.RuneCountInString(geocode.CreateKey(text)) >= namematch.MinInfixLength {
 		// The infix search costs more, so it runs only if the key matches leave room.
 		// It has no order, because sorting would read every match of a text such as "horn".
-		infixMatches := s.db.Table("summits").Select("id, 0").Where(s.getArchiveCondition()).
+		infixMatches := s.querySummits().Select("id, 0").
 			Where("search_name LIKE '%' || normalize_search_text(?) || '%'", text).
 			Where("(SELECT count(*) FROM key_matches) < ?", maxResultCount).Limit(maxResultCount)
 		matches = gorm.Expr("WITH key_matches AS (?) TABLE key_matches UNION ALL (?)", matches, infixMatches)

@@ -38,9 +38,18 @@ func (s *Service) ListPersonal(ctx context.Context, ownerID uuid.UUID) ([]Summit
 // FindVisible returns a summit that viewerID may see, archived or not, or ErrNotFound.
 // For a merged summit it returns the one that replaced it, whose ID is not summitID.
 func FindVisible(tx *gorm.DB, viewerID, summitID uuid.UUID) (Summit, error) {
+	return findCurrent(tx.Scopes(visibleTo(viewerID)), summitID)
+}
+
+// FindListed is FindVisible without other users' personal summits.
+func FindListed(tx *gorm.DB, viewerID, summitID uuid.UUID) (Summit, error) {
+	return findCurrent(tx.Scopes(ListedFor(viewerID)), summitID)
+}
+
+// findCurrent returns the summit of query that has summitID or has replaced it in a merge.
+func findCurrent(query *gorm.DB, summitID uuid.UUID) (Summit, error) {
 	var summit Summit
-	err := tx.Scopes(VisibleTo(viewerID)).
-		Take(&summit, "id = coalesce((SELECT merged_into_id FROM removed_summits WHERE id = ?), ?)", summitID, summitID).Error
+	err := query.Take(&summit, "id = coalesce((SELECT merged_into_id FROM removed_summits WHERE id = ?), ?)", summitID, summitID).Error
 	return summit, database.MapNotFound(err, ErrNotFound)
 }
 

@@ -63,7 +63,7 @@ func (s *Service) ListInViewport(ctx context.Context, viewerID uuid.UUID, params
 
 	var summits []Summit
 	for _, longitudes := range longitudeRanges {
-		query := s.db.WithContext(ctx).Scopes(VisibleTo(viewerID), matchingFilter(params)).
+		query := s.db.WithContext(ctx).Scopes(ListedFor(viewerID), matchingFilter(params)).
 			Where(insideBoxCondition, longitudes[0], params.South, minAltitude, longitudes[1], params.North, maxAltitude)
 		var rows []Summit
 		if err := query.Order(highestFirstOrder).Clauses(database.FastStartLimit{RowCount: maxViewportSummitCount + 1}).Find(&rows).Error; err != nil {
@@ -79,7 +79,7 @@ func (s *Service) ListInViewport(ctx context.Context, viewerID uuid.UUID, params
 func (s *Service) FindCenter(ctx context.Context, viewerID uuid.UUID) (*geocode.Position, error) {
 	db := s.db.WithContext(ctx)
 	// Ids are random, so the first ones are a uniform sample.
-	sample := db.Model(&Summit{}).Select("lat, lng").Scopes(VisibleTo(viewerID)).Where("archived_at IS NULL").Order("id").Limit(centerSampleSize)
+	sample := db.Model(&Summit{}).Select("lat, lng").Scopes(ListedFor(viewerID)).Where("archived_at IS NULL").Order("id").Limit(centerSampleSize)
 	var center *geocode.Position
 	err := db.Table("(?) AS sample", sample).Select("avg(lat) AS lat, avg(lng) AS lng").
 		Group("round(lat), round(lng)").Order("count(*) DESC, 1").Limit(1).Scan(&center).Error
@@ -88,7 +88,7 @@ func (s *Service) FindCenter(ctx context.Context, viewerID uuid.UUID) (*geocode.
 
 // ListNearby returns the summits, archived or not, within nearbyRadiusM of position, nearest first.
 func (s *Service) ListNearby(ctx context.Context, viewerID uuid.UUID, position geocode.Position) ([]Summit, error) {
-	summits, err := findWithinRadius(s.db.WithContext(ctx).Scopes(VisibleTo(viewerID)), position, nearbyRadiusM)
+	summits, err := findWithinRadius(s.db.WithContext(ctx).Scopes(ListedFor(viewerID)), position, nearbyRadiusM)
 	slices.SortFunc(summits, func(first, second Summit) int {
 		return cmp.Compare(position.GetDistanceM(first.getPosition()), position.GetDistanceM(second.getPosition()))
 	})

@@ -18,13 +18,23 @@ func newBookingBody(guide *testkit.Client, summit api.Summit) testkit.JSON {
 	return testkit.JSON{"id": uuid.New(), "guideId": guide.ID, "summitId": summit.ID, "date": "2027-08-01", "partySize": 1}
 }
 
-// assertVisibility checks every read of summit, which is the server's only one.
-func assertVisibility(t *testing.T, viewer *testkit.Client, summit api.Summit, isExpected bool) {
+// assertVisible checks the reads of summit by id.
+func assertVisible(t *testing.T, viewer *testkit.Client, summit api.Summit, isExpected bool) {
 	t.Helper()
-	for _, path := range []string{"/summits", "/summits?q=pila", "/summits?q=latus", worldViewportPath, "/map/surroundings?lat=46.98&lng=8.25", getPath(summit)} {
+	for _, path := range []string{getPath(summit), getPath(summit) + "/outings"} {
+		assert.Equal(t, isExpected, viewer.Get(path).Status == http.StatusOK, path)
+	}
+}
+
+// assertListed checks the search and the map for summit, which is the server's only one.
+func assertListed(t *testing.T, viewer *testkit.Client, summit api.Summit, isExpected bool) {
+	t.Helper()
+	for _, path := range []string{
+		"/summits", "/summits?q=pila", "/summits?q=latus", "/summits?q=pilatos", "/summits?lat=47&lng=8.3",
+		worldViewportPath, "/map/surroundings?lat=46.98&lng=8.25",
+	} {
 		assert.Equal(t, isExpected, strings.Contains(string(viewer.Get(path).Body), summit.ID.String()), path)
 	}
-	assert.Equal(t, isExpected, viewer.Get(getPath(summit)+"/outings").Status == http.StatusOK, "outings")
 	assert.Equal(t, isExpected, !testkit.Decode[api.CatalogCenter](viewer.Get("/map/center"), http.StatusOK).Center.IsNull(), "center")
 }
 
@@ -101,7 +111,10 @@ func TestPersonalSummitVisibility(t *testing.T) {
 			t.Parallel()
 			server, owner, summit := startWithPersonalSummit(t)
 
-			assertVisibility(t, scenario.createViewer(fixture{server, owner, summit}), summit, scenario.isVisible)
+			viewer := scenario.createViewer(fixture{server, owner, summit})
+
+			assertVisible(t, viewer, summit, scenario.isVisible)
+			assertListed(t, viewer, summit, viewer == owner)
 		})
 	}
 }
@@ -111,7 +124,7 @@ func TestTheAssistantDescribesAPersonalSummitToItsOwnerOnly(t *testing.T) {
 	preloadGazetteer(t)
 	server := testkit.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.AssistantResponder = nil })
 	owner, question := server.SignUp(), testkit.JSON{"text": "Tell me about Pilatus"}
-	owner.CreatePersonalSummit()
+	owner.CreatePost(testkit.JSON{"summitId": owner.CreatePersonalSummit().ID})
 
 	assert.Contains(t, string(owner.Post("/assistant", question).Body), "2,128 m")
 	assert.NotContains(t, string(server.SignUp().Post("/assistant", question).Body), "2,128 m")
@@ -121,7 +134,9 @@ func TestTheAssistantIgnoresAnAttachedPersonalSummitOfAnotherUser(t *testing.T) 
 	t.Parallel()
 	preloadGazetteer(t)
 	server := testkit.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.AssistantResponder = nil })
-	summit := server.SignUp().CreatePersonalSummit()
+	owner := server.SignUp()
+	summit := owner.CreatePersonalSummit()
+	owner.CreateOuting(testkit.JSON{"summitId": summit.ID, "visibility": "open"})
 
 	response := server.SignUp().Post("/assistant", testkit.JSON{"text": "How high is it?", "summitId": summit.ID})
 

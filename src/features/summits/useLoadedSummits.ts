@@ -10,7 +10,7 @@ import type { Summit } from './types';
 import { summitWrites } from './writes';
 
 interface CachedSummits {
-  /** The newest copy of each summit on this phone, archived or not, with unsent writes applied. */
+  /** The newest copy of the catalog's and the user's summits, archived or not, with unsent writes applied. */
   summits: Summit[];
   /** Those of `summits` that the user owns and has not removed, by name. */
   personalSummits: Summit[];
@@ -25,8 +25,10 @@ export function useCachedSummits(): CachedSummits {
   const writes = usePendingWrites(summitWrites);
   return useMemo(() => {
     const view = applyPendingWrites(takeLoadedCopies(personal ?? [], loaded ?? []), writes);
+    // `loaded` also holds other users' personal summits, once opened from an outing, post or booking.
+    const catalogSummits = (loaded ?? []).filter(({ isPersonal }) => !isPersonal);
     return {
-      summits: upsertRows(loaded ?? [], view.rows, getRowId),
+      summits: upsertRows(catalogSummits, view.rows, getRowId),
       personalSummits: view.rows
         .filter(({ isPersonal, isArchived }) => isPersonal && !isArchived)
         .sort((first, second) => first.name.localeCompare(second.name)),

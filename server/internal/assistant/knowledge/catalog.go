@@ -36,7 +36,7 @@ func NewDatabaseCatalog(db *gorm.DB, outingService *outings.Service) Catalog {
 
 func (c databaseCatalog) FindSummits(ctx context.Context, viewerID uuid.UUID, searchNames []string) ([]summits.Summit, error) {
 	var found []summits.Summit
-	err := c.db.WithContext(ctx).Scopes(summits.VisibleTo(viewerID)).Where("archived_at IS NULL AND search_name IN ?", searchNames).
+	err := c.db.WithContext(ctx).Scopes(summits.ListedFor(viewerID)).Where("archived_at IS NULL AND search_name IN ?", searchNames).
 		Order("altitude_m DESC, id").Limit(maxRowCount).Find(&found).Error
 	return found, err
 }

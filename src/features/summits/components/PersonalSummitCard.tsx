@@ -11,7 +11,7 @@ import { removeSummitWrite, updateSummitWrite } from '../writes';
 const PROPOSAL_TEXTS = {
   none: {
     title: 'Your own peak',
-    subtitle: 'Others see it only if they can see an outing, post or booking of it.',
+    subtitle: 'It is on your map only. Others can open it from an outing, post or booking of it.',
   },
   pending: {
     title: 'Proposed for the catalog',

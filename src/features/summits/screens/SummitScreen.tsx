@@ -59,6 +59,7 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
   // After a merge, this id differs from the route's.
   const { id: summitId, name, altitudeM, difficulty, lat, lng, description, isArchived } = summit;
   const isOwn = personalSummits.some(({ id }) => id === summitId);
+  const isOwnedByOther = summit.isPersonal === true && !isOwn;
 
   function openEditor(): void {
     if (isOwn) setIsSheetOpen(true);
@@ -115,14 +116,14 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
             height={MAP_HEIGHT}
           />
           {isOwn && <PersonalSummitCard summit={summit} />}
-          {summit.isPersonal && !isOwn && (
+          {isOwnedByOther && (
             <Notice
               tone="neutral"
               icon="person-outline"
               message="A climber added this peak. No moderator has checked its position, altitude or grade."
             />
           )}
-          {!isUnsent && (
+          {!isUnsent && !isOwnedByOther && (
             <Button
               label="Ask assistant about this summit"
               variant="secondary"
