@@ -28,7 +28,21 @@ function createTestUser(baseUrl: string, session: Schemas['Session'], password: 
   return { ...session, password, api: createClient<paths>({ baseUrl, headers }) };
 }
 
+/** Creates an account whose address is verified. */
 export async function signUpUser(baseUrl: string, fields: SignUpFields = {}): Promise<TestUser> {
+  const testUser = await signUpUnverifiedUser(baseUrl, fields);
+  await fetch(`${baseUrl}/dev/verify-email`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ email: testUser.user.email }),
+  });
+  return { ...testUser, user: await getData(testUser.api.GET('/me')) };
+}
+
+export async function signUpUnverifiedUser(
+  baseUrl: string,
+  fields: SignUpFields = {},
+): Promise<TestUser> {
   const body: Schemas['SignUpRequest'] = {
     email: `climber-${randomUUID().slice(0, 8)}@example.com`,
     password: 'correct horse battery',

@@ -100,10 +100,33 @@ paths:
       responses:
         '200': { description: A new session., content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /me/email:
+    put:
+      operationId: changeEmail
+      summary: Replaces the address with an unverified one, and mails it a code. A wrong password answers 422.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/EmailChange' } } } }
+      responses:
+        '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/email-verification:
+    post:
+      operationId: requestEmailVerification
+      summary: Mails a code that replaces the one from sign-up, unless the address is verified.
+      responses:
+        '204': { description: The mail is queued. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/email-verification/confirm:
+    post:
+      operationId: confirmEmailVerification
+      summary: Verifies the address. A code lasts 24 hours and 5 attempts. A repeat succeeds.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/EmailVerification' } } } }
+      responses:
+        '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/User' } } } }
+        default: { $ref: '#/components/responses/Error' }
   /me/password:
     put:
       operationId: changePassword
-      summary: Signs out the caller's other sessions. A wrong currentPassword answers 422.
+      summary: Signs out the caller's other sessions. A wrong currentPassword answers 422. A repeat from the same session succeeds.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordChange' } } } }
       responses:
         '204': { description: The password is changed. }
@@ -1372,6 +1395,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
+        needsEmailVerification: { type: boolean, description: Absent once the address is verified. }
         displayName: { type: string }
         level: { $ref: '#/components/schemas/Level' }
         role: { $ref: '#/components/schemas/Role' }
@@ -1418,6 +1442,19 @@ components:
         email: { type: string, minLength: 1, maxLength: 254 }
         code: { type: string, minLength: 1, maxLength: 20, description: Eight digits. }
         password: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes of UTF-8. }
+    EmailChange:
+      type: object
+      additionalProperties: false
+      required: [ email, password ]
+      properties:
+        email: { type: string, minLength: 1, maxLength: 254 }
+        password: { type: string, minLength: 1, maxLength: 200 }
+    EmailVerification:
+      type: object
+      additionalProperties: false
+      required: [ code ]
+      properties:
+        code: { type: string, minLength: 1, maxLength: 20, description: Eight digits. }
     PasswordChange:
       type: object
       additionalProperties: false

@@ -117,6 +117,7 @@ func serve(ctx context.Context, settings settings) error {
 	devRouter := newDevRouter(application)
 	registerClockRoute(devRouter, devClock, application.Jobs)
 	registerMailRoute(devRouter, mailbox)
+	registerVerificationRoute(devRouter, application)
 
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(settings.Host, settings.Port))
 	if err != nil {

@@ -6,6 +6,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"firnline/dev/fakes"
+	"firnline/internal/account"
 	"firnline/internal/app"
 	"firnline/internal/apperror"
 	"firnline/internal/jobs"
@@ -44,5 +45,25 @@ func registerClockRoute(router fiber.Router, devClock *fakes.Clock, queue *jobs.
 func registerMailRoute(router fiber.Router, mailbox *fakes.Mailbox) {
 	router.Get("/mail", func(c fiber.Ctx) error {
 		return c.JSON(fiber.Map{"items": mailbox.GetMessages(c.Query("to")), "nextCursor": nil})
+	})
+}
+
+// registerVerificationRoute serves POST /dev/verify-email, which verifies {email} without a code.
+func registerVerificationRoute(router fiber.Router, application *app.App) {
+	router.Post("/verify-email", func(c fiber.Ctx) error {
+		var body struct {
+			Email string `json:"email"`
+		}
+		if err := c.Bind().JSON(&body); err != nil {
+			return apperror.InvalidField("email", "email must be a string.")
+		}
+		user, err := application.Accounts.GetByEmail(c.Context(), body.Email)
+		if err != nil {
+			return err
+		}
+		if err := account.MarkEmailVerified(application.DB.WithContext(c.Context()), user.ID); err != nil {
+			return err
+		}
+		return c.SendStatus(fiber.StatusNoContent)
 	})
 }

@@ -38,6 +38,9 @@ func (s *seeder) seedAccounts(ctx context.Context) error {
 		if err := account.SetRole(s.app.DB.WithContext(ctx), session.User.ID, entry.Role); err != nil {
 			return err
 		}
+		if err := account.MarkEmailVerified(s.app.DB.WithContext(ctx), session.User.ID); err != nil {
+			return err
+		}
 		session.User.Role = entry.Role
 		name, _, _ := strings.Cut(entry.Email, "@")
 		s.users[name] = &seedUser{

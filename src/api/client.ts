@@ -112,7 +112,7 @@ async function sendRequest(
   if (response.status < 300) return readSuccessBody(response);
 
   const error = createResponseError(response.status, response.data);
-  if (error instanceof ApiError && error.status === 401) connection.onUnauthorized();
+  if (error instanceof ApiError && error.status === 401) connection.onUnauthorized(error);
   throw error;
 }
 

@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 import { createId } from '@/lib/id';
 
+import type { ApiError } from './errors';
+
 /** How long a request may go without progress. */
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -13,7 +15,7 @@ export interface ApiConnection {
   baseUrl: string;
   token: string | null;
   /** Called when the server rejects `token` with a 401. */
-  onUnauthorized: () => void;
+  onUnauthorized: (error: ApiError) => void;
 }
 
 /** The current connection. The session store sets it at start, sign-in and sign-out. */

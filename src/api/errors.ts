@@ -43,11 +43,17 @@ export class LimitError extends Error {
   override name = 'LimitError';
 }
 
+/** A request whose response was lost, and whose effect could not be checked. `message` is for users. */
+export class UnknownOutcomeError extends Error {
+  override name = 'UnknownOutcomeError';
+}
+
 /** Returns the text to show a user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   const isWrittenForUsers =
     error instanceof ApiError ||
     error instanceof NetworkError ||
+    error instanceof UnknownOutcomeError ||
     error instanceof StorageError ||
     error instanceof LimitError;
   return isWrittenForUsers ? error.message : 'Something went wrong. Try again.';

@@ -68,6 +68,8 @@ export type RootStackParams = {
   EditProfile: undefined;
   Climber: { userId: string };
   Settings: undefined;
+  ChangeEmail: undefined;
+  VerifyEmail: undefined;
   ChangePassword: undefined;
   UnsentChanges: undefined;
   About: undefined;

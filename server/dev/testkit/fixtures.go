@@ -1,6 +1,7 @@
 package testkit
 
 import (
+	"encoding/json"
 	"maps"
 	"net/http"
 	"time"
@@ -31,8 +32,24 @@ func NewSignUpBody(overrides ...JSON) JSON {
 	}, overrides)
 }
 
-// SignUp creates a climber.
+// SignUp creates a climber with a verified address. It skips the route, so no code is mailed.
 func (s *Server) SignUp(overrides ...JSON) *Client {
+	s.t.Helper()
+	body, err := json.Marshal(NewSignUpBody(overrides...))
+	require.NoError(s.t, err)
+	var request api.SignUpRequest
+	require.NoError(s.t, json.Unmarshal(body, &request))
+	user, err := s.App.Accounts.CreateUser(s.t.Context(), request)
+	require.NoError(s.t, err)
+	require.NoError(s.t, account.MarkEmailVerified(s.DB, user.ID))
+	user.IsEmailVerified = true
+	session, err := s.App.Accounts.CreateSession(s.t.Context(), user)
+	require.NoError(s.t, err)
+	return &Client{User: user.ToAPI(), Token: session.Token, server: s}
+}
+
+// SignUpUnverified creates a climber through POST /auth/signup.
+func (s *Server) SignUpUnverified(overrides ...JSON) *Client {
 	s.t.Helper()
 	session := Decode[api.Session](s.NewClient("").Post("/auth/signup", NewSignUpBody(overrides...)), http.StatusCreated)
 	return &Client{User: session.User, Token: session.Token, server: s}

@@ -156,3 +156,55 @@ func TestHomeIsStoredToTwoDecimals(t *testing.T) {
 
 	assert.Equal(t, []float64{46.95, 7.45}, []float64{user.HomeLat.MustGet(), user.HomeLng.MustGet()})
 }
+
+func TestSimultaneousCorrectLogInsAllSucceed(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	lena := server.SignUp()
+
+	counts := testkit.CountStatuses(100, func(int) *testkit.Response { return logIn(server, lena.Email, testkit.Password) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 100}, counts)
+}
+
+func TestTokenOfDeletedAccountNamesTheDeletion(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+
+	lena.Send(http.MethodDelete, "/me", testkit.JSON{"password": testkit.Password}).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, "account_deleted", lena.Get("/me").RequireError(http.StatusUnauthorized).Code)
+}
+
+func TestSignedOutTokenNamesNoDeletion(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+
+	lena.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, "unauthenticated", lena.Get("/me").RequireError(http.StatusUnauthorized).Code)
+}
+
+func TestNameIsStoredAsOneLine(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUpUnverified(testkit.JSON{"displayName": " Lena\r\n\u202eAmstutz\u2028Müller "})
+
+	assert.Equal(t, "Lena Amstutz Müller", lena.DisplayName)
+}
+
+func TestNameKeepsJoinersBetweenLetters(t *testing.T) {
+	t.Parallel()
+	const name = "علی\u200cرضا 🧗\u200d♀️"
+
+	assert.Equal(t, name, testkit.NewServer(t).SignUpUnverified(testkit.JSON{"displayName": name}).DisplayName)
+}
+
+func TestInvisibleNameIsRefused(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+
+	for _, name := range []string{"\u200b\u200d", "\u3164", "\u2800", "\ufe0f", "\u202e\u00ad", "\x07"} {
+		lena.Patch("/me", testkit.JSON{"displayName": name}).RequireFieldError("displayName")
+		lena.Post("/auth/signup", testkit.NewSignUpBody(testkit.JSON{"displayName": name})).RequireFieldError("displayName")
+	}
+}

@@ -60,3 +60,29 @@ func (h Handler) UpdateMe(ctx context.Context, request api.UpdateMeRequestObject
 	}
 	return api.UpdateMe200JSONResponse(user.ToAPI()), nil
 }
+
+// ChangeEmail serves PUT /me/email.
+func (h Handler) ChangeEmail(ctx context.Context, request api.ChangeEmailRequestObject) (api.ChangeEmailResponseObject, error) {
+	user, err := h.service.ChangeEmail(ctx, auth.GetUserID(ctx), *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.ChangeEmail200JSONResponse(user.ToAPI()), nil
+}
+
+// RequestEmailVerification serves POST /me/email-verification.
+func (h Handler) RequestEmailVerification(ctx context.Context, _ api.RequestEmailVerificationRequestObject) (api.RequestEmailVerificationResponseObject, error) {
+	if err := h.service.RequestVerificationCode(ctx, auth.GetUserID(ctx)); err != nil {
+		return nil, err
+	}
+	return api.RequestEmailVerification204Response{}, nil
+}
+
+// ConfirmEmailVerification serves POST /me/email-verification/confirm.
+func (h Handler) ConfirmEmailVerification(ctx context.Context, request api.ConfirmEmailVerificationRequestObject) (api.ConfirmEmailVerificationResponseObject, error) {
+	user, err := h.service.VerifyEmail(ctx, auth.GetUserID(ctx), request.Body.Code)
+	if err != nil {
+		return nil, err
+	}
+	return api.ConfirmEmailVerification200JSONResponse(user.ToAPI()), nil
+}

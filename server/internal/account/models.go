@@ -13,6 +13,7 @@ import (
 type User struct {
 	ID                  uuid.UUID
 	Email               string
+	IsEmailVerified     bool
 	PasswordHash        string
 	DisplayName         string
 	Level               api.Level
@@ -28,7 +29,7 @@ type User struct {
 
 // ToAPI returns the account as its owner sees it.
 func (u User) ToAPI() api.User {
-	return api.User{
+	response := api.User{
 		ID:          u.ID,
 		Email:       u.Email,
 		DisplayName: u.DisplayName,
@@ -40,6 +41,10 @@ func (u User) ToAPI() api.User {
 		HomeName:    api.ToNullable(u.HomeName),
 		CreatedAt:   u.CreatedAt,
 	}
+	if !u.IsEmailVerified {
+		response.NeedsEmailVerification = new(true)
+	}
+	return response
 }
 
 // PublicUser is the part of a user that other people may see. Other models join it.
@@ -71,6 +76,8 @@ type Session struct {
 	UserID    uuid.UUID
 	CreatedAt time.Time
 	ExpiresAt time.Time
+	// HasChangedPassword is set if this session chose the current password.
+	HasChangedPassword bool
 }
 
 // SignedSession is a new session's token and its user.

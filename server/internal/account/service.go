@@ -6,46 +6,33 @@ import (
 	"fmt"
 	"math"
 	"net/http"
-	"net/mail"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/clock"
 	"firnline/internal/database"
+	"firnline/internal/mail"
 	"firnline/internal/ratelimit"
 )
 
-const emailTakenMessage = "An account with this email already exists."
+// logInTimeout replaces the request's timeout, so that a burst of sign-ins can wait for bcrypt.
+const logInTimeout = time.Minute
 
 var (
 	// ErrNotFound answers an unknown or deleted account.
 	ErrNotFound = apperror.NotFound("This account could not be found.")
 
-	errInvalidEmail       = apperror.InvalidField("email", "Enter a valid email address.")
-	errIncompleteHome     = apperror.InvalidField("homeLat", "A home area needs both a latitude and a longitude.")
-	errInvalidCredentials = apperror.New(http.StatusUnauthorized, "invalid_credentials", "The email or password is incorrect.")
-	errSuspended          = apperror.New(http.StatusForbidden, "account_suspended", "This account has been suspended.")
-	errEmailTaken         = &apperror.Error{
-		Status:  http.StatusConflict,
-		Code:    "email_taken",
-		Message: emailTakenMessage,
-		Fields:  map[string]string{"email": emailTakenMessage},
-	}
-)
+	errIncompleteHome = apperror.InvalidField("homeLat", "A home area needs both a latitude and a longitude.")
+	errSuspended      = apperror.New(http.StatusForbidden, "account_suspended", "This account has been suspended.")
 
-// The limits per IP address allow for many people who share one connection. The limit per
-// email is looser than that per email and address, so a stranger cannot easily lock an account.
-var (
-	signUpsPerIP          = ratelimit.Rule{Name: "signup_ip", MaxAttempts: 500, Window: time.Hour}
-	failuresPerIP         = ratelimit.Rule{Name: "login_ip", MaxAttempts: 300, Window: 15 * time.Minute}
-	failuresPerEmailAndIP = ratelimit.Rule{Name: "login_email_ip", MaxAttempts: 10, Window: 15 * time.Minute}
-	failuresPerEmail      = ratelimit.Rule{Name: "login_email", MaxAttempts: 100, Window: 15 * time.Minute}
+	// signUpsPerIP allows for many people who share one connection.
+	signUpsPerIP = ratelimit.Rule{Name: "signup_ip", MaxAttempts: 500, Window: time.Hour}
 )
 
 // WithdrawFunc ends a user's sessions, sockets, upcoming outings and open bookings, in the
@@ -63,81 +50,77 @@ type Service struct {
 	db       *gorm.DB
 	clock    clock.Clock
 	limiter  *ratelimit.Limiter
+	codes    *CodeStore
+	outbox   *mail.Outbox
 	config   Config
 	onLogOut LogOutHook
+	// hashSemaphore bounds the concurrent bcrypt work.
+	hashSemaphore *semaphore.Weighted
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, config Config, onLogOut LogOutHook) *Service {
-	return &Service{db: db, clock: clock, limiter: limiter, config: config, onLogOut: onLogOut}
-}
-
-// NormalizeEmail returns the form in which addresses are stored and compared.
-func NormalizeEmail(email string) string {
-	return strings.ToLower(strings.TrimSpace(email))
-}
-
-// SignUp creates a climber with a first session. It returns a 409 error if the email is taken.
-func (s *Service) SignUp(ctx context.Context, clientIP string, request api.SignUpRequest) (SignedSession, error) {
-	email := NormalizeEmail(request.Email)
-	if address, err := mail.ParseAddress(email); err != nil || address.Address != email {
-		return SignedSession{}, errInvalidEmail
+func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, codes *CodeStore, outbox *mail.Outbox, config Config, onLogOut LogOutHook) *Service {
+	return &Service{
+		db: db, clock: clock, limiter: limiter, codes: codes, outbox: outbox,
+		config: config, onLogOut: onLogOut, hashSemaphore: newHashSemaphore(),
 	}
+}
+
+// SignUp creates a climber with a first session, and mails the code that verifies their address.
+func (s *Service) SignUp(ctx context.Context, clientIP string, request api.SignUpRequest) (SignedSession, error) {
 	if err := s.limiter.Consume(ctx, signUpsPerIP, clientIP); err != nil {
 		return SignedSession{}, err
 	}
-	passwordHash, err := s.HashPassword("password", request.Password)
+	user, err := s.CreateUser(ctx, request)
 	if err != nil {
 		return SignedSession{}, err
+	}
+	// An address that has had its limit of codes still signs up, and can ask for one later.
+	if err := s.RequestVerificationCode(ctx, user.ID); err != nil && !ratelimit.IsExceeded(err) {
+		return SignedSession{}, err
+	}
+	return s.CreateSession(ctx, user)
+}
+
+// CreateUser stores an unverified climber. It returns a 409 error if the email is taken.
+func (s *Service) CreateUser(ctx context.Context, request api.SignUpRequest) (User, error) {
+	email, err := parseEmail(request.Email)
+	if err != nil {
+		return User{}, err
+	}
+	displayName, err := ParseName("displayName", request.DisplayName)
+	if err != nil {
+		return User{}, err
+	}
+	passwordHash, err := s.HashPassword(ctx, "password", request.Password)
+	if err != nil {
+		return User{}, err
 	}
 	user := User{
 		ID:           uuid.New(),
 		Email:        email,
 		PasswordHash: passwordHash,
-		DisplayName:  strings.TrimSpace(request.DisplayName),
+		DisplayName:  displayName,
 		Level:        request.Level,
 		Role:         api.RoleClimber,
 	}
 	err = s.db.WithContext(ctx).Create(&user).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return SignedSession{}, errEmailTaken
+		return User{}, errEmailTaken
 	}
 	if err != nil {
-		return SignedSession{}, fmt.Errorf("insert user: %w", err)
+		return User{}, fmt.Errorf("insert user: %w", err)
 	}
-	return s.CreateSession(ctx, user)
+	return user, nil
 }
 
-// LogIn creates a session. Attempts are counted before the password check, so that
-// concurrent guesses cannot exceed a limit, and refunded if the password is right.
+// LogIn creates a session. It returns the errors of VerifyCredentials, and a 403 error for a suspended account.
 func (s *Service) LogIn(ctx context.Context, clientIP string, request api.LogInRequest) (SignedSession, error) {
-	email := NormalizeEmail(request.Email)
-	limits := []struct {
-		rule    ratelimit.Rule
-		subject string
-	}{
-		{failuresPerEmailAndIP, email + " " + clientIP},
-		{failuresPerIP, clientIP},
-		{failuresPerEmail, email},
-	}
-	for _, limit := range limits {
-		if err := s.limiter.Consume(ctx, limit.rule, limit.subject); err != nil {
-			return SignedSession{}, err
-		}
-	}
-
-	user, err := s.GetByEmail(ctx, email)
-	if err != nil && !errors.Is(err, ErrNotFound) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), logInTimeout)
+	defer cancel()
+	user, err := s.VerifyCredentials(ctx, clientIP, request.Email, request.Password)
+	if err != nil {
 		return SignedSession{}, err
-	}
-	if !s.MatchPassword(user, request.Password) {
-		return SignedSession{}, errInvalidCredentials
-	}
-
-	for _, limit := range limits {
-		if err := s.limiter.Refund(ctx, limit.rule, limit.subject); err != nil {
-			return SignedSession{}, err
-		}
 	}
 	if user.SuspendedAt != nil {
 		return SignedSession{}, errSuspended
@@ -165,7 +148,13 @@ func (s *Service) Update(ctx context.Context, userID uuid.UUID, patch api.UserPa
 		return User{}, errIncompleteHome
 	}
 	changes := database.Changes{}
-	database.SetTrimmedField(changes, "display_name", patch.DisplayName)
+	if patch.DisplayName != nil {
+		displayName, err := ParseName("displayName", *patch.DisplayName)
+		if err != nil {
+			return User{}, err
+		}
+		changes["display_name"] = displayName
+	}
 	database.SetField(changes, "level", patch.Level)
 	database.SetNullableField(changes, "home_lat", roundCoordinate(patch.HomeLat))
 	database.SetNullableField(changes, "home_lng", roundCoordinate(patch.HomeLng))

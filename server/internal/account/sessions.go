@@ -2,13 +2,16 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"net/http"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"firnline/internal/apperror"
 	"firnline/internal/auth"
 	"firnline/internal/database"
 )
@@ -19,6 +22,9 @@ const (
 	tokenIssuer     = "firnline"
 	tokenAudience   = "firnline-app"
 )
+
+// errDeleted wraps auth.ErrUnauthenticated.
+var errDeleted = errors.Join(apperror.New(http.StatusUnauthorized, "account_deleted", "This account has been deleted."), auth.ErrUnauthenticated)
 
 // LogOutHook runs after caller's session is deleted.
 type LogOutHook func(ctx context.Context, caller auth.Caller)
@@ -47,17 +53,24 @@ func QueryActiveSessions(db *gorm.DB) *gorm.DB {
 	return db.Table("sessions").Joins("JOIN users ON users.id = sessions.user_id").Scopes(WhereActive)
 }
 
-// Authenticate resolves token with one query, or returns auth.ErrUnauthenticated.
+// Authenticate resolves a valid token with one query, or returns auth.ErrUnauthenticated.
 // A database failure is a different error, so an outage signs nobody out.
 func (s *Service) Authenticate(ctx context.Context, token string) (auth.Caller, error) {
-	sessionID, err := s.parseToken(token)
+	claims, err := s.parseToken(token)
+	if err != nil {
+		return auth.Caller{}, auth.ErrUnauthenticated
+	}
+	sessionID, err := uuid.Parse(claims.ID)
 	if err != nil {
 		return auth.Caller{}, auth.ErrUnauthenticated
 	}
 	caller := auth.Caller{SessionID: sessionID}
 	err = QueryActiveSessions(s.db.WithContext(ctx)).Select("users.id AS user_id, users.role").
 		Where("sessions.id = ?", sessionID).Take(&caller).Error
-	return caller, database.MapNotFound(err, auth.ErrUnauthenticated)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return auth.Caller{}, s.explainEndedSession(ctx, claims.Subject)
+	}
+	return caller, err
 }
 
 // IsSignedToken reports whether this server issued token and it has not expired. It makes no query.
@@ -66,8 +79,8 @@ func (s *Service) IsSignedToken(token string) bool {
 	return err == nil
 }
 
-// parseToken verifies token and returns the id of its session.
-func (s *Service) parseToken(token string) (uuid.UUID, error) {
+// parseToken verifies token and returns its claims.
+func (s *Service) parseToken(token string) (jwt.RegisteredClaims, error) {
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(token, &claims,
 		func(*jwt.Token) (any, error) { return []byte(s.config.JWTSecret), nil },
@@ -77,10 +90,21 @@ func (s *Service) parseToken(token string) (uuid.UUID, error) {
 		jwt.WithAudience(tokenAudience),
 		jwt.WithTimeFunc(s.clock.Now),
 	)
-	if err != nil {
-		return uuid.Nil, err
+	return claims, err
+}
+
+// explainEndedSession returns errDeleted if the account awaits its purge, so that a phone which
+// missed the deletion erases its data. An unknown user may be a database fault, and does not count.
+func (s *Service) explainEndedSession(ctx context.Context, userID string) error {
+	isDeleted, err := database.Exists(s.db.WithContext(ctx).Model(&User{}).Where("id = ? AND deletion_requested_at IS NOT NULL", userID))
+	switch {
+	case err != nil:
+		return err
+	case isDeleted:
+		return errDeleted
+	default:
+		return auth.ErrUnauthenticated
 	}
-	return uuid.Parse(claims.ID)
 }
 
 // LogOut revokes caller's token.

@@ -11,6 +11,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"firnline/internal/account"
 	"firnline/internal/chat"
 	"firnline/internal/jobs"
 	"firnline/internal/media"
@@ -36,6 +37,7 @@ type App struct {
 
 // Services holds the services that the seed and the tests call directly.
 type Services struct {
+	Accounts      *account.Service
 	Chat          *chat.Service
 	Jobs          *jobs.Queue
 	Media         *media.Service

@@ -56,9 +56,10 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 
 	// Accounts.
 	accountConfig := account.Config{JWTSecret: config.JWTSecret, BcryptCost: config.BcryptCost}
-	accountService := account.NewService(db, clock, limiter, accountConfig, hub.DisconnectSession)
+	codeStore := account.NewCodeStore(db, clock, queue, dependencies.MailSender, config.JWTSecret)
+	accountService := account.NewService(db, clock, limiter, codeStore, outbox, accountConfig, hub.DisconnectSession)
 	profileService := profile.NewService(db, accountService, hub)
-	passwordResetService := passwordreset.NewService(db, clock, limiter, accountService, queue, outbox, dependencies.MailSender, hub, config.JWTSecret)
+	passwordResetService := passwordreset.NewService(db, limiter, accountService, codeStore, hub)
 
 	// Gear.
 	broadcaster := teamgear.NewBroadcaster(db, hub, logger)
@@ -184,6 +185,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	}
 
 	a.Services = Services{
+		Accounts:      accountService,
 		Chat:          chatService,
 		Jobs:          queue,
 		Media:         mediaService,

@@ -99,6 +99,8 @@ func (f *fixture) addAccountRecords() {
 	f.owner.ApplyAsGuide()
 	f.moderator.ReviewGuide(f.owner, api.GuideDecisionVerify).RequireStatus(http.StatusOK)
 	f.owner.Post("/auth/password-reset", testkit.JSON{"email": f.owner.Email}).RequireStatus(http.StatusNoContent)
+	// A verification code that was never used.
+	require.NoError(f.t, f.server.DB.Exec("INSERT INTO email_verifications VALUES (?, '', 0, ?)", f.owner.ID, testkit.StartTime).Error)
 	require.NotEmpty(f.t, f.owner.GetMail())
 }
 

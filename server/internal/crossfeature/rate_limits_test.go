@@ -13,7 +13,7 @@ func TestFullHutBehindOneAddressIsNotRateLimited(t *testing.T) {
 	server := testkit.NewServer(t)
 
 	for range guestCount {
-		guest := server.SignUp()
+		guest := server.SignUpUnverified()
 		guest.Post("/auth/login", testkit.JSON{"email": guest.Email, "password": wrongPassword}).RequireStatus(http.StatusUnauthorized)
 		guest.Post("/auth/password-reset", testkit.JSON{"email": guest.Email}).RequireStatus(http.StatusNoContent)
 		guest.Post("/invitations/redeem", testkit.JSON{"code": "AAAAA-AAAAA"}).RequireStatus(http.StatusUnprocessableEntity)

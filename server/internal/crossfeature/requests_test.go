@@ -48,6 +48,10 @@ func (f *fixture) declareRequests() map[string]request {
 		"setProfilePhoto":      {invalid, nil, JSON{"mediaId": f.owner.UploadPhoto(api.MediaPurposeProfile).ID}},
 		"getClimberProfile":    {ok, owner, nil},
 
+		"changeEmail":              {invalid, nil, JSON{"email": f.owner.Email, "password": wrongPassword}},
+		"requestEmailVerification": {noContent, nil, nil},
+		"confirmEmailVerification": {ok, nil, JSON{"code": "1"}},
+
 		"findChangedResources": {ok, nil, JSON{"etags": JSON{"/me": "old"}}},
 
 		"listGearChanges": {ok, nil, nil},

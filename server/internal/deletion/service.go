@@ -64,11 +64,7 @@ func (s *Service) closeAccount(tx *gorm.DB, user account.User) error {
 	if err := bookings.EraseMessages(tx, user.ID); err != nil {
 		return fmt.Errorf("erase booking messages: %w", err)
 	}
-	return s.outbox.Enqueue(tx, mail.Message{
-		To:      user.Email,
-		Subject: "Your Firnline account is deleted",
-		Body:    confirmationBody,
-	})
+	return account.EnqueueMail(tx, s.outbox, user, "Your Firnline account is deleted", confirmationBody)
 }
 
 // PurgeDueAccounts erases the accounts closed at least purgeDelay ago. A user's row goes last,

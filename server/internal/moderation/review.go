@@ -12,7 +12,6 @@ import (
 	"firnline/internal/apperror"
 	"firnline/internal/database"
 	"firnline/internal/feed"
-	"firnline/internal/mail"
 	"firnline/internal/paging"
 )
 
@@ -130,5 +129,5 @@ func (s *Service) sendMail(tx *gorm.DB, user account.User, subject, body string)
 	if user.DeletionRequestedAt != nil {
 		return nil
 	}
-	return s.outbox.Enqueue(tx, mail.Message{To: user.Email, Subject: subject, Body: body})
+	return account.EnqueueMail(tx, s.outbox, user, subject, body)
 }

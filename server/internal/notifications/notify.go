@@ -22,7 +22,7 @@ type recipient struct {
 }
 
 const recipientColumns = `id, email, display_name,
-	NOT EXISTS (SELECT FROM mail_opt_outs WHERE user_id = users.id AND category = ?) AS is_mail_enabled`
+	is_email_verified AND NOT EXISTS (SELECT FROM mail_opt_outs WHERE user_id = users.id AND category = ?) AS is_mail_enabled`
 
 // Notify stores notice for each recipient in tx. The event and the mail follow the commit.
 func (s *Service) Notify(tx *gorm.DB, notice Notice) error {

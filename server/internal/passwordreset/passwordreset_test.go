@@ -138,3 +138,31 @@ func TestSixthRequestInAnHourIsRefused(t *testing.T) {
 
 	f.requestReset(f.user.Email).RequireStatus(http.StatusTooManyRequests)
 }
+
+func TestPasswordChangeRevokesTheCode(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode()
+
+	f.user.Put("/me/password", testkit.JSON{"currentPassword": testkit.Password, "newPassword": "another password"}).RequireStatus(http.StatusNoContent)
+
+	f.confirmReset(f.user.Email, code).RequireFieldError("code")
+}
+
+func TestResetEndsTheLockout(t *testing.T) {
+	f := newFixture(t)
+	testkit.CountStatuses(10, func(int) *testkit.Response { return f.logIn("wrong") })
+	f.logIn(testkit.Password).RequireStatus(http.StatusTooManyRequests)
+
+	f.confirmReset(f.user.Email, f.receiveCode()).RequireStatus(http.StatusOK)
+
+	f.logIn(newPassword).RequireStatus(http.StatusOK)
+}
+
+func TestResetVerifiesTheAddress(t *testing.T) {
+	f := newFixture(t)
+	f.user = f.server.SignUpUnverified()
+
+	session := testkit.Decode[api.Session](f.confirmReset(f.user.Email, f.receiveCode()), http.StatusOK)
+
+	assert.Nil(t, session.User.NeedsEmailVerification)
+}

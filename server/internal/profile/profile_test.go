@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"firnline/dev/testkit"
 	"firnline/internal/api"
@@ -132,4 +133,25 @@ func TestWrongCurrentPasswordIsRateLimited(t *testing.T) {
 	}
 
 	changePassword(climber, testkit.Password).RequireError(http.StatusTooManyRequests)
+}
+
+func TestRepeatedPasswordChangeSucceedsWithOneConfirmationMail(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+	change := testkit.JSON{"currentPassword": testkit.Password, "newPassword": "another password"}
+
+	lena.Put("/me/password", change).RequireStatus(http.StatusNoContent)
+	lena.Put("/me/password", change).RequireStatus(http.StatusNoContent)
+
+	messages := lena.GetMail()
+	require.Len(t, messages, 1)
+	assert.Equal(t, "Your Firnline password was changed", messages[0].Subject)
+}
+
+func TestPreviousPasswordCannotSetAnotherOne(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+	lena.Put("/me/password", testkit.JSON{"currentPassword": testkit.Password, "newPassword": "another password"})
+
+	lena.Put("/me/password", testkit.JSON{"currentPassword": testkit.Password, "newPassword": "a third password"}).RequireFieldError("currentPassword")
 }

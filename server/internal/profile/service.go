@@ -96,17 +96,25 @@ func (s *Service) SetPhoto(ctx context.Context, userID uuid.UUID, mediaID *uuid.
 }
 
 // ChangePassword sets a new password, and ends every session but caller's.
+// Repeating the change that caller made last succeeds and does nothing.
 func (s *Service) ChangePassword(ctx context.Context, caller auth.Caller, change api.PasswordChange) error {
-	if _, err := s.accounts.ConfirmPassword(ctx, caller.UserID, "currentPassword", change.CurrentPassword); err != nil {
+	user, err := s.accounts.ConfirmPassword(ctx, caller.UserID, "currentPassword", change.CurrentPassword)
+	if err != nil {
+		if s.isRepeatedChange(ctx, caller, change) {
+			return nil
+		}
 		return err
 	}
-	passwordHash, err := s.accounts.HashPassword("newPassword", change.NewPassword)
+	passwordHash, err := s.accounts.HashPassword(ctx, "newPassword", change.NewPassword)
 	if err != nil {
 		return err
 	}
 	var endedSessions []account.Session
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Model(&account.User{ID: caller.UserID}).Update("password_hash", passwordHash).Error; err != nil {
+		if err := s.accounts.ReplacePassword(tx, user, passwordHash); err != nil {
+			return err
+		}
+		if err := tx.Model(&account.Session{ID: caller.SessionID}).Update("has_changed_password", true).Error; err != nil {
 			return err
 		}
 		return tx.Clauses(clause.Returning{}).Delete(&endedSessions, "user_id = ? AND id <> ?", caller.UserID, caller.SessionID).Error
@@ -118,4 +126,13 @@ func (s *Service) ChangePassword(ctx context.Context, caller auth.Caller, change
 		s.hub.DisconnectSession(ctx, auth.Caller{UserID: caller.UserID, SessionID: session.ID})
 	}
 	return nil
+}
+
+// isRepeatedChange reports whether caller's session has already set change.NewPassword.
+func (s *Service) isRepeatedChange(ctx context.Context, caller auth.Caller, change api.PasswordChange) bool {
+	if err := s.db.WithContext(ctx).Take(&account.Session{}, "id = ? AND has_changed_password", caller.SessionID).Error; err != nil {
+		return false
+	}
+	_, err := s.accounts.ConfirmPassword(ctx, caller.UserID, "newPassword", change.NewPassword)
+	return err == nil
 }

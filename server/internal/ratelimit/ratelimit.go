@@ -6,8 +6,11 @@ import (
 	"context"
 	"crypto/sha256"
 	"encoding/hex"
+	"errors"
 	"fmt"
+	"maps"
 	"net/http"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -21,6 +24,12 @@ type Rule struct {
 	Name        string
 	MaxAttempts int
 	Window      time.Duration
+}
+
+// Counter names the attempts of one subject under one rule.
+type Counter struct {
+	Rule    Rule
+	Subject string
 }
 
 // Limiter enforces rules.
@@ -59,7 +68,37 @@ func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error 
 	if counter.AttemptCount <= rule.MaxAttempts {
 		return nil
 	}
-	retryAfter := counter.ResetsAt.Sub(now)
+	return newExceededError(counter.ResetsAt.Sub(now))
+}
+
+// Check returns a 429 error if one of counters has no attempt left. It counts nothing.
+func (l *Limiter) Check(ctx context.Context, counters ...Counter) error {
+	now := l.clock.Now()
+	maxAttemptsByKey := map[string]int{}
+	for _, counter := range counters {
+		maxAttemptsByKey[hashKey(counter.Rule, counter.Subject)] = counter.Rule.MaxAttempts
+	}
+	var rows []rateLimit
+	err := l.db.WithContext(ctx).Order("resets_at DESC").
+		Find(&rows, "key_hash IN ? AND resets_at > ?", slices.Collect(maps.Keys(maxAttemptsByKey)), now).Error
+	if err != nil {
+		return fmt.Errorf("query rate limits: %w", err)
+	}
+	for _, row := range rows {
+		if row.AttemptCount >= maxAttemptsByKey[row.KeyHash] {
+			return newExceededError(row.ResetsAt.Sub(now))
+		}
+	}
+	return nil
+}
+
+// IsExceeded reports whether err is the 429 error of Consume or Check.
+func IsExceeded(err error) bool {
+	appError, ok := errors.AsType[*apperror.Error](err)
+	return ok && appError.Status == http.StatusTooManyRequests
+}
+
+func newExceededError(retryAfter time.Duration) error {
 	return &apperror.Error{
 		Status:     http.StatusTooManyRequests,
 		Code:       "rate_limited",

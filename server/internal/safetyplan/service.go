@@ -129,9 +129,12 @@ func (s *Service) Save(ctx context.Context, userID, outingID uuid.UUID, request 
 	return plan, err
 }
 
-// authorizeSave returns a 429 error if userID saves too often or mails too many trip plans.
+// authorizeSave returns a 403 error if userID is unverified, and a 429 error if userID saves too often or mails too many trip plans.
 func (s *Service) authorizeSave(ctx context.Context, userID, outingID uuid.UUID, contactEmail string) error {
 	db := s.DB.WithContext(ctx)
+	if err := account.RequireVerifiedEmail(db, userID); err != nil {
+		return err
+	}
 	if err := s.Limiter.Consume(ctx, saveRule, userID.String()); err != nil {
 		return err
 	}
@@ -149,8 +152,12 @@ func parseContact(request api.SafetyPlanSave) (Contact, error) {
 	if address, err := netmail.ParseAddress(email); err != nil || address.Address != email {
 		return Contact{}, errInvalidEmail
 	}
+	name, err := account.ParseName("contactName", request.ContactName)
+	if err != nil {
+		return Contact{}, err
+	}
 	return Contact{
-		ContactName:  toSingleLine(&request.ContactName),
+		ContactName:  name,
 		ContactEmail: email,
 		ContactPhone: toSingleLine(request.ContactPhone),
 		ClimberPhone: toSingleLine(request.ClimberPhone),

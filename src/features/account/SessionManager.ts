@@ -4,6 +4,7 @@ import { z } from 'zod/v3';
 import { createStore } from 'zustand';
 
 import { useApiConnection } from '@/api/connection';
+import { getErrorMessage, type ApiError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { createId } from '@/lib/id';
 import type { Services } from '@/services';
@@ -11,21 +12,25 @@ import {
   eraseUserStorage,
   getIsOnline,
   openUserStore,
-  updateCachedData,
   type UserStore,
   type WriteDefinition,
 } from '@/sync';
 
-import { currentUserQuery, logOut } from './api';
+import { cacheCurrentUser, currentUserQuery, logOut } from './api';
 
 export const SESSION_KEY = 'firnline.session';
 
 type Session = Schemas['Session'];
 
+interface SignOutCause {
+  /** Set when the server ended the session, not the user. */
+  expiredEmail?: string;
+  isAccountDeleted?: boolean;
+}
+
 export type SessionState =
   | { status: 'loading' }
-  /** `expiredEmail` is set when the server ended the session, not the user. */
-  | { status: 'signedOut'; expiredEmail?: string }
+  | ({ status: 'signedOut' } & SignOutCause)
   /** The user's data could not be read. Nothing is sent or stored until it can be. */
   | { status: 'unreadable'; session: Session; error: unknown }
   | { status: 'signedIn'; session: Session; store: UserStore };
@@ -59,7 +64,7 @@ export class SessionManager {
     await this.lastTeardown;
     await this.dependencies.services.secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
     const store = await this.activateSession(session);
-    updateCachedData(store.queryClient, currentUserQuery, () => session.user);
+    cacheCurrentUser(store.queryClient, session.user);
   }
 
   /** Revokes the token when the server is reachable, and erases the user's data from the phone. */
@@ -71,9 +76,9 @@ export class SessionManager {
   }
 
   /** Signs out locally and erases `userId`'s data, also when the server ended the session first. */
-  eraseUser(userId: string): Promise<void> {
+  eraseUser(userId: string, cause?: SignOutCause): Promise<void> {
     const { files, notifications } = this.dependencies.services;
-    const erasure = this.endSession().then(async () => {
+    const erasure = this.endSession(cause).then(async () => {
       await Promise.all([
         eraseUserStorage(AsyncStorage, userId),
         files.deleteUserFiles(userId),
@@ -133,8 +138,8 @@ export class SessionManager {
     const connection = {
       baseUrl: services.apiUrl,
       token: session.token,
-      onUnauthorized: (): void => {
-        this.expireSession(session);
+      onUnauthorized: (error: ApiError): void => {
+        this.expireSession(session, error);
       },
     };
     const store = await openUserStore({
@@ -152,16 +157,24 @@ export class SessionManager {
     return store;
   }
 
-  /** Keeps the user's queue and cache for their next sign-in. */
-  private expireSession(session: Session): void {
+  /** Keeps the user's queue and cache for their next sign-in, unless the account is deleted. */
+  private expireSession(session: Session, error: ApiError): void {
     const state = this.state.getState();
     if (state.status !== 'signedIn' || state.session !== session) return;
-    this.lastTeardown = this.endSession(session.user.email).catch(() => undefined);
+    if (error.code === 'account_deleted') {
+      this.eraseUser(session.user.id, { isAccountDeleted: true }).catch((erasureError: unknown) => {
+        this.dependencies.onProblem(getErrorMessage(erasureError));
+      });
+      return;
+    }
+    const cachedUser = state.store.queryClient.getQueryData(currentUserQuery.queryKey);
+    const expiredEmail = (cachedUser ?? session.user).email;
+    this.lastTeardown = this.endSession({ expiredEmail }).catch(() => undefined);
   }
 
-  private async endSession(expiredEmail?: string): Promise<void> {
+  private async endSession(cause?: SignOutCause): Promise<void> {
     const state = this.state.getState();
-    this.setSignedOut(expiredEmail);
+    this.setSignedOut(cause);
     await Promise.all([
       this.lastTeardown,
       state.status === 'signedIn' && state.store.close(),
@@ -169,9 +182,9 @@ export class SessionManager {
     ]);
   }
 
-  private setSignedOut(expiredEmail?: string): void {
+  private setSignedOut(cause?: SignOutCause): void {
     const baseUrl = this.dependencies.services.apiUrl;
     useApiConnection.setState({ baseUrl, token: null, onUnauthorized: () => undefined });
-    this.state.setState({ status: 'signedOut', expiredEmail }, true);
+    this.state.setState({ status: 'signedOut', ...cause }, true);
   }
 }

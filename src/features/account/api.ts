@@ -1,14 +1,22 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
-import { keepOffline } from '@/sync';
+import { keepOffline, updateCachedData } from '@/sync';
 
 export const currentUserQuery = queryOptions({
   queryKey: ['me'],
   queryFn: ({ signal }) => apiClient.get('/me', { signal }),
   ...keepOffline('always'),
 });
+
+export function cacheCurrentUser(queryClient: QueryClient, user: Schemas['User']): void {
+  updateCachedData(queryClient, currentUserQuery, () => user);
+}
+
+export function fetchCurrentUser(): Promise<Schemas['User']> {
+  return apiClient.get('/me');
+}
 
 export function signUp(body: Schemas['SignUpRequest']): Promise<Schemas['Session']> {
   return apiClient.post('/auth/signup', { body });
@@ -24,6 +32,20 @@ export function logOut(): Promise<void> {
 
 export function changePassword(body: Schemas['PasswordChange']): Promise<void> {
   return apiClient.put('/me/password', { body });
+}
+
+export function changeEmail(body: Schemas['EmailChange']): Promise<Schemas['User']> {
+  return apiClient.put('/me/email', { body });
+}
+
+export function requestVerificationCode(): Promise<void> {
+  return apiClient.post('/me/email-verification');
+}
+
+export function confirmEmailVerification(
+  body: Schemas['EmailVerification'],
+): Promise<Schemas['User']> {
+  return apiClient.post('/me/email-verification/confirm', { body });
 }
 
 export function deleteAccount(body: Schemas['AccountDeletion']): Promise<void> {

@@ -23,6 +23,11 @@ export const emailSchema = createTextSchema(
   'Enter an address like you@example.com.',
 );
 
+export const codeSchema = z
+  .string()
+  .transform((code) => code.replace(/\s/g, ''))
+  .pipe(z.string().regex(/^\d{8}$/, 'Enter the 8 digits from the email.'));
+
 export const currentPasswordSchema = z.string().min(1, 'Enter your password.');
 
 export const newPasswordSchema = z

@@ -6,3 +6,4 @@ export { useHomePosition } from './useHomePosition';
 export { accountWrites, updateCurrentUserWrite } from './writes';
 export { LevelField } from './components/LevelField';
 export { displayNameSchema, levelSchema } from './fieldSchemas';
+export { VerifyEmailNotice } from './components/VerifyEmailNotice';

@@ -19,3 +19,9 @@ export const NEW_PASSWORD_INPUT_PROPS = {
   ...CURRENT_PASSWORD_INPUT_PROPS,
   autoComplete: 'new-password',
 } as const satisfies TextInputProps;
+
+export const CODE_INPUT_PROPS = {
+  placeholder: '8 digits',
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
+} as const satisfies TextInputProps;

@@ -1,8 +1,8 @@
 import type { Schemas } from '@/api/types';
 import { listChangeDetails } from '@/lib/changeDetails';
-import { defineWrite, omitFields, updateCachedData } from '@/sync';
+import { defineWrite, omitFields } from '@/sync';
 
-import { currentUserQuery } from './api';
+import { cacheCurrentUser } from './api';
 
 export const updateCurrentUserWrite = defineWrite({
   type: 'me.update',
@@ -13,7 +13,7 @@ export const updateCurrentUserWrite = defineWrite({
   omitPaths: (changes, isOmitted) => omitFields(changes, (field) => isOmitted(`me/${field}`)),
   send: (client, changes) => client.patch('/me', { body: changes }),
   acknowledge: (queryClient, _changes, user) => {
-    updateCachedData(queryClient, currentUserQuery, () => user);
+    cacheCurrentUser(queryClient, user);
   },
 });
 

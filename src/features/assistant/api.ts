@@ -84,6 +84,6 @@ async function openStream(
   if (response.ok && response.body) return response.body.getReader();
 
   const error = createResponseError(response.status, await response.json());
-  if (error instanceof ApiError && error.status === 401) onUnauthorized();
+  if (error instanceof ApiError && error.status === 401) onUnauthorized(error);
   throw error;
 }

@@ -1,5 +1,7 @@
+import { ChangeEmailScreen } from '@/features/account/screens/ChangeEmailScreen';
 import { ChangePasswordScreen } from '@/features/account/screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/features/account/screens/DeleteAccountScreen';
+import { VerifyEmailScreen } from '@/features/account/screens/VerifyEmailScreen';
 import { ClimberScreen } from '@/features/profile/screens/ClimberScreen';
 import { EditProfileScreen } from '@/features/profile/screens/EditProfileScreen';
 import { OwnProfileScreen } from '@/features/profile/screens/OwnProfileScreen';
@@ -14,6 +16,8 @@ export const settingsPaths = {
   EditProfile: 'profile/edit',
   Climber: 'climbers/:userId',
   Settings: 'settings',
+  ChangeEmail: 'settings/email',
+  VerifyEmail: 'settings/email/verify',
   ChangePassword: 'settings/password',
   UnsentChanges: 'settings/unsent',
   About: 'settings/about',
@@ -26,6 +30,8 @@ export const settingsRoutes = (
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="Climber" component={ClimberScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+    <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
     <Stack.Screen name="About" component={AboutScreen} />

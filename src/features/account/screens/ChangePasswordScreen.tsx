@@ -11,6 +11,7 @@ import type { RootScreenProps } from '@/navigation/types';
 import { changePassword } from '../api';
 import { currentPasswordSchema, NEW_PASSWORD_HINT, newPasswordSchema } from '../fieldSchemas';
 import { CURRENT_PASSWORD_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
+import { useOutcomeRecovery } from '../useOutcomeRecovery';
 
 const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,
@@ -20,14 +21,20 @@ const passwordChangeSchema = z.object({
 export function ChangePasswordScreen({
   navigation,
 }: RootScreenProps<'ChangePassword'>): ReactElement {
+  const sendWithRecovery = useOutcomeRecovery();
   const form = useForm({
     resolver: standardSchemaResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 
   const submitForm = form.handleSubmit(async (change) => {
+    const send = (): Promise<void> => changePassword(change);
     try {
-      await changePassword(change);
+      await sendWithRecovery({
+        send,
+        recover: send,
+        unknownMessage: 'We can’t tell whether your password was changed. Retry to finish.',
+      });
       showToast({ message: 'Password changed' });
       navigation.goBack();
     } catch (error) {

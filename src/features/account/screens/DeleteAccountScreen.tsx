@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { NetworkError, UnknownOutcomeError } from '@/api/errors';
 import { API_LIMITS } from '@/api/limits.gen';
 import { ConnectionRequiredNotice, showErrorToast, SubmitErrorNotice } from '@/components/query';
 import {
@@ -12,7 +13,6 @@ import {
   IconTile,
   ListGroup,
   ListRow,
-  showToast,
   StackHeader,
   Text,
   useConfirm,
@@ -20,8 +20,9 @@ import {
 } from '@/components/ui';
 import { useExportInventory } from '@/features/spreadsheets';
 import { setSubmitError } from '@/lib/forms';
+import { getIsOnline } from '@/sync';
 
-import { deleteAccount } from '../api';
+import { deleteAccount, fetchCurrentUser } from '../api';
 import { currentPasswordSchema } from '../fieldSchemas';
 import { CURRENT_PASSWORD_INPUT_PROPS } from '../inputProps';
 import { useSessionManager } from '../sessionContext';
@@ -52,6 +53,22 @@ const CONSEQUENCES: { icon: IconName; title: string; subtitle: string }[] = [
   },
 ];
 
+/**
+ * Returns the error to show for a failed deletion. After a lost response it asks for the account,
+ * and if that is deleted, the 401 makes SessionManager erase its data.
+ */
+async function explainFailure(error: unknown): Promise<unknown> {
+  if (!(error instanceof NetworkError)) return error;
+  try {
+    await fetchCurrentUser();
+    return error;
+  } catch {
+    return new UnknownOutcomeError(
+      'We can’t tell whether your account was deleted. If it was, this phone signs out and erases its data once it’s connected.',
+    );
+  }
+}
+
 export function DeleteAccountScreen(): ReactElement {
   const user = useCurrentUser();
   const confirm = useConfirm();
@@ -70,14 +87,14 @@ export function DeleteAccountScreen(): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    const wasOnline = getIsOnline();
     try {
       await deleteAccount(deletion);
     } catch (error) {
-      setSubmitError(form, error);
+      setSubmitError(form, wasOnline ? await explainFailure(error) : error);
       return;
     }
-    showToast({ message: 'Your account is deleted. We’ve emailed a confirmation.' });
-    await sessionManager.eraseUser(user.id).catch(showErrorToast);
+    await sessionManager.eraseUser(user.id, { isAccountDeleted: true }).catch(showErrorToast);
   });
 
   return (

@@ -1,9 +1,9 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { showErrorToast, SubmitErrorNotice } from '@/components/query';
+import { SubmitErrorNotice } from '@/components/query';
 import {
   Button,
   FormScreen,
@@ -16,23 +16,19 @@ import {
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
 
-import { confirmPasswordReset, requestResetCode } from '../api';
-import { NEW_PASSWORD_HINT, newPasswordSchema } from '../fieldSchemas';
-import { NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
+import { confirmPasswordReset, logIn, requestResetCode } from '../api';
+import { ResendCodeButton } from '../components/ResendCodeButton';
+import { codeSchema, NEW_PASSWORD_HINT, newPasswordSchema } from '../fieldSchemas';
+import { CODE_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
 import { useSessionManager } from '../sessionContext';
+import { useOutcomeRecovery } from '../useOutcomeRecovery';
 
-const confirmationSchema = z.object({
-  code: z
-    .string()
-    .transform((code) => code.replace(/\s/g, ''))
-    .pipe(z.string().regex(/^\d{8}$/, 'Enter the 8 digits from the email.')),
-  password: newPasswordSchema,
-});
+const confirmationSchema = z.object({ code: codeSchema, password: newPasswordSchema });
 
 export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>): ReactElement {
   const { email } = route.params;
   const sessionManager = useSessionManager();
-  const [isResending, setIsResending] = useState(false);
+  const sendWithRecovery = useOutcomeRecovery();
   const form = useForm({
     resolver: standardSchemaResolver(confirmationSchema),
     defaultValues: { code: '', password: '' },
@@ -40,24 +36,17 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>): Re
 
   const submitForm = form.handleSubmit(async (confirmation) => {
     try {
-      await sessionManager.startSession(await confirmPasswordReset({ email, ...confirmation }));
+      const session = await sendWithRecovery({
+        send: () => confirmPasswordReset({ email, ...confirmation }),
+        recover: () => logIn({ email, password: confirmation.password }),
+        unknownMessage: 'We can’t tell whether your password was changed. Retry to finish.',
+      });
+      await sessionManager.startSession(session);
       showToast({ message: 'Password changed' });
     } catch (error) {
       setSubmitError(form, error);
     }
   });
-
-  async function resendCode(): Promise<void> {
-    setIsResending(true);
-    try {
-      await requestResetCode(email);
-      form.resetField('code');
-      showToast({ message: 'A new code is on its way' });
-    } catch (error) {
-      showErrorToast(error);
-    }
-    setIsResending(false);
-  }
 
   return (
     <FormScreen
@@ -79,14 +68,7 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>): Re
         for 30 minutes.
       </Text>
       <SubmitErrorNotice control={form.control} onRetry={submitForm} />
-      <FormTextField
-        control={form.control}
-        name="code"
-        label="Code"
-        placeholder="8 digits"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-      />
+      <FormTextField control={form.control} name="code" label="Code" {...CODE_INPUT_PROPS} />
       <FormTextField
         control={form.control}
         name="password"
@@ -94,12 +76,9 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>): Re
         hint={`${NEW_PASSWORD_HINT} Your other devices will be signed out.`}
         {...NEW_PASSWORD_INPUT_PROPS}
       />
-      <Button
-        label="Send a new code"
-        variant="text"
-        size="medium"
-        isLoading={isResending}
-        onPress={resendCode}
+      <ResendCodeButton
+        requestCode={() => requestResetCode(email)}
+        onSent={() => form.resetField('code')}
       />
     </FormScreen>
   );

@@ -25,7 +25,8 @@ export function SignInScreen(): ReactElement {
   const isFocused = useIsFocused();
   const sessionManager = useSessionManager();
   const sessionState = useSessionState();
-  const expiredEmail = sessionState.status === 'signedOut' ? sessionState.expiredEmail : undefined;
+  const signOutCause = sessionState.status === 'signedOut' ? sessionState : undefined;
+  const expiredEmail = signOutCause?.expiredEmail;
   const form = useForm({
     resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
@@ -51,6 +52,13 @@ export function SignInScreen(): ReactElement {
         <Text color="onImage">Plan the climb. Pack with care.</Text>
       </View>
       <View style={styles.form}>
+        {signOutCause?.isAccountDeleted && (
+          <Notice
+            tone="success"
+            title="Your account is deleted"
+            message="Its data is erased from this phone."
+          />
+        )}
         {expiredEmail !== undefined && (
           <Notice message="You were signed out. Sign in again to send the changes saved on this phone." />
         )}

@@ -7,7 +7,7 @@ import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormScreen, FormTextField, StackHeader, Text } from '@/components/ui';
 import { setSubmitError } from '@/lib/forms';
 
-import { signUp } from '../api';
+import { logIn, signUp } from '../api';
 import { LevelField } from '../components/LevelField';
 import {
   displayNameSchema,
@@ -18,6 +18,7 @@ import {
 } from '../fieldSchemas';
 import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
 import { useSessionManager } from '../sessionContext';
+import { useOutcomeRecovery } from '../useOutcomeRecovery';
 
 const signUpSchema = z.object({
   displayName: displayNameSchema,
@@ -28,6 +29,7 @@ const signUpSchema = z.object({
 
 export function SignUpScreen(): ReactElement {
   const sessionManager = useSessionManager();
+  const sendWithRecovery = useOutcomeRecovery();
   const form = useForm({
     resolver: standardSchemaResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '' },
@@ -35,7 +37,12 @@ export function SignUpScreen(): ReactElement {
 
   const submitForm = form.handleSubmit(async (account) => {
     try {
-      await sessionManager.startSession(await signUp(account));
+      const session = await sendWithRecovery({
+        send: () => signUp(account),
+        recover: () => logIn({ email: account.email, password: account.password }),
+        unknownMessage: 'We can’t tell whether your account was created. Retry to finish.',
+      });
+      await sessionManager.startSession(session);
     } catch (error) {
       setSubmitError(form, error);
     }

@@ -16,6 +16,7 @@ import {
   Text,
   useDiscardGuard,
 } from '@/components/ui';
+import { useCurrentUser, VerifyEmailNotice } from '@/features/account';
 import { formatStart, useOuting, type Outing } from '@/features/outings';
 import { useReminderSettings } from '@/features/reminders';
 import { setSubmitError } from '@/lib/forms';
@@ -56,6 +57,7 @@ function PlanForm({
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { requestPermission } = useReminderSettings();
+  const { needsEmailVerification } = useCurrentUser();
   const { plan } = useAlarm(outing.id);
   const canReachOuting = useIsOnline() && outing.pendingWrite === undefined;
   const [defaultValues] = useState(() => getInitialValues(outing, overview, new Date()));
@@ -82,7 +84,7 @@ function PlanForm({
       <SubmitErrorNotice control={control} onRetry={submitForm} />
       <Button
         label={isAwaitingCheckIn(plan) ? 'Save' : 'Set the alarm'}
-        disabled={!canReachOuting}
+        disabled={!canReachOuting || needsEmailVerification}
         isLoading={formState.isSubmitting}
         onPress={submitForm}
       />
@@ -98,6 +100,7 @@ function PlanForm({
       }
       footer={footer}
     >
+      <VerifyEmailNotice message="Until then, we can’t email a home contact or set an alarm." />
       <ConnectionRequiredNotice action="set or change the alarm" />
       <Text color="textSecondary">
         We email them your trip plan now, and again if you haven’t checked in on time. They need no

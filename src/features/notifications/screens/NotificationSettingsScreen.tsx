@@ -11,6 +11,7 @@ import {
   SwitchRow,
   Text,
 } from '@/components/ui';
+import { VerifyEmailNotice } from '@/features/account';
 import { useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
 
@@ -29,6 +30,7 @@ export function NotificationSettingsScreen(): ReactElement {
       <QueryBoundary query={query}>
         {(disabledCategories) => (
           <ScrollView contentContainerStyle={styles.content}>
+            <VerifyEmailNotice style={styles.notice} />
             <GroupLabel label="Tell me about" />
             <ListGroup>
               {OPTIONAL_CATEGORIES.map((category) => (
@@ -62,5 +64,6 @@ export function NotificationSettingsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+  notice: { marginTop: spacing.sm },
   footnote: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { RouteRow } from '@/components/shared';
 import { IconButton, ListGroup } from '@/components/ui';
-import { useCurrentUser } from '@/features/account';
+import { useCurrentUser, VerifyEmailNotice } from '@/features/account';
 import { EmergencyCardRow } from '@/features/emergency';
 import { useUnreadActivityCount } from '@/features/notifications';
 
@@ -34,6 +34,7 @@ export function OwnProfileScreen(): ReactElement {
         />
       }
     >
+      <VerifyEmailNotice />
       <ListGroup>
         <EmergencyCardRow />
         <RouteRow

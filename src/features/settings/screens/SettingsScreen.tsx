@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RouteRow } from '@/components/shared';
 import { FormScreen, GroupLabel, IconTile, ListGroup, ListRow, StackHeader } from '@/components/ui';
-import { useCurrentUser } from '@/features/account';
+import { useCurrentUser, VerifyEmailNotice } from '@/features/account';
 import { ReminderSettingsRows } from '@/features/reminders';
 import { formatCount } from '@/lib/text';
 import { useWriteCounts } from '@/sync';
@@ -24,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       header={<StackHeader title="Settings" subtitle={user.email} />}
       contentStyle={styles.content}
     >
+      <VerifyEmailNotice style={styles.notice} />
       <GroupLabel label="Account" />
       <ListGroup>
         <RouteRow route="EditProfile" icon="person-outline" title="Edit profile" />
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
           title="Home area"
           subtitle={user.homeName ?? 'Not set'}
         />
+        <RouteRow route="ChangeEmail" icon="at-outline" title="Change email" />
         <RouteRow route="ChangePassword" icon="key-outline" title="Change password" />
         <GuideApplicationRow />
       </ListGroup>
@@ -80,5 +82,6 @@ export function SettingsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingTop: 0 },
+  notice: { marginTop: spacing.sm },
   lastGroup: { marginTop: spacing.xl },
 });
