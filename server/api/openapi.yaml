@@ -131,6 +131,17 @@ paths:
       responses:
         '204': { description: The password is changed. }
         default: { $ref: '#/components/responses/Error' }
+  /me/export:
+    get:
+      operationId: exportMyData
+      summary: Returns the caller's records by table. The shape of a row follows the database, and is not a stable interface.
+      responses:
+        '200':
+          description: The records.
+          content:
+            application/json:
+              schema: { type: object, additionalProperties: { type: array, items: { type: object }, x-go-type: json.RawMessage } }
+        default: { $ref: '#/components/responses/Error' }
   /me/photo:
     put:
       operationId: setProfilePhoto

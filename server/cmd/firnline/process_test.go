@@ -58,6 +58,8 @@ func newCommand(t *testing.T, name string, settings ...string) *exec.Cmd {
 		"SMTP_HOST=" + smtpHost,
 		"SMTP_PORT=" + smtpPort,
 		"PUBLIC_URL=https://firnline.example",
+		"OPERATOR_NAME=Example Club",
+		"SUPPORT_EMAIL=help@example.com",
 		"MAIL_FROM=firnline@example.com",
 		"HOST=127.0.0.1",
 		"PORT=0",

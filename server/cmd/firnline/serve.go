@@ -68,6 +68,7 @@ func serve(ctx context.Context) error {
 		BcryptCost:     bcryptCost,
 		PublicURL:      pages.PublicURL(settings.PublicURL),
 		Apps:           settings.Apps,
+		Operator:       settings.Operator,
 		MediaDirectory: settings.MediaDirectory,
 		RedisNamespace: settings.RedisNamespace,
 		TrustedProxies: settings.TrustedProxies,

@@ -11,6 +11,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"firnline/internal/applinks"
+	"firnline/internal/legal"
 )
 
 const minJWTSecretBytes = 32
@@ -24,6 +25,7 @@ type DatabaseSettings struct {
 type serveSettings struct {
 	DatabaseSettings
 	Apps           applinks.Config
+	Operator       legal.Operator
 	RedisURL       string     `env:"REDIS_URL,notEmpty"`
 	RedisNamespace string     `env:"REDIS_NAMESPACE" envDefault:"firnline"`
 	JWTSecret      string     `env:"JWT_SECRET"`

@@ -9,7 +9,7 @@ import (
 func TestServeNamesEveryMissingSetting(t *testing.T) {
 	_, err := parseServeSettings(map[string]string{})
 
-	for _, name := range []string{"DATABASE_URL", "REDIS_URL", "JWT_SECRET", "MEDIA_DIRECTORY", "PUBLIC_URL", "SMTP_HOST", "MAIL_FROM", "TLS_CERT_FILE", "TRUSTED_PROXIES"} {
+	for _, name := range []string{"DATABASE_URL", "REDIS_URL", "JWT_SECRET", "OPERATOR_NAME", "SUPPORT_EMAIL", "MEDIA_DIRECTORY", "PUBLIC_URL", "SMTP_HOST", "MAIL_FROM", "TLS_CERT_FILE", "TRUSTED_PROXIES"} {
 		assert.ErrorContains(t, err, name)
 	}
 }

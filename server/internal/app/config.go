@@ -10,6 +10,7 @@ import (
 	"firnline/internal/applinks"
 	"firnline/internal/assistant"
 	"firnline/internal/clock"
+	"firnline/internal/legal"
 	"firnline/internal/mail"
 	"firnline/internal/pages"
 	"firnline/internal/payments"
@@ -23,6 +24,8 @@ type Config struct {
 	PublicURL pages.PublicURL
 	// Apps describes the published phone apps, for invitation links.
 	Apps applinks.Config
+	// Operator is named on the legal pages.
+	Operator legal.Operator
 	// MediaDirectory holds uploaded files.
 	MediaDirectory string
 	// RedisNamespace prefixes every Redis key, queue and channel, so that servers with

@@ -8,6 +8,7 @@ import (
 	"firnline/internal/calendar"
 	"firnline/internal/chat"
 	"firnline/internal/checklist"
+	"firnline/internal/dataexport"
 	"firnline/internal/datasync"
 	"firnline/internal/deletion"
 	"firnline/internal/feed"
@@ -37,6 +38,7 @@ type handlers struct {
 	calendarHandler
 	chatHandler
 	checklistHandler
+	dataExportHandler
 	dataSyncHandler
 	deletionHandler
 	feedHandler
@@ -67,6 +69,7 @@ type (
 	calendarHandler      = calendar.Handler
 	chatHandler          = chat.Handler
 	checklistHandler     = checklist.Handler
+	dataExportHandler    = dataexport.Handler
 	dataSyncHandler      = datasync.Handler
 	deletionHandler      = deletion.Handler
 	feedHandler          = feed.Handler

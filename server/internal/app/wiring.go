@@ -17,6 +17,7 @@ import (
 	"firnline/internal/calendar"
 	"firnline/internal/chat"
 	"firnline/internal/checklist"
+	"firnline/internal/dataexport"
 	"firnline/internal/datasync"
 	"firnline/internal/deletion"
 	"firnline/internal/feed"
@@ -26,6 +27,7 @@ import (
 	"firnline/internal/httpserver"
 	"firnline/internal/jobs"
 	"firnline/internal/kits"
+	"firnline/internal/legal"
 	"firnline/internal/mail"
 	"firnline/internal/media"
 	"firnline/internal/moderation"
@@ -147,6 +149,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		calendar.NewHandler(db, clock, bookingService),
 		chat.NewHandler(chatService),
 		checklist.NewHandler(checklistService),
+		dataexport.NewHandler(db, limiter),
 		datasync.NewHandler(etagReader),
 		deletion.NewHandler(deletionService),
 		feed.NewHandler(feedService),
@@ -177,6 +180,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	a.Router.Use(datasync.NewWriteAnnouncer(db, hub))
 	a.Router.Get("/socket", hub.NewEndpoint(accountService))
 	applinks.RegisterRoutes(a.Router, config.Apps)
+	legal.RegisterPages(a.Router, config.Operator)
 	participationService.RegisterPages(a.Router, config.Apps)
 	safetyService.RegisterPages(a.Router)
 	sharedListService.RegisterPages(a.Router)

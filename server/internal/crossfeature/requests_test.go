@@ -43,6 +43,7 @@ func (f *fixture) declareRequests() map[string]request {
 		"confirmPasswordReset": {invalid, nil, JSON{"email": f.owner.Email, "code": "1", "password": wrongPassword}},
 		"getMe":                {ok, nil, nil},
 		"updateMe":             {ok, nil, JSON{"homeLat": latitude, "homeLng": longitude}},
+		"exportMyData":         {ok, nil, nil},
 		"deleteMe":             {invalid, nil, JSON{"password": wrongPassword}},
 		"changePassword":       {invalid, nil, JSON{"currentPassword": wrongPassword, "newPassword": testkit.Password}},
 		"setProfilePhoto":      {invalid, nil, JSON{"mediaId": f.owner.UploadPhoto(api.MediaPurposeProfile).ID}},

@@ -2,6 +2,8 @@ package httpserver
 
 import (
 	"errors"
+	"io"
+	"net"
 	"strings"
 	"time"
 
@@ -19,6 +21,7 @@ const (
 	maxUploadBodyBytes = 10 << 20
 	// minUploadBytesPerSecond is 32 kbit/s. A request's body extends readTimeout at that rate.
 	minUploadBytesPerSecond = 4000
+	discardTimeout          = 5 * time.Second
 )
 
 // bodyLimiter decides from a request's header alone how large a body the server reads.
@@ -33,15 +36,39 @@ func (l bodyLimiter) install(router *fiber.App) {
 	server.HeaderReceived = l.getRequestConfig
 	writeServerError := server.ErrorHandler
 	server.ErrorHandler = func(ctx *fasthttp.RequestCtx, err error) {
-		// After a 401 the app keeps a queued write for the next sign-in. After a 413 it gives up.
-		header := &ctx.Request.Header
-		if errors.Is(err, fasthttp.ErrBodyTooLarge) && l.getRouteLimit(header) > maxSmallBodyBytes && !l.hasSignedToken(header) {
-			c := router.AcquireCtx(ctx)
-			defer router.ReleaseCtx(c)
-			_ = writeError(c, auth.ErrUnauthenticated)
+		if !errors.Is(err, fasthttp.ErrBodyTooLarge) {
+			writeServerError(ctx, err)
 			return
 		}
-		writeServerError(ctx, err)
+		c := router.AcquireCtx(ctx)
+		defer router.ReleaseCtx(c)
+		_ = writeError(c, l.getRefusal(&ctx.Request.Header))
+		sendAndDiscardBody(ctx)
+	}
+}
+
+// getRefusal prefers a 401, after which the app keeps a queued write for the next sign-in.
+func (l bodyLimiter) getRefusal(header *fasthttp.RequestHeader) error {
+	if l.getRouteLimit(header) > maxSmallBodyBytes && !l.hasSignedToken(header) {
+		return auth.ErrUnauthenticated
+	}
+	return errBodyTooLarge
+}
+
+// sendAndDiscardBody ends the response, and then discards what the client is still sending.
+// Closing a connection that has unread data resets it, and the client would lose the response.
+func sendAndDiscardBody(ctx *fasthttp.RequestCtx) {
+	connection, canHalfClose := ctx.Conn().(interface {
+		net.Conn
+		CloseWrite() error
+	})
+	if !canHalfClose {
+		return
+	}
+	ctx.SetConnectionClose()
+	_ = connection.SetDeadline(time.Now().Add(discardTimeout))
+	if _, err := ctx.Response.WriteTo(connection); err == nil && connection.CloseWrite() == nil {
+		_, _ = io.CopyN(io.Discard, connection, 2*maxUploadBodyBytes)
 	}
 }
 

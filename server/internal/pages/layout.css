@@ -47,6 +47,8 @@ dt { color: var(--secondary); font-size: 0.8125rem; }
 .button:active { opacity: 0.8; }
 .button.tinted { background: var(--accent-tint); color: var(--accent); }
 .button.destructive { background: var(--danger); }
+label { display: block; color: var(--secondary); font-size: 0.8125rem; }
+input { width: 100%; margin-top: 4px; padding: 13px 14px; border: 1px solid var(--border); border-radius: 12px; background: var(--background); color: var(--text); font: inherit; font-size: 1rem; }
 summary { padding: 11px 4px; color: var(--accent); cursor: pointer; }
 @media print {
   body { background: none; font-size: 10pt; }
