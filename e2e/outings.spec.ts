@@ -73,7 +73,7 @@ test('an invited partner sees the meeting point once accepted', async ({
   await device.open(`/outings/${id}`, user);
   await page.getByRole('button', { name: 'Invite' }).click();
   await page.getByRole('button', { name: 'Share invitation' }).click();
-  const linkPath = /firnline:\/(\S+)/.exec(await device.readSharedText())?.[1];
+  const linkPath = /(\/invitation\/\w+)/.exec(await device.readSharedText())?.[1];
   await page.getByRole('button', { name: 'Close' }).click();
   const partnerDevice = await createDevice();
   await partnerDevice.open(linkPath, await signUp({ displayName: 'Jonas Berger' }));

@@ -39,7 +39,10 @@ test('an alpinist imports a list and packs with two partners, partly offline', a
 
   // Aiko follows the link. Jonas signs up and pastes the invitation.
   const aiko = await createDevice();
-  await aiko.open(/firnline:\/(\S+)/.exec(invitation)?.[1], await signUp({ displayName: 'Aiko' }));
+  await aiko.open(
+    /(\/invitation\/\w+)/.exec(invitation)?.[1],
+    await signUp({ displayName: 'Aiko' }),
+  );
   await pressButton(aiko.page, 'Ask to join');
   await pressButton(page, 'Accept Aiko');
   const jonas = await createDevice();
