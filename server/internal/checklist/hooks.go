@@ -18,9 +18,9 @@ const storeSnapshotsSQL = `
 	WHERE outing_id = ? AND item_snapshot IS NULL`
 
 const deleteFormerParticipantEntriesSQL = `
-	DELETE FROM checklist_entries entry USING participations participation
-	WHERE entry.outing_id = ? AND participation.outing_id = entry.outing_id
-		AND participation.user_id = entry.user_id AND participation.status <> 'accepted'`
+	DELETE FROM checklist_entries entry USING participations
+	WHERE entry.outing_id = ? AND participations.outing_id = entry.outing_id
+		AND participations.user_id = entry.user_id AND NOT ` + outings.AcceptedCondition
 
 // FreezeEntries is the outings.CloseHook that stores each entry's item_snapshot. It deletes the
 // entries of former participants, which are kept only while they could still rejoin.

@@ -23,7 +23,7 @@ func QueryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 		Select([]string{"outings.*", "viewer.status AS participation_status", "viewer.was_removed IS TRUE AS was_removed", participantCountColumn}).
 		Joins("LEFT JOIN participations viewer ON viewer.outing_id = outings.id AND viewer.user_id = ?", viewerID).
 		InnerJoins("Summit").
-		Where("outings.visibility = 'open' OR viewer.status IN ('invited', 'requested', 'accepted')")
+		Where("outings.visibility = 'open' OR viewer." + isPendingOrAccepted)
 }
 
 // FindVisible returns an outing that viewerID may see, or ErrNotFound.
@@ -100,11 +100,11 @@ func (s *Service) List(ctx context.Context, viewerID uuid.UUID, params api.ListO
 	switch api.GetOrDefault(params.Scope, api.OutingScopeUpcoming) {
 	case api.OutingScopeUpcoming:
 		query = QueryVisible(db, viewerID).Where(isUpcoming, now).
-			Where("viewer.status IN ('invited', 'requested', 'accepted')").
-			Where("viewer.status = 'accepted' OR outings.start_at > ?", now)
+			Where("viewer."+isPendingOrAccepted).
+			Where("viewer."+isAccepted+" OR outings.start_at > ?", now)
 		query = orderSoonestFirst(query, after)
 	case api.OutingScopePast:
-		query = QueryVisible(db, viewerID).Where("viewer.status = 'accepted'").Where("NOT ("+isUpcoming+")", now)
+		query = QueryVisible(db, viewerID).Scopes(WhereAcceptedAs("viewer")).Where("NOT ("+isUpcoming+")", now)
 		query = orderLatestFirst(query, after)
 	case api.OutingScopeOpen:
 		// As a condition on "viewer", this is estimated at one row, and PostgreSQL sorts all open outings.

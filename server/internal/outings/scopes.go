@@ -6,16 +6,29 @@ import (
 )
 
 // AcceptedCondition is WhereAccepted for raw SQL.
-const AcceptedCondition = "participations.status = 'accepted'"
+const AcceptedCondition = "participations." + isAccepted
+
+// These conditions follow the name or alias of the participations table.
+const (
+	isAccepted          = "status = 'accepted'"
+	isPendingOrAccepted = "status IN ('invited', 'requested', 'accepted')"
+)
 
 // WhereAccepted is a scope for the participations of organizers and accepted participants.
 func WhereAccepted(db *gorm.DB) *gorm.DB {
 	return db.Where(AcceptedCondition)
 }
 
+// WhereAcceptedAs is WhereAccepted for participations joined as alias.
+func WhereAcceptedAs(alias string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where(alias + "." + isAccepted)
+	}
+}
+
 // WherePendingOrAccepted is WhereAccepted plus the requests and invitations that await an answer.
 func WherePendingOrAccepted(db *gorm.DB) *gorm.DB {
-	return db.Where("participations.status IN ('invited', 'requested', 'accepted')")
+	return db.Where("participations." + isPendingOrAccepted)
 }
 
 // WhereParticipant is a scope for the outings in which userID is accepted.

@@ -20,7 +20,7 @@ var errNotPastPartner = apperror.Forbidden("You can invite by name only climbers
 // queryPastPartners selects the users who shared a started outing with userID, one row for each outing.
 func (s *Service) queryPastPartners(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 	return db.Table("outings").Scopes(outings.WhereParticipant(userID), account.WhereActive).
-		Joins("JOIN participations partner ON partner.outing_id = outings.id AND partner.status = 'accepted'").
+		Joins("JOIN participations partner ON partner.outing_id = outings.id").Scopes(outings.WhereAcceptedAs("partner")).
 		Joins("JOIN users ON users.id = partner.user_id").
 		Where("users.id <> ? AND outings.status <> 'cancelled' AND outings.start_at <= ?", userID, s.clock.Now()).
 		Where("NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = users.id)", userID)

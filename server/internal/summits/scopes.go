@@ -10,7 +10,8 @@ import (
 const isListed = "NOT summits.is_personal OR summits.created_by = @viewer"
 
 // isVisible has one EXISTS over a union, which PostgreSQL runs per personal summit. It could
-// hash separate subqueries, and so read all outings and posts.
+// hash separate subqueries, and so read all outings and posts. Its first two branches repeat
+// outings.QueryVisible, because that package imports this one.
 const isVisible = isListed + ` OR EXISTS (
 	SELECT FROM outings WHERE summit_id = summits.id AND visibility = 'open'
 	UNION ALL

@@ -33,8 +33,8 @@ const (
 	highestFirstOrder = positionExpression + " ~> -6"
 )
 
-// matchingFilter selects the unarchived summits with the grades and route types of params.
-func matchingFilter(params api.ListViewportSummitsParams) func(*gorm.DB) *gorm.DB {
+// whereFilterMatches selects the unarchived summits with the grades and route types of params.
+func whereFilterMatches(params api.ListViewportSummitsParams) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
 		if params.Difficulty != nil {
 			query = query.Where("difficulty IN ?", *params.Difficulty)
@@ -63,7 +63,7 @@ func (s *Service) ListInViewport(ctx context.Context, viewerID uuid.UUID, params
 
 	var summits []Summit
 	for _, longitudes := range longitudeRanges {
-		query := s.db.WithContext(ctx).Scopes(ListedFor(viewerID), matchingFilter(params)).
+		query := s.db.WithContext(ctx).Scopes(ListedFor(viewerID), whereFilterMatches(params)).
 			Where(insideBoxCondition, longitudes[0], params.South, minAltitude, longitudes[1], params.North, maxAltitude)
 		var rows []Summit
 		if err := query.Order(highestFirstOrder).Clauses(database.FastStartLimit{RowCount: maxViewportSummitCount + 1}).Find(&rows).Error; err != nil {

@@ -42,7 +42,7 @@ func (s *Service) SampleViewport(ctx context.Context, viewerID uuid.UUID, params
 		"lastIndex": sampleGridSize - 1, "candidateCount": sampleCandidateCount,
 	})
 	// The limit keeps this a lookup by id.
-	summit := db.Model(&Summit{}).Scopes(ListedFor(viewerID), matchingFilter(params)).Where("summits.id = candidates.id").
+	summit := db.Model(&Summit{}).Scopes(ListedFor(viewerID), whereFilterMatches(params)).Where("summits.id = candidates.id").
 		Where("altitude_m BETWEEN ? AND ?", api.GetOrDefault(params.MinAltitudeM, 0), api.GetOrDefault(params.MaxAltitudeM, maxAltitudeM)).Limit(1)
 	var sample []Summit
 	err := db.Raw("SELECT DISTINCT ON (x, y) summits.* FROM (?) AS candidates, LATERAL (?) AS summits ORDER BY x, y, altitude_m DESC",

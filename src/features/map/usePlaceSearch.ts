@@ -23,10 +23,10 @@ interface PlaceSearch extends QueryView<Place[]> {
  * It has no data unless `text` is searchable.
  */
 export function usePlaceSearch(text: string, origin: Coordinates | null): PlaceSearch {
-  const isSettled = useDebouncedValue(text) === text;
+  const isDebounced = useDebouncedValue(text) === text;
   const query = useQuery({
     ...createPlaceSearchQuery(text, origin),
-    enabled: isSettled && isSearchable(text),
+    enabled: isDebounced && isSearchable(text),
   });
   return { ...withPendingData(query, query.data?.items), matchQuality: query.data?.matchQuality };
 }

@@ -20,9 +20,9 @@ export function buildChecklistRows(
   { warningDates, listedIds }: ChecklistContext,
   shouldMatchTypes: boolean,
 ): ImportRow[] {
-  const soundItems = inventory.filter((item) => !getGearWarning(item, warningDates));
+  const itemsWithoutWarning = inventory.filter((item) => !getGearWarning(item, warningDates));
   const preferredItems = [
-    ...new Set([...inventory.filter(({ id }) => listedIds.has(id)), ...soundItems, ...inventory]),
+    ...new Set([...inventory.filter(({ id }) => listedIds.has(id)), ...itemsWithoutWarning, ...inventory]),
   ];
   const listedSources = sources.filter(({ quantity }) => quantity > 0);
   const rows = buildImportRows(listedSources, preferredItems, warningDates.today);

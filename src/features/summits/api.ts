@@ -138,7 +138,7 @@ export function createViewportQuery(bounds: MapBounds | null, filter: SummitFilt
 
 export function createNearbyPlaceAndSummitsQuery(position: Coordinates | null) {
   return queryOptions({
-    queryKey: ['summits', 'list', 'surroundings', position],
+    queryKey: ['summits', 'list', 'nearby', position],
     queryFn: position
       ? async ({ client, signal }) => {
           const nearby = await apiClient.get('/map/surroundings', { query: position, signal });

@@ -46,8 +46,8 @@ export function useSummitSearch(
   const isOnline = useIsOnline();
   const searchQuery = createSummitSearchQuery(text, origin, isArchived);
   const debouncedText = useDebouncedValue(text);
-  const isSettled = text === debouncedText;
-  const query = useInfiniteQuery({ ...searchQuery, enabled: isEnabled && isSettled });
+  const isDebounced = text === debouncedText;
+  const query = useInfiniteQuery({ ...searchQuery, enabled: isEnabled && isDebounced });
   const { summits: cachedSummits, personalSummits } = useCachedSummits();
   const summits = useMemo(() => {
     if (!isEnabled) return undefined;

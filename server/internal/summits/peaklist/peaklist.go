@@ -62,8 +62,8 @@ type entry struct {
 	err error
 }
 
-// describe returns the entry's location with its name, if it has one.
-func (e entry) describe() string {
+// formatLocation returns the entry's location with its name, if it has one.
+func (e entry) formatLocation() string {
 	if e.cells[nameColumn] == "" {
 		return e.location
 	}
@@ -87,7 +87,7 @@ func Read(file io.Reader) (List, error) {
 	list := List{SkippedCount: skippedCount}
 	for _, entry := range entries {
 		if peak, err := parser.parseEntry(entry); err != nil {
-			list.EntryErrors = append(list.EntryErrors, EntryError{Location: entry.describe(), Err: err})
+			list.EntryErrors = append(list.EntryErrors, EntryError{Location: entry.formatLocation(), Err: err})
 		} else {
 			list.Peaks = append(list.Peaks, peak)
 		}
