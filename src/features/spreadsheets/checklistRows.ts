@@ -22,7 +22,11 @@ export function buildChecklistRows(
 ): ImportRow[] {
   const itemsWithoutWarning = inventory.filter((item) => !getGearWarning(item, warningDates));
   const preferredItems = [
-    ...new Set([...inventory.filter(({ id }) => listedIds.has(id)), ...itemsWithoutWarning, ...inventory]),
+    ...new Set([
+      ...inventory.filter(({ id }) => listedIds.has(id)),
+      ...itemsWithoutWarning,
+      ...inventory,
+    ]),
   ];
   const listedSources = sources.filter(({ quantity }) => quantity > 0);
   const rows = buildImportRows(listedSources, preferredItems, warningDates.today);
