@@ -10,6 +10,7 @@ import { outingWrites } from '@/features/outings/writes';
 import { profileWrites } from '@/features/profile/writes';
 import { safetyWrites } from '@/features/moderation/writes';
 import { summitWrites } from '@/features/summits/writes';
+import { teamGearWrites } from '@/features/teamGear/writes';
 import type { WriteDefinition } from '@/sync';
 
 /** Every kind of queued write. The queue needs them at start, before any screen has mounted. */
@@ -26,4 +27,5 @@ export const writeDefinitions: readonly WriteDefinition[] = [
   ...profileWrites,
   ...safetyWrites,
   ...summitWrites,
+  ...teamGearWrites,
 ];

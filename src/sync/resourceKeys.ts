@@ -1,4 +1,4 @@
-export type ResourceKind = 'gear' | 'kit' | 'outing' | 'post' | 'comment' | 'summit';
+export type ResourceKind = 'gear' | 'kit' | 'outing' | 'post' | 'comment' | 'summit' | 'guest';
 
 /** Identifies a resource in a write definition's `creates` and `requires`. */
 export function getResourceKey(kind: ResourceKind, id: string): string {

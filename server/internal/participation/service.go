@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/clock"
@@ -62,6 +63,9 @@ func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, outi
 // Join asks to join an outing that userID may see, or joins it if they are invited. A repeat changes nothing.
 func (s *Service) Join(ctx context.Context, userID, outingID uuid.UUID) (Detail, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
 		detail, err := outings.LockVisible(tx, userID, outingID)
 		if err != nil {
 			return err

@@ -7,6 +7,7 @@ import {
   createGearItemsWrite,
   createGearItemWrite,
   createItemFromType,
+  deleteGearItemWrite,
   getGearType,
   splitEntryQuantities,
   type GearItem,
@@ -62,14 +63,14 @@ export class ChecklistActions {
     this.enqueue(unpackAllWrite, { outingId: this.plan.outing.id });
   }
 
-  /** Adds the entries that are not listed yet, in one request, and says how many there were. */
+  /** Adds the entries that are not listed yet, in one request, and offers Undo. */
   addEntries(entries: readonly Entry[]): void {
     const newEntries = this.selectUnlisted(entries);
     if (newEntries.length === 0) {
       showToast({ message: 'Nothing new to add to your list' });
     } else if (this.checkCapacity(newEntries.length)) {
       this.enqueue(addEntriesWrite, { outingId: this.plan.outing.id, entries: newEntries });
-      showToast({ message: `Added ${formatCount(newEntries.length, 'item')}` });
+      this.offerUndo(newEntries.length, () => this.removeEntries(newEntries));
     }
   }
 
@@ -127,11 +128,20 @@ export class ChecklistActions {
       .catch(showErrorToast);
   }
 
+  /** Is `acceptSuggestions` with a toast that offers Undo. */
+  acceptAllSuggestions(suggestions: readonly Suggestion[]): void {
+    const undo = this.acceptSuggestions(suggestions);
+    if (undo) this.offerUndo(suggestions.length, undo);
+  }
+
   /**
    * Lists the suggested items. One that is not owned gets its type's typical weight, and joins the
-   * inventory unless `acquisition` is given.
+   * inventory unless `acquisition` is given. Returns what reverts that, unless the list is full.
    */
-  acceptSuggestions(suggestions: readonly Suggestion[], acquisition?: Acquisition): void {
+  acceptSuggestions(
+    suggestions: readonly Suggestion[],
+    acquisition?: Acquisition,
+  ): (() => void) | undefined {
     const choices = suggestions.map(({ essential, item, quantity }) => {
       const changes = {
         quantity,
@@ -150,7 +160,7 @@ export class ChecklistActions {
     });
     const entries = choices.map(({ entry }) => entry);
     const newEntries = this.selectUnlisted(entries);
-    if (!this.checkCapacity(newEntries.length)) return;
+    if (!this.checkCapacity(newEntries.length)) return undefined;
 
     const items = choices.flatMap(({ newItem }) => newItem ?? []);
     if (items.length > 0) this.enqueue(createGearItemsWrite, { items });
@@ -161,6 +171,26 @@ export class ChecklistActions {
       this.updateEntry(entry, { quantity: entry.quantity, ...(entry.isTeam && { isTeam: true }) });
     }
     playHaptic('selection');
+
+    const raisedEntries = this.plan.entries.filter((listed) =>
+      entries.some((entry) => entry.gearItemId === listed.gearItemId),
+    );
+    return () => {
+      this.removeEntries(newEntries);
+      for (const { id, name } of items) this.enqueue(deleteGearItemWrite, { id, name });
+      for (const entry of raisedEntries) {
+        this.updateEntry(entry, { quantity: entry.quantity, isTeam: entry.isTeam });
+      }
+    };
+  }
+
+  private removeEntries(entries: readonly Entry[]): void {
+    for (const entry of entries) this.enqueue(removeEntryWrite, this.getEntryPayload(entry));
+  }
+
+  private offerUndo(addedCount: number, undo: () => void): void {
+    const message = `Added ${formatCount(addedCount, 'item')}`;
+    showToast({ message, actionLabel: 'Undo', onAction: undo });
   }
 
   private putEntry(entry: Entry, packed: boolean): void {

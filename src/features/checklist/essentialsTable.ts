@@ -20,6 +20,8 @@ export interface Essential {
   /** A partner's team entry satisfies it too. */
   isTeam?: boolean;
   isWorn?: boolean;
+  /** It is on the outing's required list, and cannot be dismissed. */
+  isRequired?: boolean;
   /** Defaults to 1. */
   minimumQuantity?: number;
   /** Raises the minimum with the size of the party. */

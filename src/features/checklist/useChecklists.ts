@@ -4,7 +4,13 @@ import { useMemo } from 'react';
 import { useCurrentUser } from '@/features/account';
 import { useInventory } from '@/features/gear';
 import type { Outing } from '@/features/outings';
-import { getTeamGearQuery, hasPartners } from '@/features/teamGear';
+import {
+  applyTeamWrites,
+  getTeamGearQuery,
+  hasPartners,
+  teamGearWrites,
+  type TeamGear,
+} from '@/features/teamGear';
 import { useToday } from '@/lib/clock';
 import { usePendingWrites, withPendingData, type QueryView } from '@/sync';
 
@@ -15,6 +21,7 @@ import type { CachedChecklist, Entry } from './types';
 import { checklistWrites, entryWrites, filterByOuting } from './writes';
 
 const EMPTY_CHECKLIST: CachedChecklist = { entries: [], packedIds: [] };
+const NO_TEAM_GEAR: TeamGear = { members: [], entries: [] };
 const NOTHING_PACKED = applyPackingWrites([], []);
 
 const selectEntries = (checklist: CachedChecklist): Entry[] => checklist.entries;
@@ -35,6 +42,7 @@ export function useChecklists(outings: readonly Outing[]): QueryView<ChecklistPl
   const today = useToday();
   const inventory = useInventory().data;
   const writes = usePendingWrites(entryWrites);
+  const teamWrites = usePendingWrites(teamGearWrites);
   // `useQueries` resolves the options of every query again when `queries` is a new array.
   const checklistQueries = useMemo(
     () =>
@@ -66,11 +74,13 @@ export function useChecklists(outings: readonly Outing[]): QueryView<ChecklistPl
           inventory,
           cachedEntries: checklist.data,
           writes: filterByOuting(writes, outing.id),
-          teamGear: hasPartners(outing) ? teams[index] : undefined,
+          teamGear: hasPartners(outing)
+            ? applyTeamWrites(teams[index] ?? NO_TEAM_GEAR, outing, teamWrites)
+            : undefined,
         });
         return { ...checklist, data: plan };
       }),
-    [checklists, teams, outings, userId, today, inventory, writes],
+    [checklists, teams, outings, userId, today, inventory, writes, teamWrites],
   );
 }
 

@@ -27,7 +27,7 @@ export function useSuggestions(plan: ChecklistPlan): Suggestions | undefined {
   if (!report) return undefined;
 
   const checkDismissed = ({ essential }: Suggestion): boolean =>
-    dismissedIds.includes(getEssentialId(essential));
+    !essential.isRequired && dismissedIds.includes(getEssentialId(essential));
   return {
     ...report,
     suggestions: report.suggestions.filter((suggestion) => !checkDismissed(suggestion)),

@@ -65,4 +65,5 @@ export { formatItemSuffix, formatItemWeight, getItemRowLabel } from './itemText'
 export { BLANK_ITEM_FIELDS } from './form/gearItemSchema';
 export { NameField } from './form/NameField';
 export { useGearItemForm } from './form/useGearItemForm';
-export { WeightField } from './form/WeightField';
+export { BriefItemFields } from './form/BriefItemFields';
+export { GearTypeSheet } from './form/GearTypeSheet';

@@ -37,6 +37,12 @@ export const openOutingsQuery = infiniteQueryOptions({
   ...keepOffline('recent'),
 });
 
+export const pastPartnersQuery = queryOptions({
+  queryKey: [OUTINGS_KEY, 'partners'],
+  queryFn: async ({ signal }) => (await apiClient.get('/me/partners', { signal })).items,
+  ...keepOffline('recent'),
+});
+
 export const SUMMIT_OUTINGS_KEY = [OUTINGS_KEY, 'summit'];
 
 type QueryOf<Data> = ReturnType<typeof queryOptions<Data, Error, Data, string[]>>;

@@ -1,6 +1,7 @@
 import { buildOuting, TEST_CLIMBER, TEST_PARTNER } from '@/testing/outingFixtures';
 
 import { applyOutingWrites } from './applyOutingWrites';
+import { putGuestWrite, removeGuestWrite } from './partyWrites';
 import {
   createOutingWrite,
   joinOutingWrite,
@@ -58,4 +59,41 @@ test('a join request lists an outing that is not cached', () => {
   const [result] = applyWrites([], [joinOutingWrite, { ...outing, participationStatus: 'left' }]);
 
   expect(result.participationStatus).toBe('requested');
+});
+
+test('a second acceptance for the last seat leaves its request open', () => {
+  const secondUser = { ...TEST_PARTNER, id: 'second' };
+  const nearlyFull = { ...outing, maxParticipants: 2, joinRequests: [TEST_PARTNER, secondUser] };
+
+  const [result] = applyWrites([nearlyFull], acceptance, [
+    setParticipationWrite,
+    { id, summit, user: secondUser, status: 'accepted' },
+  ]);
+
+  expect(result).toMatchObject({ participantCount: 2, joinRequests: [secondUser] });
+});
+
+test('a guest takes one seat, also when the server already has them', () => {
+  const addition = [putGuestWrite, { id, guest: { id: 'sam', name: 'Sam' } }];
+
+  const [result] = applyWrites([outing], addition, addition);
+
+  expect(result).toMatchObject({ participantCount: 2, guestCount: 1 });
+});
+
+test('removing a guest frees their seat', () => {
+  const guest = { id: 'sam', name: 'Sam' };
+  const withGuest = { ...outing, participantCount: 2, guestCount: 1, guests: [guest] };
+
+  const [result] = applyWrites([withGuest], [removeGuestWrite, { id, guest }]);
+
+  expect(result).toMatchObject({ participantCount: 1, guests: [] });
+});
+
+test('an unsent join gives an invitee no seat yet', () => {
+  const invitation = { ...outing, participationStatus: 'invited' };
+
+  const [result] = applyWrites([invitation], [joinOutingWrite, invitation]);
+
+  expect(result.participationStatus).toBe('invited');
 });

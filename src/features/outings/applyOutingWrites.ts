@@ -1,6 +1,8 @@
-import { getRowId, isWriteOf, PendingView, type QueuedWrite } from '@/sync';
+import { getRowId, isWriteOf, PendingView, upsertRows, type QueuedWrite } from '@/sync';
 
-import type { Outing, PublicUser } from './types';
+import { isFull } from './party';
+import { putGuestWrite, removeGuestWrite, setRequiredGearWrite } from './partyWrites';
+import type { Guest, Outing, PublicUser } from './types';
 import {
   completeOutingWrite,
   createOutingWrite,
@@ -16,11 +18,17 @@ function getParticipationChanges(
 ): Partial<Outing> {
   const isOtherUser = ({ id }: PublicUser): boolean => id !== user.id;
   const otherParticipants = outing.participants.filter(isOtherUser);
+  const otherInvitees = outing.invitees?.filter(isOtherUser) ?? [];
+  const isParticipant = otherParticipants.length < outing.participants.length;
+  if (status === 'invited') return isParticipant ? {} : { invitees: [...otherInvitees, user] };
+  // The server will refuse to overfill the outing, so the request stays as it is.
+  if (status === 'accepted' && !isParticipant && isFull(outing)) return {};
   const participants = status === 'accepted' ? [...otherParticipants, user] : otherParticipants;
   return {
     participants,
     participantCount: outing.participantCount + participants.length - outing.participants.length,
     joinRequests: outing.joinRequests.filter(isOtherUser),
+    invitees: otherInvitees,
     ...(status === 'left' && {
       participationStatus: 'left',
       meetingPoint: '',
@@ -28,6 +36,12 @@ function getParticipationChanges(
       expectedReturnTime: null,
     }),
   };
+}
+
+function getGuestChanges(outing: Outing, guests: Guest[]): Partial<Outing> {
+  const participantCount = outing.participantCount + guests.length - (outing.guestCount ?? 0);
+  if (participantCount > outing.maxParticipants) return {};
+  return { guests, guestCount: guests.length, participantCount };
 }
 
 /** Returns the outings as they will be once the `writes` of `currentUser` are acknowledged. */
@@ -68,12 +82,26 @@ export function applyOutingWrites(
       changeOuting(id, () => ({ ...result, status: 'completed', joinRequests: [] }));
     } else if (isWriteOf(write, joinOutingWrite)) {
       view.addRow(write.payload);
-      changeOuting(write.payload.id, (outing) =>
-        outing.participationStatus === 'accepted' ? {} : { participationStatus: 'requested' },
+      // An invitee has a seat only once the server has confirmed it.
+      changeOuting(write.payload.id, ({ participationStatus: status }) =>
+        status === 'accepted' || status === 'invited' ? {} : { participationStatus: 'requested' },
       );
     } else if (isWriteOf(write, setParticipationWrite)) {
       const { payload } = write;
       changeOuting(payload.id, (outing) => getParticipationChanges(outing, payload));
+    } else if (isWriteOf(write, putGuestWrite)) {
+      const { id, guest } = write.payload;
+      changeOuting(id, (outing) =>
+        getGuestChanges(outing, upsertRows(outing.guests ?? [], [guest], getRowId)),
+      );
+    } else if (isWriteOf(write, removeGuestWrite)) {
+      const { id, guest } = write.payload;
+      changeOuting(id, (outing) =>
+        getGuestChanges(outing, outing.guests?.filter((other) => other.id !== guest.id) ?? []),
+      );
+    } else if (isWriteOf(write, setRequiredGearWrite)) {
+      const { id, items } = write.payload;
+      changeOuting(id, () => ({ requiredGear: items }));
     }
   }
   return view.rows;

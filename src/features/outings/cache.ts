@@ -48,6 +48,19 @@ export function cacheOuting(queryClient: QueryClient, outing: Outing): void {
   );
 }
 
+/** Applies an acknowledged change to each cached copy of a planned outing. */
+export function updateCachedOuting(
+  queryClient: QueryClient,
+  outingId: string,
+  update: (outing: Outing) => Outing,
+): void {
+  const updateList = (items: Outing[]): Outing[] =>
+    items.map((item) => (item.id === outingId ? update(item) : item));
+  updateCachedData(queryClient, getOutingQuery(outingId), (outing) => outing && update(outing));
+  updateCachedData(queryClient, upcomingOutingsQuery, (outings) => outings && updateList(outings));
+  updatePagedLists(queryClient, updateList);
+}
+
 /** Drops an outing that the user may no longer see. */
 export function evictOuting(queryClient: QueryClient, outingId: string): void {
   const omitOuting = (items: Outing[]): Outing[] => items.filter((item) => item.id !== outingId);

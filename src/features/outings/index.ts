@@ -7,6 +7,8 @@ export { deriveConditions, getConditions, UNSET_CONDITIONS, type Conditions } fr
 export { getOutingDifficulty, isAtLeastGrade } from './grades';
 export { getDefaultActivityType } from './outingForm';
 export { formatStart, getExpectedReturnAt, getFirstDay, getLastDay, getPhase } from './schedule';
-export type { Outing } from './types';
+export { canManageGuests, canSetRequiredGear } from './party';
+export { setRequiredGearWrite } from './partyWrites';
+export type { Outing, RequiredGear } from './types';
 export { useOuting, usePastOutings, useUpcomingOutings } from './useOutings';
 export { completeOutingWrite } from './writes';

@@ -5,6 +5,8 @@ export type Outing = Schemas['Outing'] & {
   pendingWrite?: 'create' | 'update';
 };
 
+export type Guest = Schemas['Guest'];
+export type RequiredGear = Schemas['RequiredGear'];
 export type PublicUser = Schemas['PublicUser'];
 export type Summit = Schemas['Summit'];
 

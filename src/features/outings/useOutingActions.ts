@@ -1,15 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
+import { ApiError, getErrorMessage } from '@/api/errors';
 import { showToast, useConfirm } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { getIsOnline, useWriteQueue } from '@/sync';
 
-import { cancelOuting } from './api';
+import { cancelOuting, OUTINGS_KEY } from './api';
 import { cacheOuting } from './cache';
-import type { Outing, PublicUser } from './types';
+import { closeParticipantScreens } from './closeParticipantScreens';
+import { isFull } from './party';
+import { removeGuestWrite } from './partyWrites';
+import type { Guest, Outing, PublicUser } from './types';
 import { joinOutingWrite, setParticipationWrite, type ParticipationPayload } from './writes';
+
+const FULL_ERROR_CODE = 'outing_full';
 
 export interface OutingActions {
   join: () => void;
@@ -17,11 +23,21 @@ export interface OutingActions {
   accept: (user: PublicUser) => void;
   decline: (user: PublicUser) => void;
   remove: (user: PublicUser) => void;
+  removeGuest: (guest: Guest) => void;
+  withdrawInvitation: (user: PublicUser) => void;
   /** `bookingWarning` says what happens to a linked guide booking. */
   cancel: (bookingWarning?: string) => void;
   isBusy: boolean;
   /** Why the last action failed, in words for users. */
   errorMessage: string | undefined;
+}
+
+/** Returns `error`, unless it is "Outing full" and the outing has since been full and gained a seat. */
+function useUnresolvedError(error: Error | null, outing: Outing): Error | null {
+  const [confirmedError, setConfirmedError] = useState<Error | null>(null);
+  const isFullError = error instanceof ApiError && error.code === FULL_ERROR_CODE;
+  if (isFullError && isFull(outing) && error !== confirmedError) setConfirmedError(error);
+  return error === confirmedError && !isFull(outing) ? null : error;
 }
 
 /** Returns the actions of Outing detail. Each asks first where it cannot be undone. */
@@ -31,16 +47,39 @@ export function useOutingActions(outing: Outing): OutingActions {
   const writeQueue = useWriteQueue();
   const confirm = useConfirm();
   const { id: userId, displayName, level, photoUrl } = useCurrentUser();
-  const mutation = useMutation({ mutationFn: (action: () => Promise<unknown>) => action() });
+  const mutation = useMutation({
+    mutationFn: (action: () => Promise<unknown>) => action(),
+    // A refusal often means that the outing has changed since it was loaded.
+    onError: (error) => {
+      if (error instanceof ApiError)
+        void queryClient.invalidateQueries({ queryKey: [OUTINGS_KEY] });
+    },
+  });
   const { id, summit } = outing;
 
   function setStatus(user: PublicUser, status: ParticipationPayload['status']): Promise<unknown> {
     return writeQueue.submit(setParticipationWrite, { id, summit, user, status });
   }
 
+  async function join(): Promise<void> {
+    if (isFull(outing) && !getIsOnline()) showToast({ message: 'Outing full' });
+    else await writeQueue.submit(joinOutingWrite, outing);
+  }
+
+  async function removeGuest(guest: Guest): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Remove ${guest.name}?`,
+      message:
+        'The gear they bring comes off the team’s list. What they carry goes back to its owner.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) await writeQueue.submit(removeGuestWrite, { id, guest });
+  }
+
   async function leave(): Promise<void> {
     const isConfirmed =
-      outing.participationStatus === 'requested' ||
+      outing.participationStatus !== 'accepted' ||
       (await confirm({
         title: 'Leave this outing?',
         message: 'You give up your place and the group chat. To come back you have to ask again.',
@@ -50,7 +89,7 @@ export function useOutingActions(outing: Outing): OutingActions {
       }));
     if (!isConfirmed) return;
     await setStatus({ id: userId, displayName, level, photoUrl }, 'left');
-    if (outing.visibility === 'private' && navigation.isFocused()) navigation.goBack();
+    navigation.dispatch(closeParticipantScreens(outing));
   }
 
   async function decline(user: PublicUser, verb: 'Decline' | 'Remove'): Promise<void> {
@@ -68,7 +107,7 @@ export function useOutingActions(outing: Outing): OutingActions {
       showToast({ message: 'Cancelling an outing needs a connection.' });
       return;
     }
-    const partnerWarning = outing.participantCount > 1 && 'Everyone who joined will be told.';
+    const partnerWarning = outing.participants.length > 1 && 'Everyone who joined will be told.';
     const isConfirmed = await confirm({
       title: 'Cancel this outing?',
       message: [partnerWarning, bookingWarning, 'This can’t be undone.'].filter(Boolean).join(' '),
@@ -83,14 +122,17 @@ export function useOutingActions(outing: Outing): OutingActions {
   }
 
   const { mutate } = mutation;
+  const error = useUnresolvedError(mutation.error, outing);
   return {
-    join: () => mutate(() => writeQueue.submit(joinOutingWrite, outing)),
+    join: () => mutate(join),
     leave: () => mutate(leave),
     accept: (user) => mutate(() => setStatus(user, 'accepted')),
     decline: (user) => mutate(() => decline(user, 'Decline')),
     remove: (user) => mutate(() => decline(user, 'Remove')),
+    removeGuest: (guest) => mutate(() => removeGuest(guest)),
+    withdrawInvitation: (user) => mutate(() => setStatus(user, 'declined')),
     cancel: (bookingWarning) => mutate(() => cancel(bookingWarning)),
     isBusy: mutation.isPending,
-    errorMessage: mutation.error ? getErrorMessage(mutation.error) : undefined,
+    errorMessage: error ? getErrorMessage(error) : undefined,
   };
 }

@@ -66,7 +66,8 @@ function isAcceptedPast(outing: Outing, now: Date): boolean {
 }
 
 function isAwaitingAnswer(outing: Outing, now: Date): boolean {
-  return outing.participationStatus === 'requested' && getPhase(outing, now) === 'upcoming';
+  const status = outing.participationStatus;
+  return (status === 'requested' || status === 'invited') && getPhase(outing, now) === 'upcoming';
 }
 
 function isOpenToJoin(outing: Outing, now: Date): boolean {
@@ -80,7 +81,7 @@ export function useUpcomingOutings(): QueryView<Outing[]> {
   return withPendingData(query, useSortedOutings(query.data, isAcceptedUpcoming));
 }
 
-/** Returns the outings whose organizer has not answered the user's request, soonest first. */
+/** Returns the outings that the user has asked or is invited to join, soonest first. */
 export function useRequestedOutings(): QueryView<Outing[]> {
   const query = useQuery(upcomingOutingsQuery);
   return withPendingData(query, useSortedOutings(query.data, isAwaitingAnswer));

@@ -6,6 +6,7 @@ import { formatInstant } from '@/lib/zonedTime';
 import { defineWrite, getResourceKey, trackChangedFields } from '@/sync';
 
 import { cacheOuting, evictOuting, reloadGearUsage } from './cache';
+import { putGuestWrite, removeGuestWrite, setRequiredGearWrite } from './partyWrites';
 import type { Outing, OutingFields, PublicUser, Summit } from './types';
 
 interface OutingPayload {
@@ -84,24 +85,27 @@ export const completeOutingWrite = defineWrite<
 /** Its payload is the whole outing, which "Joined" lists before the server has answered. */
 export const joinOutingWrite = defineWrite<Outing, Schemas['Participation']>({
   type: 'outing.join',
-  describe: (outing) => `Ask to join ${outing.summit.name}`,
+  describe: (outing) =>
+    `${outing.participationStatus === 'invited' ? 'Join' : 'Ask to join'} ${outing.summit.name}`,
   send: (client, { id }) => client.post('/outings/{id}/participations', { path: { id } }),
   acknowledge: acknowledgeParticipation,
 });
 
 export interface ParticipationPayload extends OutingPayload {
   user: PublicUser;
-  status: 'accepted' | 'declined' | 'left';
+  status: 'invited' | 'accepted' | 'declined' | 'left';
 }
 
 export const setParticipationWrite = defineWrite<ParticipationPayload, Schemas['Participation']>({
   type: 'outing.setParticipation',
   describe: ({ summit, user, status }) =>
     ({
+      invited: `Invite ${user.displayName} to ${summit.name}`,
       accepted: `Accept ${user.displayName} for ${summit.name}`,
       declined: `Decline ${user.displayName} for ${summit.name}`,
       left: `Leave ${summit.name}`,
     })[status],
+  requires: getOutingKeys,
   sets: ({ id, user }) => [`participation/${id}/${user.id}`],
   send: (client, { id, user, status }) =>
     client.patch('/outings/{id}/participations/{userId}', {
@@ -117,4 +121,7 @@ export const outingWrites = [
   completeOutingWrite,
   joinOutingWrite,
   setParticipationWrite,
+  putGuestWrite,
+  removeGuestWrite,
+  setRequiredGearWrite,
 ];

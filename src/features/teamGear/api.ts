@@ -2,6 +2,7 @@ import { queryOptions, type DataTag, type UseQueryOptions } from '@tanstack/reac
 
 import { apiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
+import type { Outing } from '@/features/outings';
 import { keepOffline } from '@/sync';
 
 import type { TeamGear } from './team';
@@ -25,7 +26,14 @@ export function getCachedTeamGearQuery(outingId: string): TeamGearQuery {
   });
 }
 
-/** The query is disabled while the user is the only participant. */
-export function getTeamGearQuery(outing: Schemas['Outing']): TeamGearQuery {
-  return { ...getCachedTeamGearQuery(outing.id), enabled: hasPartners(outing) };
+/** The query is disabled while the user is alone, or the server does not have the outing. */
+export function getTeamGearQuery(outing: Outing): TeamGearQuery {
+  return {
+    ...getCachedTeamGearQuery(outing.id),
+    enabled: hasPartners(outing) && outing.pendingWrite !== 'create',
+  };
+}
+
+export function sendRequiredGearReminders(outingId: string): Promise<Schemas['ReminderResult']> {
+  return apiClient.post('/outings/{id}/required-gear/reminders', { path: { id: outingId } });
 }

@@ -1,4 +1,12 @@
-export { getTeamGearQuery, hasPartners, TEAM_GEAR_QUERY_KEY } from './api';
+export {
+  getTeamGearQuery,
+  hasPartners,
+  sendRequiredGearReminders,
+  TEAM_GEAR_QUERY_KEY,
+} from './api';
+export { applyTeamWrites } from './applyTeamWrites';
+export { CarrierSheet, type MemberLoad } from './components/CarrierSheet';
+export { GuestEntrySheet } from './components/GuestEntrySheet';
 export { MemberLoadRow } from './components/MemberLoadRow';
 export { TeamEntryRow } from './components/TeamEntryRow';
 export { TeamGearAge } from './components/TeamGearAge';
@@ -10,3 +18,4 @@ export {
   type TeamGear,
   type TeamMember,
 } from './team';
+export { putGuestEntryWrite, teamGearWrites } from './writes';

@@ -43,7 +43,7 @@ export function MissingEssentialsCard({ plan }: { plan: ChecklistPlan }): ReactE
                 label={`Add ${owned.length} to checklist`}
                 accessibilityLabel={`Add to checklist: ${formatCount(owned.length, 'item')} from your gear`}
                 size="medium"
-                onPress={() => actions.acceptSuggestions(owned)}
+                onPress={() => actions.acceptAllSuggestions(owned)}
               />
             )}
             <OpenChecklistButton outingId={plan.outing.id} />

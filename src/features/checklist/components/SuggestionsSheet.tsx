@@ -60,14 +60,16 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
   );
 
   function acceptAll(suggestions: Suggestion[]): void {
-    actions.acceptSuggestions(suggestions);
+    actions.acceptAllSuggestions(suggestions);
     if (suggestions.length === report?.suggestions.length) onClose();
   }
 
   function renderOpenRow(suggestion: Suggestion): ReactElement {
     const { name } = getSuggestedItem(suggestion);
     const ownedLabel = suggestion.isTypeOwned ? 'I have more' : 'I have it';
-    const acceptSuggestion = (): void => actions.acceptSuggestions([suggestion]);
+    const acceptSuggestion = (): void => {
+      actions.acceptSuggestions([suggestion]);
+    };
     const choices = !suggestion.item && (
       <>
         <Button
@@ -101,16 +103,22 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
             onPress={acceptSuggestion}
           />
         )}
-        <IconButton
-          icon="close"
-          label={`Dismiss ${name}`}
-          variant="plain"
-          color="textSecondary"
-          style={styles.dismiss}
-          onPress={() => report?.setDismissed(suggestion, true)}
-        />
+        {!suggestion.essential.isRequired && (
+          <IconButton
+            icon="close"
+            label={`Dismiss ${name}`}
+            variant="plain"
+            color="textSecondary"
+            style={styles.dismiss}
+            onPress={() => report?.setDismissed(suggestion, true)}
+          />
+        )}
       </SuggestionRow>
     );
+  }
+
+  function renderUsualRows(suggestions: Suggestion[]): ReactElement[] {
+    return suggestions.filter(({ essential }) => !essential.isRequired).map(renderOpenRow);
   }
 
   function renderDismissedRow(suggestion: Suggestion): ReactElement {
@@ -151,7 +159,7 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
       footer={footer}
     >
       <QueryBoundary isInline query={{ ...inventory, data: report }}>
-        {({ satisfiedCount, essentialCount, dismissedSuggestions }) => (
+        {({ suggestions, satisfiedCount, essentialCount, dismissedSuggestions }) => (
           <View>
             <OutingConditions outing={plan.outing} />
             <Notice
@@ -160,15 +168,19 @@ export function SuggestionsSheet({ plan, isOpen, onClose }: SuggestionsSheetProp
               icon={satisfiedCount === essentialCount ? 'checkmark-circle' : 'list'}
               title={`${satisfiedCount} of ${essentialCount} essentials are covered`}
             />
-            <SuggestionGroup label="In your inventory" rows={owned.map(renderOpenRow)} />
+            <SuggestionGroup
+              label="Required for this outing"
+              rows={suggestions.filter(({ essential }) => essential.isRequired).map(renderOpenRow)}
+            />
+            <SuggestionGroup label="In your inventory" rows={renderUsualRows(owned)} />
             <SuggestionGroup
               label="None to spare in good order"
-              rows={exhausted.map(renderOpenRow)}
+              rows={renderUsualRows(exhausted)}
             />
             <SuggestionGroup
               label="Not in your inventory"
               hint="“I have it” adds it to your gear. “I need one” lists it to rent, borrow or buy."
-              rows={missing.map(renderOpenRow)}
+              rows={renderUsualRows(missing)}
             />
             <SuggestionGroup
               label="Dismissed for this outing"

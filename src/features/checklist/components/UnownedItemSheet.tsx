@@ -1,20 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { SubmitErrorNotice } from '@/components/query';
-import { Button, ChipGroup, Sheet, Stepper } from '@/components/ui';
+import { Button, Sheet } from '@/components/ui';
 import {
   BLANK_ITEM_FIELDS,
-  GEAR_LIMITS,
+  BriefItemFields,
   NameField,
   useGearItemForm,
-  WeightField,
   type GearItemFields,
 } from '@/features/gear';
-import { createOptions, GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { useOpenCount } from '@/lib/useOpenCount';
-import { spacing } from '@/theme';
 
 import { toInventoryItem, toUnownedItem } from '../acquisition';
 import { useChecklistActions } from '../ChecklistActions';
@@ -22,8 +17,6 @@ import { createUnownedEntry } from '../entries';
 import type { ChecklistPlan } from '../plan';
 import type { Acquisition, Entry } from '../types';
 import { AcquisitionField } from './AcquisitionField';
-
-const USER_EDIT = { shouldDirty: true, shouldTouch: true };
 
 interface UnownedItemSheetProps {
   plan: ChecklistPlan;
@@ -51,7 +44,6 @@ function UnownedItemSheetContent({
     { ...BLANK_ITEM_FIELDS, ...(entry && toInventoryItem(entry)) },
     saveFields,
   );
-  const [category, quantity] = useWatch({ control: form.control, name: ['category', 'quantity'] });
 
   function saveFields(fields: GearItemFields): Promise<void> {
     const unownedItem = toUnownedItem(fields, acquisition);
@@ -80,29 +72,7 @@ function UnownedItemSheetContent({
       <SubmitErrorNotice control={form.control} />
       <NameField form={form} />
       <AcquisitionField value={acquisition} onChange={setAcquisition} />
-      <View style={styles.row}>
-        <WeightField form={form} style={styles.cell} />
-        <Stepper
-          label="Quantity"
-          value={quantity}
-          min={1}
-          max={GEAR_LIMITS.quantity}
-          onChange={(value) => form.setValue('quantity', value, USER_EDIT)}
-          style={styles.cell}
-        />
-      </View>
-      <ChipGroup
-        label="Category"
-        columnCount={3}
-        options={createOptions(GEAR_CATEGORY_LABELS)}
-        value={category}
-        onChange={(value) => form.setValue('category', value, USER_EDIT)}
-      />
+      <BriefItemFields form={form} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.gap },
-  cell: { flex: 1 },
-});

@@ -4,7 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
 import { QueryBoundary, SyncNotice, useStaleDataReport } from '@/components/query';
-import { IconButton, Screen, SegmentedControl, StackHeader } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  StackHeader,
+} from '@/components/ui';
 import { inventoryQuery, useInventory } from '@/features/gear';
 import { useOuting } from '@/features/outings';
 import { ReminderPrompt } from '@/features/reminders';
@@ -32,7 +39,10 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
   const queryClient = useQueryClient();
   const [sheet, setSheet] = useState<ChecklistSheet | null>(null);
   const outingQuery = useOuting(outingId);
-  const outing = outingQuery.data;
+  const isOutsider =
+    isNotFoundError(outingQuery.error) ||
+    (outingQuery.data !== undefined && outingQuery.data.participationStatus !== 'accepted');
+  const outing = isOutsider ? undefined : outingQuery.data;
   const [planQuery] = useChecklists(useMemo(() => (outing ? [outing] : []), [outing]));
   const query = planQuery ?? { ...outingQuery, data: undefined };
   const plan = isNotFoundError(query.error) ? undefined : query.data;
@@ -65,6 +75,23 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
     );
   }
 
+  if (isOutsider) {
+    return (
+      <Screen header={<StackHeader title="Gear checklist" />}>
+        <EmptyState
+          icon="lock-closed-outline"
+          title="You’re not on this outing"
+          message="Its checklist and team gear open only for its participants."
+          actions={
+            <Button
+              label="Go to your outings"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Outings' })}
+            />
+          }
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       header={

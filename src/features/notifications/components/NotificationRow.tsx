@@ -57,11 +57,7 @@ export function NotificationRow({ notification, position }: NotificationRowProps
         )}
         <View style={styles.texts}>
           <Text variant={isRead ? 'body' : 'bodyMedium'}>{text}</Text>
-          {detail !== '' && (
-            <Text variant="secondary" numberOfLines={3}>
-              {detail}
-            </Text>
-          )}
+          {detail !== '' && <Text variant="secondary">{detail}</Text>}
           <Text variant="caption" color={isRead ? 'textSecondary' : 'accent'}>
             {age}
           </Text>

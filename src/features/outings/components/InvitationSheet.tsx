@@ -13,6 +13,7 @@ import { cacheOuting } from '../cache';
 import { formatInvitation, formatInvitationCode } from '../invitation';
 import { formatSchedule } from '../schedule';
 import type { Outing } from '../types';
+import { PastPartners } from './PastPartners';
 
 interface InvitationSheetProps {
   outing: Outing;
@@ -87,6 +88,7 @@ export function InvitationSheet({ outing, isOpen, onClose }: InvitationSheetProp
         />
       )}
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <PastPartners outing={outing} />
     </Sheet>
   );
 }

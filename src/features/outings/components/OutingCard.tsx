@@ -10,6 +10,7 @@ import { formatCount } from '@/lib/text';
 import { createStyles, sizes, spacing } from '@/theme';
 
 import { getOutingDifficulty } from '../grades';
+import { isFull } from '../party';
 import { formatStart, getPhase, isUpcoming } from '../schedule';
 import type { Outing } from '../types';
 import { describeOccupancy, formatOccupancy, formatOrganizer } from '../formatters';
@@ -32,7 +33,8 @@ function getJoinStatusMessage(outing: Outing, now: Date): string | undefined {
     return requestCount > 0 ? formatCount(requestCount, 'join request') : undefined;
   }
   if (outing.participationStatus === 'requested') return 'Requested';
-  return outing.participantCount >= outing.maxParticipants ? 'Full' : undefined;
+  if (outing.participationStatus === 'invited') return 'You’re invited';
+  return isFull(outing) ? 'Full' : undefined;
 }
 
 export function OutingCard({ outing, currentUserId, now, footer }: OutingCardProps): ReactElement {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button, ButtonRow, Text, useIsCompact } from '@/components/ui';
 
+import { isFull } from '../party';
 import type { OutingPhase } from '../schedule';
 import type { Outing } from '../types';
 import type { OutingActions } from '../useOutingActions';
@@ -41,7 +42,36 @@ export function OutingFooter(props: OutingFooterProps): ReactElement {
       </>
     );
   }
-  return <Button label="Join" isLoading={actions.isBusy} onPress={actions.join} />;
+  return <JoinButtons {...props} />;
+}
+
+/** Join stays on a full outing, subdued, because a seat may have been freed since it was loaded. */
+function JoinButtons({ outing, actions }: OutingFooterProps): ReactElement {
+  const isInvited = outing.participationStatus === 'invited';
+  const isQueued = isInvited && outing.pendingWrite !== undefined && !actions.isBusy;
+  const note =
+    (isQueued && 'You join once you’re online, if a seat is still free.') ||
+    (isFull(outing) && !actions.errorMessage && 'Every seat is taken.') ||
+    (isInvited && `${outing.organizer?.displayName ?? 'The organizer'} invited you.`);
+  return (
+    <>
+      {note && (
+        <Text variant="secondary" align="center" aria-live="polite">
+          {note}
+        </Text>
+      )}
+      <ButtonRow>
+        {isInvited && <Button label="Can’t come" variant="neutral" onPress={actions.leave} />}
+        <Button
+          label="Join"
+          variant={isFull(outing) ? 'neutral' : 'primary'}
+          disabled={isQueued}
+          isLoading={actions.isBusy}
+          onPress={actions.join}
+        />
+      </ButtonRow>
+    </>
+  );
 }
 
 function ParticipantButtons({

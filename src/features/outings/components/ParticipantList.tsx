@@ -1,26 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { UserAvatar } from '@/components/shared';
-import {
-  Button,
-  GroupLabel,
-  IconButton,
-  IconTile,
-  ListGroup,
-  ListRow,
-  useIsCompact,
-} from '@/components/ui';
+import { GroupLabel, IconButton, IconTile, ListGroup, ListRow } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { LEVEL_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
-import { spacing } from '@/theme';
 
-import type { OutingPhase } from '../schedule';
-import type { Outing, PublicUser } from '../types';
-import type { OutingActions } from '../useOutingActions';
 import { formatOccupancy } from '../formatters';
+import { canManageGuests, isFull } from '../party';
+import type { OutingPhase } from '../schedule';
+import type { Guest, Outing } from '../types';
+import type { OutingActions } from '../useOutingActions';
+import { ClimberRow } from './ClimberRow';
+import { GuestSheet } from './GuestSheet';
 
 interface ParticipantListProps {
   outing: Outing;
@@ -28,109 +20,100 @@ interface ParticipantListProps {
   actions: OutingActions;
 }
 
-/** The party and, for its organizer, the requests to join it. */
+/** The party and, for its organizer, the climbers who are invited to it. */
 export function ParticipantList({ outing, phase, actions }: ParticipantListProps): ReactElement {
   const { id: userId } = useCurrentUser();
-  const canRemove = outing.organizer?.id === userId && outing.status === 'planned';
-  const unnamedCount = outing.participantCount - outing.participants.length;
+  const [guestSheet, setGuestSheet] = useState<{ guest?: Guest } | null>(null);
+  const { participants, guests = [], guestCount = 0, invitees = [] } = outing;
+  const canManage = canManageGuests(outing, userId);
+  const formerMemberCount = outing.participantCount - participants.length - guestCount;
   return (
     <View>
       <GroupLabel label="Participants" trailing={formatOccupancy(outing)} />
       <ListGroup>
-        {outing.participants.map((user) => (
+        {participants.map((user) => (
           <ClimberRow
             key={user.id}
             user={user}
-            title={user.id === userId ? 'You' : user.displayName}
             role={user.id === outing.organizer?.id ? 'Organizer' : undefined}
             action={
-              canRemove &&
+              canManage &&
               user.id !== userId && (
-                <IconButton
-                  icon="person-remove-outline"
+                <RemoveButton
                   label={`Remove ${user.displayName}`}
-                  variant="plain"
-                  color="textSecondary"
                   onPress={() => actions.remove(user)}
                 />
               )
             }
           />
         ))}
-        {unnamedCount > 0 && (
+        {guests.map((guest) => (
           <ListRow
-            title={formatCount(unnamedCount, 'former member')}
-            titleColor="textSecondary"
-            leading={<IconTile icon="person-outline" size={36} />}
+            key={guest.id}
+            title={guest.name}
+            subtitle="Guest"
+            leading={<UserAvatar user={{ id: guest.id, displayName: guest.name }} />}
+            action={
+              canManage && (
+                <RemoveButton
+                  label={`Remove ${guest.name}`}
+                  onPress={() => actions.removeGuest(guest)}
+                />
+              )
+            }
+            onPress={canManage ? (): void => setGuestSheet({ guest }) : undefined}
           />
+        ))}
+        {guestCount > guests.length && <UnnamedRow title={formatCount(guestCount, 'guest')} />}
+        {formerMemberCount > 0 && (
+          <UnnamedRow title={formatCount(formerMemberCount, 'former member')} />
         )}
         {phase === 'upcoming' &&
-          outing.joinRequests.map((user) => (
-            <RequestRow key={user.id} user={user} actions={actions} />
+          invitees.map((user) => (
+            <ClimberRow
+              key={user.id}
+              user={user}
+              role="Invited"
+              action={
+                <RemoveButton
+                  label={`Withdraw the invitation to ${user.displayName}`}
+                  onPress={() => actions.withdrawInvitation(user)}
+                />
+              }
+            />
           ))}
+        {canManage && !isFull(outing) && (
+          <ListRow
+            title="Add a guest"
+            titleColor="accent"
+            subtitle="A partner without the app"
+            leading={<IconTile icon="person-add-outline" tone="accent" size={36} />}
+            onPress={() => setGuestSheet({})}
+          />
+        )}
       </ListGroup>
+      <GuestSheet
+        outing={outing}
+        guest={guestSheet?.guest}
+        isOpen={guestSheet !== null}
+        onClose={() => setGuestSheet(null)}
+      />
     </View>
   );
 }
 
-interface ClimberRowProps {
-  user: PublicUser;
-  title: string;
-  role: string | undefined;
-  action: ReactNode;
+function RemoveButton(props: { label: string; onPress: () => void }): ReactElement {
+  return (
+    <IconButton icon="person-remove-outline" variant="plain" color="textSecondary" {...props} />
+  );
 }
 
-function ClimberRow({ user, title, role, action }: ClimberRowProps): ReactElement {
-  const navigation = useNavigation();
+function UnnamedRow({ title }: { title: string }): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle={[role, LEVEL_LABELS[user.level]].filter(Boolean).join(' · ')}
-      leading={<UserAvatar user={user} />}
-      action={action}
-      onPress={() => navigation.navigate('Climber', { userId: user.id })}
+      titleColor="textSecondary"
+      leading={<IconTile icon="person-outline" size={36} />}
     />
   );
 }
-
-function RequestRow({ user, actions }: { user: PublicUser; actions: OutingActions }): ReactElement {
-  const isInline = !useIsCompact();
-  const buttons = (
-    <>
-      <Button
-        label="Decline"
-        accessibilityLabel={`Decline ${user.displayName}`}
-        variant="text"
-        size="small"
-        onPress={() => actions.decline(user)}
-      />
-      <Button
-        label="Accept"
-        accessibilityLabel={`Accept ${user.displayName}`}
-        size="small"
-        onPress={() => actions.accept(user)}
-      />
-    </>
-  );
-  return (
-    <>
-      <ClimberRow
-        user={user}
-        title={user.displayName}
-        role="Asks to join"
-        action={isInline && buttons}
-      />
-      {!isInline && <View style={styles.buttons}>{buttons}</View>}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.xs,
-  },
-});

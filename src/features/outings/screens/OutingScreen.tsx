@@ -32,6 +32,7 @@ import { radius, spacing } from '@/theme';
 import { DaylightCard } from '../components/DaylightCard';
 import { ForecastRow } from '../components/ForecastRow';
 import { InvitationSheet } from '../components/InvitationSheet';
+import { JoinRequestList } from '../components/JoinRequestList';
 import { LevelNotice } from '../components/LevelNotice';
 import { OutingArtwork } from '../components/OutingArtwork';
 import { OutingFooter } from '../components/OutingFooter';
@@ -138,7 +139,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
               {outing.participationStatus === 'declined' && (
                 <Notice
                   tone="neutral"
-                  title="The organizer declined"
+                  title={outing.wasRemoved ? 'The organizer removed you' : 'The organizer declined'}
                   message="You can ask again with an invitation code."
                 />
               )}
@@ -149,6 +150,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
                 />
               )}
               {isAccepted && <OutingAlarmCard outing={outing} />}
+              {phase === 'upcoming' && <JoinRequestList outing={outing} actions={actions} />}
               {isAccepted && <ChecklistSummaryCard outing={outing} />}
               {isUpcoming(outing, now) && <DaylightCard outing={outing} canEdit={canEdit} />}
             </View>

@@ -28,7 +28,8 @@ export function MemberLoadRow({
 }: MemberLoadRowProps): ReactElement {
   const { formatWeight } = useWeightFormatter();
   const { entryCount, packedCount } = member;
-  const isFullyPacked = entryCount > 0 && packedCount === entryCount;
+  const isFullyPacked = !member.isGuest && entryCount > 0 && packedCount === entryCount;
+  const packingText = entryCount === 0 ? 'No checklist yet' : `${packedCount}/${entryCount} packed`;
   return (
     <RowFrame position={position} style={styles.row}>
       <UserAvatar user={member.user} />
@@ -37,7 +38,7 @@ export function MemberLoadRow({
           <View style={styles.names}>
             <Text variant="bodyMedium">{name}</Text>
             <Text variant="secondary" color={isFullyPacked ? 'success' : 'textSecondary'}>
-              {entryCount === 0 ? 'No checklist yet' : `${packedCount}/${entryCount} packed`}
+              {member.isGuest ? 'Guest, team gear only' : packingText}
             </Text>
           </View>
           <Text variant="figure">{formatWeight(loadG, isEstimated)}</Text>

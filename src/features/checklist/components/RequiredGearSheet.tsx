@@ -1,0 +1,190 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { API_LIMITS } from '@/api/limits.gen';
+import {
+  Badge,
+  Button,
+  Chip,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Notice,
+  Sheet,
+  showToast,
+  Stepper,
+  Text,
+} from '@/components/ui';
+import { findGearType, GearTypeSheet, type WarningDates } from '@/features/gear';
+import { KitPickerSheet, type KitSummary } from '@/features/kits';
+import { setRequiredGearWrite, type Outing, type RequiredGear } from '@/features/outings';
+import { formatCount } from '@/lib/text';
+import { useOpenCount } from '@/lib/useOpenCount';
+import { useWriteQueue } from '@/sync';
+import { spacing } from '@/theme';
+
+import {
+  addRequiredGear,
+  createRequiredGear,
+  listKitRequiredGear,
+  listSuggestedRequiredGear,
+} from '../requiredGear';
+
+const MAX_TYPE_COUNT = API_LIMITS.RequiredGearPut.items.maxItems;
+
+interface RequiredGearSheetProps {
+  outing: Outing;
+  warningDates: WarningDates;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Edits the gear that the outing requires. */
+export function RequiredGearSheet(props: RequiredGearSheetProps): ReactElement {
+  return <RequiredGearSheetContent key={useOpenCount(props.isOpen)} {...props} />;
+}
+
+function RequiredGearSheetContent({
+  outing,
+  warningDates,
+  isOpen,
+  onClose,
+}: RequiredGearSheetProps): ReactElement {
+  const queue = useWriteQueue();
+  const [editedItems, setEditedItems] = useState<RequiredGear[]>();
+  const [picker, setPicker] = useState<'kit' | 'type' | null>(null);
+  const items = editedItems ?? outing.requiredGear ?? [];
+  const savedItems = items.filter((item) => item.quantity > 0);
+  const isTooLong = savedItems.length > MAX_TYPE_COUNT;
+  const save = useMutation({
+    mutationFn: () =>
+      queue.submit(setRequiredGearWrite, {
+        id: outing.id,
+        summitName: outing.summit.name,
+        items: savedItems,
+      }),
+    onSuccess: onClose,
+  });
+
+  const addItems = (additions: RequiredGear[]): void =>
+    setEditedItems(addRequiredGear(items, additions));
+  const updateItem = (changed: RequiredGear): void =>
+    setEditedItems(items.map((item) => (item.gearType === changed.gearType ? changed : item)));
+
+  function addKit(kit: KitSummary): void {
+    addItems(listKitRequiredGear(kit.items));
+    const untypedCount = kit.items.filter((item) => !findGearType(item.gearType)).length;
+    if (untypedCount === 0) return;
+    showToast({ message: `Left out ${formatCount(untypedCount, 'item')} without a type` });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      size="large"
+      title="Required gear"
+      subtitle="It leads everyone’s suggestions."
+      isDirty={editedItems !== undefined}
+      header={
+        <View style={styles.sources}>
+          <Chip
+            label="Suggestions"
+            icon="add"
+            onPress={() => addItems(listSuggestedRequiredGear(outing))}
+          />
+          <Chip label="A kit" icon="add" onPress={() => setPicker('kit')} />
+          <Chip label="One type" icon="add" onPress={() => setPicker('type')} />
+        </View>
+      }
+      footer={
+        <>
+          {isTooLong && (
+            <Notice tone="danger" message={`The list can hold up to ${MAX_TYPE_COUNT} types.`} />
+          )}
+          {save.error && <Notice tone="danger" message={getErrorMessage(save.error)} />}
+          <Button
+            label="Save list"
+            disabled={editedItems === undefined || isTooLong}
+            isLoading={save.isPending}
+            onPress={() => save.mutate()}
+          />
+        </>
+      }
+    >
+      {items.length === 0 ? (
+        <EmptyState
+          isInline
+          icon="list"
+          title="What must everyone bring?"
+          message="Start from the suggestions or one of your kits, then adjust."
+        />
+      ) : (
+        <>
+          <Text variant="secondary">
+            Tap a row to switch between each person and the whole party. Set 0 to drop it.
+          </Text>
+          <ListGroup>
+            {items.map((item) => (
+              <RequiredTypeRow key={item.gearType} item={item} onChange={updateItem} />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      <KitPickerSheet
+        isOpen={picker === 'kit'}
+        onClose={() => setPicker(null)}
+        warningDates={warningDates}
+        onPick={addKit}
+      />
+      <GearTypeSheet
+        isOpen={picker === 'type'}
+        onClose={() => setPicker(null)}
+        item={{ name: '', category: 'protection', gearType: null }}
+        onSelect={(gearType) => gearType && addItems([createRequiredGear(gearType)])}
+      />
+    </Sheet>
+  );
+}
+
+interface RequiredTypeRowProps {
+  item: RequiredGear;
+  onChange: (item: RequiredGear) => void;
+}
+
+function RequiredTypeRow({ item, onChange }: RequiredTypeRowProps): ReactElement {
+  const name = findGearType(item.gearType)?.name ?? item.gearType;
+  const isDropped = item.quantity === 0;
+  const scope = item.isTeam ? 'Whole party' : 'Each person';
+  return (
+    <ListRow
+      title={name}
+      titleColor={isDropped ? 'textSecondary' : 'text'}
+      label={`${name}, ${isDropped ? 'not required' : scope}`}
+      subtitle={
+        isDropped ? (
+          <Badge label="Not required" tone="neutral" />
+        ) : (
+          <Badge label={scope} tone="accent" icon={item.isTeam ? 'people' : 'person'} />
+        )
+      }
+      action={
+        <Stepper
+          isLabelHidden
+          label={`Quantity of ${name}`}
+          value={item.quantity}
+          min={0}
+          max={API_LIMITS.RequiredGear.quantity.maximum}
+          onChange={(quantity) => onChange({ ...item, quantity })}
+        />
+      }
+      onPress={() => onChange({ ...item, isTeam: !item.isTeam })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
