@@ -140,14 +140,17 @@ func (s *Service) listCoveredGear(db *gorm.DB, outing outings.Outing, userIDs []
 		return nil, err
 	}
 	var entries []checklist.EntryDetail
-	if err := db.Scopes(checklist.WithItems).Find(&entries, "outing_id = ? AND user_id IN ?", outing.ID, userIDs).Error; err != nil {
+	const hasType = "COALESCE(item_snapshot->>'gear_type', gear_items.gear_type, unowned_item->>'gear_type') IN ?"
+	err = db.Scopes(checklist.WithItems).Where(hasType, slices.Concat(api.MapSlice(personalGear, listCountedTypes)...)).
+		Find(&entries, "outing_id = ? AND user_id IN ?", outing.ID, userIDs).Error
+	if err != nil {
 		return nil, fmt.Errorf("list the party's entries: %w", err)
 	}
 	entries = slices.DeleteFunc(entries, func(entry checklist.EntryDetail) bool {
 		return entry.Item.GearType == nil || gear.GetWarning(entry.Item.ToAPI(), dates) != gear.WarningNone
 	})
 	for _, item := range personalGear {
-		gearTypes := append([]string{item.GearType}, api.GetOrDefault(item.AlternativeGearTypes, nil)...)
+		gearTypes := listCountedTypes(item)
 		quantities := map[uuid.UUID]int{}
 		for _, entry := range entries {
 			if slices.Contains(gearTypes, *entry.Item.GearType) {
@@ -161,6 +164,10 @@ func (s *Service) listCoveredGear(db *gorm.DB, outing outings.Outing, userIDs []
 		}
 	}
 	return coveredGear, nil
+}
+
+func listCountedTypes(item api.RequiredGear) []string {
+	return append([]string{item.GearType}, api.GetOrDefault(item.AlternativeGearTypes, nil)...)
 }
 
 func listPersonalGear(outing outings.Outing) []api.RequiredGear {

@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { isWriteOf, type QueuedWrite } from '@/sync';
+import { getRowId, isWriteOf, type QueuedWrite } from '@/sync';
 
 import type { TeamEntry, TeamGear, TeamMember } from './team';
 import { omitEntry, putGuestEntryWrite, removeGuestEntryWrite, upsertEntry } from './writes';
@@ -19,7 +19,7 @@ function toGuestMember(guest: Schemas['Guest'], teamEntries: readonly TeamEntry[
 /** Returns the team as it will be once `writes`, and the guests of `outing`, are acknowledged. */
 export function applyTeamWrites(
   team: TeamGear,
-  outing: Pick<Schemas['Outing'], 'id' | 'guests'>,
+  outing: Pick<Schemas['Outing'], 'id' | 'participants' | 'guests'>,
   writes: readonly QueuedWrite[],
 ): TeamGear {
   let { entries } = team;
@@ -34,7 +34,9 @@ export function applyTeamWrites(
     ...team.members.filter((member) => !member.isGuest),
     ...(outing.guests ?? []).map((guest) => toGuestMember(guest, entries)),
   ];
-  const memberIds = new Set(members.map((member) => member.user.id));
+  const memberIds = new Set(
+    [...members.map(({ user }) => user), ...outing.participants].map(getRowId),
+  );
   return {
     members,
     entries: entries
