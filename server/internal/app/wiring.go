@@ -180,6 +180,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	a.Router.Use(datasync.NewWriteAnnouncer(db, hub))
 	a.Router.Get("/socket", hub.NewEndpoint(accountService))
 	applinks.RegisterRoutes(a.Router, config.Apps)
+	deletionService.RegisterPages(a.Router)
 	legal.RegisterPages(a.Router, config.Operator)
 	participationService.RegisterPages(a.Router, config.Apps)
 	safetyService.RegisterPages(a.Router)

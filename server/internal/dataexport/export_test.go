@@ -38,8 +38,8 @@ func TestExportHoldsNoSecret(t *testing.T) {
 
 func TestEveryTableThatRefersToAUserIsExportedOrListed(t *testing.T) {
 	t.Parallel()
-	// These hold secrets, counters, or what other users did.
-	unexportedTables := []string{"assistant_usages", "password_resets", "report_cases", "thread_reads", "threads"}
+	// These hold secrets, counters, copies, or what other users did.
+	unexportedTables := []string{"announced_entries", "assistant_usages", "email_verifications", "password_resets", "report_cases", "thread_reads", "threads"}
 	var tables []string
 
 	err := testkit.NewServer(t).DB.Table("pg_constraint").Where("confrelid = 'users'::regclass").Pluck("conrelid::regclass::text", &tables).Error

@@ -7,3 +7,4 @@ export { accountWrites, updateCurrentUserWrite } from './writes';
 export { LevelField } from './components/LevelField';
 export { displayNameSchema, levelSchema } from './fieldSchemas';
 export { VerifyEmailNotice } from './components/VerifyEmailNotice';
+export { LEGAL_PAGE_TITLES, useOpenLegalPage } from './legalPages';

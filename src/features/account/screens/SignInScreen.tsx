@@ -1,11 +1,12 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod/v3';
 
+import { ApiError } from '@/api/errors';
 import { SubmitErrorNotice } from '@/components/query';
 import { SummitArtwork } from '@/components/shared';
 import { Button, FormScreen, FormTextField, Notice, Text } from '@/components/ui';
@@ -13,6 +14,7 @@ import { setSubmitError } from '@/lib/forms';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { logIn } from '../api';
+import { LegalLinks } from '../components/LegalLinks';
 import { currentPasswordSchema, emailSchema } from '../fieldSchemas';
 import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from '../inputProps';
 import { useSessionManager, useSessionState } from '../sessionContext';
@@ -32,11 +34,13 @@ export function SignInScreen(): ReactElement {
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
   const { isSubmitting } = form.formState;
+  const [isSuspended, setIsSuspended] = useState(false);
 
   const submitForm = form.handleSubmit(async (credentials) => {
     try {
       await sessionManager.startSession(await logIn(credentials));
     } catch (error) {
+      setIsSuspended(error instanceof ApiError && error.code === 'account_suspended');
       setSubmitError(form, error);
     }
   });
@@ -91,6 +95,7 @@ export function SignInScreen(): ReactElement {
           }}
         />
         <SubmitErrorNotice control={form.control} onRetry={submitForm} />
+        {isSuspended && <LegalLinks pages={['contact', 'terms', 'delete-account']} />}
         <Button label="Sign in" onPress={submitForm} isLoading={isSubmitting} />
         <Button
           label="Create an account"

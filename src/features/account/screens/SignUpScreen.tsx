@@ -8,6 +8,7 @@ import { Button, FormScreen, FormTextField, StackHeader, Text } from '@/componen
 import { setSubmitError } from '@/lib/forms';
 
 import { logIn, signUp } from '../api';
+import { LegalLinks } from '../components/LegalLinks';
 import { LevelField } from '../components/LevelField';
 import {
   displayNameSchema,
@@ -52,11 +53,16 @@ export function SignUpScreen(): ReactElement {
     <FormScreen
       header={<StackHeader />}
       footer={
-        <Button
-          label="Create account"
-          onPress={submitForm}
-          isLoading={form.formState.isSubmitting}
-        />
+        <>
+          <Text variant="secondary" align="center">
+            By creating an account you accept the terms of use.
+          </Text>
+          <Button
+            label="Create account"
+            onPress={submitForm}
+            isLoading={form.formState.isSubmitting}
+          />
+        </>
       }
     >
       <Text variant="heading" role="heading">
@@ -91,6 +97,7 @@ export function SignUpScreen(): ReactElement {
           />
         )}
       />
+      <LegalLinks pages={['terms', 'privacy', 'contact']} />
     </FormScreen>
   );
 }

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FormScreen, GroupLabel, ListGroup, ListRow, Notice, StackHeader } from '@/components/ui';
+import { LEGAL_PAGE_TITLES, useOpenLegalPage } from '@/features/account';
+
+const LINKED_PAGES = ['privacy', 'terms', 'contact'] as const;
 
 const SECTIONS: Record<string, Record<string, string>> = {
   'What we collect, and why': {
@@ -12,6 +15,8 @@ const SECTIONS: Record<string, Record<string, string>> = {
       'Only you see them. Partners see the items you mark for the team, your load and your packing progress.',
     'Outings, messages and posts':
       'Shown to the people you share them with. Location tags are removed from photos.',
+    'Home contact':
+      'Their details and your trip plan are kept for the alarm, and the contact for next time.',
     Location:
       'Read only when you ask, to move the map, sort guides or show your coordinates. It is not stored or logged.',
     'Home area': 'Stored to about 1 km, and shown to nobody else.',
@@ -24,7 +29,7 @@ const SECTIONS: Record<string, Record<string, string>> = {
     'No ads, no selling':
       'Mapbox draws the map, so it sees the area you look at. A card processor handles payments.',
     'Yours to take or erase':
-      'Export your gear from the Gear tab. Deleting your account erases your data within 30 days.',
+      'Download your data from Settings. Deleting your account erases your data within 30 days.',
   },
   'Data credits': {
     Places: 'GeoNames, under CC BY 4.0.',
@@ -39,6 +44,7 @@ const SECTIONS: Record<string, Record<string, string>> = {
 };
 
 export function AboutScreen(): ReactElement {
+  const openLegalPage = useOpenLegalPage();
   return (
     <FormScreen header={<StackHeader title="Privacy and about" />} contentStyle={styles.content}>
       <Notice
@@ -46,6 +52,20 @@ export function AboutScreen(): ReactElement {
         title="Firnline helps you plan"
         message="It doesn’t judge conditions or call rescue. Check official forecasts, and inspect your gear."
       />
+      <GroupLabel label="Terms and contact" />
+      <ListGroup>
+        {LINKED_PAGES.map((page) => (
+          <ListRow
+            key={page}
+            role="link"
+            title={LEGAL_PAGE_TITLES[page]}
+            hasChevron
+            onPress={() => {
+              openLegalPage(page);
+            }}
+          />
+        ))}
+      </ListGroup>
       {Object.entries(SECTIONS).flatMap(([label, rows]) => [
         <GroupLabel key={label} label={label} />,
         <ListGroup key={`${label} rows`}>

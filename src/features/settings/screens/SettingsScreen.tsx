@@ -9,6 +9,7 @@ import { formatCount } from '@/lib/text';
 import { useWriteCounts } from '@/sync';
 import { spacing } from '@/theme';
 
+import { DataExportRow } from '../components/DataExportRow';
 import { DisplaySettings } from '../components/DisplaySettings';
 import { GuideApplicationRow } from '../components/GuideApplicationRow';
 import { useSignOut } from '../useSignOut';
@@ -60,6 +61,7 @@ export function SettingsScreen(): ReactElement {
           count={failedCount}
         />
         <RouteRow route="BlockList" icon="ban-outline" title="Blocked users" />
+        <DataExportRow />
         <RouteRow route="About" icon="lock-closed-outline" title="Privacy and about" />
       </ListGroup>
 
