@@ -1,9 +1,11 @@
 import { accountWrites } from '@/features/account/writes';
+import { bookingWrites } from '@/features/bookings/writes';
 import { chatWrites } from '@/features/chat/writes';
 import { checklistWrites } from '@/features/checklist/writes';
 import { feedWrites } from '@/features/feed/writes';
 import { gearWrites } from '@/features/gear/writes';
 import { alarmWrites } from '@/features/homeContact/writes';
+import { guideWrites } from '@/features/guides/writes';
 import { kitWrites } from '@/features/kits/writes';
 import { notificationWrites } from '@/features/notifications/writes';
 import { outingWrites } from '@/features/outings/writes';
@@ -17,10 +19,12 @@ import type { WriteDefinition } from '@/sync';
 export const writeDefinitions: readonly WriteDefinition[] = [
   ...accountWrites,
   ...alarmWrites,
+  ...bookingWrites,
   ...chatWrites,
   ...checklistWrites,
   ...feedWrites,
   ...gearWrites,
+  ...guideWrites,
   ...kitWrites,
   ...notificationWrites,
   ...outingWrites,

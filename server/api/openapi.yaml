@@ -22,6 +22,7 @@ x-limits:
   maxCertificateBytes: 8388608
   # A booking's refundDeadline is this long before its day begins.
   refundNoticeHours: 48
+  maxBookingYearsAhead: 2
 security: [ { bearerAuth: [] } ]
 paths:
   /health:
@@ -483,8 +484,12 @@ paths:
   /outings/{id}/cancel:
     post:
       operationId: cancelOuting
-      summary: Organizer only. Final, and safe to repeat.
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      summary: >-
+        Organizer only. Final, and safe to repeat. Cancels the linked booking. With expectsRefund, answers 409
+        refund_unavailable in place of keeping its payment.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: expectsRefund, in: query, schema: { type: boolean } }
       responses:
         '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
         default: { $ref: '#/components/responses/Error' }
@@ -1033,6 +1038,28 @@ paths:
       responses:
         '200': { description: The guide., content: { application/json: { schema: { $ref: '#/components/schemas/Guide' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /guides/{id}/unavailable-days:
+    get:
+      operationId: listUnavailableDays
+      summary: The coming days that a verified guide has blocked or is booked on, without saying which.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The days., content: { application/json: { schema: { $ref: '#/components/schemas/DayList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/blocked-days:
+    get:
+      operationId: listBlockedDays
+      summary: The coming days that the caller has blocked.
+      responses:
+        '200': { description: The days., content: { application/json: { schema: { $ref: '#/components/schemas/DayList' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: setDayBlocked
+      summary: Verified guides only. A blocked day takes no new request, and keeps those that it has. Safe to repeat.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/BlockedDayChange' } } } }
+      responses:
+        '204': { description: Stored. }
+        default: { $ref: '#/components/responses/Error' }
   /guide-pins:
     get:
       operationId: listGuidePins
@@ -1072,10 +1099,10 @@ paths:
           }
         default: { $ref: '#/components/responses/Error' }
   /me/guide-profile:
-    put:
+    patch:
       operationId: updateGuideProfile
-      summary: Verified guides only. Existing bookings keep their amount.
-      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GuideProfile' } } } }
+      summary: Verified guides only. Sets the fields that are sent. Existing bookings keep their amount and party.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GuideProfilePatch' } } } }
       responses:
         '200':
           {
@@ -1138,9 +1165,10 @@ paths:
     get:
       operationId: listBookings
       summary: >-
-        The caller's bookings whose card was authorized. Open: requested, accepted or paid, soonest first. Closed: the
+        The caller's bookings, without drafts. Open: requested, accepted, confirmed or paid, soonest first. Closed: the
         others, latest first.
       parameters:
+        - { name: month, in: query, description: 'Only bookings with a day in this month, as YYYY-MM.', schema: { type: string, maxLength: 7, pattern: '^2[0-9]{3}-(0[1-9]|1[0-2])$' } }
         - { name: side, in: query, description: Defaults to client., schema: { $ref: '#/components/schemas/BookingSide' } }
         - { name: scope, in: query, description: Defaults to open., schema: { $ref: '#/components/schemas/BookingScope' } }
         - { $ref: '#/components/parameters/Cursor' }
@@ -1154,7 +1182,9 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createBooking
-      summary: Stores a draft, in place of the caller's other drafts. The guide sees it once authorizeBooking has succeeded.
+      summary: >-
+        Without a card processor, sends the request to the guide. With one, stores a draft in place of the caller's other
+        drafts, which the guide sees once authorizeBooking has succeeded. Safe to repeat.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/BookingCreate' } } } }
       responses:
         '201':
@@ -1195,8 +1225,17 @@ paths:
     post:
       operationId: acceptBooking
       summary: >-
-        Guide only. Safe to repeat.
+        Guide only. Confirms a direct booking, and declines the requests that share a day with it. Safe to repeat.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The booking., content: { application/json: { schema: { $ref: '#/components/schemas/Booking' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/outing:
+    put:
+      operationId: linkBookingOuting
+      summary: Client only, once accepted. Links a planned outing that they organize, and invites the guide to it. Safe to repeat.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/BookingOutingLink' } } } }
       responses:
         '200': { description: The booking., content: { application/json: { schema: { $ref: '#/components/schemas/Booking' } } } }
         default: { $ref: '#/components/responses/Error' }
@@ -2396,7 +2435,7 @@ components:
       type: string
       description: The mail of every category but account can be switched off.
       enum: [ join_requests, request_answers, outing_changes, team_gear, bookings, comments, account ]
-    NotificationSubjectType: { type: string, enum: [ outing, team_gear, booking, post, guide_application ] }
+    NotificationSubjectType: { type: string, enum: [ outing, team_gear, booking, post, guide_application, guide_review ] }
     Notification:
       type: object
       description: Also the data of the socket's notification event. actor is absent if there is none or that account is gone.
@@ -2699,7 +2738,7 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Comment' } }
         nextCursor: { type: string, nullable: true }
-    GuideStatus: { type: string, enum: [ pending, verified, rejected ] }
+    GuideStatus: { type: string, enum: [ pending, verified, rejected, revoked ] }
     GuideDecision: { type: string, enum: [ verify, reject, revoke ] }
     Currency: { type: string, enum: [ CHF, EUR, GBP, NOK, SEK, PLN, CZK, USD, CAD, NZD, AUD, JPY, NPR, INR, PEN, CLP, ARS ] }
     Language:
@@ -2728,6 +2767,33 @@ components:
         lat: { type: number, format: double, minimum: -90, maximum: 90 }
         lng: { type: number, format: double, minimum: -180, maximum: 180 }
         radiusKm: { type: integer, minimum: 1, maximum: 500 }
+        maxPartySize: { type: integer, minimum: 1, maximum: 20, description: Absent if the guide has set none. }
+    GuideProfilePatch:
+      type: object
+      additionalProperties: false
+      properties:
+        bio: { type: string, minLength: 1, maxLength: 1000, pattern: '[^\s\p{Z}]' }
+        specialties: { type: array, minItems: 1, maxItems: 5, uniqueItems: true, items: { $ref: '#/components/schemas/ActivityType' } }
+        languages: { type: array, minItems: 1, maxItems: 8, uniqueItems: true, items: { $ref: '#/components/schemas/Language' } }
+        dayRateCents: { type: integer, minimum: 1, maximum: 1000000000 }
+        currency: { $ref: '#/components/schemas/Currency' }
+        areaName: { type: string, minLength: 1, maxLength: 200, pattern: '[^\s\p{Z}]' }
+        lat: { type: number, format: double, minimum: -90, maximum: 90 }
+        lng: { type: number, format: double, minimum: -180, maximum: 180 }
+        radiusKm: { type: integer, minimum: 1, maximum: 500 }
+        maxPartySize: { type: integer, minimum: 1, maximum: 20 }
+    DayList:
+      type: object
+      required: [ dates ]
+      properties:
+        dates: { type: array, description: Earliest first., items: { type: string, format: date } }
+    BlockedDayChange:
+      type: object
+      additionalProperties: false
+      required: [ date, isBlocked ]
+      properties:
+        date: { type: string, format: date }
+        isBlocked: { type: boolean }
     Guide:
       type: object
       required: [ user, profile ]
@@ -2743,8 +2809,9 @@ components:
         nextCursor: { type: string, nullable: true }
     GuidePin:
       type: object
-      required: [ id, displayName, photoUrl, lat, lng ]
+      required: [ id, displayName, photoUrl, areaName, lat, lng ]
       properties:
+        areaName: { type: string }
         id: { type: string, format: uuid }
         displayName: { type: string }
         photoUrl: { type: string, nullable: true }
@@ -2764,7 +2831,7 @@ components:
         profile: { $ref: '#/components/schemas/GuideProfile' }
         certificate: { $ref: '#/components/schemas/Media' }
         status: { $ref: '#/components/schemas/GuideStatus' }
-        rejectionReason: { type: string, description: Empty unless the status is rejected. }
+        rejectionReason: { type: string, description: Empty unless the status is rejected or revoked. }
         submittedAt: { type: string, format: date-time }
     OwnGuideApplication:
       type: object
@@ -2787,17 +2854,25 @@ components:
     GuideReview:
       type: object
       additionalProperties: false
-      required: [ decision ]
+      required: [ decision, submittedAt ]
       properties:
         decision: { $ref: '#/components/schemas/GuideDecision' }
+        submittedAt: { type: string, format: date-time, description: That of the application which the moderator read. Another answers 409. }
         reason: { type: string, maxLength: 500, description: Required to reject or revoke. The applicant sees it. }
-    BookingStatus: { type: string, enum: [ requested, accepted, declined, paid, cancelled, completed ] }
+    BookingStatus:
+      type: string
+      description: accepted and paid belong to the payment mode card, and confirmed to direct.
+      enum: [ requested, accepted, confirmed, declined, paid, cancelled, completed ]
+    PaymentMode:
+      type: string
+      description: With direct, the client pays the guide outside the app.
+      enum: [ card, direct ]
     BookingSide: { type: string, enum: [ client, guide ] }
     BookingScope: { type: string, enum: [ open, closed ] }
     BookingCloseReason:
       type: string
       description: Why a booking was declined or cancelled. guide and client name the side that did it.
-      enum: [ guide, client, expired, unpaid, outing_cancelled, guide_unavailable ]
+      enum: [ guide, client, expired, unpaid, outing_cancelled, guide_unavailable, day_taken ]
     PaymentStatus:
       type: string
       description: processing means that the processor's answer is still unknown. The guide sees none in place of declined.
@@ -2811,30 +2886,32 @@ components:
       type: object
       description: guide and client are absent once that account is deleted or suspended. An instant is absent until its step
         has happened.
-      required: [ id, side, summit, date, partySize, message, amountCents, currency, status, paymentStatus, refundDeadline ]
+      required: [ id, side, summit, date, dayCount, partySize, message, amountCents, currency, status, paymentMode, paymentStatus, refundDeadline ]
       properties:
         id: { type: string, format: uuid }
         side: { $ref: '#/components/schemas/BookingSide' }
         guide: { $ref: '#/components/schemas/PublicUser' }
         client: { $ref: '#/components/schemas/PublicUser' }
         summit: { $ref: '#/components/schemas/Summit' }
-        outingId: { type: string, format: uuid, description: The linked outing. Only the client sees it. }
-        date: { type: string, format: date, description: In the summit's time zone. }
+        outingId: { type: string, format: uuid, description: The linked outing. The guide sees it once they have accepted. }
+        date: { type: string, format: date, description: 'The first day, in the summit''s time zone.' }
+        dayCount: { type: integer }
+        paymentMode: { $ref: '#/components/schemas/PaymentMode' }
         partySize: { type: integer }
         message: { type: string }
-        amountCents: { type: integer, description: 'The day rate at request time, in the minor unit of the currency.' }
+        amountCents: { type: integer, description: 'The day rate at request time times dayCount, in the minor unit of the currency.' }
         currency: { $ref: '#/components/schemas/Currency' }
         status: { $ref: '#/components/schemas/BookingStatus' }
         closeReason: { $ref: '#/components/schemas/BookingCloseReason' }
         paymentStatus: { $ref: '#/components/schemas/PaymentStatus' }
-        refundDeadline: { type: string, format: date-time, description: The last instant at which the client's cancellation refunds. }
+        refundDeadline: { type: string, format: date-time, description: The last instant at which the client's cancellation refunds a card payment. }
         dueAt:
           {
             type: string,
             format: date-time,
             description: 'When an open booking expires, is cancelled as unpaid, or completes.'
           }
-        authorizedAt: { type: string, format: date-time }
+        authorizedAt: { type: string, format: date-time, description: When the request reached the guide. }
         acceptedAt: { type: string, format: date-time }
         paidAt: { type: string, format: date-time }
         closedAt: { type: string, format: date-time }
@@ -2856,6 +2933,23 @@ components:
         date: { type: string, format: date, description: 'From tomorrow to two years ahead, in the summit''s time zone.' }
         partySize: { type: integer, minimum: 1, maximum: 20 }
         message: { type: string, maxLength: 1000 }
+        dayCount: { type: integer, minimum: 1, maximum: 14, description: Consecutive days from date. Defaults to 1. }
+        expectedTerms: { $ref: '#/components/schemas/BookingTerms' }
+    BookingTerms:
+      type: object
+      description: What the client was shown. If the current terms differ, the request answers 409 terms_changed.
+      additionalProperties: false
+      required: [ dayRateCents, currency, paymentMode ]
+      properties:
+        dayRateCents: { type: integer, minimum: 1, maximum: 1000000000 }
+        currency: { $ref: '#/components/schemas/Currency' }
+        paymentMode: { $ref: '#/components/schemas/PaymentMode' }
+    BookingOutingLink:
+      type: object
+      additionalProperties: false
+      required: [ outingId ]
+      properties:
+        outingId: { type: string, format: uuid }
     CardAuthorization:
       type: object
       additionalProperties: false

@@ -92,14 +92,16 @@ func serve(ctx context.Context, settings settings) error {
 	}
 	mailbox := &fakes.Mailbox{}
 	dependencies := app.Dependencies{
-		DB:               db,
-		Redis:            redisClient,
-		Clock:            devClock,
-		Logger:           logger,
-		MailSender:       mailbox,
-		PaymentProcessor: fakes.NewProcessor(),
+		DB:         db,
+		Redis:      redisClient,
+		Clock:      devClock,
+		Logger:     logger,
+		MailSender: mailbox,
 		// The browser preview is served from another origin.
 		Middleware: []fiber.Handler{cors.New(cors.Config{ExposeHeaders: []string{fiber.HeaderRetryAfter, fiber.HeaderETag}, MaxAge: 3600})},
+	}
+	if settings.HasCardProcessor {
+		dependencies.PaymentProcessor = fakes.NewProcessor()
 	}
 
 	if err := seedIfEmpty(ctx, config, dependencies, devClock, settings.repositoryDirectory); err != nil {

@@ -15,8 +15,10 @@ type seedBooking struct {
 	client, guide, summit string
 	requestedDaysAgo      int
 	dateInDays            int
-	partySize             int
-	message               string
+	// extraDayCount is the number of days after the first.
+	extraDayCount int
+	partySize     int
+	message       string
 	// steps follow the authorization. The client takes "capture", and the guide the others.
 	steps []string
 }
@@ -38,7 +40,7 @@ var seedBookingRequests = []seedBooking{
 		message: "This would be our first glacier. We hike a lot, but have never worn crampons.",
 	},
 	{
-		client: "jonas", guide: "marc", summit: "Mont Blanc", requestedDaysAgo: 1, dateInDays: 33, partySize: 1,
+		client: "jonas", guide: "marc", summit: "Mont Blanc", requestedDaysAgo: 1, dateInDays: 33, extraDayCount: 1, partySize: 1,
 		message: "I have a place at the Goûter hut for the night before.",
 	},
 }
@@ -58,18 +60,26 @@ func (s *seeder) seedBooking(ctx context.Context, entry seedBooking) error {
 	request := api.BookingCreate{
 		ID: uuid.New(), GuideID: guide.ID, SummitID: s.summits[entry.summit].ID,
 		Date: types.Date{Time: s.startedAt.AddDate(0, 0, entry.dateInDays)}, PartySize: entry.partySize, Message: &entry.message,
+		DayCount: new(1 + entry.extraDayCount),
 	}
-	if err := s.send(ctx, client, http.MethodPost, "/bookings", request, nil); err != nil {
+	var booking api.Booking
+	if err := s.send(ctx, client, http.MethodPost, "/bookings", request, &booking); err != nil {
 		return err
 	}
 	path := "/bookings/" + request.ID.String() + "/"
-	if err := s.send(ctx, client, http.MethodPost, path+"authorize", api.CardAuthorization{CardToken: fakes.CardApprove}, nil); err != nil {
-		return err
+	isPaidByCard := booking.PaymentMode == api.PaymentModeCard
+	if isPaidByCard {
+		if err := s.send(ctx, client, http.MethodPost, path+"authorize", api.CardAuthorization{CardToken: fakes.CardApprove}, nil); err != nil {
+			return err
+		}
 	}
 	s.setDaysAgo(entry.requestedDaysAgo - 1)
 	for _, step := range entry.steps {
 		actor := guide
 		if step == "capture" {
+			if !isPaidByCard {
+				continue
+			}
 			actor = client
 		}
 		if err := s.send(ctx, actor, http.MethodPost, path+step, nil, nil); err != nil {

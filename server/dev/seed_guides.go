@@ -81,9 +81,10 @@ func (s *seeder) seedGuide(ctx context.Context, guide seedGuide) error {
 		return err
 	}
 	submission := api.GuideApplicationSubmission{Profile: guide.profile, CertificateID: certificate.ID}
-	if err := s.send(ctx, user, http.MethodPut, "/me/guide-application", submission, nil); err != nil || guide.isPending {
+	var application api.GuideApplication
+	if err := s.send(ctx, user, http.MethodPut, "/me/guide-application", submission, &application); err != nil || guide.isPending {
 		return err
 	}
-	review := api.GuideReview{Decision: api.GuideDecisionVerify}
+	review := api.GuideReview{Decision: api.GuideDecisionVerify, SubmittedAt: application.SubmittedAt}
 	return s.send(ctx, s.users["moderator"], http.MethodPost, "/guide-applications/"+user.ID.String()+"/review", review, nil)
 }

@@ -21,6 +21,8 @@ type settings struct {
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	PublicURL      string     `env:"PUBLIC_URL,expand" envDefault:"http://${HOST}:${PORT}"`
 	MediaDirectory string     `env:"MEDIA_DIRECTORY"`
+	// HasCardProcessor is false to take bookings as production does, without the fake processor.
+	HasCardProcessor bool `env:"CARD_PROCESSOR" envDefault:"true"`
 
 	databaseConfig      *pgx.ConnConfig
 	repositoryDirectory string

@@ -6,7 +6,10 @@ import type { Photo } from '@/services';
 export type TabParams = Record<'Map' | 'Outings' | 'Gear' | 'Feed' | 'Messages', undefined>;
 
 /** What an outing passes along to the booking form. */
-type BookingPreset = { outingId?: string; summitId?: string; date?: string };
+export type BookingPreset = { outingId?: string; summitId?: string; date?: string; lastDate?: string };
+
+/** The point on the map from which guides are sorted. */
+export type GuideOrigin = { lat: number; lng: number; name: string };
 
 /** The parameters of every screen, grouped like the files in routes/. */
 export type RootStackParams = {
@@ -40,7 +43,7 @@ export type RootStackParams = {
   GearRevision: { writeId: string };
   KitEditor: { kitId?: string; writeId?: string } | undefined;
 
-  Guides: BookingPreset | undefined;
+  Guides: (BookingPreset & { origin?: GuideOrigin }) | undefined;
   Guide: { guideId: string } & BookingPreset;
   BookingForm: { guideId: string } & BookingPreset;
   Booking: { bookingId: string };
@@ -58,8 +61,8 @@ export type RootStackParams = {
   Outing: { outingId: string };
   OutingResult: { outingId: string };
   Debrief: { outingId: string };
-  /** `writeId` names a refused write to correct. */
-  OutingEditor: { outingId?: string; summitId?: string; writeId?: string } | undefined;
+  /** `writeId` names a refused write to correct, and `bookingId` the booking to plan for. */
+  OutingEditor: { outingId?: string; summitId?: string; writeId?: string; bookingId?: string } | undefined;
   HomeContact: { outingId: string; action?: 'checkIn' | 'extend' };
   HomeContactEditor: { outingId: string };
   Invitation: { code?: string } | undefined;

@@ -19,6 +19,8 @@ export interface SummitMarker extends Coordinates {
 export interface GuideMarker extends Coordinates {
   id: string;
   label: string;
+  /** The number of guides at this position. */
+  guideCount: number;
 }
 
 export interface MapContent {

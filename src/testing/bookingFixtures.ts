@@ -51,6 +51,8 @@ export function buildBooking(overrides: Partial<Schemas['Booking']> = {}): Schem
     client: TEST_CLIMBER,
     summit: TEST_SUMMIT,
     date: '2100-07-17',
+    dayCount: 1,
+    paymentMode: 'card',
     partySize: 2,
     message: '',
     amountCents: 70_000,

@@ -55,11 +55,12 @@ export function createStyle(theme: Theme): StyleSpecification {
     ...BASEMAP_SOURCES,
     relief: getReliefSource(theme),
   };
-  for (const { id, clusterRadius } of pinSources) {
+  for (const { id, clusterRadius, clusterProperties } of pinSources) {
     sources[id] = {
       type: 'geojson',
       data: { type: 'FeatureCollection', features: [] },
       ...(clusterRadius && { cluster: true, clusterRadius, clusterMaxZoom: CLUSTER_MAX_ZOOM }),
+      ...(clusterProperties && { clusterProperties }),
     };
   }
   return {

@@ -22,9 +22,12 @@ func (c *Client) ApplyAsGuide(profileOverrides ...JSON) api.GuideApplication {
 	return Decode[api.GuideApplication](c.Put("/me/guide-application", body), http.StatusOK)
 }
 
-// ReviewGuide sends a moderator's decision on the application of applicant.
+// ReviewGuide sends a moderator's decision on the current application of applicant.
 func (c *Client) ReviewGuide(applicant *Client, decision api.GuideDecision) *Response {
-	return c.Post("/guide-applications/"+applicant.ID.String()+"/review", JSON{"decision": decision, "reason": "The scan is unreadable."})
+	c.server.t.Helper()
+	application := Decode[api.OwnGuideApplication](applicant.Get("/me/guide-application"), http.StatusOK).Application
+	body := JSON{"decision": decision, "reason": "The scan is unreadable.", "submittedAt": application.SubmittedAt}
+	return c.Post("/guide-applications/"+applicant.ID.String()+"/review", body)
 }
 
 // SignUpGuide creates a verified guide.

@@ -84,7 +84,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	})
 
 	// Guides.
-	bookingService := bookings.NewService(db, clock, logger, limiter, notificationService, dependencies.PaymentProcessor)
+	bookingService := bookings.NewService(db, clock, logger, limiter, notificationService, outingService, dependencies.PaymentProcessor)
 	guideService := guides.NewService(db, clock, notificationService, bookingService.CancelGuideBookings)
 
 	// Chat, feed and their photos.

@@ -40,7 +40,7 @@ func TestAmountIsTheDayRateAtRequestTime(t *testing.T) {
 	t.Parallel()
 	f := newRequested(t, fakes.CardApprove)
 
-	f.guide.Put("/me/guide-profile", testkit.NewGuideProfileBody(testkit.JSON{"dayRateCents": 48000, "currency": "JPY"})).RequireStatus(http.StatusOK)
+	f.guide.Patch("/me/guide-profile", testkit.JSON{"dayRateCents": 48000, "currency": "JPY"}).RequireStatus(http.StatusOK)
 
 	booking := f.getAs(f.client)
 	assert.Equal(t, 70000, booking.AmountCents)

@@ -21,7 +21,8 @@ var (
 	// authorizeRule keeps the server from being used to test stolen cards.
 	authorizeRule = ratelimit.Rule{Name: "authorize card", MaxAttempts: 20, Window: time.Hour}
 
-	errPaymentsUnavailable = apperror.Conflict("payments_unavailable", "Booking by card is not open yet. Message the guide instead.")
+	errPaymentsUnavailable = apperror.Conflict("payments_unavailable", "Card payments are not available at the moment. Nothing was charged.")
+	errDirectPayment       = apperror.Conflict("direct_payment", "You pay your guide directly for this booking.")
 	errCardDeclined        = apperror.New(http.StatusPaymentRequired, "card_declined", "Your card was declined. Nothing was charged. Try another card.")
 	errPaymentUnconfirmed  = apperror.New(http.StatusServiceUnavailable, "payment_unconfirmed",
 		"Your bank has not answered yet. Try again: you will not be charged twice.")
@@ -92,12 +93,15 @@ type stepPlanner func(tx *gorm.DB, b *booking, current *payment) (*payment, erro
 // runPaymentStep commits the operation that plan chooses, performs it, and returns the booking
 // after it. A declined card, an unknown result and a booking closed meanwhile are errors.
 func (s *Service) runPaymentStep(ctx context.Context, clientID, bookingID uuid.UUID, plan stepPlanner) (booking, error) {
-	if s.processor == nil {
-		return booking{}, errPaymentsUnavailable
-	}
 	var planned booking
 	var pending *payment
 	err := s.updateAs(ctx, clientID, bookingID, api.BookingSideClient, func(tx *gorm.DB, b *booking) error {
+		if b.isDirect() {
+			return errDirectPayment
+		}
+		if s.processor == nil {
+			return errPaymentsUnavailable
+		}
 		current, err := findCurrentPayment(tx, *b)
 		if err != nil {
 			return err

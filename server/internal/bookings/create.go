@@ -21,26 +21,21 @@ import (
 	"firnline/internal/summits"
 )
 
-const maxYearsAhead = 2
-
 var (
 	createRule = ratelimit.Rule{Name: "create booking", MaxAttempts: 60, Window: time.Hour}
 
 	errSelfBooking       = apperror.Conflict("self_booking", "You can't book yourself.")
-	errOutingHasBooking  = apperror.Conflict("outing_has_booking", "This outing already has a guide booking.")
+	errTermsChanged      = apperror.Conflict("terms_changed", "The price or the way to pay has changed. Check it, then send the request again.")
 	errSummitUnavailable = apperror.InvalidField("summitId", "This summit is no longer available. Choose another.")
 	errDateTooEarly      = apperror.InvalidField("date", "Choose tomorrow or a later day.")
 	errDateTooLate       = apperror.InvalidField("date", "You can book up to two years ahead.")
-	errGuideBusy         = apperror.InvalidField("date", "This guide is already booked on that day.")
-	errAlreadyRequested  = apperror.InvalidField("date", "You have already asked this guide for that day. See My bookings.")
+	errGuideBusy         = apperror.InvalidField("date", "This guide is not free then. Choose other days.")
+	errAlreadyRequested  = apperror.InvalidField("date", "You have already asked this guide for one of these days. See My bookings.")
 )
 
-// Create stores a draft at the guide's current day rate. A repeat returns the stored booking to
-// its client, and a 404 error to anyone else.
+// Create stores a booking at the guide's current day rate: a draft if it is paid by card, and else
+// a request. A repeat returns the stored booking to its client, and a 404 error to anyone else.
 func (s *Service) Create(ctx context.Context, clientID uuid.UUID, request api.BookingCreate) (Detail, error) {
-	if s.processor == nil {
-		return Detail{}, errPaymentsUnavailable
-	}
 	if request.GuideID == clientID {
 		return Detail{}, errSelfBooking
 	}
@@ -56,7 +51,7 @@ func (s *Service) Create(ctx context.Context, clientID uuid.UUID, request api.Bo
 		if err != nil || isRepeat {
 			return err
 		}
-		return s.insertDraft(tx, clientID, request)
+		return s.insertBooking(tx, clientID, request)
 	})
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return Detail{}, errNotFound
@@ -67,7 +62,7 @@ func (s *Service) Create(ctx context.Context, clientID uuid.UUID, request api.Bo
 	return s.Get(ctx, clientID, request.ID)
 }
 
-func (s *Service) insertDraft(tx *gorm.DB, clientID uuid.UUID, request api.BookingCreate) error {
+func (s *Service) insertBooking(tx *gorm.DB, clientID uuid.UUID, request api.BookingCreate) error {
 	if request.OutingID != nil {
 		outing, err := outings.LockAsOrganizer(tx, clientID, *request.OutingID)
 		if err != nil {
@@ -81,6 +76,10 @@ func (s *Service) insertDraft(tx *gorm.DB, clientID uuid.UUID, request api.Booki
 	if err != nil {
 		return err
 	}
+	if err := s.checkTerms(guide, request); err != nil {
+		return err
+	}
+	dayCount := api.GetOrDefault(request.DayCount, 1)
 	draft := booking{
 		ID:          request.ID,
 		GuideID:     &guide.UserID,
@@ -88,9 +87,11 @@ func (s *Service) insertDraft(tx *gorm.DB, clientID uuid.UUID, request api.Booki
 		SummitID:    request.SummitID,
 		OutingID:    request.OutingID,
 		Date:        request.Date.Time,
+		DayCount:    dayCount,
+		PaymentMode: s.getPaymentMode(),
 		PartySize:   request.PartySize,
 		Message:     strings.TrimSpace(api.GetOrDefault(request.Message, "")),
-		AmountCents: guide.DayRateCents,
+		AmountCents: guide.DayRateCents * dayCount,
 		Currency:    guide.Currency,
 		Status:      api.BookingStatusRequested,
 	}
@@ -105,7 +106,22 @@ func (s *Service) insertDraft(tx *gorm.DB, clientID uuid.UUID, request api.Booki
 	if err := s.checkConflicts(tx, draft); err != nil {
 		return err
 	}
-	return tx.Create(&draft).Error
+	if err := tx.Create(&draft).Error; err != nil || !draft.isDirect() {
+		return err
+	}
+	return s.sendRequest(tx, &draft)
+}
+
+// checkTerms refuses a request that rests on outdated terms, or whose party is too large for guide.
+func (s *Service) checkTerms(guide guides.Profile, request api.BookingCreate) error {
+	terms := api.BookingTerms{DayRateCents: guide.DayRateCents, Currency: guide.Currency, PaymentMode: s.getPaymentMode()}
+	if api.GetOrDefault(request.ExpectedTerms, terms) != terms {
+		return errTermsChanged
+	}
+	if guide.MaxPartySize != nil && request.PartySize > *guide.MaxPartySize {
+		return apperror.InvalidField("partySize", fmt.Sprintf("This guide takes a party of at most %d.", *guide.MaxPartySize))
+	}
+	return nil
 }
 
 // scheduleDraft sets the summit and instants of draft, or returns a 422 error for its summit or date.
@@ -123,29 +139,29 @@ func (s *Service) scheduleDraft(tx *gorm.DB, draft *booking) error {
 		return fmt.Errorf("load summit time zone: %w", err)
 	}
 	now := s.clock.Now()
-	draft.StartsAt, draft.EndsAt = clock.GetDayStart(draft.Date, location), clock.GetDayStart(draft.Date.AddDate(0, 0, 1), location)
+	draft.StartsAt, draft.EndsAt = clock.GetDayStart(draft.Date, location), clock.GetDayStart(draft.getEndDate(), location)
 	draft.DueAt = new(getEarlierTime(now.Add(draftLifetime), draft.StartsAt))
 	if !draft.StartsAt.After(now) {
 		return errDateTooEarly
 	}
-	if draft.StartsAt.After(now.AddDate(maxYearsAhead, 0, 0)) {
+	if draft.EndsAt.After(now.AddDate(api.MaxBookingYearsAhead, 0, 1)) {
 		return errDateTooLate
 	}
 	return nil
 }
 
 func (s *Service) checkConflicts(tx *gorm.DB, draft booking) error {
-	now := s.clock.Now()
+	sharesDay := whereOverlaps(draft.Date, draft.getEndDate())
 	for _, conflict := range []struct {
-		condition string
-		arguments []any
-		err       error
+		query *gorm.DB
+		err   error
 	}{
-		{"client_id = ? AND guide_id = ? AND date = ? AND due_at > ?", []any{draft.ClientID, draft.GuideID, draft.Date, now}, errAlreadyRequested},
-		{"guide_id = ? AND date = ? AND status IN ('accepted', 'paid')", []any{draft.GuideID, draft.Date}, errGuideBusy},
-		{"outing_id = ? AND due_at > ?", []any{draft.OutingID, now}, errOutingHasBooking},
+		{sharesDay(s.queryOpen(tx)).Where("client_id = ? AND guide_id = ?", draft.ClientID, draft.GuideID), errAlreadyRequested},
+		{sharesDay(tx.Model(&booking{})).Where("guide_id = ? AND "+takesDaysCondition, draft.GuideID), errGuideBusy},
+		{tx.Model(&blockedDay{}).Where("guide_id = ? AND date >= ? AND date < ?", draft.GuideID, draft.Date, draft.getEndDate()), errGuideBusy},
+		{s.queryOpen(tx).Where("outing_id = ?", draft.OutingID), errOutingHasBooking},
 	} {
-		hasConflict, err := database.Exists(tx.Model(&booking{}).Where(conflict.condition, conflict.arguments...))
+		hasConflict, err := database.Exists(conflict.query)
 		if err != nil {
 			return err
 		}

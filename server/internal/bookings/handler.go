@@ -2,6 +2,9 @@ package bookings
 
 import (
 	"context"
+	"time"
+
+	"github.com/oapi-codegen/runtime/types"
 
 	"firnline/internal/api"
 	"firnline/internal/auth"
@@ -92,4 +95,52 @@ func (h Handler) CancelBooking(ctx context.Context, request api.CancelBookingReq
 		return nil, err
 	}
 	return api.CancelBooking200JSONResponse(booking.ToAPI()), nil
+}
+
+// CancelOuting serves POST /outings/{id}/cancel, whose result depends on the outing's booking.
+func (h Handler) CancelOuting(ctx context.Context, request api.CancelOutingRequestObject) (api.CancelOutingResponseObject, error) {
+	outing, err := h.service.CancelOuting(ctx, auth.GetUserID(ctx), request.ID, api.GetOrDefault(request.Params.ExpectsRefund, false))
+	if err != nil {
+		return nil, err
+	}
+	return api.CancelOuting200JSONResponse(outing.ToAPI()), nil
+}
+
+// LinkBookingOuting serves PUT /bookings/{id}/outing.
+func (h Handler) LinkBookingOuting(ctx context.Context, request api.LinkBookingOutingRequestObject) (api.LinkBookingOutingResponseObject, error) {
+	booking, err := h.service.LinkOuting(ctx, auth.GetUserID(ctx), request.ID, request.Body.OutingID)
+	if err != nil {
+		return nil, err
+	}
+	return api.LinkBookingOuting200JSONResponse(booking.ToAPI()), nil
+}
+
+// ListUnavailableDays serves GET /guides/{id}/unavailable-days.
+func (h Handler) ListUnavailableDays(ctx context.Context, request api.ListUnavailableDaysRequestObject) (api.ListUnavailableDaysResponseObject, error) {
+	dates, err := h.service.ListUnavailableDays(ctx, auth.GetUserID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListUnavailableDays200JSONResponse(toDayList(dates)), nil
+}
+
+// ListBlockedDays serves GET /me/blocked-days.
+func (h Handler) ListBlockedDays(ctx context.Context, _ api.ListBlockedDaysRequestObject) (api.ListBlockedDaysResponseObject, error) {
+	dates, err := h.service.ListBlockedDays(ctx, auth.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return api.ListBlockedDays200JSONResponse(toDayList(dates)), nil
+}
+
+// SetDayBlocked serves PATCH /me/blocked-days.
+func (h Handler) SetDayBlocked(ctx context.Context, request api.SetDayBlockedRequestObject) (api.SetDayBlockedResponseObject, error) {
+	if err := h.service.SetDayBlocked(ctx, auth.GetUserID(ctx), *request.Body); err != nil {
+		return nil, err
+	}
+	return api.SetDayBlocked204Response{}, nil
+}
+
+func toDayList(dates []time.Time) api.DayList {
+	return api.DayList{Dates: api.MapSlice(dates, func(date time.Time) types.Date { return types.Date{Time: date} })}
 }

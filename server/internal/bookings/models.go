@@ -20,23 +20,27 @@ const (
 type booking struct {
 	ID uuid.UUID
 	// GuideID and ClientID are nil once that account is purged.
-	GuideID     *uuid.UUID
-	ClientID    *uuid.UUID
-	SummitID    uuid.UUID
-	OutingID    *uuid.UUID
+	GuideID  *uuid.UUID
+	ClientID *uuid.UUID
+	SummitID uuid.UUID
+	OutingID *uuid.UUID
+	// Date is the first of DayCount consecutive days.
 	Date        time.Time
+	DayCount    int
 	StartsAt    time.Time
 	EndsAt      time.Time
 	PartySize   int
 	Message     string
 	AmountCents int
 	Currency    api.Currency
+	PaymentMode api.PaymentMode
 	Status      api.BookingStatus
 	CloseReason *api.BookingCloseReason
 	PaymentID   *uuid.UUID
 	// DueAt is the next timed transition, and nil once the booking is closed.
-	DueAt        *time.Time
-	CreatedAt    time.Time
+	DueAt     *time.Time
+	CreatedAt time.Time
+	// AuthorizedAt is when the request reached the guide, in either payment mode.
 	AuthorizedAt *time.Time
 	AcceptedAt   *time.Time
 	PaidAt       *time.Time
@@ -53,6 +57,15 @@ func (b booking) isDue(now time.Time) bool {
 
 func (b booking) isDraft() bool {
 	return b.AuthorizedAt == nil
+}
+
+func (b booking) isDirect() bool {
+	return b.PaymentMode == api.PaymentModeDirect
+}
+
+// getEndDate returns the day after the last one.
+func (b booking) getEndDate() time.Time {
+	return b.Date.AddDate(0, 0, b.DayCount)
 }
 
 func (b booking) getRefundDeadline() time.Time {

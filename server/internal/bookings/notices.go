@@ -21,6 +21,8 @@ var (
 	expiredKind    = newKind("booking_expired", "The request for {subject} expired without an answer")
 	unpaidKind     = newKind("booking_unpaid", "The booking for {subject} was cancelled because it was not paid")
 	guideGoneKind  = newKind("booking_guide_unavailable", "Your guide for {subject} is no longer available")
+	dayTakenKind   = newKind("booking_day_taken", "Your request for {subject} was declined because the guide is now booked then")
+	withdrawnKind  = newKind("booking_withdrawn", "The booking for {subject} was cancelled because you can no longer guide on Firnline")
 	refundSentKind = newKind("booking_refunded", "Your payment for {subject} was refunded")
 )
 
@@ -40,7 +42,7 @@ func (s *Service) notifySide(tx *gorm.DB, b booking, side api.BookingSide, kind 
 		Kind:         kind,
 		RecipientIDs: []uuid.UUID{b.getUserID(side)},
 		SubjectID:    b.ID,
-		SubjectName:  summit.Name + " on " + b.Date.Format("2 January 2006"),
+		SubjectName:  summit.Name + " " + formatDays(b),
 		Detail:       detail,
 	}
 	if strings.Contains(kind.Template, "{actor}") {
@@ -49,15 +51,40 @@ func (s *Service) notifySide(tx *gorm.DB, b booking, side api.BookingSide, kind 
 	return s.notifications.Notify(tx, notice)
 }
 
-func (s *Service) notifyClosure(tx *gorm.DB, b booking, p payment) error {
-	detail := describeFunds(p)
+// formatDays returns "on 17 July 2027" or "from 17 July to 18 July 2027".
+func formatDays(b booking) string {
+	lastDay := b.getEndDate().AddDate(0, 0, -1).Format("2 January 2006")
+	if b.DayCount == 1 {
+		return "on " + lastDay
+	}
+	return "from " + b.Date.Format("2 January") + " to " + lastDay
+}
+
+// describeDirectPayment tells side who pays whom. It is empty for a booking by card.
+func describeDirectPayment(b booking, side api.BookingSide) string {
+	switch {
+	case !b.isDirect():
+		return ""
+	case side == api.BookingSideGuide:
+		return "Your client pays you directly."
+	default:
+		return "You pay your guide directly."
+	}
+}
+
+func (s *Service) notifyClosure(tx *gorm.DB, b booking, detail string) error {
 	switch *b.CloseReason {
 	case api.BookingCloseReasonExpired:
 		return s.notifyBothSides(tx, b, expiredKind, detail)
 	case api.BookingCloseReasonUnpaid:
 		return s.notifyBothSides(tx, b, unpaidKind, detail)
 	case api.BookingCloseReasonGuideUnavailable:
+		if err := s.notifySide(tx, b, api.BookingSideGuide, withdrawnKind, detail); err != nil {
+			return err
+		}
 		return s.notifySide(tx, b, api.BookingSideClient, guideGoneKind, detail)
+	case api.BookingCloseReasonDayTaken:
+		return s.notifySide(tx, b, api.BookingSideClient, dayTakenKind, detail)
 	case api.BookingCloseReasonGuide:
 		if b.Status == api.BookingStatusDeclined {
 			return s.notifySide(tx, b, api.BookingSideClient, declinedKind, detail)

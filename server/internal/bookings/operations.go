@@ -134,12 +134,12 @@ func (s *Service) recordSuccess(tx *gorm.DB, b *booking, p *payment, reference s
 	return nil
 }
 
-// returnFunds makes the first attempt at the voids and refunds that a booking owes. A failure is
+// returnFunds makes the first attempt at the voids and refunds that bookingIDs owe. A failure is
 // only logged, since RetryPayments repeats them.
-func (s *Service) returnFunds(ctx context.Context, bookingID uuid.UUID) {
-	query := s.db.Where("booking_id = ? AND status IN ?", bookingID, []paymentStatus{paymentVoiding, paymentRefunding})
+func (s *Service) returnFunds(ctx context.Context, bookingIDs ...uuid.UUID) {
+	query := s.db.Where("booking_id IN ? AND status IN ?", bookingIDs, []paymentStatus{paymentVoiding, paymentRefunding})
 	if err := s.performDueOperations(ctx, query); err != nil {
-		s.logger.Error("cannot return funds", "bookingId", bookingID, "error", err)
+		s.logger.Error("cannot return funds", "bookingIds", bookingIDs, "error", err)
 	}
 }
 

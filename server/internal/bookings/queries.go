@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
@@ -58,6 +59,8 @@ func (d Detail) ToAPI() api.Booking {
 		Client:         d.Client.ToAPI(),
 		Summit:         d.Summit.ToAPI(),
 		Date:           types.Date{Time: b.Date},
+		DayCount:       b.DayCount,
+		PaymentMode:    b.PaymentMode,
 		PartySize:      b.PartySize,
 		Message:        b.Message,
 		AmountCents:    b.AmountCents,
@@ -72,7 +75,7 @@ func (d Detail) ToAPI() api.Booking {
 		PaidAt:         b.PaidAt,
 		ClosedAt:       b.ClosedAt,
 	}
-	if d.Side == api.BookingSideClient {
+	if d.Side == api.BookingSideClient || b.AcceptedAt != nil {
 		response.OutingID = b.OutingID
 	}
 	return response
@@ -89,11 +92,16 @@ func getPublicPaymentStatus(p *payment, side api.BookingSide) api.PaymentStatus 
 	}
 }
 
+// queryOpen selects the bookings that are open and not yet due.
+func (s *Service) queryOpen(db *gorm.DB) *gorm.DB {
+	return db.Model(&booking{}).Where("due_at > ?", s.clock.Now())
+}
+
 func (s *Service) queryDetails(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx).Model(&Detail{}).InnerJoins("Summit").Joins("Guide").Joins("Client").Joins("Payment")
 }
 
-// Get returns a booking to its client, or to its guide once the card is authorized.
+// Get returns a booking to its client, or to its guide once it is no draft.
 func (s *Service) Get(ctx context.Context, userID, bookingID uuid.UUID) (Detail, error) {
 	if err := s.applyDeadlines(ctx, s.db.Where("id = ?", bookingID)); err != nil {
 		return Detail{}, err
@@ -127,6 +135,13 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListBoo
 		scopeCondition, order, comparison = "due_at IS NULL", "starts_at DESC, bookings.id DESC", "<"
 	}
 	query := s.queryDetails(ctx).Where(userCondition, userID).Where("authorized_at IS NOT NULL").Where(scopeCondition).Order(order)
+	if params.Month != nil {
+		monthStart, err := time.Parse("2006-01", *params.Month)
+		if err != nil {
+			return paging.Page[Detail]{}, fmt.Errorf("parse month: %w", err)
+		}
+		query = query.Scopes(whereOverlaps(monthStart, monthStart.AddDate(0, 1, 0)))
+	}
 	if after != nil {
 		query = query.Where("(starts_at, bookings.id) "+comparison+" (?, ?)", after.Time, after.ID)
 	}

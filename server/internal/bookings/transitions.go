@@ -13,8 +13,9 @@ import (
 
 // nextStatuses is the booking's state machine. A status without an entry is final.
 var nextStatuses = map[api.BookingStatus][]api.BookingStatus{
-	api.BookingStatusRequested: {api.BookingStatusAccepted, api.BookingStatusDeclined, api.BookingStatusCancelled},
+	api.BookingStatusRequested: {api.BookingStatusAccepted, api.BookingStatusConfirmed, api.BookingStatusDeclined, api.BookingStatusCancelled},
 	api.BookingStatusAccepted:  {api.BookingStatusPaid, api.BookingStatusCancelled},
+	api.BookingStatusConfirmed: {api.BookingStatusCompleted, api.BookingStatusCancelled},
 	api.BookingStatusPaid:      {api.BookingStatusCompleted, api.BookingStatusCancelled},
 }
 
@@ -26,6 +27,8 @@ func newStatusError(b booking) error {
 		message = "The guide has not accepted yet."
 	case api.GetOrDefault(b.CloseReason, "") == api.BookingCloseReasonExpired:
 		message = "This request has expired."
+	case api.GetOrDefault(b.CloseReason, "") == api.BookingCloseReasonDayTaken:
+		message = "This request was declined, because another booking took one of its days."
 	}
 	return apperror.Conflict("booking_"+string(b.Status), message)
 }
@@ -43,22 +46,33 @@ func saveStatus(tx *gorm.DB, b *booking, status api.BookingStatus, setFields fun
 	return nil
 }
 
-// sendRequest shows a draft to the guide, once its card is authorized.
+// sendRequest shows a draft to the guide: at once if it is direct, and else once its card is authorized.
 func (s *Service) sendRequest(tx *gorm.DB, b *booking) error {
 	now := s.clock.Now()
 	b.AuthorizedAt, b.DueAt = &now, new(getEarlierTime(now.Add(requestLifetime), b.StartsAt))
 	if err := tx.Save(b).Error; err != nil {
 		return fmt.Errorf("send booking request: %w", err)
 	}
-	return s.notifySide(tx, *b, api.BookingSideGuide, requestedKind, "")
+	return s.notifySide(tx, *b, api.BookingSideGuide, requestedKind, describeDirectPayment(*b, api.BookingSideGuide))
 }
 
 func (s *Service) markAccepted(tx *gorm.DB, b *booking) error {
+	if b.isDirect() {
+		return s.markConfirmed(tx, b)
+	}
 	err := saveStatus(tx, b, api.BookingStatusAccepted, func() { b.AcceptedAt, b.DueAt = new(s.clock.Now()), new(b.StartsAt) })
 	if err != nil {
 		return err
 	}
-	return s.notifySide(tx, *b, api.BookingSideClient, acceptedKind, "Pay before the day begins to confirm it.")
+	return s.notifySide(tx, *b, api.BookingSideClient, acceptedKind, "Pay before it begins to confirm it.")
+}
+
+func (s *Service) markConfirmed(tx *gorm.DB, b *booking) error {
+	err := saveStatus(tx, b, api.BookingStatusConfirmed, func() { b.AcceptedAt, b.DueAt = new(s.clock.Now()), new(b.EndsAt) })
+	if err != nil {
+		return err
+	}
+	return s.notifySide(tx, *b, api.BookingSideClient, acceptedKind, "It is confirmed. "+describeDirectPayment(*b, api.BookingSideClient))
 }
 
 func (s *Service) markPaid(tx *gorm.DB, b *booking) error {
@@ -94,6 +108,9 @@ func (s *Service) closeBooking(tx *gorm.DB, b *booking, status api.BookingStatus
 	if err != nil {
 		return err
 	}
+	if b.isDirect() {
+		return s.notifyClosure(tx, *b, "")
+	}
 	p, err := findCurrentPayment(tx, *b)
 	if err != nil || p == nil {
 		return err
@@ -112,7 +129,7 @@ func (s *Service) closeBooking(tx *gorm.DB, b *booking, status api.BookingStatus
 	if b.isDraft() {
 		return nil
 	}
-	return s.notifyClosure(tx, *b, *p)
+	return s.notifyClosure(tx, *b, describeFunds(*p))
 }
 
 // isRefundDue reports whether cancelling a paid booking for reason at now refunds it.

@@ -76,7 +76,7 @@ func (h Handler) ExportBookingEvent(ctx context.Context, request api.ExportBooki
 	event.SetSummary(joinText(" with ", booking.Summit.Name, api.GetOrDefault(otherParty, api.PublicUser{}).DisplayName))
 	event.SetAllDayStartAt(booking.Date.Time)
 	// The end of an all-day event is exclusive.
-	event.SetAllDayEndAt(booking.Date.AddDate(0, 0, 1))
+	event.SetAllDayEndAt(booking.Date.AddDate(0, 0, booking.DayCount))
 	event.SetDescription(fmt.Sprintf("Guided, for a party of %d.", booking.PartySize))
 	return api.ExportBookingEvent200JSONResponse(serializeCalendar(calendar)), nil
 }

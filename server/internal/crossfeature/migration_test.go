@@ -97,7 +97,7 @@ func TestFirstReleaseDataSurvivesAllMigrations(t *testing.T) {
 		"/posts":              {"Firm snow all the way.", `"likeCount":1`, "/media/"},
 		"/moderation/reports": {"Spam"},
 		"/guides":             {"Twelve years in the Valais."},
-		"/bookings":           {`"status":"paid"`, `"paymentStatus":"charged"`, `"amountCents":70000`},
+		"/bookings":           {`"status":"paid"`, `"paymentStatus":"charged"`, `"amountCents":70000`, `"dayCount":1`, `"paymentMode":"card"`},
 		"/assistant/turns":    {"How do I fit crampons?", "Which boots?"},
 		"/assistant/quota":    {`"remainingCount":29`},
 
@@ -113,4 +113,14 @@ func TestFirstReleaseDataSurvivesAllMigrations(t *testing.T) {
 		}
 	}
 	assert.Len(t, lena.GetMail(), 1, "the queued job must still run")
+}
+
+func TestFirstReleaseBookingsOfOneDayMigrate(t *testing.T) {
+	t.Parallel()
+	lena := signInOnFirstReleaseData(t, `
+		INSERT INTO bookings (id, guide_id, client_id, summit_id, date, starts_at, ends_at, party_size, message, amount_cents, currency, status, due_at, created_at, authorized_at)
+		SELECT gen_random_uuid(), guide_id, client_id, summit_id, date + day_offset, starts_at, ends_at, 1, '', 70000, 'CHF', added.status, due_at, created_at, authorized_at
+		FROM bookings, (VALUES (0, 'requested'), (1, 'accepted')) AS added (day_offset, status)`)
+
+	assert.Len(t, testkit.Decode[api.BookingPage](lena.Get("/bookings"), http.StatusOK).Items, 3)
 }

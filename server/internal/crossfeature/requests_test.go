@@ -158,13 +158,16 @@ func (f *fixture) declareRequests() map[string]request {
 
 		"listGuides":             {ok, position, nil},
 		"getGuide":               {ok, owner, nil},
+		"listUnavailableDays":    {ok, owner, nil},
+		"listBlockedDays":        {ok, nil, nil},
+		"setDayBlocked":          {notFound, nil, JSON{"date": "2027-08-01", "isBlocked": true}},
 		"listGuidePins":          {ok, box, nil},
 		"getOwnGuideApplication": {ok, nil, nil},
 		"submitGuideApplication": {invalid, nil, JSON{"profile": testkit.NewGuideProfileBody(), "certificateId": certificate.ID}},
 		"updateGuideProfile":     {notFound, nil, testkit.NewGuideProfileBody()},
 		"listGuideApplications":  {forbidden, JSON{"status": "verified"}, nil},
 		"getGuideApplication":    {forbidden, owner, nil},
-		"reviewGuideApplication": {forbidden, owner, JSON{"decision": "verify"}},
+		"reviewGuideApplication": {forbidden, owner, JSON{"decision": "verify", "submittedAt": testkit.StartTime}},
 
 		"getPaymentAvailability": {ok, nil, nil},
 		"listBookings":           {ok, nil, nil},
@@ -173,6 +176,7 @@ func (f *fixture) declareRequests() map[string]request {
 		"authorizeBooking":       {notFound, booking, JSON{"cardToken": fakes.CardApprove}},
 		"captureBooking":         {notFound, booking, nil},
 		"acceptBooking":          {notFound, booking, nil},
+		"linkBookingOuting":      {notFound, booking, JSON{"outingId": f.outing.ID}},
 		"declineBooking":         {notFound, booking, nil},
 		"cancelBooking":          {notFound, booking, JSON{}},
 

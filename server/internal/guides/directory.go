@@ -68,7 +68,7 @@ func (l Listing) ToAPI() api.Guide {
 }
 
 func (l Listing) toAPIPin() api.GuidePin {
-	return api.GuidePin{ID: l.UserID, DisplayName: l.DisplayName, PhotoURL: api.ToNullable(l.PhotoURL), Lat: l.Lat, Lng: l.Lng}
+	return api.GuidePin{ID: l.UserID, DisplayName: l.DisplayName, PhotoURL: api.ToNullable(l.PhotoURL), AreaName: l.AreaName, Lat: l.Lat, Lng: l.Lng}
 }
 
 // queryVisible selects the verified guides that viewerID may see and book.
@@ -77,6 +77,15 @@ func queryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 		Where("guide_profiles.status = 'verified' AND users.role <> 'climber'").
 		Scopes(account.WhereActive).
 		Where("NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = users.id)", viewerID)
+}
+
+// RequireVisible returns ErrNotFound unless viewerID may see the guide.
+func RequireVisible(db *gorm.DB, viewerID, guideID uuid.UUID) error {
+	isVisible, err := database.Exists(queryVisible(db, viewerID).Where("users.id = ?", guideID))
+	if err == nil && !isVisible {
+		return ErrNotFound
+	}
+	return err
 }
 
 // LockBookable returns a guide that clientID may book, or ErrNotFound. It blocks a change of
@@ -175,7 +184,7 @@ func (s *Service) ListPins(ctx context.Context, viewerID uuid.UUID, box api.List
 	}
 	var guides []Listing
 	err := query.
-		Select("user_id, lat, lng, display_name, photo_url, "+chordLengthSQL+" AS chord_length", (box.South+box.North)/2, centerLng).
+		Select("user_id, area_name, lat, lng, display_name, photo_url, "+chordLengthSQL+" AS chord_length", (box.South+box.North)/2, centerLng).
 		Order("chord_length").Limit(maxPinCount).Find(&guides).Error
 	return guides, err
 }

@@ -101,7 +101,7 @@ func TestRejectionNeedsAReason(t *testing.T) {
 	applicant.ApplyAsGuide()
 
 	server.SignUpWithRole(api.RoleModerator).
-		Post("/guide-applications/"+applicant.ID.String()+"/review", testkit.JSON{"decision": "reject", "reason": " "}).RequireFieldError("reason")
+		Post("/guide-applications/"+applicant.ID.String()+"/review", testkit.JSON{"decision": "reject", "reason": " ", "submittedAt": testkit.StartTime}).RequireFieldError("reason")
 }
 
 func TestPendingCertificateCannotBeReplaced(t *testing.T) {

@@ -66,7 +66,7 @@ func (h Handler) SubmitGuideApplication(ctx context.Context, request api.SubmitG
 	return api.SubmitGuideApplication200JSONResponse(application.ToAPI()), nil
 }
 
-// UpdateGuideProfile serves PUT /me/guide-profile.
+// UpdateGuideProfile serves PATCH /me/guide-profile.
 func (h Handler) UpdateGuideProfile(ctx context.Context, request api.UpdateGuideProfileRequestObject) (api.UpdateGuideProfileResponseObject, error) {
 	application, err := h.service.UpdateProfile(ctx, auth.GetUserID(ctx), *request.Body)
 	if err != nil {

@@ -2,6 +2,7 @@
 package guides
 
 import (
+	"cmp"
 	"strings"
 	"time"
 
@@ -14,16 +15,18 @@ import (
 
 // Profile is a row of guide_profiles.
 type Profile struct {
-	UserID          uuid.UUID `gorm:"primaryKey"`
-	Bio             string
-	Specialties     []api.ActivityType `gorm:"serializer:json"`
-	Languages       []api.Language     `gorm:"serializer:json"`
-	DayRateCents    int
-	Currency        api.Currency
-	AreaName        string
-	Lat             float64
-	Lng             float64
-	RadiusKm        int
+	UserID       uuid.UUID `gorm:"primaryKey"`
+	Bio          string
+	Specialties  []api.ActivityType `gorm:"serializer:json"`
+	Languages    []api.Language     `gorm:"serializer:json"`
+	DayRateCents int
+	Currency     api.Currency
+	AreaName     string
+	Lat          float64
+	Lng          float64
+	RadiusKm     int
+	// MaxPartySize is nil if the guide has set none.
+	MaxPartySize    *int
 	CertificateID   *uuid.UUID
 	Status          api.GuideStatus
 	RejectionReason string
@@ -41,6 +44,22 @@ func (p *Profile) setPublicFields(fields api.GuideProfile) {
 	p.DayRateCents, p.Currency = fields.DayRateCents, fields.Currency
 	p.AreaName = strings.TrimSpace(fields.AreaName)
 	p.Lat, p.Lng, p.RadiusKm = fields.Lat, fields.Lng, fields.RadiusKm
+	p.MaxPartySize = fields.MaxPartySize
+}
+
+func (p *Profile) applyPatch(patch api.GuideProfilePatch) {
+	p.setPublicFields(api.GuideProfile{
+		Bio:          api.GetOrDefault(patch.Bio, p.Bio),
+		Specialties:  api.GetOrDefault(patch.Specialties, p.Specialties),
+		Languages:    api.GetOrDefault(patch.Languages, p.Languages),
+		DayRateCents: api.GetOrDefault(patch.DayRateCents, p.DayRateCents),
+		Currency:     api.GetOrDefault(patch.Currency, p.Currency),
+		AreaName:     api.GetOrDefault(patch.AreaName, p.AreaName),
+		Lat:          api.GetOrDefault(patch.Lat, p.Lat),
+		Lng:          api.GetOrDefault(patch.Lng, p.Lng),
+		RadiusKm:     api.GetOrDefault(patch.RadiusKm, p.RadiusKm),
+		MaxPartySize: cmp.Or(patch.MaxPartySize, p.MaxPartySize),
+	})
 }
 
 func (p Profile) getPublicFields() api.GuideProfile {
@@ -54,6 +73,7 @@ func (p Profile) getPublicFields() api.GuideProfile {
 		Lat:          p.Lat,
 		Lng:          p.Lng,
 		RadiusKm:     p.RadiusKm,
+		MaxPartySize: p.MaxPartySize,
 	}
 }
 

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -38,7 +39,7 @@ var transitions = map[api.GuideDecision]transition{
 		kind: newKind("guide_rejected", "Your guide application was not accepted"),
 	},
 	api.GuideDecisionRevoke: {
-		from: api.GuideStatusVerified, to: api.GuideStatusRejected, role: api.RoleClimber,
+		from: api.GuideStatusVerified, to: api.GuideStatusRevoked, role: api.RoleClimber,
 		kind: newKind("guide_revoked", "Your guide verification was withdrawn"),
 	},
 }
@@ -47,6 +48,24 @@ func newKind(name, template string) notifications.Kind {
 	return notifications.Kind{
 		Name: name, Category: api.NotificationCategoryAccount, SubjectType: api.NotificationSubjectTypeGuideApplication, Template: template,
 	}
+}
+
+// submittedKind has the certificate as its subject, since the notification outlives the applicant's account.
+var submittedKind = notifications.Kind{
+	Name: "guide_applied", Category: api.NotificationCategoryAccount, SubjectType: api.NotificationSubjectTypeGuideReview,
+	Template: "{actor} applied as a guide",
+}
+
+func (s *Service) notifyModerators(tx *gorm.DB, application Profile) error {
+	var moderatorIDs []uuid.UUID
+	// The first condition selects the partial index users_guide_name_idx.
+	err := tx.Model(&account.User{}).Scopes(account.WhereActive).Where("role <> 'climber' AND role = 'moderator'").Pluck("id", &moderatorIDs).Error
+	if err != nil {
+		return fmt.Errorf("query moderators: %w", err)
+	}
+	return s.notifications.Notify(tx, notifications.Notice{
+		Kind: submittedKind, RecipientIDs: moderatorIDs, ActorID: application.UserID, SubjectID: *application.CertificateID,
+	})
 }
 
 // ListApplications returns a page of the applications with a status, oldest first.
@@ -64,7 +83,7 @@ func (s *Service) ListApplications(ctx context.Context, params api.ListGuideAppl
 	})
 }
 
-// Review applies a moderator's decision. A repeat changes nothing.
+// Review applies a moderator's decision to the application of review.SubmittedAt. A repeat changes nothing.
 func (s *Service) Review(ctx context.Context, moderatorID, applicantID uuid.UUID, review api.GuideReview) (Application, error) {
 	if moderatorID == applicantID {
 		return Application{}, errOwnApplication
@@ -76,7 +95,7 @@ func (s *Service) Review(ctx context.Context, moderatorID, applicantID uuid.UUID
 		}
 	}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return s.applyTransition(tx, applicantID, transitions[review.Decision], reason)
+		return s.applyTransition(tx, applicantID, review.SubmittedAt, transitions[review.Decision], reason)
 	})
 	if err != nil {
 		return Application{}, err
@@ -84,12 +103,16 @@ func (s *Service) Review(ctx context.Context, moderatorID, applicantID uuid.UUID
 	return s.GetApplication(ctx, applicantID)
 }
 
-func (s *Service) applyTransition(tx *gorm.DB, applicantID uuid.UUID, change transition, reason string) error {
+func (s *Service) applyTransition(tx *gorm.DB, applicantID uuid.UUID, submittedAt time.Time, change transition, reason string) error {
 	profile, err := lockProfile(tx, applicantID)
-	if err != nil || profile.Status == change.to {
+	switch {
+	case err != nil:
 		return err
-	}
-	if profile.Status != change.from {
+	case !profile.SubmittedAt.Equal(submittedAt):
+		return errAlreadyReviewed
+	case profile.Status == change.to:
+		return nil
+	case profile.Status != change.from:
 		return errAlreadyReviewed
 	}
 	profile.Status, profile.RejectionReason = change.to, reason

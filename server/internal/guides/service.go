@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,7 +21,7 @@ import (
 var (
 	errApplicationNotFound = apperror.NotFound("This application could not be found.")
 	errAlreadyApplied      = apperror.Conflict("already_applied", "You have already applied.")
-	errNotVerified         = apperror.Forbidden("Only a verified guide can edit their profile.")
+	errNotVerified         = apperror.Forbidden("Only a verified guide can do this.")
 )
 
 // RevokeHook runs in the transaction that revokes a guide's verification.
@@ -60,8 +61,27 @@ func lockProfile(tx *gorm.DB, userID uuid.UUID) (Profile, error) {
 	return profile, database.MapNotFound(err, errApplicationNotFound)
 }
 
-// Apply stores a first application, or one that follows a rejection. A pending application cannot
-// be replaced, so a moderator verifies the certificate that they saw.
+// LockVerified locks the user and the profile of a verified guide, or returns a 403 or 404 error.
+func LockVerified(tx *gorm.DB, guideID uuid.UUID) (Profile, error) {
+	profile, err := lockProfile(tx, guideID)
+	if err == nil && profile.Status != api.GuideStatusVerified {
+		return Profile{}, errNotVerified
+	}
+	return profile, err
+}
+
+// LockProfile locks the guide's profile alone, which excludes LockBookable until tx ends.
+func LockProfile(tx *gorm.DB, guideID uuid.UUID) error {
+	return tx.Clauses(database.ForUpdate).Select("user_id").Find(&[]Profile{}, "user_id = ?", guideID).Error
+}
+
+// IsVerified reports whether userID is a verified guide. A moderator can be one, so the role does not tell.
+func IsVerified(db *gorm.DB, userID uuid.UUID) (bool, error) {
+	return database.Exists(db.Model(&Profile{}).Where("user_id = ? AND status = 'verified'", userID))
+}
+
+// Apply stores a first application, or one that follows a rejection or revocation, and notifies
+// the moderators. A pending application cannot be replaced.
 func (s *Service) Apply(ctx context.Context, userID uuid.UUID, submission api.GuideApplicationSubmission) (Application, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		previous, err := lockProfile(tx, userID)
@@ -85,7 +105,14 @@ func (s *Service) Apply(ctx context.Context, userID uuid.UUID, submission api.Gu
 		}
 		profile := Profile{UserID: userID, CertificateID: &submission.CertificateID, Status: api.GuideStatusPending, SubmittedAt: s.clock.Now()}
 		profile.setPublicFields(submission.Profile)
-		return tx.Save(&profile).Error
+		// A review identifies the application by SubmittedAt, so a new one must differ at the stored precision.
+		if earliest := previous.SubmittedAt.Add(time.Microsecond); profile.SubmittedAt.Before(earliest) {
+			profile.SubmittedAt = earliest
+		}
+		if err := tx.Save(&profile).Error; err != nil {
+			return fmt.Errorf("store application: %w", err)
+		}
+		return s.notifyModerators(tx, profile)
 	})
 	if err != nil {
 		return Application{}, err
@@ -93,17 +120,14 @@ func (s *Service) Apply(ctx context.Context, userID uuid.UUID, submission api.Gu
 	return s.GetApplication(ctx, userID)
 }
 
-// UpdateProfile replaces the public fields of a verified guide.
-func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, fields api.GuideProfile) (Application, error) {
+// UpdateProfile sets the fields in patch on the profile of a verified guide.
+func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, patch api.GuideProfilePatch) (Application, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		profile, err := lockProfile(tx, userID)
+		profile, err := LockVerified(tx, userID)
 		if err != nil {
 			return err
 		}
-		if profile.Status != api.GuideStatusVerified {
-			return errNotVerified
-		}
-		profile.setPublicFields(fields)
+		profile.applyPatch(patch)
 		return tx.Save(&profile).Error
 	})
 	if err != nil {

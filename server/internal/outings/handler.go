@@ -56,15 +56,6 @@ func (h Handler) UpdateOuting(ctx context.Context, request api.UpdateOutingReque
 	return api.UpdateOuting200JSONResponse(outing.ToAPI()), nil
 }
 
-// CancelOuting serves POST /outings/{id}/cancel.
-func (h Handler) CancelOuting(ctx context.Context, request api.CancelOutingRequestObject) (api.CancelOutingResponseObject, error) {
-	outing, err := h.service.Close(ctx, auth.GetUserID(ctx), request.ID, api.OutingStatusCancelled)
-	if err != nil {
-		return nil, err
-	}
-	return api.CancelOuting200JSONResponse(outing.ToAPI()), nil
-}
-
 // CompleteOuting serves POST /outings/{id}/complete.
 func (h Handler) CompleteOuting(ctx context.Context, request api.CompleteOutingRequestObject) (api.CompleteOutingResponseObject, error) {
 	outing, err := h.service.Close(ctx, auth.GetUserID(ctx), request.ID, api.OutingStatusCompleted)

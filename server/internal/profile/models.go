@@ -9,6 +9,7 @@ import (
 // Profile is a user with the completed outings that one viewer may see.
 type Profile struct {
 	User         account.User
+	IsGuide      bool
 	Totals       Totals
 	RecentClimbs []outings.Detail
 }
@@ -24,7 +25,7 @@ type Totals struct {
 func (p Profile) ToAPI() api.ClimberProfile {
 	return api.ClimberProfile{
 		User:                 api.PublicUser{ID: p.User.ID, DisplayName: p.User.DisplayName, Level: p.User.Level, PhotoURL: api.ToNullable(p.User.PhotoURL)},
-		IsGuide:              p.User.Role == api.RoleGuide,
+		IsGuide:              p.IsGuide,
 		CompletedOutingCount: p.Totals.OutingCount,
 		SummitCount:          p.Totals.SummitCount,
 		HighestAltitudeM:     api.ToNullable(p.Totals.HighestAltitudeM),

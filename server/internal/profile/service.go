@@ -12,6 +12,7 @@ import (
 	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/auth"
+	"firnline/internal/guides"
 	"firnline/internal/media"
 	"firnline/internal/outings"
 	"firnline/internal/realtime"
@@ -43,6 +44,9 @@ func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (P
 
 	db := s.db.WithContext(ctx)
 	profile := Profile{User: user}
+	if profile.IsGuide, err = guides.IsVerified(db, userID); err != nil {
+		return Profile{}, fmt.Errorf("query guide status: %w", err)
+	}
 	err = db.Table("(?) AS climbs", queryClimbs(db, viewerID, userID)).
 		Select(`count(*) AS outing_count,
 			count(DISTINCT summit_id) FILTER (WHERE ` + outings.NotTurnedBackCondition + `) AS summit_count,

@@ -182,6 +182,7 @@ function MapboxSource({
       shape={shape}
       cluster={source.clusterRadius !== undefined}
       clusterRadius={source.clusterRadius}
+      clusterProperties={source.clusterProperties}
       clusterMaxZoomLevel={CLUSTER_MAX_ZOOM}
       onPress={onPinPress && (({ features }): void => void openFeature(features[0]))}
     >

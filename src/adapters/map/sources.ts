@@ -8,7 +8,7 @@ import { gradeColors, ungradedColor, type Palette } from '@/theme';
 import guideIcon from '../../../assets/map/guide.png';
 import summitIcon from '../../../assets/map/summit.png';
 
-type Filter = ['has', string] | ['!', ['has', string]];
+type Filter = ['has', string] | ['>', ['get', string], number] | ['!', ['has', string]];
 
 export type Layer = { id: string; filter?: Filter } & (
   | { type: 'circle'; style: CircleLayerStyle }
@@ -22,6 +22,8 @@ export interface Source {
   id: SourceId;
   /** Set on a source whose points merge into clusters. */
   clusterRadius?: number;
+  /** The properties that a cluster aggregates from its points. */
+  clusterProperties?: Record<string, unknown[]>;
   layers: Layer[];
 }
 
@@ -38,6 +40,7 @@ export const CAMERA_DURATION_MS = 700;
 /** The images have three pixels a point. */
 const ICON_SCALE = 1 / 3;
 const IS_CLUSTER: Filter = ['has', 'point_count'];
+const HAS_SEVERAL_GUIDES: Filter = ['>', ['get', 'guideCount'], 1];
 const IS_PIN: Filter = ['!', ['has', 'point_count']];
 
 function createPoints(points: readonly Coordinates[] = []): FeatureCollection {
@@ -101,13 +104,27 @@ function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
     textField: [
       'case',
       IS_CLUSTER,
-      ['concat', ['to-string', ['get', 'point_count']], ' guides'],
+      ['concat', ['to-string', ['get', 'guideCount']], ' guides'],
       ['get', 'label'],
     ],
   };
+  // The badge is drawn even where a collision drops the label.
+  const badgeOffset = [13, -13];
+  const countStyle: SymbolLayerStyle = {
+    textField: ['to-string', ['get', 'guideCount']],
+    textFont: fonts.figure,
+    textSize: 11,
+    textColor: colors.onImage,
+    textTranslate: badgeOffset,
+    textAllowOverlap: true,
+    textIgnorePlacement: true,
+  };
+  const badgeStyle = { ...createDotStyle(colors, colors.mapCluster, 9), circleTranslate: badgeOffset };
   return [
     { id: 'guide-label', type: 'symbol', style: labelStyle },
     { id: 'guide-icon', type: 'symbol', style: createIconStyle('guide') },
+    { id: 'guide-badge', type: 'circle', filter: HAS_SEVERAL_GUIDES, style: badgeStyle },
+    { id: 'guide-count', type: 'symbol', filter: HAS_SEVERAL_GUIDES, style: countStyle },
   ];
 }
 
@@ -208,7 +225,7 @@ export function createSources(colors: Palette, fonts: LabelFonts): Source[] {
         },
       ],
     },
-    { id: 'guides', clusterRadius: 32, layers: createGuideLayers(colors, fonts) },
+    { id: 'guides', clusterRadius: 32, clusterProperties: { guideCount: [['+', ['accumulated'], ['get', 'guideCount']], ['get', 'guideCount']] }, layers: createGuideLayers(colors, fonts) },
     { id: 'summits', clusterRadius: 30, layers: createSummitLayers(colors, fonts) },
   ];
 }

@@ -14,8 +14,9 @@ export const DISCARD_CONFIRMATION: ConfirmOptions = {
 /**
  * Asks for confirmation before the screen is removed while `isDirty` is set.
  * Call the returned `allowRemoval` after a save, before navigating away.
+ * `confirmRemoval` replaces the question, for a screen on which it would be untrue.
  */
-export function useDiscardGuard(isDirty: boolean): { allowRemoval: () => void } {
+export function useDiscardGuard(isDirty: boolean, confirmRemoval?: () => Promise<boolean>): { allowRemoval: () => void } {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isRemovalAllowed = useRef(false);
@@ -25,7 +26,7 @@ export function useDiscardGuard(isDirty: boolean): { allowRemoval: () => void } 
       navigation.dispatch(data.action);
       return;
     }
-    void confirm(DISCARD_CONFIRMATION).then((isConfirmed) => {
+    void (confirmRemoval?.() ?? confirm(DISCARD_CONFIRMATION)).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

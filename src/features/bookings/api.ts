@@ -1,6 +1,5 @@
 import {
   infiniteQueryOptions,
-  queryOptions,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -14,17 +13,31 @@ import { cursorPaging, fetchAllPages } from '@/api/pagination';
 import type { Schemas } from '@/api/types';
 import { keepOffline } from '@/sync';
 
-import type { Booking } from './types';
+import type { Booking, PaymentMode } from './types';
 
 type BookingSide = Schemas['BookingSide'];
 
 const PAYMENT_POLL_INTERVAL_MS = 5000;
 const PENDING_PAYMENT_STATUSES: Schemas['PaymentStatus'][] = ['processing', 'refunding'];
 
-export const paymentAvailabilityQuery = queryOptions({
-  queryKey: ['paymentAvailability'],
-  queryFn: ({ signal }) => apiClient.get('/payments/availability', { signal }),
-});
+/** Returns how a new booking is paid. A stored booking carries its own mode. */
+export function usePaymentMode(): UseQueryResult<PaymentMode> {
+  return useQuery({
+    queryKey: ['paymentAvailability'],
+    queryFn: ({ signal }) => apiClient.get('/payments/availability', { signal }),
+    select: ({ isAvailable }) => (isAvailable ? 'card' : 'direct'),
+  });
+}
+
+/** Returns the coming days that a guide has blocked or is booked on. */
+export function useUnavailableDates(guideId: string): UseQueryResult<string[]> {
+  return useQuery({
+    queryKey: ['bookings', 'unavailableDays', guideId],
+    queryFn: async ({ signal }) =>
+      (await apiClient.get('/guides/{id}/unavailable-days', { path: { id: guideId }, signal })).dates,
+    staleTime: 0,
+  });
+}
 
 export function useBooking(id: string): UseQueryResult<Booking> {
   return useQuery({
@@ -37,12 +50,26 @@ export function useBooking(id: string): UseQueryResult<Booking> {
   });
 }
 
-/** Returns all requested, accepted and paid bookings, soonest first. */
+/** Returns all requested, accepted, confirmed and paid bookings, soonest first. */
 export function useOpenBookings(side: BookingSide): UseQueryResult<Booking[]> {
   return useQuery({
     queryKey: ['bookings', 'open', side],
     queryFn: ({ signal }) =>
       fetchAllPages((cursor) => apiClient.get('/bookings', { query: { side, cursor }, signal })),
+    staleTime: 0,
+    ...keepOffline('recent'),
+  });
+}
+
+/** Returns the guide's completed bookings with a day in `month`, which is YYYY-MM. */
+export function useCompletedGuideBookings(month: string): UseQueryResult<Booking[]> {
+  return useQuery({
+    queryKey: ['bookings', 'closedInMonth', month],
+    queryFn: ({ signal }) =>
+      fetchAllPages((cursor) =>
+        apiClient.get('/bookings', { query: { side: 'guide', scope: 'closed', month, cursor }, signal }),
+      ),
+    select: (bookings) => bookings.filter(({ status }) => status === 'completed'),
     staleTime: 0,
     ...keepOffline('recent'),
   });

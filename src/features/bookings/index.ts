@@ -1,7 +1,18 @@
-export { useBookingPages, useOpenBookings } from './api';
+export {
+  useBooking,
+  useBookingPages,
+  useCompletedGuideBookings,
+  useOpenBookings,
+  usePaymentMode,
+} from './api';
 export { BookingRow } from './components/BookingRow';
+export { CalendarDay, type CalendarDayAppearance } from './components/CalendarDay';
+export { MonthCalendar } from './components/MonthCalendar';
 export { OutingBookingRow } from './components/OutingBookingRow';
 export { RequestCard } from './components/RequestCard';
+export { getLastBookableDate, getLastDate, includesDate, isBookableDate } from './days';
+export { getStatusBadge } from './formatters';
 export type { Booking } from './types';
 export { useBookingEvents } from './useBookingEvents';
-export { useOutingRefundMessage } from './useOutingRefundMessage';
+export { useOutingBookingTerms } from './useOutingBookingTerms';
+export { linkOutingWrite } from './writes';

@@ -32,8 +32,30 @@ export function isRefundDue(booking: Booking, now: Date): boolean {
   return booking.status === 'paid' && isInTime;
 }
 
+/** Reports whether the server must refuse to keep a payment, as `describeCancellation` warned of no loss. */
+export function expectsRefund(booking: Booking, now: Date): boolean {
+  return booking.status !== 'paid' || isRefundDue(booking, now);
+}
+
+/** Words the terms of an open booking for its viewer. */
+export function describeTerms(booking: Booking, now: Date): string {
+  const isClient = booking.side === 'client';
+  if (booking.paymentMode === 'direct') {
+    return isClient
+      ? 'You pay your guide directly. Agree with them on how, and on what applies if you cancel.'
+      : 'Your client pays you directly. Agree with them on how, and on what applies if they cancel.';
+  }
+  return isClient
+    ? describeRefundTerms(booking.refundDeadline, booking.summit.timeZone, now)
+    : 'If you cancel, your client is always refunded in full.';
+}
+
 /** Words what the viewer's cancellation at `now` does to the money. */
 export function describeCancellation(booking: Booking, now: Date): string {
+  if (booking.paymentMode === 'direct') {
+    const otherSide = booking.side === 'client' ? 'guide' : 'client';
+    return `Your ${otherSide} is told. Settle any money with them directly.`;
+  }
   if (booking.status !== 'paid') return 'Nothing is charged, and the hold on the card is released.';
   const amount = formatMoney(booking.amountCents, booking.currency);
   if (booking.side === 'guide') return `Your client gets ${amount} back in full.`;

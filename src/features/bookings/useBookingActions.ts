@@ -11,15 +11,21 @@ import {
   declineBooking,
   refreshBookings,
 } from './api';
-import { describeCancellation, isRefundDue } from './refunds';
+import { describeCancellation, expectsRefund } from './refunds';
 import type { Booking } from './types';
 
 type BookingAction = 'accept' | 'decline' | 'cancel' | 'pay';
 
+interface Attempt {
+  action: BookingAction;
+  /** The booking's status when the action began. */
+  status: Booking['status'];
+}
+
 export interface BookingActions {
   runAction: (action: BookingAction) => void;
   pendingAction: BookingAction | undefined;
-  /** The failure of the last action. */
+  /** The failure of the last action, until the booking's status changes. */
   error: Error | null;
 }
 
@@ -31,7 +37,7 @@ export function useBookingActions(booking: Booking): BookingActions {
 
   async function acceptRequest(): Promise<Booking> {
     const acceptedBooking = await acceptBooking(booking.id);
-    showToast({ message: 'Accepted. The day is in your calendar.' });
+    showToast({ message: 'Accepted. It is in your calendar.' });
     return acceptedBooking;
   }
 
@@ -47,7 +53,7 @@ export function useBookingActions(booking: Booking): BookingActions {
   async function declineAfterConfirmation(): Promise<Booking | undefined> {
     const isConfirmed = await confirm({
       title: 'Decline this request?',
-      message: 'The climber is told, and the hold on their card is released.',
+      message: booking.paymentMode === 'card' ? 'The climber is told, and the hold on their card is released.' : 'The climber is told.',
       confirmLabel: 'Decline request',
       cancelLabel: 'Keep request',
       isDestructive: true,
@@ -64,9 +70,7 @@ export function useBookingActions(booking: Booking): BookingActions {
       cancelLabel: 'Keep booking',
       isDestructive: true,
     });
-    // Unless the dialog warned of a loss, the server must not keep a payment.
-    const expectsRefund = booking.status !== 'paid' || isRefundDue(booking, now);
-    return isConfirmed ? cancelBooking(booking.id, expectsRefund) : undefined;
+    return isConfirmed ? cancelBooking(booking.id, expectsRefund(booking, now)) : undefined;
   }
 
   const handlers: Record<BookingAction, () => Promise<Booking | undefined>> = {
@@ -76,7 +80,7 @@ export function useBookingActions(booking: Booking): BookingActions {
     pay: payBooking,
   };
   const mutation = useMutation({
-    mutationFn: (action: BookingAction) => handlers[action](),
+    mutationFn: ({ action }: Attempt) => handlers[action](),
     onSettled: (updatedBooking) => {
       refreshBookings(queryClient, updatedBooking);
     },
@@ -84,9 +88,9 @@ export function useBookingActions(booking: Booking): BookingActions {
 
   return {
     runAction: (action) => {
-      if (!mutation.isPending) mutation.mutate(action);
+      if (!mutation.isPending) mutation.mutate({ action, status: booking.status });
     },
-    pendingAction: mutation.isPending ? mutation.variables : undefined,
-    error: mutation.error,
+    pendingAction: mutation.isPending ? mutation.variables.action : undefined,
+    error: mutation.variables?.status === booking.status ? mutation.error : null,
   };
 }

@@ -21,6 +21,7 @@ export function useApplicationPages(
       queryKey: ['guides', 'applications', status],
       queryFn: ({ pageParam: cursor, signal }) =>
         apiClient.get('/guide-applications', { query: { status, cursor }, signal }),
+      staleTime: 0,
       ...cursorPaging,
     }),
   );

@@ -4,4 +4,5 @@ export const GUIDE_STATUS_LABELS: Record<Schemas['GuideStatus'], string> = {
   pending: 'Pending',
   verified: 'Verified',
   rejected: 'Rejected',
+  revoked: 'Revoked',
 };

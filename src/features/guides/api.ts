@@ -77,6 +77,13 @@ export function useOwnGuideApplication(): UseQueryResult<Schemas['OwnGuideApplic
   return useQuery(ownApplicationQuery);
 }
 
+export const blockedDatesQuery = queryOptions({
+  queryKey: ['guides', 'blockedDays'],
+  queryFn: async ({ signal }) => (await apiClient.get('/me/blocked-days', { signal })).dates,
+  staleTime: 0,
+  ...keepOffline('recent'),
+});
+
 /** Refetches every guide query, after storing the caller's `application` if it is given. */
 export function refreshGuides(
   queryClient: QueryClient,
@@ -96,6 +103,6 @@ export function submitApplication(
   return apiClient.put('/me/guide-application', { body });
 }
 
-export function updateProfile(body: Schemas['GuideProfile']): Promise<Schemas['GuideApplication']> {
-  return apiClient.put('/me/guide-profile', { body });
+export function updateProfile(body: Schemas['GuideProfilePatch']): Promise<Schemas['GuideApplication']> {
+  return apiClient.patch('/me/guide-profile', { body });
 }

@@ -10,9 +10,11 @@ type Profile = Schemas['GuideProfile'];
 type Area = Pick<Profile, 'areaName' | 'lat' | 'lng'>;
 
 export const MAX_BIO_LENGTH = API_LIMITS.GuideProfile.bio.maxLength;
+const DEFAULT_MAX_PARTY_SIZE = 4;
 const MAX_DAY_RATE_CENTS = API_LIMITS.GuideProfile.dayRateCents.maximum;
 const MAX_LANGUAGE_COUNT = API_LIMITS.GuideProfile.languages.maxItems;
 const MAX_RADIUS_KM = API_LIMITS.GuideProfile.radiusKm.maximum;
+export const MAX_PARTY_SIZE = API_LIMITS.GuideProfile.maxPartySize.maximum;
 
 export const profileSchema = z
   .object({
@@ -36,6 +38,7 @@ export const profileSchema = z
         }
         return { dayRateCents, currency };
       }),
+    maxPartySize: z.number(),
     area: z.custom<Area>(Boolean, 'Choose the town that you work from.'),
     radiusKm: z
       .string()
@@ -58,6 +61,7 @@ export function getProfileValues(profile: Profile | undefined): DefaultValues<Pr
       languages: [],
       rate: { amount: '', currency: 'EUR' },
       radiusKm: '50',
+      maxPartySize: DEFAULT_MAX_PARTY_SIZE,
     };
   }
   const { bio, specialties, languages, dayRateCents, currency, areaName, lat, lng } = profile;
@@ -68,5 +72,26 @@ export function getProfileValues(profile: Profile | undefined): DefaultValues<Pr
     rate: { amount: formatMoneyInput(dayRateCents, currency), currency },
     area: { areaName, lat, lng },
     radiusKm: String(profile.radiusKm),
+    maxPartySize: profile.maxPartySize ?? MAX_PARTY_SIZE,
   };
+}
+
+/** The fields that have a meaning only together. */
+const FIELD_GROUPS: (keyof Profile)[][] = [
+  ['bio'],
+  ['specialties'],
+  ['languages'],
+  ['dayRateCents', 'currency'],
+  ['areaName', 'lat', 'lng'],
+  ['radiusKm'],
+  ['maxPartySize'],
+];
+
+/** Returns what `edited` changes in `shown`, so that a save overwrites nothing else. */
+export function getProfilePatch(shown: Profile, edited: Profile): Schemas['GuideProfilePatch'] {
+  const previous = { maxPartySize: MAX_PARTY_SIZE, ...shown };
+  const changedNames = FIELD_GROUPS.filter((names) =>
+    names.some((name) => String(previous[name]) !== String(edited[name])),
+  ).flat();
+  return Object.fromEntries(changedNames.map((name) => [name, edited[name]]));
 }

@@ -19,7 +19,7 @@ export const CATEGORY_LABELS: Record<OptionalCategory, { title: string; subtitle
   request_answers: { title: 'Answers to your requests', subtitle: 'You’re accepted or declined' },
   outing_changes: { title: 'Changes of plan', subtitle: 'An outing is moved or cancelled' },
   team_gear: { title: 'Team gear', subtitle: 'Who brings or carries it changes' },
-  bookings: { title: 'Guide bookings', subtitle: 'Requests, answers and payments' },
+  bookings: { title: 'Guide bookings', subtitle: 'Requests, answers and changes' },
   comments: { title: 'Comments', subtitle: 'Someone comments on your climb' },
 };
 

@@ -63,8 +63,8 @@ export function getSummitOutingsQuery(id: string): QueryOf<Schemas['SummitOuting
   });
 }
 
-export function cancelOuting(id: string): Promise<Outing> {
-  return apiClient.post('/outings/{id}/cancel', { path: { id } });
+export function cancelOuting(id: string, expectsRefund: boolean): Promise<Outing> {
+  return apiClient.post('/outings/{id}/cancel', { path: { id }, query: { expectsRefund } });
 }
 
 export function createInvitation(id: string): Promise<Outing> {

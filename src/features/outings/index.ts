@@ -12,3 +12,4 @@ export { setRequiredGearWrite } from './partyWrites';
 export type { Outing, RequiredGear } from './types';
 export { useOuting, usePastOutings, useUpcomingOutings } from './useOutings';
 export { completeOutingWrite } from './writes';
+export type { BookingCancellationTerms } from './useOutingActions';

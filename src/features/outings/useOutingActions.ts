@@ -17,6 +17,13 @@ import { joinOutingWrite, setParticipationWrite, type ParticipationPayload } fro
 
 const FULL_ERROR_CODE = 'outing_full';
 
+/** What cancelling an outing does to its guide booking. */
+export interface BookingCancellationTerms {
+  warning?: string;
+  /** False only if `warning` says that a payment is kept. */
+  expectsRefund: boolean;
+}
+
 export interface OutingActions {
   join: () => void;
   leave: () => void;
@@ -25,8 +32,7 @@ export interface OutingActions {
   remove: (user: PublicUser) => void;
   removeGuest: (guest: Guest) => void;
   withdrawInvitation: (user: PublicUser) => void;
-  /** `bookingWarning` says what happens to a linked guide booking. */
-  cancel: (bookingWarning?: string) => void;
+  cancel: (terms: BookingCancellationTerms) => void;
   isBusy: boolean;
   /** Why the last action failed, in words for users. */
   errorMessage: string | undefined;
@@ -102,7 +108,7 @@ export function useOutingActions(outing: Outing): OutingActions {
     if (isConfirmed) await setStatus(user, 'declined');
   }
 
-  async function cancel(bookingWarning: string | undefined): Promise<void> {
+  async function cancel({ warning, expectsRefund }: BookingCancellationTerms): Promise<void> {
     if (!getIsOnline()) {
       showToast({ message: 'Cancelling an outing needs a connection.' });
       return;
@@ -110,7 +116,7 @@ export function useOutingActions(outing: Outing): OutingActions {
     const partnerWarning = outing.participants.length > 1 && 'Everyone who joined will be told.';
     const isConfirmed = await confirm({
       title: 'Cancel this outing?',
-      message: [partnerWarning, bookingWarning, 'This can’t be undone.'].filter(Boolean).join(' '),
+      message: [partnerWarning, warning, 'This can’t be undone.'].filter(Boolean).join(' '),
       confirmLabel: 'Cancel outing',
       cancelLabel: 'Keep outing',
       isDestructive: true,
@@ -118,7 +124,7 @@ export function useOutingActions(outing: Outing): OutingActions {
     if (!isConfirmed) return;
     // Unsent edits go first, because the server refuses them after the cancellation.
     await writeQueue.flush();
-    cacheOuting(queryClient, await cancelOuting(id));
+    cacheOuting(queryClient, await cancelOuting(id, expectsRefund));
   }
 
   const { mutate } = mutation;
@@ -131,7 +137,7 @@ export function useOutingActions(outing: Outing): OutingActions {
     remove: (user) => mutate(() => decline(user, 'Remove')),
     removeGuest: (guest) => mutate(() => removeGuest(guest)),
     withdrawInvitation: (user) => mutate(() => setStatus(user, 'declined')),
-    cancel: (bookingWarning) => mutate(() => cancel(bookingWarning)),
+    cancel: (terms) => mutate(() => cancel(terms)),
     isBusy: mutation.isPending,
     errorMessage: error ? getErrorMessage(error) : undefined,
   };

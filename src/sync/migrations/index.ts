@@ -1,3 +1,4 @@
+import { addBookingDays } from './addBookingDays';
 import { addOutingConditions } from './addOutingConditions';
 import type { StorageMigration } from './storageMigration';
 
@@ -5,4 +6,5 @@ import type { StorageMigration } from './storageMigration';
 export const storageMigrations: readonly StorageMigration[] = [
   // Format 1 is fixtures/formatV1.json.
   addOutingConditions,
+  addBookingDays,
 ];

@@ -18,6 +18,7 @@ import {
   useConfirm,
   type IconName,
 } from '@/components/ui';
+import { usePaymentMode } from '@/features/bookings';
 import { useExportInventory } from '@/features/spreadsheets';
 import { setSubmitError } from '@/lib/forms';
 import { getIsOnline } from '@/sync';
@@ -30,7 +31,7 @@ import { useCurrentUser } from '../useCurrentUser';
 
 const deletionSchema = z.object({ password: currentPasswordSchema });
 
-const CONSEQUENCES: { icon: IconName; title: string; subtitle: string }[] = [
+const CONSEQUENCES: { icon: IconName; title: string; subtitle: string; cardSubtitle?: string }[] = [
   {
     icon: 'eye-off-outline',
     title: 'You disappear at once',
@@ -42,9 +43,10 @@ const CONSEQUENCES: { icon: IconName; title: string; subtitle: string }[] = [
     subtitle: 'Partners on outings you organize are told, and your places on others are freed.',
   },
   {
-    icon: 'card-outline',
+    icon: 'ticket-outline',
     title: 'Open bookings are cancelled',
-    subtitle: `A day you paid for is refunded if it starts in ${API_LIMITS.refundNoticeHours} hours or more.`,
+    subtitle: 'Your guides and clients are told.',
+    cardSubtitle: `A day you paid for is refunded if it starts in ${API_LIMITS.refundNoticeHours} hours or more.`,
   },
   {
     icon: 'trash-outline',
@@ -73,6 +75,7 @@ export function DeleteAccountScreen(): ReactElement {
   const user = useCurrentUser();
   const confirm = useConfirm();
   const sessionManager = useSessionManager();
+  const isPaidByCard = usePaymentMode().data === 'card';
   const exportInventory = useExportInventory();
   const form = useForm({
     resolver: standardSchemaResolver(deletionSchema),
@@ -113,12 +116,12 @@ export function DeleteAccountScreen(): ReactElement {
         Before you go
       </Text>
       <ListGroup>
-        {CONSEQUENCES.map(({ icon, title, subtitle }) => (
+        {CONSEQUENCES.map(({ icon, title, subtitle, cardSubtitle = subtitle }) => (
           <ListRow
             key={title}
             leading={<IconTile icon={icon} tone="danger" />}
             title={title}
-            subtitle={subtitle}
+            subtitle={isPaidByCard ? cardSubtitle : subtitle}
           />
         ))}
       </ListGroup>

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { SummitArtwork } from '@/components/shared';
 import { Button, ListGroup, ListRow } from '@/components/ui';
-import { formatWeekdayDate } from '@/lib/calendarDate';
 import { LEVEL_LABELS } from '@/lib/labels';
 import { formatMoney } from '@/lib/money';
 
+import { formatDays } from '../days';
 import type { Booking } from '../types';
 import { getOtherName, getOtherUser } from '../formatters';
 import { PersonAvatar } from './PersonAvatar';
@@ -14,13 +14,14 @@ import { PersonAvatar } from './PersonAvatar';
 export function BookingDetails({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
   const { id: summitId, name, difficulty, altitudeM } = booking.summit;
+  const { amountCents, currency, dayCount } = booking;
   const user = getOtherUser(booking);
   const role = booking.side === 'client' ? 'Guide' : 'Client';
   return (
     <ListGroup>
       <ListRow
         title={name}
-        subtitle={formatWeekdayDate(booking.date)}
+        subtitle={formatDays(booking)}
         leading={
           <SummitArtwork id={summitId} difficulty={difficulty} altitudeM={altitudeM} size={40} />
         }
@@ -44,7 +45,8 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactElement 
         }
       />
       <ListRow title="Party size" trailing={String(booking.partySize)} />
-      <ListRow title="Day rate" trailing={formatMoney(booking.amountCents, booking.currency)} />
+      <ListRow title="Day rate" trailing={formatMoney(amountCents / dayCount, currency)} />
+      {dayCount > 1 && <ListRow title={`Total for ${dayCount} days`} trailing={formatMoney(amountCents, currency)} />}
     </ListGroup>
   );
 }

@@ -1,41 +1,46 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod/v3';
 
+import { ApiError } from '@/api/errors';
 import { API_LIMITS } from '@/api/limits.gen';
 import type { Schemas } from '@/api/types';
 import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
 import { UserAvatar } from '@/components/shared';
 import {
   Button,
-  DateField,
   FormScreen,
   FormTextField,
   ListGroup,
   ListRow,
-  Notice,
   StackHeader,
   Stepper,
+  Text,
   useDiscardGuard,
 } from '@/components/ui';
 import { SummitPickerField, useSummit, type Summit } from '@/features/summits';
-import { addCalendarDays, getToday } from '@/lib/calendarDate';
+import { getToday } from '@/lib/calendarDate';
 import { useNow } from '@/lib/clock';
 import { createTextSchema, setSubmitError } from '@/lib/forms';
-import { formatMoney } from '@/lib/money';
+import { formatMoney, formatShortMoney } from '@/lib/money';
+import { formatCount } from '@/lib/text';
 import { splitInstant } from '@/lib/zonedTime';
-import type { CardEntry } from '@/services';
+import type { BookingPreset } from '@/navigation/types';
+import { spacing } from '@/theme';
 
-import { describeRefundTerms, getRefundDeadline } from '../refunds';
-import type { Booking } from '../types';
+import { getPresetDays, type DayRange } from '../days';
+import type { Booking, PaymentMode } from '../types';
 import { useBookingRequest } from '../useBookingRequest';
+import { BookingTermsNotice } from './BookingTermsNotice';
 import { CardEntryHost } from './CardEntryHost';
+import { DaysField } from './DaysField';
 
 const MAX_MESSAGE_LENGTH = API_LIMITS.BookingCreate.message.maxLength;
 
 const bookingSchema = z.object({
-  date: z.string({ message: 'Choose a day.' }),
+  days: z.custom<DayRange>(Boolean, 'Choose a day.'),
   summit: z.custom<Summit>(Boolean, 'Choose a summit.'),
   partySize: z.number(),
   message: createTextSchema(MAX_MESSAGE_LENGTH),
@@ -43,47 +48,64 @@ const bookingSchema = z.object({
 
 interface BookingFormProps {
   guide: Schemas['Guide'];
-  cardEntry: CardEntry;
-  preset: { outingId?: string; summitId?: string; date?: string };
-  onRateChange: () => void;
+  paymentMode: PaymentMode;
+  preset: BookingPreset;
+  /** Called after a refusal, which may mean that the guide's terms or free days have changed. */
+  onRefusal: () => void;
   onSent: (booking: Booking) => void;
 }
 
 export function BookingForm(props: BookingFormProps): ReactElement {
-  const { guide, cardEntry, preset, onRateChange, onSent } = props;
+  const { guide, paymentMode, preset, onRefusal, onSent } = props;
   const now = useNow();
-  const sendRequest = useBookingRequest(cardEntry, guide.profile);
+  const { dayRateCents, currency, maxPartySize } = guide.profile;
+  const { sendRequest, isUnresolved, confirmWithdrawal } = useBookingRequest();
   const form = useForm({
     resolver: standardSchemaResolver(bookingSchema),
-    defaultValues: { date: preset.date, partySize: 1, message: '' },
+    defaultValues: { days: getPresetDays(preset, getToday(now)), partySize: 1, message: '' },
   });
   const { control, formState, getValues, setValue } = form;
-  const { allowRemoval } = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
-  const { date, summit } = useWatch({ control });
+  const { allowRemoval } = useDiscardGuard(
+    isUnresolved || formState.isSubmitting || Object.keys(formState.dirtyFields).length > 0,
+    getRemovalConfirmation(),
+  );
+  const { days, summit } = useWatch({ control });
   const timeZone = summit?.timeZone;
   const today = timeZone ? splitInstant(now, timeZone).date : getToday(now);
-  const amount = formatMoney(guide.profile.dayRateCents, guide.profile.currency);
+  const dayCount = days?.dayCount ?? 1;
+  const amount = formatMoney(dayRateCents * dayCount, currency);
+
+  function getRemovalConfirmation(): (() => Promise<boolean>) | undefined {
+    // The result of a request in flight decides what leaving means.
+    if (formState.isSubmitting) return () => Promise.resolve(false);
+    return isUnresolved ? confirmWithdrawal : undefined;
+  }
 
   const presetSummit = useSummit(preset.summitId).data;
   useEffect(() => {
     if (presetSummit && !getValues('summit')) setValue('summit', presetSummit);
   }, [presetSummit, getValues, setValue]);
 
-  const submitForm = form.handleSubmit(async ({ summit: { id: summitId }, ...values }) => {
+  const submitForm = form.handleSubmit(async (values) => {
     try {
-      const { outingId } = preset;
-      const result = await sendRequest({ ...values, summitId, outingId, guideId: guide.user.id });
-      if (result.outcome === 'sent') {
-        allowRemoval();
-        onSent(result.booking);
-      } else if (result.outcome === 'rateChanged') {
-        const newAmount = formatMoney(result.booking.amountCents, result.booking.currency);
-        const message = `The day rate is now ${newAmount}. Send the request again if that suits you.`;
-        form.setError('root', { type: 'refusal', message });
-        onRateChange();
-      }
+      const booking = await sendRequest({
+        ...values.days,
+        guideId: guide.user.id,
+        summitId: values.summit.id,
+        outingId: preset.outingId,
+        partySize: values.partySize,
+        message: values.message,
+        expectedTerms: { dayRateCents, currency, paymentMode },
+      });
+      if (!booking) return;
+      allowRemoval();
+      onSent(booking);
     } catch (error) {
-      setSubmitError(form, error);
+      const { date, summitId } = error instanceof ApiError ? error.fields : {};
+      if (date) form.setError('days', { message: date });
+      else if (summitId) form.setError('summit', { message: summitId });
+      else setSubmitError(form, error);
+      if (error instanceof ApiError && error.status < 500) onRefusal();
     }
   });
 
@@ -93,6 +115,14 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       footer={
         <>
           <SubmitErrorNotice control={control} />
+          {days && (
+            <View style={styles.total}>
+              <Text variant="secondary">
+                {formatShortMoney(dayRateCents, currency)} × {formatCount(dayCount, 'day')}
+              </Text>
+              <Text variant="figureMedium">{amount}</Text>
+            </View>
+          )}
           <Button label="Send request" onPress={submitForm} isLoading={formState.isSubmitting} />
         </>
       }
@@ -103,18 +133,18 @@ export function BookingForm(props: BookingFormProps): ReactElement {
           title={guide.user.displayName}
           subtitle={guide.profile.areaName}
           leading={<UserAvatar user={guide.user} size={40} />}
-          trailing={amount}
+          trailing={`${formatShortMoney(dayRateCents, currency)} a day`}
         />
       </ListGroup>
       <Controller
         control={control}
-        name="date"
+        name="days"
         render={({ field, fieldState }) => (
-          <DateField
-            label="Day"
-            value={field.value ?? null}
+          <DaysField
+            guideId={guide.user.id}
+            today={today}
+            value={field.value}
             onChange={field.onChange}
-            minimumDate={addCalendarDays(today, 1)}
             error={fieldState.error?.message}
           />
         )}
@@ -133,12 +163,13 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       <Controller
         control={control}
         name="partySize"
-        render={({ field }) => (
+        render={({ field, fieldState }) => (
           <Stepper
             label="Party size"
-            hint="The day rate covers the whole party."
+            hint={`The day rate covers the whole party${maxPartySize ? `, of up to ${maxPartySize}` : ''}.`}
+            error={fieldState.error?.message}
             min={1}
-            max={API_LIMITS.BookingCreate.partySize.maximum}
+            max={maxPartySize ?? API_LIMITS.BookingCreate.partySize.maximum}
             value={field.value}
             onChange={field.onChange}
           />
@@ -152,18 +183,12 @@ export function BookingForm(props: BookingFormProps): ReactElement {
         characterLimit={MAX_MESSAGE_LENGTH}
         multiline
       />
-      <Notice
-        tone="accent"
-        icon="card"
-        title={`We hold ${amount} on your card.`}
-        message={[
-          'You pay only after the guide accepts.',
-          date && timeZone && describeRefundTerms(getRefundDeadline(date, timeZone), timeZone, now),
-        ]
-          .filter(Boolean)
-          .join(' ')}
-      />
+      <BookingTermsNotice paymentMode={paymentMode} amount={amount} date={days?.date} timeZone={timeZone} />
       <CardEntryHost />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', paddingHorizontal: spacing.xs },
+});

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 
 import { SummitArtwork } from '@/components/shared';
 import { Badge, ListRow, Text, type RowPosition } from '@/components/ui';
-import { formatWeekdayDate } from '@/lib/calendarDate';
-import { formatShortMoney } from '@/lib/money';
 
+import { formatDays } from '../days';
 import type { Booking } from '../types';
-import { getOtherName, STATUS_BADGES } from '../formatters';
+import { formatAmountOutcome, getOtherName, getStatusBadge } from '../formatters';
 
 interface BookingRowProps {
   booking: Booking;
@@ -17,13 +16,13 @@ interface BookingRowProps {
 export function BookingRow({ booking, position }: BookingRowProps): ReactElement {
   const navigation = useNavigation();
   const { id, name, difficulty, altitudeM } = booking.summit;
-  const badge = STATUS_BADGES[booking.status];
-  const summary = `${formatWeekdayDate(booking.date)} · ${getOtherName(booking)}`;
-  const amount = formatShortMoney(booking.amountCents, booking.currency);
+  const badge = getStatusBadge(booking);
+  const summary = `${formatDays(booking)} · ${getOtherName(booking)}`;
+  const amount = formatAmountOutcome(booking);
   return (
     <ListRow
       title={name}
-      label={[name, summary, badge.label, amount].join(', ')}
+      label={[name, summary, badge.label, amount].filter(Boolean).join(', ')}
       subtitle={
         <>
           <Text variant="secondary" style={{ width: '100%' }}>

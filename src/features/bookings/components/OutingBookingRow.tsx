@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { Badge, IconTile, ListGroup, ListRow } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { getFirstDay, getLastDay, type Outing } from '@/features/outings';
-import { formatWeekdayDate } from '@/lib/calendarDate';
 
-import { useOpenBookings } from '../api';
+import { formatDays, getLastDate } from '../days';
+import { useOutingBooking } from '../useOutingLinks';
 import { useBookingEvents } from '../useBookingEvents';
-import { getOtherName, STATUS_BADGES } from '../formatters';
+import { getOtherName, getStatusBadge } from '../formatters';
 import { PersonAvatar } from './PersonAvatar';
 
 /** The guide booked for a planned outing, or the way to book one. Only its organizer sees it. */
@@ -24,7 +24,7 @@ export function OutingBookingRow({ outing }: { outing: Outing }): ReactElement |
 
 function OrganizerRow({ outing }: { outing: Outing }): ReactElement {
   const navigation = useNavigation();
-  const booking = useOpenBookings('client').data?.find(({ outingId }) => outingId === outing.id);
+  const booking = useOutingBooking(outing.id);
   const firstDay = getFirstDay(outing);
   useBookingEvents();
 
@@ -39,21 +39,21 @@ function OrganizerRow({ outing }: { outing: Outing }): ReactElement {
         disabled={isUnsent}
         onPress={() => {
           const { id: outingId, summitId } = outing;
-          navigation.navigate('Guides', { outingId, summitId, date: firstDay });
+          navigation.navigate('Guides', { outingId, summitId, date: firstDay, lastDate: getLastDay(outing) });
         }}
       />
     );
   }
 
-  const badge = STATUS_BADGES[booking.status];
+  const badge = getStatusBadge(booking);
   const matchesOuting =
     booking.summit.id === outing.summitId &&
     booking.date >= firstDay &&
-    booking.date <= getLastDay(outing);
-  const day = formatWeekdayDate(booking.date);
+    getLastDate(booking) <= getLastDay(outing);
+  const days = formatDays(booking);
   const subtitle = matchesOuting
-    ? `Your guide on ${day}`
-    : `Booked for ${booking.summit.name} on ${day}, which differs from this outing`;
+    ? `Your guide on ${days}`
+    : `Booked for ${booking.summit.name} on ${days}, which differs from this outing`;
   return (
     <ListRow
       title={getOtherName(booking)}

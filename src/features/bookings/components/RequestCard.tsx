@@ -36,10 +36,10 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
       />
       <View style={styles.body}>
         <View style={styles.facts}>
-          <StatColumn label="Day" value={formatWeekdayDate(booking.date)} />
+          <StatColumn label={booking.dayCount === 1 ? 'Day' : `${booking.dayCount} days from`} value={formatWeekdayDate(booking.date)} />
           <StatColumn label="Party" value={String(booking.partySize)} />
           <StatColumn
-            label="Rate"
+            label={booking.dayCount === 1 ? 'Rate' : 'Total'}
             value={formatShortMoney(booking.amountCents, booking.currency)}
           />
         </View>
@@ -48,6 +48,7 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
             {booking.message}
           </Text>
         )}
+        {booking.paymentMode === 'direct' && <Text variant="secondary">Accepting confirms it. Your client pays you directly.</Text>}
         {actions.error && <Notice tone="danger" message={getErrorMessage(actions.error)} />}
         <AnswerButtons actions={actions} size="medium" />
       </View>

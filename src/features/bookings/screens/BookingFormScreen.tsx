@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/query';
@@ -8,7 +8,7 @@ import { useGuide } from '@/features/guides';
 import type { RootScreenProps } from '@/navigation/types';
 import { useServices } from '@/services';
 
-import { paymentAvailabilityQuery, refreshBookings } from '../api';
+import { refreshBookings, usePaymentMode } from '../api';
 import { BookingForm } from '../components/BookingForm';
 
 const GUIDE_SELECTION_ROUTES = ['Guides', 'Guide', 'BookingForm'];
@@ -21,7 +21,7 @@ export function BookingFormScreen({
   const queryClient = useQueryClient();
   const { cardEntry } = useServices();
   const guide = useGuide(guideId);
-  const availability = useQuery(paymentAvailabilityQuery);
+  const paymentMode = usePaymentMode();
 
   /** Replaces the screens that chose the guide, so that Back returns to the outing or the map. */
   function showBooking(bookingId: string): void {
@@ -37,13 +37,17 @@ export function BookingFormScreen({
     });
   }
 
-  if (guide.data && cardEntry && availability.data?.isAvailable) {
+  if (guide.data && paymentMode.data && (paymentMode.data === 'direct' || cardEntry)) {
     return (
       <BookingForm
         guide={guide.data}
-        cardEntry={cardEntry}
+        paymentMode={paymentMode.data}
         preset={preset}
-        onRateChange={() => void guide.refetch()}
+        onRefusal={() => {
+ void guide.refetch();
+ void paymentMode.refetch();
+ refreshBookings(queryClient);
+ }}
         onSent={(booking) => {
           refreshBookings(queryClient, booking);
           showBooking(booking.id);
@@ -54,8 +58,8 @@ export function BookingFormScreen({
 
   const unavailableState = (
     <EmptyState
-      title="Booking by card is not open yet"
-      message="Message the guide to agree on a day and on how to pay."
+      title="This version can’t take cards"
+      message="Update Firnline to book, or message the guide."
       actions={
         <Button label="Message" onPress={() => navigation.replace('Thread', { userId: guideId })} />
       }
@@ -64,7 +68,7 @@ export function BookingFormScreen({
   return (
     <Screen header={<StackHeader title="Book a guide" />}>
       <QueryBoundary query={guide}>
-        {() => <QueryBoundary query={availability}>{() => unavailableState}</QueryBoundary>}
+        {() => <QueryBoundary query={paymentMode}>{() => unavailableState}</QueryBoundary>}
       </QueryBoundary>
     </Screen>
   );

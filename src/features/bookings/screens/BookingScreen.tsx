@@ -15,9 +15,8 @@ import {
   Text,
 } from '@/components/ui';
 import { useCalendarAction } from '@/features/calendar';
-import { formatWeekdayDate } from '@/lib/calendarDate';
 import { useNow } from '@/lib/clock';
-import { formatMoney } from '@/lib/money';
+import { splitInstant } from '@/lib/zonedTime';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
@@ -25,16 +24,19 @@ import { useBooking } from '../api';
 import { AnswerButtons } from '../components/AnswerButtons';
 import { BookingDetails } from '../components/BookingDetails';
 import { CardEntryHost } from '../components/CardEntryHost';
+import { FindGuideButton, PayButton } from '../components/ClientActions';
 import { PaymentNotice } from '../components/PaymentNotice';
 import { Timeline } from '../components/Timeline';
-import { describeRefundTerms } from '../refunds';
+import { formatDays } from '../days';
+import { describeTerms } from '../refunds';
+import { useGetOutingId } from '../useOutingLinks';
 import type { Booking } from '../types';
 import { useBookingActions } from '../useBookingActions';
 import { useBookingEvents } from '../useBookingEvents';
 import { buildTimeline, describeStatus } from '../formatters';
 
 /** The endings that leave the client without a guide against their will. */
-const GUIDE_CLOSE_REASONS: Booking['closeReason'][] = ['guide', 'guide_unavailable', 'expired'];
+const GUIDE_CLOSE_REASONS: Booking['closeReason'][] = ['guide', 'guide_unavailable', 'expired', 'day_taken'];
 
 export function BookingScreen({ route }: RootScreenProps<'Booking'>): ReactElement {
   const query = useBooking(route.params.bookingId);
@@ -69,43 +71,44 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
   const calendarAction = useCalendarAction('booking', booking);
   const refreshProps = usePullToRefresh(refetch);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { side, status, summit, outingId, closeReason } = booking;
+  const { side, status, summit, closeReason } = booking;
+  const outingId = useGetOutingId()(booking);
   const { title, message } = describeStatus(booking);
   const isOpen = booking.dueAt !== undefined;
   const awaitsViewersAnswer = side === 'guide' && status === 'requested';
 
+  function renderOutingButton(): ReactNode {
+    if (!isOpen || status === 'requested') return null;
+    if (outingId) {
+      return <Button label="Open outing" variant="secondary" onPress={() => navigation.navigate('Outing', { outingId })} />;
+    }
+    if (side === 'guide' || booking.date < splitInstant(now, summit.timeZone).date) return null;
+    return (
+      <Button
+        label="Plan this outing"
+        variant={status === 'accepted' ? 'secondary' : 'primary'}
+        onPress={() => navigation.navigate('OutingEditor', { bookingId: booking.id })}
+      />
+    );
+  }
+
   function renderFooter(): ReactNode {
     if (awaitsViewersAnswer) return <AnswerButtons actions={actions} />;
-    if (side === 'guide') return null;
-    if (GUIDE_CLOSE_REASONS.includes(closeReason)) {
-      const preset = { outingId, summitId: summit.id, date: booking.date };
-      return (
-        <Button
-          label="Find another guide"
-          variant="secondary"
-          onPress={() => navigation.navigate('Guides', preset)}
-        />
-      );
-    }
+    if (side === 'guide') return renderOutingButton();
+    if (GUIDE_CLOSE_REASONS.includes(closeReason)) return <FindGuideButton booking={booking} />;
+    if (status !== 'accepted') return renderOutingButton();
     return (
-      status === 'accepted' && (
-        <Button
-          label={
-            booking.paymentStatus === 'declined'
-              ? 'Pay with another card'
-              : `Pay ${formatMoney(booking.amountCents, booking.currency)}`
-          }
-          isLoading={actions.pendingAction === 'pay'}
-          onPress={() => actions.runAction('pay')}
-        />
-      )
+      <>
+        {renderOutingButton()}
+        <PayButton booking={booking} actions={actions} />
+      </>
     );
   }
 
   const header = (
     <StackHeader
       title="Booking"
-      subtitle={`${summit.name} · ${formatWeekdayDate(booking.date)}`}
+      subtitle={`${summit.name} · ${formatDays(booking)}`}
       actions={
         <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setIsMenuOpen(true)} />
       }
@@ -129,9 +132,7 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
         <BookingDetails booking={booking} />
         {isOpen && (
           <Text variant="secondary" style={styles.terms}>
-            {side === 'client'
-              ? describeRefundTerms(booking.refundDeadline, summit.timeZone, now)
-              : 'If you cancel, your client is always refunded in full.'}
+{describeTerms(booking, now)}
           </Text>
         )}
         {booking.message !== '' && (

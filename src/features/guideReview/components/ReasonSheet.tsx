@@ -6,6 +6,7 @@ import { z } from 'zod/v3';
 import { API_LIMITS } from '@/api/limits.gen';
 import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormTextField, Notice, Sheet } from '@/components/ui';
+import { usePaymentMode } from '@/features/bookings';
 import { createTextSchema, setSubmitError } from '@/lib/forms';
 
 const MAX_REASON_LENGTH = API_LIMITS.GuideReview.reason.maxLength;
@@ -30,6 +31,7 @@ export function ReasonSheet({
     resolver: standardSchemaResolver(reasonSchema),
     defaultValues: { reason: '' },
   });
+  const isPaidByCard = usePaymentMode().data === 'card';
   const title = decision === 'reject' ? 'Reject application' : 'Revoke verification';
 
   const submitForm = form.handleSubmit(async ({ reason }) => {
@@ -60,7 +62,7 @@ export function ReasonSheet({
       {decision === 'revoke' && (
         <Notice
           tone="warning"
-          message="The guide leaves the map, and their open bookings are cancelled and refunded."
+          message={`The guide leaves the map, and their open bookings are cancelled${isPaidByCard ? ' and refunded' : ''}.`}
         />
       )}
       <SubmitErrorNotice control={form.control} />

@@ -29,6 +29,7 @@ const STATUS_TONES: Record<Schemas['GuideStatus'], Tone> = {
   pending: 'warning',
   verified: 'success',
   rejected: 'danger',
+  revoked: 'danger',
 };
 
 export function GuideReviewScreen({
@@ -43,8 +44,14 @@ export function GuideReviewScreen({
     decision: 'reject',
     isOpen: false,
   });
+  // A refetch can bring a newer application, on which no decision is taken unnoticed.
+  const [openedSubmittedAt, setOpenedSubmittedAt] = useState('');
+  const latestSubmittedAt = query.data?.submittedAt ?? '';
+  if (openedSubmittedAt === '' && latestSubmittedAt !== '') setOpenedSubmittedAt(latestSubmittedAt);
+  const isReplaced = openedSubmittedAt !== latestSubmittedAt;
   const review = useMutation({
-    mutationFn: (body: Schemas['GuideReview']) => reviewApplication(userId, body),
+    mutationFn: (body: Omit<Schemas['GuideReview'], 'submittedAt'>) =>
+      reviewApplication(userId, { ...body, submittedAt: openedSubmittedAt }),
     onSettled: () => {
       refreshGuides(queryClient);
       return query.refetch();
@@ -66,7 +73,15 @@ export function GuideReviewScreen({
 
   function renderFooter(): ReactNode {
     const status = query.data?.status;
-    if (isOwnApplication || !status || status === 'rejected') return null;
+    if (isOwnApplication || !status || status === 'rejected' || status === 'revoked') return null;
+    if (isReplaced) {
+      return (
+        <>
+          <Notice tone="warning" message="They applied again after you opened this. The certificate and profile above are the new ones." />
+          <Button label="Review the new application" variant="secondary" onPress={() => setOpenedSubmittedAt(latestSubmittedAt)} />
+        </>
+      );
+    }
     if (status === 'verified') {
       return (
         <Button
@@ -108,7 +123,7 @@ export function GuideReviewScreen({
             {isOwnApplication && (
               <Notice message="Another moderator has to review your application." />
             )}
-            {status === 'rejected' && <Notice tone="danger" message={rejectionReason} />}
+            {rejectionReason !== '' && <Notice tone="danger" message={rejectionReason} />}
             <CertificatePreview certificate={certificate} />
             <Card>
               <ProfileDetails profile={profile} />

@@ -11,6 +11,7 @@ import {
   ListRow,
   ListSheet,
   PickerField,
+  Stepper,
 } from '@/components/ui';
 import { PlacePickerSheet } from '@/features/map';
 import { ACTIVITY_TYPE_LABELS, createOptions } from '@/lib/labels';
@@ -18,7 +19,7 @@ import { CURRENCIES, type Currency } from '@/lib/money';
 import { spacing } from '@/theme';
 
 import { LANGUAGE_LABELS } from '../languages';
-import { MAX_BIO_LENGTH, type ProfileValues } from '../profileForm';
+import { MAX_BIO_LENGTH, MAX_PARTY_SIZE, type ProfileValues } from '../profileForm';
 
 const CURRENCY_CODES = Object.keys(CURRENCIES) as Currency[];
 
@@ -60,6 +61,13 @@ export function ProfileFields({ control }: FieldsProps): ReactElement {
           style={styles.narrow}
         />
       </View>
+      <Controller
+        control={control}
+        name="maxPartySize"
+        render={({ field }) => (
+          <Stepper label="Largest party" hint="Not counting you." max={MAX_PARTY_SIZE} value={field.value} onChange={field.onChange} />
+        )}
+      />
       <Controller
         control={control}
         name="specialties"

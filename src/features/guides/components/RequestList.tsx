@@ -18,7 +18,7 @@ export function RequestList({ requests, refetch }: RequestListProps): ReactEleme
     return (
       <EmptyState
         title="No requests waiting"
-        message="When a climber asks for a day, you have 72 hours to answer here."
+        message="When a climber asks for you, you have 72 hours to answer here."
       />
     );
   }

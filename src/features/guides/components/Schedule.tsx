@@ -1,95 +1,110 @@
-import { format } from 'date-fns/format';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { BookingRow, type Booking } from '@/features/bookings';
-import { Card, GroupLabel, IconButton, ListGroup, ListRow, Text } from '@/components/ui';
+import { QueryBoundary } from '@/components/query';
+import { GroupLabel, ListGroup, ListRow, Skeleton, SkeletonList, Text } from '@/components/ui';
+import {
+  BookingRow,
+  CalendarDay,
+  getLastBookableDate,
+  getLastDate,
+  getStatusBadge,
+  includesDate,
+  isBookableDate,
+  MonthCalendar,
+  useCompletedGuideBookings,
+  type Booking,
+  type CalendarDayAppearance,
+} from '@/features/bookings';
+import type { CalendarDate } from '@/lib/calendarDate';
 import { useToday } from '@/lib/clock';
-import { createStyles, spacing, useTheme } from '@/theme';
+import { playHaptic } from '@/lib/haptics';
+import { radius, spacing } from '@/theme';
 
-import { ScheduleDay } from './ScheduleDay';
+import { useBlockedDates } from '../useBlockedDates';
 
-const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const CALENDAR_HEIGHT = 340;
 
-/** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
-function getMonthStart(date: string, monthOffset = 0): Date {
-  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + monthOffset, 1);
+function getAppearance({ status }: Booking): CalendarDayAppearance {
+  if (status === 'accepted') return 'pending';
+  return status === 'completed' ? 'completed' : 'filled';
 }
 
-/** A month of the guide's accepted and paid days. It opens at the next one. */
+/** A month of the guide's booked, completed and blocked days. It opens at the next booking. */
 export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const navigation = useNavigation();
   const today = useToday();
-  const [monthOffset, setMonthOffset] = useState(0);
-  const monthStart = getMonthStart(bookings[0]?.date ?? today, monthOffset);
-  const month = format(monthStart, 'yyyy-MM');
-  const monthBookings = bookings.filter(({ date }) => date.startsWith(month));
+  const [month, setMonth] = useState((bookings[0]?.date ?? today).slice(0, 7));
+  const { query: blockedDates, setDayBlocked } = useBlockedDates();
+  const completedBookings = useCompletedGuideBookings(month);
+  // A booking that has just completed can be in both queries.
+  const bookingsById = new Map([...bookings, ...(completedBookings.data ?? [])].map((booking) => [booking.id, booking]));
+  const monthBookings = [...bookingsById.values()]
+    .filter((booking) => booking.date.slice(0, 7) <= month && getLastDate(booking).slice(0, 7) >= month)
+    .sort((first, second) => first.date.localeCompare(second.date));
 
-  function renderDay({ date }: { date?: DateData }): ReactElement | null {
-    if (!date) return null;
-    const booking = monthBookings.find((candidate) => candidate.date === date.dateString);
-    return <ScheduleDay date={date} today={today} booking={booking} />;
+  function renderDay(date: CalendarDate): ReactElement {
+    const booking = monthBookings.find((candidate) => includesDate(candidate, date));
+    if (booking) {
+      return (
+        <CalendarDay
+          date={date}
+          appearance={getAppearance(booking)}
+          range={booking}
+          description={`${booking.summit.name}, ${getStatusBadge(booking).label.toLowerCase()}`}
+          onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+        />
+      );
+    }
+    if (!isBookableDate(date, today)) {
+      return <CalendarDay date={date} appearance="muted" isToday={date === today} description="not bookable" />;
+    }
+    const isBlocked = blockedDates.data?.includes(date) ?? false;
+    return (
+      <CalendarDay
+        date={date}
+        appearance={isBlocked ? 'unavailable' : 'free'}
+        description={isBlocked ? 'blocked' : 'free'}
+        onPress={() => {
+          playHaptic('selection');
+          setDayBlocked(date, !isBlocked);
+        }}
+      />
+    );
   }
 
+  const bookingList = (
+    <ListGroup>
+      {monthBookings.map((booking) => (
+        <BookingRow key={booking.id} booking={booking} />
+      ))}
+      {monthBookings.length === 0 && (
+        <ListRow title="No days booked" subtitle="The requests that you accept appear here." />
+      )}
+    </ListGroup>
+  );
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Card style={styles.card}>
-        <View style={styles.monthRow}>
-          <Text variant="section" role="heading" style={styles.month}>
-            {format(monthStart, 'MMMM yyyy')}
-          </Text>
-          <IconButton
-            icon="chevron-back"
-            label="Previous month"
-            disabled={month <= today.slice(0, 7)}
-            onPress={() => setMonthOffset(monthOffset - 1)}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label="Next month"
-            onPress={() => setMonthOffset(monthOffset + 1)}
-          />
-        </View>
-        <View style={styles.weekdays}>
-          {WEEKDAY_NAMES.map((name) => (
-            <Text key={name} variant="label" align="center" style={styles.weekday}>
-              {name}
-            </Text>
-          ))}
-        </View>
-        <Calendar
-          // Calendar reads its month and theme only when it mounts.
-          key={month + colors.surface}
-          initialDate={`${month}-01`}
-          firstDay={1}
-          hideExtraDays
-          customHeader={() => null}
-          dayComponent={renderDay}
-          theme={{ calendarBackground: colors.surface, weekVerticalMargin: 0 }}
-          style={styles.calendar}
-        />
-      </Card>
-      <GroupLabel label={`Booked in ${format(monthStart, 'MMMM')}`} />
-      <ListGroup>
-        {monthBookings.map((booking) => (
-          <BookingRow key={booking.id} booking={booking} />
-        ))}
-        {monthBookings.length === 0 && (
-          <ListRow title="No days booked" subtitle="The requests that you accept appear here." />
+      <QueryBoundary isInline query={blockedDates} skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}>
+        {() => (
+          <MonthCalendar month={month} onMonthChange={setMonth} maximumDate={getLastBookableDate(today)} renderDay={renderDay}>
+            <Text variant="secondary">Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.</Text>
+          </MonthCalendar>
         )}
-      </ListGroup>
+      </QueryBoundary>
+      <GroupLabel label="Booked days" />
+      {month > today.slice(0, 7) || monthBookings.length > 0 ? (
+        bookingList
+      ) : (
+        <QueryBoundary isInline query={completedBookings} skeleton={<SkeletonList rowCount={1} />}>
+          {() => bookingList}
+        </QueryBoundary>
+      )}
     </ScrollView>
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
-  card: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
-  monthRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  month: { flex: 1, paddingLeft: spacing.sm },
-  weekdays: { flexDirection: 'row', paddingTop: spacing.md, paddingBottom: spacing.xs },
-  weekday: { flex: 1 },
-  calendar: { paddingLeft: 0, paddingRight: 0 },
-}));
+});

@@ -29,7 +29,7 @@ export function GuideApplicationScreen({
     );
   }
   const { application } = query.data;
-  if (!application || application.status === 'rejected') {
+  if (!application || application.status === 'rejected' || application.status === 'revoked') {
     return <ApplicationForm key={application?.submittedAt} rejectedApplication={application} />;
   }
 

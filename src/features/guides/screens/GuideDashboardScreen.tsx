@@ -5,6 +5,7 @@ import { ConnectionRequiredNotice, PagedList, QueryBoundary } from '@/components
 import {
   EmptyState,
   IconButton,
+  Notice,
   Screen,
   SegmentedControl,
   Skeleton,
@@ -39,7 +40,21 @@ export function GuideDashboardScreen({
   if (ownApplication && ownApplication.application?.status !== 'verified') {
     return (
       <Screen header={<StackHeader title="Guide dashboard" />}>
-        <NotVerifiedState />
+        {ownApplication.application?.status === 'revoked' ? (
+          <>
+            <View style={styles.block}>
+              <Notice
+                tone="danger"
+                title="Your verification was withdrawn."
+                message="Your open bookings were cancelled."
+                onPress={() => navigation.navigate('GuideApplication')}
+              />
+            </View>
+            <PastBookings />
+          </>
+        ) : (
+          <NotVerifiedState />
+        )}
       </Screen>
     );
   }
@@ -52,7 +67,7 @@ export function GuideDashboardScreen({
       />
     ) : (
       <Schedule
-        bookings={bookings.filter(({ status }) => status === 'accepted' || status === 'paid')}
+        bookings={bookings.filter(({ status }) => status !== 'requested')}
       />
     );
   }

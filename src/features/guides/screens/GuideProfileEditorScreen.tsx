@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
@@ -20,7 +20,7 @@ import { setSubmitError } from '@/lib/forms';
 import { refreshGuides, updateProfile, useOwnGuideApplication } from '../api';
 import { NotVerifiedState } from '../components/NotVerifiedState';
 import { ProfileFields } from '../components/ProfileFields';
-import { getProfileValues, profileSchema, type ProfileValues } from '../profileForm';
+import { getProfilePatch, getProfileValues, profileSchema, type ProfileValues } from '../profileForm';
 
 export function GuideProfileEditorScreen(): ReactElement {
   const query = useOwnGuideApplication();
@@ -40,11 +40,19 @@ function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): React
     resolver: standardSchemaResolver(profileSchema),
     defaultValues: getProfileValues(profile),
   });
-  const { allowRemoval } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const { allowRemoval } = useDiscardGuard(isDirty);
+
+  // The form opens with the cached profile, and follows a newer one until the guide edits it.
+  const [shownProfile, setShownProfile] = useState(profile);
+  if (!isDirty && shownProfile !== profile) setShownProfile(profile);
+  useEffect(() => {
+    form.reset(getProfileValues(shownProfile));
+  }, [form, shownProfile]);
 
   const submitForm = form.handleSubmit(async (editedProfile) => {
     try {
-      refreshGuides(queryClient, await updateProfile(editedProfile));
+      refreshGuides(queryClient, await updateProfile(getProfilePatch(shownProfile, editedProfile)));
       showToast({ message: 'Profile saved' });
       allowRemoval();
       navigation.goBack();
@@ -65,7 +73,7 @@ function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): React
       }
     >
       <ProfileFields control={form.control} />
-      <Text variant="secondary">A new day rate applies to new requests only.</Text>
+      <Text variant="secondary">A new day rate or largest party applies to new requests only.</Text>
     </FormScreen>
   );
 }

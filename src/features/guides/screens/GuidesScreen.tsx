@@ -27,13 +27,15 @@ export function GuidesScreen({ navigation, route }: RootScreenProps<'Guides'>): 
   const { homeLat, homeName } = useCurrentUser();
   const position = useLastKnownPosition();
   const requestPosition = useRequestPosition();
-  const summit = useSummit(route.params?.summitId).data;
+  const { origin: mapOrigin, ...preset } = route.params ?? {};
+  const summit = useSummit(preset.summitId).data;
   const [specialty, setSpecialty] = useState<Schemas['ActivityType']>();
-  const origin = summit ?? position;
+  const namedOrigin = summit ?? mapOrigin;
+  const origin = namedOrigin ?? position;
   const query = useGuidePages(origin, specialty);
 
   function describeOrder(): string {
-    if (origin) return `Nearest to ${summit?.name ?? 'you'}`;
+    if (origin) return `Nearest to ${namedOrigin?.name ?? 'you'}`;
     return homeLat === null ? 'A to Z' : `Nearest to ${homeName ?? 'home'}`;
   }
 
@@ -107,7 +109,7 @@ export function GuidesScreen({ navigation, route }: RootScreenProps<'Guides'>): 
             guide={guide}
             position={rowPosition}
             onPress={() =>
-              navigation.navigate('Guide', { ...route.params, guideId: guide.user.id })
+              navigation.navigate('Guide', { ...preset, guideId: guide.user.id })
             }
           />
         )}

@@ -24,6 +24,7 @@ import { MapSearch, SEARCH_BAR_HEIGHT } from '../components/MapSearch';
 import { PersistentSheet } from '../components/PersistentSheet';
 import { formatSheetTitle, SummitsInView } from '../components/SummitsInView';
 import { EMPTY_FILTER, isFilterActive } from '../filters';
+import { groupGuidePins } from '../guidePins';
 import { useMapCamera, ZOOM_LEVELS } from '../useMapCamera';
 import { isPosition } from '../useMapSearch';
 import { useLastKnownPosition } from '../usePosition';
@@ -79,10 +80,7 @@ function MapExplorer(): ReactElement {
       })),
     [loadedSummits, formatAltitude],
   );
-  const guideMarkers = useMemo(
-    () => guidePins.map(({ id, displayName, lat, lng }) => ({ id, label: displayName, lat, lng })),
-    [guidePins],
-  );
+  const guideMarkers = useMemo(() => groupGuidePins(guidePins), [guidePins]);
   const searchOrigin = useMemo(() => (bounds ? getCenter(bounds) : camera), [bounds, camera]);
   const placeMarker = useMemo(
     () => (place ? { lat: place.lat, lng: place.lng, label: place.name } : undefined),
@@ -91,6 +89,16 @@ function MapExplorer(): ReactElement {
 
   function openSummit(summitId: string): void {
     navigation.navigate('Summit', { summitId });
+  }
+
+  function openGuides(guideId: string): void {
+    const group = guideMarkers.find(({ id }) => id === guideId);
+    if (group && group.guideCount > 1) {
+      const { lat, lng, areaName } = group;
+      navigation.navigate('Guides', { origin: { lat, lng, name: areaName } });
+    } else {
+      navigation.navigate('Guide', { guideId });
+    }
   }
 
   /** Opens a summit, and leaves the map on it with nothing that hides its pin. */
@@ -123,9 +131,7 @@ function MapExplorer(): ReactElement {
           userPosition={userPosition ?? undefined}
           onBoundsChange={reportBounds}
           onSummitPress={openSummit}
-          onGuidePress={(guideId) => {
-            navigation.navigate('Guide', { guideId });
-          }}
+          onGuidePress={openGuides}
           onBasemapChange={setIsBasemapAvailable}
         />
       )}
@@ -173,7 +179,8 @@ function MapExplorer(): ReactElement {
               variant="text"
               size="small"
               onPress={() => {
-                navigation.navigate('Guides');
+                navigation.navigate('Guides', {
+ origin: searchOrigin ? { lat: searchOrigin.lat, lng: searchOrigin.lng, name: 'the map’s center' } : undefined });
               }}
             />
           }

@@ -24,6 +24,7 @@ const SUBJECT_OPENERS: Record<
   booking: (navigation, bookingId) => navigation.navigate('Booking', { bookingId }),
   post: (navigation, postId) => navigation.navigate('Post', { postId }),
   guide_application: (navigation) => navigation.navigate('GuideApplication'),
+  guide_review: (navigation) => navigation.navigate('Moderation'),
 };
 
 interface NotificationRowProps {

@@ -5,11 +5,13 @@ import { useForm } from 'react-hook-form';
 
 import { ApiError } from '@/api/errors';
 import { QueryBoundary, SubmitErrorNotice } from '@/components/query';
+import { UserAvatar } from '@/components/shared';
 import {
   Button,
   FormScreen,
   IconTile,
   ListGroup,
+  ListRow,
   Notice,
   Screen,
   StackHeader,
@@ -17,20 +19,21 @@ import {
   Text,
   useDiscardGuard,
 } from '@/components/ui';
-import { OutingBookingRow } from '@/features/bookings';
+import { getLastDate, linkOutingWrite, OutingBookingRow, useBooking, type Booking } from '@/features/bookings';
 import { useSummit } from '@/features/summits';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
-import { isWriteOf, useIsOnline, useQueuedWrites, type QueuedWrite, type QueryView } from '@/sync';
+import { isWriteOf, useIsOnline, useQueuedWrites, useWriteQueue, type QueuedWrite, type QueryView } from '@/sync';
 
 import { OutingFormFields } from '../components/OutingFormFields';
 import {
   createEmptyValues,
   createOutingSchema,
+  MAX_PARTICIPANT_COUNT,
   toFormValues,
   type OutingFormValues,
 } from '../outingForm';
-import { getFirstDay } from '../schedule';
+import { getFirstDay, getLastDay } from '../schedule';
 import type { Outing } from '../types';
 import { useOuting } from '../useOutings';
 import { useSaveOuting } from '../useSaveOuting';
@@ -48,7 +51,7 @@ const FIELD_NAMES: Record<string, string> = {
 };
 
 export function OutingEditorScreen({ route }: RootScreenProps<'OutingEditor'>): ReactElement {
-  const { outingId, summitId, writeId } = route.params ?? {};
+  const { outingId, summitId, writeId, bookingId } = route.params ?? {};
   // The write leaves the queue on save, while this screen is still showing.
   const [refusedWrite] = useState(useQueuedWrites(({ id }) => id === writeId)[0]);
 
@@ -57,6 +60,7 @@ export function OutingEditorScreen({ route }: RootScreenProps<'OutingEditor'>): 
     return <Editor initialValues={toFormValues(summit, fields)} refusedWrite={refusedWrite} />;
   }
   if (outingId) return <StoredOutingEditor outingId={outingId} refusedWrite={refusedWrite} />;
+  if (bookingId) return <BookedOutingEditor bookingId={bookingId} />;
   if (summitId) return <SummitOutingEditor summitId={summitId} />;
   return <Editor initialValues={createEmptyValues(null)} />;
 }
@@ -65,6 +69,20 @@ function SummitOutingEditor({ summitId }: { summitId: string }): ReactElement {
   const query = useSummit(summitId);
   if (!query.data) return <LoadingEditor title="New outing" query={query} />;
   return <Editor initialValues={createEmptyValues(query.data)} />;
+}
+
+function BookedOutingEditor({ bookingId }: { bookingId: string }): ReactElement {
+  const query = useBooking(bookingId);
+  const booking = query.data;
+  if (!booking) return <LoadingEditor title="New outing" query={query} />;
+  const initialValues = {
+    ...createEmptyValues(booking.summit),
+    date: booking.date,
+    endsOn: booking.dayCount > 1 ? getLastDate(booking) : null,
+    // The guide takes a seat too.
+    maxParticipants: Math.min(booking.partySize + 1, MAX_PARTICIPANT_COUNT),
+  };
+  return <Editor initialValues={initialValues} booking={booking} />;
 }
 
 interface StoredOutingEditorProps {
@@ -100,11 +118,14 @@ interface EditorProps {
   initialValues: OutingFormValues;
   outing?: Outing;
   refusedWrite?: QueuedWrite;
+  /** The booking to which a new outing is linked. */
+  booking?: Booking;
 }
 
-function Editor({ initialValues, outing, refusedWrite }: EditorProps): ReactElement {
+function Editor({ initialValues, outing, refusedWrite, booking }: EditorProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const writeQueue = useWriteQueue();
   // Changes are measured against the outing as it was opened, so another device's edits survive.
   const [stored] = useState(outing);
   const [shouldBookGuide, setShouldBookGuide] = useState(false);
@@ -121,6 +142,10 @@ function Editor({ initialValues, outing, refusedWrite }: EditorProps): ReactElem
   const submitForm = form.handleSubmit(async (draft) => {
     try {
       const outingId = await saveOuting(draft);
+      if (booking) {
+        const link = { bookingId: booking.id, outingId, summitName: draft.summit.name };
+        await writeQueue.enqueue(linkOutingWrite, link);
+      }
       allowRemoval();
       if (!isNew) {
         navigation.goBack();
@@ -128,8 +153,8 @@ function Editor({ initialValues, outing, refusedWrite }: EditorProps): ReactElem
       }
       navigation.dispatch(StackActions.replace('Outing', { outingId }));
       if (shouldBookGuide && isOnline) {
-        const date = getFirstDay({ ...draft.fields, summit: draft.summit });
-        navigation.navigate('Guides', { outingId, summitId: draft.summit.id, date });
+        const schedule = { ...draft.fields, summit: draft.summit };
+        navigation.navigate('Guides', { outingId, summitId: draft.summit.id, date: getFirstDay(schedule), lastDate: getLastDay(schedule) });
       }
     } catch (error) {
       const { startAt, summitId } = error instanceof ApiError ? error.fields : {};
@@ -158,9 +183,18 @@ function Editor({ initialValues, outing, refusedWrite }: EditorProps): ReactElem
       {refusedWrite?.failure && (
         <Notice tone="danger" title="Not saved" message={refusedWrite.failure.message} />
       )}
+      {booking?.guide && (
+        <ListGroup>
+          <ListRow
+            title={booking.guide.displayName}
+            subtitle="Your guide is invited when you save"
+            leading={<UserAvatar user={booking.guide} size={40} />}
+          />
+        </ListGroup>
+      )}
       <OutingFormFields form={form} participantCount={stored?.participantCount ?? 1} />
       {outing && <OutingBookingRow outing={outing} />}
-      {isNew && (
+      {isNew && !booking && (
         <ListGroup>
           <SwitchRow
             title="Book a guide"

@@ -19,7 +19,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
-import { OutingBookingRow, useOutingRefundMessage } from '@/features/bookings';
+import { OutingBookingRow, useOutingBookingTerms } from '@/features/bookings';
 import { useCalendarAction } from '@/features/calendar';
 import { ChecklistSummaryCard } from '@/features/checklist';
 import { DebriefGroup } from '@/features/debrief';
@@ -89,7 +89,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const actions = useOutingActions(outing);
-  const refundMessage = useOutingRefundMessage(outing.id);
+  const getBookingTerms = useOutingBookingTerms(outing.id);
   const calendarAction = useCalendarAction('outing', outing);
   const refreshProps = usePullToRefresh(refetch);
   const [openSheet, setOpenSheet] = useState<'menu' | 'invitation' | 'tripPlan' | null>(null);
@@ -188,7 +188,7 @@ function OutingDetail({ outing, refetch }: OutingDetailProps): ReactElement {
             label: 'Cancel outing',
             icon: 'close-circle-outline',
             isDestructive: true,
-            onPress: () => actions.cancel(refundMessage),
+            onPress: () => actions.cancel(getBookingTerms()),
           },
         ]}
       />

@@ -5,6 +5,7 @@ import { RouteRow } from '@/components/shared';
 import { IconButton, ListGroup } from '@/components/ui';
 import { useCurrentUser, VerifyEmailNotice } from '@/features/account';
 import { EmergencyCardRow } from '@/features/emergency';
+import { useOwnGuideApplication } from '@/features/guides';
 import { useUnreadActivityCount } from '@/features/notifications';
 
 import { useClimberProfile } from '../api';
@@ -15,8 +16,9 @@ export function OwnProfileScreen(): ReactElement {
   const user = useCurrentUser();
   const profileQuery = useClimberProfile(user.id);
   const unreadCount = useUnreadActivityCount();
-  // A verification updates the role at once. A moderator who guides keeps the moderator role.
-  const isGuide = user.role === 'guide' || profileQuery.data?.isGuide === true;
+  const guideStatus = useOwnGuideApplication().data?.application?.status;
+  // A moderator who guides keeps the moderator role.
+  const isGuide = user.role === 'guide' || guideStatus === 'verified';
 
   return (
     <ClimberOverview
@@ -45,7 +47,7 @@ export function OwnProfileScreen(): ReactElement {
         />
         <RouteRow route="PersonalSummits" icon="terrain" title="My peaks" />
         <RouteRow route="Bookings" icon="ticket-outline" title="My bookings" />
-        {isGuide && <RouteRow route="GuideDashboard" icon="hiking" title="Guide dashboard" />}
+        {(isGuide || guideStatus === 'revoked') && <RouteRow route="GuideDashboard" icon="hiking" title="Guide dashboard" />}
         {user.role === 'moderator' && (
           <RouteRow route="Moderation" icon="shield-checkmark-outline" title="Moderation" />
         )}

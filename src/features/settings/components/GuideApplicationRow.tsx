@@ -8,6 +8,7 @@ const STATUS_LABELS: Record<Schemas['GuideStatus'], string> = {
   pending: 'In review',
   verified: 'Verified',
   rejected: 'Not approved',
+  revoked: 'Verification withdrawn',
 };
 
 /** Opens the application form, or the status of the application that the user sent. */
