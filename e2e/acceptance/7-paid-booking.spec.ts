@@ -1,5 +1,5 @@
 import { expect, test } from '../support';
-import { chooseCard, getDateInDays, GUIDE_EMAIL } from '../support/guides';
+import { chooseCard, getDateInDays, GUIDE_EMAIL, pressCalendarDay } from '../support/guides';
 
 test('acceptance 7: a booking that is accepted and paid shows paid on both sides', async ({
   createDevice,
@@ -11,8 +11,7 @@ test('acceptance 7: a booking that is accepted and paid shows paid on both sides
   await device.open('/guides', await signUp({ displayName: 'Noor Haddad' }));
   await page.getByRole('button', { name: /^Marc Perrin/ }).click();
   await page.getByRole('button', { name: 'Book', exact: true }).click();
-  await page.getByRole('button', { name: /^Day/ }).click();
-  await device.answerPicker(getDateInDays(40));
+  await pressCalendarDay(page, getDateInDays(40));
   await page.getByRole('button', { name: /^Summit/ }).click();
   await page.getByRole('searchbox', { name: 'Search summits' }).fill('Weissmies');
   await page.getByRole('button', { name: /^Weissmies/ }).click();

@@ -13,6 +13,7 @@ test('acceptance 8: a request that is 72 hours old shows declined', async ({
   await advanceClock(72 * 3600);
   await device.open(`/bookings/${booking.id}`, user);
 
-  await expect(page.getByRole('heading', { name: 'Request declined' })).toBeVisible();
-  await expect(page.getByText('It was not answered in time. Nothing was charged.')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Request expired' })).toBeVisible();
+  await expect(page.getByText('Declined', { exact: true })).toBeVisible();
+  await expect(page.getByText('It was not answered in time, so it was declined. Nothing was charged.')).toBeVisible();
 });

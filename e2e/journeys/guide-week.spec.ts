@@ -1,6 +1,6 @@
 import { expect, getData, test } from '../support';
 import { pressButton } from '../support/gear';
-import { fillApplication, MODERATOR_EMAIL, requestBooking } from '../support/guides';
+import { fillApplication, MODERATOR_EMAIL, requestBooking, verifyGuide } from '../support/guides';
 
 test('a new guide is verified, accepts a request, finds it in the calendar and messages the client', async ({
   device,
@@ -18,13 +18,7 @@ test('a new guide is verified, accepts a request, finds it in the calendar and m
   await pressButton(page, 'Send application');
   await page.getByRole('heading', { name: 'Pending review' }).waitFor();
 
-  const moderator = await signInSeeded(MODERATOR_EMAIL);
-  await getData(
-    moderator.api.POST('/guide-applications/{id}/review', {
-      params: { path: { id: guide.user.id } },
-      body: { decision: 'verify' },
-    }),
-  );
+  await verifyGuide(await signInSeeded(MODERATOR_EMAIL), guide);
   await pressButton(page, 'Open guide dashboard');
   await page.getByText('No requests waiting').waitFor();
   await pressButton(page, 'Back');

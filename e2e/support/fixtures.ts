@@ -25,8 +25,8 @@ interface TestFixtures {
   capture: (name: string, page?: Page) => Promise<void>;
 }
 
-async function provideServer(use: (server: TestServer) => Promise<void>): Promise<void> {
-  const server = await startServer();
+async function provideServer(use: (server: TestServer) => Promise<void>, settings?: Record<string, string>): Promise<void> {
+  const server = await startServer(settings);
   await use(server);
   await server.stop();
 }
@@ -90,4 +90,12 @@ export const isolatedTest = test.extend<ClockFixtures>({
       }
     });
   },
+});
+
+/** Isolated tests whose server has no card processor, as in production. */
+export const directPaymentTest = isolatedTest.extend({
+  server: [
+    ({}, use) => provideServer(use, { CARD_PROCESSOR: 'false' }),
+    { scope: 'test', timeout: SERVER_FIXTURE_TIMEOUT_MS },
+  ],
 });

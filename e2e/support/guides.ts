@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Schemas } from '@/api/types';
+import { formatWeekdayDate } from '@/lib/calendarDate';
 
 import { getData, type TestUser } from './users';
 
@@ -41,6 +44,26 @@ export async function requestBooking(
 
 export async function acceptBooking(guide: TestUser, id: string): Promise<void> {
   await getData(guide.api.POST('/bookings/{id}/accept', { params: { path: { id } } }));
+}
+
+/** Verifies the current application of `applicant`. */
+export async function verifyGuide(moderator: TestUser, applicant: TestUser): Promise<void> {
+  const params = { path: { id: applicant.user.id } };
+  const { submittedAt } = await getData(moderator.api.GET('/guide-applications/{id}', { params }));
+  await getData(moderator.api.POST('/guide-applications/{id}/review', { params, body: { decision: 'verify', submittedAt } }));
+}
+
+/** Pages the calendar forward to `date`, and returns that day, whose name ends in `state`. */
+export async function showCalendarDay(page: Page, date: string, state = 'free'): Promise<Locator> {
+  const nextButton = page.getByRole('button', { name: 'Next month' });
+  const month = page.getByRole('heading', { name: format(parseISO(date), 'MMMM yyyy') });
+  await nextButton.waitFor();
+  while (!(await month.isVisible())) await nextButton.click();
+  return page.getByLabel(`${formatWeekdayDate(date)}, ${state}`, { exact: true });
+}
+
+export async function pressCalendarDay(page: Page, date: string): Promise<void> {
+  await (await showCalendarDay(page, date)).click();
 }
 
 /** Answers the card entry sheet with the test card titled `title`. */

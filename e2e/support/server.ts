@@ -33,11 +33,13 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-export async function startServer(): Promise<TestServer> {
+/** `settings` are further environment variables of the server. */
+export async function startServer(settings: Record<string, string> = {}): Promise<TestServer> {
   const databaseName = `firnline_e2e_${randomBytes(6).toString('hex')}`;
   const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   databaseUrl.pathname = databaseName;
   const environment = {
+    ...settings,
     DATABASE_URL: databaseUrl.href,
     HOST: '127.0.0.1',
     PORT: String(await findFreePort()),

@@ -1974,6 +1974,7 @@ components:
         maxParticipants: { type: integer }
         participantCount: { type: integer, description: 'The taken seats: the organizer, accepted participants and guests.' }
         guestCount: { type: integer, description: Absent if there are no guests. }
+        guideId: { type: string, format: uuid, description: The guide who accepted its open booking. Only for accepted participants and that guide. }
         guests: { type: array, description: Only for accepted participants., items: { $ref: '#/components/schemas/Guest' } }
         invitees: { type: array, description: Only for the organizer., items: { $ref: '#/components/schemas/PublicUser' } }
         requiredGear: { type: array, description: Only for accepted participants., items: { $ref: '#/components/schemas/RequiredGear' } }

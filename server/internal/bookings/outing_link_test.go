@@ -91,3 +91,27 @@ func TestLateOutingCancellationThatExpectsARefundIsRefused(t *testing.T) {
 	assert.Equal(t, api.OutingStatusPlanned, getOuting(f.client, outingID).Status)
 	assert.Equal(t, api.BookingStatusPaid, f.getAs(f.client).Status)
 }
+
+func (f *fixture) setRequiredGear(outingID uuid.UUID) *testkit.Response {
+	return f.guide.Put("/outings/"+outingID.String()+"/required-gear", testkit.JSON{"items": []testkit.JSON{{"gearType": "helmet", "quantity": 1}}})
+}
+
+func TestBookedGuideSetsTheRequiredGear(t *testing.T) {
+	t.Parallel()
+	f := newConfirmed(t, nil)
+	outingID := f.linkNewOuting()
+
+	f.setRequiredGear(outingID)
+
+	assert.Len(t, api.GetOrDefault(getOuting(f.client, outingID).RequiredGear, nil), 1)
+}
+
+func TestGuideOfACancelledBookingCannotSetTheRequiredGear(t *testing.T) {
+	t.Parallel()
+	f := newConfirmed(t, nil)
+	outingID := f.linkNewOuting()
+
+	f.cancelAs(f.client)
+
+	f.setRequiredGear(outingID).RequireStatus(http.StatusForbidden)
+}

@@ -76,6 +76,8 @@ type Detail struct {
 	Summit summits.Summit `gorm:"foreignKey:SummitID"`
 	// ParticipantCount includes the guests.
 	ParticipantCount int `gorm:"->"`
+	// GuideID is the guide who accepted the outing's open booking, if any.
+	GuideID *uuid.UUID `gorm:"->"`
 	// ParticipationStatus is the viewer's, and nil if they never asked to join.
 	ParticipationStatus *api.ParticipationStatus `gorm:"->"`
 	WasRemoved          bool                     `gorm:"->"`
@@ -84,6 +86,12 @@ type Detail struct {
 // TableName implements GORM's schema.Tabler.
 func (Detail) TableName() string {
 	return "outings"
+}
+
+// IsBookedGuide reports whether viewerID guides the outing, and is invited to it or on it.
+func (d Detail) IsBookedGuide(viewerID uuid.UUID) bool {
+	isInvited := api.GetOrDefault(d.ParticipationStatus, "") == api.ParticipationStatusInvited
+	return api.GetOrDefault(d.GuideID, uuid.Nil) == viewerID && (isInvited || d.IsViewerAccepted())
 }
 
 // IsViewerAccepted reports whether the viewer is the organizer or an accepted participant.

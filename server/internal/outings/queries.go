@@ -16,11 +16,14 @@ const defaultPageSize = 50
 
 var participantCountColumn = formatPartySizeSQL("outings.id") + " AS participant_count"
 
+const guideIDColumn = `(SELECT guide_id FROM bookings
+	WHERE bookings.outing_id = outings.id AND due_at IS NOT NULL AND accepted_at IS NOT NULL ORDER BY due_at DESC LIMIT 1) AS guide_id`
+
 // QueryVisible selects the Details that viewerID may see. It is the one visibility rule for
 // lists and details. Further conditions can use "viewer", the viewer's participation row.
 func QueryVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Model(&Detail{}).
-		Select([]string{"outings.*", "viewer.status AS participation_status", "viewer.was_removed IS TRUE AS was_removed", participantCountColumn}).
+		Select([]string{"outings.*", "viewer.status AS participation_status", "viewer.was_removed IS TRUE AS was_removed", participantCountColumn, guideIDColumn}).
 		Joins("LEFT JOIN participations viewer ON viewer.outing_id = outings.id AND viewer.user_id = ?", viewerID).
 		InnerJoins("Summit").
 		Where("outings.visibility = 'open' OR viewer." + isPendingOrAccepted)

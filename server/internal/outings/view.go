@@ -110,11 +110,14 @@ func (v View) ToAPI() api.Outing {
 	if response.Organizer != nil {
 		response.ConditionsNote = api.OmitZero(v.ConditionsNote)
 	}
+	if v.IsViewerAccepted() || v.IsBookedGuide(v.ViewerID) {
+		response.GuideID = v.GuideID
+		response.RequiredGear = api.OmitEmpty(v.RequiredGear)
+	}
 	if v.IsViewerAccepted() {
 		response.MeetingPoint = v.MeetingPoint
 		response.Notes = v.Notes
 		response.Guests = api.OmitEmpty(api.MapSlice(v.Guests, Guest.ToAPI))
-		response.RequiredGear = api.OmitEmpty(v.RequiredGear)
 		response.ExpectedReturnTime = api.ToNullable(v.ExpectedReturnTime)
 	}
 	if v.IsOrganizer(v.ViewerID) {

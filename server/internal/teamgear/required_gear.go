@@ -36,7 +36,7 @@ func authorizeListEditor(db *gorm.DB, userID, outingID uuid.UUID) (outings.Outin
 	switch {
 	case err != nil:
 		return outings.Outing{}, err
-	case !detail.IsOrganizer(userID):
+	case !detail.IsOrganizer(userID) && !detail.IsBookedGuide(userID):
 		return outings.Outing{}, outings.ErrNotOrganizer
 	case detail.ClosedAt != nil:
 		return outings.Outing{}, outings.ErrClosed

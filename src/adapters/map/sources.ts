@@ -109,7 +109,7 @@ function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
     ],
   };
   // The badge is drawn even where a collision drops the label.
-  const badgeOffset = [13, -13];
+  const badgeOffset: ['literal', number[]] = ['literal', [13, -13]];
   const countStyle: SymbolLayerStyle = {
     textField: ['to-string', ['get', 'guideCount']],
     textFont: fonts.figure,

@@ -2,11 +2,12 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildApplication, buildBooking, TEST_GUIDE } from '@/testing/bookingFixtures';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { getToday } from '@/lib/calendarDate';
 import { renderApp } from '@/testing/renderApp';
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const verifiedApplication = buildApplication({ status: 'verified' });
-const verifiedRoute = { 'GET /me/guide-application': { application: verifiedApplication } };
+const verifiedRoute = { 'GET /me/guide-application': { application: verifiedApplication }, 'GET /me/blocked-days': { dates: [] } };
 
 test('a guide of the list opens with their profile', async () => {
   await renderApp({
@@ -95,12 +96,41 @@ test('the editor saves the day rate in minor units', async () => {
   const update = jest.fn().mockReturnValue(verifiedApplication);
   await renderApp({
     path: 'guide-dashboard/profile',
-    routes: { ...verifiedRoute, 'PUT /me/guide-profile': update },
+    routes: { ...verifiedRoute, 'PATCH /me/guide-profile': update },
   });
 
   fireEvent.changeText(await screen.findByLabelText('Day rate'), '749,50');
   await pressButton('Save');
 
   await screen.findByText('Profile saved');
-  expect(update.mock.calls[0][0].body.dayRateCents).toBe(74_950);
+  expect(update.mock.calls[0][0].body).toEqual({ dayRateCents: 74_950, currency: 'CHF' });
+});
+
+test('the editor does not send a day rate that was not edited', async () => {
+  const update = jest.fn().mockReturnValue(verifiedApplication);
+  await renderApp({
+    path: 'guide-dashboard/profile',
+    routes: { ...verifiedRoute, 'PATCH /me/guide-profile': update },
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('About you'), 'Ice only.');
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(update.mock.calls[0][0].body).toEqual({ bio: 'Ice only.' });
+});
+
+test('the calendar keeps a completed day', async () => {
+  const completed = buildBooking({ side: 'guide', status: 'completed', date: getToday() });
+  await renderApp({
+    path: 'guide-dashboard',
+    routes: {
+      ...verifiedRoute,
+      'GET /bookings': ({ query }) => createPage(query.scope === 'closed' ? [completed] : []),
+    },
+  });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Calendar' }));
+
+  expect(await screen.findByRole('button', { name: /Weissmies, completed$/ })).toBeOnTheScreen();
 });

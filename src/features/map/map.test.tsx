@@ -113,6 +113,15 @@ describe('Map', () => {
     expect(getMapProps().guides).toEqual([]);
   });
 
+  test('shows the guides of a town as one pin with their number', async () => {
+    const pin = { displayName: 'Marc Perrin', photoUrl: null, areaName: 'Zermatt', lat: 46, lng: 7 };
+    const items = ['first', 'second'].map((id) => ({ ...pin, id }));
+    await openMap({ routes: { 'GET /guide-pins': { items } } });
+    await waitFor(() => {
+      expect(getMapProps().guides).toMatchObject([{ label: '2 guides', guideCount: 2 }]);
+    });
+  });
+
   test('sends the chosen grade with the viewport', async () => {
     const { fakeApi } = await openMap();
     await pressButton('Filter summits');
