@@ -1,6 +1,6 @@
-import { test } from '../support';
+import { expect, test } from '../support';
 import { fillApplication, GUIDE_EMAIL, MODERATOR_EMAIL } from '../support/guides';
-import { waitForMap } from '../support/map';
+import { searchMap, waitForMap } from '../support/map';
 
 test('guides list and profile', async ({ capture, device, page, signInSeeded }) => {
   const releaseRequests = await device.holdRequests('/guides');
@@ -15,6 +15,16 @@ test('guides list and profile', async ({ capture, device, page, signInSeeded }) 
   await page.getByText('Certified guide').waitFor();
   await waitForMap(page);
   await capture('guide-profile');
+});
+
+test('the guides of a town', async ({ capture, device, page, user }) => {
+  await device.open('/', user);
+  await searchMap(page, 'Chamonix', /^Chamonix/);
+  await waitForMap(page);
+  await capture('map-guides-of-a-town');
+  await page.getByRole('button', { name: 'Guides nearby' }).click();
+  await expect(page.getByRole('button', { name: / a day$/ }).first()).toHaveAccessibleName(/Chamonix/);
+  await capture('guides-from-map');
 });
 
 test('guides list that fails', async ({ capture, device, page, user }) => {

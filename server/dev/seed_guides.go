@@ -46,6 +46,11 @@ var seedGuideProfiles = []seedGuide{
 		Specialties: []api.ActivityType{"ski-touring", "hiking"}, Languages: []api.Language{"ja", "en"},
 		DayRateCents: 48000, Currency: "JPY", AreaName: "Hakuba", Lat: 36.6982, Lng: 137.8619, RadiusKm: 100,
 	}},
+	{name: "elise", displayName: "Élise Ravanel", profile: api.GuideProfile{
+		Bio:         "Granite ridges and north faces of the Mont Blanc range, one or two clients at a time.",
+		Specialties: []api.ActivityType{api.ActivityTypeAlpinism, api.ActivityTypeRock}, Languages: []api.Language{"fr", "en"},
+		DayRateCents: 59000, Currency: "EUR", AreaName: "Chamonix", Lat: 45.9237, Lng: 6.8694, RadiusKm: 50, MaxPartySize: new(2),
+	}},
 	{name: "florian", displayName: "Florian Gruber", isPending: true, profile: api.GuideProfile{
 		Bio:         "Newly qualified, after eight seasons with the mountain rescue in East Tyrol. The Großglockner is my home peak.",
 		Specialties: []api.ActivityType{"alpinism", "ski-touring"}, Languages: []api.Language{"de", "en"},

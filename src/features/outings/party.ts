@@ -11,5 +11,5 @@ export function canManageGuests(outing: Outing, userId: string): boolean {
 
 /** Reports whether `userId` may set the required gear and send its reminders. */
 export function canSetRequiredGear(outing: Outing, userId: string): boolean {
-  return outing.organizer?.id === userId && outing.status === 'planned';
+  return [outing.organizer?.id, outing.guideId].includes(userId) && outing.status === 'planned';
 }
