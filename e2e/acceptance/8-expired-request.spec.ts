@@ -15,5 +15,7 @@ test('acceptance 8: a request that is 72 hours old shows declined', async ({
 
   await expect(page.getByRole('heading', { name: 'Request expired' })).toBeVisible();
   await expect(page.getByText('Declined', { exact: true })).toBeVisible();
-  await expect(page.getByText('It was not answered in time, so it was declined. Nothing was charged.')).toBeVisible();
+  await expect(
+    page.getByText('It was not answered in time, so it was declined. Nothing was charged.'),
+  ).toBeVisible();
 });

@@ -15,9 +15,14 @@ test('without a card processor, a climber books two free days and plans the outi
   await guideDevice.open('/guide-dashboard', guide);
   await guidePage.getByRole('tab', { name: 'Calendar' }).click();
   await pressCalendarDay(guidePage, getDateInDays(39));
-  await expect.poll(async () => (await getData(guide.api.GET('/me/blocked-days'))).dates).toContain(getDateInDays(39));
+  await expect
+    .poll(async () => (await getData(guide.api.GET('/me/blocked-days'))).dates)
+    .toContain(getDateInDays(39));
 
-  await device.open(`/guides/${guide.user.id}/book?summitId=${await findSummitId(user, 'Weissmies')}`, user);
+  await device.open(
+    `/guides/${guide.user.id}/book?summitId=${await findSummitId(user, 'Weissmies')}`,
+    user,
+  );
   await expect(await showCalendarDay(page, getDateInDays(39), 'taken')).toBeVisible();
   await pressCalendarDay(page, getDateInDays(40));
   await pressCalendarDay(page, getDateInDays(41));
@@ -32,9 +37,13 @@ test('without a card processor, a climber books two free days and plans the outi
 
   await pressButton(page, 'Plan this outing');
   await pressButton(page, 'Save outing');
-  await expect(page.getByRole('button', { name: /^Ingrid Zurbriggen, Your guide on/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Ingrid Zurbriggen, Your guide on/ }),
+  ).toBeVisible();
   const findOutingId = async () => (await getData(user.api.GET('/bookings'))).items[0].outingId;
   await expect.poll(findOutingId).toBeDefined();
-  const outing = await getData(guide.api.GET('/outings/{id}', { params: { path: { id: await findOutingId() } } }));
+  const outing = await getData(
+    guide.api.GET('/outings/{id}', { params: { path: { id: await findOutingId() } } }),
+  );
   expect(outing).toMatchObject({ participationStatus: 'invited', endsOn: getDateInDays(41) });
 });

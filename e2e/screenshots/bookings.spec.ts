@@ -83,32 +83,40 @@ test('my bookings while loading and after a failure', async ({ capture, device, 
   await capture('bookings-error');
 });
 
-directPaymentTest('booking without a card processor', async ({ capture, createDevice, device, page, signInSeeded, user }) => {
-  const guide = await signInSeeded(GUIDE_EMAIL);
-  for (const dayCount of [37, 38, 44]) {
-    await guide.api.PATCH('/me/blocked-days', { body: { date: getDateInDays(dayCount), isBlocked: true } });
-  }
-  await device.open(`/guides/${guide.user.id}/book?summitId=${await findSummitId(user, 'Weissmies')}`, user);
-  await pressCalendarDay(page, getDateInDays(40));
-  await pressCalendarDay(page, getDateInDays(42));
-  await capture('booking-form-direct');
-  await page.getByRole('button', { name: 'Send request' }).click();
-  await page.getByText('Request sent').waitFor();
+directPaymentTest(
+  'booking without a card processor',
+  async ({ capture, createDevice, device, page, signInSeeded, user }) => {
+    const guide = await signInSeeded(GUIDE_EMAIL);
+    for (const dayCount of [37, 38, 44]) {
+      await guide.api.PATCH('/me/blocked-days', {
+        body: { date: getDateInDays(dayCount), isBlocked: true },
+      });
+    }
+    await device.open(
+      `/guides/${guide.user.id}/book?summitId=${await findSummitId(user, 'Weissmies')}`,
+      user,
+    );
+    await pressCalendarDay(page, getDateInDays(40));
+    await pressCalendarDay(page, getDateInDays(42));
+    await capture('booking-form-direct');
+    await page.getByRole('button', { name: 'Send request' }).click();
+    await page.getByText('Request sent').waitFor();
 
-  const guideDevice = await createDevice();
-  await guideDevice.open('/guide-dashboard', guide);
-  await guideDevice.page.getByRole('button', { name: 'Accept' }).waitFor();
-  await capture('guide-request-direct', guideDevice.page);
-  const [booking] = (await getData(user.api.GET('/bookings'))).items;
-  await acceptBooking(guide, booking.id);
-  await page.getByText('Booking confirmed').waitFor();
-  await capture('booking-confirmed');
-  await guideDevice.open('/guide-dashboard', guide);
-  await guideDevice.page.getByRole('tab', { name: 'Calendar' }).click();
-  await showCalendarDay(guideDevice.page, booking.date);
-  await capture('guide-calendar-blocked', guideDevice.page);
+    const guideDevice = await createDevice();
+    await guideDevice.open('/guide-dashboard', guide);
+    await guideDevice.page.getByRole('button', { name: 'Accept' }).waitFor();
+    await capture('guide-request-direct', guideDevice.page);
+    const [booking] = (await getData(user.api.GET('/bookings'))).items;
+    await acceptBooking(guide, booking.id);
+    await page.getByText('Booking confirmed').waitFor();
+    await capture('booking-confirmed');
+    await guideDevice.open('/guide-dashboard', guide);
+    await guideDevice.page.getByRole('tab', { name: 'Calendar' }).click();
+    await showCalendarDay(guideDevice.page, booking.date);
+    await capture('guide-calendar-blocked', guideDevice.page);
 
-  await page.getByRole('button', { name: 'Plan this outing' }).click();
-  await page.getByText('Your guide is invited when you save').waitFor();
-  await capture('outing-editor-booked');
-});
+    await page.getByRole('button', { name: 'Plan this outing' }).click();
+    await page.getByText('Your guide is invited when you save').waitFor();
+    await capture('outing-editor-booked');
+  },
+);

@@ -23,7 +23,9 @@ test('the guides of a town', async ({ capture, device, page, user }) => {
   await waitForMap(page);
   await capture('map-guides-of-a-town');
   await page.getByRole('button', { name: 'Guides nearby' }).click();
-  await expect(page.getByRole('button', { name: / a day$/ }).first()).toHaveAccessibleName(/Chamonix/);
+  await expect(page.getByRole('button', { name: / a day$/ }).first()).toHaveAccessibleName(
+    /Chamonix/,
+  );
   await capture('guides-from-map');
 });
 

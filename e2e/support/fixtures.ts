@@ -25,7 +25,10 @@ interface TestFixtures {
   capture: (name: string, page?: Page) => Promise<void>;
 }
 
-async function provideServer(use: (server: TestServer) => Promise<void>, settings?: Record<string, string>): Promise<void> {
+async function provideServer(
+  use: (server: TestServer) => Promise<void>,
+  settings?: Record<string, string>,
+): Promise<void> {
   const server = await startServer(settings);
   await use(server);
   await server.stop();

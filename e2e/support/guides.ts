@@ -50,7 +50,12 @@ export async function acceptBooking(guide: TestUser, id: string): Promise<void> 
 export async function verifyGuide(moderator: TestUser, applicant: TestUser): Promise<void> {
   const params = { path: { id: applicant.user.id } };
   const { submittedAt } = await getData(moderator.api.GET('/guide-applications/{id}', { params }));
-  await getData(moderator.api.POST('/guide-applications/{id}/review', { params, body: { decision: 'verify', submittedAt } }));
+  await getData(
+    moderator.api.POST('/guide-applications/{id}/review', {
+      params,
+      body: { decision: 'verify', submittedAt },
+    }),
+  );
 }
 
 /** Pages the calendar forward to `date`, and returns that day, whose name ends in `state`. */

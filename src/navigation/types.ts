@@ -6,7 +6,12 @@ import type { Photo } from '@/services';
 export type TabParams = Record<'Map' | 'Outings' | 'Gear' | 'Feed' | 'Messages', undefined>;
 
 /** What an outing passes along to the booking form. */
-export type BookingPreset = { outingId?: string; summitId?: string; date?: string; lastDate?: string };
+export type BookingPreset = {
+  outingId?: string;
+  summitId?: string;
+  date?: string;
+  lastDate?: string;
+};
 
 /** The point on the map from which guides are sorted. */
 export type GuideOrigin = { lat: number; lng: number; name: string };
@@ -62,7 +67,8 @@ export type RootStackParams = {
   OutingResult: { outingId: string };
   Debrief: { outingId: string };
   /** `writeId` names a refused write to correct, and `bookingId` the booking to plan for. */
-  OutingEditor: { outingId?: string; summitId?: string; writeId?: string; bookingId?: string } | undefined;
+  OutingEditor:
+    { outingId?: string; summitId?: string; writeId?: string; bookingId?: string } | undefined;
   HomeContact: { outingId: string; action?: 'checkIn' | 'extend' };
   HomeContactEditor: { outingId: string };
   Invitation: { code?: string } | undefined;

@@ -119,7 +119,10 @@ function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
     textAllowOverlap: true,
     textIgnorePlacement: true,
   };
-  const badgeStyle = { ...createDotStyle(colors, colors.mapCluster, 9), circleTranslate: badgeOffset };
+  const badgeStyle = {
+    ...createDotStyle(colors, colors.mapCluster, 9),
+    circleTranslate: badgeOffset,
+  };
   return [
     { id: 'guide-label', type: 'symbol', style: labelStyle },
     { id: 'guide-icon', type: 'symbol', style: createIconStyle('guide') },
@@ -225,7 +228,17 @@ export function createSources(colors: Palette, fonts: LabelFonts): Source[] {
         },
       ],
     },
-    { id: 'guides', clusterRadius: 32, clusterProperties: { guideCount: [['+', ['accumulated'], ['get', 'guideCount']], ['get', 'guideCount']] }, layers: createGuideLayers(colors, fonts) },
+    {
+      id: 'guides',
+      clusterRadius: 32,
+      clusterProperties: {
+        guideCount: [
+          ['+', ['accumulated'], ['get', 'guideCount']],
+          ['get', 'guideCount'],
+        ],
+      },
+      layers: createGuideLayers(colors, fonts),
+    },
     { id: 'summits', clusterRadius: 30, layers: createSummitLayers(colors, fonts) },
   ];
 }

@@ -16,7 +16,10 @@ export const DISCARD_CONFIRMATION: ConfirmOptions = {
  * Call the returned `allowRemoval` after a save, before navigating away.
  * `confirmRemoval` replaces the question, for a screen on which it would be untrue.
  */
-export function useDiscardGuard(isDirty: boolean, confirmRemoval?: () => Promise<boolean>): { allowRemoval: () => void } {
+export function useDiscardGuard(
+  isDirty: boolean,
+  confirmRemoval?: () => Promise<boolean>,
+): { allowRemoval: () => void } {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isRemovalAllowed = useRef(false);

@@ -34,7 +34,8 @@ export function useUnavailableDates(guideId: string): UseQueryResult<string[]> {
   return useQuery({
     queryKey: ['bookings', 'unavailableDays', guideId],
     queryFn: async ({ signal }) =>
-      (await apiClient.get('/guides/{id}/unavailable-days', { path: { id: guideId }, signal })).dates,
+      (await apiClient.get('/guides/{id}/unavailable-days', { path: { id: guideId }, signal }))
+        .dates,
     staleTime: 0,
   });
 }
@@ -67,7 +68,10 @@ export function useCompletedGuideBookings(month: string): UseQueryResult<Booking
     queryKey: ['bookings', 'closedInMonth', month],
     queryFn: ({ signal }) =>
       fetchAllPages((cursor) =>
-        apiClient.get('/bookings', { query: { side: 'guide', scope: 'closed', month, cursor }, signal }),
+        apiClient.get('/bookings', {
+          query: { side: 'guide', scope: 'closed', month, cursor },
+          signal,
+        }),
       ),
     select: (bookings) => bookings.filter(({ status }) => status === 'completed'),
     staleTime: 0,

@@ -111,7 +111,11 @@ test('the request names the terms that the form showed', async () => {
   await pressButton('Send request');
 
   await screen.findByText('The price has changed.');
-  expect(create.mock.calls[0][0].body.expectedTerms).toEqual({ dayRateCents: 70_000, currency: 'CHF', paymentMode: 'card' });
+  expect(create.mock.calls[0][0].body.expectedTerms).toEqual({
+    dayRateCents: 70_000,
+    currency: 'CHF',
+    paymentMode: 'card',
+  });
 });
 
 test('a booking whose guide was purged opens from My bookings', async () => {

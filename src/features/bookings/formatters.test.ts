@@ -16,7 +16,9 @@ test.each([
 });
 
 test('an unanswered request reads expired', () => {
-  expect(getStatusBadge(buildBooking({ status: 'declined', closeReason: 'expired' })).label).toBe('Expired');
+  expect(getStatusBadge(buildBooking({ status: 'declined', closeReason: 'expired' })).label).toBe(
+    'Expired',
+  );
 });
 
 describe.each(['client', 'guide'])('for the %s of a direct booking', (side) => {

@@ -89,7 +89,10 @@ function describeClosure(booking: Booking): { title: string; message: string } {
   const reason = describeCloseReason(booking);
   const message = booking.paymentMode === 'card' ? `${reason} ${describeFunds(booking)}` : reason;
   if (booking.status === 'cancelled') return { title: 'Booking cancelled', message };
-  return { title: booking.closeReason === 'expired' ? 'Request expired' : 'Request declined', message };
+  return {
+    title: booking.closeReason === 'expired' ? 'Request expired' : 'Request declined',
+    message,
+  };
 }
 
 /** Returns the headline of a booking's status for its viewer, and what happens next. */
@@ -100,7 +103,13 @@ export function describeStatus(booking: Booking): { title: string; message: stri
   switch (booking.status) {
     case 'requested':
       return isClient
-        ? { title: 'Request sent', message: booking.paymentMode === 'card' ? 'You pay only after the guide accepts.' : 'It is confirmed once the guide accepts.' }
+        ? {
+            title: 'Request sent',
+            message:
+              booking.paymentMode === 'card'
+                ? 'You pay only after the guide accepts.'
+                : 'It is confirmed once the guide accepts.',
+          }
         : { title: 'New request', message: `${name} would like you as their guide.` };
     case 'accepted':
       return isClient
@@ -113,7 +122,10 @@ export function describeStatus(booking: Booking): { title: string; message: stri
         message: 'Agree on the meeting point and gear by message.',
       };
     case 'completed':
-      return { title: booking.dayCount === 1 ? 'Day completed' : 'Tour completed', message: 'We hope it was a good one.' };
+      return {
+        title: booking.dayCount === 1 ? 'Day completed' : 'Tour completed',
+        message: 'We hope it was a good one.',
+      };
     case 'declined':
     case 'cancelled':
       return describeClosure(booking);
@@ -139,12 +151,19 @@ export function buildTimeline(booking: Booking, now: Date): TimelineStep[] {
     instant
       ? { title, detail: formatMoment(instant, now) + suffix, state: 'done' }
       : { title, state: 'upcoming' };
-  const acceptance = createStep(booking.paymentMode === 'card' ? 'Accepted' : 'Confirmed', acceptedAt);
+  const acceptance = createStep(
+    booking.paymentMode === 'card' ? 'Accepted' : 'Confirmed',
+    acceptedAt,
+  );
   if (status === 'requested' && dueAt)
     acceptance.detail = `${formatTimeLeft(dueAt, now)} to answer`;
   const steps =
     booking.paymentMode === 'card'
-      ? [createStep('Requested', authorizedAt, ' · card authorized'), acceptance, createStep('Paid', paidAt)]
+      ? [
+          createStep('Requested', authorizedAt, ' · card authorized'),
+          acceptance,
+          createStep('Paid', paidAt),
+        ]
       : [createStep('Requested', authorizedAt), acceptance];
   if (!closedAt) return steps;
 

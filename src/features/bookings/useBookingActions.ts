@@ -53,7 +53,10 @@ export function useBookingActions(booking: Booking): BookingActions {
   async function declineAfterConfirmation(): Promise<Booking | undefined> {
     const isConfirmed = await confirm({
       title: 'Decline this request?',
-      message: booking.paymentMode === 'card' ? 'The climber is told, and the hold on their card is released.' : 'The climber is told.',
+      message:
+        booking.paymentMode === 'card'
+          ? 'The climber is told, and the hold on their card is released.'
+          : 'The climber is told.',
       confirmLabel: 'Decline request',
       cancelLabel: 'Keep request',
       isDestructive: true,

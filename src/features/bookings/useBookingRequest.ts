@@ -99,7 +99,8 @@ export function useBookingRequest(): BookingRequest {
     } catch {
       return confirm({
         title: 'Not withdrawn',
-        message: 'Your request may still reach the guide. If it does, it appears in My bookings, where you can cancel it.',
+        message:
+          'Your request may still reach the guide. If it does, it appears in My bookings, where you can cancel it.',
         confirmLabel: 'Leave anyway',
         cancelLabel: 'Stay',
       });

@@ -8,7 +8,8 @@ export function useOutingBookingTerms(outingId: string): () => BookingCancellati
   const booking = useOutingBooking(outingId);
   return () => {
     if (booking === null) return { expectsRefund: true };
-    if (!booking) return { warning: 'A guide booked for it is cancelled too.', expectsRefund: true };
+    if (!booking)
+      return { warning: 'A guide booked for it is cancelled too.', expectsRefund: true };
     const now = new Date();
     return {
       warning: `Your guide booking is cancelled too. ${describeCancellation(booking, now)}`,

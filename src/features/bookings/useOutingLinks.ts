@@ -9,7 +9,8 @@ export function useGetOutingId(): (booking: Booking) => string | undefined {
   const links = usePendingWrites(bookingWrites).flatMap((write) =>
     isWriteOf(write, linkOutingWrite) ? [write.payload] : [],
   );
-  return ({ id, outingId }) => outingId ?? links.find(({ bookingId }) => bookingId === id)?.outingId;
+  return ({ id, outingId }) =>
+    outingId ?? links.find(({ bookingId }) => bookingId === id)?.outingId;
 }
 
 /** Returns the user's open booking for an outing: null if there is none, undefined if unknown. */

@@ -103,6 +103,8 @@ export function submitApplication(
   return apiClient.put('/me/guide-application', { body });
 }
 
-export function updateProfile(body: Schemas['GuideProfilePatch']): Promise<Schemas['GuideApplication']> {
+export function updateProfile(
+  body: Schemas['GuideProfilePatch'],
+): Promise<Schemas['GuideApplication']> {
   return apiClient.patch('/me/guide-profile', { body });
 }

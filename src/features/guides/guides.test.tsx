@@ -7,7 +7,10 @@ import { renderApp } from '@/testing/renderApp';
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const verifiedApplication = buildApplication({ status: 'verified' });
-const verifiedRoute = { 'GET /me/guide-application': { application: verifiedApplication }, 'GET /me/blocked-days': { dates: [] } };
+const verifiedRoute = {
+  'GET /me/guide-application': { application: verifiedApplication },
+  'GET /me/blocked-days': { dates: [] },
+};
 
 test('a guide of the list opens with their profile', async () => {
   await renderApp({
@@ -38,7 +41,7 @@ test('a rejected applicant applies again with what they sent before', async () =
 
   await screen.findByText('Pending review');
   expect(submit.mock.calls[0][0].body).toEqual({
-    profile: TEST_GUIDE.profile,
+    profile: { ...TEST_GUIDE.profile, maxPartySize: 20 },
     certificateId: 'certificate',
   });
 });

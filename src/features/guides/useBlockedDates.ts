@@ -2,7 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { showErrorToast } from '@/components/query';
 import type { CalendarDate } from '@/lib/calendarDate';
-import { isWriteOf, usePendingWrites, useWriteQueue, withPendingData, type QueryView } from '@/sync';
+import {
+  isWriteOf,
+  usePendingWrites,
+  useWriteQueue,
+  withPendingData,
+  type QueryView,
+} from '@/sync';
 
 import { blockedDatesQuery } from './api';
 import { applyDayChange, guideWrites, setDayBlockedWrite } from './writes';

@@ -19,7 +19,11 @@ export const setDayBlockedWrite = defineWrite({
   sets: ({ date }) => [`blockedDay/${date}`],
   send: (client, body) => client.patch('/me/blocked-days', { body }),
   acknowledge: (queryClient, change) => {
-    updateCachedData(queryClient, blockedDatesQuery, (dates) => dates && applyDayChange(dates, change));
+    updateCachedData(
+      queryClient,
+      blockedDatesQuery,
+      (dates) => dates && applyDayChange(dates, change),
+    );
   },
 });
 

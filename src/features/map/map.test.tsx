@@ -114,7 +114,13 @@ describe('Map', () => {
   });
 
   test('shows the guides of a town as one pin with their number', async () => {
-    const pin = { displayName: 'Marc Perrin', photoUrl: null, areaName: 'Zermatt', lat: 46, lng: 7 };
+    const pin = {
+      displayName: 'Marc Perrin',
+      photoUrl: null,
+      areaName: 'Zermatt',
+      lat: 46,
+      lng: 7,
+    };
     const items = ['first', 'second'].map((id) => ({ ...pin, id }));
     await openMap({ routes: { 'GET /guide-pins': { items } } });
     await waitFor(() => {

@@ -46,7 +46,12 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactElement 
       />
       <ListRow title="Party size" trailing={String(booking.partySize)} />
       <ListRow title="Day rate" trailing={formatMoney(amountCents / dayCount, currency)} />
-      {dayCount > 1 && <ListRow title={`Total for ${dayCount} days`} trailing={formatMoney(amountCents, currency)} />}
+      {dayCount > 1 && (
+        <ListRow
+          title={`Total for ${dayCount} days`}
+          trailing={formatMoney(amountCents, currency)}
+        />
+      )}
     </ListGroup>
   );
 }

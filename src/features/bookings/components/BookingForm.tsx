@@ -183,12 +183,23 @@ export function BookingForm(props: BookingFormProps): ReactElement {
         characterLimit={MAX_MESSAGE_LENGTH}
         multiline
       />
-      <BookingTermsNotice paymentMode={paymentMode} amount={amount} date={days?.date} timeZone={timeZone} />
+      <BookingTermsNotice
+        paymentMode={paymentMode}
+        amount={amount}
+        date={days?.date}
+        timeZone={timeZone}
+      />
       <CardEntryHost />
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', paddingHorizontal: spacing.xs },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+  },
 });

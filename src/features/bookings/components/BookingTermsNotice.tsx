@@ -16,7 +16,12 @@ interface BookingTermsNoticeProps {
 }
 
 /** How the request in the form will be paid. */
-export function BookingTermsNotice({ paymentMode, amount, date, timeZone }: BookingTermsNoticeProps): ReactElement {
+export function BookingTermsNotice({
+  paymentMode,
+  amount,
+  date,
+  timeZone,
+}: BookingTermsNoticeProps): ReactElement {
   const now = useNow();
   if (paymentMode === 'direct') {
     return (
@@ -27,7 +32,8 @@ export function BookingTermsNotice({ paymentMode, amount, date, timeZone }: Book
       />
     );
   }
-  const refundTerms = date && timeZone && describeRefundTerms(getRefundDeadline(date, timeZone), timeZone, now);
+  const refundTerms =
+    date && timeZone && describeRefundTerms(getRefundDeadline(date, timeZone), timeZone, now);
   return (
     <Notice
       icon="card"

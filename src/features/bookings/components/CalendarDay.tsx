@@ -49,7 +49,11 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
         />
       )}
       <View style={[styles.circle, isToday && styles.today, styles[appearance]]}>
-        <Text variant="figure" color={TEXT_COLORS[appearance]} style={appearance === 'unavailable' && styles.struckText}>
+        <Text
+          variant="figure"
+          color={TEXT_COLORS[appearance]}
+          style={appearance === 'unavailable' && styles.struckText}
+        >
           {Number(date.slice(8))}
         </Text>
       </View>
@@ -68,12 +72,29 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  cell: { alignSelf: 'stretch', height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  band: { position: 'absolute', left: 0, right: 0, height: CIRCLE_SIZE, backgroundColor: colors.accentTint },
+  cell: {
+    alignSelf: 'stretch',
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  band: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: CIRCLE_SIZE,
+    backgroundColor: colors.accentTint,
+  },
   pendingBand: { backgroundColor: colors.warningTint },
   bandStart: { left: '50%' },
   bandEnd: { right: '50%' },
-  circle: { width: CIRCLE_SIZE, height: CIRCLE_SIZE, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   today: { borderWidth: 1.5, borderColor: colors.textSecondary },
   struckText: { textDecorationLine: 'line-through' },
   free: {},

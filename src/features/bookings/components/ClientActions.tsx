@@ -9,7 +9,13 @@ import { getLastDate } from '../days';
 import type { Booking } from '../types';
 import type { BookingActions } from '../useBookingActions';
 
-export function PayButton({ booking, actions }: { booking: Booking; actions: BookingActions }): ReactElement {
+export function PayButton({
+  booking,
+  actions,
+}: {
+  booking: Booking;
+  actions: BookingActions;
+}): ReactElement {
   const amount = formatMoney(booking.amountCents, booking.currency);
   return (
     <Button

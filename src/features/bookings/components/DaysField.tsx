@@ -39,7 +39,13 @@ function describeSelection(selection: DayRange | undefined): string {
 }
 
 /** A calendar of the guide's free days, in which one day or several in a row are chosen. */
-export function DaysField({ guideId, today, value, onChange, error }: DaysFieldProps): ReactElement {
+export function DaysField({
+  guideId,
+  today,
+  value,
+  onChange,
+  error,
+}: DaysFieldProps): ReactElement {
   const query = useUnavailableDates(guideId);
   const tomorrow = addCalendarDays(today, 1);
   const [month, setMonth] = useState((value?.date ?? tomorrow).slice(0, 7));
@@ -49,7 +55,14 @@ export function DaysField({ guideId, today, value, onChange, error }: DaysFieldP
 
   function renderDay(date: CalendarDate): ReactElement {
     if (!isBookableDate(date, today)) {
-      return <CalendarDay date={date} appearance="muted" isToday={date === today} description="not bookable" />;
+      return (
+        <CalendarDay
+          date={date}
+          appearance="muted"
+          isToday={date === today}
+          description="not bookable"
+        />
+      );
     }
     const range = value && includesDate(value, date) ? value : undefined;
     if (!isFree(date)) {
@@ -70,8 +83,17 @@ export function DaysField({ guideId, today, value, onChange, error }: DaysFieldP
   }
 
   return (
-    <Field label="Days" error={error ?? (isSelectionTaken ? 'This guide is not free then. Choose other days.' : undefined)}>
-      <QueryBoundary isInline query={query} skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}>
+    <Field
+      label="Days"
+      error={
+        error ?? (isSelectionTaken ? 'This guide is not free then. Choose other days.' : undefined)
+      }
+    >
+      <QueryBoundary
+        isInline
+        query={query}
+        skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}
+      >
         {() => (
           <MonthCalendar
             month={month}

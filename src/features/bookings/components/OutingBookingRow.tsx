@@ -39,7 +39,12 @@ function OrganizerRow({ outing }: { outing: Outing }): ReactElement {
         disabled={isUnsent}
         onPress={() => {
           const { id: outingId, summitId } = outing;
-          navigation.navigate('Guides', { outingId, summitId, date: firstDay, lastDate: getLastDay(outing) });
+          navigation.navigate('Guides', {
+            outingId,
+            summitId,
+            date: firstDay,
+            lastDate: getLastDay(outing),
+          });
         }}
       />
     );

@@ -36,7 +36,10 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
       />
       <View style={styles.body}>
         <View style={styles.facts}>
-          <StatColumn label={booking.dayCount === 1 ? 'Day' : `${booking.dayCount} days from`} value={formatWeekdayDate(booking.date)} />
+          <StatColumn
+            label={booking.dayCount === 1 ? 'Day' : `${booking.dayCount} days from`}
+            value={formatWeekdayDate(booking.date)}
+          />
           <StatColumn label="Party" value={String(booking.partySize)} />
           <StatColumn
             label={booking.dayCount === 1 ? 'Rate' : 'Total'}
@@ -48,7 +51,9 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
             {booking.message}
           </Text>
         )}
-        {booking.paymentMode === 'direct' && <Text variant="secondary">Accepting confirms it. Your client pays you directly.</Text>}
+        {booking.paymentMode === 'direct' && (
+          <Text variant="secondary">Accepting confirms it. Your client pays you directly.</Text>
+        )}
         {actions.error && <Notice tone="danger" message={getErrorMessage(actions.error)} />}
         <AnswerButtons actions={actions} size="medium" />
       </View>

@@ -44,10 +44,10 @@ export function BookingFormScreen({
         paymentMode={paymentMode.data}
         preset={preset}
         onRefusal={() => {
- void guide.refetch();
- void paymentMode.refetch();
- refreshBookings(queryClient);
- }}
+          void guide.refetch();
+          void paymentMode.refetch();
+          refreshBookings(queryClient);
+        }}
         onSent={(booking) => {
           refreshBookings(queryClient, booking);
           showBooking(booking.id);

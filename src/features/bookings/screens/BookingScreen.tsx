@@ -36,7 +36,12 @@ import { useBookingEvents } from '../useBookingEvents';
 import { buildTimeline, describeStatus } from '../formatters';
 
 /** The endings that leave the client without a guide against their will. */
-const GUIDE_CLOSE_REASONS: Booking['closeReason'][] = ['guide', 'guide_unavailable', 'expired', 'day_taken'];
+const GUIDE_CLOSE_REASONS: Booking['closeReason'][] = [
+  'guide',
+  'guide_unavailable',
+  'expired',
+  'day_taken',
+];
 
 export function BookingScreen({ route }: RootScreenProps<'Booking'>): ReactElement {
   const query = useBooking(route.params.bookingId);
@@ -80,7 +85,13 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
   function renderOutingButton(): ReactNode {
     if (!isOpen || status === 'requested') return null;
     if (outingId) {
-      return <Button label="Open outing" variant="secondary" onPress={() => navigation.navigate('Outing', { outingId })} />;
+      return (
+        <Button
+          label="Open outing"
+          variant="secondary"
+          onPress={() => navigation.navigate('Outing', { outingId })}
+        />
+      );
     }
     if (side === 'guide' || booking.date < splitInstant(now, summit.timeZone).date) return null;
     return (
@@ -132,7 +143,7 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
         <BookingDetails booking={booking} />
         {isOpen && (
           <Text variant="secondary" style={styles.terms}>
-{describeTerms(booking, now)}
+            {describeTerms(booking, now)}
           </Text>
         )}
         {booking.message !== '' && (

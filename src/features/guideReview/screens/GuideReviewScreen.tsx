@@ -77,8 +77,15 @@ export function GuideReviewScreen({
     if (isReplaced) {
       return (
         <>
-          <Notice tone="warning" message="They applied again after you opened this. The certificate and profile above are the new ones." />
-          <Button label="Review the new application" variant="secondary" onPress={() => setOpenedSubmittedAt(latestSubmittedAt)} />
+          <Notice
+            tone="warning"
+            message="They applied again after you opened this. The certificate and profile above are the new ones."
+          />
+          <Button
+            label="Review the new application"
+            variant="secondary"
+            onPress={() => setOpenedSubmittedAt(latestSubmittedAt)}
+          />
         </>
       );
     }

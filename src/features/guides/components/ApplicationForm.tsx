@@ -70,7 +70,11 @@ export function ApplicationForm({ rejectedApplication }: ApplicationFormProps): 
       {rejectedApplication ? (
         <Notice
           tone="danger"
-          title={rejectedApplication.status === 'revoked' ? 'Your verification was withdrawn, and your open bookings were cancelled.' : 'Your application was rejected.'}
+          title={
+            rejectedApplication.status === 'revoked'
+              ? 'Your verification was withdrawn, and your open bookings were cancelled.'
+              : 'Your application was rejected.'
+          }
           message={rejectedApplication.rejectionReason}
         />
       ) : (

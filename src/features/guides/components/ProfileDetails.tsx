@@ -22,7 +22,9 @@ export function ProfileDetails({ profile }: { profile: Schemas['GuideProfile'] }
           value={formatShortMoney(profile.dayRateCents, profile.currency)}
         />
         <StatColumn label="Area" value={formatDistance(profile.radiusKm)} />
-        {profile.maxPartySize !== undefined && <StatColumn label="Party" value={`Up to ${profile.maxPartySize}`} />}
+        {profile.maxPartySize !== undefined && (
+          <StatColumn label="Party" value={`Up to ${profile.maxPartySize}`} />
+        )}
         <StatColumn
           label="Languages"
           style={styles.languages}

@@ -65,7 +65,13 @@ export function ProfileFields({ control }: FieldsProps): ReactElement {
         control={control}
         name="maxPartySize"
         render={({ field }) => (
-          <Stepper label="Largest party" hint="Not counting you." max={MAX_PARTY_SIZE} value={field.value} onChange={field.onChange} />
+          <Stepper
+            label="Largest party"
+            hint="Not counting you."
+            max={MAX_PARTY_SIZE}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller

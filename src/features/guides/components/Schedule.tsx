@@ -39,9 +39,13 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
   const { query: blockedDates, setDayBlocked } = useBlockedDates();
   const completedBookings = useCompletedGuideBookings(month);
   // A booking that has just completed can be in both queries.
-  const bookingsById = new Map([...bookings, ...(completedBookings.data ?? [])].map((booking) => [booking.id, booking]));
+  const bookingsById = new Map(
+    [...bookings, ...(completedBookings.data ?? [])].map((booking) => [booking.id, booking]),
+  );
   const monthBookings = [...bookingsById.values()]
-    .filter((booking) => booking.date.slice(0, 7) <= month && getLastDate(booking).slice(0, 7) >= month)
+    .filter(
+      (booking) => booking.date.slice(0, 7) <= month && getLastDate(booking).slice(0, 7) >= month,
+    )
     .sort((first, second) => first.date.localeCompare(second.date));
 
   function renderDay(date: CalendarDate): ReactElement {
@@ -58,7 +62,14 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
       );
     }
     if (!isBookableDate(date, today)) {
-      return <CalendarDay date={date} appearance="muted" isToday={date === today} description="not bookable" />;
+      return (
+        <CalendarDay
+          date={date}
+          appearance="muted"
+          isToday={date === today}
+          description="not bookable"
+        />
+      );
     }
     const isBlocked = blockedDates.data?.includes(date) ?? false;
     return (
@@ -86,10 +97,21 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
   );
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <QueryBoundary isInline query={blockedDates} skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}>
+      <QueryBoundary
+        isInline
+        query={blockedDates}
+        skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}
+      >
         {() => (
-          <MonthCalendar month={month} onMonthChange={setMonth} maximumDate={getLastBookableDate(today)} renderDay={renderDay}>
-            <Text variant="secondary">Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.</Text>
+          <MonthCalendar
+            month={month}
+            onMonthChange={setMonth}
+            maximumDate={getLastBookableDate(today)}
+            renderDay={renderDay}
+          >
+            <Text variant="secondary">
+              Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.
+            </Text>
           </MonthCalendar>
         )}
       </QueryBoundary>

@@ -66,9 +66,7 @@ export function GuideDashboardScreen({
         refetch={query.refetch}
       />
     ) : (
-      <Schedule
-        bookings={bookings.filter(({ status }) => status !== 'requested')}
-      />
+      <Schedule bookings={bookings.filter(({ status }) => status !== 'requested')} />
     );
   }
 

@@ -20,7 +20,12 @@ import { setSubmitError } from '@/lib/forms';
 import { refreshGuides, updateProfile, useOwnGuideApplication } from '../api';
 import { NotVerifiedState } from '../components/NotVerifiedState';
 import { ProfileFields } from '../components/ProfileFields';
-import { getProfilePatch, getProfileValues, profileSchema, type ProfileValues } from '../profileForm';
+import {
+  getProfilePatch,
+  getProfileValues,
+  profileSchema,
+  type ProfileValues,
+} from '../profileForm';
 
 export function GuideProfileEditorScreen(): ReactElement {
   const query = useOwnGuideApplication();

@@ -108,9 +108,7 @@ export function GuidesScreen({ navigation, route }: RootScreenProps<'Guides'>): 
           <GuideRow
             guide={guide}
             position={rowPosition}
-            onPress={() =>
-              navigation.navigate('Guide', { ...preset, guideId: guide.user.id })
-            }
+            onPress={() => navigation.navigate('Guide', { ...preset, guideId: guide.user.id })}
           />
         )}
       />

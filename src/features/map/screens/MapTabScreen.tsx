@@ -180,7 +180,10 @@ function MapExplorer(): ReactElement {
               size="small"
               onPress={() => {
                 navigation.navigate('Guides', {
- origin: searchOrigin ? { lat: searchOrigin.lat, lng: searchOrigin.lng, name: 'the map’s center' } : undefined });
+                  origin: searchOrigin
+                    ? { lat: searchOrigin.lat, lng: searchOrigin.lng, name: 'the map’s center' }
+                    : undefined,
+                });
               }}
             />
           }

@@ -19,11 +19,24 @@ import {
   Text,
   useDiscardGuard,
 } from '@/components/ui';
-import { getLastDate, linkOutingWrite, OutingBookingRow, useBooking, type Booking } from '@/features/bookings';
+import {
+  getLastDate,
+  linkOutingWrite,
+  OutingBookingRow,
+  useBooking,
+  type Booking,
+} from '@/features/bookings';
 import { useSummit } from '@/features/summits';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
-import { isWriteOf, useIsOnline, useQueuedWrites, useWriteQueue, type QueuedWrite, type QueryView } from '@/sync';
+import {
+  isWriteOf,
+  useIsOnline,
+  useQueuedWrites,
+  useWriteQueue,
+  type QueuedWrite,
+  type QueryView,
+} from '@/sync';
 
 import { OutingFormFields } from '../components/OutingFormFields';
 import {
@@ -154,7 +167,12 @@ function Editor({ initialValues, outing, refusedWrite, booking }: EditorProps): 
       navigation.dispatch(StackActions.replace('Outing', { outingId }));
       if (shouldBookGuide && isOnline) {
         const schedule = { ...draft.fields, summit: draft.summit };
-        navigation.navigate('Guides', { outingId, summitId: draft.summit.id, date: getFirstDay(schedule), lastDate: getLastDay(schedule) });
+        navigation.navigate('Guides', {
+          outingId,
+          summitId: draft.summit.id,
+          date: getFirstDay(schedule),
+          lastDate: getLastDay(schedule),
+        });
       }
     } catch (error) {
       const { startAt, summitId } = error instanceof ApiError ? error.fields : {};

@@ -47,7 +47,9 @@ export function OwnProfileScreen(): ReactElement {
         />
         <RouteRow route="PersonalSummits" icon="terrain" title="My peaks" />
         <RouteRow route="Bookings" icon="ticket-outline" title="My bookings" />
-        {(isGuide || guideStatus === 'revoked') && <RouteRow route="GuideDashboard" icon="hiking" title="Guide dashboard" />}
+        {(isGuide || guideStatus === 'revoked') && (
+          <RouteRow route="GuideDashboard" icon="hiking" title="Guide dashboard" />
+        )}
         {user.role === 'moderator' && (
           <RouteRow route="Moderation" icon="shield-checkmark-outline" title="Moderation" />
         )}
