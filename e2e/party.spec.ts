@@ -148,10 +148,31 @@ test('offline, the last seat goes to one requester', async ({ device, page, user
   await requestToJoin(await signUp({ displayName: 'Aiko' }), outing.id);
   await requestToJoin(await signUp({ displayName: 'Jonas' }), outing.id);
   await device.open(`/outings/${outing.id}`, user);
-  await page.getByText('Waiting for your answer').waitFor();
+  await page.getByText('Asking to join').waitFor();
   await device.goOffline();
 
   await pressButton(page, 'Accept Aiko');
 
   await expect(page.getByRole('button', { name: 'Accept Jonas' })).toBeDisabled();
+});
+
+test('leaving closes the screens that only participants can open', async ({
+  device,
+  page,
+  user,
+  signUp,
+}) => {
+  const organizer = await signUp();
+  const outing = await planOuting(organizer);
+  await addPartner(organizer, user, outing.id);
+  await device.open(`/outings/${outing.id}`, user);
+  await pressButton(page, 'Group chat');
+  await pressButton(page, 'Outing details');
+  await pressButton(page, 'Leave');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Leave' }).click();
+  await page.getByRole('button', { name: 'Join', exact: true }).waitFor();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('tab', { name: /^Outings/ })).toBeVisible();
 });

@@ -7,17 +7,20 @@ import {
 import type { Outing } from './types';
 
 /**
- * Returns the action that removes from the stack the screens of `outing` that only its
- * participants can open. A group chat's `threadId` is its outing's id.
+ * Returns the action that removes the screens of `outing` from the stack, but for the latest
+ * detail of an open one. A group chat's `threadId` is its outing's id.
  */
 export function closeParticipantScreens(
   outing: Outing,
 ): (state: NavigationState) => NavigationAction {
   return (state) => {
+    const isOfOuting = ({ params = {} }: { params?: object }): boolean =>
+      Object.values(params).includes(outing.id);
+    const detailRoute = state.routes
+      .filter((route) => route.name === 'Outing' && isOfOuting(route))
+      .pop();
     const routes = state.routes.filter(
-      ({ name, params = {} }) =>
-        !Object.values(params).includes(outing.id) ||
-        (name === 'Outing' && outing.visibility === 'open'),
+      (route) => !isOfOuting(route) || (route === detailRoute && outing.visibility === 'open'),
     );
     return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
   };

@@ -44,22 +44,8 @@ export function RequiredGearGroup({ plan }: { plan: ChecklistPlan }): ReactEleme
         label="Required gear"
         trailing={statuses.length > 0 ? `${coveredCount} / ${statuses.length}` : undefined}
       />
-      <ListGroup>
-        {statuses.map((status) => (
-          <StatusRow key={status.gearType.id} plan={plan} status={status} />
-        ))}
-        {statuses.length === 0 && (
-          <ListRow
-            title="Set the required gear"
-            subtitle="See who has it, and remind who doesn’t"
-            leading={<IconTile icon="list" tone="accent" />}
-            hasChevron
-            onPress={() => setIsEditing(true)}
-          />
-        )}
-      </ListGroup>
       {statuses.length > 0 && (
-        <View style={styles.footer}>
+        <View style={styles.summary}>
           {Boolean(outing.guestCount) && (
             <Text variant="secondary" style={styles.note}>
               Guests have no list, so their personal gear isn’t checked here.
@@ -80,6 +66,20 @@ export function RequiredGearGroup({ plan }: { plan: ChecklistPlan }): ReactEleme
           )}
         </View>
       )}
+      <ListGroup>
+        {statuses.map((status) => (
+          <StatusRow key={status.gearType.id} plan={plan} status={status} />
+        ))}
+        {statuses.length === 0 && (
+          <ListRow
+            title="Set the required gear"
+            subtitle="See who has it, and remind who doesn’t"
+            leading={<IconTile icon="list" tone="accent" />}
+            hasChevron
+            onPress={() => setIsEditing(true)}
+          />
+        )}
+      </ListGroup>
       <RequiredGearSheet
         outing={outing}
         warningDates={plan.warningDates}
@@ -163,7 +163,7 @@ function RemindButton(props: { outingId: string; partnerCount: number }): ReactE
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  summary: { gap: spacing.sm, paddingBottom: spacing.sm },
   note: { paddingHorizontal: spacing.xs },
   lines: { flex: 1 },
 });

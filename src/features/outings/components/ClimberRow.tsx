@@ -10,7 +10,7 @@ import type { PublicUser } from '../types';
 
 interface ClimberRowProps {
   user: PublicUser;
-  role: string | undefined;
+  role?: string;
   action: ReactNode;
 }
 

@@ -20,7 +20,7 @@ export function JoinRequestList({ outing, actions }: JoinRequestListProps): Reac
   return (
     <View>
       <GroupLabel
-        label="Waiting for your answer"
+        label="Asking to join"
         trailing={String(outing.joinRequests.length)}
         style={styles.label}
       />
@@ -64,7 +64,7 @@ function RequestRow({
   );
   return (
     <>
-      <ClimberRow user={user} role="Asks to join" action={isInline && buttons} />
+      <ClimberRow user={user} action={isInline && buttons} />
       {!isInline && <View style={styles.buttons}>{buttons}</View>}
     </>
   );
