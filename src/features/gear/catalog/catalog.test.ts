@@ -1,6 +1,6 @@
 import productNames from './fixtures/productNames.json';
 import { GEAR_TYPES } from './gearTypes';
-import { guessGearType, proposeGearType } from './proposeGearType';
+import { guessGearType, mayBeLoadBearing, proposeGearType } from './proposeGearType';
 import { searchGearTypes } from './searchGearTypes';
 
 const NAMES_BY_TYPE = {
@@ -58,6 +58,14 @@ test.each([
   'Headlamp batteries',
   'Europe adapter',
   'Peanuts',
+  'Cashew nuts 200 g',
+  'Nuts (almonds, raisins)',
+  'Bike helmet',
+  'Dog harness',
+  'Tent guy rope 2mm',
+  'Keychain carabiner',
+  'Toilet shovel',
+  'Dyneema wallet 30 cm',
   'Thing',
   '',
 ])('"%s" gets no type', (name) => {
@@ -84,6 +92,20 @@ describe('of 200 model-labelled product names', () => {
       'Beal Jammy 50cm',
     ]);
   });
+});
+
+test.each([
+  'BD Momentum',
+  'Misty Mountain Cadillac',
+  'Climbing Technology Eclipse',
+  'Kong Leef',
+  'Totem Basic green',
+  'BlueWater Lightning Pro 9.7',
+  'Blue 9.5',
+  '7mm cord 5m',
+  'Tagline 6mm 60m',
+])('"%s" may be load-bearing', (name) => {
+  expect(mayBeLoadBearing(name)).toBe(true);
 });
 
 test('a noun before an unknown word is only a guess', () => {

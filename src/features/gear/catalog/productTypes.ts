@@ -13,7 +13,9 @@ const ROPE_DIAMETER =
 /** 20 to 200 m. The unit may be missing in "9.8 x 60". */
 const ROPE_LENGTH = /(?<![\d.,])([2-9]\d|1\d\d|200) ?(m|mt|meters?|metres?)\b|\d ?x ?[3-8]0$/;
 const SAFETY_BRAND =
-  /\b(petzl|black diamond|beal|edelrid|edelweiss|mammut|dmm|sterling|tendon|grivel|metolius|ocun|singing rock|wild country|blue ice|simond|skylotec|trango)\b/;
+  /\b(petze?l|black ?diamond|bd|beal|edelrid|edelweiss|mammut|dmm|sterling|tendon|grivel|metolius|ocun|singing rock|wild country|blue ice|simond|skylotec|trango|kong|climbing technology|ct|cassin|misty mountain|blue ?water|maxim|roca|fixe|totem|austri ?alpin|lacd|rock empire|omega pacific|teufelberger|gilmonte)\b/;
+/** Words for cord that no type's terms claim, because they also name shoelaces and cables. */
+const CORD_WORD = /\b(cord|tag ?line|haul line|rap line|static)\b/;
 const SLING_MATERIAL = /\b(dyneema|dynex|dynatec|spectra|aramid)\b/;
 const SLING_LENGTH = /\b(30|60|80|90|120|180|240) ?cm\b/;
 
@@ -50,9 +52,11 @@ function getModelPhrases(): NonNullable<typeof modelPhrases> {
   return modelPhrases;
 }
 
-/** Reports whether `name` has the brand of a maker of climbing safety gear. */
-export function hasSafetyBrand(name: string): boolean {
-  return SAFETY_BRAND.test(normalizeSearchText(name));
+/** Reports whether `name` has a safety maker's brand, a rope's diameter, or cord with a size. */
+export function hasSafetyHint(name: string): boolean {
+  const text = normalizeSearchText(name);
+  const isSizedCord = CORD_WORD.test(text) && /\d ?mm\b/.test(text);
+  return SAFETY_BRAND.test(text) || ROPE_DIAMETER.test(text) || isSizedCord;
 }
 
 /** Reports whether `name` gives a rope's diameter and length, as in "9.1 60m". */

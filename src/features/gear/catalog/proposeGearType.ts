@@ -1,11 +1,12 @@
 import { findGearType, GEAR_TYPES, getGearType, type GearType } from './gearTypes';
 import { parseName, splitWords, type NameWord } from './nameWords';
-import { findProductTypeId, hasRopeDimensions, hasSafetyBrand } from './productTypes';
+import { findProductTypeId, hasRopeDimensions, hasSafetyHint } from './productTypes';
 import {
   ACCESSORY_TERMS,
   DESCRIPTIVE_WORDS,
   GARMENT_WORDS,
   MODIFIER_WORDS,
+  OTHER_PURPOSE_WORDS,
   QUALIFIER_WORDS,
   WEAK_TERMS,
 } from './vocabulary';
@@ -87,12 +88,19 @@ function findNoun(nameWords: NameWord[]): { match?: TermMatch; isDoubtful: boole
 
 interface Recognition {
   gearType?: GearType;
-  /** Without a `gearType`, it means an unknown product of a maker of safety gear. */
+  /** Without a `gearType`, it means an unknown product that may be safety gear. */
   isDoubtful: boolean;
 }
 
 function recognizeName(name: string): Recognition {
   const words = parseName(name);
+  const { gearType, isDoubtful } = recognizeWords(name, words);
+  const isSafetyType = gearType?.category === 'protection' || gearType?.category === 'rope';
+  const hasOtherPurpose = words.some(({ text }) => OTHER_PURPOSE_WORDS.has(text));
+  return { gearType, isDoubtful: isDoubtful || (isSafetyType && hasOtherPurpose) };
+}
+
+function recognizeWords(name: string, words: NameWord[]): Recognition {
   const { match, isDoubtful } = findNoun(words);
   const gearType = match?.gearType ?? undefined;
   if (words.some(({ text }) => GARMENT_WORDS.has(text))) {
@@ -102,7 +110,7 @@ function recognizeName(name: string): Recognition {
   if (hasRopeDimensions(name)) return { gearType: getGearType('rope'), isDoubtful: false };
   if (match) return gearType ? { gearType, isDoubtful } : { isDoubtful: false };
   const productType = findGearType(findProductTypeId(name) ?? null);
-  return { gearType: productType, isDoubtful: !productType && hasSafetyBrand(name) };
+  return { gearType: productType, isDoubtful: !productType && hasSafetyHint(name) };
 }
 
 /** Returns the type that `name` denotes. A wrong type is worse than none, so a doubt gives none. */

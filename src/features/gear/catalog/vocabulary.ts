@@ -18,6 +18,12 @@ export const GARMENT_WORDS =
   createWordSet(`jacket coat anorak hoody hoodie sweater vest gilet shorts
   tights bibs suit bra boxers briefs booties sandals slippers veste jacke weste giacca chaqueta`);
 
+/** Words that put a safety type in doubt: a bike helmet or a guy rope must cover no essential. */
+export const OTHER_PURPOSE_WORDS =
+  createWordSet(`bike bicycle cycling mtb velo fahrrad fahrradhelm velohelm motorbike skate kayak dog
+  guy washing clothes tow bear hammock keychain keyring toy toilet potty garden beach
+  sand camera dash wallet shoulder almond cashew peanut hazelnut salted roasted dried raisin`);
+
 /** Terms that qualify nouns in any position, as in "casque ski". Any other term outranks them. */
 export const WEAK_TERMS = createWordSet(
   'ski sci esqui water wasser eau acqua agua gas gaz fuel food shell fleece pack',
