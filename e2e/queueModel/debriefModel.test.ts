@@ -118,8 +118,9 @@ function generateEntryEdit(model) {
 function generateOutcome(model) {
   const [gearItemId, entry] = pickOne([...model.entries]);
   entry.outcome = pickOne(OUTCOMES);
-  entry.packed ||= entry.outcome !== undefined;
-  const reports = [{ gearItemId, outcome: entry.outcome }];
+  const packed = pickOne([undefined, false, true]);
+  entry.packed = entry.outcome !== undefined || (packed ?? entry.packed);
+  const reports = [{ gearItemId, outcome: entry.outcome, packed }];
   return [checklist.setOutcomesWrite, { outingId, summitName: summit.name, reports }];
 }
 

@@ -1687,6 +1687,7 @@ components:
         kind: { $ref: '#/components/schemas/GearEventKind' }
         occurredOn: { type: string, format: date, description: Not in the future. }
         note: { type: string, maxLength: 500 }
+        outingId: { type: string, format: uuid, description: The outing whose debrief logged the event. }
         clearedEventIds:
           type: array
           maxItems: 200
@@ -2233,6 +2234,7 @@ components:
       properties:
         gearItemId: { type: string, format: uuid }
         outcome: { $ref: '#/components/schemas/EntryOutcome' }
+        packed: { type: boolean, description: Corrects whether the item went along. An outcome implies true. }
     DebriefPatch:
       type: object
       additionalProperties: false

@@ -14,8 +14,9 @@ import (
 var errNotCompleted = apperror.Conflict("outing_not_completed", "This outing isn't marked completed, so it has no debrief.")
 
 const setOutcomesSQL = `
-	UPDATE checklist_entries entry SET outcome = report.outcome, packed = packed OR report.outcome IS NOT NULL
-	FROM jsonb_to_recordset(CAST(? AS jsonb)) AS report("gearItemId" uuid, outcome text)
+	UPDATE checklist_entries entry SET outcome = report.outcome,
+		packed = report.outcome IS NOT NULL OR COALESCE(report.packed, entry.packed)
+	FROM jsonb_to_recordset(CAST(? AS jsonb)) AS report("gearItemId" uuid, outcome text, packed boolean)
 	WHERE entry.outing_id = ? AND entry.user_id = ? AND entry.gear_item_id = report."gearItemId"`
 
 // SetOutcomes stores what became of userID's entries, and ticks each one that has an outcome. It

@@ -64,3 +64,16 @@ func TestOutcomeReachesTheGearHistory(t *testing.T) {
 	outing := testkit.Decode[api.GearOutingPage](f.lena.Get("/gear/outings"), http.StatusOK).Items[0]
 	assert.Equal(t, api.EntryOutcomeUnused, (*outing.EntryOutcomes)[f.item.ID.String()])
 }
+
+func TestDebriefCorrectsATickAfterTheLateEditPeriod(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.completeOuting()
+	f.server.Clock.Advance(3 * lateEditPeriod)
+
+	for _, isPacked := range []bool{false, true} {
+		f.reportEntry(testkit.JSON{"packed": isPacked}).RequireStatus(http.StatusNoContent)
+
+		assert.Equal(t, isPacked, f.listEntries()[0].Packed)
+	}
+}

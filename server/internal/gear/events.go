@@ -34,6 +34,7 @@ type Event struct {
 	Kind            api.GearEventKind
 	OccurredOn      time.Time
 	Note            string
+	OutingID        *uuid.UUID
 	ClearedEventIDs []uuid.UUID `gorm:"column:cleared_event_ids;serializer:json"`
 	DeletedAt       gorm.DeletedAt
 }
@@ -50,6 +51,7 @@ func newEvent(itemID uuid.UUID, request api.GearEvent) Event {
 		Kind:            request.Kind,
 		OccurredOn:      request.OccurredOn.Time,
 		Note:            strings.TrimSpace(api.GetOrDefault(request.Note, "")),
+		OutingID:        request.OutingID,
 		ClearedEventIDs: api.GetOrDefault(request.ClearedEventIds, nil),
 	}
 }
@@ -61,6 +63,7 @@ func (e Event) ToAPI() api.GearEvent {
 		Kind:            e.Kind,
 		OccurredOn:      types.Date{Time: e.OccurredOn},
 		Note:            api.OmitZero(e.Note),
+		OutingID:        e.OutingID,
 		ClearedEventIds: api.OmitEmpty(e.ClearedEventIDs),
 	}
 }

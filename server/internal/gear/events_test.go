@@ -169,3 +169,14 @@ func TestClearedOptionalFieldsLeaveTheResponse(t *testing.T) {
 
 	assert.Equal(t, item, testkit.Decode[api.GearItem](lena.Patch(getItemPath(item), fields), http.StatusOK))
 }
+
+func TestEventKeepsItsOutingID(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+	fall, outingID := newEventBody("fall", fallDate), uuid.New()
+	fall["outingId"] = outingID
+
+	item := addEvent(lena, lena.CreateGearItem(), fall)
+
+	assert.Equal(t, &outingID, (*item.Events)[0].OutingID)
+}

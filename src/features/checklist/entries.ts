@@ -90,11 +90,12 @@ export function applyTicks(packedIds: readonly string[], ticks: readonly Tick[])
   return [...ids];
 }
 
-/** Returns the ticks that `reports` imply: whatever has an outcome went along. */
+/** Returns the ticks that `reports` state or imply: whatever has an outcome went along. */
 export function listImpliedTicks(reports: readonly OutcomeReport[]): Tick[] {
-  return reports.flatMap(({ gearItemId, outcome }) =>
-    outcome ? { gearItemId, packed: true } : [],
-  );
+  return reports.flatMap(({ gearItemId, outcome, packed }) => {
+    if (outcome) return { gearItemId, packed: true };
+    return packed === undefined ? [] : { gearItemId, packed };
+  });
 }
 
 export interface Dismissal {

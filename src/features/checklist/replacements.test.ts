@@ -49,3 +49,10 @@ test('an unidentified item keeps "no spare" from being claimed', () => {
 test('"no spare" is claimed when there is none', () => {
   expect(findRopeReplacements([]).emptyMessage).toMatch(/has no spare/);
 });
+
+test('a spare whose notes mention a fall comes after its less used twin', () => {
+  const noted = createTypedItem('rope', { notes: 'factor 1.5 fall', completedOutingCount: 9 });
+  const twin = createTypedItem('rope');
+
+  expect(findRopeReplacements([noted, twin]).items).toEqual([twin, noted]);
+});

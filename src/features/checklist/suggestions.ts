@@ -1,4 +1,4 @@
-import { getGearType, getGearWarning, type GearItem } from '@/features/gear';
+import { getGearType, getGearWarning, hasNotedIncident, type GearItem } from '@/features/gear';
 
 import { getEssentialId, getRequiredQuantity, listEssentials, type Essential } from './essentials';
 import type { ChecklistPlan, PlannedEntry } from './plan';
@@ -30,7 +30,11 @@ function getTypeIndex(essential: Essential, item: Pick<ChecklistItem, 'gearType'
 }
 
 export function compareByPreference(first: GearItem, second: GearItem): number {
-  return second.completedOutingCount - first.completedOutingCount || first.weightG - second.weightG;
+  return (
+    Number(hasNotedIncident(first)) - Number(hasNotedIncident(second)) ||
+    second.completedOutingCount - first.completedOutingCount ||
+    first.weightG - second.weightG
+  );
 }
 
 /** Returns the suggestion for `essential`, or undefined when `countedEntries` satisfy it. */

@@ -4,6 +4,8 @@ import { isLoadBearing, type GearItem } from '@/features/gear';
 /** What the user says about one entry. Without an `outcome` it was used as planned. */
 export interface Answer {
   outcome?: EntryOutcome;
+  /** Set only when the user corrects the entry's tick. */
+  packed?: boolean;
   /** For the event that a fall or damage logs. */
   note: string;
   lostQuantity: number;
@@ -32,9 +34,16 @@ export function isIncident(outcome: EntryOutcome | undefined): outcome is 'fall'
   return outcome === 'fall' || outcome === 'damaged';
 }
 
-/** Reports whether saving `outcome` changes the inventory, so that it is corrected there and not in the debrief. */
-export function isFinal(outcome: EntryOutcome | undefined): boolean {
+/** Reports whether saving `outcome` changes the inventory. */
+export function affectsInventory(outcome: EntryOutcome | undefined): boolean {
   return isIncident(outcome) || outcome === 'lost';
+}
+
+/** Reports whether `answer` needs saving. An incident always does, as its event may have been deleted. */
+export function isAnswerChanged(entry: Entry, answer: Answer): boolean {
+  return (
+    answer.outcome !== entry.outcome || answer.packed !== undefined || isIncident(answer.outcome)
+  );
 }
 
 export function getRemainingQuantity(item: GearItem, { lostQuantity }: Answer): number {

@@ -8,6 +8,14 @@ import { saveDebrief } from './saveDebrief';
 
 const outing = buildOuting({ status: 'completed' });
 const screws = createGearItem({ name: 'Ice screw', quantity: 3 });
+const fall = { kind: 'fall', occurredOn: getLastDay(outing) };
+const rope = createGearItem({
+  name: 'Rope',
+  events: [
+    { ...fall, id: 'debriefed', outingId: outing.id },
+    { ...fall, id: 'logged on the item' },
+  ],
+});
 const axe = {
   name: 'Axe',
   category: 'protection',
@@ -21,7 +29,7 @@ const axe = {
 async function saveAnswer(entry, answer, today = '2101-01-01') {
   const writes = [];
   const queue = { enqueue: async ({ type }, payload) => writes.push([type, payload]) };
-  const inventory = applyGearWrites([screws], [], []);
+  const inventory = applyGearWrites([screws, rope], [], []);
   await saveDebrief([{ entry, answer: { note: '', lostQuantity: 1, ...answer } }], {
     queue,
     outing,
@@ -64,17 +72,44 @@ test('losing all deletes the item', async () => {
 });
 
 test('bought gear that took a fall joins the inventory with that fall', async () => {
-  const [write] = await saveAnswer(createUnownedEntry({ ...axe, acquisition: 'buy' }), {
+  const writes = await saveAnswer(createUnownedEntry({ ...axe, acquisition: 'buy' }), {
     outcome: 'fall',
   });
 
-  expect(write).toMatchObject(['gear.create', { name: 'Axe', events: [{ kind: 'fall' }] }]);
+  expect(writes).toMatchObject([
+    ['gear.create', { name: 'Axe' }],
+    ['gear.addEvent', { event: { kind: 'fall' } }],
+    ['checklist.setOutcomes', {}],
+  ]);
 });
 
 test('rented gear that took a fall stays out of the inventory', async () => {
   const writes = await saveAnswer(createUnownedEntry({ ...axe, acquisition: 'rent' }), {
     outcome: 'fall',
   });
+
+  expect(writes).toMatchObject([['checklist.setOutcomes', {}]]);
+});
+
+test('a fall is logged on an owned item that this phone has not loaded', async () => {
+  const item = createGearItem({ name: 'New rope' });
+
+  const [write] = await saveAnswer(createEntry(item), { outcome: 'fall' });
+
+  expect(write).toMatchObject(['gear.addEvent', { id: item.id }]);
+});
+
+test('taking back a fall deletes only the event of this debrief', async () => {
+  const writes = await saveAnswer({ ...createEntry(rope), outcome: 'fall' }, {});
+
+  expect(writes).toMatchObject([
+    ['gear.deleteEvent', { eventId: 'debriefed' }],
+    ['checklist.setOutcomes', {}],
+  ]);
+});
+
+test('a mark from a phone that has not seen the fall keeps its event', async () => {
+  const writes = await saveAnswer(createEntry(rope), { outcome: 'unused' });
 
   expect(writes).toMatchObject([['checklist.setOutcomes', {}]]);
 });

@@ -3,8 +3,10 @@ import {
   addGearEventWrite,
   createGearEvent,
   createGearItemWrite,
+  deleteGearEventWrite,
   deleteGearItemWrite,
   updateGearItemWrite,
+  type GearEvent,
   type Inventory,
 } from '@/features/gear';
 import { getLastDay, type Outing } from '@/features/outings';
@@ -33,26 +35,50 @@ export function canJoinInventory({ item, gearItemId }: Entry, inventory: Invento
   return item.acquisition === 'buy' && !isKnown;
 }
 
-async function updateInventory(
+/** Returns the events of an earlier debrief of `outingId` that `answer` takes back. */
+export function listRetractedEvents(
   { entry, answer }: EntryAnswer,
+  outingId: string,
+  inventory: Inventory,
+): GearEvent[] {
+  if (!isIncident(entry.outcome) || answer.outcome === entry.outcome) return [];
+  const savedKind = EVENT_KINDS[entry.outcome];
+  const events = inventory.itemsById.get(entry.gearItemId)?.events ?? [];
+  return events.filter((event) => event.outingId === outingId && event.kind === savedKind);
+}
+
+async function logIncident(
+  entry: Entry,
+  { kind, note }: { kind: GearEvent['kind']; note: string },
   { queue, outing, inventory, today }: DebriefContext,
 ): Promise<void> {
+  const { gearItemId: id, item } = entry;
+  const isUnowned = item.acquisition !== undefined && !inventory.itemsById.has(id);
+  if (canJoinInventory(entry, inventory)) {
+    // The event is a write of its own, because a create changes nothing if another phone's came first.
+    await queue.enqueue(createGearItemWrite, toInventoryItem(entry));
+  } else if (isUnowned || inventory.deletedIds.has(id)) {
+    return;
+  }
+  // The latest possible day, so that no inspection during the outing clears the incident.
+  const lastDay = getLastDay(outing);
+  const occurredOn = lastDay < today ? lastDay : today;
+  const event = { ...createGearEvent({}, kind, occurredOn, note), outingId: outing.id };
+  await queue.enqueue(addGearEventWrite, { id, name: item.name, event });
+}
+
+async function updateInventory(entryAnswer: EntryAnswer, context: DebriefContext): Promise<void> {
+  const { entry, answer } = entryAnswer;
+  const { queue, outing, inventory } = context;
   const item = inventory.itemsById.get(entry.gearItemId);
   const target = { id: entry.gearItemId, name: item?.name ?? entry.item.name };
   if (isIncident(answer.outcome)) {
-    // The latest possible day, so that no inspection during the outing clears the incident.
-    const lastDay = getLastDay(outing);
-    const event = createGearEvent(
-      {},
-      EVENT_KINDS[answer.outcome],
-      lastDay < today ? lastDay : today,
-      answer.note,
-    );
-    if (item) await queue.enqueue(addGearEventWrite, { ...target, event });
-    else if (canJoinInventory(entry, inventory)) {
-      await queue.enqueue(createGearItemWrite, { ...toInventoryItem(entry), events: [event] });
-    }
-  } else if (answer.outcome === 'lost' && item) {
+    await logIncident(entry, { kind: EVENT_KINDS[answer.outcome], note: answer.note }, context);
+  }
+  for (const { id: eventId } of listRetractedEvents(entryAnswer, outing.id, inventory)) {
+    await queue.enqueue(deleteGearEventWrite, { ...target, eventId });
+  }
+  if (answer.outcome === 'lost' && item) {
     const quantity = getRemainingQuantity(item, answer);
     if (quantity === 0) await queue.enqueue(deleteGearItemWrite, target);
     else await queue.enqueue(updateGearItemWrite, { ...target, changes: { quantity } });
@@ -75,6 +101,7 @@ export async function saveDebrief(
     reports: answers.map(({ entry, answer }) => ({
       gearItemId: entry.gearItemId,
       outcome: answer.outcome,
+      packed: answer.packed,
     })),
   });
 }

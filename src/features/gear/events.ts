@@ -33,3 +33,25 @@ export function copyEvents(events: readonly GearEvent[]): GearEvent[] {
     }),
   }));
 }
+
+/** Returns the events that report the same thing as `event`: debriefs of one outing, from several phones. */
+export function listDuplicateEvents(events: readonly GearEvent[], event: GearEvent): GearEvent[] {
+  return events.filter((other) => getReportKey(other) === getReportKey(event));
+}
+
+/** Returns the latest event of each set of duplicates, with the notes of all. */
+export function mergeDuplicateEvents(events: readonly GearEvent[]): GearEvent[] {
+  const mergedByKey = new Map<string, GearEvent>();
+  for (const event of [...events].sort((first, second) =>
+    first.occurredOn.localeCompare(second.occurredOn),
+  )) {
+    const key = getReportKey(event);
+    const notes = new Set([mergedByKey.get(key)?.note, event.note].filter(Boolean));
+    mergedByKey.set(key, { ...event, note: [...notes].join(' · ') });
+  }
+  return [...mergedByKey.values()];
+}
+
+function getReportKey({ id, kind, outingId }: GearEvent): string {
+  return outingId === undefined ? id : `${outingId} ${kind}`;
+}

@@ -22,6 +22,7 @@ export {
 } from './incidents';
 export type { GearItemUpdate } from './itemUpdates';
 export { GEAR_EVENT_LABELS } from './labels';
+export { hasNotedIncident } from './notedIncident';
 export { getRetirement } from './retirement';
 export { splitEntryQuantities, type ItemSplit } from './split';
 export { isLoadBearing, isTypeUnanswered, NO_GEAR_TYPE } from './typeQuestion';
@@ -45,6 +46,7 @@ export {
   addGearEventWrite,
   createGearItemsWrite,
   createGearItemWrite,
+  deleteGearEventWrite,
   deleteGearItemWrite,
   gearWrites,
   updateGearItemsWrite,

@@ -19,9 +19,15 @@ import { formatCount } from '@/lib/text';
 import { useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
 
-import { getRemainingQuantity, getSavedAnswer, isFinal, type Answer } from '../answers';
+import {
+  affectsInventory,
+  getRemainingQuantity,
+  getSavedAnswer,
+  isAnswerChanged,
+  type Answer,
+} from '../answers';
 import { buildDebriefRows, type DebriefListRow } from '../debriefRows';
-import { canJoinInventory, saveDebrief } from '../saveDebrief';
+import { canJoinInventory, listRetractedEvents, saveDebrief } from '../saveDebrief';
 import { DebriefRow } from './DebriefRow';
 import { NoteSheet } from './NoteSheet';
 import { SavedOutcomeRow } from './SavedOutcomeRow';
@@ -46,9 +52,10 @@ export function DebriefForm({ plan, inventory, header, onDone }: DebriefFormProp
     answersById[entry.gearItemId] ?? getSavedAnswer(entry);
   const setAnswer = (entry: Entry, answer: Answer): void =>
     setAnswersById((answers) => ({ ...answers, [entry.gearItemId]: answer }));
-  const changedAnswers = plan.entries
-    .map((entry) => ({ entry, answer: getAnswer(entry) }))
-    .filter(({ entry, answer }) => answer.outcome !== entry.outcome && !isFinal(entry.outcome));
+  const changedAnswers = plan.entries.flatMap((entry) => {
+    const answer = answersById[entry.gearItemId];
+    return answer && isAnswerChanged(entry, answer) ? { entry, answer } : [];
+  });
   const { allowRemoval } = useDiscardGuard(changedAnswers.length > 0);
 
   async function confirmDeletions(): Promise<boolean> {
@@ -67,8 +74,21 @@ export function DebriefForm({ plan, inventory, header, onDone }: DebriefFormProp
     });
   }
 
+  async function confirmRetractions(): Promise<boolean> {
+    const names = changedAnswers
+      .filter((change) => listRetractedEvents(change, plan.outing.id, inventory).length > 0)
+      .map(({ entry }) => entry.item.name);
+    if (names.length === 0) return true;
+    return confirm({
+      title: 'Was it marked by mistake?',
+      message: `The fall or damage that you saved for ${names.join(', ')} will be deleted, with its warning.`,
+      confirmLabel: 'Delete and save',
+      isDestructive: true,
+    });
+  }
+
   async function submitAnswers(): Promise<void> {
-    if (!(await confirmDeletions())) return;
+    if (!(await confirmRetractions()) || !(await confirmDeletions())) return;
     await saveDebrief(changedAnswers, { queue, outing: plan.outing, inventory, today });
     showToast({ message: 'Debrief saved' });
     allowRemoval();
@@ -84,13 +104,20 @@ export function DebriefForm({ plan, inventory, header, onDone }: DebriefFormProp
     if (row.type === 'label') return <GroupLabel label={row.key} />;
     const { entry, position } = row;
     const item = inventory.itemsById.get(entry.gearItemId);
-    if (entry.outcome && isFinal(entry.outcome)) {
+    if (entry.outcome && affectsInventory(entry.outcome) && !answersById[entry.gearItemId]) {
+      // A loss has changed the owned quantity, which only the inventory can put right.
+      const isCorrectable = entry.outcome !== 'lost' || entry.item.acquisition !== undefined;
       return (
         <SavedOutcomeRow
           entry={entry}
           outcome={entry.outcome}
           isOwned={item !== undefined}
           position={position}
+          onCorrect={
+            isCorrectable
+              ? (): void => setAnswer(entry, { ...getSavedAnswer(entry), outcome: undefined })
+              : undefined
+          }
         />
       );
     }
@@ -98,7 +125,7 @@ export function DebriefForm({ plan, inventory, header, onDone }: DebriefFormProp
       <DebriefRow
         entry={entry}
         item={item}
-        isPacked={packedIds.has(entry.gearItemId)}
+        wasPacked={packedIds.has(entry.gearItemId)}
         answer={getAnswer(entry)}
         position={position}
         onChange={(answer) => setAnswer(entry, answer)}
@@ -137,7 +164,8 @@ export function DebriefForm({ plan, inventory, header, onDone }: DebriefFormProp
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Text color="textSecondary" style={styles.introduction}>
-            Mark only what stands out. It goes into each item’s history.
+            Mark only what stands out, and untick what stayed at home. It goes into each item’s
+            history.
           </Text>
         }
       />

@@ -1,19 +1,35 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, RowFrame, Stepper, Text, type RowPosition } from '@/components/ui';
+import {
+  Button,
+  Checkbox,
+  Chip,
+  RowFrame,
+  Stepper,
+  Text,
+  Touchable,
+  type RowPosition,
+} from '@/components/ui';
 import type { Entry } from '@/features/checklist';
-import { formatItemSuffix, GearIcon, type GearItem } from '@/features/gear';
+import { formatItemSuffix, type GearItem } from '@/features/gear';
 import { ENTRY_OUTCOME_LABELS } from '@/lib/labels';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
-import { describeEffect, isFinal, isIncident, listOutcomes, type Answer } from '../answers';
+import {
+  affectsInventory,
+  describeEffect,
+  isIncident,
+  listOutcomes,
+  type Answer,
+} from '../answers';
 
 interface DebriefRowProps {
   entry: Entry;
   /** Undefined when the entry has no inventory item. */
   item: GearItem | undefined;
-  isPacked: boolean;
+  /** The saved tick, which `answer` can correct. */
+  wasPacked: boolean;
   answer: Answer;
   position: RowPosition;
   onChange: (answer: Answer) => void;
@@ -25,26 +41,42 @@ interface DebriefRowProps {
 export function DebriefRow({
   entry,
   item,
-  isPacked,
+  wasPacked,
   answer,
   position,
   onChange,
   onEditNote,
   onKeep,
 }: DebriefRowProps): ReactElement {
-  const { name, gearType, category } = entry.item;
+  const { name } = entry.item;
+  const isPacked = answer.outcome !== undefined || (answer.packed ?? wasPacked);
   const suffix = formatItemSuffix(entry.item, entry.quantity);
   const effect = describeEffect(entry, item, answer);
   const maxLostQuantity = Math.min(entry.quantity, item?.quantity ?? 1);
   const hasNote = isIncident(answer.outcome) && (item !== undefined || onKeep !== undefined);
+
+  function togglePacked(): void {
+    const packed = !isPacked;
+    onChange({ ...answer, outcome: undefined, packed: packed === wasPacked ? undefined : packed });
+  }
+
   return (
     <RowFrame position={position} style={styles.row}>
       <View style={styles.line}>
-        <GearIcon gearType={gearType} category={category} />
-        <Text variant="bodyMedium" style={styles.text}>
-          {name}
-          {suffix && <Text color="textSecondary"> {suffix}</Text>}
-        </Text>
+        <Touchable
+          label={`Went along: ${[name, suffix].filter(Boolean).join(', ')}`}
+          role="checkbox"
+          aria-checked={isPacked}
+          feedback="opacity"
+          onPress={togglePacked}
+          style={[styles.line, styles.tick]}
+        >
+          <Checkbox isChecked={isPacked} />
+          <Text variant="bodyMedium" style={styles.text}>
+            {name}
+            {suffix && <Text color="textSecondary"> {suffix}</Text>}
+          </Text>
+        </Touchable>
         {onKeep && answer.outcome !== 'lost' && (
           <Button
             label="Add to my gear"
@@ -71,7 +103,7 @@ export function DebriefRow({
         <View style={[styles.line, styles.effect]}>
           <Text
             variant="secondary"
-            color={isFinal(answer.outcome) ? 'danger' : 'textSecondary'}
+            color={affectsInventory(answer.outcome) ? 'danger' : 'textSecondary'}
             style={styles.text}
           >
             {effect}
@@ -109,10 +141,11 @@ const styles = StyleSheet.create({
   row: {
     gap: spacing.xxs,
     paddingHorizontal: 14,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.xs,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tick: { flex: 1, minHeight: sizes.touchTarget },
   text: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   effect: { paddingBottom: spacing.sm },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Badge, ListRow, type RowPosition } from '@/components/ui';
+import { Badge, Button, ListRow, type RowPosition } from '@/components/ui';
 import type { Entry, EntryOutcome } from '@/features/checklist';
 import { GearIcon } from '@/features/gear';
 import { ENTRY_OUTCOME_LABELS } from '@/lib/labels';
@@ -11,14 +11,16 @@ interface SavedOutcomeRowProps {
   outcome: EntryOutcome;
   isOwned: boolean;
   position: RowPosition;
+  onCorrect: (() => void) | undefined;
 }
 
-/** An outcome that has already changed the inventory. It opens the item, where a mistake is corrected. */
+/** An outcome that has already changed the inventory. Pressing it opens the item. */
 export function SavedOutcomeRow({
   entry,
   outcome,
   isOwned,
   position,
+  onCorrect,
 }: SavedOutcomeRowProps): ReactElement {
   const navigation = useNavigation();
   const { name, gearType, category } = entry.item;
@@ -29,7 +31,18 @@ export function SavedOutcomeRow({
       subtitle={<Badge label={ENTRY_OUTCOME_LABELS[outcome]} tone="danger" />}
       leading={<GearIcon gearType={gearType} category={category} />}
       position={position}
-      hasChevron={isOwned}
+      hasChevron={isOwned && !onCorrect}
+      action={
+        onCorrect && (
+          <Button
+            label="Correct"
+            accessibilityLabel={`Correct: ${name}`}
+            variant="text"
+            size="small"
+            onPress={onCorrect}
+          />
+        )
+      }
       onPress={
         isOwned
           ? (): void => navigation.navigate('GearItem', { itemId: entry.gearItemId })

@@ -66,11 +66,40 @@ test('deleting a lost item asks first', async () => {
   expect(await screen.findByText('Delete 1 lost item?')).toBeOnTheScreen();
 });
 
-test('saved damage cannot be reported a second time', async () => {
+test('saved damage offers no marks until it is corrected', async () => {
   await renderOuting(completedOuting, 'debrief', { outcome: 'damaged' });
 
   expect(await screen.findByRole('button', { name: 'Camera, Damaged' })).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+test('unticking an entry reports that it stayed at home', async () => {
+  const { fakeApi } = await renderOuting(completedOuting, 'debrief');
+
+  await pressControl('Went along: Camera', 'checkbox');
+  await pressControl('Save 1 change');
+
+  await waitFor(() => {
+    expect(fakeApi.requests.find(({ route }) => route.endsWith('/debrief'))?.body).toEqual({
+      entries: [{ gearItemId: camera.id, packed: false }],
+    });
+  });
+});
+
+test('taking back saved damage asks first', async () => {
+  const damage = {
+    id: 'damage',
+    kind: 'damage',
+    occurredOn: '2020-07-17',
+    outingId: endedOuting.id,
+  };
+  const routes = { 'GET /gear': createPage([{ ...camera, events: [damage] }]) };
+  await renderOuting(completedOuting, 'debrief', { outcome: 'damaged' }, routes);
+
+  await pressControl('Correct: Camera');
+  await pressControl('Save 1 change');
+
+  expect(await screen.findByText('Was it marked by mistake?')).toBeOnTheScreen();
 });
 
 test('the next checklist hints at gear that three debriefs marked unused', async () => {

@@ -9,6 +9,7 @@ import { useUnitSystem, type UnitSystem } from '@/lib/preferences';
 import { formatCount } from '@/lib/text';
 
 import { formatItemWeight, formatItemSuffix, getItemRowLabel } from '../itemText';
+import { hasNotedIncident } from '../notedIncident';
 import type { GearItem } from '../types';
 import { getGearWarning, isAgeUnknown } from '../warnings';
 import { GearIcon } from './GearIcon';
@@ -25,6 +26,7 @@ interface InventoryRowProps {
 /** Returns up to three facts, such as "Worn · 60 g each · 14 outings". Good goes without saying. */
 function describeItem(item: GearItem, unitSystem: UnitSystem): string {
   const facts = [
+    hasNotedIncident(item) && 'Fall or damage in notes',
     item.condition !== 'good' && GEAR_CONDITION_LABELS[item.condition],
     isAgeUnknown(item) && 'Age unknown',
     item.weightG === 0 && 'No weight',

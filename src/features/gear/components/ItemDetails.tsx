@@ -21,10 +21,16 @@ interface ItemDetailsProps {
   /** The outings completed on this phone that the server does not know of yet. */
   unsentOutings: GearOuting[];
   onEdit: () => void;
+  onLogEvent: () => void;
 }
 
 /** An item's overview, above the timeline of its outings and events. */
-export function ItemDetails({ item, unsentOutings, onEdit }: ItemDetailsProps): ReactElement {
+export function ItemDetails({
+  item,
+  unsentOutings,
+  onEdit,
+  onLogEvent,
+}: ItemDetailsProps): ReactElement {
   const today = useToday();
   const inventory = useInventory();
   const outingsQuery = useQuery(gearOutingsQuery);
@@ -61,6 +67,7 @@ export function ItemDetails({ item, unsentOutings, onEdit }: ItemDetailsProps): 
               dayCount={dayCount}
               today={today}
               onEdit={onEdit}
+              onLogEvent={onLogEvent}
             />
             <GroupLabel label="History" />
           </>

@@ -7,6 +7,7 @@ import type { CalendarDate } from '@/lib/calendarDate';
 import { spacing } from '@/theme';
 
 import { LifeCard } from '../age/LifeCard';
+import { hasNotedIncident } from '../notedIncident';
 import type { GearItem } from '../types';
 import { useUpdateItem } from '../useUpdateItem';
 import { getLoanWarning } from '../warnings';
@@ -20,10 +21,11 @@ interface ItemOverviewProps {
   dayCount: number | undefined;
   today: CalendarDate;
   onEdit: () => void;
+  onLogEvent: () => void;
 }
 
 /** Everything on an item's screen above its history. */
-export function ItemOverview({ isPending, ...props }: ItemOverviewProps): ReactElement {
+export function ItemOverview({ isPending, onLogEvent, ...props }: ItemOverviewProps): ReactElement {
   const { item, today } = props;
   const updateItem = useUpdateItem(item);
   const loanWarning = getLoanWarning(item, { today });
@@ -38,6 +40,15 @@ export function ItemOverview({ isPending, ...props }: ItemOverviewProps): ReactE
           title={loanWarning.label}
           actionLabel="Mark returned"
           onAction={() => updateItem({ lentTo: null, lentUntil: null }).catch(showErrorToast)}
+        />
+      )}
+      {item.condition !== 'retire' && hasNotedIncident(item) && (
+        <Notice
+          tone="warning"
+          title="Your notes mention a fall or damage"
+          message="Checklists and partners are only warned once you log it."
+          actionLabel="Log it"
+          onAction={onLogEvent}
         />
       )}
       <ItemTypeQuestion item={item} />

@@ -5,6 +5,7 @@ import { MenuSheet, useConfirm } from '@/components/ui';
 import { formatWeekdayDate } from '@/lib/calendarDate';
 import { useWriteQueue } from '@/sync';
 
+import { listDuplicateEvents } from '../events';
 import { GEAR_EVENT_LABELS } from '../labels';
 import type { GearEvent, GearItem } from '../types';
 import { deleteGearEventWrite } from '../writes';
@@ -20,7 +21,7 @@ export function EventMenu({ item, event, onClose }: EventMenuProps): ReactElemen
   const queue = useWriteQueue();
   const confirm = useConfirm();
 
-  async function deleteEvent(eventId: string): Promise<void> {
+  async function deleteEvent(selectedEvent: GearEvent): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete this event?',
       message:
@@ -29,7 +30,9 @@ export function EventMenu({ item, event, onClose }: EventMenuProps): ReactElemen
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await queue.enqueue(deleteGearEventWrite, { id: item.id, name: item.name, eventId });
+    for (const { id: eventId } of listDuplicateEvents(item.events ?? [], selectedEvent)) {
+      await queue.enqueue(deleteGearEventWrite, { id: item.id, name: item.name, eventId });
+    }
   }
 
   return (
@@ -43,7 +46,7 @@ export function EventMenu({ item, event, onClose }: EventMenuProps): ReactElemen
           label: 'Delete event',
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: (): Promise<void> => deleteEvent(event.id).catch(showErrorToast),
+          onPress: (): Promise<void> => deleteEvent(event).catch(showErrorToast),
         },
       ]}
     />

@@ -31,3 +31,34 @@ test.each([
 ])('an outing from %s to %s reads "%s"', (firstDay, lastDay, expectedText) => {
   expect(formatOutingDays({ firstDay, lastDay }, '2027-01-11')).toBe(expectedText);
 });
+
+test('a fall that two phones debriefed is one row with both notes', () => {
+  const fall = { kind: 'fall', occurredOn: '2027-01-03', outingId: 'outing' };
+
+  const rows = buildTimeline(
+    [
+      { ...fall, id: 'first', note: 'Over an edge' },
+      { ...fall, id: 'second', note: '6 m' },
+    ],
+    [],
+  );
+
+  expect(rows).toMatchObject([{ event: { note: 'Over an edge · 6 m' } }]);
+});
+
+test('two falls that were logged on the item stay two rows', () => {
+  const falls = ['first', 'second'].map((id) => ({ id, kind: 'fall', occurredOn: '2027-01-03' }));
+
+  expect(buildTimeline(falls, [])).toHaveLength(2);
+});
+
+test('a fall after the same day’s inspection is listed above it', () => {
+  const occurredOn = '2027-01-03';
+  const events = [
+    { id: 'cleared', kind: 'fall', occurredOn },
+    { id: 'inspection', kind: 'inspection_passed', occurredOn, clearedEventIds: ['cleared'] },
+    { id: 'open', kind: 'fall', occurredOn },
+  ];
+
+  expect(buildTimeline(events, []).map(({ id }) => id)).toEqual(['open', 'inspection', 'cleared']);
+});

@@ -5,17 +5,23 @@ import {
   type CalendarDate,
 } from '@/lib/calendarDate';
 
+import { mergeDuplicateEvents } from '../events';
+import { listOpenIncidents } from '../incidents';
 import type { GearEvent, GearOuting } from '../types';
 
 export type TimelineRow =
   | { kind: 'event'; id: string; date: CalendarDate; event: GearEvent }
   | { kind: 'outing'; id: string; date: CalendarDate; outing: GearOuting };
 
-/** Orders one day's rows: an inspection that cleared nothing, the outing, events, a clearing inspection. */
-function getOrderInDay(row: TimelineRow): number {
+/**
+ * Orders one day's rows: an inspection that cleared nothing, the outing, events, a clearing
+ * inspection, the incidents that are still open, and a failed inspection.
+ */
+function getOrderInDay(row: TimelineRow, openIncidentIds: ReadonlySet<string>): number {
   if (row.kind === 'outing') return 1;
+  if (openIncidentIds.has(row.id)) return 4;
   if (row.event.kind === 'inspection_passed') return row.event.clearedEventIds ? 3 : 0;
-  return row.event.kind === 'inspection_failed' ? 3 : 2;
+  return row.event.kind === 'inspection_failed' ? 5 : 2;
 }
 
 /** Returns `events` and `outings` as one list, latest first. */
@@ -24,7 +30,7 @@ export function buildTimeline(
   outings: readonly GearOuting[],
 ): TimelineRow[] {
   const rows = [
-    ...events.map((event): TimelineRow => ({
+    ...mergeDuplicateEvents(events).map((event): TimelineRow => ({
       kind: 'event',
       id: event.id,
       date: event.occurredOn,
@@ -37,7 +43,9 @@ export function buildTimeline(
       outing,
     })),
   ];
-  const getSortKey = (row: TimelineRow): string => `${row.date} ${getOrderInDay(row)} ${row.id}`;
+  const openIncidentIds = new Set(listOpenIncidents(events).map(({ id }) => id));
+  const getSortKey = (row: TimelineRow): string =>
+    `${row.date} ${getOrderInDay(row, openIncidentIds)} ${row.id}`;
   return rows.sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
 }
 

@@ -26,6 +26,7 @@ export function GearItemScreen({ route, navigation }: RootScreenProps<'GearItem'
   const [sheetName, setSheetName] = useState<ItemSheetName | null>(null);
   const item = inventory.data?.itemsById.get(route.params.itemId);
   const openEditor = (): void => setSheetName('edit');
+  const openEventSheet = (): void => setSheetName('event');
 
   if (!item) {
     return (
@@ -55,7 +56,7 @@ export function GearItemScreen({ route, navigation }: RootScreenProps<'GearItem'
       }
       footer={
         <ButtonRow>
-          <Button label="Log an event" variant="secondary" onPress={() => setSheetName('event')} />
+          <Button label="Log an event" variant="secondary" onPress={openEventSheet} />
           {item.condition !== 'retire' && (
             <Button
               label="Inspect"
@@ -66,7 +67,12 @@ export function GearItemScreen({ route, navigation }: RootScreenProps<'GearItem'
       }
     >
       <SyncNotice />
-      <ItemDetails item={item} unsentOutings={unsentOutings} onEdit={openEditor} />
+      <ItemDetails
+        item={item}
+        unsentOutings={unsentOutings}
+        onEdit={openEditor}
+        onLogEvent={openEventSheet}
+      />
       <GearItemSheets item={item} sheetName={sheetName} onChange={setSheetName} />
     </Screen>
   );
