@@ -65,8 +65,8 @@ export function applyPackingWrites(
     } else if (isWriteOf(write, removeEntryWrite)) {
       setPacked(write.payload.gearItemId, false);
     } else if (isWriteOf(write, setOutcomesWrite)) {
-      for (const { gearItemId } of listImpliedTicks(write.payload.reports))
-        setPacked(gearItemId, true);
+      for (const { gearItemId, packed } of listImpliedTicks(write.payload.reports))
+        setPacked(gearItemId, packed);
     } else if (isWriteOf(write, unpackAllWrite)) {
       for (const gearItemId of [...packedIds]) setPacked(gearItemId, false);
     }

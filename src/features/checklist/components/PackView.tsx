@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,6 +36,7 @@ const CategoryLabel = memo(GroupLabel);
 
 /** The user's own list. It is the only part of the screen that subscribes to ticks. */
 export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): ReactElement {
+  const navigation = useNavigation();
   const { formatWeight } = useWeightFormatter();
   const actions = useChecklistActions(plan);
   const { packedIds, pendingIds } = usePacking(plan.outing);
@@ -92,7 +94,9 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
         <Notice
           tone="neutral"
           icon="lock-closed-outline"
-          message={`This outing is ${plan.outing.status}. Its list stays as it was.`}
+          message={`This outing is ${plan.outing.status}. Its list is closed.`}
+          actionLabel={plan.outing.status === 'completed' ? 'Correct' : undefined}
+          onAction={() => navigation.navigate('Debrief', { outingId: plan.outing.id })}
         />
       ) : (
         <PackFilterChips
