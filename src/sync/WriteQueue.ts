@@ -9,6 +9,8 @@ import { classifyFailure, createFailure, MAX_SERVER_ERROR_COUNT } from './retryP
 import { trimSupersededWrites } from './supersededWrites';
 import { findBatchWrites } from './writeBatches';
 import {
+  isHeld,
+  unknownWriteDefinition,
   WRITE_LANES,
   type QueuedWrite,
   type WriteDefinition,
@@ -35,8 +37,12 @@ export interface WriteQueueDependencies {
 
 export type SubmitOutcome = 'saved' | 'queued';
 
-/** The writes of one request. */
 type WriteGroup = readonly [QueuedWrite, ...QueuedWrite[]];
+
+interface Attempt {
+  controller: AbortController;
+  result: Promise<StepResult>;
+}
 
 interface Submission {
   resolve: (outcome: SubmitOutcome) => void;
@@ -49,7 +55,8 @@ export class WriteQueue {
   private readonly log: WriteLog;
   private readonly runners: LaneRunner[];
   private readonly submissions = new Map<string, Submission>();
-  private readonly sendingIds = new Set<string>();
+  /** The requests in flight, by write id. */
+  private readonly attempts = new Map<string, Attempt>();
   /** Writes that a batch left unsaved. Each goes singly, to receive its own refusal. */
   private readonly unbatchedWrites = new WeakSet<QueuedWrite>();
   private holdTimer: ReturnType<typeof setTimeout> | undefined;
@@ -124,11 +131,26 @@ export class WriteQueue {
 
   /** Drops writes and their failed dependents. Resolves false when one is in flight or already sent. */
   async discard(...ids: string[]): Promise<boolean> {
-    if (ids.some((id) => !this.log.findWrite(id) || this.sendingIds.has(id))) return false;
+    if (ids.some((id) => !this.log.findWrite(id) || this.attempts.has(id))) return false;
     const removedIds = this.addDependentIds(ids);
-    await this.removeWrites(this.log.writes.filter((write) => removedIds.has(write.id)));
+    const writes = this.log.writes.filter((write) => removedIds.has(write.id));
+    const reversals = writes.flatMap(
+      (write) => this.getDefinition(write).getReversal?.(write.payload) ?? [],
+    );
+    await this.removeWrites(writes);
+    for (const { definition, payload } of reversals) await this.appendWrite(definition, payload);
     void this.runLanes();
     return true;
+  }
+
+  /** Interrupts the write's upload, then discards it. Resolves false when it was saved first. */
+  async cancel(id: string): Promise<boolean> {
+    const attempt = this.attempts.get(id);
+    attempt?.controller.abort();
+    await attempt?.result.catch(() => undefined);
+    const isDiscarded = await this.discard(id);
+    void this.flush();
+    return isDiscarded;
   }
 
   /** Returns the ids of the writes that failed, directly or not, because write `id` did. */
@@ -193,7 +215,7 @@ export class WriteQueue {
       const prerequisite = this.findPrerequisite(write);
       if (prerequisite?.failure) return await this.blockWrite(write, prerequisite);
       if (prerequisite || !this.dependencies.isOnline()) return 'idle';
-      return await this.sendWrites([write, ...this.findBatchFollowers(write, laneWrites)]);
+      return await this.startAttempt([write, ...this.findBatchFollowers(write, laneWrites)]);
     } catch (error) {
       return this.handleStorageError(error);
     }
@@ -230,37 +252,46 @@ export class WriteQueue {
     return 'continue';
   }
 
-  private async sendWrites(writes: WriteGroup): Promise<StepResult> {
-    for (const { id } of writes) this.sendingIds.add(id);
+  private startAttempt(writes: WriteGroup): Promise<StepResult> {
+    const controller = new AbortController();
+    const result = this.sendWrites(writes, controller.signal).finally(() => {
+      for (const { id } of writes) this.attempts.delete(id);
+    });
+    for (const { id } of writes) this.attempts.set(id, { controller, result });
+    return result;
+  }
+
+  private async sendWrites(writes: WriteGroup, signal: AbortSignal): Promise<StepResult> {
+    let savedWrites: QueuedWrite[];
     try {
-      let savedWrites: QueuedWrite[];
-      try {
-        savedWrites = await this.requestAndAcknowledge(writes);
-      } catch (error) {
-        return await this.handleSendError(writes, error);
-      }
-      if (this.isStopped) return 'idle';
-      await this.dependencies.flushCache();
-      const supersededWrites = await trimSupersededWrites(this.log, savedWrites, (write) =>
-        this.getDefinition(write),
-      );
-      await this.removeWrites([...supersededWrites, ...savedWrites]);
-      for (const { id } of savedWrites) this.submissions.get(id)?.resolve('saved');
-      void this.runLanes();
-      return 'continue';
-    } finally {
-      for (const { id } of writes) this.sendingIds.delete(id);
+      savedWrites = await this.requestAndAcknowledge(writes, signal);
+    } catch (error) {
+      return this.handleSendError(writes, error);
     }
+    if (this.isStopped) return 'idle';
+    await this.dependencies.flushCache();
+    const supersededWrites = await trimSupersededWrites(this.log, savedWrites, (write) =>
+      this.getDefinition(write),
+    );
+    await this.removeWrites([...supersededWrites, ...savedWrites]);
+    for (const { id } of savedWrites) this.submissions.get(id)?.resolve('saved');
+    void this.runLanes();
+    return 'continue';
   }
 
   /** Resolves with the writes that the server stored. */
-  private async requestAndAcknowledge(writes: WriteGroup): Promise<QueuedWrite[]> {
+  private async requestAndAcknowledge(
+    writes: WriteGroup,
+    signal: AbortSignal,
+  ): Promise<QueuedWrite[]> {
     const { client, queryClient, files } = this.dependencies;
     const [first] = writes;
     const definition = this.getDefinition(first);
     if (writes.length === 1 || !definition.batch) {
       const result = await definition.send(client, first.payload, {
         files,
+        signal,
+        queuedAt: first.createdAt,
         saveProgress: (payload) => this.log.update(first.id, { payload }),
       });
       if (!this.isStopped) definition.acknowledge(queryClient, first.payload, result);
@@ -317,15 +348,3 @@ export class WriteQueue {
     }
   }
 }
-
-function isHeld(write: QueuedWrite): boolean {
-  return write.holdUntil !== undefined && write.holdUntil > Date.now();
-}
-
-/** Stands for an entry stored by a newer release, so that it is listed as not saved, not dropped. */
-const unknownWriteDefinition: WriteDefinition = {
-  type: 'unknown',
-  describe: () => 'A change from another version of Firnline',
-  send: () => Promise.reject(new Error('write type is not listed in writeDefinitions')),
-  acknowledge: () => undefined,
-};

@@ -6,7 +6,7 @@ import type { UnitSystem } from '@/lib/preferences';
 import type { Files } from '@/services';
 
 /** Each lane is its own first-in, first-out queue, so that an upload never delays a tick. */
-export const WRITE_LANES = ['data', 'media', 'chat', 'alarm'] as const;
+export const WRITE_LANES = ['data', 'media', 'chat', 'chatMedia', 'alarm'] as const;
 export type WriteLane = (typeof WRITE_LANES)[number];
 
 export interface WriteFailure {
@@ -36,6 +36,10 @@ export type RootNavigation = Pick<NavigationProp<ReactNavigation.RootParamList>,
 
 export interface SendContext<Payload> {
   files: Files;
+  /** When the write was queued, in epoch milliseconds. */
+  queuedAt: number;
+  /** Aborted by `WriteQueue.cancel`. Pass it only to requests without a visible effect, such as uploads. */
+  signal: AbortSignal;
   /** Stores partial progress, such as an uploaded photo's id, so that a retry resumes from it. */
   saveProgress: (payload: Payload) => Promise<void>;
 }
@@ -75,6 +79,8 @@ export interface WriteDefinition<Payload = unknown, Result = unknown> {
   omitPaths?(payload: Payload, isOmitted: (path: string) => boolean): Payload;
   /** Opens the form of a refused write, which saves through `WriteQueue.revise`. */
   openEditor?(navigation: RootNavigation, write: QueuedWrite<Payload>): void;
+  /** Returns the write that reverses a discarded one, if a lost response may hide that it was saved. */
+  getReversal?(payload: Payload): { definition: WriteDefinition; payload: unknown } | undefined;
   /** Releases what the payload owns, such as files, once the write is acknowledged or discarded. */
   dispose?(payload: Payload, files: Files): Promise<unknown> | undefined;
 }
@@ -92,3 +98,15 @@ export function isWriteOf<Payload>(
 ): write is QueuedWrite<Payload> {
   return write.type === definition.type;
 }
+
+export function isHeld(write: QueuedWrite): boolean {
+  return write.holdUntil !== undefined && write.holdUntil > Date.now();
+}
+
+/** Stands for an entry stored by a newer release, so that it is listed as not saved, not dropped. */
+export const unknownWriteDefinition: WriteDefinition = {
+  type: 'unknown',
+  describe: () => 'A change from another version of Firnline',
+  send: () => Promise.reject(new Error('write type is not listed in writeDefinitions')),
+  acknowledge: () => undefined,
+};

@@ -7,6 +7,6 @@ export type Message = Schemas['Message'];
 /** The payload of a queued message. `mediaUrl` is set once `photo` is uploaded. */
 export type OutgoingMessage = Schemas['MessageCreate'] & {
   photo?: CompressedPhoto;
-  /** An unsent message in the other lane that must be sent first. */
+  /** The thread's previous unsent message. If that one is refused, this one waits with it. */
   afterMessageId?: string;
 };

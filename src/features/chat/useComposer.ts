@@ -11,7 +11,7 @@ import { useServices, type Photo } from '@/services';
 import { useLocalValue, useWriteQueue } from '@/sync';
 
 import { sendTyping } from './api';
-import { enqueueMessage } from './enqueueMessage';
+import { enqueueMessage } from './outgoingMessages';
 import { TYPING_INTERVAL_MS } from './useTypingUserIds';
 
 const MAX_BODY_LENGTH = API_LIMITS.MessageCreate.body.maxLength;

@@ -1,12 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { ApiError, NetworkError } from '@/api/errors';
+import { createPostWrite } from '@/features/feed/writes';
 import { realtimeSocket } from '@/realtime';
 import { createMessage } from '@/testing/chatFixtures';
-import { installFakeApi } from '@/testing/fakeApi';
+import { createErrorResponse, installFakeApi } from '@/testing/fakeApi';
+import { TEST_SUMMIT } from '@/testing/outingFixtures';
 import { TestDevice } from '@/testing/TestDevice';
 
-import { enqueueMessage } from './enqueueMessage';
+import { cancelMessage, enqueueMessage } from './outgoingMessages';
 import { chatWrites } from './writes';
 
 const photo = {
@@ -31,7 +33,7 @@ beforeEach(async () => {
   let uploadCount = 0;
   installFakeApi({ 'POST /media': () => ({ url: `/media/${++uploadCount}` }) });
   sendRequest = jest.spyOn(realtimeSocket, 'sendRequest').mockResolvedValue(createMessage(1));
-  device = new TestDevice(chatWrites);
+  device = new TestDevice([...chatWrites, createPostWrite]);
   device.isOnline = false;
   await device.start();
 });
@@ -90,4 +92,44 @@ test('a sent photo is deleted from the phone', async () => {
   await device.reconnect();
 
   expect(device.files.deleteStoredFile).toHaveBeenCalledWith(photo.uri);
+});
+
+test('a stuck post does not hold up a chat photo or its caption', async () => {
+  installFakeApi({
+    'POST /media': { id: 'media-1', url: '/media/1' },
+    'POST /posts': createErrorResponse(503, 'Unavailable'),
+  });
+  const draft = {
+    id: 'post-1',
+    summit: TEST_SUMMIT,
+    outing: null,
+    caption: '',
+    photos: [{ file: photo }],
+  };
+  await device.store.writeQueue.enqueue(createPostWrite, draft);
+  await enqueue({ photo });
+  await enqueue({ body: 'Caption' });
+  await device.reconnect();
+
+  expect(getSentContents()).toEqual(['/media/1', 'Caption']);
+});
+
+describe('after a refused photo', () => {
+  beforeEach(async () => {
+    installFakeApi({ 'POST /media': createErrorResponse(422, 'This is not a photo.') });
+    await enqueue({ photo });
+    await enqueue({ body: 'Caption' });
+    await device.reconnect();
+  });
+
+  test('its caption waits', () => {
+    expect(getSentContents()).toEqual([]);
+  });
+
+  test('deleting the photo sends its caption', async () => {
+    await cancelMessage(device.store.writeQueue, device.writes[0].id);
+    await waitUntilSent();
+
+    expect(getSentContents()).toEqual(['Caption']);
+  });
 });

@@ -34,6 +34,7 @@ const sendOutgoingMessage: MessageWrite['send'] = async (client, payload, contex
   const { url: mediaUrl } = await uploadFile(client, context.files, {
     file: photo,
     purpose: 'chat',
+    signal: context.signal,
     onProgress: (fraction) => {
       useUploadProgress.setState({ messageId: id, fraction });
     },
@@ -53,11 +54,11 @@ export const sendTextWrite: MessageWrite = {
   creates: ({ id }) => [`message:${id}`],
 };
 
-/** A photo, or a text that follows an unsent photo of its thread. It holds up no other thread's text. */
+/** A photo, or a text that follows an unsent photo of its thread. It waits for no post, and holds up no other thread's text. */
 export const sendInMediaLaneWrite: MessageWrite = {
   ...sendTextWrite,
   type: 'chat.sendInMediaLane',
-  lane: 'media',
+  lane: 'chatMedia',
   requires: ({ afterMessageId }) => (afterMessageId ? [`message:${afterMessageId}`] : []),
   dispose: ({ photo }, files) => photo && files.deleteStoredFile(photo.uri),
 };

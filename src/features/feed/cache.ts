@@ -54,10 +54,16 @@ export function cachePost(queryClient: QueryClient, post: Post): void {
   );
 }
 
-export function evictPost(queryClient: QueryClient, postId: string, authorId: string): void {
+export function evictPost(queryClient: QueryClient, postId: string): void {
   queryClient.removeQueries({ queryKey: createPostQuery(postId).queryKey });
+  unlistPost(queryClient, postId);
+}
+
+/** Removes a post from the lists, and drops its comments. */
+export function unlistPost(queryClient: QueryClient, postId: string): void {
   queryClient.removeQueries({ queryKey: createCommentsQuery(postId).queryKey });
-  updatePostLists(queryClient, authorId, omitItem(postId));
+  const post = findListedPost(queryClient, postId);
+  if (post) updatePostLists(queryClient, post.author.id, omitItem(postId));
 }
 
 export function cacheNewComment(queryClient: QueryClient, comment: Comment): void {

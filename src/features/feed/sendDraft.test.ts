@@ -77,6 +77,31 @@ test('a refused draft keeps its files', async () => {
   expect(device.files.deleteStoredFile).not.toHaveBeenCalled();
 });
 
+test('discarding a draft whose response was lost deletes the post', async () => {
+  fakeApi.routes['POST /posts'] = () => {
+    throw new Error('connection reset');
+  };
+  fakeApi.routes['DELETE /posts/post-1'] = jest.fn();
+  await queueDraft();
+
+  await device.store.writeQueue.discard(device.writes[0].id);
+  await device.reconnect();
+
+  expect(fakeApi.routes['DELETE /posts/post-1']).toHaveBeenCalledTimes(1);
+});
+
+test('a draft that is cancelled during an upload is never posted', async () => {
+  let cancellation;
+  fakeApi.routes['POST /media'] = () => {
+    cancellation = device.store.writeQueue.cancel(device.writes[0].id);
+    return acceptUpload();
+  };
+  await queueDraft();
+
+  expect(await cancellation).toBe(true);
+  expect(fakeApi.requests.map(({ route }) => route)).toEqual(['POST /media']);
+});
+
 test('a failing upload does not hold up a like', async () => {
   fakeApi.routes['POST /media'] = createErrorResponse(503, 'Unavailable');
   fakeApi.routes['PUT /posts/*/like'] = buildPost();

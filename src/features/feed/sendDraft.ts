@@ -21,7 +21,7 @@ function setUploadState(draftId: string, state: UploadState | undefined): void {
 async function uploadPhotos(
   client: ApiClient,
   draft: PostDraft,
-  { files, saveProgress }: SendContext<PostDraft>,
+  { files, saveProgress, signal }: SendContext<PostDraft>,
 ): Promise<PostDraft> {
   const photos = [...draft.photos];
   for (const [index, { file, mediaId }] of draft.photos.entries()) {
@@ -30,12 +30,17 @@ async function uploadPhotos(
       setUploadState(draft.id, (index + fraction) / photos.length);
     };
     onProgress(0);
-    const media = await uploadFile(client, files, { file, purpose: 'post', onProgress });
+    const media = await uploadFile(client, files, { file, purpose: 'post', onProgress, signal });
     photos[index] = { file, mediaId: media.id };
     await saveProgress({ ...draft, photos: [...photos] });
   }
   setUploadState(draft.id, 1);
   return { ...draft, photos };
+}
+
+/** The post is requested only after its last upload. From then on a lost response can hide it. */
+export function mayBePublished({ photos }: PostDraft): boolean {
+  return photos.every(({ mediaId }) => mediaId !== undefined);
 }
 
 function createPost(client: ApiClient, draft: PostDraft): Promise<Post> {

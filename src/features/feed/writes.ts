@@ -3,8 +3,17 @@ import { defineWrite, getResourceKey } from '@/sync';
 
 import { FEED_KEY } from './api';
 import { cacheNewComment, cacheNewPost, cachePost, evictComment, evictPost } from './cache';
-import { sendDraft } from './sendDraft';
-import type { Comment, PostDraft } from './types';
+import { mayBePublished, sendDraft } from './sendDraft';
+import type { Comment, Post, PostDraft } from './types';
+
+interface PostDeletion {
+  id: string;
+  summitName: string;
+}
+
+export function toPostDeletion({ id, summit }: Post | PostDraft): PostDeletion {
+  return { id, summitName: summit.name };
+}
 
 export const createPostWrite = defineWrite({
   type: 'post.create',
@@ -17,6 +26,10 @@ export const createPostWrite = defineWrite({
     // A post also appears on its author's profile and among its summit's recent outings.
     void queryClient.invalidateQueries();
   },
+  getReversal: (draft) =>
+    mayBePublished(draft)
+      ? { definition: deletePostWrite, payload: toPostDeletion(draft) }
+      : undefined,
   openEditor: (navigation, write) => {
     navigation.navigate('Composer', { writeId: write.id });
   },
@@ -26,11 +39,10 @@ export const createPostWrite = defineWrite({
 
 export const deletePostWrite = defineWrite({
   type: 'post.delete',
-  describe: ({ summitName }: { id: string; authorId: string; summitName: string }) =>
-    `Delete your post of ${summitName}`,
+  describe: ({ summitName }: PostDeletion) => `Delete your post of ${summitName}`,
   send: (client, { id }) => client.delete('/posts/{id}', { path: { id } }),
-  acknowledge: (queryClient, { id, authorId }) => {
-    evictPost(queryClient, id, authorId);
+  acknowledge: (queryClient, { id }) => {
+    evictPost(queryClient, id);
     void queryClient.invalidateQueries();
   },
 });
@@ -62,7 +74,7 @@ export const createCommentWrite = defineWrite({
 
 export const deleteCommentWrite = defineWrite({
   type: 'comment.delete',
-  describe: (_comment: { id: string; postId: string }) => 'Delete your comment',
+  describe: (_comment: { id: string; postId: string }) => 'Delete a comment',
   requires: ({ id }) => [getResourceKey('comment', id)],
   send: (client, { id }) => client.delete('/comments/{id}', { path: { id } }),
   acknowledge: (queryClient, { id, postId }) => {

@@ -8,18 +8,20 @@ interface UploadOptions {
   purpose: Schemas['MediaPurpose'];
   /** Receives the sent fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
 }
 
 /** Uploads a picked or stored file. It expires after a week unless a record attaches it. */
 export async function uploadFile(
   client: ApiClient,
   files: Files,
-  { file, purpose, onProgress }: UploadOptions,
+  { file, purpose, onProgress, signal }: UploadOptions,
 ): Promise<Schemas['Media']> {
   return client.post('/media', {
     query: { purpose },
     body: await files.createFormData('file', file),
     onUploadProgress: onProgress,
+    signal,
   });
 }
 

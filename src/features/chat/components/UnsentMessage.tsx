@@ -2,12 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showErrorToast } from '@/components/query';
-import { Button, Icon, ProgressBar, Text, useConfirm } from '@/components/ui';
+import {
+  Button,
+  Icon,
+  IconButton,
+  ProgressBar,
+  showToast,
+  Text,
+  useConfirm,
+} from '@/components/ui';
 import { useSocketStatus } from '@/realtime';
-import { useWriteQueue, type QueuedWrite } from '@/sync';
-import { spacing } from '@/theme';
+import { useWriteQueue } from '@/sync';
+import { sizes, spacing } from '@/theme';
 
 import type { UnsentMessageRow } from '../buildMessageRows';
+import { cancelMessage } from '../outgoingMessages';
 import { useUploadProgress } from '../uploadProgress';
 import { Bubble } from './Bubble';
 import { MessagePhoto, PHOTO_WIDTH } from './MessagePhoto';
@@ -15,54 +24,92 @@ import { messageStyles } from './messageStyles';
 
 export function UnsentMessage({ row: { write, isLast } }: { row: UnsentMessageRow }): ReactElement {
   const { id, body, photo } = write.payload;
-  const isWaiting = useSocketStatus() === 'down';
+  const queue = useWriteQueue();
+  const confirm = useConfirm();
+  const isOffline = useSocketStatus() === 'down';
   const uploadedFraction = useUploadProgress(({ messageId, fraction }) =>
     messageId === id ? fraction : 0,
   );
+  const isBlocked = write.failure?.blockedBy !== undefined;
+  const failure = isBlocked ? undefined : write.failure;
 
+  function getStatus(): string | undefined {
+    if (isBlocked) return 'Waits for the message above';
+    if (!isLast) return undefined;
+    return isOffline ? 'Sends when you’re back online' : 'Sending…';
+  }
+
+  async function deleteMessage(): Promise<void> {
+    const hasFollowers = queue.getDependentIds(write.id).length > 0;
+    const delivery = write.failure
+      ? 'It has not been sent.'
+      : 'If it has arrived already, it stays in the chat.';
+    const isConfirmed = await confirm({
+      title: write.failure ? 'Delete this message?' : 'Stop sending this message?',
+      message: hasFollowers ? `${delivery} The messages that wait for it are then sent.` : delivery,
+      confirmLabel: write.failure ? 'Delete' : 'Stop sending',
+      cancelLabel: write.failure ? undefined : 'Keep it',
+      isDestructive: true,
+    });
+    if (isConfirmed && !(await cancelMessage(queue, write.id))) {
+      showToast({ message: 'This message has arrived already.' });
+    }
+  }
+
+  const status = getStatus();
   return (
     <View testID="message" style={messageStyles.own}>
-      {photo ? (
-        <MessagePhoto
-          photo={{ ...photo, url: photo.uri, thumbnailUrl: photo.uri }}
-          label="Your unsent photo"
-        />
-      ) : (
-        <Bubble body={body} variant={write.failure ? 'failed' : 'pending'} />
-      )}
-      {photo && !write.failure && !isWaiting && (
+      <View style={styles.content}>
+        {!failure && (
+          <IconButton
+            icon="close-circle-outline"
+            label={photo ? 'Stop sending the photo' : 'Stop sending the message'}
+            variant="plain"
+            color="textSecondary"
+            onPress={() => deleteMessage().catch(showErrorToast)}
+          />
+        )}
+        <View style={styles.bubble}>
+          {photo ? (
+            <MessagePhoto
+              photo={{ ...photo, url: photo.uri, thumbnailUrl: photo.uri }}
+              label="Your unsent photo"
+            />
+          ) : (
+            <Bubble body={body} variant={failure ? 'failed' : 'pending'} />
+          )}
+        </View>
+      </View>
+      {photo && !write.failure && !isOffline && (
         <ProgressBar progress={uploadedFraction} label="Uploading photo" style={styles.progress} />
       )}
-      {write.failure && <SendFailure write={write} reason={write.failure.message} />}
-      {!write.failure && isLast && (
-        <View style={messageStyles.note}>
-          <Icon name="time-outline" size={13} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" style={messageStyles.noteText}>
-            {isWaiting ? 'Sends when you’re back online' : 'Sending…'}
-          </Text>
-        </View>
+      {failure ? (
+        <SendFailure
+          reason={failure.message}
+          onDelete={() => deleteMessage().catch(showErrorToast)}
+          onRetry={() => queue.retry(write.id).catch(showErrorToast)}
+        />
+      ) : (
+        status !== undefined && (
+          <View style={messageStyles.note}>
+            <Icon name="time-outline" size={13} color="textSecondary" />
+            <Text variant="caption" color="textSecondary" style={messageStyles.noteText}>
+              {status}
+            </Text>
+          </View>
+        )
       )}
     </View>
   );
 }
 
-function SendFailure({ write, reason }: { write: QueuedWrite; reason: string }): ReactElement {
-  const queue = useWriteQueue();
-  const confirm = useConfirm();
+interface SendFailureProps {
+  reason: string;
+  onDelete: () => unknown;
+  onRetry: () => unknown;
+}
 
-  async function deleteMessage(): Promise<void> {
-    const hasDependents = queue.getDependentIds(write.id).length > 0;
-    const isConfirmed = await confirm({
-      title: 'Delete this message?',
-      message: hasDependents
-        ? 'The photo that waits for it is deleted too.'
-        : 'It has not been sent.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) await queue.discard(write.id).catch(showErrorToast);
-  }
-
+function SendFailure({ reason, onDelete, onRetry }: SendFailureProps): ReactElement {
   return (
     <>
       <View role="alert" style={messageStyles.note}>
@@ -77,14 +124,14 @@ function SendFailure({ write, reason }: { write: QueuedWrite; reason: string }):
           accessibilityLabel="Delete message"
           size="small"
           variant="neutral"
-          onPress={deleteMessage}
+          onPress={onDelete}
         />
         <Button
           label="Retry"
           accessibilityLabel="Retry message"
           size="small"
           variant="secondary"
-          onPress={() => queue.retry(write.failure?.blockedBy ?? write.id).catch(showErrorToast)}
+          onPress={onRetry}
         />
       </View>
     </>
@@ -92,6 +139,9 @@ function SendFailure({ write, reason }: { write: QueuedWrite; reason: string }):
 }
 
 const styles = StyleSheet.create({
+  // The cancel button sits in the margin beside the bubble, so that the text wraps as it will once sent.
+  content: { flexDirection: 'row', alignItems: 'center', marginLeft: -sizes.touchTarget },
+  bubble: { flexShrink: 1 },
   progress: { width: PHOTO_WIDTH, marginVertical: spacing.xxs },
   actions: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { ReportSheet, useBlocking, type ReportTarget } from '@/features/moderati
 import { useWriteQueue } from '@/sync';
 
 import type { Comment, Post } from '../types';
-import { deleteCommentWrite, deletePostWrite } from '../writes';
+import { deleteCommentWrite, deletePostWrite, toPostDeletion } from '../writes';
 
 interface ContentMenuProps {
   /** Stays set after the menu has closed, for the action that then runs. */
@@ -47,11 +47,7 @@ export function ContentMenu({
     if ('postId' in target) {
       await queue.enqueue(deleteCommentWrite, { id, postId: target.postId });
     } else {
-      await queue.enqueue(deletePostWrite, {
-        id,
-        authorId: author.id,
-        summitName: target.summit.name,
-      });
+      await queue.enqueue(deletePostWrite, toPostDeletion(target));
       onPostDeleted?.();
     }
   }

@@ -1,34 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showErrorToast } from '@/components/query';
-import { Badge, Button, Card, ProgressBar, showToast, Text, useConfirm } from '@/components/ui';
+import { Badge, Button, Card, ProgressBar, Text, useConfirm } from '@/components/ui';
 import { MediaImage } from '@/features/media';
 import { formatCount } from '@/lib/text';
 import { useIsOnline, useWriteQueue, type QueuedWrite } from '@/sync';
 import { radius, spacing } from '@/theme';
 
-import { useUploadStates } from '../sendDraft';
+import { mayBePublished, useUploadStates } from '../sendDraft';
 import type { PostDraft } from '../types';
+import { deletePostWrite, toPostDeletion } from '../writes';
 
-/** A post that has not reached the server: uploading, waiting, interrupted or refused. */
+/** A post that the server has not confirmed: uploading, waiting, interrupted or refused. */
 export function DraftCard({ write }: { write: QueuedWrite<PostDraft> }): ReactElement {
   const navigation = useNavigation();
   const queue = useWriteQueue();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const { failure, payload: draft } = write;
   const uploadState = useUploadStates((states) => states[draft.id]);
+  const isRefused = failure?.status !== undefined && failure.status < 500;
   const isUploading = typeof uploadState === 'number';
   const hasFailed = failure !== undefined || (isOnline && uploadState === 'interrupted');
   const uploadedCount = draft.photos.filter(({ mediaId }) => mediaId !== undefined).length;
   const progressText = `${uploadedCount} of ${formatCount(draft.photos.length, 'photo')} sent`;
+  const isUnconfirmed = mayBePublished(draft) && !isRefused;
   const [cover] = draft.photos;
 
   function getStatus(): string {
     if (failure) return failure.message;
     if (isUploading) return `Uploading · ${progressText}`;
+    if (isUnconfirmed) return 'Sent, but not confirmed yet. It may be public already.';
     if (!isOnline) return 'Posts when you’re back online';
     return hasFailed ? `Upload failed · ${progressText}` : 'Waiting to upload';
   }
@@ -36,13 +41,16 @@ export function DraftCard({ write }: { write: QueuedWrite<PostDraft> }): ReactEl
   async function discardDraft(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Discard this post?',
-      message: 'It hasn’t been shared. The photos in your library stay.',
+      message: isUnconfirmed
+        ? 'It may have been shared already. If so, it is taken down as soon as Firnline can be reached. The photos in your library stay.'
+        : 'It hasn’t been shared. The photos in your library stay.',
       confirmLabel: 'Discard',
       isDestructive: true,
     });
-    if (isConfirmed && !(await queue.discard(write.id))) {
-      showToast({ message: 'This post is already on its way.' });
-    }
+    if (!isConfirmed) return;
+    setIsDiscarding(true);
+    const isCancelled = await queue.cancel(write.id).finally(() => setIsDiscarding(false));
+    if (!isCancelled) await queue.enqueue(deletePostWrite, toPostDeletion(draft));
   }
 
   return (
@@ -59,36 +67,34 @@ export function DraftCard({ write }: { write: QueuedWrite<PostDraft> }): ReactEl
         </View>
         <Badge label="Draft" />
       </View>
-      {isUploading ? (
-        <ProgressBar progress={uploadState} label="Upload progress" />
-      ) : (
-        <View style={styles.actions}>
-          {hasFailed && (
-            <Button
-              label="Retry"
-              size="small"
-              style={styles.action}
-              onPress={() => queue.retry(write.id).catch(showErrorToast)}
-            />
-          )}
-          {failure && (
-            <Button
-              label="Edit"
-              size="small"
-              variant="secondary"
-              style={styles.action}
-              onPress={() => navigation.navigate('Composer', { writeId: write.id })}
-            />
-          )}
+      {isUploading && <ProgressBar progress={uploadState} label="Upload progress" />}
+      <View style={styles.actions}>
+        {hasFailed && (
           <Button
-            label="Discard"
+            label="Retry"
             size="small"
-            variant="neutral"
             style={styles.action}
-            onPress={() => discardDraft().catch(showErrorToast)}
+            onPress={() => queue.retry(write.id).catch(showErrorToast)}
           />
-        </View>
-      )}
+        )}
+        {failure && (
+          <Button
+            label="Edit"
+            size="small"
+            variant="secondary"
+            style={styles.action}
+            onPress={() => navigation.navigate('Composer', { writeId: write.id })}
+          />
+        )}
+        <Button
+          label="Discard"
+          size="small"
+          variant="neutral"
+          isLoading={isDiscarding}
+          style={styles.action}
+          onPress={() => discardDraft().catch(showErrorToast)}
+        />
+      </View>
     </Card>
   );
 }

@@ -15,11 +15,21 @@ export async function enqueueMessage(
     .writes.filter(isMessageWrite)
     .findLast((write) => !write.failure && write.payload.threadId === content.threadId);
 
-  if (previous?.type === sendInMediaLaneWrite.type) {
-    await queue.enqueue(sendInMediaLaneWrite, message);
-  } else if (content.photo) {
+  if (content.photo || previous?.type === sendInMediaLaneWrite.type) {
     await queue.enqueue(sendInMediaLaneWrite, { ...message, afterMessageId: previous?.payload.id });
   } else {
     await queue.enqueue(sendTextWrite, message);
   }
+}
+
+/** Drops one unsent message, and sends those that wait for it. Resolves false when it was delivered first. */
+export async function cancelMessage(queue: WriteQueue, writeId: string): Promise<boolean> {
+  const followers = queue.state
+    .getState()
+    .writes.filter(isMessageWrite)
+    .filter((write) => write.failure?.blockedBy === writeId);
+  for (const { id, payload } of followers) {
+    await queue.revise(id, { ...payload, afterMessageId: undefined });
+  }
+  return queue.cancel(writeId);
 }
