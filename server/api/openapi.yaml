@@ -919,6 +919,15 @@ paths:
       responses:
         '200': { description: The thread., content: { application/json: { schema: { $ref: '#/components/schemas/Thread' } } } }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateThreadMembership
+      summary: Mutes a thread for the caller, or leaves or rejoins that of a closed outing. A thread that the caller has left
+        answers 404 with the code thread_left to every other operation.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ThreadMembershipPatch' } } } }
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Error' }
   /threads/{id}/messages:
     get:
       operationId: listMessages
@@ -1008,7 +1017,7 @@ paths:
       operationId: deleteComment
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       responses:
-        '204': { description: The caller's comment is deleted. }
+        '204': { description: The comment is deleted. Its author and the post's author may delete it. }
         default: { $ref: '#/components/responses/Error' }
   /guides:
     get:
@@ -1326,10 +1335,18 @@ paths:
       responses:
         '204': { description: The caller no longer blocks the user. }
         default: { $ref: '#/components/responses/Error' }
+  /blocks/{id}/exceptions:
+    get:
+      operationId: getBlockExceptions
+      summary: The chats with the user that a block leaves open.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      responses:
+        '200': { description: The exceptions., content: { application/json: { schema: { $ref: '#/components/schemas/BlockExceptions' } } } }
+        default: { $ref: '#/components/responses/Error' }
   /reports:
     post:
       operationId: createReport
-      summary: A repeat by the same reporter changes nothing. Three reporters hide a post pending review.
+      summary: A repeat while the case is open changes nothing. Three first-time reporters hide a post pending review.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ReportCreate' } } } }
       responses:
         '204': { description: The report is stored. }
@@ -1337,7 +1354,7 @@ paths:
   /moderation/reports:
     get:
       operationId: listReportCases
-      summary: Open reports grouped by target, oldest first. Moderators only.
+      summary: Open reports grouped by target, oldest first, except those about the caller. Moderators only.
       parameters: [ { $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' } ]
       responses:
         '200':
@@ -1349,7 +1366,7 @@ paths:
   /moderation/reports/{id}/resolution:
     post:
       operationId: resolveReportCase
-      summary: A case that is no longer open answers 409. Moderators only.
+      summary: A case that is no longer open answers 409, and one about the caller 403. Moderators only.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ReportResolution' } } } }
       responses:
@@ -2513,6 +2530,7 @@ components:
         read: { $ref: '#/components/schemas/ReadEvent' }
         typing: { $ref: '#/components/schemas/TypingEvent' }
         thread_changed: { $ref: '#/components/schemas/ThreadReference' }
+        post_changed: { $ref: '#/components/schemas/PostReference' }
     SocketError:
       type: object
       description: The data of the socket's error event. status is the HTTP status of the same refusal.
@@ -2548,13 +2566,32 @@ components:
         lastSequence: { type: integer }
         lastMessage: { $ref: '#/components/schemas/Message' }
         unreadCount: { type: integer, description: Counted up to 100. }
-        canSend: { type: boolean, description: False in a direct thread whose other member is blocked or gone. }
+        canSend: { type: boolean, description: 'False in a direct thread whose other member is gone, or blocked without an open booking.' }
+        isMuted: { type: boolean, description: Present when the caller has muted the thread. }
+    ThreadMembershipPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        isMuted: { type: boolean }
+        hasLeft: { type: boolean }
+    BlockExceptions:
+      type: object
+      required: [ summitNames, hasOpenBooking ]
+      properties:
+        summitNames: { type: array, description: The summits of the planned outings that both users are on., items: { type: string } }
+        hasOpenBooking: { type: boolean }
+    PostReference:
+      type: object
+      required: [ postId ]
+      properties:
+        postId: { type: string, format: uuid }
     ThreadOuting:
       type: object
       required: [ id, startAt, summit ]
       properties:
         id: { type: string, format: uuid }
         startAt: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/OutingStatus' }
         summit: { $ref: '#/components/schemas/Summit' }
     ThreadMember:
       type: object
@@ -2590,7 +2627,8 @@ components:
         author: { $ref: '#/components/schemas/PublicUser' }
         body: { type: string }
         media: { $ref: '#/components/schemas/Media' }
-        sentAt: { type: string, format: date-time }
+        sentAt: { type: string, format: date-time, description: When the server stored it. }
+        writtenAt: { type: string, format: date-time, description: Present when the message was delayed by 2 minutes or more. }
     MessagePage:
       type: object
       required: [ items, nextCursor ]
@@ -2606,6 +2644,7 @@ components:
         threadId: { type: string, format: uuid }
         body: { type: string, maxLength: 4000 }
         mediaUrl: { type: string, description: The url of the author's own upload for chat. }
+        delaySeconds: { type: integer, description: 'How long the message waited on the phone. A duration, because the clock of a phone can be wrong.' }
     ThreadReference:
       type: object
       description: The data of the app's join_thread and typing frames, and of the thread_changed event.
@@ -3047,10 +3086,10 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/PublicUser' } }
         nextCursor: { type: string, nullable: true }
-    ReportTargetType: { type: string, enum: [ post, comment, user ] }
+    ReportTargetType: { type: string, enum: [ post, comment, message, user ] }
     ReportAction:
       type: string
-      description: dismiss restores a post that reports hid. remove deletes a post or comment. suspend does too, and suspends
+      description: dismiss restores a post that reports hid. remove deletes a post, comment or message. suspend does too, and suspends
         the user.
       enum: [ dismiss, remove, suspend ]
     ReportCreate:
@@ -3075,7 +3114,7 @@ components:
         targetType: { $ref: '#/components/schemas/ReportTargetType' }
         targetId: { type: string, format: uuid }
         user: { $ref: '#/components/schemas/PublicUser' }
-        text: { type: string, description: The post's caption or the comment's body. }
+        text: { type: string, description: The post's caption or the body of the comment or message. }
         photoUrls: { type: array, items: { type: string } }
         hidden: { type: boolean, description: Whether reports hide the post. }
         reportCount: { type: integer }

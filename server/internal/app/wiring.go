@@ -89,7 +89,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 
 	// Chat, feed and their photos.
 	chatService := chat.NewService(db, clock, limiter, hub)
-	feedService := feed.NewService(db, limiter, notificationService, moderation.CloseCase)
+	feedService := feed.NewService(db, limiter, hub, notificationService, moderation.CloseCase)
 	mediaService := media.NewService(db, clock, limiter, media.DiskStorage{Directory: config.MediaDirectory}, map[api.MediaPurpose]media.Authorizer{
 		api.MediaPurposeChat: chatService.AuthorizePhoto,
 		api.MediaPurposePost: feedService.AuthorizePhoto,
@@ -105,14 +105,14 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 
 	// Blocking, suspension and deletion.
 	withdrawUser := newWithdrawUser(hub, outingService, bookingService, safetyService)
-	blockService := blocks.NewService(db)
-	moderationService := moderation.NewService(db, limiter, feedService, outbox, withdrawUser)
+	blockService := blocks.NewService(db, chatService.HandleBlockChange)
+	moderationService := moderation.NewService(db, limiter, feedService, chatService, outbox, withdrawUser)
 	deletionService := deletion.NewService(db, clock, accountService, mediaService, outbox, withdrawUser)
 
 	// Subscriptions. The hooks of one event run in this order.
 	gearService.OnDelete(kits.RemoveItem, checklistService.RemoveItem)
-	outingService.OnUpdate(outingNotifier.HandleUpdate, teamGearService.HandleUpdate, safetyService.HandleOutingUpdate)
-	outingService.OnClose(outingNotifier.HandleClose, checklist.FreezeEntries, bookingService.CancelOutingBooking, safetyService.HandleOutingClose)
+	outingService.OnUpdate(outingNotifier.HandleUpdate, teamGearService.HandleUpdate, safetyService.HandleOutingUpdate, chatService.HandleOutingUpdate)
+	outingService.OnClose(outingNotifier.HandleClose, checklist.FreezeEntries, bookingService.CancelOutingBooking, safetyService.HandleOutingClose, chatService.HandleOutingClose)
 	outingService.OnParticipationChange(outingNotifier.HandleParticipationChange)
 	outingService.OnParticipantAccept(teamGearService.HandleAccept, chatService.PublishMemberChange)
 	outingService.OnParticipantLeave(teamGearService.HandleLeave, chatService.PublishMemberChange, safetyService.HandleLeave, sharedlists.HandleLeave)

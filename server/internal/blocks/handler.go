@@ -45,3 +45,12 @@ func (h Handler) UnblockUser(ctx context.Context, request api.UnblockUserRequest
 	}
 	return api.UnblockUser204Response{}, nil
 }
+
+// GetBlockExceptions serves GET /blocks/{id}/exceptions.
+func (h Handler) GetBlockExceptions(ctx context.Context, request api.GetBlockExceptionsRequestObject) (api.GetBlockExceptionsResponseObject, error) {
+	exceptions, err := h.service.GetExceptions(ctx, auth.GetUserID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetBlockExceptions200JSONResponse(exceptions.ToAPI()), nil
+}

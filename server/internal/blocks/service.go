@@ -34,14 +34,18 @@ func ExistsBetween(db *gorm.DB, userID, otherUserID uuid.UUID) (bool, error) {
 	return database.Exists(db.Table("block_pairs").Where("user_id = ? AND other_user_id = ?", userID, otherUserID))
 }
 
+// ChangeHook runs in the transaction that blocks or unblocks blockedID.
+type ChangeHook func(tx *gorm.DB, blockerID, blockedID uuid.UUID) error
+
 // Service owns blocks.
 type Service struct {
-	db *gorm.DB
+	db       *gorm.DB
+	onChange ChangeHook
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB) *Service {
-	return &Service{db: db}
+func NewService(db *gorm.DB, onChange ChangeHook) *Service {
+	return &Service{db: db, onChange: onChange}
 }
 
 // ListBlockedUsers returns the active users whom blockerID has blocked, by name.
@@ -77,11 +81,17 @@ func (s *Service) Block(ctx context.Context, blockerID, blockedID uuid.UUID) err
 		if blockCount > maxBlockCount {
 			return errTooManyBlocks
 		}
-		return nil
+		return s.onChange(tx, blockerID, blockedID)
 	})
 }
 
 // Unblock is idempotent, and leaves a block in the other direction in force.
 func (s *Service) Unblock(ctx context.Context, blockerID, blockedID uuid.UUID) error {
-	return s.db.WithContext(ctx).Delete(&Block{}, "blocker_id = ? AND blocked_id = ?", blockerID, blockedID).Error
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		result := tx.Delete(&Block{}, "blocker_id = ? AND blocked_id = ?", blockerID, blockedID)
+		if result.Error != nil || result.RowsAffected == 0 {
+			return result.Error
+		}
+		return s.onChange(tx, blockerID, blockedID)
+	})
 }

@@ -48,7 +48,7 @@ func (s *Service) handleTyping(ctx context.Context, sender realtime.Sender, data
 	if err != nil || !members.canSend() {
 		return nil, err
 	}
-	recipientIDs := slices.DeleteFunc(members.getUserIDs(), func(userID uuid.UUID) bool { return userID == sender.UserID })
+	recipientIDs := slices.DeleteFunc(members.getRecipientIDs(), func(userID uuid.UUID) bool { return userID == sender.UserID })
 	s.hub.Publish(s.db, recipientIDs, realtime.Event{
 		Type:  "typing",
 		Topic: data.ThreadID.String(),

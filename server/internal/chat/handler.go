@@ -58,3 +58,11 @@ func (h Handler) ListMessages(ctx context.Context, request api.ListMessagesReque
 	}
 	return api.ListMessages200JSONResponse{Items: api.MapSlice(page.Rows, Message.ToAPI), NextCursor: api.ToNullable(page.NextCursor)}, nil
 }
+
+// UpdateThreadMembership serves PATCH /threads/{id}.
+func (h Handler) UpdateThreadMembership(ctx context.Context, request api.UpdateThreadMembershipRequestObject) (api.UpdateThreadMembershipResponseObject, error) {
+	if err := h.service.UpdateMembership(ctx, auth.GetUserID(ctx), request.ID, *request.Body); err != nil {
+		return nil, err
+	}
+	return api.UpdateThreadMembership204Response{}, nil
+}

@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"math"
@@ -24,7 +25,17 @@ import (
 	"firnline/internal/realtime"
 )
 
-const maxBodyLength = 4000
+const (
+	maxBodyLength = 4000
+	// A shorter delay is not shown.
+	minDelaySeconds = 2 * 60
+	maxDelaySeconds = 365 * 24 * 60 * 60
+)
+
+// notHiddenSQL excludes the messages that a block hides from @userID.
+const notHiddenSQL = `NOT EXISTS (
+	SELECT FROM hidden_authors
+	WHERE hidden_authors.thread_id = messages.thread_id AND hidden_authors.user_id = @userID AND hidden_authors.author_id = messages.author_id)`
 
 var (
 	messagesPerUser = ratelimit.Rule{Name: "messages", MaxAttempts: 300, Window: time.Minute}
@@ -51,7 +62,7 @@ func (s *Service) ListMessages(ctx context.Context, userID, threadID uuid.UUID, 
 	if _, err := authorizeMember(db, userID, threadID); err != nil {
 		return paging.Page[Message]{}, err
 	}
-	query := selectVisibleMessages(db).
+	query := selectVisibleMessages(db).Where(notHiddenSQL, sql.Named("userID", userID)).
 		Where("thread_id = ? AND sequence < ?", threadID, api.GetOrDefault(beforeSequence, math.MaxInt32)).Order("sequence DESC")
 	return paging.FindPage(query, limit, func(row Message) int { return row.Sequence })
 }
@@ -77,18 +88,27 @@ func (s *Service) SendMessage(ctx context.Context, authorID uuid.UUID, request a
 	}
 	author, _ := members.findMember(authorID)
 	row.Author = author.PublicUser
+	row.WrittenAt = s.getWrittenAt(api.GetOrDefault(request.DelaySeconds, 0))
 
 	err = db.Transaction(func(tx *gorm.DB) error {
 		if err := s.insertMessage(tx, &row); err != nil {
 			return err
 		}
-		s.hub.Publish(tx, members.getUserIDs(), realtime.Event{Type: "message", Data: row.ToAPI()})
+		s.hub.Publish(tx, members.getRecipientIDs(), realtime.Event{Type: "message", Data: row.ToAPI()})
 		return nil
 	})
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return findOwnMessage(db, row, errMessageNotFound)
 	}
 	return row, err
+}
+
+func (s *Service) getWrittenAt(delaySeconds int) *time.Time {
+	if delaySeconds < minDelaySeconds {
+		return nil
+	}
+	delay := time.Duration(min(delaySeconds, maxDelaySeconds)) * time.Second
+	return new(s.clock.Now().Add(-delay).Truncate(time.Second))
 }
 
 func parseMessage(authorID uuid.UUID, request api.MessageCreate) (Message, error) {
@@ -156,10 +176,6 @@ func (s *Service) MarkRead(ctx context.Context, userID uuid.UUID, request api.Th
 	if err := db.Raw(markReadSQL, userID, request.Sequence, request.ThreadID).Row().Scan(&position.Sequence); err != nil {
 		return ReadPosition{}, fmt.Errorf("store read position: %w", err)
 	}
-	recipientIDs := []uuid.UUID{userID}
-	if members.canSend() {
-		recipientIDs = members.getUserIDs()
-	}
-	s.hub.Publish(db, recipientIDs, realtime.Event{Type: "read", Data: position.ToAPI()})
+	s.hub.Publish(db, members.getRecipientIDs(), realtime.Event{Type: "read", Data: position.ToAPI()})
 	return position, nil
 }

@@ -159,3 +159,22 @@ func TestTypingReachesOnlySocketsThatJoinedTheThread(t *testing.T) {
 	assert.Equal(t, f.lena.ID, testkit.ReadEvent[api.TypingEvent](joinedSocket, "typing").UserID)
 	assert.Empty(t, otherSocket.ReadPendingTypes())
 }
+
+func TestDelayedMessageTellsWhenItWasWritten(t *testing.T) {
+	f := newDirectFixture(t)
+	message := f.newMessage("At the hut")
+	message["delaySeconds"] = 6 * 60 * 60
+
+	f.sendMessage(f.lenaSocket, message)
+
+	stored := f.listMessages(f.jonas, "").Items[0]
+	assert.Equal(t, "6h0m0s", stored.SentAt.Sub(*stored.WrittenAt).String())
+}
+
+func TestBriefDelayIsNotRecorded(t *testing.T) {
+	f := newDirectFixture(t)
+	message := f.newMessage("At the hut")
+	message["delaySeconds"] = 30
+
+	assert.Nil(t, f.sendMessage(f.lenaSocket, message).WrittenAt)
+}

@@ -2,6 +2,7 @@
 package chat
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -24,7 +25,8 @@ type member struct {
 	ThreadID     uuid.UUID
 	IsDirect     bool
 	ReadSequence int
-	// IsBlocked is set in a direct thread if a block exists between this member and the viewer.
+	IsMuted      bool
+	// IsBlocked is set if a block between this member and the viewer applies in this thread.
 	IsBlocked bool
 }
 
@@ -48,10 +50,15 @@ func (l memberList) getUserIDs() []uuid.UUID {
 	return api.MapSlice(l, func(m member) uuid.UUID { return m.ID })
 }
 
+// getRecipientIDs returns the members who receive the viewer's events, including the viewer.
+func (l memberList) getRecipientIDs() []uuid.UUID {
+	return slices.DeleteFunc(slices.Clone(l), func(m member) bool { return m.IsBlocked }).getUserIDs()
+}
+
 // canSend is false for a direct thread with a block, or with one member left.
 func (l memberList) canSend() bool {
 	for _, member := range l {
-		if member.IsBlocked || (member.IsDirect && len(l) == 1) {
+		if member.IsDirect && (member.IsBlocked || len(l) == 1) {
 			return false
 		}
 	}
@@ -69,12 +76,14 @@ type Message struct {
 	MediaID  *uuid.UUID
 	Media    *media.Media `gorm:"foreignKey:MediaID"`
 	SentAt   time.Time
+	// WrittenAt is nil unless the message was delayed.
+	WrittenAt *time.Time
 }
 
 // ToAPI requires an active author.
 func (m Message) ToAPI() api.Message {
 	response := api.Message{
-		ID: m.ID, ThreadID: m.ThreadID, Sequence: m.Sequence, Author: *m.Author.ToAPI(), Body: m.Body, SentAt: m.SentAt,
+		ID: m.ID, ThreadID: m.ThreadID, Sequence: m.Sequence, Author: *m.Author.ToAPI(), Body: m.Body, SentAt: m.SentAt, WrittenAt: m.WrittenAt,
 	}
 	if m.Media != nil {
 		response.Media = new(m.Media.ToAPI())

@@ -17,11 +17,12 @@ const olderUnreadSQL = `
 			LIMIT @maxUnreadCount
 		) AS thread_unread
 		WHERE threads.id IN (SELECT thread_id FROM thread_members WHERE user_id = @userID)
+			AND thread_reads.is_muted IS NOT TRUE
 			AND (threads.last_message_at, threads.id) < (@lastMessageAt, @threadID)
 		LIMIT @maxUnreadCount
 	) AS unread`
 
-// countOlderUnread counts the unread messages in the threads that are listed after lastListed.
+// countOlderUnread counts the unread messages in the unmuted threads that are listed after lastListed.
 func countOlderUnread(db *gorm.DB, userID uuid.UUID, lastListed thread) (int, error) {
 	var unreadCount int
 	arguments := map[string]any{

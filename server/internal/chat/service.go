@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -43,19 +44,24 @@ const membersSQL = `
 	SELECT users.id, users.display_name, users.level, users.photo_url, thread_members.thread_id,
 		threads.outing_id IS NULL AS is_direct,
 		coalesce(thread_reads.read_sequence, 0) AS read_sequence,
-		threads.outing_id IS NULL AND EXISTS (
-			SELECT FROM block_pairs WHERE block_pairs.user_id = ? AND other_user_id = users.id
-		) AS is_blocked
+		coalesce(thread_reads.is_muted, false) AS is_muted,
+		CASE WHEN threads.outing_id IS NULL
+			THEN EXISTS (SELECT FROM closed_direct_pairs AS pairs WHERE pairs.user_id = @viewerID AND other_user_id = users.id)
+			ELSE EXISTS (
+				SELECT FROM hidden_authors AS hidden
+				WHERE hidden.thread_id = threads.id AND hidden.user_id = @viewerID AND author_id = users.id
+			)
+		END AS is_blocked
 	FROM thread_members
 	JOIN threads ON threads.id = thread_members.thread_id
 	JOIN users ON users.id = thread_members.user_id
 	LEFT JOIN thread_reads USING (thread_id, user_id)
-	WHERE thread_members.thread_id IN ? AND ` + account.ActiveCondition + `
+	WHERE thread_members.thread_id IN @threadIDs AND ` + account.ActiveCondition + `
 	ORDER BY users.display_name, users.id`
 
 func findMembers(db *gorm.DB, viewerID uuid.UUID, threadIDs ...uuid.UUID) (memberList, error) {
 	var members memberList
-	if err := db.Raw(membersSQL, viewerID, threadIDs).Scan(&members).Error; err != nil {
+	if err := db.Raw(membersSQL, sql.Named("viewerID", viewerID), sql.Named("threadIDs", threadIDs)).Scan(&members).Error; err != nil {
 		return nil, fmt.Errorf("query thread members: %w", err)
 	}
 	return members, nil
@@ -80,29 +86,27 @@ func authorizeMember(db *gorm.DB, userID, threadID uuid.UUID) (memberList, error
 		return nil, err
 	}
 	if _, isMember := members.findMember(userID); !isMember {
-		return nil, errThreadNotFound
+		return nil, explainMissingMember(db, userID, threadID)
 	}
 	return members, nil
 }
 
-// AuthorizePhoto is the media.Authorizer of chat photos, which the members of their thread may see.
-func (s *Service) AuthorizePhoto(ctx context.Context, caller auth.Caller, upload media.Media) (bool, error) {
-	return database.Exists(s.db.WithContext(ctx).Model(&Message{}).Where("media_id = ?", upload.ID).
-		Where("EXISTS (SELECT FROM thread_members WHERE thread_id = messages.thread_id AND user_id = ?)", caller.UserID).
-		Where("NOT EXISTS (SELECT FROM inactive_users WHERE id = messages.author_id)"))
+// queryReadableMessages selects the messages that userID may read.
+func queryReadableMessages(db *gorm.DB, userID uuid.UUID) *gorm.DB {
+	return db.Model(&Message{}).
+		Where("EXISTS (SELECT FROM thread_members WHERE thread_id = messages.thread_id AND user_id = ?)", userID).
+		Where("NOT EXISTS (SELECT FROM inactive_users WHERE id = messages.author_id)").
+		Where(notHiddenSQL, sql.Named("userID", userID))
 }
 
-// PublishMemberChange is an outings.ParticipantHook. It tells the members, and userID who has
-// joined or left, to reload the outing's thread.
-func (s *Service) PublishMemberChange(tx *gorm.DB, outing outings.Outing, userID uuid.UUID) error {
-	members, err := findMembers(tx, userID, outing.ID)
-	if err != nil || len(members) == 0 {
-		return err
+// AuthorizePhoto is the media.Authorizer of chat photos, which the members of their thread may see.
+// A moderator also sees the photo of a message with an open report.
+func (s *Service) AuthorizePhoto(ctx context.Context, caller auth.Caller, upload media.Media) (bool, error) {
+	db := s.db.WithContext(ctx)
+	isReadable, err := database.Exists(queryReadableMessages(db, caller.UserID).Where("media_id = ?", upload.ID))
+	if err != nil || isReadable || caller.Role != api.RoleModerator {
+		return isReadable, err
 	}
-	recipientIDs := members.getUserIDs()
-	if _, isMember := members.findMember(userID); !isMember {
-		recipientIDs = append(recipientIDs, userID)
-	}
-	s.hub.Publish(tx, recipientIDs, realtime.Event{Type: "thread_changed", Data: api.ThreadReference{ThreadID: outing.ID}})
-	return nil
+	return database.Exists(db.Model(&Message{}).Where("media_id = ?", upload.ID).
+		Where("EXISTS (SELECT FROM report_cases WHERE message_id = messages.id AND status = 'open')"))
 }

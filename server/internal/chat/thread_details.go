@@ -35,11 +35,12 @@ const activitySQL = `
 	LEFT JOIN thread_reads ON thread_reads.thread_id = threads.id AND thread_reads.user_id = @userID`
 
 const visibleInThreadSQL = `thread_id = threads.id AND sequence <= threads.last_sequence
-	AND NOT EXISTS (SELECT FROM inactive_users WHERE inactive_users.id = author_id)`
+	AND NOT EXISTS (SELECT FROM inactive_users WHERE inactive_users.id = author_id) AND ` + notHiddenSQL
 
 type threadOuting struct {
 	ID       uuid.UUID
 	StartAt  time.Time
+	Status   api.OutingStatus
 	SummitID uuid.UUID
 	Summit   summits.Summit
 }
@@ -56,6 +57,7 @@ type ThreadDetail struct {
 	outing      *threadOuting
 	lastMessage *Message
 	unreadCount int
+	isMuted     bool
 }
 
 // ToAPI returns the thread's response.
@@ -68,9 +70,12 @@ func (d ThreadDetail) ToAPI() api.Thread {
 		CanSend:      d.members.canSend(),
 		UnreadCount:  d.unreadCount,
 	}
+	if d.isMuted {
+		response.IsMuted = new(true)
+	}
 	if d.outing != nil {
 		response.Kind = api.ThreadKindOuting
-		response.Outing = &api.ThreadOuting{ID: d.outing.ID, StartAt: d.outing.StartAt, Summit: d.outing.Summit.ToAPI()}
+		response.Outing = &api.ThreadOuting{ID: d.outing.ID, StartAt: d.outing.StartAt, Status: &d.outing.Status, Summit: d.outing.Summit.ToAPI()}
 	}
 	if d.lastMessage != nil {
 		response.LastMessage = new(d.lastMessage.ToAPI())
@@ -105,6 +110,9 @@ func addMembers(db *gorm.DB, userID uuid.UUID, rows []thread, threadsByID map[uu
 	for _, member := range members {
 		detail := threadsByID[member.ThreadID]
 		detail.members = append(detail.members, member)
+		if member.ID == userID {
+			detail.isMuted = member.IsMuted
+		}
 	}
 	return nil
 }

@@ -6,10 +6,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"firnline/internal/account"
 	"firnline/internal/apperror"
-	"firnline/internal/blocks"
 	"firnline/internal/database"
 	"firnline/internal/paging"
 	"firnline/internal/ratelimit"
@@ -82,22 +82,36 @@ const (
 		RETURNING id`
 )
 
-// OpenDirectThread returns the thread of two users. Creating it is a 403 error across a block.
+func newPairArguments(userID, otherUserID uuid.UUID) map[string]any {
+	return map[string]any{"userID": userID, "otherUserID": otherUserID}
+}
+
+// findDirectThread returns the zero value if the two users have no thread.
+func findDirectThread(db *gorm.DB, userID, otherUserID uuid.UUID) (thread, error) {
+	var row thread
+	err := db.Where("(first_user_id, second_user_id) = ("+pairSQL+")", newPairArguments(userID, otherUserID)).Find(&row).Error
+	if err != nil {
+		return row, fmt.Errorf("query direct thread: %w", err)
+	}
+	return row, nil
+}
+
+// OpenDirectThread returns the thread of two users. Creating it is a 403 error across a block,
+// unless they have an open booking.
 func (s *Service) OpenDirectThread(ctx context.Context, userID, otherUserID uuid.UUID) (ThreadDetail, error) {
 	if userID == otherUserID {
 		return ThreadDetail{}, errSelfThread
 	}
 	db := s.db.WithContext(ctx)
-	pair := map[string]any{"userID": userID, "otherUserID": otherUserID}
-	var row thread
-	if err := db.Where("(first_user_id, second_user_id) = ("+pairSQL+")", pair).Find(&row).Error; err != nil {
-		return ThreadDetail{}, fmt.Errorf("query direct thread: %w", err)
+	row, err := findDirectThread(db, userID, otherUserID)
+	if err != nil {
+		return ThreadDetail{}, err
 	}
 	if row.ID == uuid.Nil {
 		if err := s.authorizeNewThread(ctx, userID, otherUserID); err != nil {
 			return ThreadDetail{}, err
 		}
-		if err := db.Raw(createDirectThreadSQL, pair).Scan(&row).Error; err != nil {
+		if err := db.Raw(createDirectThreadSQL, newPairArguments(userID, otherUserID)).Scan(&row).Error; err != nil {
 			return ThreadDetail{}, fmt.Errorf("insert direct thread: %w", err)
 		}
 	}
@@ -110,7 +124,7 @@ func (s *Service) authorizeNewThread(ctx context.Context, userID, otherUserID uu
 	if err != nil {
 		return database.MapNotFound(err, account.ErrNotFound)
 	}
-	isBlocked, err := blocks.ExistsBetween(db, userID, otherUserID)
+	isBlocked, err := database.Exists(db.Table("closed_direct_pairs").Where("user_id = ? AND other_user_id = ?", userID, otherUserID))
 	if err != nil {
 		return err
 	}

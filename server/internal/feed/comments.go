@@ -73,6 +73,7 @@ func (s *Service) CreateComment(ctx context.Context, authorID, postID uuid.UUID,
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
 		}
+		s.publishPostChange(tx, post.Post, authorID)
 		return s.notifications.Notify(tx, notifications.Notice{
 			Kind: postCommented, RecipientIDs: []uuid.UUID{post.AuthorID}, ActorID: authorID, SubjectID: postID, SubjectName: post.Summit.Name,
 		})
@@ -85,19 +86,25 @@ func (s *Service) CreateComment(ctx context.Context, authorID, postID uuid.UUID,
 	return comment, database.MapNotFound(err, ErrCommentNotFound)
 }
 
-// DeleteComment succeeds for a deleted or unknown comment, and returns ErrCommentNotFound for another user's.
-func (s *Service) DeleteComment(ctx context.Context, authorID, commentID uuid.UUID) error {
+// DeleteComment succeeds for a deleted or unknown comment. It returns ErrCommentNotFound unless
+// userID wrote the comment or its post.
+func (s *Service) DeleteComment(ctx context.Context, userID, commentID uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := account.LockUser(tx, authorID); err != nil {
-			return err
-		}
 		var comment Comment
 		if err := tx.Take(&comment, "id = ?", commentID).Error; err != nil {
 			return database.MapNotFound(err, nil)
 		}
-		if comment.AuthorID != authorID {
+		var post Post
+		if err := tx.Take(&post, "id = ?", comment.PostID).Error; err != nil {
+			return database.MapNotFound(err, nil)
+		}
+		if userID != comment.AuthorID && userID != post.AuthorID {
 			return ErrCommentNotFound
 		}
+		if err := account.LockUser(tx, comment.AuthorID); err != nil {
+			return err
+		}
+		s.publishPostChange(tx, post, userID)
 		return s.RemoveComment(tx, commentID)
 	})
 }

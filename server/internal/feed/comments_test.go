@@ -70,13 +70,35 @@ func TestCommentStaysDeletedAfterALateCreate(t *testing.T) {
 	assert.Empty(t, listComments(author, post))
 }
 
-func TestOnlyItsAuthorDeletesAComment(t *testing.T) {
+func TestBystanderCannotDeleteAComment(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
-	author, commenter := server.SignUp(), server.SignUp()
+	comment := server.SignUp().CreateComment(server.SignUp().CreatePost().ID)
 
-	comment := commenter.CreateComment(author.CreatePost().ID)
-	author.Delete("/comments/" + comment.ID.String()).RequireStatus(http.StatusNotFound)
+	server.SignUp().Delete("/comments/" + comment.ID.String()).RequireStatus(http.StatusNotFound)
+}
+
+func TestAuthorDeletesACommentOnTheirPost(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	author := server.SignUp()
+	post := author.CreatePost()
+	comment := server.SignUp().CreateComment(post.ID)
+
+	author.Delete("/comments/" + comment.ID.String()).RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, listComments(author, post))
+}
+
+func TestLikeReachesTheAuthorsSocket(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	author := server.SignUp()
+	post, socket := author.CreatePost(), author.OpenSocket()
+
+	server.SignUp().LikePost(post.ID)
+
+	assert.Equal(t, post.ID, testkit.ReadEvent[api.PostReference](socket, "post_changed").PostID)
 }
 
 // blockFixture is three users with a post each. The blocked user has commented on the bystander's.

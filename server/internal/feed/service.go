@@ -18,6 +18,7 @@ import (
 	"firnline/internal/notifications"
 	"firnline/internal/outings"
 	"firnline/internal/ratelimit"
+	"firnline/internal/realtime"
 	"firnline/internal/summits"
 )
 
@@ -39,13 +40,14 @@ type DeleteHook func(tx *gorm.DB, targetType api.ReportTargetType, targetID uuid
 type Service struct {
 	db            *gorm.DB
 	limiter       *ratelimit.Limiter
+	hub           *realtime.Hub
 	notifications *notifications.Service
 	onDelete      DeleteHook
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, limiter *ratelimit.Limiter, notifications *notifications.Service, onDelete DeleteHook) *Service {
-	return &Service{db: db, limiter: limiter, notifications: notifications, onDelete: onDelete}
+func NewService(db *gorm.DB, limiter *ratelimit.Limiter, hub *realtime.Hub, notifications *notifications.Service, onDelete DeleteHook) *Service {
+	return &Service{db: db, limiter: limiter, hub: hub, notifications: notifications, onDelete: onDelete}
 }
 
 // CreatePost stores a post and attaches its photos. A repeat returns the stored post, or
@@ -162,11 +164,11 @@ func RestorePost(tx *gorm.DB, postID uuid.UUID) error {
 // SetLike is idempotent. It returns the post, or ErrPostNotFound.
 func (s *Service) SetLike(ctx context.Context, userID, postID uuid.UUID, isLiked bool) (Detail, error) {
 	db := s.db.WithContext(ctx)
-	if _, err := findVisiblePost(db, userID, postID); err != nil {
+	post, err := findVisiblePost(db, userID, postID)
+	if err != nil {
 		return Detail{}, err
 	}
 	like := Like{PostID: postID, UserID: userID}
-	var err error
 	if isLiked {
 		err = db.Clauses(clause.OnConflict{DoNothing: true}).Create(&like).Error
 	} else {
@@ -175,5 +177,13 @@ func (s *Service) SetLike(ctx context.Context, userID, postID uuid.UUID, isLiked
 	if err != nil {
 		return Detail{}, fmt.Errorf("set like: %w", err)
 	}
+	s.publishPostChange(db, post, userID)
 	return s.GetPost(ctx, userID, postID)
+}
+
+// publishPostChange tells a post's author that actorID has changed its likes or comments.
+func (s *Service) publishPostChange(tx *gorm.DB, post Post, actorID uuid.UUID) {
+	if actorID != post.AuthorID {
+		s.hub.Publish(tx, []uuid.UUID{post.AuthorID}, realtime.Event{Type: "post_changed", Data: api.PostReference{PostID: post.ID}})
+	}
 }

@@ -30,7 +30,7 @@ func (h Handler) ListReportCases(ctx context.Context, request api.ListReportCase
 	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
 		return nil, err
 	}
-	page, err := h.service.ListOpenCases(ctx, request.Params)
+	page, err := h.service.ListOpenCases(ctx, auth.GetUserID(ctx), request.Params)
 	if err != nil {
 		return nil, err
 	}
@@ -45,7 +45,7 @@ func (h Handler) ResolveReportCase(ctx context.Context, request api.ResolveRepor
 	if err := auth.RequireRole(ctx, api.RoleModerator); err != nil {
 		return nil, err
 	}
-	if err := h.service.ResolveCase(ctx, request.ID, request.Body.Action); err != nil {
+	if err := h.service.ResolveCase(ctx, auth.GetUserID(ctx), request.ID, request.Body.Action); err != nil {
 		return nil, err
 	}
 	return api.ResolveReportCase204Response{}, nil

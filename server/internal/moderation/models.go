@@ -8,7 +8,9 @@ import (
 
 	"firnline/internal/account"
 	"firnline/internal/api"
+	"firnline/internal/chat"
 	"firnline/internal/feed"
+	"firnline/internal/media"
 )
 
 type caseStatus string
@@ -27,6 +29,7 @@ type Case struct {
 	TargetID       uuid.UUID `gorm:"->"`
 	PostID         *uuid.UUID
 	CommentID      *uuid.UUID
+	MessageID      *uuid.UUID
 	ReportedUserID uuid.UUID
 	Status         caseStatus
 	CreatedAt      time.Time
@@ -34,6 +37,7 @@ type Case struct {
 	ReportedUser *account.PublicUser `gorm:"foreignKey:ReportedUserID"`
 	Post         *feed.Post
 	Comment      *feed.Comment
+	Message      *chat.Message
 	ReportCount  int                `gorm:"->"`
 	Reasons      []api.ReportReason `gorm:"->;serializer:json"`
 }
@@ -60,6 +64,11 @@ func (c Case) ToAPI() api.ReportCase {
 		response.Text, response.PhotoUrls, response.Hidden = c.Post.Caption, c.Post.GetPhotoURLs(), c.Post.HiddenAt != nil
 	case c.Comment != nil:
 		response.Text = c.Comment.Body
+	case c.Message != nil:
+		response.Text = c.Message.Body
+		if c.Message.MediaID != nil {
+			response.PhotoUrls = []string{media.GetURL(*c.Message.MediaID)}
+		}
 	case c.ReportedUser.PhotoURL != nil:
 		response.PhotoUrls = []string{*c.ReportedUser.PhotoURL}
 	}

@@ -128,7 +128,16 @@ func TestDismissRestoresThePostAgainstTheSameReporters(t *testing.T) {
 	}
 
 	assert.Len(t, f.viewer.ListPosts(), 1)
-	assert.Empty(t, f.listCases())
+}
+
+func TestReportingARestoredPostAgainOpensANewCase(t *testing.T) {
+	f := newFixture(t)
+	reporter := f.reportPost(t, 1)[0]
+	f.resolveFirstCase(api.ReportActionDismiss)
+
+	reporter.Report(api.ReportTargetTypePost, f.post.ID).RequireStatus(http.StatusNoContent)
+
+	assert.Len(t, f.listCases(), 1)
 }
 
 func TestDismissNeverRestoresThePostOfADeletedAccount(t *testing.T) {
@@ -264,9 +273,25 @@ func TestLiftedSuspensionRestoresNoSession(t *testing.T) {
 
 func TestModeratorCannotBeSuspended(t *testing.T) {
 	f := newFixture(t)
-	f.viewer.Report(api.ReportTargetTypeUser, f.moderator.ID).RequireStatus(http.StatusNoContent)
+	f.viewer.Report(api.ReportTargetTypeUser, f.SignUpWithRole(api.RoleModerator).ID).RequireStatus(http.StatusNoContent)
 
 	resolveCase(f.moderator, f.listCases()[0].ID, api.ReportActionSuspend).RequireStatus(http.StatusForbidden)
+}
+
+func TestModeratorCannotResolveReportsOnTheirOwnPost(t *testing.T) {
+	f := newFixture(t)
+	reported := f.SignUpWithRole(api.RoleModerator)
+	f.viewer.Report(api.ReportTargetTypePost, reported.CreatePost().ID).RequireStatus(http.StatusNoContent)
+
+	resolveCase(reported, f.listCases()[0].ID, api.ReportActionDismiss).RequireStatus(http.StatusForbidden)
+}
+
+func TestQueueOmitsReportsAboutTheModerator(t *testing.T) {
+	f := newFixture(t)
+
+	f.viewer.Report(api.ReportTargetTypeUser, f.moderator.ID).RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, f.listCases())
 }
 
 func TestReviewIsForModeratorsOnly(t *testing.T) {

@@ -13,6 +13,7 @@ import (
 	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/apperror"
+	"firnline/internal/chat"
 	"firnline/internal/database"
 	"firnline/internal/feed"
 	"firnline/internal/mail"
@@ -33,30 +34,28 @@ type Service struct {
 	db           *gorm.DB
 	limiter      *ratelimit.Limiter
 	feed         *feed.Service
+	chat         *chat.Service
 	outbox       *mail.Outbox
 	withdrawUser account.WithdrawFunc
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, limiter *ratelimit.Limiter, feed *feed.Service, outbox *mail.Outbox, withdrawUser account.WithdrawFunc) *Service {
-	return &Service{db: db, limiter: limiter, feed: feed, outbox: outbox, withdrawUser: withdrawUser}
+func NewService(db *gorm.DB, limiter *ratelimit.Limiter, feed *feed.Service, chat *chat.Service, outbox *mail.Outbox, withdrawUser account.WithdrawFunc) *Service {
+	return &Service{db: db, limiter: limiter, feed: feed, chat: chat, outbox: outbox, withdrawUser: withdrawUser}
 }
 
-// CreateReport adds a report to the target's open case, and hides a post at hideThreshold reporters.
+// CreateReport adds a report to the target's open case, or to a new one, and hides a post at hideThreshold reporters.
 func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, request api.ReportCreate) error {
 	if err := s.limiter.Consume(ctx, reportsPerUser, reporterID.String()); err != nil {
 		return err
 	}
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		reportedUserID, err := lockReportedUser(tx, request)
+		reportedUserID, err := lockReportedUser(tx, reporterID, request)
 		if err != nil {
 			return err
 		}
 		if reportedUserID == reporterID {
 			return errSelfReport
-		}
-		if isRepeat, err := hasReportedContent(tx, reporterID, request); err != nil || isRepeat {
-			return err
 		}
 		reportCase, err := findOrOpenCase(tx, reportedUserID, request)
 		if err != nil {
@@ -72,18 +71,18 @@ func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, reques
 
 // lockReportedUser locks the target or its author. It reads the target again under the lock,
 // so that no case opens for content that was deleted meanwhile.
-func lockReportedUser(tx *gorm.DB, request api.ReportCreate) (uuid.UUID, error) {
-	userID, err := findReportedUserID(tx, request)
+func lockReportedUser(tx *gorm.DB, reporterID uuid.UUID, request api.ReportCreate) (uuid.UUID, error) {
+	userID, err := findReportedUserID(tx, reporterID, request)
 	if err != nil {
 		return uuid.Nil, err
 	}
 	if err := account.LockAnyUser(tx, userID); err != nil {
 		return uuid.Nil, err
 	}
-	return findReportedUserID(tx, request)
+	return findReportedUserID(tx, reporterID, request)
 }
 
-func findReportedUserID(tx *gorm.DB, request api.ReportCreate) (uuid.UUID, error) {
+func findReportedUserID(tx *gorm.DB, reporterID uuid.UUID, request api.ReportCreate) (uuid.UUID, error) {
 	switch request.TargetType {
 	case api.ReportTargetTypePost:
 		var post feed.Post
@@ -93,16 +92,12 @@ func findReportedUserID(tx *gorm.DB, request api.ReportCreate) (uuid.UUID, error
 		var comment feed.Comment
 		err := tx.Take(&comment, "id = ?", request.TargetID).Error
 		return comment.AuthorID, database.MapNotFound(err, feed.ErrCommentNotFound)
+	case api.ReportTargetTypeMessage:
+		message, err := chat.FindReportableMessage(tx, reporterID, request.TargetID)
+		return message.AuthorID, err
 	default:
 		return request.TargetID, nil
 	}
-}
-
-// hasReportedContent also counts closed cases, so that the same reporters cannot hide a restored
-// post again. A user, whose conduct can change, can be reported anew.
-func hasReportedContent(tx *gorm.DB, reporterID uuid.UUID, request api.ReportCreate) (bool, error) {
-	return database.Exists(tx.Model(&Report{}).Joins("JOIN report_cases ON report_cases.id = reports.case_id").
-		Where("reporter_id = ? AND target_type = ? AND ? IN (post_id, comment_id)", reporterID, request.TargetType, request.TargetID))
 }
 
 func queryOpenCase(tx *gorm.DB, targetType api.ReportTargetType, targetID uuid.UUID) *gorm.DB {
@@ -121,10 +116,13 @@ func findOrOpenCase(tx *gorm.DB, reportedUserID uuid.UUID, request api.ReportCre
 		newCase.PostID = &request.TargetID
 	case api.ReportTargetTypeComment:
 		newCase.CommentID = &request.TargetID
+	case api.ReportTargetTypeMessage:
+		newCase.MessageID = &request.TargetID
 	}
 	return newCase, tx.Create(&newCase).Error
 }
 
+// hidePostAtThreshold leaves out the reporters of dismissed cases, so that they cannot hide a restored post again.
 func hidePostAtThreshold(tx *gorm.DB, reportCase Case) error {
 	if reportCase.PostID == nil {
 		return nil
@@ -132,6 +130,9 @@ func hidePostAtThreshold(tx *gorm.DB, reportCase Case) error {
 	var reporterCount int64
 	err := tx.Model(&Report{}).
 		Where("case_id = ? AND NOT EXISTS (SELECT FROM inactive_users WHERE id = reporter_id)", reportCase.ID).
+		Where(`reporter_id NOT IN (
+			SELECT reporter_id FROM reports JOIN report_cases ON report_cases.id = case_id WHERE post_id = ? AND status = ?
+		)`, reportCase.PostID, statusDismissed).
 		Count(&reporterCount).Error
 	if err != nil || reporterCount < hideThreshold {
 		return err

@@ -20,7 +20,8 @@ const defaultPageSize = 20
 var (
 	errCaseNotFound    = apperror.NotFound("This report no longer exists.")
 	errCaseClosed      = apperror.Conflict("case_closed", "This report has already been handled.")
-	errNothingToRemove = apperror.InvalidField("action", "Only a post or a comment can be removed.")
+	errNothingToRemove = apperror.InvalidField("action", "Only a post, a comment or a message can be removed.")
+	errOwnCase         = apperror.Forbidden("Another moderator must review reports about you or what you posted.")
 )
 
 const (
@@ -33,14 +34,16 @@ const (
 	) AS reasons`
 )
 
-// ListOpenCases returns a page of the queue, oldest first, without the cases of deleted accounts.
-func (s *Service) ListOpenCases(ctx context.Context, params api.ListReportCasesParams) (paging.Page[Case], error) {
+// ListOpenCases returns a page of the queue, oldest first, without the cases of deleted accounts
+// and those about moderatorID.
+func (s *Service) ListOpenCases(ctx context.Context, moderatorID uuid.UUID, params api.ListReportCasesParams) (paging.Page[Case], error) {
 	after, err := paging.DecodeCursor[paging.TimeKey](params.Cursor)
 	if err != nil {
 		return paging.Page[Case]{}, err
 	}
 	query := s.db.WithContext(ctx).Model(&Case{}).Select([]string{"report_cases.*", reportCountColumn, reasonsColumn}).
-		InnerJoins("ReportedUser").Preload("Post.Photos", feed.OrderPhotos).Preload("Comment").
+		InnerJoins("ReportedUser").Preload("Post.Photos", feed.OrderPhotos).Preload("Comment").Preload("Message").
+		Where("reported_user_id <> ?", moderatorID).
 		Where(`report_cases.status = 'open' AND "ReportedUser".deletion_requested_at IS NULL`).
 		Order("report_cases.created_at, report_cases.id")
 	if after != nil {
@@ -51,12 +54,16 @@ func (s *Service) ListOpenCases(ctx context.Context, params api.ListReportCasesP
 	})
 }
 
-// ResolveCase applies action and closes the case. It returns a 409 error if the case is closed already.
-func (s *Service) ResolveCase(ctx context.Context, caseID uuid.UUID, action api.ReportAction) error {
+// ResolveCase applies action and closes the case. It returns a 409 error if the case is closed already,
+// and a 403 error if it is about moderatorID.
+func (s *Service) ResolveCase(ctx context.Context, moderatorID, caseID uuid.UUID, action api.ReportAction) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		reportCase, user, err := lockOpenCase(tx, caseID)
 		if err != nil {
 			return err
+		}
+		if user.ID == moderatorID {
+			return errOwnCase
 		}
 		status := statusActioned
 		switch action {
@@ -101,6 +108,8 @@ func (s *Service) removeContent(tx *gorm.DB, reportCase Case) error {
 		return s.feed.RemovePost(tx, reportCase.TargetID)
 	case api.ReportTargetTypeComment:
 		return s.feed.RemoveComment(tx, reportCase.TargetID)
+	case api.ReportTargetTypeMessage:
+		return s.chat.RemoveMessage(tx, reportCase.TargetID)
 	default:
 		return nil
 	}

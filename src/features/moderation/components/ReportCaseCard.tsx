@@ -15,7 +15,7 @@ import { useModerationAction } from '../useModerationAction';
 type ReportCase = Schemas['ReportCase'];
 type ReportAction = Schemas['ReportAction'];
 
-const TARGET_LABELS = { post: 'Post', comment: 'Comment', user: 'Profile' };
+const TARGET_LABELS = { post: 'Post', comment: 'Comment', message: 'Message', user: 'Profile' };
 
 const SUCCESS_MESSAGES: Record<ReportAction, string> = {
   dismiss: 'Reports dismissed',
