@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { BackgroundTask } from '@/components/query';
 import { useChatSync } from '@/features/chat/useChatSync';
 import { useChecklistSync } from '@/features/checklist/useChecklistSync';
+import { useFeedSync } from '@/features/feed/useFeedSync';
 import { useGearSync } from '@/features/gear/useGearSync';
 import { useAlarmSync } from '@/features/homeContact/useAlarm';
 import { useKitSync } from '@/features/kits/useKitSync';
@@ -19,6 +20,7 @@ const SYNC_HOOKS = [
   useGearSync,
   useChatSync,
   useChecklistSync,
+  useFeedSync,
   useAlarmSync,
   useKitSync,
   useNotificationSync,

@@ -13,8 +13,8 @@ const JPEG_ENCODINGS = [
   { maxEdge: 1024, quality: 0.5 },
 ];
 
-function toPhoto({ uri, width, height }: ImagePicker.ImagePickerAsset): Photo {
-  return { uri, width, height };
+function toPhoto({ uri, width, height, fileName }: ImagePicker.ImagePickerAsset): Photo {
+  return { uri, width, height, name: fileName ?? undefined };
 }
 
 async function pickPhotos(limit: number): Promise<PhotoSelection> {

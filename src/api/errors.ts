@@ -48,6 +48,11 @@ export class UnknownOutcomeError extends Error {
   override name = 'UnknownOutcomeError';
 }
 
+/** A file or value that the app cannot use. `message` is for users, and names it. */
+export class InputError extends Error {
+  override name = 'InputError';
+}
+
 /** Returns the text to show a user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   const isWrittenForUsers =
@@ -55,12 +60,18 @@ export function getErrorMessage(error: unknown): string {
     error instanceof NetworkError ||
     error instanceof UnknownOutcomeError ||
     error instanceof StorageError ||
-    error instanceof LimitError;
+    error instanceof LimitError ||
+    error instanceof InputError;
   return isWrittenForUsers ? error.message : 'Something went wrong. Try again.';
 }
 
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
+}
+
+/** Returns whether the server withholds a resource from this user, which no retry changes. */
+export function isAccessError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
 }
 
 /** Converts a non-2xx response to an error. A foreign body, as from a proxy, is a network error. */

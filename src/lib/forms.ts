@@ -1,7 +1,7 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { ApiError, getErrorMessage, LimitError } from '@/api/errors';
+import { ApiError, getErrorMessage, InputError, LimitError } from '@/api/errors';
 
 import { formatNumber } from './numbers';
 import { countCodePoints } from './text';
@@ -18,9 +18,9 @@ export function createTextSchema(maxLength: number, requiredMessage?: string): z
     );
 }
 
-/** Shows a failed save under the fields that the server names, or else as `errors.root`. */
+/** Shows a failed save under the fields that the server names, or else as `errors.root` until the next edit. */
 export function setSubmitError<Values extends FieldValues>(
-  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  form: Pick<UseFormReturn<Values>, 'clearErrors' | 'getValues' | 'setError' | 'watch'>,
   error: unknown,
 ): void {
   const fieldErrors = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
@@ -29,10 +29,17 @@ export function setSubmitError<Values extends FieldValues>(
   for (const [name, message] of fieldErrors) form.setError(name as FieldPath<Values>, { message });
   if (fieldErrors.length > 0) return;
   const isRefusal =
-    error instanceof LimitError || (error instanceof ApiError && error.status < 500);
+    error instanceof LimitError ||
+    error instanceof InputError ||
+    (error instanceof ApiError && error.status < 500);
   form.setError('root', {
     type: isRefusal ? 'refusal' : 'retryable',
     message: getErrorMessage(error),
+  });
+  const subscription = form.watch((_values, { name }) => {
+    if (name === undefined) return;
+    subscription.unsubscribe();
+    form.clearErrors('root');
   });
 }
 

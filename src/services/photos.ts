@@ -5,6 +5,8 @@ export interface Photo {
   uri: string;
   width: number;
   height: number;
+  /** The file's name, if the picker tells it. */
+  name?: string;
 }
 
 export type CompressedPhoto = Photo & LocalFile;

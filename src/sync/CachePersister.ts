@@ -47,8 +47,10 @@ export class CachePersister {
     }
     this.unsubscribe = queryCache.subscribe((event) => {
       const query = event.query as Query;
-      const hasNewData = event.type === 'updated' && event.action.type === 'success';
-      if (!query.meta?.retention || !(hasNewData || event.type === 'removed')) return;
+      const action = event.type === 'updated' ? event.action.type : event.type;
+      const hasLostData = action === 'setState' && query.state.data === undefined;
+      const hasChanged = action === 'success' || action === 'removed' || hasLostData;
+      if (!query.meta?.retention || !hasChanged) return;
       this.dirtyHashes.add(query.queryHash);
       this.flush().catch(this.onStorageError);
     });

@@ -31,3 +31,4 @@ export { omitFields, trackChangedFields } from './supersededWrites';
 export { getResourceKey } from './resourceKeys';
 export { withPendingData, type QueryView } from './queryView';
 export { usePagedView, type PagedView } from './usePagedView';
+export { useFetchListener } from './useFetchListener';

@@ -1,6 +1,14 @@
-import { QueryClient, type DataTag, type QueryKey } from '@tanstack/react-query';
+import {
+  QueryCache,
+  QueryClient,
+  type DataTag,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 
-import { NetworkError } from '@/api/errors';
+import { isAccessError, NetworkError } from '@/api/errors';
+
+import { syncStates } from './syncState';
 
 /**
  * `always` is kept until sign-out or removal. `recent` shares a bounded, newest-first budget.
@@ -27,8 +35,20 @@ export function keepOffline(retention: Retention): OfflineOptions {
   return { meta: { retention }, gcTime: retention === 'observed' ? OBSERVED_GC_TIME_MS : Infinity };
 }
 
+/** A query that loses access drops its data, so that no offline start shows it again. */
+function createQueryCache(): QueryCache {
+  return new QueryCache({
+    onError: (error, query): void => {
+      if (!isAccessError(error) || query.state.data === undefined) return;
+      syncStates.delete(query as Query);
+      query.setState({ data: undefined, dataUpdatedAt: 0 });
+    },
+  });
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: createQueryCache(),
     defaultOptions: {
       queries: {
         staleTime: 10_000,

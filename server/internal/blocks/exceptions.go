@@ -26,8 +26,10 @@ func (e Exceptions) ToAPI() api.BlockExceptions {
 func (s *Service) GetExceptions(ctx context.Context, userID, otherUserID uuid.UUID) (Exceptions, error) {
 	db := s.db.WithContext(ctx)
 	exceptions := Exceptions{SummitNames: []string{}}
+	otherOutingIDs := db.Table("participations").Select("outing_id").Where("user_id = ?", otherUserID).Scopes(outings.WhereAccepted)
 	err := db.Model(&outings.Outing{}).Joins("JOIN summits ON summits.id = outings.summit_id").
-		Scopes(outings.WhereParticipant(userID), outings.WhereParticipant(otherUserID)).
+		Scopes(outings.WhereParticipant(userID)).
+		Where("outings.id IN (?)", otherOutingIDs).
 		Where("outings.status = ?", api.OutingStatusPlanned).
 		Distinct().Order("summits.name").Pluck("summits.name", &exceptions.SummitNames).Error
 	if err != nil {

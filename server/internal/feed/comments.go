@@ -101,7 +101,7 @@ func (s *Service) DeleteComment(ctx context.Context, userID, commentID uuid.UUID
 		if userID != comment.AuthorID && userID != post.AuthorID {
 			return ErrCommentNotFound
 		}
-		if err := account.LockUser(tx, comment.AuthorID); err != nil {
+		if err := account.LockAnyUser(tx, comment.AuthorID); err != nil {
 			return err
 		}
 		s.publishPostChange(tx, post, userID)

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage, isNotFoundError } from '@/api/errors';
-import { ErrorState, SkeletonList } from '@/components/ui';
+import { getErrorMessage, isAccessError } from '@/api/errors';
+import { EmptyState, ErrorState, SkeletonList } from '@/components/ui';
 import type { QueryView } from '@/sync';
 import { spacing } from '@/theme';
 
@@ -17,7 +17,7 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's loading, offline and error states. Cached data wins, except after a 404. */
+/** Renders a query's loading, offline and error states. Cached data wins, unless access is lost. */
 export function QueryBoundary<Data>({
   query,
   isInline = false,
@@ -26,7 +26,18 @@ export function QueryBoundary<Data>({
 }: QueryBoundaryProps<Data>): ReactNode {
   useStaleDataReport(isInline ? undefined : query);
   const { data, error, isPaused, refetch } = query;
-  if (data !== undefined && !isNotFoundError(error)) return children(data);
+  if (isAccessError(error)) {
+    return (
+      <EmptyState
+        isInline={isInline}
+        icon="eye-off-outline"
+        iconTone="neutral"
+        title="This isn’t available"
+        message={getErrorMessage(error)}
+      />
+    );
+  }
+  if (data !== undefined) return children(data);
   if (isPaused) return <ErrorState isInline={isInline} isOffline onRetry={refetch} />;
   if (error) {
     return <ErrorState isInline={isInline} message={getErrorMessage(error)} onRetry={refetch} />;

@@ -16,6 +16,7 @@ import { keepOffline } from '@/sync';
 import type { Message, Thread } from './types';
 
 export const CHAT_KEY = ['chat'];
+export const THREAD_DETAILS_KEY = [...CHAT_KEY, 'thread'];
 
 type Options<Data> = UndefinedInitialDataOptions<Data, Error, Data, string[]> & {
   queryKey: DataTag<string[], Data, Error>;
@@ -38,7 +39,7 @@ export const threadsQuery: PagedOptions<Schemas['ThreadPage']> = infiniteQueryOp
 
 export function getThreadQuery(threadId: string): Options<Thread> {
   return queryOptions({
-    queryKey: [...CHAT_KEY, 'thread', threadId],
+    queryKey: [...THREAD_DETAILS_KEY, threadId],
     queryFn: ({ signal }) => apiClient.get('/threads/{id}', { path: { id: threadId }, signal }),
     ...keepOffline('recent'),
   });

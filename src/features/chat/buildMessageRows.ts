@@ -35,6 +35,9 @@ function isSameGroup(older: Message | undefined, newer: Message | undefined): bo
   return (
     older !== undefined &&
     older.author.id === newer?.author.id &&
+    // A delayed message shows times of its own.
+    !older.writtenAt &&
+    !newer.writtenAt &&
     getDay(older) === getDay(newer) &&
     Date.parse(newer.sentAt) - Date.parse(older.sentAt) <= GROUP_GAP_MS
   );

@@ -2,15 +2,17 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { createMessage, createThread, TEST_THREAD_ID } from '@/testing/chatFixtures';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { createFakeServices } from '@/testing/fakeServices';
 import { getLatestWebSocket } from '@/testing/FakeWebSocket';
-import { TEST_PARTNER } from '@/testing/outingFixtures';
+import { TEST_PARTNER, TEST_SUMMIT } from '@/testing/outingFixtures';
 import { renderApp } from '@/testing/renderApp';
 
 const THREAD_PATH = `messages/${TEST_THREAD_ID}`;
 
-function renderChat(path, routes = {}) {
+function renderChat(path, routes = {}, serviceOverrides = {}) {
   return renderApp({
     path,
+    services: createFakeServices(serviceOverrides),
     routes: {
       'GET /threads': createPage([createThread()]),
       'GET /threads/*': createThread(),
@@ -18,6 +20,20 @@ function renderChat(path, routes = {}) {
       ...routes,
     },
   });
+}
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const findRequest = (fakeApi, route) => fakeApi.requests.find((request) => request.route === route);
+
+function createOutingRoutes(status) {
+  const outing = {
+    id: TEST_THREAD_ID,
+    startAt: '2026-07-17T04:00:00Z',
+    summit: TEST_SUMMIT,
+    status,
+  };
+  const thread = createThread({ kind: 'outing', outing });
+  return { 'GET /threads': createPage([thread]), 'GET /threads/*': thread };
 }
 
 const receiveFrame = (...frame) => act(async () => getLatestWebSocket().receiveFrame(...frame));
@@ -102,4 +118,110 @@ test('losing access hides the cached messages', async () => {
 
   expect(await screen.findByText('For participants only.')).toBeOnTheScreen();
   expect(screen.queryByTestId('message')).toBeNull();
+});
+
+test('a thread that has lost access leaves Messages', async () => {
+  const { fakeApi } = await renderChat(THREAD_PATH);
+  await screen.findByTestId('message');
+  delete fakeApi.routes['GET /threads'];
+  fakeApi.routes['GET /threads/*'] = createErrorResponse(404, 'For participants only.');
+  await receiveFrame('thread_changed', { threadId: TEST_THREAD_ID });
+  await screen.findByText('For participants only.');
+  await pressButton('Back');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Message 1', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
+test('Messages shows that an outing is cancelled', async () => {
+  const { fakeApi } = await renderChat('messages', createOutingRoutes('planned'));
+  await screen.findByText(/Message 1/);
+  Object.assign(fakeApi.routes, createOutingRoutes('cancelled'));
+  await receiveFrame('thread_changed', { threadId: TEST_THREAD_ID });
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+test('a muted thread adds nothing to the tab badge', async () => {
+  const threads = [
+    createThread({ unreadCount: 30, isMuted: true }),
+    createThread({ id: 'other', unreadCount: 17 }),
+  ];
+  await renderChat('gear', { 'GET /threads': createPage(threads) });
+
+  expect(await screen.findByText('17')).toBeOnTheScreen();
+});
+
+test('a delayed message shows when it was written', async () => {
+  const message = createMessage(1, { writtenAt: '2026-07-01T11:00:00Z' });
+  await renderChat(THREAD_PATH, { 'GET /threads/*/messages': createPage([message]) });
+
+  expect(await screen.findByText(/^Delayed · written/)).toBeOnTheScreen();
+});
+
+test('a message that arrives while the reader is scrolled up stays unread', async () => {
+  await renderChat(THREAD_PATH);
+  fireEvent.scroll(await screen.findByTestId('message'), {
+    nativeEvent: {
+      contentOffset: { y: 600 },
+      contentSize: { height: 2000, width: 390 },
+      layoutMeasurement: { height: 700, width: 390 },
+    },
+  });
+  await receiveFrame('message', createMessage(2));
+
+  expect(await screen.findByRole('button', { name: '1 new message' })).toBeOnTheScreen();
+});
+
+test('a closed outing hides a blocked climber’s stored messages', async () => {
+  await renderChat(THREAD_PATH, {
+    ...createOutingRoutes('completed'),
+    'GET /blocks': createPage([TEST_PARTNER]),
+  });
+
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+});
+
+test('a message is reported from the chat’s menu', async () => {
+  const { fakeApi } = await renderChat(THREAD_PATH, { 'POST /reports': undefined });
+  await pressButton('Chat options');
+  await pressButton('Report a message');
+  await pressButton(/^Report the message from Jonas/);
+  await userEvent.press(await screen.findByText('Harassment or hate'));
+  await pressButton('Send report');
+
+  await waitFor(() =>
+    expect(findRequest(fakeApi, 'POST /reports')?.body).toMatchObject({
+      targetType: 'message',
+      targetId: 'message-1',
+    }),
+  );
+});
+
+describe('with an attached photo', () => {
+  async function attachPhoto(overrides = {}) {
+    const photo = { uri: 'file:///a.heic', name: 'a.heic', width: 4, height: 3 };
+    const photos = {
+      pickPhotos: async () => ({ photos: [photo], rejectedCount: 0 }),
+      ...overrides,
+    };
+    await renderChat(THREAD_PATH, {}, { photos });
+    await pressButton('Add photos');
+    await screen.findByRole('button', { name: 'Remove photo 1' });
+  }
+
+  test('Back asks before it drops the photo', async () => {
+    await attachPhoto();
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard the attached photos?')).toBeOnTheScreen();
+  });
+
+  test('an unreadable photo is named', async () => {
+    await attachPhoto({ compressPhoto: () => Promise.reject(new Error('decode failed')) });
+    await pressButton('Send');
+
+    expect(await screen.findByText(/^Photo 1 \(a.heic\) can’t be read/)).toBeOnTheScreen();
+  });
 });

@@ -6,7 +6,9 @@ import {
   getToday,
   type CalendarDate,
 } from '@/lib/calendarDate';
+import { LEVEL_LABELS } from '@/lib/labels';
 import { formatRelativeDate } from '@/lib/relativeTime';
+import { formatCount } from '@/lib/text';
 import { formatLocalTime, splitInstant } from '@/lib/zonedTime';
 
 import type { Message, Thread } from './types';
@@ -26,6 +28,18 @@ export function getThreadTitle(thread: Thread, userId: string): string {
   return `${summit.name} · ${formatDate(splitInstant(startAt, summit.timeZone).date)}`;
 }
 
+/** Returns "Cancelled · 3 participants · Muted", or the other member's level. */
+export function formatThreadSubtitle(thread: Thread, userId: string): string | undefined {
+  const partner = getPartner(thread, userId);
+  const parts = [
+    thread.outing?.status === 'cancelled' && 'Cancelled',
+    thread.outing && formatCount(thread.members.length, 'participant'),
+    partner && LEVEL_LABELS[partner.level],
+    thread.isMuted && 'Muted',
+  ].filter((part) => typeof part === 'string');
+  return parts.length > 0 ? parts.join(' · ') : undefined;
+}
+
 function getFirstName({ displayName }: PublicUser): string {
   return displayName.split(/\s/)[0] ?? displayName;
 }
@@ -42,8 +56,9 @@ export function getShortName(thread: Thread, author: PublicUser): string {
 /** Returns the last message as one line, such as "You: Photo". */
 export function formatPreview(thread: Thread, userId: string): string {
   if (!thread.lastMessage) return 'No messages';
-  const { author, body } = thread.lastMessage;
-  const text = body === '' ? 'Photo' : body.replace(/\s+/g, ' ');
+  const { author, body, media } = thread.lastMessage;
+  const placeholder = media ? 'Photo' : 'Removed message';
+  const text = body === '' ? placeholder : body.replace(/\s+/g, ' ');
   if (author.id === userId) return `You: ${text}`;
   return thread.kind === 'outing' ? `${getShortName(thread, author)}: ${text}` : text;
 }
@@ -61,6 +76,14 @@ export function formatListTime({ sentAt }: Message, today: CalendarDate): string
   const date = getToday(new Date(sentAt));
   if (date === today) return formatLocalTime(sentAt);
   return countDaysBetween(date, today) === 1 ? 'Yesterday' : formatDate(date, today);
+}
+
+/** Returns "Delayed · written 02:51, arrived 08:51", with the date if it was written on an earlier day. */
+export function formatDelay(writtenAt: string, sentAt: string): string {
+  const writtenOn = getToday(new Date(writtenAt));
+  const sentOn = getToday(new Date(sentAt));
+  const day = writtenOn === sentOn ? '' : `${formatDate(writtenOn, sentOn)} `;
+  return `Delayed · written ${day}${formatLocalTime(writtenAt)}, arrived ${formatLocalTime(sentAt)}`;
 }
 
 /** Returns "Sent", "Read", "Read by Jonas", "Read by 2" or "Read by all". */

@@ -1,7 +1,7 @@
 import type { Page } from '@/api/pagination';
 import type { Schemas } from '@/api/types';
 
-import type { Message, Thread } from './types';
+import type { MembershipChange, Message, Thread } from './types';
 
 /** Ignores a message that the thread already counts, so that an event and its ack count once. */
 export function applyMessage(thread: Thread, message: Message, userId: string): Thread {
@@ -27,6 +27,16 @@ export function applyRead(thread: Thread, read: Schemas['ReadEvent'], userId: st
         : member,
     ),
   };
+}
+
+export function applyMuting(thread: Thread, { threadId, changes }: MembershipChange): Thread {
+  if (thread.id !== threadId || changes.isMuted === undefined) return thread;
+  return { ...thread, isMuted: changes.isMuted };
+}
+
+/** Returns whether the thread's outing is completed or cancelled. */
+export function isClosedOuting({ outing }: Thread): boolean {
+  return outing?.status === 'completed' || outing?.status === 'cancelled';
 }
 
 /** Adds `message` to the newest page, in order of sequence, unless a page has it. */

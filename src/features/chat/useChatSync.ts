@@ -1,12 +1,20 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import type { Schemas } from '@/api/types';
 import { useCurrentUser } from '@/features/account';
 import { useRealtimeEvent } from '@/realtime';
-import { useWriteQueue } from '@/sync';
+import { useFetchListener, useWriteQueue } from '@/sync';
 
-import { CHAT_KEY, getMessagesQuery } from './api';
-import { storeMessage, storeRead } from './cache';
+import {
+  CHAT_KEY,
+  getMessagesQuery,
+  getThreadQuery,
+  THREAD_DETAILS_KEY,
+  threadsQuery,
+} from './api';
+import { copyListToThreads, copyThreadToList, evictThread, storeMessage, storeRead } from './cache';
+import type { Thread } from './types';
 import { useThreads } from './useThreads';
 
 /** How many of the most recent threads are readable offline without having been opened. */
@@ -19,11 +27,25 @@ export function useChatSync(): void {
   const { id: userId } = useCurrentUser();
   const { data: threads } = useThreads();
 
-  function reloadChat(): void {
+  function reloadChat({ threadId }: Schemas['ThreadReference']): void {
     // A first load in flight would be reused, and its response may predate the event.
     void queryClient.cancelQueries({ queryKey: CHAT_KEY });
     void queryClient.invalidateQueries({ queryKey: CHAT_KEY });
+    // A stored thread reloads even when it is not on screen, because its access may have ended.
+    const threadQuery = getThreadQuery(threadId);
+    const messagesQuery = getMessagesQuery(threadId);
+    if (queryClient.getQueryData(threadQuery.queryKey)) void queryClient.prefetchQuery(threadQuery);
+    if (queryClient.getQueryData(messagesQuery.queryKey))
+      void queryClient.prefetchInfiniteQuery(messagesQuery);
   }
+
+  useFetchListener<Thread>(THREAD_DETAILS_KEY, {
+    onData: (thread) => copyThreadToList(queryClient, thread),
+    onAccessError: (queryKey) => evictThread(queryClient, String(queryKey.at(-1))),
+  });
+  useFetchListener<InfiniteData<Schemas['ThreadPage']>>(threadsQuery.queryKey, {
+    onData: ({ pages }) => copyListToThreads(queryClient, pages),
+  });
 
   useRealtimeEvent('connected', () => void queue.flush());
   useRealtimeEvent('thread_changed', reloadChat);

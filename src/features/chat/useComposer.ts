@@ -1,13 +1,14 @@
 import { useRef, useState } from 'react';
 
+import { getErrorMessage } from '@/api/errors';
 import { API_LIMITS } from '@/api/limits.gen';
 import { showErrorToast } from '@/components/query';
-import { showToast } from '@/components/ui';
+import { showToast, useConfirm, useDiscardGuard, type ConfirmOptions } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { storePhoto } from '@/features/media';
 import { formatNumber } from '@/lib/numbers';
 import { countCodePoints } from '@/lib/text';
-import { useServices, type Photo } from '@/services';
+import { useServices, type CompressedPhoto, type Photo } from '@/services';
 import { useLocalValue, useWriteQueue } from '@/sync';
 
 import { sendTyping } from './api';
@@ -16,6 +17,14 @@ import { TYPING_INTERVAL_MS } from './useTypingUserIds';
 
 const MAX_BODY_LENGTH = API_LIMITS.MessageCreate.body.maxLength;
 const MAX_PHOTO_COUNT = 10;
+
+const DISCARD_PHOTOS: ConfirmOptions = {
+  title: 'Discard the attached photos?',
+  message: 'They haven’t been sent. Any text that you typed is kept.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 interface Composer {
   text: string;
@@ -38,9 +47,12 @@ export function useComposer(threadId: string): Composer {
   const [text = '', storeText] = useLocalValue<string>(`chat.draft.${threadId}`);
   const [photos, setPhotos] = useState<Photo[]>([]);
   const [isPreparing, setIsPreparing] = useState(false);
+  const [sendError, setSendError] = useState<string>();
   const lastTypingAt = useRef(0);
   const body = text.trim();
   const excessLength = countCodePoints(body) - MAX_BODY_LENGTH;
+  const confirm = useConfirm();
+  useDiscardGuard(photos.length > 0, () => confirm(DISCARD_PHOTOS));
 
   function setText(nextText: string): void {
     storeText(nextText === '' ? undefined : nextText).catch(showErrorToast);
@@ -69,26 +81,40 @@ export function useComposer(threadId: string): Composer {
   }
 
   function removePhoto(photo: Photo): void {
+    setSendError(undefined);
     setPhotos((current) => current.filter((attached) => attached !== photo));
+  }
+
+  /** Stores every photo before it queues any, so that an unreadable one leaves the draft whole. */
+  async function enqueuePhotos(): Promise<void> {
+    const unqueuedFiles = new Map<Photo, CompressedPhoto>();
+    try {
+      for (const [index, photo] of photos.entries()) {
+        unqueuedFiles.set(photo, await storePhoto(services, userId, photo, index));
+      }
+      for (const [photo, file] of unqueuedFiles) {
+        await enqueueMessage(queue, { threadId, body: '', photo: file });
+        unqueuedFiles.delete(photo);
+        removePhoto(photo);
+      }
+    } finally {
+      await Promise.allSettled(
+        [...unqueuedFiles.values()].map(({ uri }) => services.files.deleteStoredFile(uri)),
+      );
+    }
   }
 
   async function sendDraft(): Promise<void> {
     setText('');
+    setSendError(undefined);
     setIsPreparing(photos.length > 0);
     lastTypingAt.current = 0;
     try {
-      for (const photo of photos) {
-        await enqueueMessage(queue, {
-          threadId,
-          body: '',
-          photo: await storePhoto(services, userId, photo),
-        });
-        removePhoto(photo);
-      }
+      await enqueuePhotos();
       if (body !== '') await enqueueMessage(queue, { threadId, body });
     } catch (error) {
       setText(text);
-      showErrorToast(error);
+      setSendError(getErrorMessage(error));
     }
     setIsPreparing(false);
   }
@@ -99,7 +125,7 @@ export function useComposer(threadId: string): Composer {
     error:
       excessLength > 0
         ? `A message can have ${formatNumber(MAX_BODY_LENGTH)} characters. Remove ${formatNumber(excessLength)}.`
-        : undefined,
+        : sendError,
     canSend: (body !== '' || photos.length > 0) && excessLength <= 0 && !isPreparing,
     isPreparing,
     changeText,

@@ -9,8 +9,12 @@ import { useWriteQueue } from '@/sync';
 import type { Message, Thread } from './types';
 import { markThreadReadWrite } from './writes';
 
-/** Marks the loaded messages as read while the thread is on screen and the app in the foreground. */
-export function useMarkThreadRead(thread: Thread, messages: readonly Message[] | undefined): void {
+/** Marks the loaded messages as read while the newest is on screen and the app in the foreground. */
+export function useMarkThreadRead(
+  thread: Thread,
+  messages: readonly Message[] | undefined,
+  isAtNewest: boolean,
+): void {
   const queue = useWriteQueue();
   const { id: userId } = useCurrentUser();
   const isScreenFocused = useIsFocused();
@@ -24,6 +28,6 @@ export function useMarkThreadRead(thread: Thread, messages: readonly Message[] |
   });
 
   useEffect(() => {
-    if (isScreenFocused && isAppActive) markRead(newestSequence);
-  }, [isScreenFocused, isAppActive, newestSequence]);
+    if (isScreenFocused && isAppActive && isAtNewest) markRead(newestSequence);
+  }, [isScreenFocused, isAppActive, isAtNewest, newestSequence]);
 }

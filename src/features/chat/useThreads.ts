@@ -14,35 +14,53 @@ import {
 } from '@/sync';
 
 import { getThreadQuery, threadsQuery } from './api';
-import { applyRead, compareByActivity } from './threadUpdates';
+import { applyMuting, applyRead, compareByActivity } from './threadUpdates';
 import type { Thread } from './types';
-import { markThreadReadWrite } from './writes';
+import { markThreadReadWrite, updateMembershipWrite } from './writes';
 
-function useApplyPendingReads(): (thread: Thread) => Thread {
+function useApplyPendingWrites(): (thread: Thread) => Thread {
   const { id: userId } = useCurrentUser();
-  const writes = usePendingWrites([markThreadReadWrite]);
+  const writes = usePendingWrites([markThreadReadWrite, updateMembershipWrite]);
   return useCallback(
     (thread) =>
-      writes
-        .filter((write) => isWriteOf(write, markThreadReadWrite))
-        .reduce(
-          (current, { payload }) => applyRead(current, { ...payload, userId }, userId),
-          thread,
-        ),
+      writes.reduce((current, write) => {
+        if (isWriteOf(write, markThreadReadWrite))
+          return applyRead(current, { ...write.payload, userId }, userId);
+        return isWriteOf(write, updateMembershipWrite)
+          ? applyMuting(current, write.payload)
+          : current;
+      }, thread),
     [writes, userId],
   );
 }
 
-/** Returns the loaded threads, most recently active first, with unsent read marks applied. */
+/** Returns the ids of the threads that the user has left, as far as the server does not know it yet. */
+export function useLeavingThreadIds(): ReadonlySet<string> {
+  const writes = usePendingWrites([updateMembershipWrite]);
+  return useMemo(() => {
+    const threadIds = new Set<string>();
+    for (const { payload } of writes.filter((write) => isWriteOf(write, updateMembershipWrite))) {
+      if (payload.changes.hasLeft === true) threadIds.add(payload.threadId);
+      if (payload.changes.hasLeft === false) threadIds.delete(payload.threadId);
+    }
+    return threadIds;
+  }, [writes]);
+}
+
+/** Returns the loaded threads, most recently active first, with unsent writes applied. */
 export function useThreads(): PagedView<Thread> {
   const view = usePagedView(useInfiniteQuery(threadsQuery));
-  const applyPendingReads = useApplyPendingReads();
+  const applyPendingWrites = useApplyPendingWrites();
+  const leavingIds = useLeavingThreadIds();
   const threads = useMemo(
     // A thread that became active between two page loads is in both pages.
     () =>
       view.data &&
-      upsertRows([], view.data, getRowId).map(applyPendingReads).sort(compareByActivity),
-    [view.data, applyPendingReads],
+      upsertRows([], view.data, getRowId)
+        .filter(({ id }) => !leavingIds.has(id))
+        .map(applyPendingWrites)
+        .sort(compareByActivity),
+    [view.data, leavingIds, applyPendingWrites],
   );
   return { ...view, data: threads };
 }
@@ -51,10 +69,10 @@ export function useThreads(): PagedView<Thread> {
 export function useThread(threadId: string): QueryView<Thread> {
   const query = useQuery(getThreadQuery(threadId));
   const listedThread = useThreads().data?.find(({ id }) => id === threadId);
-  const applyPendingReads = useApplyPendingReads();
+  const applyPendingWrites = useApplyPendingWrites();
   const thread = useMemo(
-    () => query.data && applyPendingReads(query.data),
-    [query.data, applyPendingReads],
+    () => query.data && applyPendingWrites(query.data),
+    [query.data, applyPendingWrites],
   );
   return withPendingData(query, thread ?? listedThread);
 }

@@ -2,11 +2,17 @@ import { ApiError } from '@/api/errors';
 import { ignoreNotFound } from '@/api/ignoreNotFound';
 import type { Schemas } from '@/api/types';
 import { uploadFile } from '@/features/media';
-import { defineWrite, isWriteOf, type QueuedWrite, type WriteDefinition } from '@/sync';
+import {
+  defineWrite,
+  isWriteOf,
+  trackChangedFields,
+  type QueuedWrite,
+  type WriteDefinition,
+} from '@/sync';
 
 import { sendMessage, sendRead } from './api';
-import { storeMessage, storeRead } from './cache';
-import type { Message, OutgoingMessage } from './types';
+import { storeMembership, storeMessage, storeRead } from './cache';
+import type { MembershipChange, Message, OutgoingMessage } from './types';
 import { useUploadProgress } from './uploadProgress';
 
 const MAX_DESCRIPTION_LENGTH = 40;
@@ -22,10 +28,14 @@ function describeMessage({ body, photo }: OutgoingMessage): string {
 
 const sendOutgoingMessage: MessageWrite['send'] = async (client, payload, context) => {
   const { id, threadId, body, photo } = payload;
-  if (!photo) return sendMessage({ id, threadId, body });
+  const sendFrame = (mediaUrl?: string): Promise<Message> => {
+    const delaySeconds = Math.floor((Date.now() - context.queuedAt) / 1000);
+    return sendMessage({ id, threadId, body, mediaUrl, delaySeconds });
+  };
+  if (!photo) return sendFrame();
   if (payload.mediaUrl !== undefined) {
     try {
-      return await sendMessage({ id, threadId, body, mediaUrl: payload.mediaUrl });
+      return await sendFrame(payload.mediaUrl);
     } catch (error) {
       const hasUploadExpired = error instanceof ApiError && error.code === 'media_missing';
       if (!hasUploadExpired) throw error;
@@ -40,7 +50,7 @@ const sendOutgoingMessage: MessageWrite['send'] = async (client, payload, contex
     },
   });
   await context.saveProgress({ ...payload, mediaUrl });
-  return sendMessage({ id, threadId, body, mediaUrl });
+  return sendFrame(mediaUrl);
 };
 
 export const sendTextWrite: MessageWrite = {
@@ -73,10 +83,23 @@ export const markThreadReadWrite = defineWrite({
   },
 });
 
+export const updateMembershipWrite = defineWrite({
+  type: 'chat.updateMembership',
+  describe: ({ changes: { isMuted, hasLeft } }: MembershipChange) => {
+    if (hasLeft !== undefined) return hasLeft ? 'Leave a chat' : 'Rejoin a chat';
+    return isMuted ? 'Mute a chat' : 'Unmute a chat';
+  },
+  ...trackChangedFields<MembershipChange>(({ threadId }) => `thread/${threadId}`),
+  send: (client, { threadId, changes }) =>
+    client.patch('/threads/{id}', { path: { id: threadId }, body: changes }).catch(ignoreNotFound),
+  acknowledge: storeMembership,
+});
+
 export const chatWrites: WriteDefinition[] = [
   sendTextWrite,
   sendInMediaLaneWrite,
   markThreadReadWrite,
+  updateMembershipWrite,
 ];
 
 export function isMessageWrite(write: QueuedWrite): write is QueuedWrite<OutgoingMessage> {

@@ -16,6 +16,7 @@ import type { Comment, Post } from './types';
 const POST_PAGE_SIZE = 18;
 
 export const FEED_KEY = ['feed'];
+export const POST_DETAILS_KEY = [...FEED_KEY, 'post'];
 export const POST_LISTS_KEY = [...FEED_KEY, 'posts'];
 
 type Cursor = string | undefined;
@@ -45,7 +46,7 @@ export function createPostsQuery(authorId?: string): PagedQuery<Post> {
 
 export function createPostQuery(id: string): PostQuery {
   return queryOptions({
-    queryKey: [...FEED_KEY, 'post', id],
+    queryKey: [...POST_DETAILS_KEY, id],
     queryFn: ({ signal }) => apiClient.get('/posts/{id}', { path: { id }, signal }),
     ...keepOffline('recent'),
   });

@@ -10,12 +10,22 @@ function setLike(post: Post, isLiked: boolean): Post {
   return { ...post, isLiked, likeCount: post.likeCount + (isLiked ? 1 : -1) };
 }
 
-/** Applies the unsent likes and deletions. */
+function addComments(post: Post, count: number): Post {
+  return { ...post, commentCount: Math.max(post.commentCount + count, 0) };
+}
+
+/** Applies the unsent likes, comments and deletions. */
 export function applyPostWrites(posts: readonly Post[], writes: readonly QueuedWrite[]): Post[] {
   const view = new PendingView(posts, getRowId);
   for (const write of writes) {
     if (isWriteOf(write, setLikeWrite)) {
       view.updateRow(write.payload.id, (post) => setLike(post, write.payload.isLiked));
+    }
+    if (isWriteOf(write, createCommentWrite)) {
+      view.updateRow(write.payload.postId, (post) => addComments(post, 1));
+    }
+    if (isWriteOf(write, deleteCommentWrite)) {
+      view.updateRow(write.payload.postId, (post) => addComments(post, -1));
     }
     if (isWriteOf(write, deletePostWrite)) view.removeRow(write.payload.id);
   }

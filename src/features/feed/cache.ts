@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { isDeepEqual } from '@/lib/isDeepEqual';
 import { updateCachedData } from '@/sync';
 
 import {
@@ -47,11 +48,28 @@ export function cacheNewPost(queryClient: QueryClient, post: Post): void {
 
 export function cachePost(queryClient: QueryClient, post: Post): void {
   updateCachedData(queryClient, createPostQuery(post.id), () => post);
-  updatePostLists(
-    queryClient,
-    post.author.id,
-    mapPages((items) => items.map((item) => (item.id === post.id ? post : item))),
-  );
+  copyPostToLists(queryClient, post);
+}
+
+/** Replaces each listed copy of `post` that differs from it. */
+export function copyPostToLists(queryClient: QueryClient, post: Post): void {
+  const isOutdated = (item: Post): boolean => item.id === post.id && !isDeepEqual(item, post);
+  for (const query of [createPostsQuery(), createPostsQuery(post.author.id)]) {
+    const pages = queryClient.getQueryData(query.queryKey)?.pages;
+    if (!pages?.some(({ items }) => items.some(isOutdated))) continue;
+    updateCachedData(
+      queryClient,
+      query,
+      mapPages<Post>((items) => items.map((item) => (item.id === post.id ? post : item))),
+    );
+  }
+}
+
+/** Replaces the cached detail of `post`, if there is one that differs from it. */
+export function copyPostToDetail(queryClient: QueryClient, post: Post): void {
+  const query = createPostQuery(post.id);
+  const detail = queryClient.getQueryData(query.queryKey);
+  if (detail && !isDeepEqual(detail, post)) updateCachedData(queryClient, query, () => post);
 }
 
 export function evictPost(queryClient: QueryClient, postId: string): void {

@@ -40,9 +40,9 @@ export async function storeDraftPhotos(
 ): Promise<DraftPhoto[]> {
   const draftPhotos: DraftPhoto[] = [];
   try {
-    for (const photo of photos) {
+    for (const [index, photo] of photos.entries()) {
       const storedPhoto = storedPhotos.find(({ file }) => file.uri === photo.uri);
-      draftPhotos.push(storedPhoto ?? { file: await storePhoto(services, userId, photo) });
+      draftPhotos.push(storedPhoto ?? { file: await storePhoto(services, userId, photo, index) });
     }
   } catch (error) {
     await deleteDraftPhotos(services, draftPhotos, storedPhotos);

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
 import { buildComment, buildPost } from '@/testing/feedFixtures';
+import { getLatestWebSocket } from '@/testing/FakeWebSocket';
 import { buildOuting, TEST_SUMMIT } from '@/testing/outingFixtures';
 import { renderApp } from '@/testing/renderApp';
 
@@ -23,6 +24,14 @@ describe('Feed', () => {
     await pressButton('Like, 2 likes');
 
     expect(await screen.findByRole('button', { name: 'Unlike, 3 likes' })).toBeOnTheScreen();
+  });
+
+  test('shows another climber’s like as it arrives', async () => {
+    await renderApp({ routes: { ...routes, 'GET /posts/*': { ...post, likeCount: 3 } } });
+    await screen.findByRole('button', { name: 'Like, 2 likes' });
+    await act(async () => getLatestWebSocket().receiveFrame('post_changed', { postId: post.id }));
+
+    expect(await screen.findByRole('button', { name: 'Like, 3 likes' })).toBeOnTheScreen();
   });
 
   test('hides the posts of a blocked climber before the server answers', async () => {

@@ -32,3 +32,17 @@ export function resolveReportCase(id: string, action: Schemas['ReportAction']): 
 export function liftSuspension(userId: string): Promise<undefined> {
   return apiClient.delete('/moderation/suspensions/{id}', { path: { id: userId } });
 }
+
+const EXCEPTIONS_TIMEOUT_MS = 2_000;
+
+/** Resolves to `undefined` when the server does not answer at once, so that a block never waits for it. */
+export function fetchBlockExceptions(
+  userId: string,
+): Promise<Schemas['BlockExceptions'] | undefined> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), EXCEPTIONS_TIMEOUT_MS);
+  return apiClient
+    .get('/blocks/{id}/exceptions', { path: { id: userId }, signal: controller.signal })
+    .catch(() => undefined)
+    .finally(() => clearTimeout(timer));
+}

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { showErrorToast } from '@/components/query';
 import { showToast, useConfirm } from '@/components/ui';
 import {
+  getIsOnline,
   isWriteOf,
   usePendingWrites,
   useWriteQueue,
@@ -12,7 +13,8 @@ import {
   type QueryView,
 } from '@/sync';
 
-import { blockedUsersQuery } from './api';
+import { blockedUsersQuery, fetchBlockExceptions } from './api';
+import { formatBlockEffects } from './formatBlockEffects';
 import { applyBlockChange, safetyWrites, setBlockWrite, type BlockChange } from './writes';
 
 type User = Schemas['PublicUser'];
@@ -55,10 +57,10 @@ export function useBlocking(): Blocking {
   }
 
   async function blockUser(user: User): Promise<void> {
+    const exceptions = getIsOnline() ? await fetchBlockExceptions(user.id) : undefined;
     const isConfirmed = await confirm({
       title: `Block ${user.displayName}?`,
-      message:
-        'You won’t see each other’s posts or comments. They can’t message you or ask to join your outings, and they won’t be told.',
+      message: formatBlockEffects(exceptions),
       confirmLabel: 'Block',
       isDestructive: true,
     });

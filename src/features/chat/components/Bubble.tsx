@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { createStyles, type ColorName } from '@/theme';
 
-type BubbleVariant = 'received' | 'own' | 'pending' | 'failed';
+type BubbleVariant = 'received' | 'own' | 'pending' | 'failed' | 'removed';
 
 const TEXT_COLORS: Record<BubbleVariant, ColorName> = {
   received: 'text',
   own: 'onAccent',
   pending: 'onAccent',
   failed: 'text',
+  removed: 'textSecondary',
 };
 
 export function Bubble({ body, variant }: { body: string; variant: BubbleVariant }): ReactElement {
@@ -30,4 +31,5 @@ const useStyles = createStyles(({ colors }) => ({
   own: { backgroundColor: colors.accent },
   pending: { backgroundColor: colors.accent, opacity: 0.92 },
   failed: { backgroundColor: colors.dangerTint },
+  removed: { backgroundColor: colors.fill },
 }));

@@ -1,20 +1,22 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QueryBoundary } from '@/components/query';
-import { EmptyState, Screen, Text } from '@/components/ui';
+import { EmptyState, Notice, Screen } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
+import { ReportSheet, useBlocking, type ReportTarget } from '@/features/moderation';
 import { usePagedView, useQueuedWrites } from '@/sync';
 import { spacing } from '@/theme';
 
 import { getMessagesQuery } from '../api';
 import { buildMessageRows } from '../buildMessageRows';
-import type { Thread } from '../types';
-import { useMarkThreadRead } from '../useMarkThreadRead';
+import { isClosedOuting } from '../threadUpdates';
+import type { Message, Thread } from '../types';
 import { isMessageWrite } from '../writes';
+import { ClosedThreadNote } from './ClosedThreadNote';
 import { Composer } from './Composer';
 import { ConnectionNotice } from './ConnectionNotice';
 import { MessageList } from './MessageList';
@@ -33,7 +35,18 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
   const writes = useQueuedWrites(
     (write) => isMessageWrite(write) && write.payload.threadId === thread.id,
   );
-  const messages = history.data;
+  const { blockedUserIds } = useBlocking();
+  const [isChoosingReport, setIsChoosingReport] = useState(false);
+  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
+  // The server hides the same messages, but a stored history or an unsent block can predate that.
+  const hidesBlockedAuthors = isClosedOuting(thread);
+  const messages = useMemo(
+    () =>
+      hidesBlockedAuthors
+        ? history.data?.filter(({ author }) => !blockedUserIds.has(author.id))
+        : history.data,
+    [history.data, hidesBlockedAuthors, blockedUserIds],
+  );
   const rows = useMemo(
     // Unsent messages show even when the history could not be loaded.
     () =>
@@ -42,15 +55,12 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
         : undefined,
     [messages, writes, userId],
   );
-  useMarkThreadRead(thread, messages);
 
-  const footer = thread.canSend ? (
-    <Composer threadId={thread.id} />
-  ) : (
-    <Text variant="secondary" align="center" style={styles.closedNote}>
-      You can’t send messages to this person.
-    </Text>
-  );
+  function reportMessage({ id, author }: Message): void {
+    setIsChoosingReport(false);
+    setReportTarget({ type: 'message', id, name: author.displayName });
+  }
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -58,8 +68,30 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
       keyboardVerticalOffset={-Math.max(insets.bottom - spacing.md, 0)}
       style={styles.root}
     >
-      <Screen header={<ThreadHeader thread={thread} userId={userId} />} footer={footer}>
+      <Screen
+        header={
+          <ThreadHeader
+            thread={thread}
+            userId={userId}
+            onReportMessage={() => setIsChoosingReport(true)}
+          />
+        }
+        footer={
+          thread.canSend ? <Composer threadId={thread.id} /> : <ClosedThreadNote thread={thread} />
+        }
+      >
         <ConnectionNotice />
+        {isChoosingReport && (
+          <View style={styles.notice}>
+            <Notice
+              tone="neutral"
+              icon="flag-outline"
+              message="Tap the flag beside the message."
+              actionLabel="Cancel"
+              onAction={() => setIsChoosingReport(false)}
+            />
+          </View>
+        )}
         <QueryBoundary query={{ ...history, data: rows }} skeleton={<ThreadSkeleton />}>
           {(loadedRows) =>
             loadedRows.length === 0 ? (
@@ -69,10 +101,16 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
                 message={EMPTY_MESSAGES[thread.kind]}
               />
             ) : (
-              <MessageList thread={thread} rows={loadedRows} history={history} />
+              <MessageList
+                thread={thread}
+                rows={loadedRows}
+                history={history}
+                onReport={isChoosingReport ? reportMessage : undefined}
+              />
             )
           }
         </QueryBoundary>
+        <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -80,5 +118,5 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  closedNote: { paddingVertical: spacing.sm },
+  notice: { marginHorizontal: spacing.margin, marginBottom: spacing.xs },
 });

@@ -1,46 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { IconButton, StackHeader } from '@/components/ui';
-import { LEVEL_LABELS } from '@/lib/labels';
-import { formatCount } from '@/lib/text';
 
 import type { Thread } from '../types';
-import { getPartner, getThreadTitle } from '../formatters';
+import { formatThreadSubtitle, getPartner, getThreadTitle } from '../formatters';
+import { ThreadMenu } from './ThreadMenu';
 
-export function ThreadHeader({ thread, userId }: { thread: Thread; userId: string }): ReactElement {
+interface ThreadHeaderProps {
+  thread: Thread;
+  userId: string;
+  onReportMessage: () => void;
+}
+
+export function ThreadHeader(props: ThreadHeaderProps): ReactElement {
+  const { thread, userId } = props;
   const navigation = useNavigation();
-  const title = getThreadTitle(thread, userId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const partner = getPartner(thread, userId);
 
-  if (thread.kind === 'outing') {
-    return (
+  return (
+    <>
       <StackHeader
-        title={title}
-        subtitle={formatCount(thread.members.length, 'participant')}
+        title={getThreadTitle(thread, userId)}
+        subtitle={formatThreadSubtitle(thread, userId)}
         actions={
-          <IconButton
-            icon="information-circle-outline"
-            label="Outing details"
-            onPress={() => navigation.navigate('Outing', { outingId: thread.id })}
-          />
+          <>
+            {thread.kind === 'outing' && (
+              <IconButton
+                icon="information-circle-outline"
+                label="Outing details"
+                onPress={() => navigation.navigate('Outing', { outingId: thread.id })}
+              />
+            )}
+            {partner && (
+              <IconButton
+                icon="person-outline"
+                label={`Profile of ${partner.displayName}`}
+                onPress={() => navigation.navigate('Climber', { userId: partner.id })}
+              />
+            )}
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="Chat options"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
         }
       />
-    );
-  }
-  return (
-    <StackHeader
-      title={title}
-      subtitle={partner && LEVEL_LABELS[partner.level]}
-      actions={
-        partner && (
-          <IconButton
-            icon="person-outline"
-            label={`Profile of ${partner.displayName}`}
-            onPress={() => navigation.navigate('Climber', { userId: partner.id })}
-          />
-        )
-      }
-    />
+      <ThreadMenu {...props} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+    </>
   );
 }

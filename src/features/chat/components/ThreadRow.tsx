@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SummitArtwork, UserAvatar } from '@/components/shared';
 import {
+  Badge,
   CountBadge,
   Icon,
   IconTile,
@@ -61,12 +62,21 @@ export function ThreadRow({ thread, userId, position }: ThreadRowProps): ReactEl
   const preview = writes.length > 0 ? unsentState : formatPreview(thread, userId);
   const time = thread.lastMessage && formatListTime(thread.lastMessage, today);
   const isUnread = thread.unreadCount > 0;
-  const previewColor = isUnread ? 'text' : 'textSecondary';
+  const isHighlighted = isUnread && !thread.isMuted;
+  const isCancelled = thread.outing?.status === 'cancelled';
+  const previewColor = isHighlighted ? 'text' : 'textSecondary';
 
   return (
     <RowFrame position={position}>
       <Touchable
-        label={[title, isUnread && `${String(thread.unreadCount)} unread`, preview, time]
+        label={[
+          title,
+          isCancelled && 'cancelled',
+          thread.isMuted && 'muted',
+          isUnread && `${String(thread.unreadCount)} unread`,
+          preview,
+          time,
+        ]
           .filter(Boolean)
           .join(', ')}
         feedback="opacity"
@@ -77,17 +87,18 @@ export function ThreadRow({ thread, userId, position }: ThreadRowProps): ReactEl
         <View style={styles.texts}>
           <View style={styles.line}>
             <Text
-              variant={isUnread ? 'bodyStrong' : 'bodyMedium'}
+              variant={isHighlighted ? 'bodyStrong' : 'bodyMedium'}
               numberOfLines={1}
               style={styles.flexible}
             >
               {title}
             </Text>
-            <Text variant="caption" color={isUnread ? 'accent' : 'textSecondary'}>
+            <Text variant="caption" color={isHighlighted ? 'accent' : 'textSecondary'}>
               {time}
             </Text>
           </View>
           <View style={styles.line}>
+            {isCancelled && <Badge label="Cancelled" tone="danger" />}
             {writes.length > 0 && (
               <Icon
                 name={hasFailure ? 'alert-circle' : 'time-outline'}
@@ -98,11 +109,14 @@ export function ThreadRow({ thread, userId, position }: ThreadRowProps): ReactEl
             <Text
               variant="secondary"
               color={hasFailure ? 'danger' : previewColor}
-              numberOfLines={2}
+              numberOfLines={isCancelled ? 1 : 2}
               style={styles.flexible}
             >
               {preview}
             </Text>
+            {thread.isMuted && (
+              <Icon name="notifications-off-outline" size={16} color="textSecondary" />
+            )}
             <CountBadge count={thread.unreadCount} />
           </View>
         </View>

@@ -140,7 +140,13 @@ function SendFailure({ reason, onDelete, onRetry }: SendFailureProps): ReactElem
 
 const styles = StyleSheet.create({
   // The cancel button sits in the margin beside the bubble, so that the text wraps as it will once sent.
-  content: { flexDirection: 'row', alignItems: 'center', marginLeft: -sizes.touchTarget },
+  content: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    marginLeft: -sizes.touchTarget,
+  },
   bubble: { flexShrink: 1 },
   progress: { width: PHOTO_WIDTH, marginVertical: spacing.xxs },
   actions: { flexDirection: 'row', gap: spacing.sm },

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { isNotFoundError } from '@/api/errors';
+import { ApiError, isNotFoundError } from '@/api/errors';
 import { QueryBoundary } from '@/components/query';
-import { Screen, StackHeader } from '@/components/ui';
+import { Button, EmptyState, Screen, StackHeader } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import type { RootScreenProps } from '@/navigation/types';
 import type { QueryView } from '@/sync';
@@ -11,7 +11,8 @@ import type { QueryView } from '@/sync';
 import { getDirectThreadIdQuery } from '../api';
 import { Conversation } from '../components/Conversation';
 import { ThreadSkeleton } from '../components/ThreadSkeleton';
-import { useThread, useThreads } from '../useThreads';
+import { useLeavingThreadIds, useThread, useThreads } from '../useThreads';
+import { useUpdateMembership } from '../useUpdateMembership';
 import { getPartner } from '../formatters';
 
 export function ThreadScreen({ route: { params } }: RootScreenProps<'Thread'>): ReactElement {
@@ -32,8 +33,31 @@ function DirectThread({ partnerId }: { partnerId: string }): ReactElement {
 
 function ThreadById({ threadId }: { threadId: string }): ReactElement {
   const query = useThread(threadId);
+  const isLeaving = useLeavingThreadIds().has(threadId);
+  const hasLeft = query.error instanceof ApiError && query.error.code === 'thread_left';
+  if (isLeaving || hasLeft) return <LeftThread threadId={threadId} />;
   if (!query.data || isNotFoundError(query.error)) return <UnloadedThread query={query} />;
   return <Conversation key={threadId} thread={query.data} />;
+}
+
+function LeftThread({ threadId }: { threadId: string }): ReactElement {
+  const updateMembership = useUpdateMembership(threadId);
+  return (
+    <Screen header={<StackHeader title="Chat" />}>
+      <EmptyState
+        icon="exit-outline"
+        title="You left this chat"
+        message="Rejoin to read its messages and write again."
+        actions={
+          <Button
+            label="Rejoin"
+            variant="secondary"
+            onPress={() => updateMembership({ hasLeft: false })}
+          />
+        }
+      />
+    </Screen>
+  );
 }
 
 function UnloadedThread({ query }: { query: QueryView<unknown> }): ReactElement {

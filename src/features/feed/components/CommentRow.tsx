@@ -36,7 +36,13 @@ export function CommentRow({ comment, position, now, onOpenMenu }: CommentRowPro
           <Text variant="secondaryStrong" numberOfLines={1} style={styles.name}>
             {author.displayName}
           </Text>
-          {comment.isPending ? <PendingBadge /> : <Text variant="secondary">{age}</Text>}
+          {comment.isPending ? (
+            <PendingBadge />
+          ) : (
+            <Text variant="secondary" numberOfLines={1} style={styles.age}>
+              {age}
+            </Text>
+          )}
         </Touchable>
         <IconButton
           icon="ellipsis-horizontal"
@@ -69,5 +75,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
   body: { marginTop: -6, marginLeft: AVATAR_SIZE + spacing.sm, marginRight: spacing.md },
 });

@@ -15,14 +15,17 @@ interface ContentMenuProps {
   content: Post | Comment | undefined;
   isOpen: boolean;
   onClose: () => void;
+  /** The author of the post that the comments belong to, who may delete them. */
+  postAuthorId?: string;
   onPostDeleted?: () => void;
 }
 
-/** The actions on a post or a comment: delete one's own, or report and block. */
+/** The actions on a post or a comment: delete one's own or a comment on one's post, or report and block. */
 export function ContentMenu({
   content,
   isOpen,
   onClose,
+  postAuthorId,
   onPostDeleted,
 }: ContentMenuProps): ReactElement | null {
   const navigation = useNavigation();
@@ -52,15 +55,13 @@ export function ContentMenu({
     }
   }
 
-  const authorActions: MenuAction[] = [
-    {
-      label: `Delete ${type}`,
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: () => deleteContent(content).catch(showErrorToast),
-    },
-  ];
-  const readerActions: MenuAction[] = [
+  const deleteAction: MenuAction = {
+    label: `Delete ${type}`,
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: () => deleteContent(content).catch(showErrorToast),
+  };
+  const readerActions: (MenuAction | false)[] = [
     {
       label: 'View profile',
       icon: 'person-outline',
@@ -71,6 +72,7 @@ export function ContentMenu({
       icon: 'flag-outline',
       onPress: () => setReportTarget({ type, id, name: author.displayName }),
     },
+    postAuthorId === currentUser.id && deleteAction,
     {
       label: `Block ${author.displayName}`,
       icon: 'ban-outline',
@@ -86,7 +88,7 @@ export function ContentMenu({
         isOpen={isOpen}
         onClose={onClose}
         title={isAuthor ? `Your ${type}` : `${author.displayName}’s ${type}`}
-        actions={isAuthor ? authorActions : readerActions}
+        actions={isAuthor ? [deleteAction] : readerActions}
       />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </>

@@ -20,7 +20,6 @@ import {
 } from '@/components/ui';
 import { useNow } from '@/lib/clock';
 import type { RootScreenProps } from '@/navigation/types';
-import { useRealtimeEvent } from '@/realtime';
 import { getRowId } from '@/sync';
 import { spacing } from '@/theme';
 
@@ -46,12 +45,9 @@ export function PostScreen({ route, navigation }: RootScreenProps<'Post'>): Reac
   const isGone = postView.data === null || isNotFoundError(postView.error);
   useDiscardGuard(!isGone && commentText.trim() !== '');
 
-  const refetchAll = (): Promise<unknown> =>
-    Promise.all([postView.refetch(), commentList.refetch()]);
-  const refreshProps = usePullToRefresh(refetchAll);
-  useRealtimeEvent('notification', ({ subjectId }) => {
-    if (subjectId === postId) void refetchAll();
-  });
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([postView.refetch(), commentList.refetch()]),
+  );
 
   const latestPendingId = comments.findLast(({ isPending }) => isPending)?.id;
   useEffect(() => {
@@ -133,7 +129,11 @@ export function PostScreen({ route, navigation }: RootScreenProps<'Post'>): Reac
             {(post) => post && renderComments(post)}
           </QueryBoundary>
         )}
-        <ContentMenu {...menuProps} onPostDeleted={goBack} />
+        <ContentMenu
+          {...menuProps}
+          postAuthorId={postView.data?.author.id}
+          onPostDeleted={goBack}
+        />
       </Screen>
     </KeyboardAvoidingView>
   );

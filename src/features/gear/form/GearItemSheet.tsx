@@ -6,6 +6,7 @@ import { Button, Notice, Sheet } from '@/components/ui';
 import { getChangedFields } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { useUnitSystem } from '@/lib/preferences';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import { useOpenCount } from '@/lib/useOpenCount';
 import { useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
@@ -48,15 +49,17 @@ function GearItemSheetContent({
   const queue = useWriteQueue();
   const unitSystem = useUnitSystem();
   const itemCount = useInventory().data?.items.length ?? 0;
-  // Changes are measured from the opening values, so that another device's edit is not undone.
-  const [initialFields] = useState(item ? getItemFields(item) : template);
   const [addedNames, setAddedNames] = useState<string[]>([]);
-  const { form, submitForm } = useGearItemForm(initialFields, saveFields);
+  const itemFields = item && getItemFields(item);
+  const { form, submitForm } = useGearItemForm(itemFields ?? template, saveFields);
+  const shownFields = useFreshRecord(form, itemFields, (fields) =>
+    createFormValues(fields, unitSystem),
+  );
   const { isDirty, isSubmitting } = form.formState;
 
   async function saveFields(fields: GearItemFields): Promise<void> {
     if (item) {
-      const changes = getChangedFields(initialFields, fields);
+      const changes = getChangedFields(shownFields ?? {}, fields);
       if (Object.keys(changes).length === 0) return;
       await queue.enqueue(updateGearItemWrite, { id: item.id, name: fields.name, changes });
     } else {

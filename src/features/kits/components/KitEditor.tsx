@@ -25,6 +25,7 @@ import {
   useInventory,
 } from '@/features/gear';
 import { useToday } from '@/lib/clock';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { useWeightFormatter } from '@/lib/weight';
 import { spacing } from '@/theme';
@@ -38,6 +39,7 @@ import { KitItemRow } from './KitItemRow';
 import { KitWeightCard } from './KitWeightCard';
 
 export interface KitEditorProps {
+  /** The kit that the edits apply to. They carry over when it changes. */
   initialKit: Kit;
   isNewKit: boolean;
   /** Why the server refused the write that is being edited. */
@@ -58,7 +60,8 @@ export function KitEditor({
   const today = useToday();
   const { formatWeight } = useWeightFormatter();
   const itemsById = useInventory().data?.itemsById;
-  const [draft, setDraft] = useState(initialKit);
+  const [entryChanges, setEntryChanges] = useState<KitPatch>({});
+  const draft = useMemo(() => applyKitPatch(initialKit, entryChanges), [initialKit, entryChanges]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [editedItemId, setEditedItemId] = useState<string>();
 
@@ -78,6 +81,7 @@ export function KitEditor({
       navigateBack();
     },
   });
+  useFreshRecord(form, initialKit.name, (name) => ({ name }));
   const hasEntryChanges = Object.keys(getKitPatch(initialKit, draft)).length > 0;
   const { allowRemoval } = useDiscardGuard(form.formState.isDirty || hasEntryChanges);
 
@@ -87,7 +91,9 @@ export function KitEditor({
   }
 
   function patchDraft(patch: KitPatch): void {
-    setDraft((kit) => applyKitPatch(kit, patch));
+    setEntryChanges((changes) =>
+      getKitPatch(initialKit, applyKitPatch(applyKitPatch(initialKit, changes), patch)),
+    );
   }
 
   const deleteButton = deleteKit && (

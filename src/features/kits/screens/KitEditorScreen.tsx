@@ -70,11 +70,13 @@ export function KitEditorScreen({ route, navigation }: RootScreenProps<'KitEdito
     };
   }
 
-  // Fixed on opening, so that a refetch changes neither the draft nor what it is compared with.
-  const [editorProps] = useState(() => {
+  // These outlast a kit or a refused write that disappears while the screen is showing.
+  const [openingProps] = useState(() => {
     if (refusedWrite) return getRevisionProps(refusedWrite);
     return kitId === undefined ? getCreationProps() : getEditProps(kitId);
   });
+  const freshProps = kitId !== undefined && writeId === undefined ? getEditProps(kitId) : undefined;
+  const editorProps = freshProps ?? openingProps;
 
   if (editorProps) return <KitEditor {...editorProps} />;
   return (

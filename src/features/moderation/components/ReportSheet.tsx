@@ -102,7 +102,11 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
         control={control}
         name="details"
         label="Details (optional)"
-        hint="Only moderators see your report."
+        hint={
+          subject === 'message'
+            ? 'Moderators see your report and this message, but not the rest of the chat.'
+            : 'Only moderators see your report.'
+        }
         multiline
         characterLimit={MAX_DETAILS_LENGTH}
       />

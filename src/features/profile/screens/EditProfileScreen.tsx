@@ -20,6 +20,7 @@ import {
   useCurrentUser,
 } from '@/features/account';
 import { getChangedFields, setSubmitError } from '@/lib/forms';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useWriteQueue } from '@/sync';
 
@@ -30,15 +31,17 @@ const profileSchema = z.object({ displayName: displayNameSchema, level: levelSch
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactElement {
   const user = useCurrentUser();
   const writeQueue = useWriteQueue();
+  const profile = { displayName: user.displayName, level: user.level };
   const form = useForm({
     resolver: standardSchemaResolver(profileSchema),
-    defaultValues: { displayName: user.displayName, level: user.level },
+    defaultValues: profile,
   });
-  const { isDirty, isSubmitting, defaultValues } = form.formState;
+  const shownProfile = useFreshRecord(form, profile, (values) => values);
+  const { isDirty, isSubmitting } = form.formState;
   const { allowRemoval } = useDiscardGuard(isDirty);
 
   const submitForm = form.handleSubmit(async (values) => {
-    const changes = getChangedFields({ ...defaultValues }, values);
+    const changes = getChangedFields(shownProfile, values);
     try {
       if (Object.keys(changes).length > 0) await writeQueue.submit(updateCurrentUserWrite, changes);
       allowRemoval();
