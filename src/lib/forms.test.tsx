@@ -48,11 +48,12 @@ test('an edited form stays dirty after a refresh', () => {
 
 test('a refused save keeps what was typed', async () => {
   const { result, rerender } = renderEditor();
-  const save = Promise.withResolvers<undefined>();
-  await act(async () => void result.current.form.handleSubmit(() => save.promise)());
+  let finishSave;
+  const save = new Promise((resolve) => (finishSave = resolve));
+  await act(async () => void result.current.form.handleSubmit(() => save)());
   rerender({ ...STORED, notes: 'Mine' });
   rerender(STORED);
-  await act(async () => save.resolve(undefined));
+  await act(async () => finishSave());
 
   expect(result.current.form.getValues('notes')).toBe('Mine');
 });

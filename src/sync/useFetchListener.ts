@@ -1,9 +1,4 @@
-import {
-  partialMatchKey,
-  useQueryClient,
-  type QueryCacheNotifyEvent,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { partialMatchKey, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { isAccessError } from '@/api/errors';
@@ -17,19 +12,21 @@ interface FetchListener<Data> {
 export function useFetchListener<Data>(keyPrefix: QueryKey, listener: FetchListener<Data>): void {
   const queryClient = useQueryClient();
 
-  const handleEvent = useEffectEvent((event: QueryCacheNotifyEvent) => {
-    if (event.type !== 'updated') return;
-    const queryKey = event.query.queryKey as QueryKey;
-    const { action } = event;
+  const handleOutcome = useEffectEvent((queryKey: QueryKey, data: unknown, error?: unknown) => {
     if (!partialMatchKey(queryKey, keyPrefix)) return;
-    if (action.type === 'success' && !action.manual) listener.onData?.(action.data as Data);
-    if (action.type === 'error' && isAccessError(action.error)) listener.onAccessError?.(queryKey);
+    if (data !== undefined) listener.onData?.(data as Data);
+    if (isAccessError(error)) listener.onAccessError?.(queryKey);
   });
 
   useEffect(
     () =>
+      // Other events fire during a render, where an effect event must not be called.
       queryClient.getQueryCache().subscribe((event) => {
-        handleEvent(event);
+        if (event.type !== 'updated') return;
+        const { action } = event;
+        const queryKey = event.query.queryKey as QueryKey;
+        if (action.type === 'success' && !action.manual) handleOutcome(queryKey, action.data);
+        if (action.type === 'error') handleOutcome(queryKey, undefined, action.error);
       }),
     [queryClient],
   );
