@@ -28,6 +28,7 @@ import {
 } from '@/features/bookings';
 import { useSummit } from '@/features/summits';
 import { setSubmitError } from '@/lib/forms';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import {
   isWriteOf,
@@ -139,14 +140,13 @@ function Editor({ initialValues, outing, refusedWrite, booking }: EditorProps): 
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const writeQueue = useWriteQueue();
-  // Changes are measured against the outing as it was opened, so another device's edits survive.
-  const [stored] = useState(outing);
   const [shouldBookGuide, setShouldBookGuide] = useState(false);
-  const saveOuting = useSaveOuting(stored, refusedWrite);
   const form = useForm({
-    resolver: standardSchemaResolver(createOutingSchema(() => new Date(), stored)),
+    resolver: standardSchemaResolver(createOutingSchema(() => new Date(), outing)),
     defaultValues: initialValues,
   });
+  const stored = useFreshRecord(form, outing, () => initialValues);
+  const saveOuting = useSaveOuting(stored, refusedWrite);
   const { errors, isDirty, isSubmitting } = form.formState;
   const { allowRemoval } = useDiscardGuard(isDirty);
   const isNew = !stored && !refusedWrite;
