@@ -16,7 +16,7 @@ test('a page that was loaded offline reaches the API once online', async ({ devi
   await device.goOffline();
   await device.open('/gear', user);
   await device.page.getByRole('tab', { name: 'Gear' }).waitFor();
-  const response = device.page.waitForResponse('**/health');
+  const response = device.page.waitForResponse('**/sync');
 
   await device.goOnline();
 

@@ -36,3 +36,15 @@ func TestOutingCreatedDuringDeletionIsRefused(t *testing.T) {
 
 	assert.Equal(t, http.StatusUnauthorized, status)
 }
+
+func TestJoinRequestDuringDeletionIsRefused(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	lena, outing := server.SignUp(), server.SignUp().CreateOuting(testkit.JSON{"visibility": "open"})
+
+	status := sendDuringDeletion(server, lena, func() *testkit.Response {
+		return lena.Post("/outings/"+outing.ID.String()+"/participations", nil)
+	})
+
+	assert.Equal(t, http.StatusUnauthorized, status)
+}
