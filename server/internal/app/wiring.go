@@ -73,7 +73,6 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	// Outings.
 	summitService := summits.NewService(db)
 	outingNotifier := participation.NewNotifier(notificationService, hub)
-	summitEditor := summits.NewEditor(db, outingNotifier.HandleSummitChange)
 	outingService := outings.NewService(db, clock)
 	participationService := participation.NewService(db, clock, limiter, outingService)
 	teamGearService := teamgear.NewService(db, clock, limiter, broadcaster, teamAnnouncer, outingNotifier.RefreshApps)
@@ -82,6 +81,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 		DB: db, Clock: clock, Logger: logger, Limiter: limiter, Queue: queue, MailSender: dependencies.MailSender,
 		Hub: hub, Notifications: notificationService, Outings: outingService, PublicURL: config.PublicURL,
 	})
+	summitEditor := summits.NewEditor(db, outingNotifier.HandleSummitChange, safetyService.HandleSummitChange)
 
 	// Guides.
 	bookingService := bookings.NewService(db, clock, logger, limiter, notificationService, outingService, dependencies.PaymentProcessor)
@@ -123,7 +123,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	queue.Schedule("delete expired sessions", time.Hour, accountService.DeleteExpiredSessions)
 	queue.Schedule("delete expired notifications", time.Hour, notificationService.DeleteExpired)
 	queue.Schedule("delete expired uploads", time.Hour, mediaService.DeleteExpired)
-	queue.Schedule("deliver safety plan mail", safetyplan.DeliveryInterval, safetyService.DeliverDueMail)
+	queue.ScheduleConcurrent("deliver safety plan mail", safetyplan.DeliveryInterval, safetyService.DeliverDueMail)
 	queue.Schedule("delete expired safety plans", time.Minute, safetyService.DeleteExpired)
 	queue.Schedule("delete expired shared lists", time.Hour, sharedListService.DeleteExpired)
 	queue.Schedule("announce team gear changes", teamgear.AnnouncementInterval, teamAnnouncer.AnnounceChanges)

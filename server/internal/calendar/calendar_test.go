@@ -45,14 +45,22 @@ func TestUsersTextStaysInItsProperty(t *testing.T) {
 	assert.Contains(t, calendar.Events()[0].GetProperty(ics.ComponentPropertyDescription).Value, "Hut; bring cash, please\nEND:VEVENT")
 }
 
-func TestBookingIsAnAllDayEvent(t *testing.T) {
-	t.Parallel()
+func exportBooking(t *testing.T, dayCount int) string {
+	t.Helper()
 	server := testkit.NewServer(t)
 	client, bookingID := server.SignUp(), uuid.New()
-	body := testkit.JSON{"id": bookingID, "guideId": server.SignUpGuide().ID, "summitId": server.CreateSummit().ID, "date": "2027-07-31", "partySize": 1}
-	client.Post("/bookings", body).RequireStatus(http.StatusCreated)
+	client.Post("/bookings", testkit.JSON{
+		"id": bookingID, "guideId": server.SignUpGuide().ID, "summitId": server.CreateSummit().ID, "date": "2027-07-31", "dayCount": dayCount, "partySize": 1,
+	}).RequireStatus(http.StatusCreated)
+	return testkit.Decode[api.CalendarFile](client.Get("/bookings/"+bookingID.String()+"/calendar-file"), http.StatusOK).Content
+}
 
-	content := testkit.Decode[api.CalendarFile](client.Get("/bookings/"+bookingID.String()+"/calendar-file"), http.StatusOK).Content
+func TestBookingIsAnAllDayEvent(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, exportBooking(t, 1), "DTSTART;VALUE=DATE:20270731\r\nDTEND;VALUE=DATE:20270801\r\n")
+}
 
-	assert.Contains(t, content, "DTSTART;VALUE=DATE:20270731\r\nDTEND;VALUE=DATE:20270801\r\n")
+func TestBookingOfSeveralDaysSpansThemAll(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, exportBooking(t, 3), "DTSTART;VALUE=DATE:20270731\r\nDTEND;VALUE=DATE:20270803\r\n")
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -87,6 +88,24 @@ func TestWorkerRunsRecurringTasksAtStart(t *testing.T) {
 	f.startWorker()
 
 	require.Eventually(t, func() bool { return len(runs) == 1 }, waitTimeout, 10*time.Millisecond)
+}
+
+func TestConcurrentTaskRunsWhileAnotherTaskHangs(t *testing.T) {
+	f := newFixture(t)
+	var isHanging, hasRunMeanwhile atomic.Bool
+	f.queue.Schedule("hanging", time.Hour, func(ctx context.Context) error {
+		isHanging.Store(true)
+		<-ctx.Done()
+		return nil
+	})
+	f.queue.ScheduleConcurrent("concurrent", time.Second, func(context.Context) error {
+		hasRunMeanwhile.Store(isHanging.Load())
+		return nil
+	})
+
+	f.startWorker()
+
+	require.Eventually(t, hasRunMeanwhile.Load, waitTimeout, 10*time.Millisecond)
 }
 
 func (f fixture) startWorker() {

@@ -229,3 +229,14 @@ func TestLateExtensionOfAFewMinutesIsRefused(t *testing.T) {
 
 	f.lena.Patch(f.path+"/safety-plan", testkit.JSON{"alarmAt": alarmAt.Add(time.Minute)}).RequireFieldError("alarmAt")
 }
+
+func TestNewAlarmAfterACheckInIsMailed(t *testing.T) {
+	t.Parallel()
+	f, _ := newArmedFixture(t)
+	f.runJobsAt(startAt)
+	f.checkIn(f.lena, false)
+
+	f.armPlan(f.lena)
+
+	assert.Equal(t, []string{"Trip plan", "Plans changed"}, f.listMailKinds())
+}

@@ -18,11 +18,15 @@ func (s *Service) HandleOutingUpdate(tx *gorm.DB, previous, current outings.Outi
 	if err != nil || len(plans) == 0 {
 		return err
 	}
-	from, err := loadLocation(tx, previous.SummitID)
+	previousSummit, err := summits.Find(tx, previous.SummitID)
 	if err != nil {
 		return err
 	}
-	to, err := loadLocation(tx, current.SummitID)
+	summit, err := summits.Find(tx, current.SummitID)
+	if err != nil {
+		return err
+	}
+	from, to, err := loadLocations(previousSummit, summit)
 	if err != nil {
 		return err
 	}
@@ -36,18 +40,49 @@ func (s *Service) HandleOutingUpdate(tx *gorm.DB, previous, current outings.Outi
 		if !alarmAt.After(s.Clock.Now()) || !alarmAt.After(current.StartAt) {
 			alarmAt = plan.AlarmAt.Add(current.StartAt.Sub(previous.StartAt))
 		}
-		isAlarmMoved := !alarmAt.Equal(plan.AlarmAt)
-		plan.AlarmAt, plan.IsMoveUnannounced = alarmAt, true
-		if err := s.storePlan(tx, &plan); err != nil {
+		if err := s.moveAlarm(tx, plan, alarmAt, summit); err != nil {
 			return err
-		}
-		if isAlarmMoved {
-			if err := s.notifyClimber(tx, plan, kindMoved, uuid.Nil); err != nil {
-				return err
-			}
 		}
 	}
 	return nil
+}
+
+// HandleSummitChange is the summits.ChangeHook that keeps the alarms of planned outings at their
+// local time, as the outings are kept. It neither sets off an alarm nor postpones one that has gone off.
+func (s *Service) HandleSummitChange(tx *gorm.DB, previous, current summits.Summit) error {
+	if previous.TimeZone == current.TimeZone {
+		return nil
+	}
+	from, to, err := loadLocations(previous, current)
+	if err != nil {
+		return err
+	}
+	now := s.Clock.Now()
+	plans, err := lockPlans(tx, "state = ? AND alarm_at > ? AND outing_id IN (SELECT id FROM outings WHERE summit_id = ? AND status = ?)",
+		stateArmed, now, previous.ID, api.OutingStatusPlanned)
+	if err != nil {
+		return err
+	}
+	for _, plan := range plans {
+		alarmAt := fromWallClock(toWallClock(plan.AlarmAt, from), to)
+		if !alarmAt.After(now) || alarmAt.Equal(plan.AlarmAt) {
+			continue
+		}
+		if err := s.moveAlarm(tx, plan, alarmAt, current); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// moveAlarm has the contact mailed the new plan, and notifies the climber if an alarm that is cover has another time.
+func (s *Service) moveAlarm(tx *gorm.DB, plan Plan, alarmAt time.Time, summit summits.Summit) error {
+	mustNotify := !alarmAt.Equal(plan.AlarmAt) && !plan.IsMailRefused
+	plan.AlarmAt, plan.IsMoveUnannounced = alarmAt, true
+	if err := s.storePlan(tx, &plan); err != nil || !mustNotify {
+		return err
+	}
+	return s.sendNotice(tx, plan, summit, kindMoved, uuid.Nil)
 }
 
 // getReturnShift returns how far the return has moved on the summit's clock: by the change of the last
@@ -74,12 +109,14 @@ func fromWallClock(wallClock time.Time, location *time.Location) time.Time {
 	return time.Date(year, month, day, wallClock.Hour(), wallClock.Minute(), wallClock.Second(), wallClock.Nanosecond(), location).UTC()
 }
 
-func loadLocation(tx *gorm.DB, summitID uuid.UUID) (*time.Location, error) {
-	summit, err := summits.Find(tx, summitID)
-	if err != nil {
-		return nil, fmt.Errorf("query summit: %w", err)
+func loadLocations(previous, current summits.Summit) (from, to *time.Location, err error) {
+	if from, err = time.LoadLocation(previous.TimeZone); err != nil {
+		return nil, nil, fmt.Errorf("load previous time zone: %w", err)
 	}
-	return time.LoadLocation(summit.TimeZone)
+	if to, err = time.LoadLocation(current.TimeZone); err != nil {
+		return nil, nil, fmt.Errorf("load current time zone: %w", err)
+	}
+	return from, to, nil
 }
 
 // HandleOutingClose is the outings.CloseHook that ends every alarm of a cancelled outing. Completing

@@ -9,6 +9,7 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/notifications"
+	"firnline/internal/summits"
 )
 
 var (
@@ -25,15 +26,19 @@ func newKind(name, template string) notifications.Kind {
 	return notifications.Kind{Name: name, Category: api.NotificationCategoryAccount, SubjectType: api.NotificationSubjectTypeOuting, Template: template}
 }
 
-// notifyClimber names no contact, because a notification outlives the plan.
 func (s *Service) notifyClimber(tx *gorm.DB, plan Plan, kind notifications.Kind, actorID uuid.UUID) error {
 	var outing plannedOuting
 	if err := tx.Joins("Summit").Take(&outing, "outings.id = ?", plan.OutingID).Error; err != nil {
 		return fmt.Errorf("query outing of safety plan: %w", err)
 	}
-	notice := notifications.Notice{Kind: kind, RecipientIDs: []uuid.UUID{plan.UserID}, ActorID: actorID, SubjectID: outing.ID, SubjectName: outing.Summit.Name}
+	return s.sendNotice(tx, plan, outing.Summit, kind, actorID)
+}
+
+// sendNotice names no contact, because a notification outlives the plan.
+func (s *Service) sendNotice(tx *gorm.DB, plan Plan, summit summits.Summit, kind notifications.Kind, actorID uuid.UUID) error {
+	notice := notifications.Notice{Kind: kind, RecipientIDs: []uuid.UUID{plan.UserID}, ActorID: actorID, SubjectID: plan.OutingID, SubjectName: summit.Name}
 	if plan.State == stateArmed && !plan.IsMailRefused {
-		location, err := time.LoadLocation(outing.Summit.TimeZone)
+		location, err := time.LoadLocation(summit.TimeZone)
 		if err != nil {
 			return fmt.Errorf("load summit time zone: %w", err)
 		}

@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -131,4 +132,48 @@ func TestAccountDeletionEndsTheAlarmAndThePage(t *testing.T) {
 
 	assert.Equal(t, []string{"Trip plan", "Alarm ended"}, f.listMailKinds())
 	f.server.GetPage(plan.PageURL).RequireStatus(http.StatusNotFound)
+}
+
+// newFixtureOnOwnSummit arms an alarm at 21:00 in Zurich, and returns the path of the summit that Lena can edit.
+func newFixtureOnOwnSummit(t *testing.T) (f *fixture, summitPath string) {
+	t.Helper()
+	f = newFixture(t)
+	summitID := uuid.New()
+	f.lena.Post("/summits", testkit.JSON{"id": summitID, "name": "Hausberg", "altitudeM": 2100, "lat": 46.6, "lng": 8.0, "isPersonal": true}).
+		RequireStatus(http.StatusCreated)
+	f.lena.Patch(f.path, testkit.JSON{"summitId": summitID}).RequireStatus(http.StatusOK)
+	f.armPlan(f.lena)
+	return f, "/summits/" + summitID.String()
+}
+
+func TestCorrectingTheTimeZoneKeepsTheAlarmsLocalTime(t *testing.T) {
+	t.Parallel()
+	f, summitPath := newFixtureOnOwnSummit(t)
+
+	f.lena.Patch(summitPath, testkit.JSON{"timeZone": "Asia/Karachi"}).RequireStatus(http.StatusOK)
+	f.server.RunJobs()
+
+	assert.WithinDuration(t, alarmAt.Add(-3*time.Hour), f.getPlan(f.lena).AlarmAt, 0)
+	assert.Equal(t, []string{"Trip plan", "Plans changed"}, f.listMailKinds())
+	assert.Contains(t, listNotificationKinds(f.lena), "alarm_moved")
+}
+
+func TestCorrectingTheTimeZoneNeverSetsOffTheAlarm(t *testing.T) {
+	t.Parallel()
+	f, summitPath := newFixtureOnOwnSummit(t)
+	f.runJobsAt(alarmAt.Add(-time.Hour))
+
+	f.lena.Patch(summitPath, testkit.JSON{"timeZone": "Asia/Karachi"}).RequireStatus(http.StatusOK)
+
+	assert.WithinDuration(t, alarmAt, f.getPlan(f.lena).AlarmAt, 0)
+}
+
+func TestCorrectingTheTimeZoneLeavesAnAlarmThatHasGoneOff(t *testing.T) {
+	t.Parallel()
+	f, summitPath := newFixtureOnOwnSummit(t)
+	f.runJobsAt(alarmAt)
+
+	f.lena.Patch(summitPath, testkit.JSON{"timeZone": "America/Denver"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, api.SafetyPlanStatusAlerted, f.getPlan(f.lena).Status)
 }

@@ -121,6 +121,8 @@ func (s *Service) Save(ctx context.Context, userID, outingID uuid.UUID, request 
 		}
 		plan.Outing = plannedOuting{Outing: detail.Outing, Summit: detail.Summit}
 		plan.Contact, plan.Note, plan.IsMailRefused = contact, strings.TrimSpace(api.GetOrDefault(request.Note, "")), false
+		// The page has told the contact that the climber is down, so a new alarm is announced.
+		plan.IsMoveUnannounced = plan.IsMoveUnannounced || plan.State == stateCheckedIn
 		if err := s.armPlan(tx, &plan, request.AlarmAt); err != nil {
 			return err
 		}

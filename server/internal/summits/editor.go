@@ -37,13 +37,22 @@ type ChangeHook func(tx *gorm.DB, previous, current Summit) error
 
 // Editor changes the catalog and personal summits.
 type Editor struct {
-	db       *gorm.DB
-	onChange ChangeHook
+	db          *gorm.DB
+	changeHooks []ChangeHook
 }
 
-// NewEditor returns an Editor.
-func NewEditor(db *gorm.DB, onChange ChangeHook) *Editor {
-	return &Editor{db: db, onChange: onChange}
+// NewEditor returns an Editor that runs changeHooks in order.
+func NewEditor(db *gorm.DB, changeHooks ...ChangeHook) *Editor {
+	return &Editor{db: db, changeHooks: changeHooks}
+}
+
+func (e *Editor) runChangeHooks(tx *gorm.DB, previous, current Summit) error {
+	for _, hook := range e.changeHooks {
+		if err := hook(tx, previous, current); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // newSummit takes the country, and a missing region or time zone, from the position.
@@ -180,7 +189,7 @@ func (e *Editor) saveChanges(tx *gorm.DB, previous Summit, changes database.Chan
 	if err != nil {
 		return Summit{}, err
 	}
-	return current, e.onChange(tx, previous, current)
+	return current, e.runChangeHooks(tx, previous, current)
 }
 
 // collectChanges returns the columns that patch sets. A new position also sets the country and,

@@ -80,7 +80,7 @@ func (e *Editor) mergeSummit(tx *gorm.DB, summit Summit, targetID *uuid.UUID) er
 	if err := tx.Scopes(InCatalog).Take(&target, "id = ? AND archived_at IS NULL", targetID).Error; err != nil {
 		return database.MapNotFound(err, errMergeTargetNeeded)
 	}
-	if err := e.onChange(tx, summit, target); err != nil {
+	if err := e.runChangeHooks(tx, summit, target); err != nil {
 		return err
 	}
 	for _, table := range referringTables {

@@ -91,7 +91,7 @@ func TestUndoneRemovalNotifiesNobody(t *testing.T) {
 	assert.Empty(t, f.listNoticeDetails(f.lena))
 }
 
-func TestLaterDateAnnouncesGearThatExpiresBeforeIt(t *testing.T) {
+func TestLaterDateAnnouncesGearThatExpiresBeforeItToEveryone(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	rope := f.jonas.CreateGearItem(testkit.JSON{"gearType": "rope", "expiresOn": "2030-01-01"})
@@ -101,6 +101,7 @@ func TestLaterDateAnnouncesGearThatExpiresBeforeIt(t *testing.T) {
 	f.lena.Patch(f.outingPath, testkit.JSON{"startAt": "2030-02-01T05:00:00Z"}).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, []string{"Rope: expires before the outing ends"}, f.listNoticeDetails(f.lena))
+	assert.Equal(t, []string{"Rope: expires before the outing ends"}, f.listNoticeDetails(f.jonas))
 }
 
 func TestOwnerLearnsThatTheCarrierLeft(t *testing.T) {

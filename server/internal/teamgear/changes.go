@@ -58,6 +58,14 @@ func toAnnouncedEntry(entry Entry, dates gear.WarningDates) announcedEntry {
 	}
 }
 
+// getWarningActorID returns uuid.Nil for a warning that a date causes, which is news to the item's owner too.
+func (e announcedEntry) getWarningActorID() uuid.UUID {
+	if e.Warning == gear.WarningExpired || e.Warning == gear.WarningExpiresBeforeOutingEnds || e.Warning == gear.WarningOverdue {
+		return uuid.Nil
+	}
+	return e.AuthorID
+}
+
 // formatLabel names the entry by its type or category. An item's name is free text that can name
 // its owner, so no stored notice has it.
 func (e announcedEntry) formatLabel() string {
@@ -102,7 +110,7 @@ func listEntryChanges(announced, current []announcedEntry, memberIDs []uuid.UUID
 			previous.CarrierID = entry.OwnerID
 		}
 		if entry.Warning != gear.WarningNone && entry.Warning != previous.Warning {
-			changes = append(changes, entryChange{kind: kindWarned, line: entry.formatLabel() + ": " + warningTexts[entry.Warning], actorID: entry.AuthorID})
+			changes = append(changes, entryChange{kind: kindWarned, line: entry.formatLabel() + ": " + warningTexts[entry.Warning], actorID: entry.getWarningActorID()})
 		}
 		if entry.CarrierID != previous.CarrierID {
 			changes = append(changes, listCarrierChanges(entry, previous.CarrierID, memberIDs)...)
