@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BackgroundTask } from '@/components/query';
 import { useChatSync } from '@/features/chat/useChatSync';
+import { useMessageAlerts } from '@/features/chat/useMessageAlerts';
 import { useChecklistSync } from '@/features/checklist/useChecklistSync';
 import { useFeedSync } from '@/features/feed/useFeedSync';
 import { useGearSync } from '@/features/gear/useGearSync';
@@ -19,6 +20,7 @@ const SYNC_HOOKS = [
   useLiveRefresh,
   useGearSync,
   useChatSync,
+  useMessageAlerts,
   useChecklistSync,
   useFeedSync,
   useAlarmSync,

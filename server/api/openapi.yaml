@@ -2454,7 +2454,7 @@ components:
     NotificationCategory:
       type: string
       description: The mail of every category but account can be switched off.
-      enum: [ join_requests, request_answers, outing_changes, team_gear, bookings, comments, account ]
+      enum: [ join_requests, request_answers, outing_changes, team_gear, bookings, comments, messages, account ]
     NotificationSubjectType: { type: string, enum: [ outing, team_gear, booking, post, guide_application, guide_review ] }
     Notification:
       type: object

@@ -1,10 +1,14 @@
 package testkit
 
 import (
+	"strings"
+
 	"github.com/stretchr/testify/require"
 
+	"firnline/internal/api"
 	"firnline/internal/app"
 	"firnline/internal/mail"
+	"firnline/internal/notifications"
 )
 
 // WithWorker runs jobs in the background through Redis. Without it they wait for RunJobs.
@@ -24,4 +28,11 @@ func (c *Client) GetMail() []mail.Message {
 	t.Helper()
 	require.NoError(t, c.server.App.Jobs.RunDueJobs(t.Context()))
 	return c.server.Mailbox.GetMessages(c.Email)
+}
+
+// GetMailSubjects returns the subjects of GetMail, without the prefix of notification mail.
+func (c *Client) GetMailSubjects() []string {
+	return api.MapSlice(c.GetMail(), func(message mail.Message) string {
+		return strings.TrimPrefix(message.Subject, notifications.SubjectPrefix)
+	})
 }

@@ -16,6 +16,7 @@ import (
 	"firnline/internal/bookings"
 	"firnline/internal/calendar"
 	"firnline/internal/chat"
+	"firnline/internal/chatmail"
 	"firnline/internal/checklist"
 	"firnline/internal/dataexport"
 	"firnline/internal/datasync"
@@ -54,7 +55,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	queue := jobs.NewQueue(db, clock, logger)
 	outbox := mail.NewOutbox(queue, dependencies.MailSender)
 	hub := realtime.NewHub(db, dependencies.Redis, config.RedisNamespace+":events", logger)
-	notificationService := notifications.NewService(db, clock, hub, outbox)
+	notificationService := notifications.NewService(db, clock, hub, outbox, notifications.Config{PublicURL: config.PublicURL, SigningKey: config.JWTSecret})
 
 	// Accounts.
 	accountConfig := account.Config{JWTSecret: config.JWTSecret, BcryptCost: config.BcryptCost}
@@ -89,6 +90,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 
 	// Chat, feed and their photos.
 	chatService := chat.NewService(db, clock, limiter, hub)
+	chatMailService := chatmail.NewService(db, clock, notificationService)
 	feedService := feed.NewService(db, limiter, hub, notificationService, moderation.CloseCase)
 	mediaService := media.NewService(db, clock, limiter, media.DiskStorage{Directory: config.MediaDirectory}, map[api.MediaPurpose]media.Authorizer{
 		api.MediaPurposeChat: chatService.AuthorizePhoto,
@@ -122,6 +124,8 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	queue.Schedule("delete expired rate limits", time.Hour, limiter.DeleteExpired)
 	queue.Schedule("delete expired sessions", time.Hour, accountService.DeleteExpiredSessions)
 	queue.Schedule("delete expired notifications", time.Hour, notificationService.DeleteExpired)
+	queue.Schedule("send notification digests", time.Minute, notificationService.SendDigests)
+	queue.Schedule("mail unread chat messages", time.Minute, chatMailService.SendDueMail)
 	queue.Schedule("delete expired uploads", time.Hour, mediaService.DeleteExpired)
 	queue.ScheduleConcurrent("deliver safety plan mail", safetyplan.DeliveryInterval, safetyService.DeliverDueMail)
 	queue.Schedule("delete expired safety plans", time.Minute, safetyService.DeleteExpired)
@@ -182,6 +186,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	applinks.RegisterRoutes(a.Router, config.Apps)
 	deletionService.RegisterPages(a.Router)
 	legal.RegisterPages(a.Router, config.Operator)
+	notificationService.RegisterPages(a.Router)
 	participationService.RegisterPages(a.Router, config.Apps)
 	safetyService.RegisterPages(a.Router)
 	sharedListService.RegisterPages(a.Router)

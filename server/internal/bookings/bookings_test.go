@@ -12,12 +12,11 @@ import (
 	"firnline/dev/fakes"
 	"firnline/dev/testkit"
 	"firnline/internal/api"
-	"firnline/internal/mail"
 	"firnline/internal/summits"
 )
 
 func getSubjects(client *testkit.Client) []string {
-	return api.MapSlice(client.GetMail(), func(message mail.Message) string { return message.Subject })
+	return client.GetMailSubjects()
 }
 
 func TestEachStepMailsTheOtherSide(t *testing.T) {

@@ -33,7 +33,7 @@ func TestModeratorsAreNotifiedOfAnApplication(t *testing.T) {
 
 	messages := moderator.GetMail()
 	require.NotEmpty(t, messages)
-	assert.Equal(t, "Test Climber applied as a guide", messages[len(messages)-1].Subject)
+	assert.Equal(t, "Firnline: Test Climber applied as a guide", messages[len(messages)-1].Subject)
 }
 
 func TestRevokedGuideReadsRevoked(t *testing.T) {

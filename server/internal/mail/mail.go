@@ -16,6 +16,8 @@ type Message struct {
 	To      string `json:"to"`
 	Subject string `json:"subject"`
 	Body    string `json:"body"`
+	// UnsubscribeURL, if set, takes the one-click POST of RFC 8058.
+	UnsubscribeURL string `json:"unsubscribeUrl,omitempty"`
 }
 
 // Sender delivers a message. Its errors must not contain the recipient's address, because they are logged.

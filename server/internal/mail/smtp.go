@@ -1,21 +1,18 @@
 package mail
 
 import (
-	"bytes"
 	"context"
 	"crypto/tls"
+	"crypto/x509"
 	"errors"
 	"fmt"
-	"mime"
-	"mime/quotedprintable"
 	"net"
 	netmail "net/mail"
-	"net/smtp"
-	"net/textproto"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
+	gomail "github.com/wneessen/go-mail"
 
 	"firnline/internal/clock"
 	"firnline/internal/jobs"
@@ -23,8 +20,8 @@ import (
 
 const (
 	implicitTLSPort = "465"
-	// minPermanentCode is the first SMTP reply code that means "do not retry".
-	minPermanentCode = 500
+	// smtpTimeout bounds the opening of a session, and then the transfer of its message.
+	smtpTimeout = 30 * time.Second
 )
 
 // SMTPConfig addresses an SMTP server. Without a Username no authentication is attempted.
@@ -33,15 +30,20 @@ type SMTPConfig struct {
 	Port     string
 	Username string
 	Password string
-	// From is an RFC 5322 address, such as "Firnline <mail@example.com>".
+	// From is an RFC 5322 address, such as "Firnline <mail@example.com>". Its domain is also the EHLO name.
 	From string
 }
 
-// SMTPSender is a Sender that requires TLS, except from a server on loopback.
+// SMTPSender is a Sender that requires TLS with a valid certificate, except from a server on loopback.
 type SMTPSender struct {
-	config SMTPConfig
-	from   *netmail.Address
-	clock  clock.Clock
+	config       SMTPConfig
+	senderDomain string
+	clock        clock.Clock
+
+	usesImplicitTLS bool
+	isLoopback      func(net.IP) bool
+	// rootCAs is nil for the system's.
+	rootCAs *x509.CertPool
 }
 
 // NewSMTPSender returns an error if config.From is not an address.
@@ -50,118 +52,92 @@ func NewSMTPSender(config SMTPConfig, clock clock.Clock) (*SMTPSender, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &SMTPSender{config: config, from: from, clock: clock}, nil
+	return &SMTPSender{
+		config:          config,
+		senderDomain:    from.Address[strings.LastIndex(from.Address, "@")+1:],
+		clock:           clock,
+		usesImplicitTLS: config.Port == implicitTLSPort,
+		isLoopback:      net.IP.IsLoopback,
+	}, nil
 }
 
-// Send implements Sender. The error wraps jobs.ErrPermanent if the server rejects the recipient.
+// Send implements Sender. The error wraps jobs.ErrPermanent if the recipient's address does not work.
 func (s *SMTPSender) Send(ctx context.Context, message Message) error {
-	content, err := s.encodeMessage(message)
+	encoded, err := s.encodeMessage(message)
 	if err != nil {
 		return err
 	}
+	// go-mail stops watching ctx once it has connected, so the connection is opened and closed here.
 	connection, err := new(net.Dialer).DialContext(ctx, "tcp", net.JoinHostPort(s.config.Host, s.config.Port))
 	if err != nil {
 		return fmt.Errorf("connect to SMTP server: %w", err)
 	}
 	defer connection.Close()
-	// net/smtp takes no context.
 	defer context.AfterFunc(ctx, func() { _ = connection.Close() })()
 
-	client, err := s.startSession(connection)
+	client, err := s.newClient(connection)
 	if err != nil {
-		return fmt.Errorf("start SMTP session: %w", err)
+		return fmt.Errorf("configure SMTP client: %w", err)
 	}
-	if err := client.Rcpt(message.To); err != nil {
-		if reply, ok := errors.AsType[*textproto.Error](err); ok && reply.Code >= minPermanentCode {
-			return fmt.Errorf("%w: recipient rejected with code %d", jobs.ErrPermanent, reply.Code)
-		}
-		return fmt.Errorf("send RCPT command: %w", redactReply(err))
+	err = client.DialAndSendWithContext(ctx, encoded)
+	// Once the server has accepted the message, a failed RSET or QUIT must not cause a retry.
+	if err == nil || encoded.IsDelivered() {
+		return nil
 	}
-	if err := writeContent(client, content); err != nil {
-		return fmt.Errorf("send DATA command: %w", redactReply(err))
+	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
+		return classifySendError(sendError)
 	}
-	// The server has accepted the message, so a failed QUIT must not cause a retry.
-	_ = client.Quit()
-	return nil
+	return fmt.Errorf("start SMTP session: %w", err)
 }
 
-// startSession secures and authenticates the connection, and names the sender.
-func (s *SMTPSender) startSession(connection net.Conn) (*smtp.Client, error) {
-	tlsConfig := &tls.Config{ServerName: s.config.Host, MinVersion: tls.VersionTLS12}
-	if s.config.Port == implicitTLSPort {
+func (s *SMTPSender) newClient(connection net.Conn) (*gomail.Client, error) {
+	tlsConfig := &tls.Config{ServerName: s.config.Host, RootCAs: s.rootCAs, MinVersion: tls.VersionTLS12}
+	options := []gomail.Option{gomail.WithHELO(s.senderDomain), gomail.WithTimeout(smtpTimeout), gomail.WithTLSConfig(tlsConfig)}
+	remoteAddress, isTCP := connection.RemoteAddr().(*net.TCPAddr)
+	switch {
+	case s.usesImplicitTLS:
 		connection = tls.Client(connection, tlsConfig)
-	}
-	client, err := smtp.NewClient(connection, s.config.Host)
-	if err != nil {
-		return nil, err
-	}
-	if s.config.Port != implicitTLSPort && !isLoopback(connection.RemoteAddr()) {
-		if err := client.StartTLS(tlsConfig); err != nil {
-			return nil, err
-		}
+		options = append(options, gomail.WithSSL())
+	case isTCP && s.isLoopback(remoteAddress.IP):
+		// The traffic stays on this machine, and a local relay's certificate rarely names localhost.
+		tlsConfig.InsecureSkipVerify = true
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSOpportunistic))
+	default:
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
 	}
 	if s.config.Username != "" {
-		if err := client.Auth(smtp.PlainAuth("", s.config.Username, s.config.Password, s.config.Host)); err != nil {
-			return nil, err
-		}
+		options = append(options, gomail.WithUsername(s.config.Username), gomail.WithPassword(s.config.Password),
+			gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlain, gomail.SMTPAuthLogin))
 	}
-	return client, client.Mail(s.from.Address)
+	useConnection := func(context.Context, string, string) (net.Conn, error) { return connection, nil }
+	return gomail.NewClient(s.config.Host, append(options, gomail.WithDialContextFunc(useConnection))...)
 }
 
-func isLoopback(address net.Addr) bool {
-	tcpAddress, ok := address.(*net.TCPAddr)
-	return ok && tcpAddress.IP.IsLoopback()
+func (s *SMTPSender) encodeMessage(message Message) (*gomail.Msg, error) {
+	encoded := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
+	if err := encoded.From(s.config.From); err != nil {
+		return nil, fmt.Errorf("set sender: %w", err)
+	}
+	// The error is dropped, because it quotes the address.
+	if encoded.To(message.To) != nil {
+		return nil, fmt.Errorf("%w: recipient is not an address", jobs.ErrPermanent)
+	}
+	encoded.Subject(sanitizeSubject(message.Subject))
+	encoded.SetDateWithValue(s.clock.Now())
+	encoded.SetMessageIDWithValue(uuid.NewString() + "@" + s.senderDomain)
+	encoded.SetGenHeader("Auto-Submitted", "auto-generated")
+	if message.UnsubscribeURL != "" {
+		encoded.SetListUnsubscribe(message.UnsubscribeURL)
+		encoded.SetListUnsubscribePost()
+	}
+	encoded.SetBodyString(gomail.TypeTextPlain, message.Body)
+	return encoded, nil
 }
 
-func writeContent(client *smtp.Client, content []byte) error {
-	writer, err := client.Data()
-	if err != nil {
-		return err
-	}
-	if _, err := writer.Write(content); err != nil {
-		return err
-	}
-	return writer.Close()
-}
-
-// redactReply drops the text of a server's reply, which often quotes the recipient's address.
-func redactReply(err error) error {
-	if reply, ok := errors.AsType[*textproto.Error](err); ok {
-		return fmt.Errorf("reply code %d", reply.Code)
-	}
-	return err
-}
-
-func (s *SMTPSender) encodeMessage(message Message) ([]byte, error) {
-	var content bytes.Buffer
-	senderDomain := s.from.Address[strings.LastIndex(s.from.Address, "@")+1:]
-	for _, header := range [][2]string{
-		{"From", s.from.String()},
-		{"To", (&netmail.Address{Address: message.To}).String()},
-		{"Subject", encodeSubject(message.Subject)},
-		{"Date", s.clock.Now().Format(time.RFC1123Z)},
-		{"Message-ID", "<" + uuid.NewString() + "@" + senderDomain + ">"},
-		{"Auto-Submitted", "auto-generated"},
-		{"MIME-Version", "1.0"},
-		{"Content-Type", "text/plain; charset=utf-8"},
-		{"Content-Transfer-Encoding", "quoted-printable"},
-	} {
-		content.WriteString(header[0] + ": " + header[1] + "\r\n")
-	}
-	content.WriteString("\r\n")
-	bodyWriter := quotedprintable.NewWriter(&content)
-	_, writeError := bodyWriter.Write([]byte(message.Body))
-	if err := errors.Join(writeError, bodyWriter.Close()); err != nil {
-		return nil, fmt.Errorf("encode body: %w", err)
-	}
-	return content.Bytes(), nil
-}
-
-// encodeSubject returns subject as one logical line, folded between encoded words.
-func encodeSubject(subject string) string {
+// sanitizeSubject returns subject as one line that a mail client shows literally.
+func sanitizeSubject(subject string) string {
 	singleLine := strings.Join(strings.Fields(subject), " ")
 	// A mail client would decode a literal "=?" as the start of an encoded word. The
 	// zero-width space is not ASCII, so the whole subject is encoded instead.
-	singleLine = strings.ReplaceAll(singleLine, "=?", "=\u200b?")
-	return strings.ReplaceAll(mime.QEncoding.Encode("utf-8", singleLine), "?= =?", "?=\r\n =?")
+	return strings.ReplaceAll(singleLine, "=?", "=\u200b?")
 }

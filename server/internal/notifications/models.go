@@ -54,6 +54,7 @@ type Notification struct {
 	SubjectName string
 	Detail      string
 	IsRead      bool
+	MailStatus  mailStatus
 	CreatedAt   time.Time
 }
 
@@ -63,6 +64,17 @@ func (n Notification) formatText() string {
 		actorName = actor.DisplayName
 	}
 	return strings.NewReplacer("{actor}", actorName, "{subject}", n.SubjectName).Replace(n.Template)
+}
+
+func (n Notification) formatParagraphs() []string {
+	sentence := n.formatText()
+	if !strings.HasSuffix(n.Template, "?") {
+		sentence += "."
+	}
+	if n.Detail == "" {
+		return []string{sentence}
+	}
+	return []string{sentence, n.Detail}
 }
 
 // ToAPI returns the notification's response.

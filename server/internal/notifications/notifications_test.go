@@ -77,7 +77,7 @@ func TestNotificationIsMailed(t *testing.T) {
 	f.sendNotice("Mönch")
 
 	require.Len(t, f.recipient.GetMail(), 1)
-	assert.Equal(t, "Jonas asked to join Mönch", f.recipient.GetMail()[0].Subject)
+	assert.Equal(t, "Firnline: Jonas asked to join Mönch", f.recipient.GetMail()[0].Subject)
 }
 
 func TestActorIsNotNotified(t *testing.T) {

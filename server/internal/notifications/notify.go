@@ -2,7 +2,7 @@ package notifications
 
 import (
 	"fmt"
-	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,25 +10,17 @@ import (
 
 	"firnline/internal/account"
 	"firnline/internal/api"
-	"firnline/internal/mail"
 	"firnline/internal/realtime"
 )
 
-type recipient struct {
-	ID            uuid.UUID
-	Email         string
-	DisplayName   string
-	IsMailEnabled bool
-}
-
-const recipientColumns = `id, email, display_name,
-	is_email_verified AND NOT EXISTS (SELECT FROM mail_opt_outs WHERE user_id = users.id AND category = ?) AS is_mail_enabled`
+// repeatWindow is how long an unread notification absorbs its repeats.
+const repeatWindow = time.Hour
 
 // Notify stores notice for each recipient in tx. The event and the mail follow the commit.
+// A repeat of an unread notice adds nothing, except in the account category.
 func (s *Service) Notify(tx *gorm.DB, notice Notice) error {
 	var recipients []recipient
-	err := tx.Table("users").Select(recipientColumns, notice.Kind.Category).Scopes(account.WhereNotDeleted).
-		Find(&recipients, "id IN ? AND id <> ?", notice.RecipientIDs, notice.ActorID).Error
+	err := queryRecipients(tx, notice.Kind.Category).Find(&recipients, "id IN ? AND id <> ?", notice.RecipientIDs, notice.ActorID).Error
 	if err != nil {
 		return fmt.Errorf("query recipients of %s: %w", notice.Kind.Name, err)
 	}
@@ -42,17 +34,41 @@ func (s *Service) Notify(tx *gorm.DB, notice Notice) error {
 	for _, recipient := range recipients {
 		// Version 7 ids order the notifications of one instant.
 		row.ID, row.RecipientID = uuid.Must(uuid.NewV7()), recipient.ID
-		if err := tx.Omit(clause.Associations).Create(&row).Error; err != nil {
-			return fmt.Errorf("insert %s notification: %w", notice.Kind.Name, err)
-		}
-		s.hub.Publish(tx, []uuid.UUID{recipient.ID}, realtime.Event{Type: "notification", Data: row.ToAPI()})
-		if recipient.IsMailEnabled {
-			if err := s.outbox.Enqueue(tx, composeMail(recipient, row)); err != nil {
-				return err
-			}
+		if err := s.notifyRecipient(tx, recipient, row); err != nil {
+			return fmt.Errorf("notify of %s: %w", notice.Kind.Name, err)
 		}
 	}
 	return nil
+}
+
+func (s *Service) notifyRecipient(tx *gorm.DB, to recipient, row Notification) error {
+	isRepeat, err := s.isRepeat(tx, row)
+	if err != nil || isRepeat {
+		return err
+	}
+	if row.MailStatus, err = s.chooseMailStatus(tx, to, row); err != nil {
+		return err
+	}
+	if err := tx.Omit(clause.Associations).Create(&row).Error; err != nil {
+		return err
+	}
+	s.hub.Publish(tx, []uuid.UUID{to.ID}, realtime.Event{Type: "notification", Data: row.ToAPI()})
+	if row.MailStatus != mailStatusSent {
+		return nil
+	}
+	return s.enqueueMail(tx, to, Mail{Category: row.Category, Subject: row.formatText(), Paragraphs: append(row.formatParagraphs(), activityHint)})
+}
+
+// isRepeat compares row with the recipient's last notification on its subject, so that a change back to an earlier value is news.
+func (s *Service) isRepeat(tx *gorm.DB, row Notification) (bool, error) {
+	if row.Category == api.NotificationCategoryAccount {
+		return false, nil
+	}
+	var last Notification
+	err := tx.Where("recipient_id = ? AND subject_id = ? AND created_at > ?", row.RecipientID, row.SubjectID, s.clock.Now().Add(-repeatWindow)).
+		Order("created_at DESC, id DESC").Limit(1).Find(&last).Error
+	isSameActor := api.GetOrDefault(last.ActorID, uuid.Nil) == api.GetOrDefault(row.ActorID, uuid.Nil)
+	return !last.IsRead && isSameActor && last.Kind == row.Kind && last.SubjectName == row.SubjectName && last.Detail == row.Detail, err
 }
 
 func newNotification(tx *gorm.DB, notice Notice) (Notification, error) {
@@ -73,17 +89,4 @@ func newNotification(tx *gorm.DB, notice Notice) (Notification, error) {
 		return Notification{}, fmt.Errorf("query actor of %s: %w", notice.Kind.Name, err)
 	}
 	return row, nil
-}
-
-func composeMail(to recipient, row Notification) mail.Message {
-	text := row.formatText()
-	paragraphs := []string{"Hello " + to.DisplayName + ",", text + "."}
-	if row.Detail != "" {
-		paragraphs = append(paragraphs, row.Detail)
-	}
-	paragraphs = append(paragraphs, "Open Activity in Firnline to see more.")
-	if row.Category != api.NotificationCategoryAccount {
-		paragraphs = append(paragraphs, "You can switch these emails off in Settings, under Notifications.")
-	}
-	return mail.Message{To: to.Email, Subject: text, Body: strings.Join(paragraphs, "\n\n")}
 }

@@ -12,6 +12,7 @@ import (
 	"firnline/internal/apperror"
 	"firnline/internal/clock"
 	"firnline/internal/mail"
+	"firnline/internal/pages"
 	"firnline/internal/paging"
 	"firnline/internal/realtime"
 )
@@ -20,17 +21,24 @@ const retention = 180 * 24 * time.Hour
 
 var errAccountMailRequired = apperror.InvalidField("category", "Emails about your account cannot be switched off.")
 
+// Config holds what unsubscribe links are made of.
+type Config struct {
+	PublicURL  pages.PublicURL
+	SigningKey string
+}
+
 // Service owns notifications and mail settings.
 type Service struct {
 	db     *gorm.DB
 	clock  clock.Clock
 	hub    *realtime.Hub
 	outbox *mail.Outbox
+	config Config
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, outbox *mail.Outbox) *Service {
-	return &Service{db: db, clock: clock, hub: hub, outbox: outbox}
+func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, outbox *mail.Outbox, config Config) *Service {
+	return &Service{db: db, clock: clock, hub: hub, outbox: outbox, config: config}
 }
 
 // List returns a page of a user's notifications, newest first.

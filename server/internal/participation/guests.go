@@ -4,11 +4,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"firnline/internal/account"
 	"firnline/internal/apperror"
 	"firnline/internal/database"
 	"firnline/internal/outings"
@@ -26,7 +26,11 @@ func (s *Service) OnGuestChange(hooks ...GuestHook) {
 
 // PutGuest adds a guest to a free seat, or renames them. A guest can be added after the start.
 func (s *Service) PutGuest(ctx context.Context, organizerID, outingID, guestID uuid.UUID, name string) (outings.View, error) {
-	guest := outings.Guest{ID: guestID, OutingID: outingID, AuthorID: organizerID, Name: strings.Join(strings.Fields(name), " ")}
+	name, err := account.ParseName("name", name)
+	if err != nil {
+		return outings.View{}, err
+	}
+	guest := outings.Guest{ID: guestID, OutingID: outingID, AuthorID: organizerID, Name: name}
 	return s.editGuests(ctx, organizerID, outingID, func(tx *gorm.DB, outing outings.Detail) error {
 		update := tx.Model(&outings.Guest{}).Where("id = ? AND outing_id = ?", guestID, outingID).Update("name", guest.Name)
 		if update.Error != nil || update.RowsAffected > 0 {

@@ -9,12 +9,7 @@ import (
 
 	"firnline/dev/testkit"
 	"firnline/internal/api"
-	"firnline/internal/mail"
 )
-
-func getMailSubjects(client *testkit.Client) []string {
-	return api.MapSlice(client.GetMail(), func(message mail.Message) string { return message.Subject })
-}
 
 func TestRepeatedRequestNotifiesTheOrganizerOnce(t *testing.T) {
 	t.Parallel()
@@ -23,7 +18,7 @@ func TestRepeatedRequestNotifiesTheOrganizerOnce(t *testing.T) {
 	p.join(p.jonas).RequireStatus(http.StatusCreated)
 	p.join(p.jonas).RequireStatus(http.StatusCreated)
 
-	assert.Equal(t, []string{"Jonas asked to join Mönch"}, getMailSubjects(p.lena))
+	assert.Equal(t, []string{"Jonas asked to join Mönch"}, p.lena.GetMailSubjects())
 }
 
 func TestAnswerNotifiesTheRequester(t *testing.T) {
@@ -36,7 +31,7 @@ func TestAnswerNotifiesTheRequester(t *testing.T) {
 
 			p.setStatus(p.lena, p.jonas, status).RequireStatus(http.StatusOK)
 
-			assert.Equal(t, []string{"Lena " + status + " your request to join Mönch"}, getMailSubjects(p.jonas))
+			assert.Equal(t, []string{"Lena " + status + " your request to join Mönch"}, p.jonas.GetMailSubjects())
 		})
 	}
 }
@@ -48,7 +43,7 @@ func TestRemovalNotifiesTheParticipant(t *testing.T) {
 
 	p.setStatus(p.lena, p.jonas, "declined").RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"Lena removed you from the Mönch outing"}, getMailSubjects(p.jonas))
+	assert.Equal(t, []string{"Lena removed you from the Mönch outing"}, p.jonas.GetMailSubjects())
 }
 
 func TestLeavingNotifiesTheOrganizer(t *testing.T) {
@@ -58,7 +53,7 @@ func TestLeavingNotifiesTheOrganizer(t *testing.T) {
 
 	p.setStatus(p.jonas, p.jonas, "left").RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"Jonas left your Mönch outing"}, getMailSubjects(p.lena))
+	assert.Equal(t, []string{"Jonas left your Mönch outing"}, p.lena.GetMailSubjects())
 }
 
 func TestReschedulingStatesTheNewTimeInTheSummitsZone(t *testing.T) {
@@ -82,7 +77,7 @@ func TestNewMeetingPointNotifiesOnlyAcceptedParticipants(t *testing.T) {
 
 	p.lena.Patch(p.path, testkit.JSON{"meetingPoint": "Hut terrace"}).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"Lena changed the meeting point for Mönch"}, getMailSubjects(p.jonas))
+	assert.Equal(t, []string{"Lena changed the meeting point for Mönch"}, p.jonas.GetMailSubjects())
 	assert.Empty(t, requester.GetMail())
 }
 
@@ -154,7 +149,7 @@ func TestCompletionAsksPartnersForTheirDebrief(t *testing.T) {
 
 	p.lena.Post(p.path+"/complete", nil).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"Lena completed the Mönch outing. How did your gear do?"}, getMailSubjects(p.jonas))
+	assert.Equal(t, []string{"Lena completed the Mönch outing. How did your gear do?"}, p.jonas.GetMailSubjects())
 }
 
 func TestCancellationNotifiesEveryParticipantButTheOrganizer(t *testing.T) {
@@ -166,7 +161,7 @@ func TestCancellationNotifiesEveryParticipantButTheOrganizer(t *testing.T) {
 
 	p.lena.Post(p.path+"/cancel", nil).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"Lena cancelled the Mönch outing"}, getMailSubjects(p.jonas))
-	assert.Equal(t, []string{"Lena cancelled the Mönch outing"}, getMailSubjects(aiko))
+	assert.Equal(t, []string{"Lena cancelled the Mönch outing"}, p.jonas.GetMailSubjects())
+	assert.Equal(t, []string{"Lena cancelled the Mönch outing"}, aiko.GetMailSubjects())
 	assert.Empty(t, p.lena.GetMail())
 }

@@ -11,6 +11,7 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
   team_gear: 'rope',
   bookings: 'ribbon-outline',
   comments: 'chatbubble-outline',
+  messages: 'chatbubbles-outline',
   account: 'shield-checkmark-outline',
 };
 
@@ -21,6 +22,7 @@ export const CATEGORY_LABELS: Record<OptionalCategory, { title: string; subtitle
   team_gear: { title: 'Team gear', subtitle: 'Who brings or carries it changes' },
   bookings: { title: 'Guide bookings', subtitle: 'Requests, answers and changes' },
   comments: { title: 'Comments', subtitle: 'Someone comments on your climb' },
+  messages: { title: 'Messages', subtitle: 'An email after 15 unread minutes' },
 };
 
 export const OPTIONAL_CATEGORIES = Object.keys(CATEGORY_LABELS) as OptionalCategory[];

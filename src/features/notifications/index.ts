@@ -1,2 +1,3 @@
 export { AccountButton } from './components/AccountButton';
 export { useUnreadActivityCount } from './useActivity';
+export { useDisabledCategories } from './useDisabledCategories';

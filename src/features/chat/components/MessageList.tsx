@@ -12,6 +12,7 @@ import type { MessageRow } from '../buildMessageRows';
 import type { Message, Thread } from '../types';
 import { formatDay } from '../formatters';
 import { useMarkThreadRead } from '../useMarkThreadRead';
+import { useSilenceAlerts } from '../useMessageAlerts';
 import { StoredMessage } from './StoredMessage';
 import { TypingIndicator } from './TypingIndicator';
 import { UnsentMessage } from './UnsentMessage';
@@ -34,6 +35,7 @@ export function MessageList({ thread, rows, history, onReport }: MessageListProp
   const listRef = useRef<FlatList<MessageRow>>(null);
   const [isAtNewest, setIsAtNewest] = useState(true);
   useMarkThreadRead(thread, history.data, isAtNewest);
+  useSilenceAlerts(thread.id);
   const newestUnsentKey = rows[0]?.kind === 'unsent' ? rows[0].key : undefined;
 
   useEffect(() => {

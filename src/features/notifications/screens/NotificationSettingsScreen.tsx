@@ -48,8 +48,8 @@ export function NotificationSettingsScreen(): ReactElement {
               ))}
             </ListGroup>
             <Text variant="secondary" style={styles.footnote}>
-              What you switch off still appears in Activity. Emails about your account and password
-              are always sent.
+              What you switch off still appears in Activity and Messages. Emails about your account
+              and password are always sent.
             </Text>
             <GroupLabel label="On this phone" />
             <ListGroup>
