@@ -84,3 +84,31 @@ test('a text waits for the photo before it', async ({ device, page, user, signUp
   const [thread] = (await getData(partner.api.GET('/threads'))).items;
   expect(thread?.lastMessage).toMatchObject({ sequence: 2, body: 'The view this morning' });
 });
+
+test('a removed partner’s chat stays gone after an offline restart', async ({
+  device,
+  page,
+  user,
+  signUp,
+}) => {
+  const organizer = await signUp();
+  const { id } = await planOuting(organizer);
+  await addPartner(organizer, user, id);
+  await device.open(`/messages/${id}`, user);
+  await sendText(page, 'Meet at the gate');
+  await expect(getMessages(page)).toContainText(['Sent']);
+
+  const path = { id, userId: user.user.id };
+  await getData(
+    organizer.api.PATCH('/outings/{id}/participations/{userId}', {
+      params: { path },
+      body: { status: 'declined' },
+    }),
+  );
+  await expect(page.getByText('This isn’t available')).toBeVisible();
+  await device.goOffline();
+  await page.reload();
+
+  await expect(page.getByText('You’re offline').first()).toBeVisible();
+  await expect(page.getByText('Meet at the gate')).toHaveCount(0);
+});

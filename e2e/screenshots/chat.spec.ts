@@ -54,7 +54,8 @@ test('a direct thread', async ({ device, page, user, signUp, createDevice, captu
 
   await getData(partner.api.PUT('/blocks/{id}', { params: { path: { id: user.user.id } } }));
   releaseUpload();
-  await page.getByRole('button', { name: 'Retry message' }).nth(1).waitFor();
+  await page.getByText('Waits for the message above').waitFor();
+  await page.getByRole('button', { name: 'Retry message' }).waitFor();
   await capture('thread-failed');
 });
 
