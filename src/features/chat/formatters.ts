@@ -28,14 +28,14 @@ export function getThreadTitle(thread: Thread, userId: string): string {
   return `${summit.name} · ${formatDate(splitInstant(startAt, summit.timeZone).date)}`;
 }
 
-/** Returns "Cancelled · 3 participants · Muted", or the other member's level. */
+/** Returns "Cancelled · Muted · 3 participants", or the other member's level. */
 export function formatThreadSubtitle(thread: Thread, userId: string): string | undefined {
   const partner = getPartner(thread, userId);
   const parts = [
     thread.outing?.status === 'cancelled' && 'Cancelled',
+    thread.isMuted && 'Muted',
     thread.outing && formatCount(thread.members.length, 'participant'),
     partner && LEVEL_LABELS[partner.level],
-    thread.isMuted && 'Muted',
   ].filter((part) => typeof part === 'string');
   return parts.length > 0 ? parts.join(' · ') : undefined;
 }

@@ -4,9 +4,9 @@ test.each([
   [
     'a shared outing',
     { summitNames: ['Mönch'], hasOpenBooking: false },
-    /planned outing \(Mönch\)/,
+    /planned outing’s chat \(Mönch\)/,
   ],
-  ['an open booking', { summitNames: [], hasOpenBooking: true }, /Blocking doesn’t cancel it/],
+  ['an open booking', { summitNames: [], hasOpenBooking: true }, /Your booking together stays/],
   ['both possible exceptions when offline', undefined, /planned outing.*open booking/],
 ])('names %s', (_name, exceptions, expected) => {
   expect(formatBlockEffects(exceptions)).toMatch(expected);

@@ -1,24 +1,22 @@
 import type { Schemas } from '@/api/types';
 
 const EFFECTS =
-  'You won’t see each other’s posts or comments, or each other’s messages in the chats of finished outings. They can’t ask to join your outings, and they won’t be told.';
-const NO_DIRECT_MESSAGES = 'They can’t message you directly.';
-const OPEN_BOOKING =
-  'You have an open booking together. Blocking doesn’t cancel it, and you can message each other until it ends.';
+  'You won’t see each other’s posts or comments. They can’t join your outings, and won’t be told.';
+const EFFECTS_WITH_MESSAGES =
+  'You won’t see each other’s posts or comments. They can’t message you or join your outings, and won’t be told.';
+const OPEN_BOOKING = 'Your booking together stays, and you can message each other until it ends.';
 const UNKNOWN_EXCEPTIONS =
-  'They can’t message you, except in the chat of a planned outing that you share, or while you have an open booking together.';
+  'They can still write in a shared planned outing’s chat, or during an open booking.';
 
 function formatSharedOutings(summitNames: readonly string[]): string {
-  return `You share a planned outing (${summitNames.join(', ')}). They can still write in its chat until it is completed or cancelled, or one of you leaves it. You can mute that chat.`;
+  return `They can still write in a planned outing’s chat (${summitNames.join(', ')}) until it is closed.`;
 }
 
 /** Returns the text of the block dialog. Without `exceptions`, it names each one that could apply. */
 export function formatBlockEffects(exceptions: Schemas['BlockExceptions'] | undefined): string {
-  if (!exceptions) return `${EFFECTS}\n\n${UNKNOWN_EXCEPTIONS}`;
+  if (!exceptions) return `${EFFECTS_WITH_MESSAGES}\n\n${UNKNOWN_EXCEPTIONS}`;
   const { summitNames, hasOpenBooking } = exceptions;
-  const paragraphs = hasOpenBooking
-    ? [EFFECTS, OPEN_BOOKING]
-    : [`${NO_DIRECT_MESSAGES} ${EFFECTS}`];
+  const paragraphs = hasOpenBooking ? [EFFECTS, OPEN_BOOKING] : [EFFECTS_WITH_MESSAGES];
   if (summitNames.length > 0) paragraphs.push(formatSharedOutings(summitNames));
   return paragraphs.join('\n\n');
 }
