@@ -44,7 +44,7 @@ func (s *Service) Create(ctx context.Context, clientID uuid.UUID, request api.Bo
 	}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A retry that overlaps the first attempt waits here, and then finds its row.
-		if err := account.LockUser(tx, clientID); err != nil {
+		if err := account.LockUserPair(tx, clientID, request.GuideID); err != nil {
 			return err
 		}
 		isRepeat, err := database.Exists(tx.Model(&booking{}).Where("id = ? AND client_id = ?", request.ID, clientID))

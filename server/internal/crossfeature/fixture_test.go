@@ -60,7 +60,7 @@ func newFixture(t *testing.T, server *testkit.Server) *fixture {
 	f.addAccountRecords()
 	f.client = server.SignUp()
 	payBooking(f.client, f.owner, requestBooking(f.client, f.owner, f.summit.ID))
-	outing := f.owner.CreateOuting(testkit.JSON{"summitId": f.summit.ID, "meetingPoint": privateText, "notes": privateText, "maxParticipants": 20})
+	outing := f.owner.CreateOuting(testkit.JSON{"summitId": f.summit.ID, "routeName": privateText, "meetingPoint": privateText, "notes": privateText, "maxParticipants": 20})
 	f.outing = testkit.Decode[api.Outing](f.owner.Put("/outings/"+outing.ID.String()+"/invitation", nil), http.StatusOK)
 	f.post = f.owner.CreatePost(testkit.JSON{"summitId": f.summit.ID, "caption": publicText})
 	f.owner.Put("/outings/"+f.outing.ID.String()+"/safety-plan", f.newSafetyPlanBody()).RequireStatus(http.StatusOK)

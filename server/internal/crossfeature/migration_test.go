@@ -27,9 +27,9 @@ const (
 //go:embed testdata/first_release.sql
 var firstReleaseRows string
 
-// signInOnFirstReleaseData loads firstReleaseRows and runs statements at their schema version,
-// migrates to the latest, and signs in as Lena.
-func signInOnFirstReleaseData(t *testing.T, statements ...string) *testkit.Client {
+// startOnFirstReleaseData loads firstReleaseRows and runs statements at their schema version,
+// migrates to the latest, and starts a server.
+func startOnFirstReleaseData(t *testing.T, statements ...string) *testkit.Server {
 	databaseConfig := testkit.CreateUnmigratedDatabase(t)
 	pool, err := database.Connect(t.Context(), databaseConfig.URL(), 2)
 	require.NoError(t, err)
@@ -49,8 +49,12 @@ func signInOnFirstReleaseData(t *testing.T, statements ...string) *testkit.Clien
 	require.Empty(t, emptyTables, "first_release.sql must fill every table")
 
 	require.NoError(t, database.Migrate(t.Context(), pool))
-	server := testkit.NewServerOnDatabase(t, databaseConfig)
+	return testkit.NewServerOnDatabase(t, databaseConfig)
+}
 
+// signInOnFirstReleaseData is startOnFirstReleaseData, followed by Lena's sign-in.
+func signInOnFirstReleaseData(t *testing.T, statements ...string) *testkit.Client {
+	server := startOnFirstReleaseData(t, statements...)
 	credentials := testkit.JSON{"email": "lena@example.com", "password": testkit.Password}
 	session := testkit.Decode[api.Session](server.NewClient("").Post("/auth/login", credentials), http.StatusOK)
 	lena := server.NewClient(session.Token)
@@ -123,4 +127,15 @@ func TestFirstReleaseBookingsOfOneDayMigrate(t *testing.T) {
 		FROM bookings, (VALUES (0, 'requested'), (1, 'accepted')) AS added (day_offset, status)`)
 
 	assert.Len(t, testkit.Decode[api.BookingPage](lena.Get("/bookings"), http.StatusOK).Items, 3)
+}
+
+func TestItemDeletedInFirstReleaseLosesItsText(t *testing.T) {
+	t.Parallel()
+	server := startOnFirstReleaseData(t, `
+		INSERT INTO gear_items (id, owner_id, name, category, weight_g, quantity, condition, is_consumable, is_weight_estimated, notes, created_at, deleted_at)
+		SELECT gen_random_uuid(), owner_id, 'Old rope', category, 1, 1, condition, false, false, 'Sold', created_at, created_at FROM gear_items LIMIT 1`)
+
+	var texts []string
+	require.NoError(t, server.DB.Table("gear_items").Where("deleted_at IS NOT NULL").Distinct().Pluck("name || notes", &texts).Error)
+	assert.Equal(t, []string{""}, texts)
 }

@@ -90,7 +90,7 @@ var purgeStatements = []string{
 	`DELETE FROM outings WHERE organizer_id = @userID AND NOT EXISTS (
 		SELECT FROM participations WHERE outing_id = outings.id AND user_id <> @userID AND ` + outings.AcceptedCondition + `)`,
 	// Partners keep the outing, without the text that its organizer wrote.
-	`UPDATE outings SET meeting_point = '', notes = '', conditions_note = '', invitation_code = NULL WHERE organizer_id = @userID`,
+	`UPDATE outings SET route_name = '', meeting_point = '', notes = '', conditions_note = '', invitation_code = NULL WHERE organizer_id = @userID`,
 	// A notice of an edit repeats that text.
 	`UPDATE notifications SET detail = '' WHERE actor_id = @userID AND subject_type = 'outing'`,
 	`DELETE FROM users WHERE id = @userID`,

@@ -84,6 +84,9 @@ func IsVerified(db *gorm.DB, userID uuid.UUID) (bool, error) {
 // the moderators. A pending application cannot be replaced.
 func (s *Service) Apply(ctx context.Context, userID uuid.UUID, submission api.GuideApplicationSubmission) (Application, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
 		previous, err := lockProfile(tx, userID)
 		if err != nil && !errors.Is(err, errApplicationNotFound) {
 			return err

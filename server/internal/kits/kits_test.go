@@ -111,6 +111,18 @@ func TestLateWriteDoesNotReviveDeletedKit(t *testing.T) {
 	assert.Empty(t, listKits(lena))
 }
 
+func TestDeletedKitKeepsNoName(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	lena := server.SignUp()
+
+	lena.Delete(getKitPath(createKit(lena, newEntry(lena.CreateGearItem(), 1)))).RequireStatus(http.StatusNoContent)
+
+	var names []string
+	assert.NoError(t, server.DB.Table("kits").Pluck("name", &names).Error)
+	assert.Equal(t, []string{""}, names)
+}
+
 func TestAnotherUsersKitAnswersNotFound(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)

@@ -134,7 +134,8 @@ func (s *Service) Delete(ctx context.Context, ownerID, kitID uuid.UUID) error {
 		case kit.OwnerID != ownerID:
 			return errNotFound
 		}
-		if err := tx.Delete(&kit).Error; err != nil {
+		// The row only blocks a replayed create.
+		if err := tx.Model(&Kit{ID: kitID}).Updates(database.Changes{"deleted_at": tx.NowFunc(), "name": ""}).Error; err != nil {
 			return fmt.Errorf("delete kit: %w", err)
 		}
 		return tx.Delete(&Entry{}, "kit_id = ?", kitID).Error

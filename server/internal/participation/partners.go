@@ -37,6 +37,9 @@ func (s *Service) ListPastPartners(ctx context.Context, userID uuid.UUID) ([]acc
 
 // invitePartner lets a past partner join without a request, and accepts one who has already asked.
 func (s *Service) invitePartner(tx *gorm.DB, organizerID, outingID, userID uuid.UUID) error {
+	if err := account.LockUserPair(tx, organizerID, userID); err != nil {
+		return err
+	}
 	detail, err := outings.LockAsOrganizer(tx, organizerID, outingID)
 	if err != nil {
 		return err

@@ -109,6 +109,9 @@ func (s *Service) Save(ctx context.Context, userID, outingID uuid.UUID, request 
 	}
 	var plan Plan
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
 		detail, err := outings.LockAsParticipant(tx, userID, outingID)
 		if err != nil {
 			return err

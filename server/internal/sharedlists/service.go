@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/clock"
 	"firnline/internal/outings"
@@ -69,6 +70,9 @@ func (s *Service) Share(ctx context.Context, list SharedList) (SharedList, error
 	}
 	list.PageToken, list.SharedAt = rand.Text(), s.clock.Now()
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockUser(tx, list.UserID); err != nil {
+			return err
+		}
 		if _, err := outings.LockAsParticipant(tx, list.UserID, list.OutingID); err != nil {
 			return err
 		}

@@ -27,7 +27,7 @@ const SECTIONS: Record<string, Record<string, string>> = {
   'How it is handled': {
     'Encrypted in transit': 'Everything between your phone and Firnline travels over HTTPS.',
     'No ads, no selling':
-      'Mapbox draws the map, so it sees the area you look at. A card processor handles payments.',
+      'Mapbox draws the map, so it sees the area you look at. Where cards are accepted, a card processor handles them.',
     'Yours to take or erase':
       'Download your data from Settings. Deleting your account erases your data within 30 days.',
   },
