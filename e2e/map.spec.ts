@@ -1,12 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { expect, isolatedTest, test } from './support';
-import { expectMapCenter, waitForMap } from './support/map';
-
-async function searchMap(page: Page, text: string, resultName: RegExp): Promise<void> {
-  await page.getByRole('searchbox', { name: 'Search a summit or place' }).fill(text);
-  await page.getByRole('button', { name: resultName }).click();
-}
+import { expectMapCenter, searchMap, waitForMap } from './support/map';
 
 test('opens a summit from its pin', async ({ device, page, user, context }) => {
   await context.grantPermissions(['geolocation']);
@@ -21,6 +14,20 @@ test('opens a summit from its pin', async ({ device, page, user, context }) => {
   await page.mouse.click(195, 328);
 
   await expect(page.getByRole('heading', { name: 'Mount Fuji' })).toBeVisible();
+});
+
+test('lists the guides of a town from their pin', async ({ device, page, user }) => {
+  await device.open('/', user);
+  await searchMap(page, 'Chamonix', /^Chamonix.*France/);
+  await expectMapCenter(page, '45.92,6.87');
+
+  await expect(async () => {
+    await page.mouse.click(195, 328);
+    await expect(page.getByText('Nearest to Chamonix')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
+
+  await expect(page.getByRole('button', { name: /^Élise Ravanel, Chamonix/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Marc Perrin, Chamonix/ })).toBeVisible();
 });
 
 test('opens a guide from their pin', async ({ device, page, user }) => {

@@ -1,6 +1,6 @@
 import { expect, test } from '../support';
 import { fillApplication, GUIDE_EMAIL, MODERATOR_EMAIL } from '../support/guides';
-import { searchMap, waitForMap } from '../support/map';
+import { expectMapCenter, searchMap, waitForMap } from '../support/map';
 
 test('guides list and profile', async ({ capture, device, page, signInSeeded }) => {
   const releaseRequests = await device.holdRequests('/guides');
@@ -19,7 +19,8 @@ test('guides list and profile', async ({ capture, device, page, signInSeeded }) 
 
 test('the guides of a town', async ({ capture, device, page, user }) => {
   await device.open('/', user);
-  await searchMap(page, 'Chamonix', /^Chamonix/);
+  await searchMap(page, 'Chamonix', /^Chamonix.*France/);
+  await expectMapCenter(page, '45.92,6.87');
   await waitForMap(page);
   await capture('map-guides-of-a-town');
   await page.getByRole('button', { name: 'Guides nearby' }).click();

@@ -10,3 +10,8 @@ export async function expectMapCenter(page: Page, center: string): Promise<void>
   const map = page.locator('[data-center]').filter({ visible: true });
   await expect(map).toHaveAttribute('data-center', center);
 }
+
+export async function searchMap(page: Page, text: string, resultName: RegExp): Promise<void> {
+  await page.getByRole('searchbox', { name: 'Search a summit or place' }).fill(text);
+  await page.getByRole('button', { name: resultName }).click();
+}

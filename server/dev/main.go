@@ -22,6 +22,7 @@ import (
 	"firnline/internal/app"
 	"firnline/internal/clock"
 	"firnline/internal/database"
+	"firnline/internal/legal"
 	"firnline/internal/pages"
 )
 
@@ -88,6 +89,7 @@ func serve(ctx context.Context, settings settings) error {
 		PublicURL:      pages.PublicURL(settings.PublicURL),
 		MediaDirectory: settings.MediaDirectory,
 		RedisNamespace: settings.databaseConfig.Database,
+		Operator:       legal.Operator{Name: "Firnline Development", SupportEmail: "support@example.com"},
 		RunsWorker:     true,
 	}
 	mailbox := &fakes.Mailbox{}

@@ -30,6 +30,7 @@ var Conditions = map[string]string{
 	"gear_items":            "owner_id = @userID AND deleted_at IS NULL",
 	"guest_entries":         "guest_id IN (SELECT id FROM guests WHERE author_id = @userID)",
 	"guests":                "author_id = @userID",
+	"guide_blocked_days":    "guide_id = @userID",
 	"guide_profiles":        "user_id = @userID",
 	"home_contacts":         "user_id = @userID",
 	"kit_entries":           "kit_id IN (SELECT id FROM kits WHERE owner_id = @userID)",

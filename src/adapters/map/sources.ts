@@ -39,6 +39,7 @@ export const CAMERA_DURATION_MS = 700;
 
 /** The images have three pixels a point. */
 const ICON_SCALE = 1 / 3;
+const GUIDE_LABEL_MIN_ZOOM = 9;
 const IS_CLUSTER: Filter = ['has', 'point_count'];
 const HAS_SEVERAL_GUIDES: Filter = ['>', ['get', 'guideCount'], 1];
 const IS_PIN: Filter = ['!', ['has', 'point_count']];
@@ -101,12 +102,8 @@ function createLabelStyle(colors: Palette, fonts: LabelFonts, offset: number): S
 function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
   const labelStyle: SymbolLayerStyle = {
     ...createLabelStyle(colors, fonts, 1.7),
-    textField: [
-      'case',
-      IS_CLUSTER,
-      ['concat', ['to-string', ['get', 'guideCount']], ' guides'],
-      ['get', 'label'],
-    ],
+    // Below GUIDE_LABEL_MIN_ZOOM names would cover summits. A cluster has only its badge.
+    textField: ['step', ['zoom'], '', GUIDE_LABEL_MIN_ZOOM, ['coalesce', ['get', 'label'], '']],
   };
   // The badge is drawn even where a collision drops the label.
   const badgeOffset: ['literal', number[]] = ['literal', [13, -13]];
@@ -228,6 +225,8 @@ export function createSources(colors: Palette, fonts: LabelFonts): Source[] {
         },
       ],
     },
+    { id: 'summits', clusterRadius: 30, layers: createSummitLayers(colors, fonts) },
+    // The top source wins a tap, and a town's pin often lies under a summit's label.
     {
       id: 'guides',
       clusterRadius: 32,
@@ -239,7 +238,6 @@ export function createSources(colors: Palette, fonts: LabelFonts): Source[] {
       },
       layers: createGuideLayers(colors, fonts),
     },
-    { id: 'summits', clusterRadius: 30, layers: createSummitLayers(colors, fonts) },
   ];
 }
 

@@ -15,6 +15,7 @@ import { applyDayChange, guideWrites, setDayBlockedWrite } from './writes';
 
 interface BlockedDates {
   query: QueryView<CalendarDate[]>;
+  hasUnsentChanges: boolean;
   setDayBlocked: (date: CalendarDate, isBlocked: boolean) => void;
 }
 
@@ -27,6 +28,7 @@ export function useBlockedDates(): BlockedDates {
   );
   return {
     query: withPendingData(query, query.data && changes.reduce(applyDayChange, query.data)),
+    hasUnsentChanges: changes.length > 0,
     setDayBlocked: (date, isBlocked) => {
       writeQueue.submit(setDayBlockedWrite, { date, isBlocked }).catch(showErrorToast);
     },

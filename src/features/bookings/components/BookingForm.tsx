@@ -39,6 +39,13 @@ import { DaysField } from './DaysField';
 
 const MAX_MESSAGE_LENGTH = API_LIMITS.BookingCreate.message.maxLength;
 
+const FIELD_NAMES: Record<string, string> = {
+  days: 'the days',
+  summit: 'the summit',
+  partySize: 'the party size',
+  message: 'the message',
+};
+
 const bookingSchema = z.object({
   days: z.custom<DayRange>(Boolean, 'Choose a day.'),
   summit: z.custom<Summit>(Boolean, 'Choose a summit.'),
@@ -72,6 +79,8 @@ export function BookingForm(props: BookingFormProps): ReactElement {
   const { days, summit } = useWatch({ control });
   const timeZone = summit?.timeZone;
   const today = timeZone ? splitInstant(now, timeZone).date : getToday(now);
+  const dayRate = formatShortMoney(dayRateCents, currency);
+  const invalidFieldNames = Object.keys(formState.errors).flatMap((name) => FIELD_NAMES[name] ?? []);
   const dayCount = days?.dayCount ?? 1;
   const amount = formatMoney(dayRateCents * dayCount, currency);
 
@@ -115,10 +124,15 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       footer={
         <>
           <SubmitErrorNotice control={control} />
+          {invalidFieldNames.length > 0 && (
+            <Text variant="secondaryMedium" color="danger" align="center">
+              Not sent. Check {invalidFieldNames.join(' and ')}.
+            </Text>
+          )}
           {days && (
             <View style={styles.total}>
               <Text variant="secondary">
-                {formatShortMoney(dayRateCents, currency)} × {formatCount(dayCount, 'day')}
+                {formatCount(dayCount, 'day')}, {paymentMode === 'card' ? 'by card' : 'to your guide'}
               </Text>
               <Text variant="figureMedium">{amount}</Text>
             </View>
@@ -131,9 +145,8 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       <ListGroup>
         <ListRow
           title={guide.user.displayName}
-          subtitle={guide.profile.areaName}
+          subtitle={`${guide.profile.areaName} · ${dayRate} a day`}
           leading={<UserAvatar user={guide.user} size={40} />}
-          trailing={`${formatShortMoney(dayRateCents, currency)} a day`}
         />
       </ListGroup>
       <Controller

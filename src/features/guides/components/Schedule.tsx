@@ -36,7 +36,7 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const [month, setMonth] = useState((bookings[0]?.date ?? today).slice(0, 7));
-  const { query: blockedDates, setDayBlocked } = useBlockedDates();
+  const { query: blockedDates, hasUnsentChanges, setDayBlocked } = useBlockedDates();
   const completedBookings = useCompletedGuideBookings(month);
   // A booking that has just completed can be in both queries.
   const bookingsById = new Map(
@@ -110,8 +110,8 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
             renderDay={renderDay}
           >
             <Text variant="secondary">
-              Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.
-            </Text>
+{hasUnsentChanges ? 'Not sent yet. Until it is, climbers see your days as they were before.' : 'Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.'}
+</Text>
           </MonthCalendar>
         )}
       </QueryBoundary>
