@@ -101,7 +101,7 @@ function createLabelStyle(colors: Palette, fonts: LabelFonts, offset: number): S
 
 function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
   const labelStyle: SymbolLayerStyle = {
-    ...createLabelStyle(colors, fonts, 1.7),
+    ...createLabelStyle(colors, fonts, 2.1),
     // Below GUIDE_LABEL_MIN_ZOOM names would cover summits. A cluster has only its badge.
     textField: ['step', ['zoom'], '', GUIDE_LABEL_MIN_ZOOM, ['coalesce', ['get', 'label'], '']],
   };

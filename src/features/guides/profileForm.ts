@@ -52,18 +52,16 @@ export const profileSchema = z
 
 export type ProfileValues = z.input<typeof profileSchema>;
 
-/** Returns the form's values for `profile`, or those of an empty form. */
-export function getProfileValues(profile: Profile | undefined): DefaultValues<ProfileValues> {
-  if (!profile) {
-    return {
-      bio: '',
-      specialties: [],
-      languages: [],
-      rate: { amount: '', currency: 'EUR' },
-      radiusKm: '50',
-      maxPartySize: DEFAULT_MAX_PARTY_SIZE,
-    };
-  }
+export const EMPTY_PROFILE_VALUES: DefaultValues<ProfileValues> = {
+  bio: '',
+  specialties: [],
+  languages: [],
+  rate: { amount: '', currency: 'EUR' },
+  radiusKm: '50',
+  maxPartySize: DEFAULT_MAX_PARTY_SIZE,
+};
+
+export function getProfileValues(profile: Profile): ProfileValues {
   const { bio, specialties, languages, dayRateCents, currency, areaName, lat, lng } = profile;
   return {
     bio,

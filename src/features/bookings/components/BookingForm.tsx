@@ -80,7 +80,9 @@ export function BookingForm(props: BookingFormProps): ReactElement {
   const timeZone = summit?.timeZone;
   const today = timeZone ? splitInstant(now, timeZone).date : getToday(now);
   const dayRate = formatShortMoney(dayRateCents, currency);
-  const invalidFieldNames = Object.keys(formState.errors).flatMap((name) => FIELD_NAMES[name] ?? []);
+  const invalidFieldNames = Object.keys(formState.errors).flatMap(
+    (name) => FIELD_NAMES[name] ?? [],
+  );
   const dayCount = days?.dayCount ?? 1;
   const amount = formatMoney(dayRateCents * dayCount, currency);
 
@@ -132,7 +134,8 @@ export function BookingForm(props: BookingFormProps): ReactElement {
           {days && (
             <View style={styles.total}>
               <Text variant="secondary">
-                {formatCount(dayCount, 'day')}, {paymentMode === 'card' ? 'by card' : 'to your guide'}
+                {formatCount(dayCount, 'day')},{' '}
+                {paymentMode === 'card' ? 'by card' : 'to your guide'}
               </Text>
               <Text variant="figureMedium">{amount}</Text>
             </View>

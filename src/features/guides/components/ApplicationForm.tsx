@@ -17,7 +17,12 @@ import {
 import { setSubmitError } from '@/lib/forms';
 
 import { refreshGuides, submitApplication } from '../api';
-import { getProfileValues, profileSchema, type ProfileValues } from '../profileForm';
+import {
+  EMPTY_PROFILE_VALUES,
+  getProfileValues,
+  profileSchema,
+  type ProfileValues,
+} from '../profileForm';
 import { useCertificatePicker } from '../useCertificatePicker';
 import { ProfileFields } from './ProfileFields';
 
@@ -31,7 +36,9 @@ export function ApplicationForm({ rejectedApplication }: ApplicationFormProps): 
   const picker = useCertificatePicker(rejectedApplication?.certificate);
   const form = useForm<ProfileValues, unknown, Schemas['GuideProfile']>({
     resolver: standardSchemaResolver(profileSchema),
-    defaultValues: getProfileValues(rejectedApplication?.profile),
+    defaultValues: rejectedApplication
+      ? getProfileValues(rejectedApplication.profile)
+      : EMPTY_PROFILE_VALUES,
   });
   useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
 

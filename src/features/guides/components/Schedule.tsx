@@ -110,8 +110,10 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
             renderDay={renderDay}
           >
             <Text variant="secondary">
-{hasUnsentChanges ? 'Not sent yet. Until it is, climbers see your days as they were before.' : 'Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.'}
-</Text>
+              {hasUnsentChanges
+                ? 'Not sent yet. Until it is, climbers see your days as they were before.'
+                : 'Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.'}
+            </Text>
           </MonthCalendar>
         )}
       </QueryBoundary>

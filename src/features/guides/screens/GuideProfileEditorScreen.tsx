@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
@@ -16,6 +16,7 @@ import {
   useDiscardGuard,
 } from '@/components/ui';
 import { setSubmitError } from '@/lib/forms';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 
 import { refreshGuides, updateProfile, useOwnGuideApplication } from '../api';
 import { NotVerifiedState } from '../components/NotVerifiedState';
@@ -45,15 +46,8 @@ function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): React
     resolver: standardSchemaResolver(profileSchema),
     defaultValues: getProfileValues(profile),
   });
-  const { isDirty } = form.formState;
-  const { allowRemoval } = useDiscardGuard(isDirty);
-
-  // The form opens with the cached profile, and follows a newer one until the guide edits it.
-  const [shownProfile, setShownProfile] = useState(profile);
-  if (!isDirty && shownProfile !== profile) setShownProfile(profile);
-  useEffect(() => {
-    form.reset(getProfileValues(shownProfile));
-  }, [form, shownProfile]);
+  const { allowRemoval } = useDiscardGuard(form.formState.isDirty);
+  const shownProfile = useFreshRecord(form, profile, getProfileValues);
 
   const submitForm = form.handleSubmit(async (editedProfile) => {
     try {
