@@ -21,8 +21,16 @@ test('a link that launches the app opens after sign-in', async () => {
 test('a link does not open again for the next user who signs in', async () => {
   const { signedIn } = launchWithInvitation();
   await signedIn.getInitialURL();
+  signedIn.subscribe(jest.fn());
 
   expect(await signedIn.getInitialURL()).toBeNull();
+});
+
+test('a link survives a render that React discards', async () => {
+  const { signedIn } = launchWithInvitation();
+  await signedIn.getInitialURL();
+
+  expect(await signedIn.getInitialURL()).toBe(INVITATION_URL);
 });
 
 test('a notification that launches the app is the initial URL', async () => {

@@ -58,12 +58,12 @@ export function createLinkings({ notifications, apiUrl }: Services): Linkings {
           ...signedInPaths,
         },
       },
-      getInitialURL: () => {
-        const url = deferredUrl;
+      getInitialURL: () => deferredUrl,
+      subscribe: (listener) => {
+        // React can discard a render that read the URL, so it is cleared only once that has committed.
         deferredUrl = Promise.resolve(null);
-        return url;
+        return subscribeToLinks(listener);
       },
-      subscribe: subscribeToLinks,
     },
   };
 }
