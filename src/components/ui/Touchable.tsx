@@ -49,7 +49,7 @@ export function Touchable({
     const { pageX = 0, pageY = 0, timestamp } = event?.nativeEvent ?? {};
     // The touch's own time is unaffected by a slow render between two taps.
     const timeMs = timestamp ?? event?.timeStamp ?? 0;
-    if (!isRepeatedTap({ pageX, pageY, timeMs }) || isRepeatable) onPress?.();
+    if (!isRepeatedTap({ pageX, pageY, timeMs, isRepeatable })) onPress?.();
   }
 
   return (

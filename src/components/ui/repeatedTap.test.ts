@@ -27,3 +27,13 @@ test('a press without a position is never repeated', () => {
 
   expect(isRepeatedTap({ pageX: 0, pageY: 0, timeMs: 1_100 })).toBe(false);
 });
+
+test.each([
+  ['a stepper', true, false],
+  ['the button that revealed it', false, true],
+])('classifies a tap on a stepper after a tap on %s', (_name, isRepeatable, expected) => {
+  const isRepeatedTap = createRepeatedTapDetector();
+  isRepeatedTap({ ...FIRST_TAP, isRepeatable });
+
+  expect(isRepeatedTap({ ...FIRST_TAP, timeMs: 1_200, isRepeatable: true })).toBe(expected);
+});

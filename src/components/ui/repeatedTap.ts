@@ -5,6 +5,8 @@ export interface Tap {
   pageX: number;
   pageY: number;
   timeMs: number;
+  /** Set for a control that counts each tap, such as a stepper. */
+  isRepeatable?: boolean;
 }
 
 /**
@@ -18,6 +20,7 @@ export function createRepeatedTapDetector(): (tap: Tap) => boolean {
     if (!tap.pageX && !tap.pageY) return false;
     const isRepeated =
       previousTap !== undefined &&
+      !(previousTap.isRepeatable && tap.isRepeatable) &&
       Math.abs(tap.timeMs - previousTap.timeMs) < REPEAT_INTERVAL_MS &&
       Math.hypot(tap.pageX - previousTap.pageX, tap.pageY - previousTap.pageY) < REPEAT_DISTANCE;
     previousTap = tap;

@@ -10,6 +10,7 @@ import { Button, FormScreen, FormTextField, Notice, useDiscardGuard } from '@/co
 import { useChecklist } from '@/features/checklist';
 import { completeOutingWrite, OutingArtwork, type Outing } from '@/features/outings';
 import { createTextSchema, setSubmitError } from '@/lib/forms';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useWriteQueue } from '@/sync';
 import { radius } from '@/theme';
@@ -58,10 +59,12 @@ function ResultForm({ outing, header, onSaved }: ResultFormProps): ReactElement 
   const entryCount = useChecklist(outing).data?.entries.length;
   // `outing` reads as completed from the moment that the write is queued.
   const [isCorrection] = useState(outing.status === 'completed');
+  const { outcome, conditionsNote = '' } = outing;
   const form = useForm<z.infer<typeof resultSchema>>({
     resolver: standardSchemaResolver(resultSchema),
-    defaultValues: { outcome: outing.outcome, conditionsNote: outing.conditionsNote ?? '' },
+    defaultValues: { outcome, conditionsNote },
   });
+  useFreshRecord(form, outcome && { outcome, conditionsNote }, (values) => values);
   const { allowRemoval } = useDiscardGuard(form.formState.isDirty);
   const submitForm = form.handleSubmit(async (result) => {
     try {

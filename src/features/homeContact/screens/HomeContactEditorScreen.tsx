@@ -20,6 +20,7 @@ import { useCurrentUser, VerifyEmailNotice } from '@/features/account';
 import { formatStart, useOuting, type Outing } from '@/features/outings';
 import { useReminderSettings } from '@/features/reminders';
 import { setSubmitError } from '@/lib/forms';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/sync';
 
@@ -34,7 +35,7 @@ export function HomeContactEditorScreen({
   route,
 }: RootScreenProps<'HomeContactEditor'>): ReactElement {
   const outingQuery = useOuting(route.params.outingId);
-  const overviewQuery = useQuery(safetyOverviewQuery);
+  const overviewQuery = useQuery({ ...safetyOverviewQuery, refetchOnMount: 'always' });
   if (outingQuery.data && overviewQuery.data)
     return <PlanForm outing={outingQuery.data} overview={overviewQuery.data} />;
   return (
@@ -60,8 +61,10 @@ function PlanForm({
   const { needsEmailVerification } = useCurrentUser();
   const { plan } = useAlarm(outing.id);
   const canReachOuting = useIsOnline() && outing.pendingWrite === undefined;
-  const [defaultValues] = useState(() => getInitialValues(outing, overview, new Date()));
+  const [openedAt] = useState(() => new Date());
+  const defaultValues = getInitialValues(outing, overview, openedAt);
   const form = useForm({ resolver: standardSchemaResolver(planSchema), defaultValues });
+  useFreshRecord(form, defaultValues, (values) => values);
   const { control, formState } = form;
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
 
