@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BackgroundTask } from '@/components/query';
+import { Deferred } from '@/components/ui';
 import { useChatSync } from '@/features/chat/useChatSync';
 import { useMessageAlerts } from '@/features/chat/useMessageAlerts';
 import { useChecklistSync } from '@/features/checklist/useChecklistSync';
@@ -16,8 +17,6 @@ import { useTeamGearSync } from '@/features/teamGear/useTeamGearSync';
 import { useLiveRefresh, useRealtimeConnection } from '@/realtime';
 
 const SYNC_HOOKS = [
-  useRealtimeConnection,
-  useLiveRefresh,
   useGearSync,
   useChatSync,
   useMessageAlerts,
@@ -33,6 +32,16 @@ const SYNC_HOOKS = [
 ];
 
 /** Keeps the data that must open offline up to date, whichever screen is showing. */
-export function BackgroundSync(): ReactElement[] {
-  return SYNC_HOOKS.map((useSync, index) => <BackgroundTask key={index} useTask={useSync} />);
+export function BackgroundSync(): ReactElement {
+  return (
+    <>
+      <BackgroundTask useTask={useRealtimeConnection} />
+      <BackgroundTask useTask={useLiveRefresh} />
+      <Deferred>
+        {SYNC_HOOKS.map((useSync, index) => (
+          <BackgroundTask key={index} useTask={useSync} />
+        ))}
+      </Deferred>
+    </>
+  );
 }

@@ -308,7 +308,7 @@ paths:
   /sync:
     post:
       operationId: findChangedResources
-      summary: Says which GET requests would now answer the caller with another ETag, or with an error. It changes nothing.
+      summary: Says which GET requests would now answer the caller with another ETag, or with an error, and answers several at once. It changes nothing.
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ResourceCheck' } } } }
       responses:
         '200':
@@ -344,7 +344,7 @@ paths:
   /gear/changes:
     get:
       operationId: listGearChanges
-      summary: What changed in the caller's inventory since a version, up to 500 items at a time.
+      summary: What changed in the caller's inventory since a version, up to 1,000 items at a time.
       parameters:
         - { name: since, in: query, description: The version of this session's last response., schema: { type: string, maxLength: 64 } }
       responses:
@@ -2505,11 +2505,27 @@ components:
           description: Maps the path and query of each GET request to the ETag of its last response.
           maxProperties: 100
           additionalProperties: { type: string, minLength: 1, maxLength: 100 }
+        loadUrls:
+          type: array
+          description: The path and query of each GET request to answer in responses.
+          maxItems: 100
+          items: { type: string }
+    ResourceResponse:
+      type: object
+      required: [ url, etag, body ]
+      properties:
+        url: { type: string }
+        etag: { type: string }
+        body: { description: The JSON body., x-go-type: json.RawMessage }
     ResourceChanges:
       type: object
       required: [ changedUrls ]
       properties:
         changedUrls: { type: array, items: { type: string } }
+        responses:
+          type: array
+          description: The loadUrls that answer 200 with at most 50 kB of JSON. The others need a request of their own.
+          items: { $ref: '#/components/schemas/ResourceResponse' }
     OwnWrite:
       type: object
       description: The data of the socket event own_write, which follows each successful HTTP write of the socket's user.

@@ -9,6 +9,7 @@ import {
 import { ApiError, createResponseError, NetworkError } from './errors';
 import { recordETag } from './etags';
 import { ProgressTimeout } from './ProgressTimeout';
+import { findRequestBundler } from './RequestBundler';
 import type { ApiInput, ApiOperation, ApiOutput, ApiPath, HttpMethod } from './types';
 
 interface TransportOptions {
@@ -79,6 +80,13 @@ async function sendRequest(
   input: UntypedInput,
 ): Promise<unknown> {
   const target = { url: fillPathTemplate(pathTemplate, input.path ?? {}), params: input.query };
+  const url = httpTransport.getUri(target);
+  const bundler = method === 'get' ? findRequestBundler(input.signal) : undefined;
+  const bundledResponse = bundler && (await bundler.findResponse(url));
+  if (bundledResponse) {
+    recordETag(input.signal, url, bundledResponse.etag);
+    return bundledResponse.body;
+  }
   const timeout = new ProgressTimeout(input.signal);
   const response = await httpTransport
     .request<unknown>({
@@ -105,10 +113,7 @@ async function sendRequest(
     .finally(() => {
       timeout.stop();
     });
-  if (input.signal) {
-    const etag: unknown = method === 'get' ? response.headers.etag : undefined;
-    recordETag(input.signal, httpTransport.getUri(target), etag);
-  }
+  recordETag(input.signal, url, method === 'get' ? response.headers.etag : undefined);
   if (response.status < 300) return readSuccessBody(response);
 
   const error = createResponseError(response.status, response.data);

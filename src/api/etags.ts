@@ -10,6 +10,6 @@ export function startRecordingETags(signal: AbortSignal): RecordedETags {
   return etags;
 }
 
-export function recordETag(signal: AbortSignal, url: string, etag: unknown): void {
-  etagsBySignal.get(signal)?.set(url, typeof etag === 'string' ? etag : undefined);
+export function recordETag(signal: AbortSignal | undefined, url: string, etag: unknown): void {
+  if (signal) etagsBySignal.get(signal)?.set(url, typeof etag === 'string' ? etag : undefined);
 }

@@ -20,11 +20,11 @@ export function MainTabs(): ReactElement {
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen name="Map" component={MapTabScreen} />
-      <Tabs.Screen name="Outings" component={OutingsTabScreen} />
-      <Tabs.Screen name="Gear" component={GearTabScreen} />
-      <Tabs.Screen name="Feed" component={FeedTabScreen} />
-      <Tabs.Screen name="Messages" component={MessagesTabScreen} />
+      <Tabs.Screen name="Map" getComponent={() => MapTabScreen} />
+      <Tabs.Screen name="Outings" getComponent={() => OutingsTabScreen} />
+      <Tabs.Screen name="Gear" getComponent={() => GearTabScreen} />
+      <Tabs.Screen name="Feed" getComponent={() => FeedTabScreen} />
+      <Tabs.Screen name="Messages" getComponent={() => MessagesTabScreen} />
     </Tabs.Navigator>
   );
 }

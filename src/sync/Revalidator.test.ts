@@ -34,6 +34,45 @@ beforeEach(async () => {
 
 afterEach(() => device.stop());
 
+describe('bundled first loads', () => {
+  const meResponse = { url: '/me', etag: 'me-1', body: { displayName: 'Anna' } };
+  const kitsResponse = { url: '/kits', etag: 'kits-1', body: createPage([]) };
+
+  beforeEach(() => device.store.revalidator.bundleFirstLoads());
+
+  test('share one request', async () => {
+    fakeApi.routes['POST /sync'] = { changedUrls: [], responses: [meResponse, kitsResponse] };
+
+    const results = await fetchQueries(currentUserQuery, kitsQuery);
+
+    expect(results).toEqual([{ displayName: 'Anna' }, []]);
+    expect(fakeApi.requests).toMatchObject([{ body: { loadUrls: ['/me', '/kits'] } }]);
+  });
+
+  test('keep their ETags for the next check', async () => {
+    fakeApi.routes['POST /sync'] = { changedUrls: [], responses: [meResponse, kitsResponse] };
+    await fetchQueries(currentUserQuery, kitsQuery);
+
+    await fetchQueries(kitsQuery);
+
+    expect(fakeApi.requests).toMatchObject([{ body: { etags: { '/kits': 'kits-1' } } }]);
+  });
+
+  test('fetch singly what the bundle leaves out', async () => {
+    fakeApi.routes['POST /sync'] = { changedUrls: [], responses: [meResponse] };
+
+    await fetchQueries(currentUserQuery, kitsQuery);
+
+    expect(getRoutes()).toEqual(['POST /sync', 'GET /kits']);
+  });
+
+  test('fetch singly when the bundle fails', async () => {
+    fakeApi.routes['POST /sync'] = createErrorResponse(500, 'Failed');
+
+    expect(await fetchQueries(currentUserQuery, kitsQuery)).toEqual([{ displayName: 'Anna' }, []]);
+  });
+});
+
 describe('tagged queries', () => {
   beforeEach(() => fetchQueries(currentUserQuery, kitsQuery));
 

@@ -2,6 +2,7 @@ import type { Query, QueryClient, QueryFunctionContext } from '@tanstack/react-q
 
 import type { ApiClient } from '@/api/client';
 import { startRecordingETags } from '@/api/etags';
+import { RequestBundler } from '@/api/RequestBundler';
 
 import { CheckRound } from './CheckRound';
 import { getPulledVersion } from './pullList';
@@ -17,6 +18,7 @@ export class Revalidator {
   private waitUntilSubscribed = (): Promise<void> => Promise.resolve();
   private readonly fetchedStates = new WeakMap<Query, SyncState>();
   private openRound: CheckRound | undefined;
+  private firstLoadBundler: RequestBundler | undefined;
 
   constructor(
     private readonly queryClient: QueryClient,
@@ -51,6 +53,14 @@ export class Revalidator {
     this.waitUntilSubscribed = waitUntilSubscribed;
   }
 
+  /** Makes the first loads of `always` queries share requests. A sign-in starts a dozen at once. */
+  bundleFirstLoads(): void {
+    this.firstLoadBundler = new RequestBundler(async (loadUrls) => {
+      const { responses = [] } = await this.client.post('/sync', { body: { etags: {}, loadUrls } });
+      return responses;
+    });
+  }
+
   /** Refetches the matching queries. It lets a download in progress finish, then checks it again. */
   async revalidateQueries(predicate: (query: Query) => boolean): Promise<void> {
     const startedQueries = this.queryClient
@@ -79,6 +89,8 @@ export class Revalidator {
       return query.state.data;
     }
 
+    const isFirstLoad = query.meta?.retention === 'always' && query.state.data === undefined;
+    if (isFirstLoad) this.firstLoadBundler?.addSignal(signal);
     const recordedETags = startRecordingETags(signal);
     const data = await runQuery(context);
     const listVersion = getPulledVersion(signal);

@@ -1,14 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { darkTheme, lightTheme, useTheme, type Theme } from './themeContext';
+import { memoizeByIdentity } from '@/lib/memoize';
 
-/** Builds a style sheet once per theme, and returns a hook that selects the current one. */
+import { useTheme, type Theme } from './themeContext';
+
+/** Returns a hook for the current theme's style sheet, which it builds at its first use. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const lightStyles = StyleSheet.create<Styles>(buildStyles(lightTheme));
-  const darkStyles = StyleSheet.create<Styles>(buildStyles(darkTheme));
+  const getStyles = memoizeByIdentity((theme: Theme) =>
+    StyleSheet.create<Styles>(buildStyles(theme)),
+  );
   return function useStyles(): Styles {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme());
   };
 }

@@ -68,6 +68,22 @@ func TestDerivedFieldCountsAsChange(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{item.ID}, listChangedIDs(pullChanges(lena, version)))
 }
 
+func TestEventThatChangesNoOtherFieldCountsAsChange(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+	item := lena.CreateGearItem()
+	logInspection := func() {
+		event := testkit.JSON{"id": uuid.New(), "kind": api.GearEventKindInspectionPassed, "occurredOn": "2020-01-01"}
+		lena.Post("/gear/"+item.ID.String()+"/events", event).RequireStatus(http.StatusCreated)
+	}
+	logInspection()
+	version := pullChanges(lena, "").Version
+
+	logInspection()
+
+	assert.Equal(t, []uuid.UUID{item.ID}, listChangedIDs(pullChanges(lena, version)))
+}
+
 func TestTransactionThatCommitsAfterALaterOneIsNotSkipped(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
@@ -108,7 +124,7 @@ func TestAnotherUsersVersionResetsTheList(t *testing.T) {
 func TestManyChangesArriveInPages(t *testing.T) {
 	t.Parallel()
 	lena := testkit.NewServer(t).SignUp()
-	itemIDs := lena.CreateGearItems(501)
+	itemIDs := append(lena.CreateGearItems(1000), lena.CreateGearItem().ID)
 
 	first := pullChanges(lena, "")
 	second := pullChanges(lena, first.Version)
@@ -122,7 +138,8 @@ func TestInterruptedPullKeepsItsBaseVersion(t *testing.T) {
 	lena := testkit.NewServer(t).SignUp()
 	lena.CreateGearItem()
 	version := pullChanges(lena, "").Version
-	lena.CreateGearItems(501)
+	lena.CreateGearItems(1000)
+	lena.CreateGearItem()
 
 	pullChanges(lena, pullChanges(lena, version).Version)
 

@@ -9,6 +9,9 @@ import (
 	"firnline/internal/httpserver"
 )
 
+// maxBundledBodyBytes keeps a long download from delaying the responses beside it.
+const maxBundledBodyBytes = 50_000
+
 // Handler implements this package's operations of api.StrictServerInterface.
 type Handler struct {
 	reader *httpserver.ETagReader
@@ -24,12 +27,26 @@ func NewHandler(reader *httpserver.ETagReader) Handler {
 func (h Handler) FindChangedResources(ctx context.Context, request api.FindChangedResourcesRequestObject) (api.FindChangedResourcesResponseObject, error) {
 	changedURLs := []string{}
 	for _, url := range slices.Sorted(maps.Keys(request.Body.Etags)) {
-		if h.reader.GetETag(ctx, url) != request.Body.Etags[url] {
+		if entityTag, _ := h.reader.ReadResponse(ctx, url); entityTag != request.Body.Etags[url] {
 			changedURLs = append(changedURLs, url)
 		}
 		if err := ctx.Err(); err != nil {
 			return nil, err
 		}
 	}
-	return api.FindChangedResources200JSONResponse{ChangedUrls: changedURLs}, nil
+	responses, err := h.loadResponses(ctx, api.GetOrDefault(request.Body.LoadUrls, nil))
+	return api.FindChangedResources200JSONResponse{ChangedUrls: changedURLs, Responses: api.OmitEmpty(responses)}, err
+}
+
+func (h Handler) loadResponses(ctx context.Context, urls []string) ([]api.ResourceResponse, error) {
+	var responses []api.ResourceResponse
+	for _, url := range urls {
+		if entityTag, body := h.reader.ReadResponse(ctx, url); entityTag != "" && len(body) <= maxBundledBodyBytes {
+			responses = append(responses, api.ResourceResponse{URL: url, Etag: entityTag, Body: body})
+		}
+		if err := ctx.Err(); err != nil {
+			return nil, err
+		}
+	}
+	return responses, nil
 }

@@ -56,6 +56,39 @@ func TestURLOfNoJSONOperationCountsAsChanged(t *testing.T) {
 	}
 }
 
+func loadResponses(client *testkit.Client, urls ...string) []api.ResourceResponse {
+	response := client.Post("/sync", testkit.JSON{"etags": testkit.JSON{}, "loadUrls": urls})
+	return api.GetOrDefault(testkit.Decode[api.ResourceChanges](response, http.StatusOK).Responses, nil)
+}
+
+func TestLoadedURLHasTheBodyAndETagOfItsOwnRequest(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+	expected := lena.Get("/me")
+
+	responses := loadResponses(lena, "/me", "/kits")
+
+	require.Len(t, responses, 2)
+	assert.Equal(t, expected.Header.Get("ETag"), responses[0].Etag)
+	assert.JSONEq(t, string(expected.Body), string(responses[0].Body))
+}
+
+func TestURLThatTheCallerMayNotReadIsNotLoaded(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	itemPath := "/gear/" + server.SignUp().CreateGearItem().ID.String()
+
+	assert.Empty(t, loadResponses(server.SignUp(), itemPath, "/moderation/summit-proposals"))
+}
+
+func TestLargeResponseIsNotLoaded(t *testing.T) {
+	t.Parallel()
+	lena := testkit.NewServer(t).SignUp()
+	lena.CreateGearItems(300)
+
+	assert.Empty(t, loadResponses(lena, "/gear/changes"))
+}
+
 func TestEditingAListedItemLeavesThePlannedChecklistUnchanged(t *testing.T) {
 	t.Parallel()
 	lena := testkit.NewServer(t).SignUp()

@@ -2,9 +2,9 @@ package gear
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"firnline/internal/api"
 	"firnline/internal/auth"
@@ -31,22 +31,44 @@ func (h Handler) ListGearChanges(ctx context.Context, request api.ListGearChange
 
 // ListChanges returns how caller's inventory differs from the version since, and the changed items.
 func (s *Service) ListChanges(ctx context.Context, caller auth.Caller, since string) (datasync.Changes, []Item, error) {
-	var items []Item
-	if err := s.queryInventory(ctx, caller.UserID).Find(&items).Error; err != nil {
-		return datasync.Changes{}, nil, fmt.Errorf("list items: %w", err)
-	}
-	itemsByID := make(map[uuid.UUID]Item, len(items))
-	revisions := make(datasync.Revisions, len(items))
-	for _, item := range items {
-		itemsByID[item.ID] = item
-		revisions[item.ID] = *item.ToAPI().Revision
-	}
 	pull := datasync.Pull{SessionID: caller.SessionID, ListName: inventoryListName, Since: since}
-	changes, err := datasync.FindChanges(s.db.WithContext(ctx), pull, revisions)
-	return changes, api.MapSlice(changes.ChangedIDs, func(id uuid.UUID) Item { return itemsByID[id] }), err
+	return datasync.PullChanges(s.db.WithContext(ctx), pull, inventory{ownerID: caller.UserID})
 }
 
-func addRevision(item api.GearItem) api.GearItem {
-	item.Revision = new(datasync.ComputeRevision(item))
-	return item
+const (
+	outingCountJoin = `LEFT JOIN (
+		SELECT gear_item_id, count(*) AS outing_count
+		FROM checklist_entries JOIN outings ON outings.id = checklist_entries.outing_id
+		WHERE checklist_entries.user_id = ? AND packed AND outings.status = 'completed'
+		GROUP BY gear_item_id
+	) usage ON usage.gear_item_id = gear_items.id`
+	outingCountColumn = "coalesce(outing_count, 0) AS completed_outing_count"
+	// revisionColumn is 32 bits of a hash of all that Item.ToAPI reads.
+	revisionColumn = "uuid_hash_extended(gear_items.id, content_hash # coalesce(outing_count, 0)) & 4294967295 AS revision"
+)
+
+// inventory is one owner's items. It implements datasync.List.
+type inventory struct {
+	ownerID uuid.UUID
+}
+
+// QueryRevisions implements datasync.List.
+func (i inventory) QueryRevisions(db *gorm.DB) *gorm.DB {
+	return i.queryColumns(db, "gear_items.id", revisionColumn)
+}
+
+// FindRows implements datasync.List.
+func (i inventory) FindRows(db *gorm.DB, ids []uuid.UUID) ([]Item, error) {
+	var items []Item
+	err := i.queryItems(db).Order("id").Find(&items, "id IN ?", ids).Error
+	return items, err
+}
+
+func (i inventory) queryItems(db *gorm.DB) *gorm.DB {
+	return i.queryColumns(db, "gear_items.*", outingCountColumn, revisionColumn).
+		Preload("Events", func(db *gorm.DB) *gorm.DB { return db.Order("occurred_on, id") })
+}
+
+func (i inventory) queryColumns(db *gorm.DB, columns ...string) *gorm.DB {
+	return db.Model(&Item{}).Select(columns).Joins(outingCountJoin, i.ownerID).Where("owner_id = ?", i.ownerID)
 }

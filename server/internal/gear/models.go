@@ -36,7 +36,8 @@ type Item struct {
 	Events               []Event `gorm:"foreignKey:GearItemID"`
 	CreatedAt            time.Time
 	DeletedAt            gorm.DeletedAt
-	CompletedOutingCount int `gorm:"->"`
+	CompletedOutingCount int    `gorm:"->"`
+	Revision             uint32 `gorm:"->"`
 }
 
 // TableName implements GORM's schema.Tabler.
@@ -87,7 +88,7 @@ func (i Item) ToAPI() api.GearItem {
 	if i.HasFailedInspection {
 		overriddenCondition = &i.Condition
 	}
-	return addRevision(api.GearItem{
+	return api.GearItem{
 		ID:                   i.ID,
 		Name:                 i.Name,
 		Category:             i.Category,
@@ -109,5 +110,6 @@ func (i Item) ToAPI() api.GearItem {
 		NeedsInspection:      api.OmitZero(i.NeedsInspection),
 		Events:               api.OmitEmpty(api.MapSlice(i.Events, Event.ToAPI)),
 		CompletedOutingCount: i.CompletedOutingCount,
-	})
+		Revision:             &i.Revision,
+	}
 }

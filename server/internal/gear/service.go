@@ -48,15 +48,8 @@ func (s *Service) OnDelete(hooks ...DeleteHook) {
 	s.deleteHooks = append(s.deleteHooks, hooks...)
 }
 
-const itemColumns = `gear_items.*, (
-	SELECT count(*) FROM checklist_entries JOIN outings ON outings.id = checklist_entries.outing_id
-	WHERE checklist_entries.gear_item_id = gear_items.id AND checklist_entries.user_id = gear_items.owner_id
-		AND packed AND outings.status = 'completed'
-) AS completed_outing_count`
-
 func (s *Service) queryInventory(ctx context.Context, ownerID uuid.UUID) *gorm.DB {
-	return s.db.WithContext(ctx).Model(&Item{}).Select(itemColumns).Where("owner_id = ?", ownerID).
-		Preload("Events", func(db *gorm.DB) *gorm.DB { return db.Order("occurred_on, id") })
+	return inventory{ownerID: ownerID}.queryItems(s.db.WithContext(ctx))
 }
 
 // List returns a page of the owner's inventory in id order.

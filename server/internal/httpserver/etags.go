@@ -1,6 +1,7 @@
 package httpserver
 
 import (
+	"bytes"
 	"context"
 
 	"github.com/gofiber/fiber/v3"
@@ -46,13 +47,18 @@ func (r *ETagReader) Register(handler api.StrictServerInterface) error {
 	return err
 }
 
-// GetETag returns the ETag with which GET url would answer the caller of ctx, or "" unless it would answer 200.
-func (r *ETagReader) GetETag(ctx context.Context, url string) string {
+// ReadResponse returns the ETag and body with which GET url would answer the caller of ctx.
+// Both are empty unless it would answer 200 with JSON.
+func (r *ETagReader) ReadResponse(ctx context.Context, url string) (entityTag string, body []byte) {
 	var request fasthttp.Request
 	request.SetRequestURI(url)
 	var requestCtx fasthttp.RequestCtx
 	requestCtx.Init(&request, nil, nil)
 	requestCtx.SetUserValue(requestContextKey{}, ctx)
 	r.handleRequest(&requestCtx)
-	return string(requestCtx.Response.Header.Peek(fiber.HeaderETag))
+	response := &requestCtx.Response
+	if response.StatusCode() != fiber.StatusOK || !bytes.HasPrefix(response.Header.ContentType(), []byte(fiber.MIMEApplicationJSON)) {
+		return "", nil
+	}
+	return string(response.Header.Peek(fiber.HeaderETag)), response.Body()
 }

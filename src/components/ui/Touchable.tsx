@@ -44,6 +44,7 @@ export function Touchable({
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   const isScaling = feedback === 'scale' && !isMotionReduced;
+  const Container = feedback === 'scale' ? AnimatedPressable : Pressable;
 
   function handlePress(event?: GestureResponderEvent): void {
     const { pageX = 0, pageY = 0, timestamp } = event?.nativeEvent ?? {};
@@ -53,7 +54,7 @@ export function Touchable({
   }
 
   return (
-    <AnimatedPressable
+    <Container
       role={role}
       aria-label={label}
       aria-disabled={disabled ?? undefined}

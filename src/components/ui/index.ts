@@ -8,6 +8,7 @@ export * from './ChipGroup';
 export * from './ChipScroller';
 export * from './CountBadge';
 export * from './DateField';
+export * from './Deferred';
 export * from './Dialog';
 export * from './EmptyState';
 export * from './ErrorState';

@@ -63,7 +63,7 @@ export class SessionManager {
   async startSession(session: Session): Promise<void> {
     await this.lastTeardown;
     await this.dependencies.services.secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
-    const store = await this.activateSession(session);
+    const store = await this.activateSession(session, { isSignIn: true });
     cacheCurrentUser(store.queryClient, session.user);
   }
 
@@ -133,7 +133,7 @@ export class SessionManager {
     }
   }
 
-  private async activateSession(session: Session): Promise<UserStore> {
+  private async activateSession(session: Session, { isSignIn = false } = {}): Promise<UserStore> {
     const { services, definitions, onProblem } = this.dependencies;
     const connection = {
       baseUrl: services.apiUrl,
@@ -152,6 +152,7 @@ export class SessionManager {
       createId,
       onProblem,
     });
+    if (isSignIn) store.revalidator.bundleFirstLoads();
     useApiConnection.setState(connection);
     this.state.setState({ status: 'signedIn', session, store }, true);
     return store;

@@ -12,7 +12,8 @@ import type { Question } from './types';
 
 export const turnsQuery = infiniteQueryOptions({
   queryKey: ['assistant', 'turns'],
-  queryFn: ({ pageParam }) => apiClient.get('/assistant/turns', { query: { cursor: pageParam } }),
+  queryFn: ({ pageParam, signal }) =>
+    apiClient.get('/assistant/turns', { query: { cursor: pageParam }, signal }),
   ...cursorPaging,
   ...keepOffline('recent'),
 });

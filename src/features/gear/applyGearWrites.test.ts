@@ -40,3 +40,9 @@ test('an item created with an incident needs an inspection before the server say
 
   expect(toGearItem(createNewGearItem({ events })).needsInspection).toBe(true);
 });
+
+test('an item that the server has again no longer counts as deleted', () => {
+  const item = createGearItem();
+
+  expect(applyGearWrites([item], [item.id, 'other'], []).deletedIds).toEqual(new Set(['other']));
+});

@@ -39,6 +39,8 @@ export function applyGearWrites(
 ): Inventory {
   const view = new PendingView(cachedItems, getRowId);
   const deletedIds = new Set(cachedDeletedIds);
+  // A server restored from a backup has a deleted item again.
+  for (const { id } of cachedItems) deletedIds.delete(id);
   for (const write of writes) {
     if (isWriteOf(write, createGearItemWrite)) {
       view.addRow(toGearItem(write.payload));

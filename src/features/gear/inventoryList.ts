@@ -27,8 +27,10 @@ const getSearchText = memoizeByIdentity((item: GearItem) =>
   ),
 );
 
+const getSortedItems = memoizeByIdentity((items: readonly GearItem[]) => sortByName(items));
+
 const getSearchIndex = memoizeByIdentity((items: readonly GearItem[]) =>
-  sortByName(items).map((item) => ({ item, searchText: getSearchText(item) })),
+  getSortedItems(items).map((item) => ({ item, searchText: getSearchText(item) })),
 );
 
 export function sortByName<Item extends SortedItem>(items: readonly Item[]): Item[] {
@@ -40,6 +42,7 @@ export function sortByName<Item extends SortedItem>(items: readonly Item[]): Ite
 
 /** Returns, in name order, the items whose name, type, notes or serial number contain every word of `query`. */
 export function searchItems(items: readonly GearItem[], query: string): GearItem[] {
+  if (query === '') return getSortedItems(items);
   const words = normalizeSearchText(query).split(' ');
   return getSearchIndex(items)
     .filter(({ searchText }) => words.every((word) => searchText.includes(word)))

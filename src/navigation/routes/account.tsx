@@ -9,9 +9,9 @@ export const signedOutPaths = { SignIn: 'sign-in', SignUp: 'sign-up' };
 
 export const signedOutRoutes = (
   <>
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="SignUp" component={SignUpScreen} />
-    <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
-    <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+    <Stack.Screen name="PasswordReset" getComponent={() => PasswordResetScreen} />
+    <Stack.Screen name="NewPassword" getComponent={() => NewPasswordScreen} />
   </>
 );

@@ -4,4 +4,6 @@ import { Stack } from '../stack';
 
 export const assistantPaths = { Assistant: 'assistant' };
 
-export const assistantRoutes = <Stack.Screen name="Assistant" component={AssistantScreen} />;
+export const assistantRoutes = (
+  <Stack.Screen name="Assistant" getComponent={() => AssistantScreen} />
+);

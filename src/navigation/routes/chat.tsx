@@ -4,4 +4,4 @@ import { Stack } from '../stack';
 
 export const chatPaths = { Thread: 'messages/:threadId' };
 
-export const chatRoutes = <Stack.Screen name="Thread" component={ThreadScreen} />;
+export const chatRoutes = <Stack.Screen name="Thread" getComponent={() => ThreadScreen} />;

@@ -4,4 +4,6 @@ import { Stack } from '../stack';
 
 export const checklistPaths = { Checklist: 'outings/:outingId/checklist' };
 
-export const checklistRoutes = <Stack.Screen name="Checklist" component={ChecklistScreen} />;
+export const checklistRoutes = (
+  <Stack.Screen name="Checklist" getComponent={() => ChecklistScreen} />
+);

@@ -10,7 +10,7 @@ export const debriefPaths = {
 
 export const debriefRoutes = (
   <>
-    <Stack.Screen name="Debrief" component={DebriefScreen} />
-    <Stack.Screen name="OutingResult" component={OutingResultScreen} />
+    <Stack.Screen name="Debrief" getComponent={() => DebriefScreen} />
+    <Stack.Screen name="OutingResult" getComponent={() => OutingResultScreen} />
   </>
 );

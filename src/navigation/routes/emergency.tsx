@@ -7,7 +7,7 @@ export const emergencyPaths = { EmergencyCard: 'emergency' };
 
 export const emergencyRoutes = (
   <>
-    <Stack.Screen name="EmergencyCard" component={EmergencyCardScreen} />
-    <Stack.Screen name="Situation" component={SituationScreen} />
+    <Stack.Screen name="EmergencyCard" getComponent={() => EmergencyCardScreen} />
+    <Stack.Screen name="Situation" getComponent={() => SituationScreen} />
   </>
 );

@@ -14,9 +14,9 @@ export const feedPaths = {
 
 export const feedRoutes = (
   <>
-    <Stack.Screen name="Post" component={PostScreen} />
-    <Stack.Screen name="Composer" component={ComposerScreen} />
-    <Stack.Screen name="BlockList" component={BlockedUsersScreen} />
-    <Stack.Screen name="ReportQueue" component={ReportQueueScreen} />
+    <Stack.Screen name="Post" getComponent={() => PostScreen} />
+    <Stack.Screen name="Composer" getComponent={() => ComposerScreen} />
+    <Stack.Screen name="BlockList" getComponent={() => BlockedUsersScreen} />
+    <Stack.Screen name="ReportQueue" getComponent={() => ReportQueueScreen} />
   </>
 );

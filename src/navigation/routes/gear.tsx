@@ -12,12 +12,12 @@ export const gearRoutes = (
   <>
     <Stack.Screen
       name="GearItem"
-      component={GearItemScreen}
+      getComponent={() => GearItemScreen}
       getId={({ params }) => params.itemId}
     />
-    <Stack.Screen name="GearInspection" component={GearInspectionScreen} />
-    <Stack.Screen name="GearRevision" component={GearRevisionScreen} />
-    <Stack.Screen name="StarterList" component={StarterListScreen} />
-    <Stack.Screen name="KitEditor" component={KitEditorScreen} />
+    <Stack.Screen name="GearInspection" getComponent={() => GearInspectionScreen} />
+    <Stack.Screen name="GearRevision" getComponent={() => GearRevisionScreen} />
+    <Stack.Screen name="StarterList" getComponent={() => StarterListScreen} />
+    <Stack.Screen name="KitEditor" getComponent={() => KitEditorScreen} />
   </>
 );

@@ -22,17 +22,17 @@ export const guidePaths = {
 
 export const guideRoutes = (
   <>
-    <Stack.Screen name="Guides" component={GuidesScreen} />
-    <Stack.Screen name="Guide" component={GuideScreen} />
-    <Stack.Screen name="BookingForm" component={BookingFormScreen} />
+    <Stack.Screen name="Guides" getComponent={() => GuidesScreen} />
+    <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+    <Stack.Screen name="BookingForm" getComponent={() => BookingFormScreen} />
     <Stack.Screen
       name="Booking"
-      component={BookingScreen}
+      getComponent={() => BookingScreen}
       getId={({ params }) => params.bookingId}
     />
-    <Stack.Screen name="Bookings" component={BookingsScreen} />
-    <Stack.Screen name="GuideApplication" component={GuideApplicationScreen} />
-    <Stack.Screen name="GuideDashboard" component={GuideDashboardScreen} />
-    <Stack.Screen name="GuideProfileEditor" component={GuideProfileEditorScreen} />
+    <Stack.Screen name="Bookings" getComponent={() => BookingsScreen} />
+    <Stack.Screen name="GuideApplication" getComponent={() => GuideApplicationScreen} />
+    <Stack.Screen name="GuideDashboard" getComponent={() => GuideDashboardScreen} />
+    <Stack.Screen name="GuideProfileEditor" getComponent={() => GuideProfileEditorScreen} />
   </>
 );

@@ -7,7 +7,7 @@ export const homeContactPaths = { HomeContact: 'outings/:outingId/home-contact' 
 
 export const homeContactRoutes = (
   <>
-    <Stack.Screen name="HomeContact" component={HomeContactScreen} />
-    <Stack.Screen name="HomeContactEditor" component={HomeContactEditorScreen} />
+    <Stack.Screen name="HomeContact" getComponent={() => HomeContactScreen} />
+    <Stack.Screen name="HomeContactEditor" getComponent={() => HomeContactEditorScreen} />
   </>
 );

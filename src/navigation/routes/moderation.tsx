@@ -10,7 +10,7 @@ export const moderationPaths = {
 
 export const moderationRoutes = (
   <>
-    <Stack.Screen name="Moderation" component={ModerationScreen} />
-    <Stack.Screen name="GuideReview" component={GuideReviewScreen} />
+    <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
+    <Stack.Screen name="GuideReview" getComponent={() => GuideReviewScreen} />
   </>
 );

@@ -10,7 +10,7 @@ export const notificationPaths = {
 
 export const notificationRoutes = (
   <>
-    <Stack.Screen name="Activity" component={NotificationListScreen} />
-    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <Stack.Screen name="Activity" getComponent={() => NotificationListScreen} />
+    <Stack.Screen name="NotificationSettings" getComponent={() => NotificationSettingsScreen} />
   </>
 );

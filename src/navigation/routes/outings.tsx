@@ -12,8 +12,8 @@ export const outingPaths = {
 
 export const outingRoutes = (
   <>
-    <Stack.Screen name="Outing" component={OutingScreen} />
-    <Stack.Screen name="OutingEditor" component={OutingEditorScreen} />
-    <Stack.Screen name="Invitation" component={InvitationScreen} />
+    <Stack.Screen name="Outing" getComponent={() => OutingScreen} />
+    <Stack.Screen name="OutingEditor" getComponent={() => OutingEditorScreen} />
+    <Stack.Screen name="Invitation" getComponent={() => InvitationScreen} />
   </>
 );

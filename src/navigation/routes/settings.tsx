@@ -26,15 +26,15 @@ export const settingsPaths = {
 
 export const settingsRoutes = (
   <>
-    <Stack.Screen name="Profile" component={OwnProfileScreen} />
-    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-    <Stack.Screen name="Climber" component={ClimberScreen} />
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-    <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
-    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-    <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Profile" getComponent={() => OwnProfileScreen} />
+    <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+    <Stack.Screen name="Climber" getComponent={() => ClimberScreen} />
+    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
+    <Stack.Screen name="VerifyEmail" getComponent={() => VerifyEmailScreen} />
+    <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+    <Stack.Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
+    <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
   </>
 );

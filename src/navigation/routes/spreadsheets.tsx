@@ -12,8 +12,8 @@ export const spreadsheetPaths = {
 
 export const spreadsheetRoutes = (
   <>
-    <Stack.Screen name="GearImport" component={GearImportScreen} />
-    <Stack.Screen name="GearPaste" component={GearPasteScreen} />
-    <Stack.Screen name="ChecklistPaste" component={ChecklistPasteScreen} />
+    <Stack.Screen name="GearImport" getComponent={() => GearImportScreen} />
+    <Stack.Screen name="GearPaste" getComponent={() => GearPasteScreen} />
+    <Stack.Screen name="ChecklistPaste" getComponent={() => ChecklistPasteScreen} />
   </>
 );

@@ -20,12 +20,12 @@ export const summitPaths = {
 
 export const summitRoutes = (
   <>
-    <Stack.Screen name="Summit" component={SummitScreen} />
-    <Stack.Screen name="PersonalSummits" component={PersonalSummitsScreen} />
-    <Stack.Screen name="HomeArea" component={HomeAreaScreen} />
-    <Stack.Screen name="SummitCatalog" component={SummitCatalogScreen} />
-    <Stack.Screen name="SummitEditor" component={SummitEditorScreen} />
-    <Stack.Screen name="SummitProposals" component={SummitProposalsScreen} />
-    <Stack.Screen name="SummitProposal" component={SummitProposalScreen} />
+    <Stack.Screen name="Summit" getComponent={() => SummitScreen} />
+    <Stack.Screen name="PersonalSummits" getComponent={() => PersonalSummitsScreen} />
+    <Stack.Screen name="HomeArea" getComponent={() => HomeAreaScreen} />
+    <Stack.Screen name="SummitCatalog" getComponent={() => SummitCatalogScreen} />
+    <Stack.Screen name="SummitEditor" getComponent={() => SummitEditorScreen} />
+    <Stack.Screen name="SummitProposals" getComponent={() => SummitProposalsScreen} />
+    <Stack.Screen name="SummitProposal" getComponent={() => SummitProposalScreen} />
   </>
 );

@@ -7,6 +7,7 @@ import { QueryBoundary, SyncNotice, useStaleDataReport } from '@/components/quer
 import {
   Button,
   EmptyState,
+  Deferred,
   IconButton,
   Screen,
   SegmentedControl,
@@ -129,13 +130,15 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<'Checklis
         {renderView}
       </QueryBoundary>
       {plan && (
-        <ChecklistSheets
-          plan={plan}
-          listKind={isTeamView ? 'team_gear' : 'checklist'}
-          sheet={sheet}
-          openSheet={setSheet}
-          onClose={() => setSheet(null)}
-        />
+        <Deferred>
+          <ChecklistSheets
+            plan={plan}
+            listKind={isTeamView ? 'team_gear' : 'checklist'}
+            sheet={sheet}
+            openSheet={setSheet}
+            onClose={() => setSheet(null)}
+          />
+        </Deferred>
       )}
     </Screen>
   );

@@ -1,8 +1,8 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/components/query';
-import { Button, EmptyState, GroupLabel, SearchField, Text, VirtualList } from '@/components/ui';
+import { Button, EmptyState, GroupLabel, Text, VirtualList } from '@/components/ui';
 import { useToday } from '@/lib/clock';
 import { GEAR_CATEGORY_LABELS } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
@@ -18,10 +18,14 @@ import {
   searchItems,
   hasEstimate,
   sumWeight,
+  type CategoryListRow,
 } from '../inventoryList';
 import type { GearItem } from '../types';
 import { InventoryFilterChips } from './InventoryFilterChips';
 import { InventoryRow } from './InventoryRow';
+import { InventorySearchField } from './InventorySearchField';
+
+const VISIBLE_POSITION_OPTIONS = { disabled: true };
 
 interface InventoryListProps {
   inventory: Inventory;
@@ -45,7 +49,7 @@ export function InventoryList({
   const refreshProps = usePullToRefresh(onRefresh);
   const [query, setQuery] = useState('');
   const [chosenFilter, setChosenFilter] = useState<InventoryFilter>('all');
-  const deferredQuery = useDeferredValue(query);
+  const [searchFieldKey, setSearchFieldKey] = useState(0);
 
   const { filters, attentionIds } = useMemo(
     () => getInventoryOverview(items, today),
@@ -54,13 +58,33 @@ export function InventoryList({
   // A filter lapses when its last item is edited or deleted.
   const filter = filters.includes(chosenFilter) ? chosenFilter : 'all';
   const shownItems = useMemo(
-    () => filterItems(searchItems(items, deferredQuery), filter, attentionIds),
-    [items, deferredQuery, filter, attentionIds],
+    () => filterItems(searchItems(items, query), filter, attentionIds),
+    [items, query, filter, attentionIds],
   );
   const rows = useMemo(() => groupByCategory(shownItems), [shownItems]);
 
+  const renderRow = useCallback(
+    ({ item: row }: { item: CategoryListRow<GearItem> }) =>
+      row.kind === 'header' ? (
+        <GroupLabel
+          label={GEAR_CATEGORY_LABELS[row.category]}
+          trailing={formatWeight(row.weightG, row.isEstimated)}
+        />
+      ) : (
+        <InventoryRow
+          item={row.item}
+          position={row.position}
+          isPending={pendingIds.has(row.key)}
+          today={today}
+          onPress={onPressItem}
+        />
+      ),
+    [formatWeight, pendingIds, today, onPressItem],
+  );
+
   function showAllItems(): void {
     setQuery('');
+    setSearchFieldKey(searchFieldKey + 1);
     setChosenFilter('all');
   }
 
@@ -72,17 +96,12 @@ export function InventoryList({
       getItemType={getListRowKind}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
-          {query === '' && header}
-          <SearchField
-            label="Search your gear"
-            placeholder={`Search ${formatCount(items.length, 'item')}`}
-            value={query}
-            onChangeText={setQuery}
-          />
+          <View style={query !== '' && styles.hidden}>{header}</View>
+          <InventorySearchField key={searchFieldKey} itemCount={items.length} onSearch={setQuery} />
           <InventoryFilterChips
             filters={filters}
             value={filter}
@@ -110,22 +129,7 @@ export function InventoryList({
           {filter === 'attention' && attentionFooter}
         </View>
       }
-      renderItem={({ item: row }) =>
-        row.kind === 'header' ? (
-          <GroupLabel
-            label={GEAR_CATEGORY_LABELS[row.category]}
-            trailing={formatWeight(row.weightG, row.isEstimated)}
-          />
-        ) : (
-          <InventoryRow
-            item={row.item}
-            position={row.position}
-            isPending={pendingIds.has(row.key)}
-            today={today}
-            onPress={onPressItem}
-          />
-        )
-      }
+      renderItem={renderRow}
     />
   );
 }
@@ -133,5 +137,6 @@ export function InventoryList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
   header: { gap: 6, marginBottom: -6 },
+  hidden: { display: 'none' },
   footer: { gap: spacing.lg, paddingTop: spacing.lg },
 });

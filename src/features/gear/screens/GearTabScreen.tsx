@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary, SyncNotice } from '@/components/query';
 import {
+  Deferred,
   IconButton,
   MenuSheet,
   Screen,
@@ -96,11 +97,13 @@ export function GearTabScreen(): ReactElement {
           );
         }}
       </QueryBoundary>
-      <GearItemSheet
-        isOpen={isFormOpen}
-        onSaved={confirmItemSave}
-        onClose={() => setIsFormOpen(false)}
-      />
+      <Deferred>
+        <GearItemSheet
+          isOpen={isFormOpen}
+          onSaved={confirmItemSave}
+          onClose={() => setIsFormOpen(false)}
+        />
+      </Deferred>
     </Screen>
   );
 }
