@@ -1,8 +1,7 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -25,12 +24,17 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
+/** Resolves to the address that `server` logs once it has seeded. Rejects if it exits first. */
+function waitForUrl(server: ChildProcess, getLog: () => string): Promise<string> {
+  return new Promise((resolve, reject) => {
+    server.once('exit', (code) => reject(new Error(`The dev server exited with ${code}`)));
+    server.stdout?.on('data', function resolveIfListening() {
+      const url = /msg=listening url=(\S+)\n/.exec(getLog())?.[1];
+      if (!url) return;
+      server.stdout?.off('data', resolveIfListening);
+      resolve(url);
+    });
+  });
 }
 
 /** `settings` are further environment variables of the server. */
@@ -42,10 +46,10 @@ export async function startServer(settings: Record<string, string> = {}): Promis
     ...settings,
     DATABASE_URL: databaseUrl.href,
     HOST: '127.0.0.1',
-    PORT: String(await findFreePort()),
+    PORT: '0',
+    LOG_LEVEL: 'info',
     MEDIA_DIRECTORY: path.join(ROOT_DIRECTORY, '.cache', databaseName),
   };
-  const url = `http://${environment.HOST}:${environment.PORT}`;
 
   const server = spawnDevServer(environment);
   const exit = once(server, 'exit');
@@ -65,10 +69,11 @@ export async function startServer(settings: Record<string, string> = {}): Promis
   }
 
   try {
+    const url = await waitForUrl(server, getLog);
     await waitUntilHealthy(server, url);
+    return { url, databaseUrl: databaseUrl.href, getLog, stop };
   } catch (cause) {
     await stop();
     throw new Error(`The dev server did not start:\n${getLog()}`, { cause });
   }
-  return { url, databaseUrl: databaseUrl.href, getLog, stop };
 }

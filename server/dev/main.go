@@ -3,6 +3,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"flag"
@@ -83,10 +84,18 @@ func serve(ctx context.Context, settings settings) error {
 		logger.Warn("cannot connect to Redis (set by REDIS_URL); jobs and live updates wait for it", "address", redisOptions.Addr)
 	}
 
+	// With PORT=0 the system chooses the port, which the public URL needs.
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(settings.Host, settings.Port))
+	if err != nil {
+		return fmt.Errorf("listen on HOST and PORT: %w", err)
+	}
+	defer listener.Close()
+	serverURL := "http://" + listener.Addr().String()
+
 	config := app.Config{
 		JWTSecret:      "development-only-signing-secret",
 		BcryptCost:     bcrypt.MinCost,
-		PublicURL:      pages.PublicURL(settings.PublicURL),
+		PublicURL:      pages.PublicURL(cmp.Or(settings.PublicURL, serverURL)),
 		MediaDirectory: settings.MediaDirectory,
 		RedisNamespace: settings.databaseConfig.Database,
 		Operator:       legal.Operator{Name: "Firnline Development", SupportEmail: "support@example.com"},
@@ -123,10 +132,6 @@ func serve(ctx context.Context, settings settings) error {
 	registerMailRoute(devRouter, mailbox)
 	registerVerificationRoute(devRouter, application)
 
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(settings.Host, settings.Port))
-	if err != nil {
-		return fmt.Errorf("listen on HOST and PORT: %w", err)
-	}
-	logger.Info("listening", "url", "http://"+listener.Addr().String())
+	logger.Info("listening", "url", serverURL)
 	return application.Serve(ctx, listener)
 }

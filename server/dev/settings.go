@@ -19,7 +19,7 @@ type settings struct {
 	Host           string     `env:"HOST" envDefault:"127.0.0.1"`
 	Port           string     `env:"PORT" envDefault:"8080"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	PublicURL      string     `env:"PUBLIC_URL,expand" envDefault:"http://${HOST}:${PORT}"`
+	PublicURL      string     `env:"PUBLIC_URL"`
 	MediaDirectory string     `env:"MEDIA_DIRECTORY"`
 	// HasCardProcessor is false to take bookings as production does, without the fake processor.
 	HasCardProcessor bool `env:"CARD_PROCESSOR" envDefault:"true"`
