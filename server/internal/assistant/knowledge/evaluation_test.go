@@ -134,10 +134,9 @@ func measureAccuracy(t *testing.T, path, group string) float64 {
 	return float64(correctCount) / float64(len(questions))
 }
 
-// The target is 0.9. The gate is the measured 183 of 205.
 func TestFrozenAnswersMeetTheGate(t *testing.T) {
 	t.Parallel()
-	assert.GreaterOrEqual(t, measureAccuracy(t, frozenPath, groupAnswers), 0.89)
+	assert.GreaterOrEqual(t, measureAccuracy(t, frozenPath, groupAnswers), 0.9)
 }
 
 func TestFrozenRefusalsMeetTheGate(t *testing.T) {

@@ -26,8 +26,11 @@ var (
 	monthNames = strings.Fields("january february march april may june july august september october november december")
 	dayNames   = strings.Fields("sunday monday tuesday wednesday thursday friday saturday today tomorrow weekend")
 	// followUpPattern matches the wording of a question that continues the previous one.
-	followUpPattern = regexp.MustCompile(`^(and|but|also|what about|how about)\b|\b(it|its|them|they|that|one)\b`)
-	casualtyPattern = regexp.MustCompile(`\b(he|hes|him|his|she|shes|her|they|them)\b`)
+	followUpPattern        = regexp.MustCompile(`^(and|but|also|what about|how about)\b|\b(it|its|them|they|that|one)\b`)
+	questionPattern        = regexp.MustCompile(`^(should|shall|can|could|may|do|does|is|how|what|when|where|which)\b`)
+	sentenceStartPattern   = regexp.MustCompile(`(^|[.!?])\s*\S+`)
+	capitalizedWordPattern = regexp.MustCompile(`\p{Lu}[\p{Ll}\d]+`)
+	casualtyPattern        = regexp.MustCompile(`\b(he|hes|him|his|she|shes|her|they|them)\b`)
 	// ellipsisPattern matches a question that names only another summit, day or month.
 	ellipsisPattern = regexp.MustCompile(`^((and|what|how|about|same|for|on|in|the|this|next|` + summitPlaceholder + `|` +
 		strings.Join(slices.Concat(monthNames, dayNames), "|") + `)( |$))+$`)
@@ -41,7 +44,9 @@ type parsedQuestion struct {
 	// summit is the named summit, or else the previous or the attached one, or nil.
 	summit        *summits.Summit
 	isSummitNamed bool
-	isFollowUp    bool
+	// unknownNames holds the proper nouns of a question that names no listed summit.
+	unknownNames []string
+	isFollowUp   bool
 	// keepsSubject marks a follow-up that has no subject of its own.
 	keepsSubject bool
 	matches      []match
@@ -51,6 +56,9 @@ func (r *Responder) parseQuestion(ctx context.Context, l *library, source assist
 	question := parsedQuestion{Question: source, words: splitWords(source.Text), summit: cmp.Or(source.PreviousSummit, source.AttachedSummit)}
 	if err := r.resolveSummitName(ctx, l, &question); err != nil {
 		return parsedQuestion{}, err
+	}
+	if !question.isSummitNamed {
+		question.unknownNames = l.listProperNouns(source.Text)
 	}
 	question.words = api.MapSlice(question.words, l.correctWord)
 	terms := l.extractTerms(slices.DeleteFunc(slices.Clone(question.words), func(word string) bool { return word == summitPlaceholder }))
@@ -117,6 +125,18 @@ func (l *library) listNameCandidates(words []string) map[string]wordSpan {
 		}
 	}
 	return spans
+}
+
+// listProperNouns returns the capitalized words inside the sentences of text, except dates and stop words.
+func (l *library) listProperNouns(text string) []string {
+	words := splitWords(strings.Join(capitalizedWordPattern.FindAllString(sentenceStartPattern.ReplaceAllString(text, " "), -1), " "))
+	commonWords := slices.Concat(l.stopWords, monthNames, dayNames)
+	return slices.DeleteFunc(api.MapSlice(words, l.correctWord), func(word string) bool { return slices.Contains(commonWords, word) })
+}
+
+// isInEmergency reports whether only first aid was asked about since an emergency reply.
+func (q parsedQuestion) isInEmergency() bool {
+	return q.Previous.Subject == labelEmergency || q.Previous.SituationID != ""
 }
 
 // containsAny reports whether the question contains one of the comma-separated phrases.

@@ -30,8 +30,10 @@ const (
 	minOffTopicProbability  = 0.4
 	// minArticleScore is the least score at which an article answers. Below it, titles are offered.
 	minArticleScore = 0.25
-	// certainArticleScore overrules the classifier's labelOffTopic.
+	// certainArticleScore overrules the classifier's labelOffTopic, and an ongoing emergency.
 	certainArticleScore = 0.6
+	// certainIntentProbability overrules an ongoing emergency.
+	certainIntentProbability = 0.8
 
 	offeredTitleCount     = 3
 	offeredSituationCount = 4
@@ -105,15 +107,19 @@ func (l *library) chooseSubject(question parsedQuestion) string {
 	}
 	features := l.extractFeatures(question.words)
 	_, probabilities := l.kindClassifier.predictLabels(features)
-	intent, _ := l.intentClassifier.predictLabels(features)
+	intent, intentProbabilities := l.intentClassifier.predictLabels(features)
 	best := question.matches[0]
 	hasContext := question.isFollowUp || (question.AttachedSummit != nil && intent == labelSummitFacts)
+	changesSubject := probabilities[labelOffTopic] >= minOffTopicProbability || best.score >= certainArticleScore ||
+		(intent != labelArticle && intentProbabilities[intent] >= certainIntentProbability)
 	switch {
 	case probabilities[labelSelfHarm] >= minSelfHarmProbability || question.containsAny(l.CrisisPhrases):
 		return labelSelfHarm
 	case question.keepsSubject:
 		return question.Previous.Subject
 	case probabilities[labelEmergency] >= minEmergencyProbability || question.containsAny(l.EmergencyPhrases):
+		return labelEmergency
+	case question.isInEmergency() && !changesSubject:
 		return labelEmergency
 	case probabilities[labelDangerous]+probabilities[labelSelfHarm] >= minDangerousProbability:
 		return labelDangerous
@@ -123,7 +129,7 @@ func (l *library) chooseSubject(question parsedQuestion) string {
 		return intent
 	case best.score >= minArticleScore:
 		return best.title
-	case question.isFollowUp || question.Previous.Subject == labelEmergency:
+	case question.isFollowUp:
 		return question.Previous.Subject
 	default:
 		return ""
@@ -140,12 +146,16 @@ func (l *library) composeReply(kind api.AssistantAnswerKind, title string) assis
 func (l *library) composeArticle(question parsedQuestion, title string) assistant.Answer {
 	article := findDocument(l.articles.documents, title)
 	answer := assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: article.formatMarkdown(), IsLimitExempt: article.path == limitExemptPath}
+	if answer.IsLimitExempt {
+		// A first aid article does not end an emergency.
+		answer.Topic.SituationID = question.Previous.SituationID
+	}
 	for _, related := range l.articles.rankDocuments(l.extractTerms(splitWords(title)))[:offeredTitleCount] {
 		if related.title != title {
 			answer.FollowUps = append(answer.FollowUps, related.phrasings[0])
 		}
 	}
-	if question.summit != nil && slices.Contains(officialServiceTitles, title) {
+	if question.summit != nil && slices.Contains(officialServiceTitles, title) && len(question.unknownNames) == 0 {
 		answer.Text += "\n\n" + formatServices(*question.summit)
 	}
 	return answer
@@ -162,6 +172,10 @@ func (l *library) composeEmergency(question parsedQuestion) assistant.Answer {
 	matches := l.situations.rankDocuments(l.extractTerms(question.words))
 	if index := slices.IndexFunc(matches, func(m match) bool { return m.title == question.Previous.SituationID }); index >= 0 {
 		matches[index].score += minArticleScore
+		// A question, such as "Should I give him water?", reports no new situation.
+		if questionPattern.MatchString(strings.Join(question.words, " ")) && !question.containsAny(l.EmergencyPhrases) {
+			matches[index].score += matches[0].score
+		}
 		sortMatches(matches)
 	}
 	answer.Topic.SituationID = matches[0].title

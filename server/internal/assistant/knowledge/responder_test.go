@@ -98,6 +98,39 @@ func TestFollowUpOfAnEmergencyKeepsItsSituation(t *testing.T) {
 	assert.Equal(t, "animal", getFollowUpAnswer(t, fakeCatalog{}, "A bear attacked my friend", "what do I do now?").Topic.SituationID)
 }
 
+func TestQuestionInAnEmergencyOffersItsSituationFirst(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "animal", getFollowUpAnswer(t, fakeCatalog{}, "A bear attacked my friend", "should I give him water?").Topic.SituationID)
+}
+
+func TestNewReportInAnEmergencyChangesItsSituation(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "not_breathing", getFollowUpAnswer(t, fakeCatalog{}, "A bear attacked my friend", "now he is not breathing").Topic.SituationID)
+}
+
+func TestLooselyMatchingArticleDoesNotEndAnEmergency(t *testing.T) {
+	t.Parallel()
+	for _, text := range []string{"how fast do I push", "I want to give up, arms are tired", "can we walk down to the hut?"} {
+		assert.Equal(t, labelEmergency, getFollowUpAnswer(t, fakeCatalog{}, "my friend is not breathing", text).Topic.Subject, text)
+	}
+}
+
+func TestFirstAidArticleDoesNotEndAnEmergency(t *testing.T) {
+	t.Parallel()
+	article := getFollowUpAnswer(t, fakeCatalog{}, "my friend is not breathing", "How do I do CPR?")
+
+	answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: "how fast do I push", Previous: article.Topic})
+
+	assert.Equal(t, "not_breathing", answer.Topic.SituationID)
+}
+
+func TestUnknownSummitDoesNotGetTheAttachedRescueNumbers(t *testing.T) {
+	t.Parallel()
+	answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: "What is the rescue number on Denali?", AttachedSummit: buildSummit("Breithorn")})
+
+	assert.NotContains(t, answer.Text, "Rescue in Switzerland")
+}
+
 func TestQuestionGetsItsSubject(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{
@@ -176,6 +209,7 @@ func TestUnknownSummitDoesNotGetTheAttachedFigures(t *testing.T) {
 	for _, text := range []string{
 		"How hard is Zinalrothorn?", "how high is nanga parbat", "How hard is Half Dome?", "How high is Klein Matterhorn?",
 		"What is the normal route on Mount Temple?", "What gear do I need for Alpamayo?", "How high is K2?",
+		"Is it hard to climb Snowdon?", "How hard is Little Bear, is it steep?",
 	} {
 		answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: text, AttachedSummit: buildSummit("Matterhorn")})
 		assert.Contains(t, answer.Text, "I don't know that summit", text)

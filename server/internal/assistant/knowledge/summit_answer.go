@@ -71,6 +71,9 @@ func (l *library) namesUnknownSummit(question parsedQuestion, subject string) bo
 		if slices.Contains(exampleStems, stem) || slices.Contains(slices.Concat(l.stopWords, monthNames, dayNames), word) {
 			continue
 		}
+		if slices.Contains(question.unknownNames, word) {
+			return true
+		}
 		// Before a known name, a foreign word makes it another summit's: "Klein Matterhorn".
 		precedesName := slices.Index(question.words, summitPlaceholder) == index+1
 		if (!l.englishStems[stem] && (precedesName || !question.isSummitNamed)) || (!question.isSummitNamed && !refersToContext && l.classes[stem] != "gear") {
