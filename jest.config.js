@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@lodev09',
+  'saxen',
   'react-error-boundary',
 ];
 

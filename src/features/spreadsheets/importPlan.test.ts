@@ -171,3 +171,12 @@ describe('the kit', () => {
     expect(planImport(LIST, [], { excludedKeys }).kitEntries).toHaveLength(2);
   });
 });
+
+test('a good status beside one that is not understood cannot lift a retire mark', () => {
+  const inventory = [createRope({ condition: 'retire' })];
+  const plan = planImport('Item,Condition,Status\nRope,ok,ask Ana', inventory, {
+    acceptsRemovals: true,
+  });
+
+  expect(plan.updates[0].changes).not.toHaveProperty('condition');
+});

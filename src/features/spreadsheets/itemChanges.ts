@@ -83,6 +83,9 @@ function getStatedFields(
   const hasType = isRetyped && fields.gearType !== null;
   const hasWeight = fields.weightG > 0;
   const isReweighed = hasWeight && fields.weightG !== item.weightG;
+  // A failed inspection in its history, or a status that is not understood, keeps an item retired.
+  const staysRetired =
+    hasFailedInspection(item.events) || (item.condition === 'retire' && source.hasUnknownStatus);
   return {
     name: isRenamed ? fields.name : undefined,
     gearType: hasType ? fields.gearType : undefined,
@@ -92,8 +95,7 @@ function getStatedFields(
       ? fields.isWeightEstimated
       : (source.isWeightEstimated ?? undefined),
     quantity: source.hasQuantity && source.quantity > 0 ? source.quantity : undefined,
-    // While its history has a failed inspection, an item stays marked retire.
-    condition: hasFailedInspection(item.events) ? undefined : (source.condition ?? undefined),
+    condition: staysRetired ? undefined : (source.condition ?? undefined),
     isConsumable: source.isConsumable ?? undefined,
     notes: item.notes.includes(fields.notes) ? undefined : fields.notes,
     serialNumber: fields.serialNumber,

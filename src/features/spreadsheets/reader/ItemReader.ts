@@ -6,13 +6,14 @@ import { roundToGrams } from '@/lib/weightUnits';
 import { getFilledCells } from './cells';
 import { rankTitleRoles } from './header';
 import type { ColumnRole } from './headerSynonyms';
-import { getCell, type Layout } from './layout';
+import { fillMergedCells, getCell, type Layout } from './layout';
 import { readName, type RowName } from './nameCells';
 import { isSectionHeading, isTotalLabel } from './rowKinds';
 import type { SafetyReader } from './SafetyReader';
 import { isWarningHeading, type Section } from './Section';
 import {
   isCellProblem,
+  type CellMark,
   type CellProblem,
   type InvalidRow,
   type SheetItem,
@@ -49,10 +50,11 @@ export class ItemReader {
 
   /** With `isItem`, a row that would be skipped is read as an item. */
   readRow(row: TableRow, key: string, isItem: boolean): ReadRow {
-    const { cells, rowNumber } = row;
+    const { rowNumber, marks } = row;
+    const cells = fillMergedCells(this.layout, row);
     const rowName = readName(this.layout, cells);
     const weight = this.readWeight(cells);
-    const skippedKind = this.findSkippedKind(row, rowName.name, weight);
+    const skippedKind = this.findSkippedKind({ ...row, cells }, rowName.name, weight);
     if (skippedKind) {
       const name = getFilledCells(cells).join(' · ').replace(/^#+\s/, '');
       if (isItem) return this.buildRow({ key, rowNumber, name }, this.readSkippedRow(row, name));
@@ -62,7 +64,7 @@ export class ItemReader {
 
     const category = this.getCell(cells, 'category');
     if (category !== '' && category !== this.section.heading) this.section.startCategory(category);
-    const fields = this.readItem(cells, rowName, weight);
+    const fields = this.readItem(cells, rowName, weight, marks);
     this.section.addItem(isCellProblem(fields) ? 0 : fields.weightG * fields.quantity);
     return this.buildRow({ key, rowNumber, name: rowName.name }, fields);
   }
@@ -122,22 +124,28 @@ export class ItemReader {
   }
 
   /** Reads a total with its weight, and any other skipped row as just `text`. */
-  private readSkippedRow({ cells, kind }: TableRow, text: string): ItemFields | CellProblem {
+  private readSkippedRow({ cells, kind, marks }: TableRow, text: string): ItemFields | CellProblem {
     const isInColumns = kind === undefined || kind === 'listItem';
     const rowName = readName(this.layout, isInColumns ? cells : []);
     const name = rowName.name || text;
     const fields = isInColumns
-      ? this.readItem(cells, { ...rowName, name }, this.readWeight(cells))
+      ? this.readItem(cells, { ...rowName, name }, this.readWeight(cells), marks)
       : undefined;
     if (fields && !isCellProblem(fields)) return fields;
     const shortName = truncateCodePoints(name, ITEM_LIMITS.name.maxLength);
-    return this.readItem([], { ...rowName, name: shortName, noteParts: [] }, this.readWeight([]));
+    return this.readItem(
+      [],
+      { ...rowName, name: shortName, noteParts: [] },
+      this.readWeight([]),
+      marks,
+    );
   }
 
   private readItem(
     cells: string[],
     { name, modelName, typeText, noteParts }: RowName,
     weight: RowWeight | CellProblem,
+    marks: CellMark[] = [],
   ): ItemFields | CellProblem {
     if (name === '') return { problem: 'The name is missing.' };
     const extraCells = this.readExtraCells(cells);
@@ -145,7 +153,7 @@ export class ItemReader {
     const quantityCell = this.getCell(cells, 'quantity');
     const amount = readAmount(weight, quantityCell);
     if (isCellProblem(amount)) return amount;
-    const safetyFields = this.safetyReader.readRow(this.layout, cells, this.section);
+    const safetyFields = this.safetyReader.readRow(this.layout, cells, marks, this.section);
     if (isCellProblem(safetyFields)) return safetyFields;
 
     const exportedType = this.getCell(cells, 'exportedType');

@@ -2,18 +2,19 @@ import type { CalendarDate } from '@/lib/calendarDate';
 
 import { readDateCell, type DateKind } from './dateCell';
 import type { ColumnRole } from './headerSynonyms';
-import { listCells, type Layout } from './layout';
+import { getCell, listCells, type Layout } from './layout';
 import type { Section } from './Section';
-import { findRetiredPhrase, readStatusCell } from './statusCell';
+import { isWarningRemark, readStatusCell } from './statusCell';
 import {
   isCellProblem,
+  type CellMark,
   type CellProblem,
   type ParseOptions,
   type SafetyFields,
   type Status,
   type UnknownStatus,
 } from './types';
-import { readFlagCell } from './valueCells';
+import { isBooleanCell, readFlagCell } from './valueCells';
 import { isEmptyCell } from './words';
 
 export const DATE_KINDS = {
@@ -35,7 +36,9 @@ type DateFields = Pick<
 const DATE_ENTRIES = Object.entries(DATE_KINDS) as [DateRole, DateKind][];
 /** Worst first. */
 const CONDITIONS = ['retire', 'worn', 'good', 'new'] as const;
-const TEXT_ROLES: ColumnRole[] = ['name', 'model', 'description', 'notes'];
+/** The cells of these roles are read as statuses already. */
+const STATUS_ROLES: (ColumnRole | null | undefined)[] = ['condition', 'retired'];
+const LINK_PATTERN = /^https?:\S+$/;
 
 /** Reads the statuses and dates of rows, and collects the statuses that it does not know. */
 export class SafetyReader {
@@ -44,18 +47,32 @@ export class SafetyReader {
   constructor(private readonly options: ParseOptions) {}
 
   /** The only problem is a date whose order the user must choose. Where cells disagree, the worst counts. */
-  readRow(layout: Layout, cells: string[], section: Section): SafetyFields | CellProblem {
+  readRow(
+    layout: Layout,
+    cells: string[],
+    marks: CellMark[],
+    section: Section,
+  ): SafetyFields | CellProblem {
     const unreadCells: string[] = [];
     const statuses = new Set<Status | undefined>(section.statuses);
     for (const { title, cell } of listCells(layout, cells, 'condition')) {
       if (isEmptyCell(cell)) continue;
-      const status = readStatusCell(cell) ?? this.mapUnknownStatus(cell);
+      // "Safe: yes" and "Damaged: yes" are mapped separately.
+      const statusText = isBooleanCell(cell) ? formatUnreadCell(title, cell) : cell;
+      const status = readStatusCell(cell) ?? this.mapUnknownStatus(statusText);
       if (status) statuses.add(status);
       else unreadCells.push(formatUnreadCell(title, cell));
     }
     for (const { title, cell } of listCells(layout, cells, 'retired')) {
       if (cell.includes('?')) unreadCells.push(formatUnreadCell(title, cell));
       else if (readFlagCell(cell)) statuses.add('retire');
+    }
+    // A retired row is often struck through or red as well, which adds nothing.
+    const isRetired = statuses.has('retire') || statuses.has('failed');
+    for (const mark of new Set(isRetired ? [] : marks.map(({ text }) => text))) {
+      const status = this.mapUnknownStatus(mark);
+      if (status) statuses.add(status);
+      else unreadCells.push(mark);
     }
     if (statuses.has('failed')) statuses.add('retire');
     const hasUnknownStatus = unreadCells.length > 0;
@@ -115,15 +132,20 @@ function formatUnreadCell(title: string, cell: string): string {
   return title === '' ? cell : `${title}: ${cell}`;
 }
 
-/** A row with no status can still condemn its item, as in "Old rope (do not use)". */
+/** Any cell can contradict the row's status, as in "Old rope (do not use)". */
 function findRemark(
   layout: Layout,
   cells: string[],
   condition: SafetyFields['condition'],
 ): string | null {
-  if (condition !== null) return null;
-  const text = TEXT_ROLES.flatMap((role) => listCells(layout, cells, role)).find(({ cell }) =>
-    findRetiredPhrase(cell),
+  // A Firnline export states every warning, so its notes add none.
+  const isExported = getCell(layout, cells, 'exportedType') !== '';
+  if (condition === 'retire' || (isExported && condition !== null)) return null;
+  const remark = cells.find(
+    (cell, index) =>
+      !STATUS_ROLES.includes(layout.columns[index]?.role) &&
+      !LINK_PATTERN.test(cell) &&
+      isWarningRemark(cell),
   );
-  return text ? `The list says “${text.cell}”.` : null;
+  return remark ? `The list says “${remark}”.` : null;
 }

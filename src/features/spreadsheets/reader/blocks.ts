@@ -34,7 +34,7 @@ export function splitIntoBlocks(
     const ranges = findColumnRanges(group);
     return ranges.map(([start, end]) => {
       const blockRows = group.rows
-        .map((row) => (ranges.length > 1 ? { ...row, cells: row.cells.slice(start, end) } : row))
+        .map((row) => (ranges.length > 1 ? sliceRow(row, start, end) : row))
         .filter(({ cells }) => cells.some((cell) => cell !== ''));
       const titles = group.header?.titles.slice(start, end).slice(0, MAX_COLUMN_COUNT);
       const columns = proposeColumns(titles, blockRows.filter(isDataRow)).map((column) => ({
@@ -49,6 +49,17 @@ export function splitIntoBlocks(
       };
     });
   });
+}
+
+function sliceRow(row: TableRow, start: number, end = Infinity): TableRow {
+  return {
+    ...row,
+    cells: row.cells.slice(start, end),
+    mergedCells: row.mergedCells?.slice(start, end),
+    marks: row.marks
+      ?.filter(({ index }) => index >= start && index < end)
+      .map((mark) => ({ ...mark, index: mark.index - start })),
+  };
 }
 
 function groupRowsByHeader(rows: TableRow[]): RowGroup[] {

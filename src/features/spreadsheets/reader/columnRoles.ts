@@ -3,6 +3,7 @@ import { NAME_ROLES, rankTitleRoles, readWeightHeader } from './header';
 import { HEADER_SYNONYMS, type ColumnRole, type TitledRole } from './headerSynonyms';
 import { findRetiredPhrase, readStatusCell } from './statusCell';
 import type { TableRow } from './types';
+import { isBooleanCell } from './valueCells';
 import { PER_METER_PATTERN } from './weightCell';
 import { isBlankCell, normalizePhrase, readWeightUnit } from './words';
 
@@ -37,6 +38,9 @@ type ColumnKind = 'empty' | 'unit' | 'number' | 'text';
 
 /** Titles with two meanings, such as "nombre" and "units", which the content settles. */
 const AMBIGUOUS_TITLE_PATTERN = /^(nombre|item|units?|number|amount|kit)$/;
+/** Titles that ask for a verdict on the item, such as "Safe to use?" and "Pass/Fail". */
+const VERDICT_TITLE_PATTERN =
+  /^(ok|i o)$|\b(safe|usable|serviceable|fit for|passed|fail(ed)?|damaged?|defects?|quarantined?|einsatzbereit|verwendbar|bestanden|defekt|beschadigt|mangel|gesperrt|utilisable|endommage|defauts?|utilizzabile|danneggiato|difetti|utilizable|danado|defectos?)\b/;
 const KINDS_BY_ROLE: Partial<Record<ColumnRole, ColumnKind[]>> = {
   name: ['text'],
   quantity: ['number', 'empty'],
@@ -80,13 +84,29 @@ export function proposeRolesFromTitles(titles: string[], rows: TableRow[]): (Col
   if (!hasName && !(roles.includes('type') && roles.includes('brand'))) {
     assignUnusedColumn('name', 'text');
   }
-  return roles.map((role, index) => (holdsStatuses(role, rows, index) ? 'condition' : role));
+  return roles.map((role, index) =>
+    holdsStatuses(role, titles[index] ?? '', rows, index) ? 'condition' : role,
+  );
 }
 
-/** True for an ignored column that condemns an item, and for inspections given as "pass" or "fail". */
-function holdsStatuses(role: ColumnRole | null, rows: TableRow[], index: number): boolean {
-  if (role === 'inspectedOn') return isMostly(getSampleCells(rows, index), readStatusCell);
+/**
+ * True for an ignored column that gives a verdict or condemns an item, and for a date column that
+ * has verdicts, such as "Inspection: pass" or "In service: no".
+ */
+function holdsStatuses(
+  role: ColumnRole | null,
+  title: string,
+  rows: TableRow[],
+  index: number,
+): boolean {
+  if (role === 'inspectedOn' || role === 'firstUsedOn') {
+    return isMostly(
+      getSampleCells(rows, index),
+      (cell) => readStatusCell(cell) ?? isBooleanCell(cell),
+    );
+  }
   if (role !== null) return false;
+  if (VERDICT_TITLE_PATTERN.test(normalizePhrase(title))) return true;
   // A lone cell is a heading.
   const itemRows = rows.filter(({ cells }) => getFilledCells(cells).length > 1);
   const values = new Set(itemRows.map(({ cells }) => cells[index] ?? ''));
@@ -112,7 +132,7 @@ export function proposeRolesFromContent(
     (numberIndexes.length === 1 ? numberIndexes[0] : undefined);
   return kinds.map((kind, index) => {
     if (index === kinds.indexOf('text')) return 'name';
-    if (holdsStatuses(null, rows, index)) return 'condition';
+    if (holdsStatuses(null, '', rows, index)) return 'condition';
     if (index === kinds.indexOf('unit')) return 'unit';
     if (index === weightIndex) return 'weight';
     const isOtherNumber = kind === 'number' && weightIndex !== undefined;

@@ -26,6 +26,8 @@ const NO_DATE_PATTERN =
   /^(n[/.]?a\.?|none|null|never|no|not yet|unused|unlimited|nie|keine?|unbegrenzt|jamais|aucune?|illimitee?|mai|illimitata|nunca|ilimitada)$/;
 const TIME_PATTERN = /[t,\s]+\d{1,2}:\d\d.*$/;
 const NUMERIC_DATE_PATTERN = /^(\d{1,2})\s*([./-])\s*(\d{1,2})\s*[./-]\s*(\d{4}|\d\d)$/;
+/** Matches a year that a spreadsheet formatted as a number, such as "2,021" or "2021.0". */
+const FORMATTED_YEAR_PATTERN = /^([12])[,.\s']?(\d{3})(?:[.,]0+)?$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2200;
@@ -63,7 +65,7 @@ export function readDateCell(
   context: DateContext,
 ): CalendarDate | null | undefined | CellProblem {
   if (isEmptyCell(cell)) return null;
-  const text = normalizeDateText(cell);
+  const text = normalizeDateText(cell).replace(FORMATTED_YEAR_PATTERN, '$1$2');
   if (NO_DATE_PATTERN.test(text)) return null;
   const [, first, separator, second, year] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
   if (year === undefined) {

@@ -3,12 +3,19 @@ import type { WeightUnit } from '@/lib/weightUnits';
 import { REPEATABLE_ROLES } from './columnRoles';
 import { readWeightHeader } from './header';
 import type { ColumnRole, WeightRole } from './headerSynonyms';
-import type { ImportAnswers, SheetColumn } from './types';
+import type { ImportAnswers, SheetColumn, TableRow } from './types';
 
 /** In order of preference. */
 const WEIGHT_ROLES: WeightRole[] = ['weight', 'totalWeight', 'weightPerMeter'];
 /** In order of how little each was rounded. */
 const WEIGHT_UNITS = ['g', 'oz', 'kg', 'lb', undefined];
+/** Merged over several rows, an amount may be their sum. A category reaches the rows below anyway. */
+const UNSHARED_ROLES: (ColumnRole | null | undefined)[] = [
+  'weight',
+  'totalWeight',
+  'quantity',
+  'category',
+];
 
 export interface WeightColumn {
   index: number;
@@ -55,6 +62,14 @@ export function buildLayout(
       .map((column) => ({ ...column, unit: column.unit ?? titleUnit })),
   );
   return { columns, columnsByRole, weightColumns };
+}
+
+/** Returns the cells of a row, with the values of the merged ranges that reach into it. */
+export function fillMergedCells(layout: Layout, { cells, mergedCells, kind }: TableRow): string[] {
+  if (!mergedCells || kind !== undefined) return cells;
+  return cells.map((cell, index) =>
+    UNSHARED_ROLES.includes(layout.columns[index]?.role) ? cell : (mergedCells[index] ?? cell),
+  );
 }
 
 /** Returns the cell of the first column with `role`, or '' without one. */

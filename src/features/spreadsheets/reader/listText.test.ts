@@ -53,3 +53,11 @@ test('reads bullets and a table in one text', () => {
 test('reads cells copied from a spreadsheet', () => {
   expect(summarizeItems(parseText('Axe\t450 g\t2'))).toEqual([['Axe', 450, 2]]);
 });
+
+test.each([
+  '- ~~Rope~~',
+  'R\u0336o\u0336p\u0336e\u0336',
+  '| Item | g |\n|--|--|\n| ~~Rope~~ | 1 |',
+])('strikethrough in %j is an unread mark', (text) => {
+  expect(parseText(text).items).toMatchObject([{ name: 'Rope', unreadCells: ['Struck through'] }]);
+});

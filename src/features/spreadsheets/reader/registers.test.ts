@@ -93,6 +93,10 @@ describe('past dates', () => {
   });
 });
 
+test.each(['2,021', '2.021', '2\u00a0021', '2021.0'])('reads "%s" as the year 2021', (cell) => {
+  expect(readItem('Made', cell).manufacturedOn).toBe('2021-01-01');
+});
+
 describe('statuses', () => {
   test.each([
     'Do not use',
@@ -145,6 +149,29 @@ describe('statuses', () => {
 
   test('a remark asks for an inspection when the row has no status', () => {
     expect(readItem('Notes', 'core shot, do not use').inspectionReason).toContain('do not use');
+  });
+
+  test.each([
+    ['Notes', 'big fall and now retired'],
+    ['Notes', 'shell cracked'],
+    ['Location', 'Taken out of service after the incident on Tryfan'],
+  ])('%s "%s" asks for an inspection despite a good status', (title, cell) => {
+    expect(readItem(`Status\t${title}`, `OK\t${cell}`).inspectionReason).toContain(cell);
+  });
+
+  test.each(['not damaged', 'to be retired in 2030'])('the remark "%s" is no warning', (cell) => {
+    expect(readItem('Notes', cell).inspectionReason).toBeNull();
+  });
+
+  test.each([
+    ['Safe to use?', 'no'],
+    ['In service', 'no'],
+    ['Damaged', 'yes'],
+    ['Pass/Fail', 'F'],
+  ])('the verdict "%s: %s" is offered for mapping', (title, cell) => {
+    expect(parseText(`Item\t${title}\nRope\t${cell}`).unknownStatuses).toMatchObject([
+      { text: `${title}: ${cell}` },
+    ]);
   });
 });
 

@@ -12,6 +12,14 @@ export type PointMeaning = 'decimal' | 'thousands' | 'unknown';
 /** What a condition or status cell says. `failed` is a failed inspection. */
 export type Status = Schemas['GearCondition'] | 'inspect' | 'failed';
 
+/** A format or a comment that may stand for a status, such as strikethrough. */
+export interface CellMark {
+  /** The index in `TableRow.cells`. */
+  index: number;
+  /** Written for users. */
+  text: string;
+}
+
 export interface TableRow {
   /** Counts from 1, as in a spreadsheet. */
   rowNumber: number;
@@ -19,6 +27,9 @@ export interface TableRow {
   cells: string[];
   /** Set when the row is not a row of cells. A `listItem` has a name, a weight and a quantity. */
   kind?: 'title' | 'header' | 'heading' | 'listItem';
+  marks?: CellMark[];
+  /** By cell index, the value of a merged range that starts in a row above. */
+  mergedCells?: (string | undefined)[];
 }
 
 /** A text or one sheet of a workbook. */
@@ -119,7 +130,7 @@ export interface SheetColumn {
   role: ColumnRole | null;
 }
 
-/** A distinct condition or status that the reader does not know. */
+/** A distinct condition, status or mark that the reader does not know. */
 export interface UnknownStatus {
   key: string;
   text: string;

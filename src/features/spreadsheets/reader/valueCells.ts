@@ -7,6 +7,9 @@ import { createPhraseMap, createPhraseSet, isBlankCell, normalizePhrase } from '
 const FALSE_WORDS = createPhraseSet(
   'false, f, no, n, 0, nein, falsch, non, faux, falso, unchecked',
 );
+const TRUE_WORDS = createPhraseSet(
+  'true, yes, y, x, 1, ja, j, wahr, oui, vrai, si, vero, verdadero',
+);
 const CHECK_MARK_PATTERN = /^(x|✓|✔|y|yes|ja|oui|s[iíì]|true|pair|paar|paire|paio|par|set)$/i;
 const QUANTITY_PATTERN = /^'?[x×]?\s*([\d.,]*\d(?:e[+-]?\d+)?)\s*(?:[x×]|\p{L}{2,}\.?)?$/iu;
 const MEASURE_SUFFIX_PATTERN = /\d\s*(kg|gr|oz|lbs?|ml|cl|cm|mm|ft)\.?$/i;
@@ -17,6 +20,12 @@ const USAGE_BY_PHRASE = createPhraseMap<Schemas['UsageFrequency']>({
   several_times_a_month: 'several times a month',
   weekly: 'weekly',
 });
+
+/** Reports whether `cell` is a yes or a no, whose meaning depends on its column's title. */
+export function isBooleanCell(cell: string): boolean {
+  const phrase = normalizePhrase(cell);
+  return TRUE_WORDS.has(phrase) || FALSE_WORDS.has(phrase);
+}
 
 /** Any mark counts as yes, since lists use "x", "Worn" and "1" alike. */
 export function readFlagCell(cell: string): boolean {

@@ -4,6 +4,7 @@ import readXlsxFile from 'read-excel-file/universal';
 import { hasContent, normalizeCell } from './cells';
 import { NO_ITEMS_ERROR } from './errors';
 import type { ImportError, Table, TablesResult } from './types';
+import { WorkbookAnnotations } from './workbookAnnotations';
 
 const MAX_UNPACKED_BYTES = 20 * 1024 * 1024;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -44,6 +45,8 @@ export async function readWorkbookTables(bytes: Uint8Array): Promise<TablesResul
     const tables = sheets
       .map(({ sheet, data }) => buildTable(sheet, data))
       .filter(({ rows }) => rows.length > 0);
+    const annotations = new WorkbookAnnotations(parts);
+    for (const { sheetName, rows } of tables) annotations.annotateRows(sheetName, rows);
     return tables.length > 0 ? { tables } : { error: NO_ITEMS_ERROR };
   } catch {
     return { error: INVALID_WORKBOOK_ERROR };
