@@ -108,7 +108,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	// Blocking, suspension and deletion.
 	withdrawUser := newWithdrawUser(hub, outingService, bookingService, safetyService)
 	blockService := blocks.NewService(db, chatService.HandleBlockChange)
-	moderationService := moderation.NewService(db, limiter, feedService, chatService, outbox, withdrawUser)
+	moderationService := moderation.NewService(db, limiter, feedService, chatService, outbox, config.PublicURL, withdrawUser)
 	deletionService := deletion.NewService(db, clock, accountService, mediaService, outbox, withdrawUser)
 
 	// Subscriptions. The hooks of one event run in this order.

@@ -8,6 +8,7 @@ import (
 
 	"firnline/internal/api"
 	"firnline/internal/notifications"
+	"firnline/internal/outings"
 	"firnline/internal/summits"
 )
 
@@ -72,7 +73,12 @@ func describeDirectPayment(b booking, side api.BookingSide) string {
 	}
 }
 
-func (s *Service) notifyClosure(tx *gorm.DB, b booking, detail string) error {
+func (s *Service) notifyClosure(tx *gorm.DB, b booking, fundsDetail string) error {
+	partyDetail, err := describeGuideParticipation(tx, b)
+	if err != nil {
+		return err
+	}
+	detail := strings.TrimSpace(fundsDetail + " " + partyDetail)
 	switch *b.CloseReason {
 	case api.BookingCloseReasonExpired:
 		return s.notifyBothSides(tx, b, expiredKind, detail)
@@ -93,6 +99,19 @@ func (s *Service) notifyClosure(tx *gorm.DB, b booking, detail string) error {
 	default:
 		return s.notifySide(tx, b, api.BookingSideGuide, cancelledKind, detail)
 	}
+}
+
+// describeGuideParticipation warns that the guide of the closed booking b still counts in its
+// outing's party. It is empty if they do not, or if the outing is cancelled.
+func describeGuideParticipation(tx *gorm.DB, b booking) (string, error) {
+	if b.OutingID == nil || *b.CloseReason == api.BookingCloseReasonOutingCancelled {
+		return "", nil
+	}
+	status, err := outings.FindParticipationStatus(tx, *b.OutingID, b.getUserID(api.BookingSideGuide))
+	if err != nil || status != api.ParticipationStatusAccepted {
+		return "", err
+	}
+	return "The guide and their team gear still count on the outing, until they leave it or are removed.", nil
 }
 
 func (s *Service) notifyBothSides(tx *gorm.DB, b booking, kind notifications.Kind, detail string) error {

@@ -115,3 +115,13 @@ func TestGuideOfACancelledBookingCannotSetTheRequiredGear(t *testing.T) {
 
 	f.setRequiredGear(outingID).RequireStatus(http.StatusForbidden)
 }
+
+func TestClientIsToldThatAGuideWhoCancelsStaysOnTheOuting(t *testing.T) {
+	t.Parallel()
+	f := newConfirmed(t, nil)
+	f.guide.Post("/outings/"+f.linkNewOuting().String()+"/participations", nil).RequireStatus(http.StatusCreated)
+
+	f.cancelAs(f.guide)
+
+	assert.Contains(t, string(f.client.Get("/notifications").Body), "still count on the outing")
+}

@@ -303,3 +303,15 @@ func TestReviewIsForModeratorsOnly(t *testing.T) {
 	f.viewer.Get("/moderation/suspensions").RequireStatus(http.StatusForbidden)
 	f.viewer.Delete("/moderation/suspensions/" + f.author.ID.String()).RequireStatus(http.StatusForbidden)
 }
+
+func TestSuspensionMailLinksToTheAppealAndTheDeletion(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	lena := server.SignUp()
+
+	server.SuspendUser(lena)
+
+	messages := lena.GetMail()
+	require.Len(t, messages, 1)
+	assert.Regexp(t, `(?s)https?://\S+/contact.*https?://\S+/delete-account`, messages[0].Body)
+}

@@ -17,6 +17,7 @@ import (
 	"firnline/internal/database"
 	"firnline/internal/feed"
 	"firnline/internal/mail"
+	"firnline/internal/pages"
 	"firnline/internal/ratelimit"
 )
 
@@ -36,12 +37,13 @@ type Service struct {
 	feed         *feed.Service
 	chat         *chat.Service
 	outbox       *mail.Outbox
+	publicURL    pages.PublicURL
 	withdrawUser account.WithdrawFunc
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, limiter *ratelimit.Limiter, feed *feed.Service, chat *chat.Service, outbox *mail.Outbox, withdrawUser account.WithdrawFunc) *Service {
-	return &Service{db: db, limiter: limiter, feed: feed, chat: chat, outbox: outbox, withdrawUser: withdrawUser}
+func NewService(db *gorm.DB, limiter *ratelimit.Limiter, feed *feed.Service, chat *chat.Service, outbox *mail.Outbox, publicURL pages.PublicURL, withdrawUser account.WithdrawFunc) *Service {
+	return &Service{db: db, limiter: limiter, feed: feed, chat: chat, outbox: outbox, publicURL: publicURL, withdrawUser: withdrawUser}
 }
 
 // CreateReport adds a report to the target's open case, or to a new one, and hides a post at hideThreshold reporters.

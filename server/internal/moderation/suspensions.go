@@ -32,7 +32,10 @@ func (s *Service) suspendUser(tx *gorm.DB, user account.User) error {
 	}
 	return s.sendMail(tx, user, "Your account is suspended",
 		"A moderator suspended your Firnline account after reviewing reports. You can't sign in, and your posts and comments are hidden, until the suspension is lifted. "+
-			"The outings that you planned and your open bookings are cancelled, and you have left the outings that you joined.")
+			"The outings that you planned and your open bookings are cancelled, and you have left the outings that you joined.\n\n"+
+			"To appeal: "+s.publicURL.JoinPath("/contact")+"\n"+
+			"The terms of use: "+s.publicURL.JoinPath("/terms")+"\n"+
+			"To delete your account: "+s.publicURL.JoinPath("/delete-account"))
 }
 
 // LiftSuspension succeeds for a user who is not suspended, and returns account.ErrNotFound for an unknown one.

@@ -1,4 +1,4 @@
-import { getPresetDays, selectDate } from './days';
+import { getPresetDays, hasSharedDay, selectDate } from './days';
 
 const SATURDAY = { date: '2027-07-17', dayCount: 1 };
 const isAlwaysFree = () => true;
@@ -24,4 +24,13 @@ test('a preset covers all its days', () => {
   const preset = { date: '2027-07-17', lastDate: '2027-07-19' };
 
   expect(getPresetDays(preset, '2027-07-01')).toEqual({ ...SATURDAY, dayCount: 3 });
+});
+
+test.each([
+  ['2027-07-15', 2, false],
+  ['2027-07-15', 3, true],
+  ['2027-07-17', 1, true],
+  ['2027-07-18', 1, false],
+])('%s for %i days shares a day with 17 July: %s', (date, dayCount, expected) => {
+  expect(hasSharedDay(SATURDAY, { date, dayCount })).toBe(expected);
 });

@@ -28,6 +28,10 @@ export function includesDate(range: DayRange, date: CalendarDate): boolean {
   return date >= range.date && date <= getLastDate(range);
 }
 
+export function hasSharedDay(first: DayRange, second: DayRange): boolean {
+  return includesDate(first, second.date) || includesDate(second, first.date);
+}
+
 /** Returns "Sat 17 Jul" or "Sat 17 Jul – Sun 18 Jul". */
 export function formatDays(range: DayRange): string {
   const firstDay = formatWeekdayDate(range.date);

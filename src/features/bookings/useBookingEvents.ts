@@ -11,6 +11,7 @@ export function useBookingEvents(): void {
     refreshBookings(queryClient);
   });
   useRealtimeEvent('notification', ({ subjectType }) => {
-    if (subjectType === 'booking') refreshBookings(queryClient);
+    // A guide learns of a booking's outing by the invitation to it.
+    if (subjectType === 'booking' || subjectType === 'outing') refreshBookings(queryClient);
   });
 }

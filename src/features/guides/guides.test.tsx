@@ -79,6 +79,17 @@ test('the dashboard shows why a request cannot be accepted', async () => {
   expect(await screen.findByText('That day is taken.')).toBeOnTheScreen();
 });
 
+test('the dashboard warns that accepting declines an overlapping request', async () => {
+  const requests = ['first', 'second'].map((id) => buildBooking({ id, side: 'guide' }));
+
+  await renderApp({
+    path: 'guide-dashboard',
+    routes: { ...verifiedRoute, 'GET /bookings': createPage(requests) },
+  });
+
+  expect(await screen.findAllByText(/^Accepting declines 1 other request/)).toHaveLength(2);
+});
+
 test('the calendar opens at the next booked day', async () => {
   await renderApp({
     path: 'guide-dashboard',

@@ -13,10 +13,16 @@ import type { Booking } from '../types';
 import { useBookingActions } from '../useBookingActions';
 import { formatTimeLeft, getOtherName } from '../formatters';
 import { AnswerButtons } from './AnswerButtons';
+import { OverlapWarning } from './OverlapWarning';
 import { PersonAvatar } from './PersonAvatar';
 
+interface RequestCardProps {
+  booking: Booking;
+  openBookings: readonly Booking[];
+}
+
 /** A request that awaits the guide's answer. */
-export function RequestCard({ booking }: { booking: Booking }): ReactElement {
+export function RequestCard({ booking, openBookings }: RequestCardProps): ReactElement {
   const navigation = useNavigation();
   const actions = useBookingActions(booking);
   const now = useNow();
@@ -54,6 +60,7 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
         {booking.paymentMode === 'direct' && (
           <Text variant="secondary">Accepting confirms it. Your client pays you directly.</Text>
         )}
+        <OverlapWarning request={booking} openBookings={openBookings} />
         {actions.error && <Notice tone="danger" message={getErrorMessage(actions.error)} />}
         <AnswerButtons actions={actions} size="medium" />
       </View>

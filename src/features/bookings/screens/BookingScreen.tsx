@@ -20,18 +20,19 @@ import { splitInstant } from '@/lib/zonedTime';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
-import { useBooking } from '../api';
+import { useBooking, useOpenBookings } from '../api';
 import { AnswerButtons } from '../components/AnswerButtons';
 import { BookingDetails } from '../components/BookingDetails';
 import { CardEntryHost } from '../components/CardEntryHost';
 import { FindGuideButton, PayButton } from '../components/ClientActions';
+import { OverlapWarning } from '../components/OverlapWarning';
 import { PaymentNotice } from '../components/PaymentNotice';
 import { Timeline } from '../components/Timeline';
 import { formatDays } from '../days';
 import { describeTerms } from '../refunds';
 import { useGetOutingId } from '../useOutingLinks';
 import type { Booking } from '../types';
-import { useBookingActions } from '../useBookingActions';
+import { useBookingActions, type BookingActions } from '../useBookingActions';
 import { useBookingEvents } from '../useBookingEvents';
 import { buildTimeline, describeStatus } from '../formatters';
 
@@ -104,7 +105,7 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
   }
 
   function renderFooter(): ReactNode {
-    if (awaitsViewersAnswer) return <AnswerButtons actions={actions} />;
+    if (awaitsViewersAnswer) return <AnswerFooter request={booking} actions={actions} />;
     if (side === 'guide') return renderOutingButton();
     if (GUIDE_CLOSE_REASONS.includes(closeReason)) return <FindGuideButton booking={booking} />;
     if (status !== 'accepted') return renderOutingButton();
@@ -180,6 +181,16 @@ function BookingStatus({ booking, refetch }: BookingStatusProps): ReactElement {
       />
       <CardEntryHost />
     </Screen>
+  );
+}
+
+function AnswerFooter(props: { request: Booking; actions: BookingActions }): ReactElement {
+  const openBookings = useOpenBookings('guide').data ?? [];
+  return (
+    <>
+      <OverlapWarning request={props.request} openBookings={openBookings} />
+      <AnswerButtons actions={props.actions} />
+    </>
   );
 }
 

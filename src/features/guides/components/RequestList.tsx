@@ -31,7 +31,7 @@ export function RequestList({ requests, refetch }: RequestListProps): ReactEleme
       renderItem={({ item }) => (
         <View style={styles.item}>
           {/* The key keeps a recycled cell from showing another request's error. */}
-          <RequestCard key={item.id} booking={item} />
+          <RequestCard key={item.id} booking={item} openBookings={requests} />
         </View>
       )}
       {...refreshProps}

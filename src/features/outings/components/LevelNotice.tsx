@@ -10,18 +10,20 @@ import { getLevelNoticeTitle } from '../grades';
 interface LevelNoticeProps {
   difficulty: Schemas['Difficulty'] | null;
   conditions: Conditions;
+  hasGuide?: boolean;
 }
 
 /** Warns when the grade or the conditions are above the user's level. */
-export function LevelNotice({ difficulty, conditions }: LevelNoticeProps): ReactElement | null {
+export function LevelNotice({
+  difficulty,
+  conditions,
+  hasGuide = false,
+}: LevelNoticeProps): ReactElement | null {
   const { level } = useCurrentUser();
   const title = getLevelNoticeTitle(level, difficulty, conditions);
   if (!title) return null;
-  return (
-    <Notice
-      tone="warning"
-      title={title}
-      message={`Your profile says ${level}. Consider a guide or an experienced partner.`}
-    />
-  );
+  const advice = hasGuide
+    ? 'Tell your guide what you have climbed.'
+    : 'Consider a guide or an experienced partner.';
+  return <Notice tone="warning" title={title} message={`Your profile says ${level}. ${advice}`} />;
 }

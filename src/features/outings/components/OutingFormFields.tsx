@@ -27,9 +27,14 @@ interface OutingFormFieldsProps {
   form: OutingForm;
   /** The lowest maximum that the organizer can set. */
   participantCount: number;
+  hasGuide: boolean;
 }
 
-export function OutingFormFields({ form, participantCount }: OutingFormFieldsProps): ReactElement {
+export function OutingFormFields({
+  form,
+  participantCount,
+  hasGuide,
+}: OutingFormFieldsProps): ReactElement {
   const { control } = form;
 
   /** The activity follows the summit until the user picks another. The grade always does. */
@@ -59,7 +64,7 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
           />
         )}
       />
-      <EditorLevelNotice form={form} />
+      <EditorLevelNotice form={form} hasGuide={hasGuide} />
       <ScheduleFields form={form} />
       <RouteFields form={form} />
       <FormTextField
@@ -111,10 +116,17 @@ export function OutingFormFields({ form, participantCount }: OutingFormFieldsPro
   );
 }
 
-function EditorLevelNotice({ form }: { form: OutingForm }): ReactElement | null {
+function EditorLevelNotice({
+  form,
+  hasGuide,
+}: Pick<OutingFormFieldsProps, 'form' | 'hasGuide'>): ReactElement | null {
   const sources = useConditionSources(form);
   if (!sources) return null;
   return (
-    <LevelNotice difficulty={getOutingDifficulty(sources)} conditions={deriveConditions(sources)} />
+    <LevelNotice
+      difficulty={getOutingDifficulty(sources)}
+      conditions={deriveConditions(sources)}
+      hasGuide={hasGuide}
+    />
   );
 }

@@ -20,6 +20,11 @@ interface ParticipantListProps {
   actions: OutingActions;
 }
 
+function getRole(outing: Outing, userId: string): string | undefined {
+  if (userId === outing.organizer?.id) return 'Organizer';
+  return userId === outing.guideId ? 'Guide' : undefined;
+}
+
 /** The party and, for its organizer, the climbers who are invited to it. */
 export function ParticipantList({ outing, phase, actions }: ParticipantListProps): ReactElement {
   const { id: userId } = useCurrentUser();
@@ -35,7 +40,7 @@ export function ParticipantList({ outing, phase, actions }: ParticipantListProps
           <ClimberRow
             key={user.id}
             user={user}
-            role={user.id === outing.organizer?.id ? 'Organizer' : undefined}
+            role={getRole(outing, user.id)}
             action={
               canManage &&
               user.id !== userId && (

@@ -210,7 +210,11 @@ function Editor({ initialValues, outing, refusedWrite, booking }: EditorProps): 
           />
         </ListGroup>
       )}
-      <OutingFormFields form={form} participantCount={stored?.participantCount ?? 1} />
+      <OutingFormFields
+        form={form}
+        participantCount={stored?.participantCount ?? 1}
+        hasGuide={Boolean(booking ?? outing?.guideId)}
+      />
       {outing && <OutingBookingRow outing={outing} />}
       {isNew && !booking && (
         <ListGroup>
