@@ -70,7 +70,8 @@ test('team view and entry options', async ({ device, page, signInSeeded, capture
   await page.getByText(/^Updated/).scrollIntoViewIfNeeded();
   await capture('checklist-team-loads');
 
-  await page.getByRole('button', { name: /^Glacier rope/ }).click();
+  await page.getByRole('button', { name: /^Glacier rope .*, You,/ }).click();
+  await page.getByRole('button', { name: 'Edit or remove' }).click();
   await page.getByRole('switch', { name: /^Team gear/ }).waitFor();
   await capture('checklist-entry');
 });

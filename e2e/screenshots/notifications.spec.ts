@@ -1,4 +1,6 @@
 import { isolatedTest, test } from '../support';
+import { openLink, waitForMail } from '../support/homeContact';
+import { planOuting, requestToJoin } from '../support/outings';
 
 isolatedTest('seeded activity', async ({ device, page, signInSeeded, capture }) => {
   await device.open('/activity', await signInSeeded());
@@ -45,4 +47,16 @@ test('password reset', async ({ device, page, capture }) => {
   await page.getByRole('button', { name: 'Change password' }).click();
   await page.getByText('This code is wrong').waitFor();
   await capture('password-reset-code');
+});
+
+test('unsubscribe page', async ({ page, server, user, signUp, capture }) => {
+  const outing = await planOuting(user);
+  await requestToJoin(await signUp(), outing.id);
+  const { body } = await waitForMail(server.url, user.user.email, /join/);
+  await openLink(page, body.slice(body.indexOf('Unsubscribe')));
+  await capture('page-unsubscribe');
+
+  await page.getByRole('button', { name: 'Unsubscribe' }).click();
+  await page.getByText('You are unsubscribed').waitFor();
+  await capture('page-unsubscribed');
 });

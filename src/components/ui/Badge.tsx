@@ -11,18 +11,30 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A short status. It keeps its own width in a row or a column. */
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  numberOfLines,
+  style,
+}: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.badge, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} size={12} color={foreground} />}
-        <Text variant="caption" color={foreground} style={styles.label}>
+        <Text
+          variant="caption"
+          color={foreground}
+          numberOfLines={numberOfLines}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-/** Lays its direct children side by side at equal widths. */
+import { useIsCompact } from './useIsCompact';
+
+/** Lays its direct children side by side: at equal widths, or by label length in a compact layout. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View key={child.key} style={styles.cell}>
+          <View key={child.key} style={isCompact ? styles.compactCell : styles.cell}>
             {child}
           </View>
         ))}
@@ -21,4 +24,5 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   cell: { flex: 1 },
+  compactCell: { flexGrow: 1, flexShrink: 1 },
 });

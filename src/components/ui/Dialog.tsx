@@ -65,8 +65,8 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
                 {message}
               </Text>
             ) : null}
-            <View style={styles.actions}>{children}</View>
           </ScrollView>
+          <View style={styles.actions}>{children}</View>
         </View>
       </View>
     </TrueSheetOverlay>
@@ -78,7 +78,7 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xxl,
+    padding: spacing.xl,
     backgroundColor: colors.backdrop,
   },
   dialog: {
@@ -89,6 +89,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: 20, paddingTop: spacing.xl },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.xl },
+  actions: { gap: spacing.sm, padding: 20 },
 }));

@@ -52,7 +52,7 @@ export function PickerField({
             Keyboard.dismiss();
             onPress();
           }}
-          style={styles.target}
+          style={[styles.target, clearValue && styles.targetBeforeClear]}
         >
           {leading}
           <Text color={value ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.value}>
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 6,
   },
+  targetBeforeClear: { paddingRight: 0 },
   value: { flex: 1, fontSize: 16 },
 });

@@ -11,6 +11,8 @@ export interface StackHeaderProps {
   title?: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** 'left' gives a long title the width that centering reserves opposite the actions. */
+  titleAlign?: 'center' | 'left';
   /** Defaults to going back in the navigator. */
   onBack?: () => void;
   /** Shows a close button in place of the back button. */
@@ -21,6 +23,7 @@ export function StackHeader({
   title,
   subtitle,
   actions,
+  titleAlign = 'center',
   onBack,
   isModal = false,
 }: StackHeaderProps): ReactElement {
@@ -28,7 +31,7 @@ export function StackHeader({
   const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
   return (
     <View style={styles.header}>
-      <View style={{ width: actionsWidth }}>
+      <View style={titleAlign === 'center' && { width: actionsWidth }}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           label={isModal ? 'Close' : 'Back'}
@@ -37,12 +40,12 @@ export function StackHeader({
       </View>
       <View style={styles.titles}>
         {title ? (
-          <Text variant="button" role="heading" align="center" numberOfLines={1}>
+          <Text variant="button" role="heading" align={titleAlign} numberOfLines={1}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="secondary" align="center" numberOfLines={1}>
+          <Text variant="secondary" align={titleAlign} numberOfLines={1}>
             {subtitle}
           </Text>
         ) : null}

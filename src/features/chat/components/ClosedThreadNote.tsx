@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
@@ -15,15 +15,23 @@ export function ClosedThreadNote({ thread }: { thread: Thread }): ReactElement {
   const partner = getPartner(thread, useCurrentUser().id);
   const isBlocked = partner !== undefined && blockedUserIds.has(partner.id);
   return (
-    <>
-      <Text variant="secondary" align="center" style={styles.note}>
+    <View style={styles.row}>
+      <Text variant="secondary" align={isBlocked ? 'left' : 'center'} style={styles.note}>
         {isBlocked ? 'You’ve blocked this person.' : 'You can’t send messages to this person.'}
       </Text>
       {isBlocked && (
-        <Button label="Unblock" variant="secondary" onPress={() => unblockUser(partner)} />
+        <Button
+          label="Unblock"
+          variant="secondary"
+          size="small"
+          onPress={() => unblockUser(partner)}
+        />
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  note: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -24,6 +24,7 @@ export function ThreadHeader(props: ThreadHeaderProps): ReactElement {
       <StackHeader
         title={getThreadTitle(thread, userId)}
         subtitle={formatThreadSubtitle(thread, userId)}
+        titleAlign="left"
         actions={
           <>
             {thread.kind === 'outing' && (

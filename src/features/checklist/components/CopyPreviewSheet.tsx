@@ -36,7 +36,7 @@ export function CopyPreviewSheet({ plan, source, onClose }: CopyPreviewSheetProp
       isOpen={source !== undefined}
       onClose={onClose}
       title={source ? formatOutingTitle(source) : ''}
-      subtitle="What you still own and haven’t listed, unticked."
+      subtitle="Gear you still own that isn’t on your list yet."
       data={entries}
       keyExtractor={(entry) => entry.gearItemId}
       renderItem={({ item: entry, index }) => {

@@ -95,7 +95,7 @@ export function PackView({ plan, footer, openSheet, refetch }: PackViewProps): R
           tone="neutral"
           icon="lock-closed-outline"
           message={`This outing is ${plan.outing.status}. Its list is closed.`}
-          actionLabel={plan.outing.status === 'completed' ? 'Correct' : undefined}
+          actionLabel={plan.outing.status === 'completed' ? 'Debrief' : undefined}
           onAction={() => navigation.navigate('Debrief', { outingId: plan.outing.id })}
         />
       ) : (

@@ -33,5 +33,5 @@ export function PackingSummary({ outing }: { outing: Outing }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  figures: { flex: 1 },
+  figures: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -86,7 +86,7 @@ function RequiredGearSheetContent({
       onClose={onClose}
       size="large"
       title="Required gear"
-      subtitle="It leads everyone’s suggestions."
+      subtitle="Everyone sees it first in their suggestions."
       isDirty={editedItems !== undefined}
       header={
         <View style={styles.sources}>

@@ -148,5 +148,5 @@ const styles = StyleSheet.create({
   tick: { flex: 1, minHeight: sizes.touchTarget },
   text: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  effect: { paddingBottom: spacing.sm },
+  effect: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

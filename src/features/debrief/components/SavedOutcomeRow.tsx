@@ -35,8 +35,8 @@ export function SavedOutcomeRow({
       action={
         onCorrect && (
           <Button
-            label="Correct"
-            accessibilityLabel={`Correct: ${name}`}
+            label="Undo"
+            accessibilityLabel={`Undo: ${name}`}
             variant="text"
             size="small"
             onPress={onCorrect}

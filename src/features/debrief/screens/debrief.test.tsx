@@ -96,7 +96,7 @@ test('taking back saved damage asks first', async () => {
   const routes = { 'GET /gear': createPage([{ ...camera, events: [damage] }]) };
   await renderOuting(completedOuting, 'debrief', { outcome: 'damaged' }, routes);
 
-  await pressControl('Correct: Camera');
+  await pressControl('Undo: Camera');
   await pressControl('Save 1 change');
 
   expect(await screen.findByText('Was it marked by mistake?')).toBeOnTheScreen();

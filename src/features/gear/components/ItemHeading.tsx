@@ -27,8 +27,9 @@ interface ItemHeadingProps {
 export function ItemHeading({ item, today, isPending }: ItemHeadingProps): ReactElement {
   const unitSystem = useUnitSystem();
   const warning = getGearWarning({ ...item, lentUntil: null }, { today });
+  const typeName = findGearType(item.gearType)?.name;
   const facts = [
-    findGearType(item.gearType)?.name ?? GEAR_CATEGORY_LABELS[item.category],
+    typeName && typeName !== item.name ? typeName : GEAR_CATEGORY_LABELS[item.category],
     formatItemSuffix(item, item.quantity),
     (item.condition === 'new' || item.condition === 'worn') &&
       GEAR_CONDITION_LABELS[item.condition],

@@ -91,6 +91,7 @@ export function NameField({ form, isFocused }: NameFieldProps): ReactElement {
             <Badge
               label={typeName ? `Type: ${typeName}` : 'Set type'}
               tone={typeName ? 'accent' : 'neutral'}
+              numberOfLines={1}
             />
           </Touchable>
         }

@@ -31,6 +31,6 @@ export function describeWarning(
       : 'Don’t use it any more.';
   }
   return warning.kind === 'expired'
-    ? 'Replace it. No inspection clears age.'
+    ? 'Replace it. An inspection can’t extend its life.'
     : 'Plan to replace it.';
 }

@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: { position: 'absolute', top: -1, right: -2 },
+  badge: { position: 'absolute', top: -4, right: -7 },
 });

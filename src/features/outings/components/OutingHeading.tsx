@@ -29,11 +29,11 @@ export function OutingHeading({ outing, now }: { outing: Outing; now: Date }): R
           <PhaseBadge outing={outing} now={now} />
         </View>
       </View>
-      <Text color="textSecondary">
+      <Text variant="bodyMedium">
         {[outing.routeName, formatScheduleForDevice(outing)].filter(Boolean).join(routeSeparator)}
       </Text>
       {outing.meetingPoint !== '' && (
-        <Text color="textSecondary" selectable>
+        <Text variant="secondary" selectable>
           Meeting point: {outing.meetingPoint}
         </Text>
       )}

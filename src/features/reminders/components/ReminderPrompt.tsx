@@ -8,7 +8,7 @@ import { useReminderSettings, type ReminderKind } from '../useReminderSettings';
 
 const MESSAGES: Record<ReminderKind, string> = {
   expiry: `Get a reminder ${EXPIRY_LEAD_DAY_COUNT} days before an item expires.`,
-  inspection: 'Get a reminder when it is time for the next yearly inspection.',
+  inspection: 'Get a reminder to inspect once a year.',
   packing: 'Get a reminder two days before you leave if anything is not packed.',
 };
 

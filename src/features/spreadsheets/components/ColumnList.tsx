@@ -6,6 +6,8 @@ import {
   buildGroupRows,
   GroupLabel,
   ListRow,
+  Text,
+  useIsCompact,
   VirtualList,
   type SelectOption,
 } from '@/components/ui';
@@ -33,6 +35,7 @@ interface ColumnListProps {
 export function ColumnList({ source, tables }: ColumnListProps): ReactElement {
   const [editedColumn, setEditedColumn] = useState<SheetColumn>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isCompact = useIsCompact();
   const listRows = tables.flatMap(({ firstRowNumber, columns }) =>
     buildGroupRows(
       tables.length > 1 ? `Table at row ${String(firstRowNumber)}` : 'Tap a column to change it',
@@ -59,12 +62,20 @@ export function ColumnList({ source, tables }: ColumnListProps): ReactElement {
           if (row.kind === 'label') return <GroupLabel label={row.label} />;
           const column = row.item;
           const roleLabel = column.role ? COLUMN_ROLE_LABELS[column.role] : 'Ignored';
+          const badge = <Badge label={roleLabel} tone={column.role ? 'accent' : 'neutral'} />;
           return (
             <ListRow
               position={row.position}
               title={getColumnName(column)}
-              subtitle={truncateCodePoints(column.sample, MAX_SAMPLE_LENGTH) || 'Empty'}
-              trailing={<Badge label={roleLabel} tone={column.role ? 'accent' : 'neutral'} />}
+              subtitle={
+                <>
+                  <Text variant="secondary" style={styles.sample}>
+                    {truncateCodePoints(column.sample, MAX_SAMPLE_LENGTH) || 'Empty'}
+                  </Text>
+                  {isCompact && badge}
+                </>
+              }
+              trailing={!isCompact && badge}
               label={`${getColumnName(column)}, ${roleLabel}`}
               hasChevron
               onPress={() => {
@@ -92,4 +103,5 @@ export function ColumnList({ source, tables }: ColumnListProps): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
+  sample: { width: '100%' },
 });
