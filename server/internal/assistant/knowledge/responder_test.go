@@ -209,7 +209,7 @@ func TestUnknownSummitDoesNotGetTheAttachedFigures(t *testing.T) {
 	for _, text := range []string{
 		"How hard is Zinalrothorn?", "how high is nanga parbat", "How hard is Half Dome?", "How high is Klein Matterhorn?",
 		"What is the normal route on Mount Temple?", "What gear do I need for Alpamayo?", "How high is K2?",
-		"Is it hard to climb Snowdon?", "How hard is Little Bear, is it steep?",
+		"Is it hard to climb Snowdon?", "is it hard to climb snowdon", "How hard is Little Bear, is it steep?",
 	} {
 		answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: text, AttachedSummit: buildSummit("Matterhorn")})
 		assert.Contains(t, answer.Text, "I don't know that summit", text)

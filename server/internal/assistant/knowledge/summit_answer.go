@@ -71,7 +71,8 @@ func (l *library) namesUnknownSummit(question parsedQuestion, subject string) bo
 		if slices.Contains(exampleStems, stem) || slices.Contains(slices.Concat(l.stopWords, monthNames, dayNames), word) {
 			continue
 		}
-		if slices.Contains(question.unknownNames, word) {
+		isObjectOfClimb := index > 1 && question.words[index-2] == "to" && question.words[index-1] == "climb"
+		if slices.Contains(question.unknownNames, word) || (isObjectOfClimb && !question.isSummitNamed) {
 			return true
 		}
 		// Before a known name, a foreign word makes it another summit's: "Klein Matterhorn".
