@@ -17,6 +17,7 @@ test('a contact who declines on the trip plan shows as no cover', async ({
   await page.getByRole('button', { name: /^Add a home contact/ }).click();
   await page.getByRole('textbox', { name: 'Their name' }).fill('Sam');
   await page.getByRole('textbox', { name: 'Their email' }).fill(contactEmail);
+  await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Set the alarm' }).click();
   await expect(page.getByRole('button', { name: /^Sam is your home contact/ })).toBeVisible();
 

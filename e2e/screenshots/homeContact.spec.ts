@@ -13,6 +13,10 @@ isolatedTest('a home contact', async ({ device, page, user, signUp, capture, adv
   await device.open(`/outings/${outing.id}`, user);
   await page.getByRole('button', { name: /^Add a home contact/ }).click();
   await capture('home-contact-editor');
+  await page.getByRole('textbox', { name: 'Their name' }).fill('Sam');
+  await page.getByRole('textbox', { name: 'Their email' }).fill('sam@example.com');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await capture('home-contact-preview');
 
   const { pageUrl } = await setHomeContact(user, outing.id, getInstantInHours(10));
   await advanceClock(2 * 3600);

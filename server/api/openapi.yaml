@@ -2152,7 +2152,7 @@ components:
       enum: [ armed, alerted, checked_in, declined, mail_refused, ended ]
     SafetyPlan:
       type: object
-      required: [ outingId, summitName, timeZone, contact, note, alarmAt, status, isMailPending, pageUrl ]
+      required: [ outingId, summitName, timeZone, contact, note, alarmAt, status, isMailPending, isPageOutdated, pageUrl ]
       properties:
         outingId: { type: string, format: uuid }
         summitName: { type: string }
@@ -2162,6 +2162,7 @@ components:
         alarmAt: { type: string, format: date-time }
         status: { $ref: '#/components/schemas/SafetyPlanStatus' }
         isMailPending: { type: boolean, description: The mail server has not yet accepted a mail that the contact is owed. }
+        isPageOutdated: { type: boolean, description: 'The page withholds a route, meeting point or name that is newer than the last save.' }
         pageUrl: { type: string }
     SafetyOverview:
       type: object

@@ -21,6 +21,7 @@ export function buildSafetyPlan(
     alarmAt: '2100-07-17T19:00:00Z',
     status: 'armed',
     isMailPending: false,
+    isPageOutdated: false,
     pageUrl: 'https://firnline.example/trip-plan/TOKEN',
     ...overrides,
   };

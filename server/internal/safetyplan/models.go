@@ -69,7 +69,10 @@ type Plan struct {
 	PageToken string
 	Contact
 	Note    string
-	AlarmAt time.Time
+	Preview preview `gorm:"serializer:json"`
+	// IsPreviewOutdated is set by markOutdatedPreview.
+	IsPreviewOutdated bool `gorm:"-"`
+	AlarmAt           time.Time
 	// ArmedAt is when the climber last set or extended the alarm.
 	ArmedAt     time.Time
 	State       state
@@ -165,15 +168,16 @@ func (p Plan) getPageURL(publicURL pages.PublicURL) string {
 // ToAPI returns the plan as its climber sees it. Outing must be loaded.
 func (p Plan) ToAPI(publicURL pages.PublicURL) api.SafetyPlan {
 	return api.SafetyPlan{
-		OutingID:      p.OutingID,
-		SummitName:    p.Outing.Summit.Name,
-		TimeZone:      p.Outing.Summit.TimeZone,
-		Contact:       p.Contact.ToAPI(),
-		Note:          p.Note,
-		AlarmAt:       p.AlarmAt,
-		Status:        p.getStatus(),
-		IsMailPending: p.MailDueAt != nil && (p.State != stateArmed || !p.MailDueAt.Equal(p.AlarmAt)),
-		PageURL:       p.getPageURL(publicURL),
+		OutingID:       p.OutingID,
+		SummitName:     p.Outing.Summit.Name,
+		TimeZone:       p.Outing.Summit.TimeZone,
+		Contact:        p.Contact.ToAPI(),
+		Note:           p.Note,
+		AlarmAt:        p.AlarmAt,
+		Status:         p.getStatus(),
+		IsMailPending:  p.MailDueAt != nil && (p.State != stateArmed || !p.MailDueAt.Equal(p.AlarmAt)),
+		PageURL:        p.getPageURL(publicURL),
+		IsPageOutdated: p.IsPreviewOutdated,
 	}
 }
 

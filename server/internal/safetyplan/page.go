@@ -27,8 +27,9 @@ var (
 
 type pageContent struct {
 	tripPlan
-	// Party is the outing as the climber sees it.
-	Party api.Outing
+	PartySize    int
+	MemberNames  []string
+	UnnamedCount int
 }
 
 // RegisterPages serves the contact's page, and the form on it that declines.
@@ -72,7 +73,10 @@ func (s *Service) renderPage(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return pageTemplate.Render(c, "Trip plan: "+trip.Summit.Name, pageContent{tripPlan: trip, Party: view.ToAPI()})
+	names := trip.listSharedNames(view.ToAPI())
+	return pageTemplate.Render(c, "Trip plan: "+trip.Summit.Name, pageContent{
+		tripPlan: trip, PartySize: view.ParticipantCount, MemberNames: names, UnnamedCount: view.ParticipantCount - len(names),
+	})
 }
 
 func (s *Service) declinePlan(c fiber.Ctx) error {

@@ -24,8 +24,8 @@
 <dl class="rows">
 <div><dt>Summit</dt><dd>{{.Summit.Name}}, {{.Summit.AltitudeM}} m{{with .Summit.Region}}, {{.}}{{end}}</dd></div>
 <div><dt>Summit position</dt><dd class="figure">{{.Position}}</dd></div>
-<div><dt>Route</dt><dd>{{or .Outing.RouteName "Not given"}}</dd></div>
-{{with .Outing.MeetingPoint}}<div><dt>Meeting point</dt><dd>{{.}}</dd></div>{{end}}
+<div><dt>Route</dt><dd>{{or .RouteName "Not given"}}</dd></div>
+{{with .MeetingPoint}}<div><dt>Meeting point</dt><dd>{{.}}</dd></div>{{end}}
 {{with .Car}}<div><dt>Car</dt><dd>{{.}}</dd></div>{{end}}
 </dl>
 
@@ -36,10 +36,10 @@
 <div><dt>Check-in due</dt><dd>{{.Alarm}}</dd></div>
 </dl>
 
-<h2>Party of {{.Party.ParticipantCount}}</h2>
+<h2>Party of {{.PartySize}}</h2>
 <ul class="rows">
-{{range .Party.Participants}}<li>{{.DisplayName}}</li>{{end}}
-{{with .Party.Guests}}{{range .}}<li>{{.Name}}</li>{{end}}{{end}}
+{{range .MemberNames}}<li>{{.}}</li>{{end}}
+{{with .UnnamedCount}}<li class="secondary">{{.}} more, not named here</li>{{end}}
 </ul>
 
 {{with .Note}}

@@ -69,11 +69,63 @@ func TestContactWhoDeclinedCannotBeSetAgain(t *testing.T) {
 
 func TestPartyIncludesGuests(t *testing.T) {
 	t.Parallel()
-	f, plan := newArmedFixture(t)
-
+	f := newFixture(t)
 	f.lena.AddGuest(f.outing.ID, "Mira")
 
-	body := string(f.server.GetPage(plan.PageURL).Body)
+	body := string(f.server.GetPage(f.armPlan(f.lena).PageURL).Body)
+
 	assert.Contains(t, body, "Party of 2")
 	assert.Contains(t, body, "<li>Mira</li>")
+}
+
+var laterDetails = []string{"North face", "Guggi hut", "Jonas", "Mira"}
+
+// newOutdatedFixture is newArmedFixture after laterDetails were added to the outing.
+func newOutdatedFixture(t *testing.T) (*fixture, api.SafetyPlan) {
+	t.Helper()
+	f, plan := newArmedFixture(t, testkit.JSON{"routeName": "Southeast ridge", "maxParticipants": 4})
+	f.lena.Patch(f.path, testkit.JSON{"routeName": "North face", "meetingPoint": "Guggi hut"}).RequireStatus(http.StatusOK)
+	f.addPartner()
+	f.lena.AddGuest(f.outing.ID, "Mira")
+	return f, plan
+}
+
+func TestPageWithholdsWhatTheClimberHasNotPreviewed(t *testing.T) {
+	t.Parallel()
+	f, plan := newOutdatedFixture(t)
+
+	body := string(f.server.GetPage(plan.PageURL).Body)
+
+	for _, detail := range laterDetails {
+		assert.NotContains(t, body, detail)
+	}
+	assert.NotContains(t, body, "Southeast ridge")
+	assert.Contains(t, body, "Party of 3")
+	assert.True(t, f.getPlan(f.lena).IsPageOutdated)
+}
+
+func TestSavingAgainUpdatesThePage(t *testing.T) {
+	t.Parallel()
+	f, plan := newOutdatedFixture(t)
+
+	f.armPlan(f.lena)
+
+	body := string(f.server.GetPage(plan.PageURL).Body)
+	for _, detail := range laterDetails {
+		assert.Contains(t, body, detail)
+	}
+	assert.False(t, f.getPlan(f.lena).IsPageOutdated)
+}
+
+func TestOverduePlanWithholdsNothingFromRescue(t *testing.T) {
+	t.Parallel()
+	f, plan := newOutdatedFixture(t)
+
+	f.runJobsAt(alarmAt)
+
+	body := string(f.server.GetPage(plan.PageURL).Body)
+	for _, detail := range laterDetails {
+		assert.Contains(t, body, detail)
+	}
+	assert.Contains(t, f.mailbox.GetMessages(contactEmail)[1].Body, "Route: North face")
 }

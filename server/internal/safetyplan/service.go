@@ -5,7 +5,6 @@ import (
 	"crypto/rand"
 	"fmt"
 	"log/slog"
-	netmail "net/mail"
 	"strings"
 	"time"
 
@@ -35,7 +34,6 @@ const (
 )
 
 var (
-	errInvalidEmail      = apperror.InvalidField("contactEmail", "Enter a valid email address.")
 	errContactDeclined   = apperror.InvalidField("contactEmail", "This person declined for this outing. Choose someone else.")
 	errAlarmNotInFuture  = apperror.InvalidField("alarmAt", "Choose a time in the future.")
 	errAlarmBeforeStart  = apperror.InvalidField("alarmAt", "Choose a time after the outing starts.")
@@ -84,6 +82,11 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (Overview, 
 	if err != nil {
 		return Overview{}, fmt.Errorf("list safety plans: %w", err)
 	}
+	for index := range overview.Plans {
+		if err := markOutdatedPreview(db, &overview.Plans[index]); err != nil {
+			return Overview{}, err
+		}
+	}
 	var remembered []homeContact
 	if err := db.Find(&remembered, "user_id = ?", userID).Error; err != nil {
 		return Overview{}, fmt.Errorf("query home contact: %w", err)
@@ -124,6 +127,9 @@ func (s *Service) Save(ctx context.Context, userID, outingID uuid.UUID, request 
 		}
 		plan.Outing = plannedOuting{Outing: detail.Outing, Summit: detail.Summit}
 		plan.Contact, plan.Note, plan.IsMailRefused = contact, strings.TrimSpace(api.GetOrDefault(request.Note, "")), false
+		if plan.Preview, err = loadPreview(tx, detail.Outing); err != nil {
+			return err
+		}
 		// The page has told the contact that the climber is down, so a new alarm is announced.
 		plan.IsMoveUnannounced = plan.IsMoveUnannounced || plan.State == stateCheckedIn
 		if err := s.armPlan(tx, &plan, request.AlarmAt); err != nil {
@@ -149,25 +155,6 @@ func (s *Service) authorizeSave(ctx context.Context, userID, outingID uuid.UUID,
 		return err
 	}
 	return s.Limiter.Consume(ctx, newContactRule, userID.String())
-}
-
-func parseContact(request api.SafetyPlanSave) (Contact, error) {
-	toSingleLine := func(text *string) string { return strings.Join(strings.Fields(api.GetOrDefault(text, "")), " ") }
-	email := account.NormalizeEmail(request.ContactEmail)
-	if address, err := netmail.ParseAddress(email); err != nil || address.Address != email {
-		return Contact{}, errInvalidEmail
-	}
-	name, err := account.ParseName("contactName", request.ContactName)
-	if err != nil {
-		return Contact{}, err
-	}
-	return Contact{
-		ContactName:  name,
-		ContactEmail: email,
-		ContactPhone: toSingleLine(request.ContactPhone),
-		ClimberPhone: toSingleLine(request.ClimberPhone),
-		Car:          toSingleLine(request.Car),
-	}, nil
 }
 
 // replacePlan returns the user's plan if it has contactEmail. Otherwise it removes that plan and returns a new, unsaved one.
@@ -222,8 +209,8 @@ func (s *Service) Extend(ctx context.Context, userID, outingID uuid.UUID, alarmA
 			return database.MapNotFound(err, errNotArmed)
 		}
 		plan.Outing = plannedOuting{Outing: detail.Outing, Summit: detail.Summit}
-		if !alarmAt.After(plan.AlarmAt) {
-			return nil
+		if err := markOutdatedPreview(tx, &plan); err != nil || !alarmAt.After(plan.AlarmAt) {
+			return err
 		}
 		now := s.Clock.Now()
 		if !now.Before(plan.AlarmAt) && alarmAt.Before(now.Add(minLateExtension)) {
@@ -325,10 +312,6 @@ func (s *Service) storePlan(tx *gorm.DB, plan *Plan) error {
 	}
 	// The job only spares the wait for the next run of DeliverDueMail.
 	return s.Queue.Enqueue(tx, deliverJobKind, plan.ID)
-}
-
-func forgetContact(tx *gorm.DB, plan Plan) error {
-	return tx.Delete(&homeContact{}, "user_id = ? AND contact_email = ?", plan.UserID, plan.ContactEmail).Error
 }
 
 func lockPlans(tx *gorm.DB, condition string, arguments ...any) ([]Plan, error) {

@@ -36,6 +36,11 @@ type tripPlan struct {
 	CheckedIn      string
 	Alarm          string
 	IsOverdue      bool
+	// HasAlarmGoneOff stays true after a late extension, because rescue may have been called.
+	HasAlarmGoneOff bool
+	// RouteName and MeetingPoint are the results of getSharedText.
+	RouteName    string
+	MeetingPoint string
 	// CountryName is empty if the summit's country has no listed rescue numbers.
 	CountryName   string
 	RescueNumbers []countries.RescueNumber
@@ -67,6 +72,9 @@ func (s *Service) loadTripPlan(ctx context.Context, plan Plan) (tripPlan, error)
 		RescueNumbers: []countries.RescueNumber{{Number: defaultRescueNumber}},
 		PageURL:       plan.getPageURL(s.PublicURL),
 	}
+	trip.HasAlarmGoneOff = trip.IsOverdue || (plan.State == stateArmed && (plan.LastMail == mailOverdue || plan.LastMail == mailExtended))
+	trip.RouteName = trip.getSharedText(outing.RouteName, plan.Preview.RouteName)
+	trip.MeetingPoint = trip.getSharedText(outing.MeetingPoint, plan.Preview.MeetingPoint)
 	if outing.ExpectedReturnTime != nil {
 		trip.ExpectedReturn = formatTime(outing.GetLastDayTime(*outing.ExpectedReturnTime, location), location)
 	}

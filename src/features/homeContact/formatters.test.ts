@@ -28,6 +28,7 @@ test('an armed alarm names the contact and the time', () => {
 test.each([
   ['is not loaded', buildAlarm({}, { isLoaded: false, plan: undefined })],
   ['has an unsent mail', buildAlarm({ isMailPending: true })],
+  ['has an outdated page', buildAlarm({ isPageOutdated: true })],
   ['has a refused mail', buildAlarm({ status: 'mail_refused' })],
   ['was declined', buildAlarm({ status: 'declined' })],
   ['has ended', buildAlarm({ status: 'ended' })],

@@ -76,19 +76,19 @@ function describeAwaitedCheckIn(alarm: Alarm, plan: SafetyPlan, now: Date): Alar
     return describe('danger', 'cloud-offline', title, message);
   }
   if (isOverdue) return describe('danger', 'alert-circle', 'You’re overdue', pastAlert);
-  return plan.isMailPending
-    ? describe(
-        'warning',
-        'time',
-        `The email to ${name} has not been sent yet`,
-        `Check in ${time} at the latest`,
-      )
-    : describe(
-        'success',
-        'home',
-        `${name} is your home contact`,
-        `Alerted ${time} unless you check in`,
-      );
+  if (plan.isMailPending) {
+    const title = `The email to ${name} has not been sent yet`;
+    return describe(
+      'warning',
+      'time',
+      title,
+      `No alert can reach them until it is. Check in ${time}`,
+    );
+  }
+  const cover = `Alerted ${time} unless you check in`;
+  return plan.isPageOutdated
+    ? describe('warning', 'home', `${name}’s trip plan is out of date`, cover)
+    : describe('success', 'home', `${name} is your home contact`, cover);
 }
 
 function describe(tone: Tone, icon: IconName, title: string, message: string): AlarmDescription {

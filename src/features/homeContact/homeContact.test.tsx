@@ -64,6 +64,7 @@ test('a failed save keeps the form and says why', async () => {
   });
 
   await pressButton('Add a home contact');
+  await pressButton('Continue');
   await pressButton('Set the alarm');
 
   expect(await screen.findByText('This outing was cancelled.')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { ConnectionRequiredNotice, QueryBoundary, SubmitErrorNotice } from '@/components/query';
 import {
@@ -26,6 +27,7 @@ import { useIsOnline } from '@/sync';
 
 import { cachePlan, safetyOverviewQuery, savePlan } from '../api';
 import { AlarmTimeFields } from '../components/AlarmTimeFields';
+import { PagePreviewSheet } from '../components/PagePreviewSheet';
 import { ALARM_LIMITS_TEXT, isAwaitingCheckIn } from '../formatters';
 import { getInitialValues, planSchema } from '../planForm';
 import type { SafetyOverview } from '../types';
@@ -67,8 +69,15 @@ function PlanForm({
   useFreshRecord(form, defaultValues, (values) => values);
   const { control, formState } = form;
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+
+  const openPreview = form.handleSubmit(() => {
+    Keyboard.dismiss();
+    setIsPreviewOpen(true);
+  });
 
   const submitForm = form.handleSubmit(async (values) => {
+    setIsPreviewOpen(false);
     try {
       cachePlan(queryClient, outing.id, await savePlan(outing.id, values));
     } catch (error) {
@@ -86,10 +95,18 @@ function PlanForm({
     <>
       <SubmitErrorNotice control={control} onRetry={submitForm} />
       <Button
-        label={isAwaitingCheckIn(plan) ? 'Save' : 'Set the alarm'}
+        label="Continue"
         disabled={!canReachOuting || needsEmailVerification}
         isLoading={formState.isSubmitting}
-        onPress={submitForm}
+        onPress={openPreview}
+      />
+      <PagePreviewSheet
+        outing={outing}
+        values={form.getValues()}
+        confirmLabel={isAwaitingCheckIn(plan) ? 'Save' : 'Set the alarm'}
+        isOpen={isPreviewOpen}
+        onConfirm={submitForm}
+        onClose={() => setIsPreviewOpen(false)}
       />
     </>
   );
@@ -156,10 +173,6 @@ function PlanForm({
         hint="Escape routes, clothing, anything that helps a search."
         multiline
       />
-      <Text variant="secondary">
-        Their page shows the summit and its position, the route, the meeting point, the party’s
-        names, the times, your phone, the car and the note. It is deleted 7 days after the outing.
-      </Text>
     </FormScreen>
   );
 }

@@ -74,6 +74,14 @@ export function HomeContactScreen({
           action={action}
           onActionChange={(nextAction) => navigation.setParams({ action: nextAction })}
         />
+        {plan.status === 'armed' && plan.isPageOutdated && canEdit && (
+          <Notice
+            tone="warning"
+            message="The route, the meeting point or the party has changed. Save again to show it on their page."
+            actionLabel="Review"
+            onAction={openEditor}
+          />
+        )}
         {plan.status === 'armed' && <ReminderNotice />}
         <PlanDetails plan={plan} />
         <Text variant="secondary" style={styles.limits}>
