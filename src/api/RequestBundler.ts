@@ -3,8 +3,8 @@ import type { Schemas } from './types';
 type BundledResponse = Schemas['ResourceResponse'];
 type FetchResponses = (urls: string[]) => Promise<BundledResponse[]>;
 
-/** How long a bundle collects requests, which start within a few renders. */
-const COLLECTION_DELAY_MS = 50;
+/** How long a bundle collects requests: from the first screen to the background tasks after it. */
+const COLLECTION_DELAY_MS = 200;
 /** The limit of `ResourceCheck.loadUrls`. */
 const MAX_URL_COUNT = 100;
 

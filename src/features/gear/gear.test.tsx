@@ -154,6 +154,15 @@ test('a saved item that the search hides is confirmed', async () => {
   expect(await screen.findByText('Saved Compass')).toBeOnTheScreen();
 });
 
+test('Show all gear empties the search field', async () => {
+  await renderGear();
+  await fillField('Search your gear', 'no such item');
+
+  await pressControl('Show all gear');
+
+  expect(screen.getByLabelText('Search your gear')).toHaveDisplayValue('');
+});
+
 test('a harness has no Consumable switch', async () => {
   await renderGear();
   await editHarness();
