@@ -95,5 +95,5 @@ func TestNewInstallationGoesFromSignUpToAChecklistOverTLS(t *testing.T) {
 	checklistPath := "/outings/" + outing["id"].(string) + "/gear"
 	entry := client.sendRequest(http.MethodPut, checklistPath+"/"+item["id"].(string), testkit.JSON{"quantity": 1, "packed": true})
 
-	assert.Equal(t, []any{map[string]any(entry)}, client.sendRequest(http.MethodGet, checklistPath, nil)["items"])
+	assert.Equal(t, []any{entry}, client.sendRequest(http.MethodGet, checklistPath, nil)["items"])
 }

@@ -8,7 +8,7 @@ import type { QueryView } from '@/sync';
 
 /** Data that a screen shows and could not refresh. */
 export interface StaleData {
-  routeKey: string | undefined;
+  screenKey: string | undefined;
   /** Epoch milliseconds, or 0 when it was never loaded. */
   updatedAt: number;
   refetch: () => Promise<unknown>;
@@ -26,42 +26,42 @@ function isStale({ data, error, isPaused }: QueryView<unknown>): boolean {
 /** Tells the screen's `SyncNotice` while `query` shows data that it could not refresh. */
 export function useStaleDataReport(query: QueryView<unknown> | undefined): void {
   const reportId = useId();
-  const routeKey = useContext(NavigationRouteContext)?.key;
+  const screenKey = useContext(NavigationRouteContext)?.key;
   const updatedAt = query && isStale(query) ? query.dataUpdatedAt : undefined;
   const refetch = query?.refetch;
 
   useEffect(() => {
     if (updatedAt === undefined || !refetch) return undefined;
-    useStaleDataStore.setState({ [reportId]: { routeKey, updatedAt, refetch } });
+    useStaleDataStore.setState({ [reportId]: { screenKey, updatedAt, refetch } });
     return (): void => {
       useStaleDataStore.setState(({ [reportId]: removed, ...reports }) => reports, true);
     };
-  }, [reportId, routeKey, updatedAt, refetch]);
+  }, [reportId, screenKey, updatedAt, refetch]);
 }
 
 /** Returns the reports of the screen that the caller is on. */
 export function useStaleData(): StaleData[] {
-  const routeKey = useContext(NavigationRouteContext)?.key;
+  const screenKey = useContext(NavigationRouteContext)?.key;
   return useStaleDataStore(
     useShallow((reports) =>
       Object.values(reports).flatMap((report) =>
-        report && report.routeKey === routeKey ? report : [],
+        report && report.screenKey === screenKey ? report : [],
       ),
     ),
   );
 }
 
 export function useNoticeRegistration(): void {
-  const routeKey = useContext(NavigationRouteContext)?.key ?? '';
+  const screenKey = useContext(NavigationRouteContext)?.key ?? '';
   useEffect(() => {
-    useNoticeRoutesStore.setState({ [routeKey]: true });
+    useNoticeRoutesStore.setState({ [screenKey]: true });
     return (): void => {
-      useNoticeRoutesStore.setState(({ [routeKey]: removed, ...routes }) => routes, true);
+      useNoticeRoutesStore.setState(({ [screenKey]: removed, ...routes }) => routes, true);
     };
-  }, [routeKey]);
+  }, [screenKey]);
 }
 
 export function useHasRegisteredNotice(): boolean {
-  const routeKey = useContext(NavigationRouteContext)?.key ?? '';
-  return useNoticeRoutesStore((routes) => routeKey in routes);
+  const screenKey = useContext(NavigationRouteContext)?.key ?? '';
+  return useNoticeRoutesStore((routes) => screenKey in routes);
 }

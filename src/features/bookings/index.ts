@@ -7,7 +7,7 @@ export {
 } from './api';
 export { BookingRow } from './components/BookingRow';
 export { CalendarDay, type CalendarDayAppearance } from './components/CalendarDay';
-export { MonthCalendar } from './components/MonthCalendar';
+export { BookingCalendar } from './components/BookingCalendar';
 export { OutingBookingRow } from './components/OutingBookingRow';
 export { RequestCard } from './components/RequestCard';
 export { getLastBookableDate, getLastDate, includesDate, isBookableDate } from './days';

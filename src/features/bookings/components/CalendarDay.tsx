@@ -32,7 +32,7 @@ interface CalendarDayProps {
   onPress?: () => void;
 }
 
-/** A cell of MonthCalendar. */
+/** A cell of BookingCalendar. */
 export function CalendarDay(props: CalendarDayProps): ReactElement {
   const { date, appearance, isToday = false, range, description, onPress } = props;
   const styles = useStyles();

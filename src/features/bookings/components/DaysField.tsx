@@ -19,7 +19,7 @@ import {
   type DayRange,
 } from '../days';
 import { CalendarDay } from './CalendarDay';
-import { MonthCalendar } from './MonthCalendar';
+import { BookingCalendar } from './BookingCalendar';
 
 const CALENDAR_HEIGHT = 340;
 
@@ -95,7 +95,7 @@ export function DaysField({
         skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}
       >
         {() => (
-          <MonthCalendar
+          <BookingCalendar
             month={month}
             onMonthChange={setMonth}
             minimumDate={tomorrow}
@@ -105,7 +105,7 @@ export function DaysField({
             <Text variant="secondary" aria-live="polite">
               {describeSelection(value)}
             </Text>
-          </MonthCalendar>
+          </BookingCalendar>
         )}
       </QueryBoundary>
     </Field>

@@ -12,7 +12,7 @@ import {
   getStatusBadge,
   includesDate,
   isBookableDate,
-  MonthCalendar,
+  BookingCalendar,
   useCompletedGuideBookings,
   type Booking,
   type CalendarDayAppearance,
@@ -103,7 +103,7 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
         skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}
       >
         {() => (
-          <MonthCalendar
+          <BookingCalendar
             month={month}
             onMonthChange={setMonth}
             maximumDate={getLastBookableDate(today)}
@@ -114,7 +114,7 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
                 ? 'Not sent yet. Until it is, climbers see your days as they were before.'
                 : 'Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.'}
             </Text>
-          </MonthCalendar>
+          </BookingCalendar>
         )}
       </QueryBoundary>
       <GroupLabel label="Booked days" />

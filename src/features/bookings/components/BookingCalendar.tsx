@@ -28,7 +28,7 @@ function getMonthStart(month: string, monthOffset = 0): Date {
   return new Date(Number(month.slice(0, 4)), Number(month.slice(5, 7)) - 1 + monthOffset, 1);
 }
 
-interface MonthCalendarProps {
+interface BookingCalendarProps {
   /** YYYY-MM. */
   month: string;
   onMonthChange: (month: string) => void;
@@ -39,7 +39,7 @@ interface MonthCalendarProps {
   children?: ReactNode;
 }
 
-export function MonthCalendar(props: MonthCalendarProps): ReactElement {
+export function BookingCalendar(props: BookingCalendarProps): ReactElement {
   const { month, onMonthChange, minimumDate, maximumDate, renderDay, children } = props;
   const { colors } = useTheme();
 
