@@ -42,3 +42,13 @@ test('a double tap on a stepper counts twice', async ({ device, page, user }) =>
 
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('3');
 });
+
+test('a double tap that opens a sheet leaves it open', async ({ device, page, user }) => {
+  const outing = await planOuting(user);
+  await device.open(`/outings/${outing.id}`, user);
+
+  await device.doubleTap(page.getByRole('button', { name: 'More actions' }));
+  await page.getByRole('button', { name: 'Cancel outing' }).click();
+
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+});

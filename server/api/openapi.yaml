@@ -2608,6 +2608,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         startAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time, description: The end of the last day. }
         status: { $ref: '#/components/schemas/OutingStatus' }
         summit: { $ref: '#/components/schemas/Summit' }
     ThreadMember:

@@ -1,3 +1,5 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { createApiClient, httpTransport } from './client';
 import { REQUEST_TIMEOUT_MS } from './connection';
 
@@ -55,4 +57,34 @@ test("does not report the caller's abort as a timeout", async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(outcome).toBe('error');
+});
+
+describe('without a response', () => {
+  const createClient = (token = 'token') =>
+    createApiClient(
+      () => ({ baseUrl: '', token }),
+      () => new Error('unconfirmed'),
+    );
+
+  beforeEach(() => {
+    httpTransport.defaults.adapter = () => Promise.reject(new Error('connection reset'));
+  });
+  afterEach(() => onlineManager.setOnline(true));
+
+  test('a write is unconfirmed', async () => {
+    await expect(createClient().post('/bookings')).rejects.toThrow('unconfirmed');
+  });
+
+  test('an offline write is a network error', async () => {
+    onlineManager.setOnline(false);
+
+    await expect(createClient().post('/bookings')).rejects.toHaveProperty('name', 'NetworkError');
+  });
+
+  test.each([
+    ['a read', () => createClient().get('/me')],
+    ['a sign-in', () => createClient(null).post('/auth/login')],
+  ])('%s is a network error', async (_name, sendRequest) => {
+    await expect(sendRequest()).rejects.toHaveProperty('name', 'NetworkError');
+  });
 });

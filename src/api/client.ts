@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { create as createAxios, type AxiosResponse } from 'axios';
 
 import {
@@ -11,6 +12,7 @@ import { recordETag } from './etags';
 import { ProgressTimeout } from './ProgressTimeout';
 import { findRequestBundler } from './RequestBundler';
 import type { ApiInput, ApiOperation, ApiOutput, ApiPath, HttpMethod } from './types';
+import { reportUnconfirmedWrite } from './unconfirmedWrites';
 
 interface TransportOptions {
   signal?: AbortSignal;
@@ -50,15 +52,27 @@ export function subscribeToNetworkErrors(listener: () => void): () => void {
   return () => networkErrorListeners.delete(listener);
 }
 
-export function createApiClient(getConnection: () => ApiConnection): ApiClient {
+/**
+ * With `createUnconfirmedError`, a signed-in write that was sent online and got no response rejects
+ * with its result. A request with a `signal` is a query's read, whatever its method.
+ */
+export function createApiClient(
+  getConnection: () => ApiConnection,
+  createUnconfirmedError?: () => Error,
+): ApiClient {
   function bindMethod<Method extends HttpMethod>(method: Method): ApiMethod<Method> {
-    const send = (pathTemplate: string, input: UntypedInput = {}): Promise<unknown> =>
-      sendRequest(getConnection(), method, pathTemplate, input).catch((error: unknown) => {
-        if (error instanceof NetworkError && !input.signal?.aborted) {
-          for (const listener of networkErrorListeners) listener();
-        }
-        throw error;
-      });
+    async function send(pathTemplate: string, input: UntypedInput = {}): Promise<unknown> {
+      const connection = getConnection();
+      const isWrite = method !== 'get' && !input.signal;
+      const mayTakeEffect = isWrite && connection.token !== null && onlineManager.isOnline();
+      try {
+        return await sendRequest(connection, method, pathTemplate, input);
+      } catch (error) {
+        if (!(error instanceof NetworkError) || input.signal?.aborted) throw error;
+        for (const listener of networkErrorListeners) listener();
+        throw mayTakeEffect && createUnconfirmedError ? createUnconfirmedError() : error;
+      }
+    }
     return send as ApiMethod<Method>;
   }
   return {
@@ -70,8 +84,8 @@ export function createApiClient(getConnection: () => ApiConnection): ApiClient {
   };
 }
 
-/** The client of the current session. */
-export const apiClient = createApiClient(useApiConnection.getState);
+/** The client of the current session. A write without a response rejects with UnknownOutcomeError. */
+export const apiClient = createApiClient(useApiConnection.getState, reportUnconfirmedWrite);
 
 async function sendRequest(
   connection: ApiConnection,

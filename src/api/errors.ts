@@ -43,7 +43,7 @@ export class LimitError extends Error {
   override name = 'LimitError';
 }
 
-/** A request whose response was lost, and whose effect could not be checked. `message` is for users. */
+/** A request whose response was lost, so that its effect is unknown. `message` is for users. */
 export class UnknownOutcomeError extends Error {
   override name = 'UnknownOutcomeError';
 }

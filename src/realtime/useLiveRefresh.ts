@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { CLIENT_ID } from '@/api/connection';
+import { subscribeToUnconfirmedWrites } from '@/api/unconfirmedWrites';
 import { useRevalidator } from '@/sync';
 
 import { useRealtimeEvent } from './hooks';
@@ -9,7 +10,7 @@ import { realtimeSocket } from './RealtimeSocket';
 /** A run of ticks on another phone costs one refresh in each such interval. */
 export const OWN_WRITE_DELAY_MS = 1_000;
 
-/** Refreshes the stored queries after a gap in the events, and after a write on another phone. */
+/** Refreshes queries after a gap in the events, a write on another phone, or an unconfirmed write. */
 export function useLiveRefresh(): void {
   const revalidator = useRevalidator();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -21,6 +22,11 @@ export function useLiveRefresh(): void {
       timer.current = undefined;
     };
   }, [revalidator]);
+
+  useEffect(
+    () => subscribeToUnconfirmedWrites(() => void revalidator.revalidateQueries(() => true)),
+    [revalidator],
+  );
 
   useRealtimeEvent('connected', () => {
     void revalidator.revalidateQueries((query) => query.meta?.retention !== undefined);

@@ -16,7 +16,7 @@ import (
 
 var (
 	errThreadLeft  = apperror.New(http.StatusNotFound, "thread_left", "You have left this chat.")
-	errCannotLeave = apperror.Conflict("outing_planned", "You can leave a chat once its outing is completed or cancelled. Until then, you can mute it.")
+	errCannotLeave = apperror.Conflict("outing_planned", "You can leave a chat once its outing is over. Until then, you can mute it.")
 )
 
 // explainMissingMember returns the 404 error for userID, who is not a member of the thread.
@@ -38,14 +38,14 @@ const updateMembershipSQL = `
 	ON CONFLICT (thread_id, user_id) DO UPDATE
 	SET is_muted = coalesce(@isMuted, thread_reads.is_muted), has_left = coalesce(@hasLeft, thread_reads.has_left)`
 
-// UpdateMembership is idempotent. Leaving is a 409 error unless the thread is that of a closed outing.
+// UpdateMembership is idempotent. Leaving is a 409 error unless the thread is that of a closed or ended outing.
 func (s *Service) UpdateMembership(ctx context.Context, userID, threadID uuid.UUID, patch api.ThreadMembershipPatch) error {
 	db := s.db.WithContext(ctx)
 	if _, err := authorizeMember(db, userID, threadID); err != nil && !errors.Is(err, errThreadLeft) {
 		return err
 	}
 	if api.GetOrDefault(patch.HasLeft, false) {
-		if err := requireClosedOuting(db, threadID); err != nil {
+		if err := s.requireFinishedOuting(db, threadID); err != nil {
 			return err
 		}
 	}
@@ -59,9 +59,10 @@ func (s *Service) UpdateMembership(ctx context.Context, userID, threadID uuid.UU
 	return s.publishThreadChange(db, threadID, userID)
 }
 
-func requireClosedOuting(db *gorm.DB, outingID uuid.UUID) error {
-	isClosed, err := database.Exists(db.Model(&threadOuting{}).Where("id = ? AND status <> ?", outingID, api.OutingStatusPlanned))
-	if err == nil && !isClosed {
+func (s *Service) requireFinishedOuting(db *gorm.DB, outingID uuid.UUID) error {
+	isFinished, err := database.Exists(db.Model(&threadOuting{}).
+		Where("id = ? AND (status <> ? OR ends_at <= ?)", outingID, api.OutingStatusPlanned, s.clock.Now()))
+	if err == nil && !isFinished {
 		return errCannotLeave
 	}
 	return err

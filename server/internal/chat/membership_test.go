@@ -3,6 +3,7 @@ package chat_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -27,6 +28,16 @@ func TestChatOfAPlannedOutingCannotBeLeft(t *testing.T) {
 	f := newOutingFixture(t)
 
 	f.jonas.Patch(f.getPath(), testkit.JSON{"hasLeft": true}).RequireStatus(http.StatusConflict)
+}
+
+func TestChatOfAnEndedOutingCanBeLeft(t *testing.T) {
+	f := newOutingFixture(t)
+	endsAt := f.getThread(f.jonas).Outing.EndsAt
+	f.server.Clock.Advance(endsAt.Sub(f.server.Clock.Now()) + time.Second)
+
+	f.updateMembership(testkit.JSON{"hasLeft": true})
+
+	assert.Len(t, f.getThread(f.lena).Members, 1)
 }
 
 func TestLeavingAClosedOutingsChatEndsAccess(t *testing.T) {

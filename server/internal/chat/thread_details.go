@@ -40,6 +40,7 @@ const visibleInThreadSQL = `thread_id = threads.id AND sequence <= threads.last_
 type threadOuting struct {
 	ID       uuid.UUID
 	StartAt  time.Time
+	EndsAt   time.Time
 	Status   api.OutingStatus
 	SummitID uuid.UUID
 	Summit   summits.Summit
@@ -75,7 +76,9 @@ func (d ThreadDetail) ToAPI() api.Thread {
 	}
 	if d.outing != nil {
 		response.Kind = api.ThreadKindOuting
-		response.Outing = &api.ThreadOuting{ID: d.outing.ID, StartAt: d.outing.StartAt, Status: &d.outing.Status, Summit: d.outing.Summit.ToAPI()}
+		response.Outing = &api.ThreadOuting{
+			ID: d.outing.ID, StartAt: d.outing.StartAt, EndsAt: &d.outing.EndsAt, Status: &d.outing.Status, Summit: d.outing.Summit.ToAPI(),
+		}
 	}
 	if d.lastMessage != nil {
 		response.LastMessage = new(d.lastMessage.ToAPI())

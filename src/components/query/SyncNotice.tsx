@@ -25,6 +25,11 @@ function formatAge(staleData: readonly StaleData[], now: Date): string | undefin
   return `updated ${formatRelativeTime(new Date(updatedAt), now).replace('Yesterday', 'yesterday')}`;
 }
 
+/** Returns the age that the screen's notice states, if any. */
+export function useStaleDataAge(): string | undefined {
+  return formatAge(useStaleData(), useNow());
+}
+
 function joinParts(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
@@ -37,7 +42,7 @@ export function SyncNotice(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { pendingCount, failedCount } = useWriteCounts();
-  const age = formatAge(useStaleData(), useNow());
+  const age = useStaleDataAge();
   useNoticeRegistration();
   const openUnsentChanges = (): void => {
     navigation.navigate('UnsentChanges');

@@ -5,7 +5,7 @@ export { PagedList } from './PagedList';
 export { PendingBadge } from './PendingBadge';
 export { QueryBoundary } from './QueryBoundary';
 export { SubmitErrorNotice } from './SubmitErrorNotice';
-export { DefaultScreenNotice, SyncNotice } from './SyncNotice';
+export { DefaultScreenNotice, SyncNotice, useStaleDataAge } from './SyncNotice';
 export { showErrorToast } from './showErrorToast';
 export { useDeleteWithUndo } from './useDeleteWithUndo';
 export { usePullToRefresh } from './usePullToRefresh';

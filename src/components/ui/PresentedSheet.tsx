@@ -1,5 +1,5 @@
 import { TrueSheet, type TrueSheetProps } from '@lodev09/react-native-true-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,6 +47,8 @@ export function PresentedSheet({
   const { height: windowHeight } = useWindowDimensions();
   const confirm = useConfirm();
   const { sheetRef, markDismissed } = useSheetPresentation(isClosing, onDismissed);
+  // While opening, the backdrop ignores touches, so that a double tap cannot close the sheet again.
+  const [isOpening, setIsOpening] = useState(true);
 
   function requestClose(): void {
     if (!isDirty) {
@@ -71,8 +73,9 @@ export function PresentedSheet({
       dimOpacity={0.4}
       grabberOptions={{ width: 36, height: 5, topMargin: spacing.sm }}
       accessibilityOptions={{ paneTitle: title }}
-      dismissible={!isDirty}
-      onDismissAttempt={requestClose}
+      dismissible={!isDirty && !isOpening}
+      onDismissAttempt={isOpening ? undefined : requestClose}
+      onDidPresent={() => setIsOpening(false)}
       onDidDismiss={() => {
         markDismissed();
         if (!isClosing) onClose();

@@ -39,6 +39,12 @@ export function isClosedOuting({ outing }: Thread): boolean {
   return outing?.status === 'completed' || outing?.status === 'cancelled';
 }
 
+/** An outing that its organizer never closes must not keep a user in its chat. */
+export function canLeaveThread(thread: Thread, now: Date): boolean {
+  const endsAt = thread.outing?.endsAt;
+  return isClosedOuting(thread) || (endsAt !== undefined && new Date(endsAt) <= now);
+}
+
 /** Adds `message` to the newest page, in order of sequence, unless a page has it. */
 export function insertMessage(pages: Page<Message>[], message: Message): Page<Message>[] {
   const [newestPage, ...olderPages] = pages;

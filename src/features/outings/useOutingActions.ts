@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { ApiError, getErrorMessage } from '@/api/errors';
+import { ApiError, getErrorMessage, UnknownOutcomeError } from '@/api/errors';
 import { showToast, useConfirm } from '@/components/ui';
 import { useCurrentUser } from '@/features/account';
 import { getIsOnline, useWriteQueue } from '@/sync';
@@ -38,11 +38,12 @@ export interface OutingActions {
   errorMessage: string | undefined;
 }
 
-/** Returns `error`, unless it is "Outing full" and the outing has since been full and gained a seat. */
+/** Returns `error`, unless `outing` shows that a seat was freed or that a cancellation took effect. */
 function useUnresolvedError(error: Error | null, outing: Outing): Error | null {
   const [confirmedError, setConfirmedError] = useState<Error | null>(null);
   const isFullError = error instanceof ApiError && error.code === FULL_ERROR_CODE;
   if (isFullError && isFull(outing) && error !== confirmedError) setConfirmedError(error);
+  if (error instanceof UnknownOutcomeError && outing.status === 'cancelled') return null;
   return error === confirmedError && !isFull(outing) ? null : error;
 }
 

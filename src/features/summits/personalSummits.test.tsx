@@ -104,6 +104,16 @@ describe('A personal summit', () => {
     });
   });
 
+  test('keeps the typed name after a refusal', async () => {
+    const refusal = createErrorResponse(409, 'It is under review.');
+    await openApp('summits/pilatus', { ...ownRoutes, 'PATCH /summits/*': refusal });
+    await pressButton('Edit peak');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Tomlishorn');
+    await pressButton('Save peak');
+    await screen.findByText('It is under review.');
+    expect(screen.getByDisplayValue('Tomlishorn')).toBeTruthy();
+  });
+
   test('leaves the list before the server has removed it', async () => {
     await openApp('profile/peaks', ownRoutes);
     await pressButton(/^Pilatus/);

@@ -21,7 +21,6 @@ import {
 import { usePaymentMode } from '@/features/bookings';
 import { useExportInventory } from '@/features/spreadsheets';
 import { setSubmitError } from '@/lib/forms';
-import { getIsOnline } from '@/sync';
 
 import { deleteAccount, fetchCurrentUser } from '../api';
 import { currentPasswordSchema } from '../fieldSchemas';
@@ -60,10 +59,10 @@ const CONSEQUENCES: { icon: IconName; title: string; subtitle: string; cardSubti
  * and if that is deleted, the 401 makes SessionManager erase its data.
  */
 async function explainFailure(error: unknown): Promise<unknown> {
-  if (!(error instanceof NetworkError)) return error;
+  if (!(error instanceof UnknownOutcomeError)) return error;
   try {
     await fetchCurrentUser();
-    return error;
+    return new NetworkError();
   } catch {
     return new UnknownOutcomeError(
       'We can’t tell whether your account was deleted. If it was, this phone signs out and erases its data once it’s connected.',
@@ -90,11 +89,10 @@ export function DeleteAccountScreen(): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const wasOnline = getIsOnline();
     try {
       await deleteAccount(deletion);
     } catch (error) {
-      setSubmitError(form, wasOnline ? await explainFailure(error) : error);
+      setSubmitError(form, await explainFailure(error));
       return;
     }
     await sessionManager.eraseUser(user.id, { isAccountDeleted: true }).catch(showErrorToast);

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useStaleDataAge } from '@/components/query';
 import { Icon, Text } from '@/components/ui';
 import { useSocketStatus } from '@/realtime';
 import { createStyles, radius, spacing } from '@/theme';
 
+/** Hidden while the screen's own notice says that the phone is offline. */
 export function ConnectionNotice(): ReactElement | null {
   const styles = useStyles();
-  if (useSocketStatus() !== 'down') return null;
+  const hasScreenNotice = useStaleDataAge() !== undefined;
+  if (useSocketStatus() !== 'down' || hasScreenNotice) return null;
   return (
     <View role="status" aria-live="polite" style={styles.notice}>
       <Icon name="cloud-offline-outline" size={16} color="textSecondary" />

@@ -5,7 +5,7 @@ import { MenuSheet, useConfirm } from '@/components/ui';
 import { useBlocking } from '@/features/moderation';
 
 import { getPartner, getThreadTitle } from '../formatters';
-import { isClosedOuting } from '../threadUpdates';
+import { canLeaveThread } from '../threadUpdates';
 import type { Thread } from '../types';
 import { useUpdateMembership } from '../useUpdateMembership';
 
@@ -65,7 +65,7 @@ export function ThreadMenu({
             isDestructive: true,
             onPress: (): Promise<void> => blockUser(partner),
           },
-        isClosedOuting(thread) && {
+        canLeaveThread(thread, new Date()) && {
           label: 'Leave chat',
           icon: 'exit-outline',
           isDestructive: true,

@@ -6,7 +6,6 @@ import { Button, Notice, Sheet } from '@/components/ui';
 import { getChangedFields } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { useUnitSystem } from '@/lib/preferences';
-import { useFreshRecord } from '@/lib/useFreshRecord';
 import { useOpenCount } from '@/lib/useOpenCount';
 import { useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
@@ -50,16 +49,13 @@ function GearItemSheetContent({
   const unitSystem = useUnitSystem();
   const itemCount = useInventory().data?.items.length ?? 0;
   const [addedNames, setAddedNames] = useState<string[]>([]);
-  const itemFields = item && getItemFields(item);
-  const { form, submitForm } = useGearItemForm(itemFields ?? template, saveFields);
-  const shownFields = useFreshRecord(form, itemFields, (fields) =>
-    createFormValues(fields, unitSystem),
-  );
+  const initialFields = item ? getItemFields(item) : template;
+  const { form, shownFields, submitForm } = useGearItemForm(initialFields, saveFields);
   const { isDirty, isSubmitting } = form.formState;
 
   async function saveFields(fields: GearItemFields): Promise<void> {
     if (item) {
-      const changes = getChangedFields(shownFields ?? {}, fields);
+      const changes = getChangedFields(shownFields, fields);
       if (Object.keys(changes).length === 0) return;
       await queue.enqueue(updateGearItemWrite, { id: item.id, name: fields.name, changes });
     } else {

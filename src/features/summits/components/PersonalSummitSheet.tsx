@@ -12,6 +12,7 @@ import type { Coordinates } from '@/lib/geo';
 import { createId } from '@/lib/id';
 import { useUnitSystem } from '@/lib/preferences';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import { useOpenCount } from '@/lib/useOpenCount';
 import { useWriteQueue } from '@/sync';
 
@@ -68,9 +69,9 @@ function SheetContent({
   const { personalSummits } = useCachedSummits();
   const form = useForm<PersonalSummitInput, unknown, PersonalSummitFields>({
     resolver: standardSchemaResolver(createPersonalSummitSchema(unitSystem)),
-    values: summit ? createInputFromSummit(summit, unitSystem) : createInputFromSearch(searchText),
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: summit ? createInputFromSummit(summit, unitSystem) : createInputFromSearch(searchText),
   });
+  const shownSummit = useFreshRecord(form, summit, (fresh) => createInputFromSummit(fresh, unitSystem));
   const { control, formState } = form;
   const positionText = useDebouncedValue(useWatch({ control, name: 'position' }));
   const position = useMemo(() => parseCoordinates(positionText), [positionText]);
@@ -99,7 +100,7 @@ function SheetContent({
 
   const submitForm = form.handleSubmit(async (fields) => {
     try {
-      await (summit ? editSummit(summit, fields) : addSummit(fields));
+      await (shownSummit ? editSummit(shownSummit, fields) : addSummit(fields));
     } catch (error) {
       setSubmitError(form, error);
     }

@@ -21,6 +21,7 @@ import {
 import { setSubmitError } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { createOptions } from '@/lib/labels';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/sync';
 
@@ -67,12 +68,11 @@ function SummitForm({ summit }: { summit: Summit | undefined }): ReactElement {
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const [newSummitId] = useState(createId);
-  // An untouched field follows the newest copy, so saving never sends an outdated value.
   const form = useForm<SummitFormInput, unknown, SummitFormOutput>({
     resolver: standardSchemaResolver(summitFormSchema),
-    values: createFormValues(summit),
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: createFormValues(summit),
   });
+  useFreshRecord(form, summit, createFormValues);
   const { control, formState } = form;
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
 
