@@ -163,3 +163,15 @@ test('splitting old slings off puts their warning on the checklist', async ({
   await expect(page.getByRole('checkbox', { name: /^Sling.*Expired 20 Jan 2022/ })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: /^Sling, ×5/ })).toBeVisible();
 });
+
+test('Undo takes back the items of the starter list', async ({ device, page, user }) => {
+  await device.open('/gear', user);
+  await pressButton(page, 'Pick from a starter list');
+  await page.getByRole('checkbox', { name: /^Harness/ }).click();
+  await pressButton(page, /^Add 1 item/);
+
+  await pressButton(page, 'Undo');
+
+  await expect(page.getByRole('button', { name: 'Import a spreadsheet' })).toBeVisible();
+  await expect.poll(() => listItems(user)).toEqual([]);
+});

@@ -28,9 +28,10 @@ import { GearIcon } from '../components/GearIcon';
 import { getListRowKey, getListRowKind, groupByCategory, sumWeight } from '../inventoryList';
 import { formatQuantitySuffix } from '../itemText';
 import { GEAR_LIMITS, INVENTORY_FULL_MESSAGE } from '../limits';
+import type { NewGearItem } from '../types';
 import { useInventory } from '../useInventory';
 import { useSelection } from '../useSelection';
-import { createGearItemsWrite } from '../writes';
+import { createGearItemsWrite, deleteGearItemWrite } from '../writes';
 
 export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>): ReactElement {
   const queue = useWriteQueue();
@@ -60,6 +61,11 @@ export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>
     setShownIds(nextIds.size > 0 ? new Set([...nextIds, ...keptIds]) : null);
   }
 
+  function deleteItems(addedItems: readonly NewGearItem[]): void {
+    const deletions = addedItems.map(({ id, name }) => queue.enqueue(deleteGearItemWrite, { id, name }));
+    Promise.all(deletions).catch(showErrorToast);
+  }
+
   async function addItems(): Promise<void> {
     if ((items?.length ?? 0) + selectedTypes.length > GEAR_LIMITS.itemCount) {
       showToast({ message: INVENTORY_FULL_MESSAGE });
@@ -70,7 +76,11 @@ export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>
       const newItems = selectedTypes.map((gearType) => createItemFromType(gearType));
       await queue.enqueue(createGearItemsWrite, { items: newItems });
       navigation.goBack();
-      showToast({ message: `Added ${formatCount(newItems.length, 'item')} with typical weights` });
+      showToast({
+        message: `Added ${formatCount(newItems.length, 'item')} with typical weights`,
+        actionLabel: 'Undo',
+        onAction: () => deleteItems(newItems),
+      });
     } catch (error) {
       setIsSaving(false);
       showErrorToast(error);
