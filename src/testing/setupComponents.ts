@@ -1,9 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
 import 'react-native-gesture-handler/jestSetup';
 
 import { installFakeWebSocket } from './FakeWebSocket';
+
+// A test sends socket events as soon as a screen shows, so their listeners must mount with it.
+jest.mock('@/components/ui/Deferred', () => ({
+  Deferred: ({ children }: PropsWithChildren): ReactNode => children,
+}));
 
 // A first render loads its modules lazily, which outlasts the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });

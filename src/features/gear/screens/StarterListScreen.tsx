@@ -62,7 +62,9 @@ export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>
   }
 
   function deleteItems(addedItems: readonly NewGearItem[]): void {
-    const deletions = addedItems.map(({ id, name }) => queue.enqueue(deleteGearItemWrite, { id, name }));
+    const deletions = addedItems.map(({ id, name }) =>
+      queue.enqueue(deleteGearItemWrite, { id, name }),
+    );
     Promise.all(deletions).catch(showErrorToast);
   }
 

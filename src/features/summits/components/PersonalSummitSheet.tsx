@@ -69,9 +69,13 @@ function SheetContent({
   const { personalSummits } = useCachedSummits();
   const form = useForm<PersonalSummitInput, unknown, PersonalSummitFields>({
     resolver: standardSchemaResolver(createPersonalSummitSchema(unitSystem)),
-    defaultValues: summit ? createInputFromSummit(summit, unitSystem) : createInputFromSearch(searchText),
+    defaultValues: summit
+      ? createInputFromSummit(summit, unitSystem)
+      : createInputFromSearch(searchText),
   });
-  const shownSummit = useFreshRecord(form, summit, (fresh) => createInputFromSummit(fresh, unitSystem));
+  const shownSummit = useFreshRecord(form, summit, (fresh) =>
+    createInputFromSummit(fresh, unitSystem),
+  );
   const { control, formState } = form;
   const positionText = useDebouncedValue(useWatch({ control, name: 'position' }));
   const position = useMemo(() => parseCoordinates(positionText), [positionText]);
