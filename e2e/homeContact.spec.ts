@@ -56,3 +56,16 @@ isolatedTest(
     ).toBeVisible();
   },
 );
+
+test('a refused address shows its error beside the button', async ({ device, page, user }) => {
+  await device.open(`/outings/${(await planOuting(user)).id}`, user);
+  await page.getByRole('button', { name: /^Add a home contact/ }).click();
+  await page.getByRole('textbox', { name: 'Their name' }).fill('Sam');
+  await page.getByRole('textbox', { name: 'Their email' }).fill('sam@');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Orange jacket');
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Set the alarm' }).click();
+
+  await expect(page.getByText('Enter a valid email address.').last()).toBeInViewport();
+});

@@ -51,7 +51,8 @@ label { display: block; color: var(--secondary); font-size: 0.8125rem; }
 input { width: 100%; margin-top: 4px; padding: 13px 14px; border: 1px solid var(--border); border-radius: 12px; background: var(--background); color: var(--text); font: inherit; font-size: 1rem; }
 summary { padding: 11px 4px; color: var(--accent); cursor: pointer; }
 @media print {
-  body { background: none; font-size: 10pt; }
+  :root { color-scheme: light; }
+  body { background: #fff; font-size: 10pt; }
   header svg, form, details, .button { display: none; }
   header, .summary { background: none; color: inherit; }
   header p { position: static; }

@@ -37,7 +37,7 @@ func (s *Service) notifyClimber(tx *gorm.DB, plan Plan, kind notifications.Kind,
 // sendNotice names no contact, because a notification outlives the plan.
 func (s *Service) sendNotice(tx *gorm.DB, plan Plan, summit summits.Summit, kind notifications.Kind, actorID uuid.UUID) error {
 	notice := notifications.Notice{Kind: kind, RecipientIDs: []uuid.UUID{plan.UserID}, ActorID: actorID, SubjectID: plan.OutingID, SubjectName: summit.Name}
-	if plan.State == stateArmed && !plan.IsMailRefused {
+	if plan.State == stateArmed && !plan.IsMailRefused && plan.AlarmAt.After(s.Clock.Now()) {
 		location, err := time.LoadLocation(summit.TimeZone)
 		if err != nil {
 			return fmt.Errorf("load summit time zone: %w", err)

@@ -5,7 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { ConnectionRequiredNotice, QueryBoundary, SubmitErrorNotice } from '@/components/query';
+import { getErrorMessage } from '@/api/errors';
+import { ConnectionRequiredNotice, QueryBoundary } from '@/components/query';
 import {
   Button,
   FormScreen,
@@ -70,6 +71,8 @@ function PlanForm({
   const { control, formState } = form;
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  // Kept outside the form, whose errors can be scrolled out of view or cleared by fresh values.
+  const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
 
   const openPreview = form.handleSubmit(() => {
     Keyboard.dismiss();
@@ -78,10 +81,12 @@ function PlanForm({
 
   const submitForm = form.handleSubmit(async (values) => {
     setIsPreviewOpen(false);
+    setSaveErrorMessage(undefined);
     try {
       cachePlan(queryClient, outing.id, await savePlan(outing.id, values));
     } catch (error) {
       setSubmitError(form, error);
+      setSaveErrorMessage(getErrorMessage(error));
       // A lost response may have armed the alarm.
       void queryClient.invalidateQueries(safetyOverviewQuery);
       return;
@@ -93,7 +98,7 @@ function PlanForm({
 
   const footer = (
     <>
-      <SubmitErrorNotice control={control} onRetry={submitForm} />
+      {saveErrorMessage && <Notice tone="danger" message={saveErrorMessage} />}
       <Button
         label="Continue"
         disabled={!canReachOuting || needsEmailVerification}
