@@ -111,7 +111,7 @@ test('the outing editor', async ({ device, page, signUp, capture }) => {
   await page.getByRole('button', { name: 'Invite' }).waitFor();
   await capture('outing-pending');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('tab', { name: 'Outings' }).click();
   await capture('outings-offline');
 });
