@@ -6,6 +6,7 @@ import { radius, sizes, spacing, useTheme, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 const VARIANT_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },
@@ -46,6 +47,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
+  const isCompact = useIsCompact();
   const isSmall = size === 'small';
   const filledTextVariant = (
     { large: 'button', medium: 'bodyStrong', small: 'secondaryStrong' } as const
@@ -64,6 +66,7 @@ export function Button({
         style={[
           styles.pill,
           styles[size],
+          isCompact && size === 'large' && styles.compact,
           variant === 'text' && styles.plain,
           disabled && styles.disabled,
           { backgroundColor: colors[background] },
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
   medium: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   small: { minHeight: 32, paddingHorizontal: 13, gap: spacing.xs },
+  compact: { paddingHorizontal: spacing.sm },
   plain: { minHeight: 0, paddingHorizontal: spacing.xs },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

@@ -52,6 +52,10 @@ export function ChangeEmailScreen({ navigation }: RootScreenProps<'ChangeEmail'>
     >
       <ConnectionRequiredNotice action="change your email" />
       <SubmitErrorNotice control={form.control} onRetry={submitForm} />
+      <Text color="textSecondary">
+        You’ll sign in with the new address. We’ll send it a code to verify it. Until then, we can’t
+        email you about your outings.
+      </Text>
       <FormTextField control={form.control} name="email" label="Email" {...EMAIL_INPUT_PROPS} />
       <FormTextField
         control={form.control}
@@ -60,10 +64,6 @@ export function ChangeEmailScreen({ navigation }: RootScreenProps<'ChangeEmail'>
         hint="To confirm that it’s you."
         {...CURRENT_PASSWORD_INPUT_PROPS}
       />
-      <Text variant="secondary" align="center">
-        You sign in with the new address from now on. We send it a code, and no news of your outings
-        until you’ve entered that.
-      </Text>
     </FormScreen>
   );
 }

@@ -36,7 +36,9 @@ export function AnswerView({ exchange, summitId, onChooseOuting }: AnswerViewPro
   if (card) {
     return (
       <View aria-live="polite" style={styles.content} testID="assistant-answer">
-        <Text variant="secondary">{blocks[0]?.text}</Text>
+        <Text variant="secondary" style={styles.advice}>
+          {blocks[0]?.text}
+        </Text>
         <DataCard key={exchange.question.id} card={card} onChooseOuting={onChooseOuting} />
       </View>
     );
@@ -71,5 +73,6 @@ function Block({ block }: { block: AnswerBlock }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
+  advice: { paddingHorizontal: spacing.lg },
   heading: { marginTop: spacing.xs, fontSize: 16 },
 });

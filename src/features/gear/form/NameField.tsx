@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   typeButton: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,
-    maxWidth: 132,
+    maxWidth: 148,
     justifyContent: 'center',
   },
   question: { marginTop: spacing.md },
