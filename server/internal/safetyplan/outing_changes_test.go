@@ -5,7 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -134,23 +133,15 @@ func TestAccountDeletionEndsTheAlarmAndThePage(t *testing.T) {
 	f.server.GetPage(plan.PageURL).RequireStatus(http.StatusNotFound)
 }
 
-// newFixtureOnOwnSummit arms an alarm at 21:00 in Zurich, and returns the path of the summit that Lena can edit.
-func newFixtureOnOwnSummit(t *testing.T) (f *fixture, summitPath string) {
-	t.Helper()
-	f = newFixture(t)
-	summitID := uuid.New()
-	f.lena.Post("/summits", testkit.JSON{"id": summitID, "name": "Hausberg", "altitudeM": 2100, "lat": 46.6, "lng": 8.0, "isPersonal": true}).
-		RequireStatus(http.StatusCreated)
-	f.lena.Patch(f.path, testkit.JSON{"summitId": summitID}).RequireStatus(http.StatusOK)
-	f.armPlan(f.lena)
-	return f, "/summits/" + summitID.String()
+func (f *fixture) correctTimeZone(timeZone string) {
+	f.server.SignUpWithRole(api.RoleModerator).Patch("/summits/"+f.outing.SummitID.String(), testkit.JSON{"timeZone": timeZone}).RequireStatus(http.StatusOK)
 }
 
 func TestCorrectingTheTimeZoneKeepsTheAlarmsLocalTime(t *testing.T) {
 	t.Parallel()
-	f, summitPath := newFixtureOnOwnSummit(t)
+	f, _ := newArmedFixture(t)
 
-	f.lena.Patch(summitPath, testkit.JSON{"timeZone": "Asia/Karachi"}).RequireStatus(http.StatusOK)
+	f.correctTimeZone("Asia/Karachi")
 	f.server.RunJobs()
 
 	assert.WithinDuration(t, alarmAt.Add(-3*time.Hour), f.getPlan(f.lena).AlarmAt, 0)
@@ -160,20 +151,20 @@ func TestCorrectingTheTimeZoneKeepsTheAlarmsLocalTime(t *testing.T) {
 
 func TestCorrectingTheTimeZoneNeverSetsOffTheAlarm(t *testing.T) {
 	t.Parallel()
-	f, summitPath := newFixtureOnOwnSummit(t)
+	f, _ := newArmedFixture(t)
 	f.runJobsAt(alarmAt.Add(-time.Hour))
 
-	f.lena.Patch(summitPath, testkit.JSON{"timeZone": "Asia/Karachi"}).RequireStatus(http.StatusOK)
+	f.correctTimeZone("Asia/Karachi")
 
 	assert.WithinDuration(t, alarmAt, f.getPlan(f.lena).AlarmAt, 0)
 }
 
 func TestCorrectingTheTimeZoneLeavesAnAlarmThatHasGoneOff(t *testing.T) {
 	t.Parallel()
-	f, summitPath := newFixtureOnOwnSummit(t)
+	f, _ := newArmedFixture(t)
 	f.runJobsAt(alarmAt)
 
-	f.lena.Patch(summitPath, testkit.JSON{"timeZone": "America/Denver"}).RequireStatus(http.StatusOK)
+	f.correctTimeZone("America/Denver")
 
 	assert.Equal(t, api.SafetyPlanStatusAlerted, f.getPlan(f.lena).Status)
 }
