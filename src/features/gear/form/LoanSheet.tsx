@@ -7,6 +7,7 @@ import { SubmitErrorNotice } from '@/components/query';
 import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
 import { useToday } from '@/lib/clock';
 import { createTextSchema, setSubmitError } from '@/lib/forms';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import { useOpenCount } from '@/lib/useOpenCount';
 
 import { GEAR_LIMITS } from '../limits';
@@ -17,6 +18,10 @@ const loanSchema = z.object({
   lentTo: createTextSchema(GEAR_LIMITS.borrowerLength, 'Enter who has it.'),
   lentUntil: z.string().min(1, 'Choose the day it comes back.'),
 });
+
+function toFormValues({ lentTo, lentUntil }: GearItem): z.input<typeof loanSchema> {
+  return { lentTo: lentTo ?? '', lentUntil: lentUntil ?? '' };
+}
 
 interface LoanSheetProps {
   item: GearItem;
@@ -34,13 +39,15 @@ function LoanSheetContent({ item, ...sheetProps }: LoanSheetProps): ReactElement
   const updateItem = useUpdateItem(item);
   const form = useForm({
     resolver: standardSchemaResolver(loanSchema),
-    defaultValues: { lentTo: item.lentTo ?? '', lentUntil: item.lentUntil ?? '' },
+    defaultValues: toFormValues(item),
   });
+  useFreshRecord(form, item, toFormValues);
   const lentUntil = useWatch({ control: form.control, name: 'lentUntil' });
   const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async (loan) => {
     try {
+      // Both fields go together: half a loan would result if another phone has ended it.
       await updateItem(loan);
       sheetProps.onClose();
     } catch (error) {
