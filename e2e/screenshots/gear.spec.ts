@@ -53,7 +53,7 @@ test('adding gear', async ({ device, page, capture, user }) => {
   await capture('gear-month');
 
   await pressButton(page, 'Set to June 2024');
-  await page.getByText('When was it first used?').waitFor({ state: 'hidden' });
+  await page.getByRole('textbox', { name: 'Year' }).waitFor({ state: 'hidden' });
   await waitForSheet(page);
   await fillField(page, 'Serial number', '24C0123456789');
   await page.getByRole('radio', { name: 'Monthly' }).click();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { test } from '../support';
+import { waitForSheet } from '../support/gear';
 import { waitForMap } from '../support/map';
 
 const SEARCH_BOX = { name: 'Search a summit or place' };
@@ -33,6 +34,7 @@ test('map, search and filters', async ({ device, page, signInSeeded, capture }) 
   await capture('map-place');
 
   await page.getByRole('button', { name: 'Filter summits' }).click();
+  await waitForSheet(page);
   for (const name of ['F', 'PD', 'AD'])
     await page.getByRole('checkbox', { name, exact: true }).click();
   await capture('map-filter');

@@ -1,6 +1,6 @@
 import { getData, test } from '../support';
 import { getChecklistPath, listItem } from '../support/checklists';
-import { fillField, pressButton } from '../support/gear';
+import { fillField, pressButton, waitForSheet } from '../support/gear';
 import { addPartner, planOuting, requestToJoin } from '../support/outings';
 import { addGuest, addPastPartners, removeParticipant } from '../support/party';
 
@@ -17,6 +17,7 @@ test('the party of an outing', async ({ device, page, user, signUp, capture }) =
   await capture('party-requests');
 
   await pressButton(page, 'Invite');
+  await waitForSheet(page);
   await pressButton(page, 'Invite Aiko Tanaka');
   await capture('party-past-partners');
 
