@@ -60,8 +60,7 @@ type tlsClient struct {
 	token   string
 }
 
-// sendRequest requires a 2xx response, and returns its JSON body.
-func (c *tlsClient) sendRequest(method, path string, body testkit.JSON) testkit.JSON {
+func (c *tlsClient) sendRawRequest(method, path string, body testkit.JSON) *http.Response {
 	c.t.Helper()
 	encodedBody, err := json.Marshal(body)
 	require.NoError(c.t, err)
@@ -71,11 +70,26 @@ func (c *tlsClient) sendRequest(method, path string, body testkit.JSON) testkit.
 	request.Header.Set("Authorization", "Bearer "+c.token)
 	response, err := c.Do(request)
 	require.NoError(c.t, err)
+	return response
+}
+
+// sendRequest requires a 2xx response, and returns its JSON body.
+func (c *tlsClient) sendRequest(method, path string, body testkit.JSON) testkit.JSON {
+	c.t.Helper()
+	response := c.sendRawRequest(method, path, body)
 	defer response.Body.Close()
 	var responseBody testkit.JSON
 	require.NoError(c.t, json.NewDecoder(response.Body).Decode(&responseBody))
 	require.Less(c.t, response.StatusCode, http.StatusMultipleChoices, "%s %s: %v", method, path, responseBody)
 	return responseBody
+}
+
+// waitForGazetteer returns once a lookup has answered, whatever its status. With the race
+// detector, the first one can outlast a request's timeout.
+func (c *tlsClient) waitForGazetteer() {
+	c.t.Helper()
+	response := c.sendRawRequest(http.MethodGet, "/map/surroundings?lat=46.5&lng=8", nil)
+	require.NoError(c.t, response.Body.Close())
 }
 
 func TestNewInstallationGoesFromSignUpToAChecklistOverTLS(t *testing.T) {
@@ -86,6 +100,7 @@ func TestNewInstallationGoesFromSignUpToAChecklistOverTLS(t *testing.T) {
 	client := &tlsClient{Client: httpClient, t: t, baseURL: strings.Replace(startServe(t, settings...).url, "http", "https", 1)}
 
 	client.token = client.sendRequest(http.MethodPost, "/auth/signup", testkit.NewSignUpBody())["token"].(string)
+	client.waitForGazetteer()
 	summit := client.sendRequest(http.MethodPost, "/summits", testkit.NewPersonalSummitBody())
 	outing := client.sendRequest(http.MethodPost, "/outings", testkit.JSON{
 		"id": uuid.New(), "summitId": summit["id"], "startAt": time.Now().Add(24 * time.Hour),

@@ -14,6 +14,7 @@ import (
 	"firnline/internal/app"
 	"firnline/internal/clock"
 	"firnline/internal/database"
+	"firnline/internal/geocode"
 	"firnline/internal/mail"
 	"firnline/internal/media"
 	"firnline/internal/pages"
@@ -88,6 +89,7 @@ func serve(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	go geocode.Preload()
 	logger.Info("listening", "address", listener.Addr().String())
 	return application.Serve(ctx, listener)
 }

@@ -30,3 +30,10 @@ func Locate(position Position) (Location, error) {
 		TimeZone:    place.TimeZone,
 	}, nil
 }
+
+// Preload reads the gazetteer and the time zone boundaries, which the first lookup would otherwise
+// wait for. That lookup reports a failure.
+func Preload() {
+	_, _ = getGazetteer()
+	_, _ = getTimeZoneBoundaries()
+}

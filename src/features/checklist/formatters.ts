@@ -1,4 +1,4 @@
-import { isAgeUnknown, type GearWarning } from '@/features/gear';
+import { describeUnknownAge, type GearWarning } from '@/features/gear';
 import { getConditions, getFirstDay, getOutingDifficulty, type Outing } from '@/features/outings';
 import { formatWeekdayDate } from '@/lib/calendarDate';
 import { ACTIVITY_TYPE_LABELS } from '@/lib/labels';
@@ -80,7 +80,7 @@ export function describeEntry(entry: PlannedEntry): string | undefined {
   const remarks = [
     wornQuantity > 0 && (wornQuantity === entry.quantity ? 'Wearing' : `Wearing ${wornQuantity}`),
     describeShortage(entry.quantity, entry.ownedQuantity),
-    !entry.warning && entry.item.acquisition !== 'buy' && isAgeUnknown(entry.item) && 'Age unknown',
+    describeUnknownAge(entry.item, entry.warning),
   ].filter(Boolean);
   return remarks.length > 0 ? remarks.join(' · ') : undefined;
 }

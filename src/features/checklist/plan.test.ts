@@ -98,7 +98,7 @@ test('the shared text has ticks, quantities, subtotals and warnings', () => {
     'Total 2.64 kg · 1 of 2 packed',
     '',
     'Protection · 240 g',
-    '[x] Carabiner ×4 · 240 g',
+    '[x] Carabiner ×4 · 240 g · Age unknown',
     '',
     'Rope · 2.40 kg',
     '[ ] Rope · 2.40 kg · Marked retire',
@@ -119,6 +119,6 @@ test('the shared team list is by carrier and has no personal gear', () => {
 
   expect(toPageContent(buildTeamList(plan, new Set(), 'Anna'), 'metric').rows).toEqual([
     { text: 'Anna carries', figure: '2.40 kg', isHeading: true },
-    { text: 'Rope', figure: '2.40 kg', detail: expect.stringContaining('From Jonas Berger') },
+    { text: 'Rope', figure: '2.40 kg', detail: expect.stringContaining('From Jonas Berger'), warning: 'Age unknown' },
   ]);
 });

@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { formatItemWeight } from '@/features/gear';
+import { describeUnknownAge, formatItemWeight } from '@/features/gear';
 import { describeAcquisition } from '@/lib/acquisition';
 import { formatWeekdayDate } from '@/lib/calendarDate';
 import { getFirstDay } from '@/features/outings';
@@ -96,7 +96,7 @@ function toRow(
     text: joinParts([item.name, formatQuantity(quantity)], ' '),
     figure: formatItemWeight({ isWeightEstimated: false, ...item, quantity }, unitSystem),
     detail: joinParts([note, describeAcquisition(item, packed)]) || undefined,
-    warning: warning?.label,
+    warning: warning?.label ?? describeUnknownAge(item, warning),
   };
 }
 

@@ -36,7 +36,7 @@ export type {
 } from './types';
 export { useInventory } from './useInventory';
 export {
-  getGearWarning,
+  describeUnknownAge, getGearWarning,
   isAgeUnknown,
   type GearWarning,
   type WarningDates,

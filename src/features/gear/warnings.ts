@@ -85,3 +85,11 @@ export function isAgeUnknown(item: AgeFields & TypeFields): boolean {
   const retirement = getRetirement(item);
   return retirement === null || (retirement.rule === 'firstUse' && !item.manufacturedOn);
 }
+
+/** Returns the remark for a listed item of unknown age, unless it has a warning or will be new. */
+export function describeUnknownAge(
+  item: AgeFields & TypeFields & { acquisition?: string },
+  warning: GearWarning | null,
+): string | undefined {
+  return !warning && item.acquisition !== 'buy' && isAgeUnknown(item) ? 'Age unknown' : undefined;
+}

@@ -5,7 +5,7 @@ import {
   formatItemSuffix,
   GearIcon,
   GearWarningBadge,
-  isAgeUnknown,
+  describeUnknownAge,
   type GearWarning,
 } from '@/features/gear';
 import { describeAcquisition } from '@/lib/acquisition';
@@ -30,7 +30,7 @@ export function TeamEntryRow({
   onPress,
 }: TeamEntryRowProps): ReactElement {
   const weight = useWeightFormatter().formatWeight(item.weightG * quantity, item.isWeightEstimated);
-  const ageNote = !warning && item.acquisition !== 'buy' && isAgeUnknown(item) && 'Age unknown';
+  const ageNote = describeUnknownAge(item, warning);
   const acquisition = describeAcquisition(item, packed);
   const label = [
     item.name,
