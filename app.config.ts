@@ -20,7 +20,7 @@ const config: ExpoConfig = {
   name: 'Firnline',
   slug: 'firnline',
   scheme: 'firnline',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Firnline API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Instants are RFC 3339 and calendar dates are YYYY-MM-DD. Text limits count Unicode code points. The client generates
     the id of what it creates, so repeating a create returns the stored resource. A resource that the caller may not see

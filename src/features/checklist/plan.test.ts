@@ -119,6 +119,11 @@ test('the shared team list is by carrier and has no personal gear', () => {
 
   expect(toPageContent(buildTeamList(plan, new Set(), 'Anna'), 'metric').rows).toEqual([
     { text: 'Anna carries', figure: '2.40 kg', isHeading: true },
-    { text: 'Rope', figure: '2.40 kg', detail: expect.stringContaining('From Jonas Berger'), warning: 'Age unknown' },
+    {
+      text: 'Rope',
+      figure: '2.40 kg',
+      detail: expect.stringContaining('From Jonas Berger'),
+      warning: 'Age unknown',
+    },
   ]);
 });

@@ -36,7 +36,8 @@ export type {
 } from './types';
 export { useInventory } from './useInventory';
 export {
-  describeUnknownAge, getGearWarning,
+  describeUnknownAge,
+  getGearWarning,
   isAgeUnknown,
   type GearWarning,
   type WarningDates,
