@@ -39,7 +39,10 @@ export function MessagesTabScreen(): ReactElement {
         style={styles.assistant}
         onPress={() => navigation.navigate('Assistant')}
       />
-      <QueryBoundary query={query} skeleton={<SkeletonList leading="avatar" />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<SkeletonList leading="avatar" style={styles.content} />}
+      >
         {(threads) =>
           threads.length === 0 ? (
             <EmptyState
