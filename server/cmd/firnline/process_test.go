@@ -91,6 +91,10 @@ func startProcess(t *testing.T) process {
 	peer.Clock.Set(time.Now())
 	p := startServe(t, "DATABASE_URL="+peer.DatabaseURL, "JWT_SECRET="+peer.App.Config.JWTSecret, "MEDIA_DIRECTORY="+peer.App.Config.MediaDirectory)
 	p.peer = peer
+	// The request waits in the listener's backlog while the assistant trains, which the race detector slows tenfold.
+	response, err := http.Get(p.url + "/health")
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
 	return p
 }
 
