@@ -29,13 +29,14 @@ const SYNC_HOOKS = [
   usePersonalSummitSync,
   useTeamGearSync,
   useReminderSync,
+  // The socket opens together with its listeners, so that no event arrives before them.
+  useRealtimeConnection,
 ];
 
 /** Keeps the data that must open offline up to date, whichever screen is showing. */
 export function BackgroundSync(): ReactElement {
   return (
     <>
-      <BackgroundTask useTask={useRealtimeConnection} />
       <BackgroundTask useTask={useLiveRefresh} />
       <Deferred>
         {SYNC_HOOKS.map((useSync, index) => (
