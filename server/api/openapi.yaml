@@ -1647,7 +1647,7 @@ components:
         isTruncated: { type: boolean, description: True if lower summits were left out. }
         sample:
           type: array
-          description: Present if isTruncated. Up to 36 of the lower summits, spread over the viewport.
+          description: Present if isTruncated. Up to 36 of the lower summits, from the parts of the viewport without an item.
           items: { $ref: '#/components/schemas/Summit' }
     CatalogCenter:
       type: object

@@ -3,6 +3,7 @@ package summits
 import (
 	"context"
 	"fmt"
+	"math"
 	"slices"
 
 	"github.com/google/uuid"
@@ -29,16 +30,17 @@ const (
 			) AS candidates`
 )
 
-// SampleViewport returns up to one matching summit for each cell of a grid over the viewport, without
-// those of listed. The highest summits gather in one range, and would leave the rest of a wide map empty.
+// SampleViewport returns up to one matching summit for each cell of a grid over the viewport that has
+// none of listed. The highest summits gather in one range, and would leave the rest of a wide map empty.
 func (s *Service) SampleViewport(ctx context.Context, viewerID uuid.UUID, params api.ListViewportSummitsParams, listed []Summit) ([]Summit, error) {
 	width := params.East - params.West
 	if width < 0 {
 		width += 360
 	}
+	cellWidth, cellHeight := width/sampleGridSize, (params.North-params.South)/sampleGridSize
 	db := s.db.WithContext(ctx)
 	candidates := db.Raw(sampleCandidatesQuery, map[string]any{
-		"west": params.West, "south": params.South, "width": width / sampleGridSize, "height": (params.North - params.South) / sampleGridSize,
+		"west": params.West, "south": params.South, "width": cellWidth, "height": cellHeight,
 		"lastIndex": sampleGridSize - 1, "candidateCount": sampleCandidateCount,
 	})
 	// The limit keeps this a lookup by id.
@@ -50,14 +52,17 @@ func (s *Service) SampleViewport(ctx context.Context, viewerID uuid.UUID, params
 	if err != nil {
 		return nil, fmt.Errorf("sample viewport: %w", err)
 	}
-	seenIDs := map[uuid.UUID]bool{}
+	getCell := func(summit Summit) [2]int {
+		return [2]int{int(math.Mod(summit.Lng-params.West+360, 360) / cellWidth), int((summit.Lat - params.South) / cellHeight)}
+	}
+	occupiedCells := map[[2]int]bool{}
 	for _, summit := range listed {
-		seenIDs[summit.ID] = true
+		occupiedCells[getCell(summit)] = true
 	}
 	// A summit on the edge between two cells can win both.
 	return slices.DeleteFunc(sample, func(summit Summit) bool {
-		isSeen := seenIDs[summit.ID]
-		seenIDs[summit.ID] = true
-		return isSeen
+		isOccupied := occupiedCells[getCell(summit)]
+		occupiedCells[getCell(summit)] = true
+		return isOccupied
 	}), nil
 }
