@@ -358,6 +358,22 @@ paths:
       responses:
         '204': { description: The items are stored. }
         default: { $ref: '#/components/responses/Error' }
+  /gear/batch-delete:
+    post:
+      operationId: deleteGearItems
+      summary: Is deleteGearItem for all items or none. A deleted or unknown item is skipped.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearItemIdList' } } } }
+      responses:
+        '204': { description: The items are deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /gear/batch-revert:
+    post:
+      operationId: revertGearItems
+      summary: Takes back updateGearItems, except for the fields that were edited since. A deleted item is skipped.
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearItemBatchRevert' } } } }
+      responses:
+        '204': { description: The changes are stored. }
+        default: { $ref: '#/components/responses/Error' }
   /gear/outings:
     get:
       operationId: listGearOutings
@@ -651,6 +667,15 @@ paths:
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ChecklistPatch' } } } }
       responses:
         '204': { description: The entries are changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/gear-removals:
+    post:
+      operationId: deleteChecklistEntries
+      summary: Removes entries from the caller's checklist. An item that is not listed is skipped.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GearItemIdList' } } } }
+      responses:
+        '204': { description: The entries are removed. }
         default: { $ref: '#/components/responses/Error' }
   /outings/{id}/packing:
     patch:
@@ -1804,6 +1829,34 @@ components:
         id: { type: string, format: uuid }
         changes: { $ref: '#/components/schemas/GearItemPatch' }
         events: { type: array, maxItems: 2, items: { $ref: '#/components/schemas/GearEvent' } }
+    GearItemIdList:
+      type: object
+      additionalProperties: false
+      required: [ ids ]
+      properties:
+        ids: { type: array, minItems: 1, maxItems: 1000, items: { type: string, format: uuid } }
+    GearItemBatchRevert:
+      type: object
+      additionalProperties: false
+      required: [ reverts ]
+      properties:
+        reverts: { type: array, minItems: 1, maxItems: 250, items: { $ref: '#/components/schemas/GearItemRevert' } }
+    GearItemRevert:
+      type: object
+      additionalProperties: false
+      required: [ id, patches, deletedEventIds ]
+      properties:
+        id: { type: string, format: uuid }
+        patches: { type: array, maxItems: 16, items: { $ref: '#/components/schemas/ConditionalGearItemPatch' } }
+        deletedEventIds: { type: array, maxItems: 2, items: { type: string, format: uuid } }
+    ConditionalGearItemPatch:
+      type: object
+      description: The changes apply only if the item has every expected value.
+      additionalProperties: false
+      required: [ expected, changes ]
+      properties:
+        expected: { $ref: '#/components/schemas/GearItemPatch' }
+        changes: { $ref: '#/components/schemas/GearItemPatch' }
     GearItemPatch:
       type: object
       additionalProperties: false

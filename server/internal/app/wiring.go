@@ -112,7 +112,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	deletionService := deletion.NewService(db, clock, accountService, mediaService, outbox, withdrawUser)
 
 	// Subscriptions. The hooks of one event run in this order.
-	gearService.OnDelete(kits.RemoveItem, checklistService.RemoveItem)
+	gearService.OnDelete(kits.RemoveItems, checklistService.RemoveItems)
 	outingService.OnUpdate(outingNotifier.HandleUpdate, teamGearService.HandleUpdate, safetyService.HandleOutingUpdate, chatService.HandleOutingUpdate)
 	outingService.OnClose(outingNotifier.HandleClose, checklist.FreezeEntries, bookingService.CancelOutingBooking, safetyService.HandleOutingClose, chatService.HandleOutingClose)
 	outingService.OnParticipationChange(outingNotifier.HandleParticipationChange)

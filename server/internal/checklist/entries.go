@@ -163,3 +163,10 @@ func (s *Service) DeleteEntry(ctx context.Context, key EntryKey) error {
 		return tx.Delete(&Entry{}, entryKeyCondition, key.OutingID, key.UserID, key.GearItemID).Error
 	})
 }
+
+// DeleteEntries is DeleteEntry for each of itemIDs.
+func (s *Service) DeleteEntries(ctx context.Context, userID, outingID uuid.UUID, itemIDs []uuid.UUID) error {
+	return s.editChecklist(ctx, userID, outingID, func(tx *gorm.DB) error {
+		return tx.Delete(&Entry{}, "outing_id = ? AND user_id = ? AND gear_item_id IN ?", outingID, userID, itemIDs).Error
+	})
+}

@@ -88,6 +88,14 @@ func (h Handler) DeleteChecklistEntry(ctx context.Context, request api.DeleteChe
 	return api.DeleteChecklistEntry204Response{}, nil
 }
 
+// DeleteChecklistEntries serves POST /outings/{id}/gear-removals.
+func (h Handler) DeleteChecklistEntries(ctx context.Context, request api.DeleteChecklistEntriesRequestObject) (api.DeleteChecklistEntriesResponseObject, error) {
+	if err := h.service.DeleteEntries(ctx, auth.GetUserID(ctx), request.ID, request.Body.Ids); err != nil {
+		return nil, err
+	}
+	return api.DeleteChecklistEntries204Response{}, nil
+}
+
 // UpdateSuggestions serves PATCH /outings/{id}/suggestions.
 func (h Handler) UpdateSuggestions(ctx context.Context, request api.UpdateSuggestionsRequestObject) (api.UpdateSuggestionsResponseObject, error) {
 	if err := h.service.SetDismissed(ctx, auth.GetUserID(ctx), request.ID, *request.Body); err != nil {

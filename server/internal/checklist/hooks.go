@@ -31,14 +31,13 @@ func FreezeEntries(tx *gorm.DB, outing outings.Outing) error {
 	return tx.Exec(storeSnapshotsSQL, outing.ID).Error
 }
 
-// RemoveItem is the gear.DeleteHook that takes an item off the checklists of planned outings.
-func (s *Service) RemoveItem(tx *gorm.DB, itemID uuid.UUID) error {
+// RemoveItems is the gear.DeleteHook that takes items off the checklists of planned outings.
+func (s *Service) RemoveItems(tx *gorm.DB, ownerID uuid.UUID, itemIDs []uuid.UUID) error {
 	var removedEntries []Entry
-	ownerID := tx.Table("gear_items").Select("owner_id").Where("id = ?", itemID)
 	err := tx.Clauses(clause.Returning{}).
-		Delete(&removedEntries, "gear_item_id = ? AND user_id = (?) AND item_snapshot IS NULL", itemID, ownerID).Error
+		Delete(&removedEntries, "gear_item_id IN ? AND user_id = ? AND item_snapshot IS NULL", itemIDs, ownerID).Error
 	if err != nil {
-		return fmt.Errorf("delete entries of item: %w", err)
+		return fmt.Errorf("delete entries of items: %w", err)
 	}
 	database.AfterCommit(tx, func() {
 		for _, entry := range removedEntries {

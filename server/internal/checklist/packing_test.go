@@ -1,7 +1,9 @@
 package checklist_test
 
 import (
+	"maps"
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -55,4 +57,17 @@ func TestAdditionAnswersOnlyItsOwnEntries(t *testing.T) {
 	response := f.lena.Post(f.checklistPath, newAddition(f.lena.CreateGearItem()))
 
 	assert.Len(t, testkit.Decode[api.Checklist](response, http.StatusOK).Items, 1)
+}
+
+func TestRepeatedRemovalDeletesOnlyTheNamedEntries(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	helmet, rope := f.lena.CreateGearItem(), f.lena.CreateGearItem()
+	f.lena.Post(f.checklistPath, newAddition(f.item, helmet, rope)).RequireStatus(http.StatusOK)
+
+	for range 2 {
+		f.lena.Post(f.outingPath+"/gear-removals", testkit.JSON{"ids": []uuid.UUID{helmet.ID, rope.ID}}).RequireStatus(http.StatusNoContent)
+	}
+
+	assert.Equal(t, []uuid.UUID{f.item.ID}, slices.Collect(maps.Keys(f.getPackedStates())))
 }

@@ -111,9 +111,13 @@ func insertEvent(tx *gorm.DB, event Event) error {
 // DeleteEvent removes an event from an item's history, if it is there, and returns the item.
 func (s *Service) DeleteEvent(ctx context.Context, ownerID, itemID, eventID uuid.UUID) (Item, error) {
 	return s.editHistory(ctx, ownerID, itemID, func(tx *gorm.DB) error {
-		return tx.Model(&Event{}).Where("id = ? AND gear_item_id = ?", eventID, itemID).
-			Updates(database.Changes{"deleted_at": tx.NowFunc(), "note": ""}).Error
+		return deleteEvents(tx, itemID, eventID)
 	})
+}
+
+func deleteEvents(tx *gorm.DB, itemID uuid.UUID, eventIDs ...uuid.UUID) error {
+	return tx.Model(&Event{}).Where("id IN ? AND gear_item_id = ?", eventIDs, itemID).
+		Updates(database.Changes{"deleted_at": tx.NowFunc(), "note": ""}).Error
 }
 
 // editHistory commits applyHistoryEdit, and returns the item.

@@ -72,6 +72,22 @@ func (h Handler) UpdateGearItems(ctx context.Context, request api.UpdateGearItem
 	return api.UpdateGearItems204Response{}, nil
 }
 
+// RevertGearItems serves POST /gear/batch-revert.
+func (h Handler) RevertGearItems(ctx context.Context, request api.RevertGearItemsRequestObject) (api.RevertGearItemsResponseObject, error) {
+	if err := h.service.RevertBatch(ctx, auth.GetUserID(ctx), request.Body.Reverts); err != nil {
+		return nil, err
+	}
+	return api.RevertGearItems204Response{}, nil
+}
+
+// DeleteGearItems serves POST /gear/batch-delete.
+func (h Handler) DeleteGearItems(ctx context.Context, request api.DeleteGearItemsRequestObject) (api.DeleteGearItemsResponseObject, error) {
+	if err := h.service.Delete(ctx, auth.GetUserID(ctx), request.Body.Ids...); err != nil {
+		return nil, err
+	}
+	return api.DeleteGearItems204Response{}, nil
+}
+
 // DeleteGearItem serves DELETE /gear/{id}.
 func (h Handler) DeleteGearItem(ctx context.Context, request api.DeleteGearItemRequestObject) (api.DeleteGearItemResponseObject, error) {
 	if err := h.service.Delete(ctx, auth.GetUserID(ctx), request.ID); err != nil {

@@ -25,8 +25,8 @@ var (
 	errInventoryFull = apperror.Conflict("inventory_full", "Your gear list can hold up to 5,000 items. Delete some to add more.")
 )
 
-// DeleteHook runs in the transaction that deletes an item. An error rolls the deletion back.
-type DeleteHook func(tx *gorm.DB, itemID uuid.UUID) error
+// DeleteHook runs in the transaction that deletes items of ownerID. An error rolls the deletion back.
+type DeleteHook func(tx *gorm.DB, ownerID uuid.UUID, itemIDs []uuid.UUID) error
 
 // ChangeHook runs after an item's update or deletion is committed. It must not block.
 type ChangeHook func(itemID uuid.UUID)
@@ -159,6 +159,13 @@ func patchItem(db *gorm.DB, ownerID, itemID uuid.UUID, patch api.GearItemPatch) 
 	if err := rejectFutureAge(db, api.FromNullableDate(patch.ManufacturedOn), api.FromNullableDate(patch.FirstUsedOn)); err != nil {
 		return err
 	}
+	if err := db.Model(&Item{}).Where("id = ? AND owner_id = ?", itemID, ownerID).Updates(toColumnValues(patch)).Error; err != nil {
+		return fmt.Errorf("update item: %w", err)
+	}
+	return nil
+}
+
+func toColumnValues(patch api.GearItemPatch) database.Changes {
 	changes := database.Changes{}
 	database.SetTrimmedField(changes, "name", patch.Name)
 	database.SetField(changes, "category", patch.Category)
@@ -176,43 +183,48 @@ func patchItem(db *gorm.DB, ownerID, itemID uuid.UUID, patch api.GearItemPatch) 
 	database.SetNullableField(changes, "serial_number", patch.SerialNumber)
 	database.SetNullableField(changes, "lent_to", patch.LentTo)
 	database.SetNullableDate(changes, "lent_until", patch.LentUntil)
-	if err := db.Model(&Item{}).Where("id = ? AND owner_id = ?", itemID, ownerID).Updates(changes).Error; err != nil {
-		return fmt.Errorf("update item: %w", err)
+	return changes
+}
+
+// Delete marks items deleted, all or none. It skips a deleted or unknown item, and returns
+// ErrNotFound if an id belongs to another user.
+func (s *Service) Delete(ctx context.Context, ownerID uuid.UUID, itemIDs ...uuid.UUID) error {
+	var deletedIDs []uuid.UUID
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := rejectForeignItems(tx, ownerID, itemIDs); err != nil {
+			return err
+		}
+		err := tx.Model(&Item{}).Clauses(database.ForUpdate).
+			Where("owner_id = ? AND id IN ?", ownerID, itemIDs).Order("id").Pluck("id", &deletedIDs).Error
+		if err != nil {
+			return fmt.Errorf("lock items: %w", err)
+		}
+		if len(deletedIDs) == 0 {
+			return nil
+		}
+		for _, hook := range s.deleteHooks {
+			if err := hook(tx, ownerID, deletedIDs); err != nil {
+				return err
+			}
+		}
+		return eraseItems(tx, deletedIDs)
+	})
+	if err != nil {
+		return err
+	}
+	for _, itemID := range deletedIDs {
+		s.onChange(itemID)
 	}
 	return nil
 }
 
-// Delete marks an item deleted. It succeeds for a deleted or unknown item, and returns
-// ErrNotFound for another user's.
-func (s *Service) Delete(ctx context.Context, ownerID, itemID uuid.UUID) error {
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		result := tx.Delete(&Item{}, "id = ? AND owner_id = ?", itemID, ownerID)
-		if result.Error != nil {
-			return fmt.Errorf("delete item: %w", result.Error)
-		}
-		if result.RowsAffected == 0 {
-			return rejectForeignItems(tx, ownerID, []uuid.UUID{itemID})
-		}
-		for _, hook := range s.deleteHooks {
-			if err := hook(tx, itemID); err != nil {
-				return err
-			}
-		}
-		return eraseItemText(tx, itemID)
-	})
-	if err == nil {
-		s.onChange(itemID)
+// eraseItems marks items deleted and removes what the owner wrote. Their rows only block a replayed create.
+func eraseItems(tx *gorm.DB, itemIDs []uuid.UUID) error {
+	erasedFields := database.Changes{"deleted_at": tx.NowFunc(), "name": "", "notes": "", "serial_number": nil, "lent_to": nil}
+	if err := tx.Model(&Item{}).Where("id IN ?", itemIDs).Updates(erasedFields).Error; err != nil {
+		return fmt.Errorf("erase items: %w", err)
 	}
-	return err
-}
-
-// eraseItemText removes what the owner wrote from a deleted item, whose row only blocks a replayed create.
-func eraseItemText(tx *gorm.DB, itemID uuid.UUID) error {
-	erasedFields := database.Changes{"name": "", "notes": "", "serial_number": nil, "lent_to": nil}
-	if err := tx.Unscoped().Model(&Item{ID: itemID}).Updates(erasedFields).Error; err != nil {
-		return fmt.Errorf("erase text of item: %w", err)
-	}
-	return tx.Unscoped().Delete(&Event{}, "gear_item_id = ?", itemID).Error
+	return tx.Unscoped().Delete(&Event{}, "gear_item_id IN ?", itemIDs).Error
 }
 
 // LockItems returns the set of itemIDs that are in the owner's inventory, and blocks their

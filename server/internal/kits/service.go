@@ -142,9 +142,9 @@ func (s *Service) Delete(ctx context.Context, ownerID, kitID uuid.UUID) error {
 	})
 }
 
-// RemoveItem is the gear.DeleteHook that takes an item out of every kit.
-func RemoveItem(tx *gorm.DB, itemID uuid.UUID) error {
-	return tx.Delete(&Entry{}, "gear_item_id = ?", itemID).Error
+// RemoveItems is the gear.DeleteHook that takes items out of every kit.
+func RemoveItems(tx *gorm.DB, _ uuid.UUID, itemIDs []uuid.UUID) error {
+	return tx.Delete(&Entry{}, "gear_item_id IN ?", itemIDs).Error
 }
 
 func lockKit(tx *gorm.DB, ownerID, kitID uuid.UUID) (Kit, error) {
