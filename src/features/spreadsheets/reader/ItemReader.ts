@@ -8,7 +8,7 @@ import { rankTitleRoles } from './header';
 import type { ColumnRole } from './headerSynonyms';
 import { fillMergedCells, getCell, type Layout } from './layout';
 import { readName, type RowName } from './nameCells';
-import { isSectionHeading, isTotalLabel } from './rowKinds';
+import { isAmountsOnlyTotal, isSectionHeading, isTotalLabel } from './rowKinds';
 import type { SafetyReader } from './SafetyReader';
 import { isWarningHeading, type Section } from './Section';
 import {
@@ -26,7 +26,7 @@ import type { RowWeight } from './weightReader';
 import { isBlankCell } from './words';
 
 const ITEM_LIMITS = API_LIMITS.GearItemCreate;
-/** A row with one of these describes a piece of gear, whatever its name. */
+/** A row with one of these describes a piece of gear, even if its name sounds like a total. */
 const ITEM_ROLES: ColumnRole[] = [
   'exportedType',
   'serialNumber',
@@ -88,6 +88,7 @@ export class ItemReader {
     const [firstCell = '', secondCell] = getFilledCells(cells);
     const isLoneCell = secondCell === undefined;
     if (isLoneCell && isWarningHeading(firstCell)) return 'heading';
+    if (isAmountsOnlyTotal(cells)) return 'total';
     if (ITEM_ROLES.some((role) => !isBlankCell(this.getCell(cells, role)))) return undefined;
 
     const weightG = isCellProblem(weight) ? 0 : weight.weightG;

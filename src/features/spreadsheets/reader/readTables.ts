@@ -10,6 +10,8 @@ const INVALID_ENCODING_ERROR: ImportError = {
     'This file isn’t UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or .xlsx and try again.',
 };
 
+const COLOR_CODE_PATTERN = /\u001b\[[\d;]*m/g;
+
 /** Reads an .xlsx workbook or a text file. docs/spreadsheets.md lists the accepted forms. */
 export async function readFileTables(bytes: Uint8Array): Promise<TablesResult> {
   if (bytes.length > MAX_FILE_BYTES) return { error: FILE_TOO_LARGE_ERROR };
@@ -23,7 +25,7 @@ export function readTextTables(text: string): TablesResult {
   if (text.length > MAX_FILE_BYTES) return { error: FILE_TOO_LARGE_ERROR };
   // NUL is valid UTF-8, but the server stores no text that contains it.
   if (text.includes('\0')) return { error: INVALID_ENCODING_ERROR };
-  const lines = text.replace(/\r\n?/g, '\n');
+  const lines = text.replace(/\r\n?/g, '\n').replace(COLOR_CODE_PATTERN, '');
   return readDelimitedTable(lines) ?? { tables: [readListTable(lines)] };
 }
 

@@ -221,3 +221,25 @@ describe('headings', () => {
     ]);
   });
 });
+
+test.each([
+  ['a count under the serial numbers', 'Item,Serial,g\nRope,1001,3120\nTotal,1,3120'],
+  ['its label under the serial numbers', 'Serial,Item,g\n1001,Rope,3120\nTotal,1 item,"3,120 g"'],
+  ['a count under the status', 'Name;Gewicht (g);Zustand\nRope;3120;gut\nErgebnis;3120;1'],
+])('a total with %s is no item', (_form, text) => {
+  expect(parseText(text)).toMatchObject({
+    items: [{ name: 'Rope' }],
+    invalidRows: [],
+    skippedRows: [{ kind: 'header' }, { kind: 'total' }],
+  });
+});
+
+test('a row named Total with a status is an item', () => {
+  expect(listConditions('Item,Serial,Status\nTotal,1001,Retired')).toEqual(['retire']);
+});
+
+test('terminal color codes are no part of a cell', () => {
+  expect(
+    parseText('Item,Status\n\u001b[1mRope\u001b[0m,\u001b[1;31mRetired\u001b[m').items,
+  ).toMatchObject([{ name: 'Rope', condition: 'retire' }]);
+});

@@ -1,10 +1,27 @@
 import { isCategoryHeading } from './categories';
+import { getFilledCells } from './cells';
 import { isWarningHeading, type Section } from './Section';
 import { createPhraseSet, isTotalWord, isWeightWord, readWeightUnit, splitWords } from './words';
 
 const TOTAL_QUALIFIER_WORDS = createPhraseSet(`grand, sub, sous, base, basis, worn, consumable,
   consumables, carried, packed, overall, all, skin, out, items, general, de, du, di, del, in, en, w, o,
   with, without, incl, excl, food, water, and, pack, sac, rucksack, zaino, mochila, gear`);
+
+/** A sum or a count, as in "3,710", "3.7 kg" or "12 items". */
+const AMOUNT_PATTERN = /^\d[\d.,'’\s]*\p{L}*$/u;
+
+/** True for "Total" followed only by amounts, which a spreadsheet can put under any column. */
+export function isAmountsOnlyTotal(cells: string[]): boolean {
+  const [label = '', ...otherCells] = getFilledCells(cells);
+  const words = splitWords(label);
+  return (
+    words.some(isTotalWord) &&
+    words.every(
+      (word) => isTotalWord(word) || isWeightWord(word) || TOTAL_QUALIFIER_WORDS.has(word),
+    ) &&
+    otherCells.every((cell) => AMOUNT_PATTERN.test(cell))
+  );
+}
 
 /** True for "Total", "Base weight" and "Shelter total", but not for "Colgate Total". */
 export function isTotalLabel(label: string, weightG: number, section: Section): boolean {

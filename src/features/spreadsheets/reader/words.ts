@@ -45,7 +45,7 @@ export function isWeightWord(word: string): boolean {
 }
 
 export function isTotalWord(word: string): boolean {
-  return /^((sub|sous)?tot(al[esi]?|aux)?|sum|somme|somma|suma|insgesamt)$|^gesamt|summe$/.test(
+  return /^((sub|sous)?tot(al[esi]?|aux)?|sum|somme|somma|suma|insgesamt|(teil)?ergebnis)$|^gesamt|summe$/.test(
     word,
   );
 }
