@@ -83,6 +83,76 @@ test('a changed register updates its items, and lifts a warning only with a tick
   expect((await getData(user.api.GET('/kits'))).items).toHaveLength(1);
 });
 
+test('Undo takes back an import, and keeps a warning and another phone’s edit', async ({
+  device,
+  page,
+  user,
+}) => {
+  const rope = await createItem(user, { name: 'Rope', gearType: 'rope', weightG: 3000 });
+  const helmet = await createItem(user, { name: 'Helmet', gearType: 'helmet', weightG: 240 });
+  const text = 'Item,g,Status\nRope,3100,Retired\nHelmet,250,worn\nSling,40,ok';
+  const getItems = async () =>
+    (await getData(user.api.GET('/gear'))).items.sort((first, second) =>
+      first.name.localeCompare(second.name),
+    );
+  await device.open('/gear/import', user);
+  await chooseSpreadsheet(page, {
+    name: 'Rack.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
+  await page.getByRole('switch', { name: 'Also save as a kit' }).click();
+  const releaseReverts = await device.holdRequests('/gear/batch-revert');
+  const revertRequest = page.waitForRequest('**/gear/batch-revert');
+  await page.getByRole('button', { name: 'Add 1, update 2' }).click();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByRole('alertdialog')).toContainText('Rope · Marked retire');
+  await page.getByRole('button', { name: 'Keep warning' }).click();
+  await revertRequest;
+  await getData(
+    user.api.PATCH('/gear/{id}', { params: { path: { id: helmet.id } }, body: { weightG: 245 } }),
+  );
+  await releaseReverts();
+
+  await expect.poll(getItems).toMatchObject([
+    { id: helmet.id, weightG: 245, condition: 'good' },
+    { id: rope.id, weightG: 3000, condition: 'retire' },
+  ]);
+  expect((await getData(user.api.GET('/kits'))).items).toEqual([]);
+});
+
+test('Undo of a list pasted onto a checklist also takes back its gear', async ({
+  device,
+  page,
+  user,
+}) => {
+  const rope = await createItem(user, { name: 'Rope', gearType: 'rope' });
+  const outing = await planOuting(user);
+  await device.open(getChecklistPath(outing), user);
+  await chooseMenuAction(page, 'Paste a list');
+  await page.getByLabel('Your list').fill('Item\tStatus\nRope\tQuarantine\nSling\tok');
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await page.getByRole('radio', { name: 'Own' }).click();
+  await device.goOffline();
+  await page.getByRole('button', { name: 'Add 2 items' }).click();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('button', { name: 'Remove warning' }).click();
+  await expect(page.getByText('Undone.')).toBeVisible();
+  const lastResponse = page.waitForResponse(
+    (response) =>
+      response.request().method() === 'POST' && response.url().endsWith('/batch-revert'),
+  );
+  await device.goOnline();
+  await lastResponse;
+
+  const { items } = await getData(user.api.GET('/gear'));
+  expect(items).toMatchObject([{ id: rope.id }]);
+  expect(items[0].needsInspection).toBeUndefined();
+  expect(await fetchEntries(user, outing)).toEqual([]);
+});
+
 test('a workbook imports from the chosen sheet', async ({ device, page, user }) => {
   await device.open('/gear/import', user);
   await chooseSpreadsheet(page, `${SAMPLE_DIRECTORY}/register.xlsx`);

@@ -53,6 +53,17 @@ test('register import', async ({ device, page, capture, user }) => {
   await capture('import-changes');
 });
 
+test('undone import', async ({ device, page, capture, user }) => {
+  await createItem(user, { name: 'Beal Joker 9.1', gearType: 'rope', category: 'rope' });
+  await createItem(user, { name: 'Edelrid Jay', gearType: 'harness', category: 'protection' });
+  await device.open('/gear/import', user);
+  await chooseSpreadsheet(page, `${SAMPLE_DIRECTORY}/register.csv`);
+  await page.getByRole('button', { name: 'Add 1, update 2' }).click();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('alertdialog').waitFor();
+  await capture('import-undo-warnings');
+});
+
 test('pasted list', async ({ device, page, capture, user }) => {
   await device.open('/gear/paste', user);
   await page.getByLabel('Your list').waitFor();

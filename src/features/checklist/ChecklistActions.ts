@@ -7,7 +7,7 @@ import {
   createGearItemsWrite,
   createGearItemWrite,
   createItemFromType,
-  deleteGearItemWrite,
+  deleteGearItemsWrite,
   getGearType,
   splitEntryQuantities,
   type GearItem,
@@ -29,6 +29,7 @@ import {
   addEntriesWrite,
   filterByOuting,
   putEntryWrite,
+  removeEntriesWrite,
   removeEntryWrite,
   setPackedWrite,
   unpackAllWrite,
@@ -63,14 +64,17 @@ export class ChecklistActions {
     this.enqueue(unpackAllWrite, { outingId: this.plan.outing.id });
   }
 
-  /** Adds the entries that are not listed yet, in one request, and offers Undo. */
-  addEntries(entries: readonly Entry[]): void {
+  /** Adds the entries that are not listed yet, in one request, and offers Undo, which calls `onUndo` too. */
+  addEntries(entries: readonly Entry[], onUndo?: () => void): void {
     const newEntries = this.selectUnlisted(entries);
     if (newEntries.length === 0) {
       showToast({ message: 'Nothing new to add to your list' });
     } else if (this.checkCapacity(newEntries.length)) {
       this.enqueue(addEntriesWrite, { outingId: this.plan.outing.id, entries: newEntries });
-      this.offerUndo(newEntries.length, () => this.removeEntries(newEntries));
+      this.offerUndo(newEntries.length, () => {
+        this.removeEntries(newEntries);
+        onUndo?.();
+      });
     }
   }
 
@@ -177,7 +181,7 @@ export class ChecklistActions {
     );
     return () => {
       this.removeEntries(newEntries);
-      for (const { id, name } of items) this.enqueue(deleteGearItemWrite, { id, name });
+      if (items.length > 0) this.enqueue(deleteGearItemsWrite, { items });
       for (const entry of raisedEntries) {
         this.updateEntry(entry, { quantity: entry.quantity, isTeam: entry.isTeam });
       }
@@ -185,7 +189,11 @@ export class ChecklistActions {
   }
 
   private removeEntries(entries: readonly Entry[]): void {
-    for (const entry of entries) this.enqueue(removeEntryWrite, this.getEntryPayload(entry));
+    if (entries.length === 0) return;
+    this.enqueue(removeEntriesWrite, {
+      outingId: this.plan.outing.id,
+      entries: entries.map((entry) => this.getEntryPayload(entry)),
+    });
   }
 
   private offerUndo(addedCount: number, undo: () => void): void {

@@ -5,6 +5,7 @@ import type { Entry } from './types';
 import {
   addEntriesWrite,
   putEntryWrite,
+  removeEntriesWrite,
   removeEntryWrite,
   setDismissedWrite,
   setOutcomesWrite,
@@ -36,6 +37,8 @@ export function applyEntryWrites(
       view.updateRow(gearItemId, (entry) => applyEntryChanges(entry, changes));
     } else if (isWriteOf(write, removeEntryWrite)) {
       view.removeRow(write.payload.gearItemId);
+    } else if (isWriteOf(write, removeEntriesWrite)) {
+      for (const { gearItemId } of write.payload.entries) view.removeRow(gearItemId);
     } else if (isWriteOf(write, setOutcomesWrite)) {
       for (const { gearItemId, outcome } of write.payload.reports) {
         view.updateRow(gearItemId, (entry) => ({ ...entry, outcome }));
@@ -64,6 +67,8 @@ export function applyPackingWrites(
       setPacked(write.payload.gearItemId, write.payload.packed);
     } else if (isWriteOf(write, removeEntryWrite)) {
       setPacked(write.payload.gearItemId, false);
+    } else if (isWriteOf(write, removeEntriesWrite)) {
+      for (const { gearItemId } of write.payload.entries) setPacked(gearItemId, false);
     } else if (isWriteOf(write, setOutcomesWrite)) {
       for (const { gearItemId, packed } of listImpliedTicks(write.payload.reports))
         setPacked(gearItemId, packed);

@@ -10,6 +10,7 @@ import {
   addEntriesWrite,
   checklistWrites,
   putEntryWrite,
+  removeEntriesWrite,
   removeEntryWrite,
   setPackedWrite,
   unpackAllWrite,
@@ -49,6 +50,16 @@ test('an entry that is removed and added again is unticked', async () => {
   });
 
   expect(applyPackingWrites([harness.id], device.writes).packedIds.size).toBe(0);
+});
+
+test('a bulk removal takes only its entries off the list', async () => {
+  const otherEntry = createEntry(createGearItem());
+
+  await device.store.writeQueue.enqueue(removeEntriesWrite, { outingId, entries: [payload] });
+
+  expect(applyEntryWrites([createEntry(harness), otherEntry], device.writes).rows).toEqual([
+    otherEntry,
+  ]);
 });
 
 test('undoing a removal restores the tick', async () => {

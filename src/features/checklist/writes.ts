@@ -84,6 +84,14 @@ function cacheEntry(queryClient: QueryClient, payload: ChecklistPayload, entry: 
   cacheEntries(queryClient, payload, { items: [entry] });
 }
 
+function cacheRemovals(queryClient: QueryClient, payload: ChecklistPayload, ids: string[]): void {
+  const removedIds = new Set(ids);
+  updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
+    entries: entries.filter((entry) => !removedIds.has(entry.gearItemId)),
+    packedIds: packedIds.filter((id) => !removedIds.has(id)),
+  }));
+}
+
 function cacheTicks(queryClient: QueryClient, payload: ChecklistPayload, ticks: Tick[]): void {
   updateChecklist(queryClient, payload, ({ packedIds }) => ({
     packedIds: applyTicks(packedIds, ticks),
@@ -163,10 +171,24 @@ export const removeEntryWrite = defineWrite({
   send: (client, payload) =>
     client.delete('/outings/{id}/gear/{gearItemId}', { path: getEntryPath(payload) }),
   acknowledge: (queryClient, payload) => {
-    updateChecklist(queryClient, payload, ({ entries, packedIds }) => ({
-      entries: entries.filter((entry) => entry.gearItemId !== payload.gearItemId),
-      packedIds: packedIds.filter((id) => id !== payload.gearItemId),
-    }));
+    cacheRemovals(queryClient, payload, [payload.gearItemId]);
+  },
+});
+
+export const removeEntriesWrite = defineWrite({
+  type: 'checklist.removeMany',
+  describe: ({ entries }: ChecklistPayload & { entries: EntryPayload[] }) =>
+    `Remove ${formatCount(entries.length, 'item')} from a checklist`,
+  listDetails: ({ entries }) => listFirstNames(entries.map((entry) => entry.name)),
+  sets: ({ entries }) => entries.flatMap(listEntryPaths),
+  requires: ({ entries }) => entries.flatMap(getEntryRequirements),
+  send: (client, { outingId, entries }) =>
+    client.post('/outings/{id}/gear-removals', {
+      path: { id: outingId },
+      body: { ids: entries.map(getEntryId) },
+    }),
+  acknowledge: (queryClient, payload) => {
+    cacheRemovals(queryClient, payload, payload.entries.map(getEntryId));
   },
 });
 
@@ -258,6 +280,7 @@ export const entryWrites = [
   putEntryWrite,
   updateEntryWrite,
   removeEntryWrite,
+  removeEntriesWrite,
   setOutcomesWrite,
 ];
 

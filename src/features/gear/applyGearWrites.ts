@@ -1,7 +1,7 @@
 import { getRowId, isWriteOf, PendingView, upsertRows, type QueuedWrite } from '@/sync';
 
 import { applyEventEffects } from './incidents';
-import { applyChanges, applyItemUpdate } from './itemUpdates';
+import { applyChanges, applyItemRevert, applyItemUpdate } from './itemUpdates';
 import { toGearItem } from './toGearItem';
 import type { GearEvent, GearItem } from './types';
 import {
@@ -9,7 +9,9 @@ import {
   createGearItemsWrite,
   createGearItemWrite,
   deleteGearEventWrite,
+  deleteGearItemsWrite,
   deleteGearItemWrite,
+  revertGearItemsWrite,
   updateGearItemsWrite,
   updateGearItemWrite,
 } from './writes';
@@ -41,6 +43,10 @@ export function applyGearWrites(
   const deletedIds = new Set(cachedDeletedIds);
   // A server restored from a backup has a deleted item again.
   for (const { id } of cachedItems) deletedIds.delete(id);
+  const removeItem = ({ id }: { id: string }): void => {
+    view.removeRow(id);
+    deletedIds.add(id);
+  };
   for (const write of writes) {
     if (isWriteOf(write, createGearItemWrite)) {
       view.addRow(toGearItem(write.payload));
@@ -52,13 +58,18 @@ export function applyGearWrites(
       for (const update of write.payload.updates) {
         view.updateRow(update.id, (item) => applyItemUpdate(item, update));
       }
+    } else if (isWriteOf(write, revertGearItemsWrite)) {
+      for (const revert of write.payload.reverts) {
+        view.updateRow(revert.id, (item) => applyItemRevert(item, revert));
+      }
     } else if (isWriteOf(write, addGearEventWrite)) {
       view.updateRow(write.payload.id, (item) => addEvent(item, write.payload.event));
     } else if (isWriteOf(write, deleteGearEventWrite)) {
       view.updateRow(write.payload.id, (item) => removeEvent(item, write.payload.eventId));
     } else if (isWriteOf(write, deleteGearItemWrite)) {
-      view.removeRow(write.payload.id);
-      deletedIds.add(write.payload.id);
+      removeItem(write.payload);
+    } else if (isWriteOf(write, deleteGearItemsWrite)) {
+      write.payload.items.forEach(removeItem);
     }
   }
   const items = view.rows.map((item) =>

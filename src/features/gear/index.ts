@@ -20,7 +20,12 @@ export {
   hasFailedInspection,
   listOpenIncidents,
 } from './incidents';
-export type { GearItemUpdate } from './itemUpdates';
+export {
+  applyItemUpdate,
+  getStoredValues,
+  type GearItemRevert,
+  type GearItemUpdate,
+} from './itemUpdates';
 export { GEAR_EVENT_LABELS } from './labels';
 export { hasNotedIncident } from './notedIncident';
 export { getRetirement } from './retirement';
@@ -48,8 +53,10 @@ export {
   createGearItemsWrite,
   createGearItemWrite,
   deleteGearEventWrite,
+  deleteGearItemsWrite,
   deleteGearItemWrite,
   gearWrites,
+  revertGearItemsWrite,
   updateGearItemsWrite,
   updateGearItemWrite,
 } from './writes';

@@ -15,7 +15,12 @@ import {
 import type { RootNavigation } from '@/sync/writeDefinition';
 
 import { deletedItemIdsQuery, inventoryQuery } from './api';
-import { applyItemUpdate, type GearItemUpdate } from './itemUpdates';
+import {
+  applyItemRevert,
+  applyItemUpdate,
+  type GearItemRevert,
+  type GearItemUpdate,
+} from './itemUpdates';
 import { GEAR_EVENT_LABELS } from './labels';
 import { toGearItem } from './toGearItem';
 import type { GearEvent, GearItem, GearItemPatch, NewGearItem } from './types';
@@ -27,6 +32,27 @@ function cacheItems(queryClient: QueryClient, items: GearItem[]): void {
     queryClient,
     inventoryQuery,
     (inventory) => inventory && upsertRows(inventory, items, getRowId),
+  );
+}
+
+function editCachedItems(
+  queryClient: QueryClient,
+  edit: (view: PendingView<GearItem>) => void,
+): void {
+  updateCachedData(queryClient, inventoryQuery, (inventory) => {
+    if (!inventory) return undefined;
+    const view = new PendingView(inventory, getRowId);
+    edit(view);
+    return view.rows;
+  });
+}
+
+function cacheDeletions(queryClient: QueryClient, deletedIds: string[]): void {
+  editCachedItems(queryClient, (view) => {
+    for (const id of deletedIds) view.removeRow(id);
+  });
+  updateCachedData(queryClient, deletedItemIdsQuery, (ids = []) =>
+    [...ids, ...deletedIds].slice(-MAX_DELETED_ID_COUNT),
   );
 }
 
@@ -54,11 +80,8 @@ export const createGearItemsWrite = defineWrite({
   creates: ({ items }) => items.map((item) => getResourceKey('gear', item.id)),
   send: (client, { items }) => client.post('/gear/batch', { body: { items } }),
   acknowledge: (queryClient, { items }) => {
-    updateCachedData(queryClient, inventoryQuery, (inventory) => {
-      if (!inventory) return undefined;
-      const view = new PendingView(inventory, getRowId);
+    editCachedItems(queryClient, (view) => {
       for (const item of items) view.addRow(toGearItem(item));
-      return view.rows;
     });
   },
 });
@@ -102,12 +125,27 @@ export const updateGearItemsWrite = defineWrite({
   send: (client, { updates }) =>
     client.patch('/gear', { body: { updates: updates.map(({ name, ...update }) => update) } }),
   acknowledge: (queryClient, { updates }) => {
-    updateCachedData(queryClient, inventoryQuery, (inventory) => {
-      if (!inventory) return undefined;
-      const view = new PendingView(inventory, getRowId);
+    editCachedItems(queryClient, (view) => {
       for (const update of updates)
         view.updateRow(update.id, (item) => applyItemUpdate(item, update));
-      return view.rows;
+    });
+  },
+});
+
+export const revertGearItemsWrite = defineWrite({
+  type: 'gear.revertMany',
+  describe: ({ reverts }: { reverts: GearItemRevert[] }) =>
+    `Undo changes to ${formatCount(reverts.length, 'item')}`,
+  listDetails: ({ reverts }) => listFirstNames(reverts.map((revert) => revert.name)),
+  requires: ({ reverts }) => reverts.map(({ id }) => getResourceKey('gear', id)),
+  send: (client, { reverts }) =>
+    client.post('/gear/batch-revert', {
+      body: { reverts: reverts.map(({ name, ...revert }) => revert) },
+    }),
+  acknowledge: (queryClient, { reverts }) => {
+    editCachedItems(queryClient, (view) => {
+      for (const revert of reverts)
+        view.updateRow(revert.id, (item) => applyItemRevert(item, revert));
     });
   },
 });
@@ -119,12 +157,21 @@ export const deleteGearItemWrite = defineWrite({
   requires: ({ id }) => [getResourceKey('gear', id)],
   send: (client, { id }) => client.delete('/gear/{id}', { path: { id } }),
   acknowledge: (queryClient, { id }) => {
-    updateCachedData(queryClient, inventoryQuery, (inventory) =>
-      inventory?.filter((item) => item.id !== id),
-    );
-    updateCachedData(queryClient, deletedItemIdsQuery, (ids = []) =>
-      [...ids, id].slice(-MAX_DELETED_ID_COUNT),
-    );
+    cacheDeletions(queryClient, [id]);
+  },
+});
+
+export const deleteGearItemsWrite = defineWrite({
+  type: 'gear.deleteMany',
+  describe: ({ items }: { items: Pick<GearItem, 'id' | 'name'>[] }) =>
+    `Delete ${formatCount(items.length, 'item')}`,
+  listDetails: ({ items }) => listFirstNames(items.map((item) => item.name)),
+  sets: ({ items }) => items.map(({ id }) => `gear/${id}`),
+  requires: ({ items }) => items.map(({ id }) => getResourceKey('gear', id)),
+  send: (client, { items }) =>
+    client.post('/gear/batch-delete', { body: { ids: items.map(getRowId) } }),
+  acknowledge: (queryClient, { items }) => {
+    cacheDeletions(queryClient, items.map(getRowId));
   },
 });
 
@@ -156,7 +203,9 @@ export const gearWrites = [
   createGearItemsWrite,
   updateGearItemWrite,
   updateGearItemsWrite,
+  revertGearItemsWrite,
   deleteGearItemWrite,
+  deleteGearItemsWrite,
   addGearEventWrite,
   deleteGearEventWrite,
 ];

@@ -5,5 +5,5 @@ export { getKitPatch } from './kitChanges';
 export type { KitSummary } from './kitSummaries';
 export { getKitLimitError, kitNameSchema } from './limits';
 export { useKits } from './useKits';
-export { createKitWrite, updateKitWrite } from './writes';
+export { createKitWrite, deleteKitWrite, updateKitWrite } from './writes';
 export { useSplitKitEntries } from './useSplitKitEntries';

@@ -180,3 +180,13 @@ test('a good status beside one that is not understood cannot lift a retire mark'
 
   expect(plan.updates[0].changes).not.toHaveProperty('condition');
 });
+
+test('notes that mention a fall are replaced only with a tick', () => {
+  const inventory = [createRope({ notes: 'Held a long fall' })];
+  const text = 'Item,Notes\nRope,60 m';
+
+  expect(planImport(text, inventory).updates).toEqual([]);
+  expect(planImport(text, inventory, { acceptsRemovals: true }).updates).toMatchObject([
+    { changes: { notes: '60 m' } },
+  ]);
+});

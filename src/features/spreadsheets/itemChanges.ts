@@ -1,6 +1,7 @@
 import {
   getRetirement,
   hasFailedInspection,
+  hasNotedIncident,
   isLoadBearing,
   listOpenIncidents,
   type GearItem,
@@ -21,7 +22,7 @@ export interface ItemChange {
 }
 
 /** Together these decide when an item retires, and whether it counts as safety gear. */
-const AGE_FIELDS: FieldName[] = [
+export const AGE_FIELDS: FieldName[] = [
   'gearType',
   'category',
   'expiresOn',
@@ -108,16 +109,19 @@ function getStatedFields(
   };
 }
 
-function listGuardedFields(item: GearItem, changes: FieldChanges): FieldName[] {
+/** Returns the fields in which `changes` would remove or postpone a warning of `item`. */
+export function listGuardedFields(item: GearItem, changes: FieldChanges): FieldName[] {
   const changedItem = { ...item, ...changes };
   const retiresOn = getRetirement(item)?.date;
   const nextRetiresOn = getRetirement(changedItem)?.date;
   const isPostponed =
     retiresOn !== undefined && (nextRetiresOn === undefined || nextRetiresOn > retiresOn);
   const losesChecks = isLoadBearing(item) && !isLoadBearing(changedItem);
+  const losesNotedIncident = hasNotedIncident(item) && !hasNotedIncident(changedItem);
   return [
     ...(isPostponed || losesChecks ? AGE_FIELDS : []),
     ...(item.condition === 'retire' ? ['condition' as const] : []),
+    ...(losesNotedIncident ? ['notes' as const] : []),
     ...(item.lentUntil ? ['lentUntil' as const] : []),
   ];
 }

@@ -1,11 +1,41 @@
 import { API_LIMITS } from '@/api/limits.gen';
-import { createGearItemsWrite, GEAR_LIMITS, updateGearItemsWrite } from '@/features/gear';
-import { createKitWrite, getKitPatch, updateKitWrite, type KitSummary } from '@/features/kits';
+import {
+  createGearItemsWrite,
+  deleteGearItemsWrite,
+  GEAR_LIMITS,
+  revertGearItemsWrite,
+  updateGearItemsWrite,
+  type GearItem,
+  type NewGearItem,
+} from '@/features/gear';
+import {
+  createKitWrite,
+  deleteKitWrite,
+  getKitPatch,
+  updateKitWrite,
+  type KitSummary,
+} from '@/features/kits';
 import { createId } from '@/lib/id';
 import { formatCount } from '@/lib/text';
 import type { WriteQueue } from '@/sync';
 
 import type { ImportPlan } from './importPlan';
+import { splitUpdates, type ReversibleUpdate } from './reversibleUpdates';
+
+export interface QueuedUpdates {
+  updates: ReversibleUpdate[];
+  writeIds: string[];
+}
+
+/** What an import queued, as its Undo needs it. */
+export interface QueuedImport {
+  addedItems: NewGearItem[];
+  /** The changes that gave an owned item a warning or brought one forward. */
+  warnings: QueuedUpdates;
+  /** The other changes to owned items. */
+  edits: QueuedUpdates;
+  undoKit?: () => Promise<unknown>;
+}
 
 function splitIntoBatches<Row>(rows: Row[], batchSize: number): Row[][] {
   return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, index) =>
@@ -13,32 +43,88 @@ function splitIntoBatches<Row>(rows: Row[], batchSize: number): Row[][] {
   );
 }
 
+/** `inventory` is the one that `updates` were compared with. */
 export async function queueItems(
   writeQueue: WriteQueue,
   { items, updates }: Pick<ImportPlan, 'items' | 'updates'>,
-): Promise<void> {
+  inventory: readonly GearItem[],
+): Promise<QueuedImport> {
   for (const batch of splitIntoBatches(items, API_LIMITS.GearItemBatchCreate.items.maxItems)) {
     await writeQueue.enqueue(createGearItemsWrite, { items: batch });
   }
-  for (const batch of splitIntoBatches(updates, API_LIMITS.GearItemBatchUpdate.updates.maxItems)) {
-    await writeQueue.enqueue(updateGearItemsWrite, { updates: batch });
-  }
+  // Warnings have writes of their own, so that Undo can discard the others and keep them.
+  const { warnings, edits } = splitUpdates(updates, inventory);
+  return {
+    addedItems: items,
+    warnings: await queueUpdates(writeQueue, warnings),
+    edits: await queueUpdates(writeQueue, edits),
+  };
 }
 
-/** Saves `entries` as the kit `name`, in place of the entries of `existingKit`. */
+async function queueUpdates(
+  writeQueue: WriteQueue,
+  updates: ReversibleUpdate[],
+): Promise<QueuedUpdates> {
+  const writeIds: string[] = [];
+  for (const batch of splitIntoBatches(updates, API_LIMITS.GearItemBatchUpdate.updates.maxItems)) {
+    const payload = { updates: batch.map(({ update }) => update) };
+    writeIds.push(await writeQueue.enqueue(updateGearItemsWrite, payload));
+  }
+  return { updates, writeIds };
+}
+
+/**
+ * Saves `entries` as the kit `name`, in place of the entries of `existingKit`. Resolves with the
+ * function that takes that back, unless nothing changed.
+ */
 export async function queueKit(
   writeQueue: WriteQueue,
   name: string,
   entries: ImportPlan['kitEntries'],
   existingKit: KitSummary | undefined,
-): Promise<void> {
+): Promise<QueuedImport['undoKit']> {
   if (!existingKit) {
-    await writeQueue.enqueue(createKitWrite, { id: createId(), name, entries });
-    return;
+    const id = createId();
+    await writeQueue.enqueue(createKitWrite, { id, name, entries });
+    return () => writeQueue.enqueue(deleteKitWrite, { id, name });
   }
-  const changes = getKitPatch(existingKit, { ...existingKit, entries });
-  if (Object.keys(changes).length === 0) return;
-  await writeQueue.enqueue(updateKitWrite, { id: existingKit.id, name: existingKit.name, changes });
+  const target = { id: existingKit.id, name: existingKit.name };
+  const importedKit = { ...target, entries };
+  const changes = getKitPatch(existingKit, importedKit);
+  if (Object.keys(changes).length === 0) return undefined;
+  await writeQueue.enqueue(updateKitWrite, { ...target, changes });
+  return () =>
+    writeQueue.enqueue(updateKitWrite, {
+      ...target,
+      changes: getKitPatch(importedKit, existingKit),
+    });
+}
+
+/** Takes back an import, except for its `warnings`. */
+export async function queueUndo(
+  writeQueue: WriteQueue,
+  { addedItems, edits, undoKit }: QueuedImport,
+): Promise<void> {
+  await queueReverts(writeQueue, edits);
+  await undoKit?.();
+  for (const batch of splitIntoBatches(addedItems, API_LIMITS.GearItemIdList.ids.maxItems)) {
+    const items = batch.map(({ id, name }) => ({ id, name }));
+    await writeQueue.enqueue(deleteGearItemsWrite, { items });
+  }
+}
+
+/**
+ * Discards the unsent updates, which could still overwrite another phone's edit. Their reverts are
+ * queued too, because a lost response can hide that an update was saved.
+ */
+export async function queueReverts(
+  writeQueue: WriteQueue,
+  { updates, writeIds }: QueuedUpdates,
+): Promise<void> {
+  for (const batch of splitIntoBatches(updates, API_LIMITS.GearItemBatchRevert.reverts.maxItems)) {
+    await writeQueue.enqueue(revertGearItemsWrite, { reverts: batch.map(({ revert }) => revert) });
+  }
+  for (const writeId of writeIds) await writeQueue.discard(writeId);
 }
 
 export function getInventoryLimitError(ownedCount: number, addedCount: number): string | undefined {

@@ -12,6 +12,7 @@ import { buildImportPlan, getResultingFields, isRowAdded, type ImportRow } from 
 import { getInventoryLimitError, queueItems } from './queueImport';
 import type { SheetItem } from './reader';
 import { useImportSelection, type RowChoices } from './useImportSelection';
+import { useUndoImport } from './useUndoImport';
 
 /** How the user gets what matches no owned item. `own` adds it to the inventory. */
 export type Origin = Schemas['Acquisition'] | 'own';
@@ -22,6 +23,12 @@ export interface PastedEntry {
   acquisition?: Schemas['Acquisition'];
   quantity: number;
   wornQuantity: number;
+}
+
+export interface PastedList {
+  entries: PastedEntry[];
+  /** Takes back what the list changed in the inventory. */
+  undoImport: () => void;
 }
 
 export interface ChecklistTarget extends ChecklistContext {
@@ -39,7 +46,7 @@ interface ChecklistImport extends RowChoices {
   warningCount: number;
   limitError?: string;
   /** Queues the changes to the inventory, and returns the entries to add. */
-  queueImport: () => Promise<PastedEntry[]>;
+  queueImport: () => Promise<PastedList>;
 }
 
 export function useChecklistImport(
@@ -48,6 +55,7 @@ export function useChecklistImport(
   target: ChecklistTarget,
 ): ChecklistImport {
   const writeQueue = useWriteQueue();
+  const undoImport = useUndoImport();
   const [shouldMatchTypes, setShouldMatchTypes] = useState(true);
   const [origin, setOrigin] = useState<Origin>('buy');
   const { selection, toggleRow, toggleRemoval } = useImportSelection();
@@ -72,17 +80,18 @@ export function useChecklistImport(
   const addedRows = selectedRows.filter((row) => !isListed(row));
   const createdRows = addedRows.filter((row) => !row.ownedItem && !getAcquisition(row));
 
-  async function queueImport(): Promise<PastedEntry[]> {
+  async function queueImport(): Promise<PastedList> {
     const ownedRows = rows.filter(({ ownedItem }) => ownedItem);
     const plan = buildImportPlan([...createdRows, ...ownedRows], selection, createId);
-    await queueItems(writeQueue, plan);
+    const queuedImport = await queueItems(writeQueue, plan, inventory);
     const createdItemsByRow = new Map(createdRows.map((row, index) => [row, plan.items[index]]));
-    return addedRows.map((row) => ({
+    const entries = addedRows.map((row) => ({
       item: row.ownedItem ?? createdItemsByRow.get(row) ?? { ...row.fields, id: createId() },
       acquisition: getAcquisition(row),
       quantity: row.source.quantity,
       wornQuantity: row.source.wornQuantity,
     }));
+    return { entries, undoImport: () => undoImport(queuedImport) };
   }
 
   return {

@@ -23,6 +23,7 @@ import {
 import { getInventoryLimitError, queueItems, queueKit } from './queueImport';
 import type { SheetItem } from './reader';
 import { useImportSelection, type RowChoices } from './useImportSelection';
+import { useUndoImport } from './useUndoImport';
 
 export interface ImportTotals {
   weightG: number;
@@ -58,6 +59,7 @@ export function useImportForm(
   liveInventory: readonly GearItem[],
 ): ImportForm {
   const writeQueue = useWriteQueue();
+  const undoImport = useUndoImport();
   const today = useToday();
   const kits = useKits().data;
   const [shouldMatch, setShouldMatch] = useState(true);
@@ -92,17 +94,21 @@ export function useImportForm(
     const plan = buildImportPlan(rows, selection, createId);
     setFrozenInventory(inventory);
     try {
-      await queueItems(writeQueue, plan);
-      if (parsedKitName?.success) {
-        await queueKit(writeQueue, parsedKitName.data, plan.kitEntries, existingKit);
-      }
+      const queuedItems = await queueItems(writeQueue, plan, inventory);
+      const undoKit = parsedKitName?.success
+        ? await queueKit(writeQueue, parsedKitName.data, plan.kitEntries, existingKit)
+        : undefined;
+      showToast({
+        message: describeResult(plan),
+        actionLabel: 'Undo',
+        onAction: () => undoImport({ ...queuedItems, undoKit }),
+      });
+      return true;
     } catch (error) {
       showErrorToast(error);
       setFrozenInventory(undefined);
       return false;
     }
-    showToast({ message: describeResult(plan) });
-    return true;
   }
 
   return {

@@ -52,8 +52,8 @@ function ChecklistPaste({
         <ChecklistPreview
           {...props}
           target={plan}
-          onAdd={(entries) => {
-            actions.addEntries(entries.map(toEntry));
+          onAdd={({ entries, undoImport }) => {
+            actions.addEntries(entries.map(toEntry), undoImport);
             finishImport();
           }}
         />

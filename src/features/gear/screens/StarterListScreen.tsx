@@ -28,10 +28,9 @@ import { GearIcon } from '../components/GearIcon';
 import { getListRowKey, getListRowKind, groupByCategory, sumWeight } from '../inventoryList';
 import { formatQuantitySuffix } from '../itemText';
 import { GEAR_LIMITS, INVENTORY_FULL_MESSAGE } from '../limits';
-import type { NewGearItem } from '../types';
 import { useInventory } from '../useInventory';
 import { useSelection } from '../useSelection';
-import { createGearItemsWrite, deleteGearItemWrite } from '../writes';
+import { createGearItemsWrite, deleteGearItemsWrite } from '../writes';
 
 export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>): ReactElement {
   const queue = useWriteQueue();
@@ -61,13 +60,6 @@ export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>
     setShownIds(nextIds.size > 0 ? new Set([...nextIds, ...keptIds]) : null);
   }
 
-  function deleteItems(addedItems: readonly NewGearItem[]): void {
-    const deletions = addedItems.map(({ id, name }) =>
-      queue.enqueue(deleteGearItemWrite, { id, name }),
-    );
-    Promise.all(deletions).catch(showErrorToast);
-  }
-
   async function addItems(): Promise<void> {
     if ((items?.length ?? 0) + selectedTypes.length > GEAR_LIMITS.itemCount) {
       showToast({ message: INVENTORY_FULL_MESSAGE });
@@ -81,7 +73,8 @@ export function StarterListScreen({ navigation }: RootScreenProps<'StarterList'>
       showToast({
         message: `Added ${formatCount(newItems.length, 'item')} with typical weights`,
         actionLabel: 'Undo',
-        onAction: () => deleteItems(newItems),
+        onAction: () =>
+          queue.enqueue(deleteGearItemsWrite, { items: newItems }).catch(showErrorToast),
       });
     } catch (error) {
       setIsSaving(false);

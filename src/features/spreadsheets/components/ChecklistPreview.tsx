@@ -16,7 +16,7 @@ import { createOptions } from '@/lib/labels';
 import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme';
 
-import { useChecklistImport, type ChecklistTarget, type PastedEntry } from '../useChecklistImport';
+import { useChecklistImport, type ChecklistTarget, type PastedList } from '../useChecklistImport';
 import { ImportQuestions } from './ImportQuestions';
 import { ImportRowList } from './ImportRowList';
 import { ImportSummaryCard } from './ImportSummaryCard';
@@ -28,7 +28,7 @@ const ORIGIN_OPTIONS = createOptions({ ...ACQUISITION_LABELS, own: 'Own' });
 
 interface ChecklistPreviewProps extends PreviewProps {
   target: ChecklistTarget;
-  onAdd: (entries: PastedEntry[]) => void;
+  onAdd: (list: PastedList) => void;
 }
 
 /** Previews a pasted list as entries of a checklist. */
