@@ -34,6 +34,8 @@ const ITEM_ROLES: ColumnRole[] = [
   'expiry',
   'condition',
 ];
+/** A spreadsheet saves a long number as "1.23457E+11", which many serial numbers would share. */
+const EXPONENT_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 
 export type ReadRow = SheetItem | InvalidRow | SkippedRow;
 
@@ -158,6 +160,12 @@ export class ItemReader {
     if (isCellProblem(safetyFields)) return safetyFields;
 
     const exportedType = this.getCell(cells, 'exportedType');
+    const serialCell = this.getCell(cells, 'serialNumber');
+    if (exportedType === '' && EXPONENT_PATTERN.test(serialCell)) {
+      return {
+        problem: `Your spreadsheet shortened the serial number to ${serialCell}. Make that column show all digits, or ignore it under Columns.`,
+      };
+    }
     const overlongTexts: string[] = [];
     const shortenText = (text: string, maxLength: number): string => {
       const shortText = truncateCodePoints(text, maxLength).trim();

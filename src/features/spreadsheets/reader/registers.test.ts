@@ -243,3 +243,10 @@ test('terminal color codes are no part of a cell', () => {
     parseText('Item,Status\n\u001b[1mRope\u001b[0m,\u001b[1;31mRetired\u001b[m').items,
   ).toMatchObject([{ name: 'Rope', condition: 'retire' }]);
 });
+
+test('a serial number in exponent notation refuses its row', () => {
+  expect(parseText('Item,Serial\nRope,1.23457E+11\nSling,12E5')).toMatchObject({
+    items: [{ serialNumber: '12E5' }],
+    invalidRows: [{ name: 'Rope', reason: expect.stringContaining('shortened the serial number') }],
+  });
+});
