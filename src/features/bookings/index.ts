@@ -6,7 +6,7 @@ export {
   usePaymentMode,
 } from './api';
 export { BookingRow } from './components/BookingRow';
-export { CalendarDay, type CalendarDayAppearance } from './components/CalendarDay';
+export { CalendarDay, UnbookableDay, type CalendarDayAppearance } from './components/CalendarDay';
 export { BookingCalendar } from './components/BookingCalendar';
 export { OutingBookingRow } from './components/OutingBookingRow';
 export { RequestCard } from './components/RequestCard';

@@ -4,19 +4,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { SubmitErrorNotice } from '@/components/query';
-import {
-  Button,
-  FormScreen,
-  FormTextField,
-  IconTile,
-  showToast,
-  StackHeader,
-  Text,
-} from '@/components/ui';
+import { Button, FormScreen, FormTextField, showToast, StackHeader, Text } from '@/components/ui';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { confirmPasswordReset, logIn, requestResetCode } from '../api';
+import { FormIntro } from '../components/FormIntro';
 import { ResendCodeButton } from '../components/ResendCodeButton';
 import { codeSchema, NEW_PASSWORD_HINT, newPasswordSchema } from '../fieldSchemas';
 import { CODE_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
@@ -59,14 +52,10 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>): Re
         />
       }
     >
-      <IconTile icon="mail-unread-outline" size={52} />
-      <Text variant="heading" role="heading">
-        Check your email
-      </Text>
-      <Text color="textSecondary">
+      <FormIntro icon="mail-unread-outline" title="Check your email">
         If <Text variant="bodyMedium">{email}</Text> has an account, a code is on its way. It works
         for 30 minutes.
-      </Text>
+      </FormIntro>
       <SubmitErrorNotice control={form.control} onRetry={submitForm} />
       <FormTextField control={form.control} name="code" label="Code" {...CODE_INPUT_PROPS} />
       <FormTextField

@@ -4,11 +4,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { SubmitErrorNotice } from '@/components/query';
-import { Button, FormScreen, FormTextField, IconTile, StackHeader, Text } from '@/components/ui';
+import { Button, FormScreen, FormTextField, StackHeader } from '@/components/ui';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { requestResetCode } from '../api';
+import { FormIntro } from '../components/FormIntro';
 import { emailSchema } from '../fieldSchemas';
 import { EMAIL_INPUT_PROPS } from '../inputProps';
 
@@ -47,13 +48,9 @@ export function PasswordResetScreen({
         />
       }
     >
-      <IconTile icon="key-outline" size={52} />
-      <Text variant="heading" role="heading">
-        Reset your password
-      </Text>
-      <Text color="textSecondary">
+      <FormIntro icon="key-outline" title="Reset your password">
         Enter the email you signed up with, and we’ll send you a code.
-      </Text>
+      </FormIntro>
       <SubmitErrorNotice control={form.control} onRetry={submitForm} />
       <FormTextField
         control={form.control}

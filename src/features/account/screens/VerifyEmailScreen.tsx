@@ -5,19 +5,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
-import {
-  Button,
-  FormScreen,
-  FormTextField,
-  IconTile,
-  showToast,
-  StackHeader,
-  Text,
-} from '@/components/ui';
+import { Button, FormScreen, FormTextField, showToast, StackHeader, Text } from '@/components/ui';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { cacheCurrentUser, confirmEmailVerification, requestVerificationCode } from '../api';
+import { FormIntro } from '../components/FormIntro';
 import { ResendCodeButton } from '../components/ResendCodeButton';
 import { codeSchema } from '../fieldSchemas';
 import { CODE_INPUT_PROPS } from '../inputProps';
@@ -50,14 +43,10 @@ export function VerifyEmailScreen({ navigation }: RootScreenProps<'VerifyEmail'>
         <Button label="Verify" onPress={submitForm} isLoading={form.formState.isSubmitting} />
       }
     >
-      <IconTile icon="mail-unread-outline" size={52} />
-      <Text variant="heading" role="heading">
-        Verify your email
-      </Text>
-      <Text color="textSecondary">
+      <FormIntro icon="mail-unread-outline" title="Verify your email">
         Enter the code that we sent to <Text variant="bodyMedium">{email}</Text>. It works for 24
         hours.
-      </Text>
+      </FormIntro>
       <ConnectionRequiredNotice action="verify your email" />
       <SubmitErrorNotice control={form.control} onRetry={submitForm} />
       <FormTextField control={form.control} name="code" label="Code" {...CODE_INPUT_PROPS} />

@@ -3,12 +3,15 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { Card, IconButton, Text } from '@/components/ui';
+import { QueryBoundary } from '@/components/query';
+import { Card, IconButton, Skeleton, Text } from '@/components/ui';
 import type { CalendarDate } from '@/lib/calendarDate';
-import { spacing, useTheme } from '@/theme';
+import type { QueryView } from '@/sync';
+import { radius, spacing, useTheme } from '@/theme';
 
 type DayRenderer = (date: CalendarDate) => ReactNode;
 
+const CALENDAR_HEIGHT = 340;
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 /** A new `dayComponent` would remount every cell, so the renderer reaches them through a context. */
@@ -28,7 +31,7 @@ function getMonthStart(month: string, monthOffset = 0): Date {
   return new Date(Number(month.slice(0, 4)), Number(month.slice(5, 7)) - 1 + monthOffset, 1);
 }
 
-interface BookingCalendarProps {
+interface MonthCardProps {
   /** YYYY-MM. */
   month: string;
   onMonthChange: (month: string) => void;
@@ -39,7 +42,24 @@ interface BookingCalendarProps {
   children?: ReactNode;
 }
 
-export function BookingCalendar(props: BookingCalendarProps): ReactElement {
+interface BookingCalendarProps extends MonthCardProps {
+  /** The days that `renderDay` marks as taken. The month shows once they have loaded. */
+  query: QueryView<CalendarDate[]>;
+}
+
+export function BookingCalendar({ query, ...cardProps }: BookingCalendarProps): ReactElement {
+  return (
+    <QueryBoundary
+      isInline
+      query={query}
+      skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}
+    >
+      {() => <MonthCard {...cardProps} />}
+    </QueryBoundary>
+  );
+}
+
+function MonthCard(props: MonthCardProps): ReactElement {
   const { month, onMonthChange, minimumDate, maximumDate, renderDay, children } = props;
   const { colors } = useTheme();
 

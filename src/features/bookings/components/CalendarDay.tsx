@@ -32,6 +32,24 @@ interface CalendarDayProps {
   onPress?: () => void;
 }
 
+/** A cell of BookingCalendar for a date outside the bookable period. */
+export function UnbookableDay({
+  date,
+  today,
+}: {
+  date: CalendarDate;
+  today: CalendarDate;
+}): ReactElement {
+  return (
+    <CalendarDay
+      date={date}
+      appearance="muted"
+      isToday={date === today}
+      description="not bookable"
+    />
+  );
+}
+
 /** A cell of BookingCalendar. */
 export function CalendarDay(props: CalendarDayProps): ReactElement {
   const { date, appearance, isToday = false, range, description, onPress } = props;

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { QueryBoundary } from '@/components/query';
-import { Field, Skeleton, Text } from '@/components/ui';
+import { Field, Text } from '@/components/ui';
 import { addCalendarDays, type CalendarDate } from '@/lib/calendarDate';
 import { playHaptic } from '@/lib/haptics';
 import { formatCount } from '@/lib/text';
-import { radius } from '@/theme';
 
 import { useUnavailableDates } from '../api';
 import {
@@ -18,10 +16,8 @@ import {
   selectDate,
   type DayRange,
 } from '../days';
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, UnbookableDay } from './CalendarDay';
 import { BookingCalendar } from './BookingCalendar';
-
-const CALENDAR_HEIGHT = 340;
 
 interface DaysFieldProps {
   guideId: string;
@@ -54,16 +50,7 @@ export function DaysField({
   const isSelectionTaken = value !== undefined && !listDates(value).every(isFree);
 
   function renderDay(date: CalendarDate): ReactElement {
-    if (!isBookableDate(date, today)) {
-      return (
-        <CalendarDay
-          date={date}
-          appearance="muted"
-          isToday={date === today}
-          description="not bookable"
-        />
-      );
-    }
+    if (!isBookableDate(date, today)) return <UnbookableDay date={date} today={today} />;
     const range = value && includesDate(value, date) ? value : undefined;
     if (!isFree(date)) {
       return <CalendarDay date={date} appearance="unavailable" range={range} description="taken" />;
@@ -89,25 +76,18 @@ export function DaysField({
         error ?? (isSelectionTaken ? 'This guide is not free then. Choose other days.' : undefined)
       }
     >
-      <QueryBoundary
-        isInline
+      <BookingCalendar
         query={query}
-        skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}
+        month={month}
+        onMonthChange={setMonth}
+        minimumDate={tomorrow}
+        maximumDate={getLastBookableDate(today)}
+        renderDay={renderDay}
       >
-        {() => (
-          <BookingCalendar
-            month={month}
-            onMonthChange={setMonth}
-            minimumDate={tomorrow}
-            maximumDate={getLastBookableDate(today)}
-            renderDay={renderDay}
-          >
-            <Text variant="secondary" aria-live="polite">
-              {describeSelection(value)}
-            </Text>
-          </BookingCalendar>
-        )}
-      </QueryBoundary>
+        <Text variant="secondary" aria-live="polite">
+          {describeSelection(value)}
+        </Text>
+      </BookingCalendar>
     </Field>
   );
 }

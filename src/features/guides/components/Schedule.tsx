@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryBoundary } from '@/components/query';
-import { GroupLabel, ListGroup, ListRow, Skeleton, SkeletonList, Text } from '@/components/ui';
+import { GroupLabel, ListGroup, ListRow, SkeletonList, Text } from '@/components/ui';
 import {
   BookingRow,
   CalendarDay,
@@ -13,6 +13,7 @@ import {
   includesDate,
   isBookableDate,
   BookingCalendar,
+  UnbookableDay,
   useCompletedGuideBookings,
   type Booking,
   type CalendarDayAppearance,
@@ -20,11 +21,9 @@ import {
 import type { CalendarDate } from '@/lib/calendarDate';
 import { useToday } from '@/lib/clock';
 import { playHaptic } from '@/lib/haptics';
-import { radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { useBlockedDates } from '../useBlockedDates';
-
-const CALENDAR_HEIGHT = 340;
 
 function getAppearance({ status }: Booking): CalendarDayAppearance {
   if (status === 'accepted') return 'pending';
@@ -61,16 +60,7 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
         />
       );
     }
-    if (!isBookableDate(date, today)) {
-      return (
-        <CalendarDay
-          date={date}
-          appearance="muted"
-          isToday={date === today}
-          description="not bookable"
-        />
-      );
-    }
+    if (!isBookableDate(date, today)) return <UnbookableDay date={date} today={today} />;
     const isBlocked = blockedDates.data?.includes(date) ?? false;
     return (
       <CalendarDay
@@ -97,26 +87,19 @@ export function Schedule({ bookings }: { bookings: Booking[] }): ReactElement {
   );
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <QueryBoundary
-        isInline
+      <BookingCalendar
         query={blockedDates}
-        skeleton={<Skeleton height={CALENDAR_HEIGHT} radius={radius.card} />}
+        month={month}
+        onMonthChange={setMonth}
+        maximumDate={getLastBookableDate(today)}
+        renderDay={renderDay}
       >
-        {() => (
-          <BookingCalendar
-            month={month}
-            onMonthChange={setMonth}
-            maximumDate={getLastBookableDate(today)}
-            renderDay={renderDay}
-          >
-            <Text variant="secondary">
-              {hasUnsentChanges
-                ? 'Not sent yet. Until it is, climbers see your days as they were before.'
-                : 'Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.'}
-            </Text>
-          </BookingCalendar>
-        )}
-      </QueryBoundary>
+        <Text variant="secondary">
+          {hasUnsentChanges
+            ? 'Not sent yet. Until it is, climbers see your days as they were before.'
+            : 'Tap a free day to block it, and again to free it. Nobody can ask for a blocked day.'}
+        </Text>
+      </BookingCalendar>
       <GroupLabel label="Booked days" />
       {month > today.slice(0, 7) || monthBookings.length > 0 ? (
         bookingList
