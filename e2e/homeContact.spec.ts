@@ -1,4 +1,4 @@
-import { expect, isolatedTest, test } from './support';
+import { expect, getData, isolatedTest, test } from './support';
 import { getInstantInHours, openLink, setHomeContact, waitForMail } from './support/homeContact';
 import { planOuting } from './support/outings';
 
@@ -68,4 +68,30 @@ test('a refused address shows its error beside the button', async ({ device, pag
   await page.getByRole('button', { name: 'Set the alarm' }).click();
 
   await expect(page.getByText('Enter a valid email address.').last()).toBeInViewport();
+});
+
+test('an edit of the note keeps an extension that this phone has not seen', async ({
+  device,
+  page,
+  user,
+}) => {
+  const outing = await planOuting(user, { startAt: getInstantInHours(1) });
+  await setHomeContact(user, outing.id, getInstantInHours(4));
+  await device.open(`/outings/${outing.id}/home-contact`, user);
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Orange jacket');
+  await device.holdRequests(/\/sync$|\/me\/safety-plans$/);
+  const { alarmAt } = await getData(
+    user.api.PATCH('/outings/{id}/safety-plan', {
+      params: { path: { id: outing.id } },
+      body: { alarmAt: getInstantInHours(6) },
+    }),
+  );
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect
+    .poll(async () => (await getData(user.api.GET('/me/safety-plans'))).plans)
+    .toMatchObject([{ note: 'Orange jacket', alarmAt }]);
 });

@@ -51,14 +51,7 @@ test('an alpinist imports a list and packs with two partners, partly offline', a
   await pressButton(jonas.page, 'Enter an invitation code');
   await fillField(jonas.page, 'Invitation code', invitation);
   await pressButton(jonas.page, 'Ask to join');
-  // The phone can offer Jonas as a carrier offline only once it has loaded the new team.
-  const teamWithJonas = page.waitForResponse(
-    async (response) =>
-      response.url().endsWith('/team-gear') &&
-      (await response.text().catch(() => '')).includes('Jonas'),
-  );
   await pressButton(page, 'Accept Jonas');
-  await teamWithJonas;
 
   await page.getByRole('button', { name: /^Gear checklist/ }).click();
   await page.getByRole('button', { name: 'Add a kit' }).waitFor();

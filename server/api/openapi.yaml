@@ -13,6 +13,7 @@ x-limits:
   maxKitCount: 100
   maxKitEntryCount: 1000
   maxChecklistEntryCount: 1000
+  maxRequiredGearCount: 100
   maxGuestEntryCount: 100
   maxOutingDurationDays: 120
   # A safety plan's alarmAt is at most this long after the outing's last day.
@@ -615,6 +616,14 @@ paths:
       responses:
         '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateOutingResult
+      summary: Completes the outing as completeOuting does, and sets the fields that are sent.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/OutingResultPatch' } } } }
+      responses:
+        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
+        default: { $ref: '#/components/responses/Error' }
   /outings/{id}/debrief:
     patch:
       operationId: updateDebrief
@@ -741,6 +750,17 @@ paths:
       responses:
         '204': { description: The plan is removed. }
         default: { $ref: '#/components/responses/Error' }
+  /outings/{id}/safety-plan/details:
+    patch:
+      operationId: updateSafetyPlan
+      summary: >-
+        Sets the fields that are sent, and shares the outing's current route, meeting point and party. Without an armed
+        alarm it answers 409 with the code alarm_not_set.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SafetyPlanPatch' } } } }
+      responses:
+        '200': { description: The plan., content: { application/json: { schema: { $ref: '#/components/schemas/SafetyPlan' } } } }
+        default: { $ref: '#/components/responses/Error' }
   /outings/{id}/check-in:
     post:
       operationId: createCheckIn
@@ -801,6 +821,14 @@ paths:
       responses:
         '204': { description: Saved. }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateGuestEntry
+      summary: Organizer only. Sets the fields that are sent.
+      parameters: [ { $ref: '#/components/parameters/Id' }, { $ref: '#/components/parameters/GearItemId' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/GuestEntryPatch' } } } }
+      responses:
+        '204': { description: Saved. }
+        default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteGuestEntry
       summary: Organizer only. Safe to repeat.
@@ -817,6 +845,14 @@ paths:
       summary: Organizer only. Replaces the outing's requiredGear. Safe to repeat.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/RequiredGearPut' } } } }
+      responses:
+        '204': { description: Saved. }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateRequiredGear
+      summary: Organizer or booked guide only. Changes the named types and keeps the others. Safe to repeat.
+      parameters: [ { $ref: '#/components/parameters/Id' } ]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/RequiredGearPatch' } } } }
       responses:
         '204': { description: Saved. }
         default: { $ref: '#/components/responses/Error' }
@@ -1981,6 +2017,14 @@ components:
       required: [ items ]
       properties:
         items: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/RequiredGear' } }
+    RequiredGearPatch:
+      type: object
+      additionalProperties: false
+      required: [ changedItems, removedGearTypes ]
+      properties:
+        changedItems:
+          { type: array, maxItems: 100, description: Types to add or replace., items: { $ref: '#/components/schemas/RequiredGear' } }
+        removedGearTypes: { type: array, maxItems: 100, items: { type: string, minLength: 1, maxLength: 60 } }
     ReminderResult:
       type: object
       required: [ recipientCount ]
@@ -2177,6 +2221,17 @@ components:
         climberPhone: { type: string, maxLength: 30 }
         car: { type: string, maxLength: 120 }
         note: { type: string, maxLength: 1000 }
+    SafetyPlanPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        contactName: { type: string, minLength: 1, maxLength: 60, pattern: '[^\s\p{Z}]' }
+        contactEmail: { type: string, minLength: 1, maxLength: 254 }
+        alarmAt: { type: string, format: date-time }
+        contactPhone: { type: string, maxLength: 30 }
+        climberPhone: { type: string, maxLength: 30 }
+        car: { type: string, maxLength: 120 }
+        note: { type: string, maxLength: 1000 }
     SafetyPlanExtension:
       type: object
       additionalProperties: false
@@ -2296,6 +2351,12 @@ components:
       properties:
         outcome: { $ref: '#/components/schemas/OutingOutcome' }
         conditionsNote: { type: string, maxLength: 500 }
+    OutingResultPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        outcome: { $ref: '#/components/schemas/OutingOutcome' }
+        conditionsNote: { type: string, maxLength: 500 }
     EntryOutcome: { type: string, enum: [ unused, damaged, fall, lost, used_up ] }
     DebriefEntry:
       type: object
@@ -2327,6 +2388,17 @@ components:
         into the inventory.
       additionalProperties: false
       required: [ acquisition, name, category, weightG, gearType, isConsumable, isWeightEstimated ]
+      properties:
+        acquisition: { $ref: '#/components/schemas/Acquisition' }
+        name: { type: string, minLength: 1, maxLength: 120, pattern: '[^\s\p{Z}]' }
+        category: { $ref: '#/components/schemas/GearCategory' }
+        weightG: { type: integer, minimum: 0, maximum: 50000 }
+        gearType: { type: string, nullable: true, minLength: 1, maxLength: 60 }
+        isConsumable: { type: boolean }
+        isWeightEstimated: { type: boolean }
+    UnownedItemPatch:
+      type: object
+      additionalProperties: false
       properties:
         acquisition: { $ref: '#/components/schemas/Acquisition' }
         name: { type: string, minLength: 1, maxLength: 120, pattern: '[^\s\p{Z}]' }
@@ -2434,7 +2506,7 @@ components:
         wornQuantity: { type: integer, minimum: 0, maximum: 999 }
         isTeam: { type: boolean }
         carrierId: { type: string, format: uuid, nullable: true }
-        unownedItem: { $ref: '#/components/schemas/UnownedItem' }
+        unownedItem: { $ref: '#/components/schemas/UnownedItemPatch' }
     GuestEntryPut:
       type: object
       additionalProperties: false
@@ -2442,6 +2514,19 @@ components:
       properties:
         guestId: { type: string, format: uuid }
         carrierId: { type: string, format: uuid, description: A participant or guest. Defaults to guestId. }
+        name: { type: string, minLength: 1, maxLength: 120, pattern: '[^\s\p{Z}]' }
+        category: { $ref: '#/components/schemas/GearCategory' }
+        weightG: { type: integer, minimum: 0, maximum: 50000 }
+        gearType: { type: string, nullable: true, minLength: 1, maxLength: 60 }
+        isWeightEstimated: { type: boolean }
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        packed: { type: boolean }
+    GuestEntryPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        guestId: { type: string, format: uuid }
+        carrierId: { type: string, format: uuid, description: A participant or guest. }
         name: { type: string, minLength: 1, maxLength: 120, pattern: '[^\s\p{Z}]' }
         category: { $ref: '#/components/schemas/GearCategory' }
         weightG: { type: integer, minimum: 0, maximum: 50000 }

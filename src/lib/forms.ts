@@ -52,3 +52,7 @@ export function getChangedFields<Values extends object>(
     Object.entries(next).filter(([name, value]) => previous[name as keyof Values] !== value),
   ) as Partial<Values>;
 }
+
+export function hasChanges(changes: object): boolean {
+  return Object.keys(changes).length > 0;
+}

@@ -2,6 +2,7 @@ package checklist
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"reflect"
@@ -11,6 +12,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"firnline/internal/api"
+	"firnline/internal/database"
 	"firnline/internal/gear"
 	"firnline/internal/outings"
 )
@@ -76,7 +78,7 @@ func (s *Service) UpdateEntry(ctx context.Context, key EntryKey, patch api.Check
 			return err
 		}
 		if patch.UnownedItem != nil {
-			if err := updateUnownedItem(tx, key, newUnownedItem(patch.UnownedItem)); err != nil {
+			if err := updateUnownedItem(tx, key, *patch.UnownedItem); err != nil {
 				return err
 			}
 		}
@@ -94,9 +96,23 @@ func (s *Service) announcePatch(entry EntryDetail, patch api.ChecklistEntryPatch
 	}
 }
 
-// updateUnownedItem also replaces the entry's snapshot, if that is of the unowned item.
-func updateUnownedItem(tx *gorm.DB, key EntryKey, item *ItemSnapshot) error {
-	if err := tx.Model(&Entry{EntryKey: key}).Updates(Entry{UnownedItem: item}).Error; err != nil {
+// updateUnownedItem sets the fields of patch. It also replaces the entry's snapshot, if that is of the unowned item.
+func updateUnownedItem(tx *gorm.DB, key EntryKey, patch api.UnownedItemPatch) error {
+	changes := database.Changes{}
+	database.SetField(changes, "acquisition", patch.Acquisition)
+	database.SetTrimmedField(changes, "name", patch.Name)
+	database.SetField(changes, "category", patch.Category)
+	database.SetField(changes, "weight_g", patch.WeightG)
+	database.SetNullableField(changes, "gear_type", patch.GearType)
+	database.SetField(changes, "is_consumable", patch.IsConsumable)
+	database.SetField(changes, "is_weight_estimated", patch.IsWeightEstimated)
+	changesJSON, err := json.Marshal(changes)
+	if err != nil {
+		return fmt.Errorf("encode unowned item changes: %w", err)
+	}
+	mergedItem := gorm.Expr("unowned_item || CAST(? AS jsonb)", string(changesJSON))
+	if err := tx.Table("checklist_entries").Where(entryKeyCondition, key.OutingID, key.UserID, key.GearItemID).
+		Update("unowned_item", mergedItem).Error; err != nil {
 		return fmt.Errorf("update unowned item: %w", err)
 	}
 	return tx.Model(&Entry{EntryKey: key}).Where("item_snapshot->>'acquisition' IS NOT NULL").

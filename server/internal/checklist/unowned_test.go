@@ -59,6 +59,19 @@ func TestUnownedItemCanBeEdited(t *testing.T) {
 	assert.Equal(t, api.AcquisitionRent, *entry.Item.Acquisition)
 }
 
+func TestUnownedItemKeepsTheOmittedFields(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.listUnownedAxe()
+	expected := f.listEntries()[0].Item
+	expected.WeightG = 0
+	expected.GearType.SetNull()
+
+	entry := f.patchEntry(testkit.JSON{"unownedItem": testkit.JSON{"weightG": 0, "gearType": nil}})
+
+	assert.Equal(t, expected, entry.Item)
+}
+
 func TestLateEditChangesAnUnownedItem(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -84,8 +84,10 @@ func (f *fixture) declareRequests() map[string]request {
 		"updateSuggestions":         {notFound, outing, JSON{"essentialIds": []string{"helmet"}, "isDismissed": true}},
 		"updateDebrief":             {notFound, outing, JSON{"entries": []JSON{{"gearItemId": f.item.ID, "outcome": "unused"}}}},
 		"putGuestEntry":             {notFound, entry, testkit.NewGuestEntryBody(uuid.New())},
+		"updateGuestEntry":          {notFound, entry, JSON{"name": privateText}},
 		"deleteGuestEntry":          {notFound, entry, nil},
 		"putRequiredGear":           {notFound, outing, JSON{"items": []JSON{{"gearType": "helmet", "quantity": 1}}}},
+		"updateRequiredGear":        {notFound, outing, JSON{"changedItems": []JSON{{"gearType": "helmet", "quantity": 1}}, "removedGearTypes": []string{"rope"}}},
 		"sendRequiredGearReminders": {notFound, outing, nil},
 		"getTeamGear":               {notFound, outing, nil},
 
@@ -96,6 +98,7 @@ func (f *fixture) declareRequests() map[string]request {
 		"cancelOuting":        {notFound, outing, nil},
 		"completeOuting":      {notFound, outing, nil},
 		"putOutingResult":     {notFound, outing, JSON{"outcome": "summited", "conditionsNote": privateText}},
+		"updateOutingResult":  {notFound, outing, JSON{"conditionsNote": privateText}},
 		"createParticipation": {notFound, outing, nil},
 		"updateParticipation": {notFound, JSON{"id": f.outing.ID, "userId": f.partner.ID}, JSON{"status": "accepted"}},
 		"putGuest":            {notFound, JSON{"id": f.outing.ID, "guestId": uuid.New()}, JSON{"name": privateText}},
@@ -108,6 +111,7 @@ func (f *fixture) declareRequests() map[string]request {
 
 		"listSafetyPlans":    {ok, nil, nil},
 		"saveSafetyPlan":     {notFound, outing, f.newSafetyPlanBody()},
+		"updateSafetyPlan":   {notFound, outing, JSON{"note": privateText}},
 		"extendSafetyPlan":   {notFound, outing, JSON{"alarmAt": f.outing.StartAt.Add(12 * time.Hour)}},
 		"removeSafetyPlan":   {notFound, outing, nil},
 		"createCheckIn":      {notFound, outing, JSON{"coversParty": true}},

@@ -25,6 +25,41 @@ func TestResultCompletesTheOuting(t *testing.T) {
 	assert.Equal(t, api.OutingStatusCompleted, testkit.Decode[api.Outing](response, http.StatusOK).Status)
 }
 
+func TestResultPatchCompletesTheOuting(t *testing.T) {
+	t.Parallel()
+	server := testkit.NewServer(t)
+	lena := server.SignUp()
+	response := lena.Patch("/outings/"+createStartedOuting(server, lena).ID.String()+"/result", testkit.JSON{"outcome": "summited"})
+
+	assert.Equal(t, api.OutingStatusCompleted, testkit.Decode[api.Outing](response, http.StatusOK).Status)
+}
+
+func TestResultPatchKeepsTheOmittedField(t *testing.T) {
+	t.Parallel()
+	for name, scenario := range map[string]struct {
+		patch           testkit.JSON
+		expectedOutcome api.OutingOutcome
+		expectedNote    string
+	}{
+		"outcome": {testkit.JSON{"outcome": "turned_back"}, api.OutingOutcomeTurnedBack, conditionsNote},
+		"note":    {testkit.JSON{"conditionsNote": "Dry"}, api.OutingOutcomeSummited, "Dry"},
+		"neither": {testkit.JSON{}, api.OutingOutcomeSummited, conditionsNote},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := testkit.NewServer(t)
+			lena := server.SignUp()
+			outing := createStartedOuting(server, lena)
+			putResult(lena, outing, api.OutingOutcomeSummited).RequireStatus(http.StatusOK)
+
+			updated := testkit.Decode[api.Outing](lena.Patch("/outings/"+outing.ID.String()+"/result", scenario.patch), http.StatusOK)
+
+			assert.Equal(t, scenario.expectedOutcome, *updated.Outcome)
+			assert.Equal(t, scenario.expectedNote, *updated.ConditionsNote)
+		})
+	}
+}
+
 func TestResultIsRefusedBeforeTheStart(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)

@@ -1,6 +1,7 @@
 package safetyplan
 
 import (
+	"cmp"
 	netmail "net/mail"
 	"strings"
 
@@ -30,6 +31,16 @@ func parseContact(request api.SafetyPlanSave) (Contact, error) {
 		ClimberPhone: toSingleLine(request.ClimberPhone),
 		Car:          toSingleLine(request.Car),
 	}, nil
+}
+
+func patchContact(stored Contact, patch api.SafetyPlanPatch) (Contact, error) {
+	return parseContact(api.SafetyPlanSave{
+		ContactName:  api.GetOrDefault(patch.ContactName, stored.ContactName),
+		ContactEmail: api.GetOrDefault(patch.ContactEmail, stored.ContactEmail),
+		ContactPhone: cmp.Or(patch.ContactPhone, &stored.ContactPhone),
+		ClimberPhone: cmp.Or(patch.ClimberPhone, &stored.ClimberPhone),
+		Car:          cmp.Or(patch.Car, &stored.Car),
+	})
 }
 
 func forgetContact(tx *gorm.DB, plan Plan) error {

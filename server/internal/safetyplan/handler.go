@@ -32,6 +32,15 @@ func (h Handler) SaveSafetyPlan(ctx context.Context, request api.SaveSafetyPlanR
 	return api.SaveSafetyPlan200JSONResponse(plan.ToAPI(h.service.PublicURL)), nil
 }
 
+// UpdateSafetyPlan serves PATCH /outings/{id}/safety-plan/details.
+func (h Handler) UpdateSafetyPlan(ctx context.Context, request api.UpdateSafetyPlanRequestObject) (api.UpdateSafetyPlanResponseObject, error) {
+	plan, err := h.service.Update(ctx, auth.GetUserID(ctx), request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.UpdateSafetyPlan200JSONResponse(plan.ToAPI(h.service.PublicURL)), nil
+}
+
 // ExtendSafetyPlan serves PATCH /outings/{id}/safety-plan.
 func (h Handler) ExtendSafetyPlan(ctx context.Context, request api.ExtendSafetyPlanRequestObject) (api.ExtendSafetyPlanResponseObject, error) {
 	plan, err := h.service.Extend(ctx, auth.GetUserID(ctx), request.ID, request.Body.AlarmAt)

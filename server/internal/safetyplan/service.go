@@ -2,17 +2,14 @@ package safetyplan
 
 import (
 	"context"
-	"crypto/rand"
 	"fmt"
 	"log/slog"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"firnline/internal/account"
 	"firnline/internal/api"
 	"firnline/internal/apperror"
 	"firnline/internal/clock"
@@ -100,86 +97,6 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (Overview, 
 	return overview, err
 }
 
-// Save sets userID's contact and arms the alarm. The same address keeps its page, and gets no second
-// mail. Another address gets a new page, and the previous contact is told that their alarm has ended.
-func (s *Service) Save(ctx context.Context, userID, outingID uuid.UUID, request api.SafetyPlanSave) (Plan, error) {
-	contact, err := parseContact(request)
-	if err != nil {
-		return Plan{}, err
-	}
-	if err := s.authorizeSave(ctx, userID, outingID, contact.ContactEmail); err != nil {
-		return Plan{}, err
-	}
-	var plan Plan
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := account.LockUser(tx, userID); err != nil {
-			return err
-		}
-		detail, err := outings.LockAsParticipant(tx, userID, outingID)
-		if err != nil {
-			return err
-		}
-		if detail.Status == api.OutingStatusCancelled {
-			return outings.ErrClosed
-		}
-		if plan, err = s.replacePlan(tx, userID, outingID, contact.ContactEmail); err != nil {
-			return err
-		}
-		plan.Outing = plannedOuting{Outing: detail.Outing, Summit: detail.Summit}
-		plan.Contact, plan.Note, plan.IsMailRefused = contact, strings.TrimSpace(api.GetOrDefault(request.Note, "")), false
-		if plan.Preview, err = loadPreview(tx, detail.Outing); err != nil {
-			return err
-		}
-		// The page has told the contact that the climber is down, so a new alarm is announced.
-		plan.IsMoveUnannounced = plan.IsMoveUnannounced || plan.State == stateCheckedIn
-		if err := s.armPlan(tx, &plan, request.AlarmAt); err != nil {
-			return err
-		}
-		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&homeContact{UserID: userID, Contact: contact}).Error
-	})
-	return plan, err
-}
-
-// authorizeSave returns a 403 error if userID is unverified, and a 429 error if userID saves too often or mails too many trip plans.
-func (s *Service) authorizeSave(ctx context.Context, userID, outingID uuid.UUID, contactEmail string) error {
-	db := s.DB.WithContext(ctx)
-	if err := account.RequireVerifiedEmail(db, userID); err != nil {
-		return err
-	}
-	if err := s.Limiter.Consume(ctx, saveRule, userID.String()); err != nil {
-		return err
-	}
-	isCurrentContact, err := database.Exists(db.Model(&Plan{}).
-		Where("outing_id = ? AND user_id = ? AND contact_email = ? AND NOT is_removed", outingID, userID, contactEmail))
-	if err != nil || isCurrentContact {
-		return err
-	}
-	return s.Limiter.Consume(ctx, newContactRule, userID.String())
-}
-
-// replacePlan returns the user's plan if it has contactEmail. Otherwise it removes that plan and returns a new, unsaved one.
-func (s *Service) replacePlan(tx *gorm.DB, userID, outingID uuid.UUID, contactEmail string) (Plan, error) {
-	plans, err := lockPlans(tx, "outing_id = ? AND user_id = ?", outingID, userID)
-	if err != nil {
-		return Plan{}, err
-	}
-	result := Plan{ID: uuid.New(), OutingID: outingID, UserID: userID, PageToken: rand.Text()}
-	for _, plan := range plans {
-		switch {
-		case plan.ContactEmail == contactEmail && plan.State == stateDeclined:
-			return Plan{}, errContactDeclined
-		case plan.IsRemoved:
-		case plan.ContactEmail == contactEmail:
-			result = plan
-		default:
-			if err := s.removePlan(tx, &plan); err != nil {
-				return Plan{}, err
-			}
-		}
-	}
-	return result, nil
-}
-
 // armPlan needs plan.Outing. It returns a 422 error if alarmAt is out of range.
 func (s *Service) armPlan(tx *gorm.DB, plan *Plan, alarmAt time.Time) error {
 	now := s.Clock.Now()
@@ -204,9 +121,8 @@ func (s *Service) Extend(ctx context.Context, userID, outingID uuid.UUID, alarmA
 		if err != nil {
 			return err
 		}
-		err = tx.Clauses(database.ForUpdate).Take(&plan, "outing_id = ? AND user_id = ? AND state = ?", outingID, userID, stateArmed).Error
-		if err != nil {
-			return database.MapNotFound(err, errNotArmed)
+		if plan, err = lockArmedPlan(tx, userID, outingID); err != nil {
+			return err
 		}
 		plan.Outing = plannedOuting{Outing: detail.Outing, Summit: detail.Summit}
 		if err := markOutdatedPreview(tx, &plan); err != nil || !alarmAt.After(plan.AlarmAt) {
@@ -312,6 +228,13 @@ func (s *Service) storePlan(tx *gorm.DB, plan *Plan) error {
 	}
 	// The job only spares the wait for the next run of DeliverDueMail.
 	return s.Queue.Enqueue(tx, deliverJobKind, plan.ID)
+}
+
+// lockArmedPlan returns a 409 error if userID has no armed alarm for the outing.
+func lockArmedPlan(tx *gorm.DB, userID, outingID uuid.UUID) (Plan, error) {
+	var plan Plan
+	err := tx.Clauses(database.ForUpdate).Take(&plan, "outing_id = ? AND user_id = ? AND state = ?", outingID, userID, stateArmed).Error
+	return plan, database.MapNotFound(err, errNotArmed)
 }
 
 func lockPlans(tx *gorm.DB, condition string, arguments ...any) ([]Plan, error) {

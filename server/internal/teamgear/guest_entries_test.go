@@ -38,6 +38,53 @@ func TestGuestBringsTeamGear(t *testing.T) {
 	assert.Equal(t, 3000, team.Members[2].TotalWeightG)
 }
 
+// addGuestEntry returns the path of the new entry.
+func (f fixture) addGuestEntry(body testkit.JSON) string {
+	path := f.outingPath + "/guest-gear/" + uuid.NewString()
+	f.lena.Put(path, body).RequireStatus(http.StatusNoContent)
+	return path
+}
+
+func TestGuestEntryKeepsTheOmittedFields(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	path := f.addGuestEntry(testkit.NewGuestEntryBody(f.lena.AddGuest(f.outing.ID, "Sam"), testkit.JSON{"carrierId": f.jonas.ID, "packed": true}))
+	expected := f.getTeamGear().Entries[0]
+	expected.Item.WeightG = 2500
+
+	f.lena.Patch(path, testkit.JSON{"weightG": 2500}).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, expected, f.getTeamGear().Entries[0])
+}
+
+func TestGuestEntryThatIsNotHandedOverFollowsItsGuest(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	path := f.addGuestEntry(testkit.NewGuestEntryBody(f.lena.AddGuest(f.outing.ID, "Sam")))
+	kimID := f.lena.AddGuest(f.outing.ID, "Kim")
+
+	f.lena.Patch(path, testkit.JSON{"guestId": kimID}).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, kimID, f.getTeamGear().Entries[0].CarrierID)
+}
+
+func TestUpdateDoesNotRestoreARemovedGuestEntry(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	path := f.addGuestEntry(testkit.NewGuestEntryBody(f.lena.AddGuest(f.outing.ID, "Sam")))
+	f.lena.Delete(path).RequireStatus(http.StatusNoContent)
+
+	f.lena.Patch(path, testkit.JSON{"packed": true}).RequireStatus(http.StatusNotFound)
+}
+
+func TestOnlyTheOrganizerUpdatesAGuestEntry(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	path := f.addGuestEntry(testkit.NewGuestEntryBody(f.lena.AddGuest(f.outing.ID, "Sam")))
+
+	f.jonas.Patch(path, testkit.JSON{"packed": true}).RequireStatus(http.StatusForbidden)
+}
+
 func TestGuestCarriesAPartnersGear(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -34,6 +34,14 @@ func (h Handler) PutGuestEntry(ctx context.Context, request api.PutGuestEntryReq
 	return api.PutGuestEntry204Response{}, nil
 }
 
+// UpdateGuestEntry serves PATCH /outings/{id}/guest-gear/{gearItemId}.
+func (h Handler) UpdateGuestEntry(ctx context.Context, request api.UpdateGuestEntryRequestObject) (api.UpdateGuestEntryResponseObject, error) {
+	if err := h.service.UpdateGuestEntry(ctx, auth.GetUserID(ctx), request.ID, request.GearItemID, *request.Body); err != nil {
+		return nil, err
+	}
+	return api.UpdateGuestEntry204Response{}, nil
+}
+
 // DeleteGuestEntry serves DELETE /outings/{id}/guest-gear/{gearItemId}.
 func (h Handler) DeleteGuestEntry(ctx context.Context, request api.DeleteGuestEntryRequestObject) (api.DeleteGuestEntryResponseObject, error) {
 	if err := h.service.DeleteGuestEntry(ctx, auth.GetUserID(ctx), request.ID, request.GearItemID); err != nil {
@@ -48,6 +56,14 @@ func (h Handler) PutRequiredGear(ctx context.Context, request api.PutRequiredGea
 		return nil, err
 	}
 	return api.PutRequiredGear204Response{}, nil
+}
+
+// UpdateRequiredGear serves PATCH /outings/{id}/required-gear.
+func (h Handler) UpdateRequiredGear(ctx context.Context, request api.UpdateRequiredGearRequestObject) (api.UpdateRequiredGearResponseObject, error) {
+	if err := h.service.UpdateRequiredGear(ctx, auth.GetUserID(ctx), request.ID, *request.Body); err != nil {
+		return nil, err
+	}
+	return api.UpdateRequiredGear204Response{}, nil
 }
 
 // SendRequiredGearReminders serves POST /outings/{id}/required-gear/reminders.

@@ -1,6 +1,7 @@
 package teamgear_test
 
 import (
+	"fmt"
 	"net/http"
 	"slices"
 	"testing"
@@ -30,6 +31,34 @@ func (f fixture) getJonasCoveredGear() []api.RequiredGear {
 
 func (f fixture) sendReminders() *testkit.Response {
 	return f.lena.Post(f.outingPath+"/required-gear/reminders", nil)
+}
+
+func TestRequiredGearPatchKeepsTheOtherTypes(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	createItem := func(gearType string, quantity int) testkit.JSON {
+		return testkit.JSON{"gearType": gearType, "quantity": quantity}
+	}
+	f.putRequiredGear(f.lena, createItem("ice-screw", 1), createItem("rope", 1), createItem("helmet", 1)).RequireStatus(http.StatusNoContent)
+
+	patch := testkit.JSON{"changedItems": []testkit.JSON{createItem("harness", 1), createItem("ice-screw", 2)}, "removedGearTypes": []string{"rope"}}
+	f.lena.Patch(f.outingPath+"/required-gear", patch).RequireStatus(http.StatusNoContent)
+
+	expected := []api.RequiredGear{{GearType: "ice-screw", Quantity: 2}, {GearType: "helmet", Quantity: 1}, {GearType: "harness", Quantity: 1}}
+	assert.Equal(t, expected, *testkit.Decode[api.Outing](f.lena.Get(f.outingPath), http.StatusOK).RequiredGear)
+}
+
+func TestRequiredGearPatchCannotExceedTheLimit(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	var items []testkit.JSON
+	for index := range api.MaxRequiredGearCount {
+		items = append(items, testkit.JSON{"gearType": fmt.Sprintf("type-%d", index), "quantity": 1})
+	}
+	f.putRequiredGear(f.lena, items...).RequireStatus(http.StatusNoContent)
+
+	patch := testkit.JSON{"changedItems": []testkit.JSON{twoScrews}, "removedGearTypes": []string{}}
+	f.lena.Patch(f.outingPath+"/required-gear", patch).RequireStatus(http.StatusConflict)
 }
 
 func TestCoverageOfRequiredGear(t *testing.T) {

@@ -69,7 +69,7 @@ export function applyEntryChanges(entry: Entry, { unownedItem, ...changes }: Ent
   const changed = { ...entry, ...changes };
   return {
     ...changed,
-    item: unownedItem ? { ...unownedItem, ...UNOWNED_ITEM_STATE } : entry.item,
+    item: unownedItem ? { ...entry.item, ...unownedItem } : entry.item,
     wornQuantity: Math.min(changed.wornQuantity, changed.quantity),
     carrierId: changed.isTeam ? changed.carrierId : null,
   };

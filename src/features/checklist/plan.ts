@@ -8,6 +8,7 @@ import { getFirstDay, getLastDay, type Outing } from '@/features/outings';
 import {
   computeLoad,
   selectPartnerGear,
+  type Carrier,
   type Load,
   type TeamEntry,
   type TeamGear,
@@ -43,6 +44,9 @@ export interface ChecklistPlan {
   entries: PlannedEntry[];
   listedIds: ReadonlySet<string>;
   weights: WeightSummary;
+  /** The other participants and the guests. The outing names them before their team gear has loaded. */
+  otherCarriers: Carrier[];
+  /** Those whose team gear has loaded. */
   partners: TeamMember[];
   partnerEntries: WarnedTeamEntry[];
   /** The warnings of `entries` and `partnerEntries`. */
@@ -102,6 +106,10 @@ export function buildPlan(sources: PlanSources): ChecklistPlan {
     entries,
     listedIds: new Set(entries.map(getEntryId)),
     weights: summarizeWeights(entries),
+    otherCarriers: [
+      ...outing.participants.filter(({ id }) => id !== userId),
+      ...(outing.guests ?? []).map(({ id, name }) => ({ id, displayName: name, photoUrl: null })),
+    ],
     partners: partnerGear.members,
     partnerEntries,
     warnings: [...entries, ...partnerEntries].flatMap(({ warning, item }) =>
@@ -116,7 +124,11 @@ export function countPacked(entries: readonly Entry[], packedIds: ReadonlySet<st
 
 /** Returns the display name of a partner, or undefined for anyone else. */
 export function findPartnerName(plan: ChecklistPlan, userId: string | null): string | undefined {
-  return plan.partners.find((partner) => partner.user.id === userId)?.user.displayName;
+  // The team gear can name a partner before the outing has reloaded.
+  const partner =
+    plan.otherCarriers.find(({ id }) => id === userId) ??
+    plan.partners.find(({ user }) => user.id === userId)?.user;
+  return partner?.displayName;
 }
 
 /** Returns the partner who carries `entry`, or null if its owner does or that partner has left. */

@@ -7,7 +7,12 @@ import {
 import { createGearItem } from '@/testing/gearFixtures';
 import { buildOuting, TEST_CLIMBER, TEST_PARTNER } from '@/testing/outingFixtures';
 
-import { addRequiredGear, listKitRequiredGear, listRequiredGearStatuses } from './requiredGear';
+import {
+  getRequiredGearChanges,
+  listKitRequiredGear,
+  listRequiredGearStatuses,
+  selectUnlistedGear,
+} from './requiredGear';
 import { buildSuggestionReport } from './suggestions';
 
 const TWO_SCREWS = { gearType: 'ice-screw', quantity: 2 };
@@ -72,5 +77,20 @@ test("a kit's items are summed by type", () => {
 });
 
 test('adding a listed type keeps its quantity', () => {
-  expect(addRequiredGear([TWO_SCREWS], [{ ...TWO_SCREWS, quantity: 6 }])).toEqual([TWO_SCREWS]);
+  expect(selectUnlistedGear([TWO_SCREWS], [{ ...TWO_SCREWS, quantity: 6 }])).toEqual([]);
+});
+
+test('adding a dropped type restores it', () => {
+  expect(selectUnlistedGear([{ ...TWO_SCREWS, quantity: 0 }], [TWO_SCREWS])).toEqual([TWO_SCREWS]);
+});
+
+test('a quantity of 0 removes a stored type', () => {
+  expect(getRequiredGearChanges([TWO_SCREWS], [{ ...TWO_SCREWS, quantity: 0 }])).toEqual({
+    changedItems: [],
+    removedGearTypes: [TWO_SCREWS.gearType],
+  });
+});
+
+test('an edit that restores the stored values is no change', () => {
+  expect(getRequiredGearChanges([TWO_SCREWS], [{ ...TWO_SCREWS }]).changedItems).toEqual([]);
 });

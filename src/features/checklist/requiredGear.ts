@@ -1,6 +1,8 @@
 import { API_LIMITS } from '@/api/limits.gen';
+import type { Schemas } from '@/api/types';
 import { findGearType, getGearType, type GearItem, type GearType } from '@/features/gear';
 import type { Outing, RequiredGear } from '@/features/outings';
+import { isDeepEqual } from '@/lib/isDeepEqual';
 
 import { getRequiredQuantity, listUsualEssentials } from './essentials';
 import type { ChecklistPlan, PlannedEntry } from './plan';
@@ -97,16 +99,29 @@ export function listKitRequiredGear(
   );
 }
 
-/** Appends the `additions` whose type is not listed, and restores those listed with a quantity of 0. */
-export function addRequiredGear(
+/** Returns the `additions` whose type is not among `items`, or has a quantity of 0 there. */
+export function selectUnlistedGear(
   items: readonly RequiredGear[],
   additions: readonly RequiredGear[],
 ): RequiredGear[] {
-  const keptItems = items.filter(
-    (item) => item.quantity > 0 || !additions.some(({ gearType }) => gearType === item.gearType),
+  return additions.filter(
+    ({ gearType }) => !items.some((item) => item.gearType === gearType && item.quantity > 0),
   );
-  return [
-    ...keptItems,
-    ...additions.filter(({ gearType }) => !keptItems.some((item) => item.gearType === gearType)),
-  ];
+}
+
+/** Returns how `editedItems` differ from `storedItems`. A quantity of 0 removes a type. */
+export function getRequiredGearChanges(
+  storedItems: readonly RequiredGear[],
+  editedItems: readonly RequiredGear[],
+): Schemas['RequiredGearPatch'] {
+  return {
+    changedItems: editedItems.filter(
+      (item) => item.quantity > 0 && !storedItems.some((stored) => isDeepEqual(stored, item)),
+    ),
+    removedGearTypes: storedItems
+      .map((stored) => stored.gearType)
+      .filter((gearType) =>
+        editedItems.some((item) => item.gearType === gearType && item.quantity === 0),
+      ),
+  };
 }

@@ -1,5 +1,5 @@
 import { buildStoredEntry } from '@/testing/checklistFixtures';
-import { createPage, installFakeApi } from '@/testing/fakeApi';
+import { createErrorResponse, createPage, installFakeApi } from '@/testing/fakeApi';
 import { createGearItem } from '@/testing/gearFixtures';
 import { TestDevice } from '@/testing/TestDevice';
 
@@ -14,6 +14,7 @@ import {
   removeEntryWrite,
   setPackedWrite,
   unpackAllWrite,
+  updateEntryWrite,
 } from './writes';
 
 const outingId = 'outing';
@@ -101,4 +102,26 @@ test('an acknowledged tick keeps the identity of the cached entries', async () =
 
   expect(queryClient.getQueryData(queryKey)?.packedIds).toEqual([harness.id]);
   expect(queryClient.getQueryData(queryKey)?.entries).toBe(cached?.entries);
+});
+
+test('a saved edit of an unowned item supersedes only its own field of a refused one', async () => {
+  const { writeQueue } = device.store;
+  installFakeApi({
+    'PATCH /outings/*/gear/*': ({ body }) =>
+      body.unownedItem.name ? createErrorResponse(422, 'Enter a name.') : buildStoredEntry(harness),
+  });
+  await writeQueue.enqueue(updateEntryWrite, {
+    ...payload,
+    changes: { unownedItem: { name: '?', weightG: 1 } },
+  });
+  await writeQueue.enqueue(updateEntryWrite, {
+    ...payload,
+    changes: { unownedItem: { weightG: 2 } },
+  });
+
+  await device.reconnect();
+
+  expect(device.writes.map((write) => write.payload.changes)).toEqual([
+    { unownedItem: { name: '?' } },
+  ]);
 });

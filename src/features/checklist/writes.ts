@@ -7,7 +7,7 @@ import { formatCount } from '@/lib/text';
 import {
   defineWrite,
   getResourceKey,
-  trackChangedFields,
+  omitFields,
   updateCachedData,
   upsertRows,
   type QueuedWrite,
@@ -153,7 +153,24 @@ export const updateEntryWrite = defineWrite<EntryPayload & { changes: EntryChang
   describe: ({ name }) => `Change ${name} on a checklist`,
   listDetails: ({ changes: { unownedItem, ...changes } }, unitSystem) =>
     listChangeDetails({ ...unownedItem, ...changes }, unitSystem),
-  ...trackChangedFields<EntryPayload & { changes: EntryChanges }>(getFieldsPath),
+  sets: (payload) => {
+    const { unownedItem, ...changes } = payload.changes;
+    return Object.keys({ ...unownedItem, ...changes }).map(
+      (field) => `${getFieldsPath(payload)}/${field}`,
+    );
+  },
+  omitPaths: (payload, isOmitted) => {
+    const { unownedItem, ...changes } = payload.changes;
+    const isFieldOmitted = (field: string): boolean =>
+      isOmitted(`${getFieldsPath(payload)}/${field}`);
+    return {
+      ...payload,
+      changes: {
+        ...omitFields(changes, isFieldOmitted),
+        ...(unownedItem && { unownedItem: omitFields(unownedItem, isFieldOmitted) }),
+      },
+    };
+  },
   requires: getEntryRequirements,
   send: (client, payload) =>
     client.patch('/outings/{id}/gear/{gearItemId}', {

@@ -33,6 +33,10 @@ export function savePlan(id: string, body: Schemas['SafetyPlanSave']): Promise<S
   return apiClient.put('/outings/{id}/safety-plan', { path: { id }, body });
 }
 
+export function updatePlan(id: string, body: Schemas['SafetyPlanPatch']): Promise<SafetyPlan> {
+  return apiClient.patch('/outings/{id}/safety-plan/details', { path: { id }, body });
+}
+
 export async function removePlan(id: string): Promise<void> {
   await apiClient.delete('/outings/{id}/safety-plan', { path: { id } });
 }

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createErrorResponse } from '@/testing/fakeApi';
+import { fillField, waitForBody } from '@/testing/gearScreens';
 import { buildOuting } from '@/testing/outingFixtures';
 import { renderApp } from '@/testing/renderApp';
 import { buildSafetyPlan } from '@/testing/safetyFixtures';
@@ -69,4 +70,49 @@ test('a failed save keeps the form and says why', async () => {
 
   expect(await screen.findByText('This outing was cancelled.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('sam@example.com')).toBeOnTheScreen();
+});
+
+describe('an edit of an armed plan', () => {
+  const updateRoute = `PATCH /outings/${outing.id}/safety-plan/details`;
+
+  async function openEditor(plan = buildSafetyPlan()) {
+    const overview = { plans: [plan], partnerAlarmOutingIds: [] };
+    const { fakeApi } = await renderApp({
+      path,
+      routes: { ...routes, 'GET /me/safety-plans': overview, [updateRoute]: plan },
+    });
+    await pressButton('Edit');
+    return fakeApi;
+  }
+
+  async function saveForm() {
+    await pressButton('Continue');
+    await pressButton('Save');
+  }
+
+  test('sends only the changed field', async () => {
+    const fakeApi = await openEditor();
+
+    await fillField('Note', 'Blue tent');
+    await saveForm();
+
+    expect(await waitForBody(fakeApi, updateRoute)).toEqual({ note: 'Blue tent' });
+  });
+
+  test('sends nothing without a change', async () => {
+    const fakeApi = await openEditor();
+
+    await saveForm();
+    await waitFor(() => expect(screen.queryByLabelText('Their name')).toBeNull());
+
+    expect(fakeApi.requests.filter(({ route }) => /^(PUT|PATCH)/.test(route))).toEqual([]);
+  });
+
+  test('updates an outdated page without a change', async () => {
+    const fakeApi = await openEditor(buildSafetyPlan({ isPageOutdated: true }));
+
+    await saveForm();
+
+    expect(await waitForBody(fakeApi, updateRoute)).toEqual({});
+  });
 });

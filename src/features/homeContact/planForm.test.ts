@@ -1,7 +1,7 @@
 import { buildOuting } from '@/testing/outingFixtures';
 import { buildSafetyPlan } from '@/testing/safetyFixtures';
 
-import { getInitialValues, proposeAlarmAt } from './planForm';
+import { getInitialValues, getPlanChanges, proposeAlarmAt } from './planForm';
 
 const NOW = new Date('2100-07-01T12:00:00Z');
 
@@ -31,4 +31,38 @@ test('a contact who declined is not offered again', () => {
   const overview = { plans: [buildSafetyPlan({ status: 'declined' })], partnerAlarmOutingIds: [] };
 
   expect(getInitialValues(buildOuting(), overview, NOW).contactEmail).toBe('');
+});
+
+test('an alarm that has gone off keeps its time', () => {
+  const plan = buildSafetyPlan({ status: 'alerted' });
+  const overview = { plans: [plan], partnerAlarmOutingIds: [] };
+
+  const values = getInitialValues(buildOuting(), overview, new Date('2100-07-18T00:00:00Z'));
+
+  expect(values.alarmAt).toBe(plan.alarmAt);
+});
+
+describe('getPlanChanges', () => {
+  const { contact, note, alarmAt } = buildSafetyPlan();
+  const shown = { ...contact, note, alarmAt };
+
+  test('returns a moved alarm', () => {
+    const changes = { alarmAt: '2100-07-17T18:00:00.000Z' };
+
+    expect(getPlanChanges(shown, { ...shown, ...changes })).toEqual(changes);
+  });
+
+  test('ignores another format of the same instant', () => {
+    expect(getPlanChanges(shown, { ...shown, alarmAt: new Date(alarmAt).toISOString() })).toEqual(
+      {},
+    );
+  });
+
+  test('returns the name and the phone number with another address', () => {
+    expect(getPlanChanges(shown, { ...shown, contactEmail: 'kim@example.com' })).toEqual({
+      contactEmail: 'kim@example.com',
+      contactName: contact.contactName,
+      contactPhone: contact.contactPhone,
+    });
+  });
 });

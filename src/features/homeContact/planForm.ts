@@ -2,9 +2,10 @@ import { z } from 'zod/v3';
 
 import { API_LIMITS } from '@/api/limits.gen';
 import { getExpectedReturnAt, getLastDay, type Outing } from '@/features/outings';
-import { createTextSchema } from '@/lib/forms';
+import { createTextSchema, getChangedFields } from '@/lib/forms';
 import { composeInstant } from '@/lib/zonedTime';
 
+import { isAwaitingCheckIn } from './formatters';
 import type { SafetyOverview } from './types';
 
 const LIMITS = API_LIMITS.SafetyPlanSave;
@@ -46,7 +47,10 @@ export function proposeAlarmAt(outing: Outing, now: Date): string {
   ).toISOString();
 }
 
-/** Starts from the outing's plan, or else from the remembered contact. A contact who declined is left out. */
+/**
+ * Starts from the outing's plan, or else from the remembered contact. A contact who declined is left
+ * out. An armed alarm keeps its time even after it has gone off, so that only the user moves it.
+ */
 export function getInitialValues(
   outing: Outing,
   overview: SafetyOverview | undefined,
@@ -55,11 +59,25 @@ export function getInitialValues(
   const plan = overview?.plans.find(({ outingId }) => outingId === outing.id);
   const contact = plan?.contact ?? overview?.rememberedContact ?? EMPTY_CONTACT;
   const isAlarmUsable =
-    plan && new Date(plan.alarmAt) > now && new Date(plan.alarmAt) > new Date(outing.startAt);
+    plan &&
+    (isAwaitingCheckIn(plan) ||
+      Date.parse(plan.alarmAt) > Math.max(now.getTime(), Date.parse(outing.startAt)));
   return {
     ...contact,
     ...(plan?.status === 'declined' && { contactName: '', contactEmail: '', contactPhone: '' }),
     alarmAt: isAlarmUsable ? plan.alarmAt : proposeAlarmAt(outing, now),
     note: plan?.note ?? '',
+  };
+}
+
+/** Another address is another person, so it goes with their name and phone number. */
+export function getPlanChanges(shown: PlanValues, edited: PlanValues): Partial<PlanValues> {
+  const { contactName, contactEmail, contactPhone } = edited;
+  const { alarmAt, ...changes } = getChangedFields(shown, edited);
+  return {
+    ...changes,
+    ...(contactEmail !== shown.contactEmail && { contactName, contactPhone }),
+    // The server and the picker format the same instant differently.
+    ...(Date.parse(edited.alarmAt) !== Date.parse(shown.alarmAt) && { alarmAt }),
   };
 }

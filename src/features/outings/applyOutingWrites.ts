@@ -1,7 +1,13 @@
 import { getRowId, isWriteOf, PendingView, upsertRows, type QueuedWrite } from '@/sync';
 
 import { isFull } from './party';
-import { putGuestWrite, removeGuestWrite, setRequiredGearWrite } from './partyWrites';
+import {
+  applyRequiredGearChanges,
+  putGuestWrite,
+  removeGuestWrite,
+  setRequiredGearWrite,
+  updateRequiredGearWrite,
+} from './partyWrites';
 import type { Guest, Outing, PublicUser } from './types';
 import {
   completeOutingWrite,
@@ -102,6 +108,11 @@ export function applyOutingWrites(
     } else if (isWriteOf(write, setRequiredGearWrite)) {
       const { id, items } = write.payload;
       changeOuting(id, () => ({ requiredGear: items }));
+    } else if (isWriteOf(write, updateRequiredGearWrite)) {
+      const { id, changes } = write.payload;
+      changeOuting(id, (outing) => ({
+        requiredGear: applyRequiredGearChanges(outing.requiredGear, changes),
+      }));
     }
   }
   return view.rows;

@@ -8,7 +8,7 @@ export { getOutingDifficulty, isAtLeastGrade } from './grades';
 export { getDefaultActivityType } from './outingForm';
 export { formatStart, getExpectedReturnAt, getFirstDay, getLastDay, getPhase } from './schedule';
 export { canManageGuests, canSetRequiredGear } from './party';
-export { setRequiredGearWrite } from './partyWrites';
+export { updateRequiredGearWrite } from './partyWrites';
 export type { Outing, RequiredGear } from './types';
 export { useOuting, usePastOutings, useUpcomingOutings } from './useOutings';
 export { completeOutingWrite } from './writes';

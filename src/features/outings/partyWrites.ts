@@ -1,4 +1,5 @@
-import { defineWrite, getResourceKey } from '@/sync';
+import type { Schemas } from '@/api/types';
+import { defineWrite, getResourceKey, upsertRows } from '@/sync';
 
 import { cacheOuting, updateCachedOuting } from './cache';
 import type { Guest, Outing, RequiredGear } from './types';
@@ -44,6 +45,7 @@ interface RequiredGearPayload {
   items: RequiredGear[];
 }
 
+/** Replaces the whole list. No screen queues it, but a stored queue can hold it. */
 export const setRequiredGearWrite = defineWrite({
   type: 'outing.setRequiredGear',
   describe: ({ summitName }: RequiredGearPayload) => `Set the required gear for ${summitName}`,
@@ -53,4 +55,50 @@ export const setRequiredGearWrite = defineWrite({
     client.put('/outings/{id}/required-gear', { path: { id }, body: { items } }),
   acknowledge: (queryClient, { id, items }) =>
     updateCachedOuting(queryClient, id, (outing) => ({ ...outing, requiredGear: items })),
+});
+
+interface RequiredGearUpdatePayload {
+  id: string;
+  summitName: string;
+  changes: Schemas['RequiredGearPatch'];
+}
+
+export function applyRequiredGearChanges(
+  items: readonly RequiredGear[] | undefined,
+  { changedItems, removedGearTypes }: Schemas['RequiredGearPatch'],
+): RequiredGear[] {
+  return upsertRows(items ?? [], changedItems, (item) => item.gearType).filter(
+    (item) => !removedGearTypes.includes(item.gearType),
+  );
+}
+
+function getRequiredTypePath(outingId: string, gearType: string): string {
+  return `outing/${outingId}/requiredGear/${gearType}`;
+}
+
+export const updateRequiredGearWrite = defineWrite({
+  type: 'outing.updateRequiredGear',
+  describe: ({ summitName }: RequiredGearUpdatePayload) =>
+    `Set the required gear for ${summitName}`,
+  requires: ({ id }) => [getResourceKey('outing', id)],
+  sets: ({ id, changes: { changedItems, removedGearTypes } }) =>
+    [...changedItems.map((item) => item.gearType), ...removedGearTypes].map((gearType) =>
+      getRequiredTypePath(id, gearType),
+    ),
+  omitPaths: ({ changes, ...payload }, isOmitted) => {
+    const isKept = (gearType: string): boolean =>
+      !isOmitted(getRequiredTypePath(payload.id, gearType));
+    const changedItems = changes.changedItems.filter((item) => isKept(item.gearType));
+    return {
+      ...payload,
+      changes: { changedItems, removedGearTypes: changes.removedGearTypes.filter(isKept) },
+    };
+  },
+  send: (client, { id, changes }) =>
+    client.patch('/outings/{id}/required-gear', { path: { id }, body: changes }),
+  acknowledge: (queryClient, { id, changes }) =>
+    updateCachedOuting(queryClient, id, (outing) => ({
+      ...outing,
+      requiredGear: applyRequiredGearChanges(outing.requiredGear, changes),
+    })),
 });

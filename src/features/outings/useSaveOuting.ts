@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getChangedFields } from '@/lib/forms';
+import { getChangedFields, hasChanges } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { isWriteOf, useWriteQueue, type QueuedWrite, type WriteDefinition } from '@/sync';
 
@@ -37,7 +37,7 @@ export function useSaveOuting(
       return newId;
     }
     const changes = getChangedFields(stored, fields);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await saveWrite(updateOutingWrite, { id: stored.id, summit, changes });
     } else if (refusedWrite) {
       await writeQueue.discard(refusedWrite.id);

@@ -3,10 +3,15 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Schemas } from '@/api/types';
 import { listChangeDetails } from '@/lib/changeDetails';
 import { formatInstant } from '@/lib/zonedTime';
-import { defineWrite, getResourceKey, trackChangedFields } from '@/sync';
+import { defineWrite, getResourceKey, omitFields, trackChangedFields } from '@/sync';
 
 import { cacheOuting, evictOuting, reloadGearUsage } from './cache';
-import { putGuestWrite, removeGuestWrite, setRequiredGearWrite } from './partyWrites';
+import {
+  putGuestWrite,
+  removeGuestWrite,
+  setRequiredGearWrite,
+  updateRequiredGearWrite,
+} from './partyWrites';
 import type { Outing, OutingFields, PublicUser, Summit } from './types';
 
 interface OutingPayload {
@@ -63,18 +68,26 @@ export const updateOutingWrite = defineWrite<UpdatePayload, Outing>({
   },
 });
 
-/** With a `result` it also corrects that of a completed outing. */
+/** It sets the fields of `result`, also on an outing that is completed already. */
 export const completeOutingWrite = defineWrite<
-  OutingPayload & { result?: Schemas['OutingResult'] },
+  OutingPayload & { result?: Schemas['OutingResultPatch'] },
   Outing
 >({
   type: 'outing.complete',
   describe: ({ summit }) => `Mark ${summit.name} completed`,
   requires: getOutingKeys,
-  sets: ({ id }) => [`outing/${id}/result`],
+  sets: ({ id, result }) =>
+    result
+      ? Object.keys(result).map((field) => `outing/${id}/result/${field}`)
+      : [`outing/${id}/result`],
+  omitPaths: ({ id, summit, result = {} }, isOmitted) => ({
+    id,
+    summit,
+    result: omitFields(result, (field) => isOmitted(`outing/${id}/result/${field}`)),
+  }),
   send: (client, { id, result }) =>
     result
-      ? client.put('/outings/{id}/result', { path: { id }, body: result })
+      ? client.patch('/outings/{id}/result', { path: { id }, body: result })
       : client.post('/outings/{id}/complete', { path: { id } }),
   acknowledge: (queryClient, _payload, outing) => {
     cacheOuting(queryClient, outing);
@@ -124,4 +137,5 @@ export const outingWrites = [
   putGuestWrite,
   removeGuestWrite,
   setRequiredGearWrite,
+  updateRequiredGearWrite,
 ];

@@ -3,7 +3,7 @@ import { createGearItem } from '@/testing/gearFixtures';
 import { buildOuting, TEST_PARTNER } from '@/testing/outingFixtures';
 
 import { applyTeamWrites } from './applyTeamWrites';
-import { putGuestEntryWrite } from './writes';
+import { putGuestEntryWrite, updateGuestEntryWrite } from './writes';
 
 const guest = { id: 'sam', name: 'Sam' };
 const outing = buildOuting({ id: 'eiger', guests: [guest] });
@@ -30,4 +30,26 @@ test('a write of another outing changes nothing', () => {
   const { entries } = applyTeamWrites(team, { ...outing, id: 'dom' }, [write]);
 
   expect(entries).toEqual(team.entries);
+});
+
+function createUpdate(changes) {
+  const payload = { outingId: 'eiger', gearItemId: guestEntry.gearItemId, changes };
+  return { type: updateGuestEntryWrite.type, payload };
+}
+
+test('an unsent update keeps the other fields', () => {
+  const { entries } = applyTeamWrites(team, outing, [write, createUpdate({ weightG: 2500 })]);
+
+  expect(entries.at(-1)).toEqual({ ...guestEntry, item: { ...guestEntry.item, weightG: 2500 } });
+});
+
+test('an entry that is not handed over follows its guest', () => {
+  const guests = [guest, { id: 'kim', name: 'Kim' }];
+
+  const { entries } = applyTeamWrites(team, { ...outing, guests }, [
+    write,
+    createUpdate({ guestId: 'kim' }),
+  ]);
+
+  expect(entries.at(-1)).toMatchObject({ ownerId: 'kim', carrierId: 'kim' });
 });

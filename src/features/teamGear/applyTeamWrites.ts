@@ -2,7 +2,14 @@ import type { Schemas } from '@/api/types';
 import { getRowId, isWriteOf, type QueuedWrite } from '@/sync';
 
 import type { TeamEntry, TeamGear, TeamMember } from './team';
-import { omitEntry, putGuestEntryWrite, removeGuestEntryWrite, upsertEntry } from './writes';
+import {
+  omitEntry,
+  putGuestEntryWrite,
+  removeGuestEntryWrite,
+  updateEntry,
+  updateGuestEntryWrite,
+  upsertEntry,
+} from './writes';
 
 function toGuestMember(guest: Schemas['Guest'], teamEntries: readonly TeamEntry[]): TeamMember {
   const entries = teamEntries.filter((entry) => entry.ownerId === guest.id);
@@ -26,6 +33,8 @@ export function applyTeamWrites(
   for (const write of writes) {
     if (isWriteOf(write, putGuestEntryWrite) && write.payload.outingId === outing.id) {
       entries = upsertEntry(entries, write.payload.entry);
+    } else if (isWriteOf(write, updateGuestEntryWrite)) {
+      entries = updateEntry(entries, write.payload);
     } else if (isWriteOf(write, removeGuestEntryWrite)) {
       entries = omitEntry(entries, write.payload.entry);
     }

@@ -13,9 +13,10 @@ export { TeamGearAge } from './components/TeamGearAge';
 export {
   computeLoad,
   selectPartnerGear,
+  type Carrier,
   type Load,
   type TeamEntry,
   type TeamGear,
   type TeamMember,
 } from './team';
-export { putGuestEntryWrite, teamGearWrites } from './writes';
+export { teamGearWrites, updateGuestEntryWrite } from './writes';

@@ -3,6 +3,8 @@ import type { Schemas } from '@/api/types';
 export type TeamGear = Schemas['TeamGear'];
 export type TeamEntry = Schemas['TeamEntry'];
 export type TeamMember = Schemas['TeamMember'];
+/** A participant or a guest. */
+export type Carrier = TeamMember['user'];
 
 /** What a member carries on the climb: `totalWeightG + receivedG - handedOverG`. */
 export interface Load {

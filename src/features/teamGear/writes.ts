@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { defineWrite, getResourceKey, updateCachedData } from '@/sync';
+import type { Schemas } from '@/api/types';
+import { listChangeDetails } from '@/lib/changeDetails';
+import { defineWrite, getResourceKey, trackChangedFields, updateCachedData } from '@/sync';
 
 import { getCachedTeamGearQuery } from './api';
 import type { TeamEntry } from './team';
@@ -8,6 +10,13 @@ import type { TeamEntry } from './team';
 export interface GuestEntryPayload {
   outingId: string;
   entry: TeamEntry;
+}
+
+interface GuestEntryUpdatePayload {
+  outingId: string;
+  gearItemId: string;
+  name: string;
+  changes: Schemas['GuestEntryPatch'];
 }
 
 /** Returns `entries` with `entry` in the position of its earlier copy, or else last. */
@@ -20,19 +29,45 @@ export function omitEntry(entries: readonly TeamEntry[], entry: TeamEntry): Team
   return entries.filter((candidate) => !isSameEntry(candidate, entry));
 }
 
+/** Applies `changes` as the server does: an entry that has not been handed over follows its guest. */
+export function updateEntry(
+  entries: readonly TeamEntry[],
+  { gearItemId, changes }: GuestEntryUpdatePayload,
+): TeamEntry[] {
+  return entries.map((entry) => {
+    if (entry.gearItemId !== gearItemId) return entry;
+    const {
+      guestId: ownerId = entry.ownerId,
+      carrierId,
+      quantity = entry.quantity,
+      packed = entry.packed,
+      ...itemChanges
+    } = changes;
+    const isHandedOver = entry.carrierId !== entry.ownerId;
+    return {
+      ...entry,
+      ownerId,
+      carrierId: carrierId ?? (isHandedOver ? entry.carrierId : ownerId),
+      quantity,
+      packed,
+      item: { ...entry.item, ...itemChanges },
+    };
+  });
+}
+
 function isSameEntry(first: TeamEntry, second: TeamEntry): boolean {
   return first.gearItemId === second.gearItemId;
 }
 
 function cacheEntries(
   queryClient: QueryClient,
-  { outingId, entry }: GuestEntryPayload,
-  update: typeof upsertEntry,
+  outingId: string,
+  update: (entries: TeamEntry[]) => TeamEntry[],
 ): void {
   updateCachedData(
     queryClient,
     getCachedTeamGearQuery(outingId),
-    (team) => team && { ...team, entries: update(team.entries, entry) },
+    (team) => team && { ...team, entries: update(team.entries) },
   );
 }
 
@@ -47,6 +82,7 @@ function listPaths({ outingId, entry }: GuestEntryPayload): string[] {
 export const putGuestEntryWrite = defineWrite({
   type: 'teamGear.putGuestEntry',
   describe: ({ entry }: GuestEntryPayload) => `List a guest’s ${entry.item.name}`,
+  creates: ({ entry }) => [getResourceKey('guestEntry', entry.gearItemId)],
   requires: listRequirements,
   sets: listPaths,
   send: (
@@ -60,7 +96,29 @@ export const putGuestEntryWrite = defineWrite({
       body: { ...itemFields, guestId: ownerId, carrierId, quantity, packed },
     });
   },
-  acknowledge: (queryClient, payload) => cacheEntries(queryClient, payload, upsertEntry),
+  acknowledge: (queryClient, { outingId, entry }) =>
+    cacheEntries(queryClient, outingId, (entries) => upsertEntry(entries, entry)),
+});
+
+export const updateGuestEntryWrite = defineWrite({
+  type: 'teamGear.updateGuestEntry',
+  describe: ({ name }: GuestEntryUpdatePayload) => `Change a guest’s ${name}`,
+  listDetails: ({ changes }, unitSystem) => listChangeDetails(changes, unitSystem),
+  ...trackChangedFields<GuestEntryUpdatePayload>(
+    ({ outingId, gearItemId }) => `outing/${outingId}/guestGear/${gearItemId}`,
+  ),
+  requires: ({ outingId, gearItemId, changes: { guestId } }) => [
+    getResourceKey('outing', outingId),
+    getResourceKey('guestEntry', gearItemId),
+    ...(guestId ? [getResourceKey('guest', guestId)] : []),
+  ],
+  send: (client, { outingId, gearItemId, changes }) =>
+    client.patch('/outings/{id}/guest-gear/{gearItemId}', {
+      path: { id: outingId, gearItemId },
+      body: changes,
+    }),
+  acknowledge: (queryClient, payload) =>
+    cacheEntries(queryClient, payload.outingId, (entries) => updateEntry(entries, payload)),
 });
 
 export const removeGuestEntryWrite = defineWrite({
@@ -70,7 +128,8 @@ export const removeGuestEntryWrite = defineWrite({
   sets: listPaths,
   send: (client, { outingId, entry: { gearItemId } }) =>
     client.delete('/outings/{id}/guest-gear/{gearItemId}', { path: { id: outingId, gearItemId } }),
-  acknowledge: (queryClient, payload) => cacheEntries(queryClient, payload, omitEntry),
+  acknowledge: (queryClient, { outingId, entry }) =>
+    cacheEntries(queryClient, outingId, (entries) => omitEntry(entries, entry)),
 });
 
-export const teamGearWrites = [putGuestEntryWrite, removeGuestEntryWrite];
+export const teamGearWrites = [putGuestEntryWrite, updateGuestEntryWrite, removeGuestEntryWrite];

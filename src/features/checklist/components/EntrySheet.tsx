@@ -13,7 +13,7 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import { canBeWorn, GEAR_LIMITS } from '@/features/gear';
-import { getChangedFields } from '@/lib/forms';
+import { getChangedFields, hasChanges } from '@/lib/forms';
 import { useWeightFormatter } from '@/lib/weight';
 
 import { useChecklistActions } from '../ChecklistActions';
@@ -56,7 +56,7 @@ export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps)
   const { item, warning, gearItemId, ownedQuantity } = entry;
   const draft = applyEntryChanges(entry, edits);
   const changes = getEntryChanges(entry, draft);
-  const isDirty = Object.keys(changes).length > 0;
+  const isDirty = hasChanges(changes);
   const editDraft = (edit: EntryChanges): void => setEdits({ ...edits, ...edit });
   const saveChanges = (): void => {
     if (isDirty) actions.updateEntry(entry, changes);
@@ -172,13 +172,13 @@ export function EntrySheet({ plan, entry, openSheet, onClose }: EntrySheetProps)
           />
         )}
       </ListGroup>
-      {draft.isTeam && plan.partners.length > 0 && (
+      {draft.isTeam && plan.otherCarriers.length > 0 && (
         <ChipGroup
           label="Carried on the climb by"
           hint="You still bring it to the start and tick it off."
           options={[
             { value: plan.userId, label: 'You' },
-            ...plan.partners.map(({ user }) => ({ value: user.id, label: user.displayName })),
+            ...plan.otherCarriers.map(({ id, displayName }) => ({ value: id, label: displayName })),
           ]}
           value={getCarrierId(plan, draft) ?? plan.userId}
           onChange={(userId) => editDraft({ carrierId: userId === plan.userId ? null : userId })}

@@ -19,20 +19,23 @@ import {
 } from '@/components/ui';
 import { findGearType, GearTypeSheet, type WarningDates } from '@/features/gear';
 import { KitPickerSheet, type KitSummary } from '@/features/kits';
-import { setRequiredGearWrite, type Outing, type RequiredGear } from '@/features/outings';
+import { updateRequiredGearWrite, type Outing, type RequiredGear } from '@/features/outings';
 import { formatCount } from '@/lib/text';
 import { useOpenCount } from '@/lib/useOpenCount';
-import { useWriteQueue } from '@/sync';
+import { upsertRows, useWriteQueue } from '@/sync';
 import { spacing } from '@/theme';
 
 import {
-  addRequiredGear,
   createRequiredGear,
+  getRequiredGearChanges,
   listKitRequiredGear,
   listSuggestedRequiredGear,
+  selectUnlistedGear,
 } from '../requiredGear';
 
-const MAX_TYPE_COUNT = API_LIMITS.RequiredGearPut.items.maxItems;
+const MAX_TYPE_COUNT = API_LIMITS.maxRequiredGearCount;
+
+const getGearTypeId = (item: RequiredGear): string => item.gearType;
 
 interface RequiredGearSheetProps {
   outing: Outing;
@@ -53,25 +56,27 @@ function RequiredGearSheetContent({
   onClose,
 }: RequiredGearSheetProps): ReactElement {
   const queue = useWriteQueue();
-  const [editedItems, setEditedItems] = useState<RequiredGear[]>();
+  const [editedItems, setEditedItems] = useState<RequiredGear[]>([]);
   const [picker, setPicker] = useState<'kit' | 'type' | null>(null);
-  const items = editedItems ?? outing.requiredGear ?? [];
-  const savedItems = items.filter((item) => item.quantity > 0);
-  const isTooLong = savedItems.length > MAX_TYPE_COUNT;
+  const storedItems = outing.requiredGear ?? [];
+  const items = upsertRows(storedItems, editedItems, getGearTypeId);
+  const changes = getRequiredGearChanges(storedItems, editedItems);
+  const isDirty = changes.changedItems.length > 0 || changes.removedGearTypes.length > 0;
+  const isTooLong = items.filter((item) => item.quantity > 0).length > MAX_TYPE_COUNT;
   const save = useMutation({
     mutationFn: () =>
-      queue.submit(setRequiredGearWrite, {
+      queue.submit(updateRequiredGearWrite, {
         id: outing.id,
         summitName: outing.summit.name,
-        items: savedItems,
+        changes,
       }),
     onSuccess: onClose,
   });
 
+  const editItems = (changedItems: RequiredGear[]): void =>
+    setEditedItems(upsertRows(editedItems, changedItems, getGearTypeId));
   const addItems = (additions: RequiredGear[]): void =>
-    setEditedItems(addRequiredGear(items, additions));
-  const updateItem = (changed: RequiredGear): void =>
-    setEditedItems(items.map((item) => (item.gearType === changed.gearType ? changed : item)));
+    editItems(selectUnlistedGear(items, additions));
 
   function addKit(kit: KitSummary): void {
     addItems(listKitRequiredGear(kit.items));
@@ -87,7 +92,7 @@ function RequiredGearSheetContent({
       size="large"
       title="Required gear"
       subtitle="Everyone sees it first in their suggestions."
-      isDirty={editedItems !== undefined}
+      isDirty={isDirty}
       header={
         <View style={styles.sources}>
           <Chip
@@ -107,7 +112,7 @@ function RequiredGearSheetContent({
           {save.error && <Notice tone="danger" message={getErrorMessage(save.error)} />}
           <Button
             label="Save list"
-            disabled={editedItems === undefined || isTooLong}
+            disabled={!(isDirty || save.isPending) || isTooLong}
             isLoading={save.isPending}
             onPress={() => save.mutate()}
           />
@@ -128,7 +133,11 @@ function RequiredGearSheetContent({
           </Text>
           <ListGroup>
             {items.map((item) => (
-              <RequiredTypeRow key={item.gearType} item={item} onChange={updateItem} />
+              <RequiredTypeRow
+                key={item.gearType}
+                item={item}
+                onChange={(changed) => editItems([changed])}
+              />
             ))}
           </ListGroup>
         </>

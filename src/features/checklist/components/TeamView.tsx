@@ -13,9 +13,9 @@ import {
   GuestEntrySheet,
   hasPartners,
   MemberLoadRow,
-  putGuestEntryWrite,
   TeamEntryRow,
   TeamGearAge,
+  updateGuestEntryWrite,
   type MemberLoad,
   type TeamEntry,
 } from '@/features/teamGear';
@@ -90,7 +90,7 @@ function TeamList({
   }
 
   function openEntry(entry: TeamEntry): void {
-    if (plan.partners.length > 0) setHandedItemId(entry.gearItemId);
+    if (plan.otherCarriers.length > 0) setHandedItemId(entry.gearItemId);
     else editEntry(entry);
   }
 
@@ -99,8 +99,13 @@ function TeamList({
     if (ownEntry) {
       actions.updateEntry(ownEntry, { carrierId: carrierId === plan.userId ? null : carrierId });
     } else {
-      const payload = { outingId: plan.outing.id, entry: { ...entry, carrierId } };
-      queue.enqueue(putGuestEntryWrite, payload).catch(showErrorToast);
+      const payload = {
+        outingId: plan.outing.id,
+        gearItemId: entry.gearItemId,
+        name: entry.item.name,
+        changes: { carrierId },
+      };
+      queue.enqueue(updateGuestEntryWrite, payload).catch(showErrorToast);
     }
   }
 
@@ -166,6 +171,7 @@ function TeamList({
       />
       <CarrierSheet
         entry={entries.find((entry) => entry.gearItemId === handedItemId)}
+        carriers={[user, ...plan.otherCarriers]}
         loads={loads}
         onSelect={setCarrier}
         onEdit={editEntry}
@@ -173,7 +179,10 @@ function TeamList({
       />
       <GuestEntrySheet
         outing={plan.outing}
-        entry={guestSheet?.entry}
+        entry={
+          entries.find((entry) => entry.gearItemId === guestSheet?.entry?.gearItemId) ??
+          guestSheet?.entry
+        }
         isOpen={guestSheet !== null}
         onClose={() => setGuestSheet(null)}
       />

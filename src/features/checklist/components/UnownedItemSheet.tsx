@@ -9,6 +9,7 @@ import {
   useGearItemForm,
   type GearItemFields,
 } from '@/features/gear';
+import { getChangedFields, hasChanges } from '@/lib/forms';
 import { useOpenCount } from '@/lib/useOpenCount';
 
 import { toInventoryItem, toUnownedItem } from '../acquisition';
@@ -39,16 +40,29 @@ function UnownedItemSheetContent({
 }: UnownedItemSheetProps): ReactElement {
   const actions = useChecklistActions(plan);
   const initialAcquisition = entry?.item.acquisition ?? 'rent';
-  const [acquisition, setAcquisition] = useState<Acquisition>(initialAcquisition);
-  const { form, submitForm } = useGearItemForm(
+  const [chosenAcquisition, setAcquisition] = useState<Acquisition>();
+  const acquisition = chosenAcquisition ?? initialAcquisition;
+  const { form, shownFields, submitForm } = useGearItemForm(
     { ...BLANK_ITEM_FIELDS, ...(entry && toInventoryItem(entry)) },
     saveFields,
   );
 
   function saveFields(fields: GearItemFields): Promise<void> {
+    const { quantity } = fields;
     const unownedItem = toUnownedItem(fields, acquisition);
-    if (entry) actions.updateEntry(entry, { unownedItem, quantity: fields.quantity });
-    else actions.addEntries([createUnownedEntry(unownedItem, { quantity: fields.quantity })]);
+    if (entry) {
+      const itemChanges = getChangedFields(
+        toUnownedItem(shownFields, initialAcquisition),
+        unownedItem,
+      );
+      const changes = {
+        ...getChangedFields(shownFields, { quantity }),
+        ...(hasChanges(itemChanges) && { unownedItem: itemChanges }),
+      };
+      if (hasChanges(changes)) actions.updateEntry(entry, changes);
+    } else {
+      actions.addEntries([createUnownedEntry(unownedItem, { quantity })]);
+    }
     onClose();
     return Promise.resolve();
   }

@@ -9,7 +9,7 @@ import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormScreen, FormTextField, Notice, useDiscardGuard } from '@/components/ui';
 import { useChecklist } from '@/features/checklist';
 import { completeOutingWrite, OutingArtwork, type Outing } from '@/features/outings';
-import { createTextSchema, setSubmitError } from '@/lib/forms';
+import { createTextSchema, getChangedFields, hasChanges, setSubmitError } from '@/lib/forms';
 import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useWriteQueue } from '@/sync';
@@ -64,11 +64,18 @@ function ResultForm({ outing, header, onSaved }: ResultFormProps): ReactElement 
     resolver: standardSchemaResolver(resultSchema),
     defaultValues: { outcome, conditionsNote },
   });
-  useFreshRecord(form, outcome && { outcome, conditionsNote }, (values) => values);
+  const shownResult = useFreshRecord(
+    form,
+    outcome && { outcome, conditionsNote },
+    (values) => values,
+  );
   const { allowRemoval } = useDiscardGuard(form.formState.isDirty);
-  const submitForm = form.handleSubmit(async (result) => {
+  const submitForm = form.handleSubmit(async (values) => {
+    const result = getChangedFields(shownResult ?? { conditionsNote: '' }, values);
     try {
-      await queue.submit(completeOutingWrite, { id: outing.id, summit: outing.summit, result });
+      if (hasChanges(result)) {
+        await queue.submit(completeOutingWrite, { id: outing.id, summit: outing.summit, result });
+      }
       allowRemoval();
       onSaved(!isCorrection && entryCount !== 0);
     } catch (error) {

@@ -3,13 +3,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildStoredEntry } from '@/testing/checklistFixtures';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
 import { createGearItem } from '@/testing/gearFixtures';
-import { pressControl } from '@/testing/gearScreens';
+import { fillField, pressControl, waitForBody } from '@/testing/gearScreens';
 import { buildOuting } from '@/testing/outingFixtures';
 import { renderApp } from '@/testing/renderApp';
 
 const camera = createGearItem({ name: 'Camera', category: 'other' });
 const endedOuting = buildOuting({ startAt: '2020-07-17T04:00:00Z' });
 const completedOuting = { ...endedOuting, status: 'completed' };
+const resultRoute = `PATCH /outings/${endedOuting.id}/result`;
 
 function renderOuting(outing, screenPath, entryFields = {}, routes = {}) {
   return renderApp({
@@ -36,12 +37,30 @@ test('completing needs a result', async () => {
 
 test('a refused completion says why', async () => {
   const refusal = createErrorResponse(409, 'This outing is cancelled.');
-  await renderOuting(endedOuting, 'result', {}, { 'PUT /outings/*/result': refusal });
+  await renderOuting(endedOuting, 'result', {}, { 'PATCH /outings/*/result': refusal });
 
   await pressControl(/^Turned back/, 'radio');
   await pressControl('Complete');
 
   expect(await screen.findByText('This outing is cancelled.')).toBeOnTheScreen();
+});
+
+test('completing without a note sends only the outcome', async () => {
+  const { fakeApi } = await renderOuting(endedOuting, 'result');
+
+  await pressControl(/^Turned back/, 'radio');
+  await pressControl('Complete');
+
+  expect(await waitForBody(fakeApi, resultRoute)).toEqual({ outcome: 'turned_back' });
+});
+
+test('a correction of the note sends only the note', async () => {
+  const { fakeApi } = await renderOuting({ ...completedOuting, outcome: 'summited' }, 'result');
+
+  await fillField('Conditions', 'Dry');
+  await pressControl('Save');
+
+  expect(await waitForBody(fakeApi, resultRoute)).toEqual({ conditionsNote: 'Dry' });
 });
 
 test('the debrief sends what was marked', async () => {

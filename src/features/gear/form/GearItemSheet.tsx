@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LimitError } from '@/api/errors';
 import { Button, Notice, Sheet } from '@/components/ui';
-import { getChangedFields } from '@/lib/forms';
+import { getChangedFields, hasChanges } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { useUnitSystem } from '@/lib/preferences';
 import { useOpenCount } from '@/lib/useOpenCount';
@@ -56,7 +56,7 @@ function GearItemSheetContent({
   async function saveFields(fields: GearItemFields): Promise<void> {
     if (item) {
       const changes = getChangedFields(shownFields, fields);
-      if (Object.keys(changes).length === 0) return;
+      if (!hasChanges(changes)) return;
       await queue.enqueue(updateGearItemWrite, { id: item.id, name: fields.name, changes });
     } else {
       if (itemCount >= GEAR_LIMITS.itemCount) throw new LimitError(INVENTORY_FULL_MESSAGE);

@@ -3,67 +3,54 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { SubmitErrorNotice } from '@/components/query';
-import { Button, DateField, FormTextField, Sheet } from '@/components/ui';
+import { DateField, FormTextField } from '@/components/ui';
 import { useToday } from '@/lib/clock';
-import { createTextSchema, setSubmitError } from '@/lib/forms';
+import { createTextSchema } from '@/lib/forms';
 import { useFreshRecord } from '@/lib/useFreshRecord';
 import { useOpenCount } from '@/lib/useOpenCount';
 
 import { GEAR_LIMITS } from '../limits';
 import type { GearItem } from '../types';
 import { useUpdateItem } from '../useUpdateItem';
+import { ItemFormSheet, type ItemSheetProps } from './ItemFormSheet';
 
 const loanSchema = z.object({
   lentTo: createTextSchema(GEAR_LIMITS.borrowerLength, 'Enter who has it.'),
   lentUntil: z.string().min(1, 'Choose the day it comes back.'),
 });
 
-function toFormValues({ lentTo, lentUntil }: GearItem): z.input<typeof loanSchema> {
+type Loan = z.infer<typeof loanSchema>;
+
+function toFormValues({ lentTo, lentUntil }: GearItem): Loan {
   return { lentTo: lentTo ?? '', lentUntil: lentUntil ?? '' };
 }
 
-interface LoanSheetProps {
-  item: GearItem;
-  isOpen: boolean;
-  onClose: () => void;
-}
-
 /** Lends an item, or changes its loan. */
-export function LoanSheet(props: LoanSheetProps): ReactElement {
+export function LoanSheet(props: ItemSheetProps): ReactElement {
   return <LoanSheetContent key={useOpenCount(props.isOpen)} {...props} />;
 }
 
-function LoanSheetContent({ item, ...sheetProps }: LoanSheetProps): ReactElement {
+function LoanSheetContent(props: ItemSheetProps): ReactElement {
+  const { item } = props;
   const today = useToday();
   const updateItem = useUpdateItem(item);
   const form = useForm({
     resolver: standardSchemaResolver(loanSchema),
     defaultValues: toFormValues(item),
   });
-  useFreshRecord(form, item, toFormValues);
+  const shownItem = useFreshRecord(form, item, toFormValues);
   const lentUntil = useWatch({ control: form.control, name: 'lentUntil' });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors } = form.formState;
 
-  const submitForm = form.handleSubmit(async (loan) => {
-    try {
-      // Both fields go together: half a loan would result if another phone has ended it.
-      await updateItem(loan);
-      sheetProps.onClose();
-    } catch (error) {
-      setSubmitError(form, error);
-    }
-  });
+  async function saveLoan(loan: Loan): Promise<void> {
+    // A new borrower goes with the date: if another phone has ended the loan, a name alone gives no warning.
+    if (loan.lentTo !== shownItem.lentTo) await updateItem(loan);
+    else if (loan.lentUntil !== shownItem.lentUntil)
+      await updateItem({ lentUntil: loan.lentUntil });
+  }
 
   return (
-    <Sheet
-      {...sheetProps}
-      title="Lend it out"
-      subtitle={item.name}
-      isDirty={isDirty}
-      footer={<Button label="Save" isLoading={isSubmitting} onPress={() => submitForm()} />}
-    >
-      <SubmitErrorNotice control={form.control} />
+    <ItemFormSheet {...props} title="Lend it out" form={form} saveValues={saveLoan}>
       <FormTextField
         control={form.control}
         name="lentTo"
@@ -82,6 +69,6 @@ function LoanSheetContent({ item, ...sheetProps }: LoanSheetProps): ReactElement
           form.setValue('lentUntil', date ?? '', { shouldDirty: true, shouldValidate: true })
         }
       />
-    </Sheet>
+    </ItemFormSheet>
   );
 }

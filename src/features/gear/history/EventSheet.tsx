@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { SubmitErrorNotice } from '@/components/query';
-import { Button, ChipGroup, DateField, FormTextField, Sheet } from '@/components/ui';
+import { ChipGroup, DateField, FormTextField } from '@/components/ui';
 import { useToday } from '@/lib/clock';
-import { createTextSchema, setSubmitError } from '@/lib/forms';
+import { createTextSchema } from '@/lib/forms';
 import { useOpenCount } from '@/lib/useOpenCount';
 
+import { ItemFormSheet, type ItemSheetProps } from '../form/ItemFormSheet';
 import { GEAR_EVENT_LABELS } from '../labels';
 import { GEAR_LIMITS } from '../limits';
 import { isLoadBearing } from '../typeQuestion';
-import type { GearItem } from '../types';
 import { useLogEvent } from './useLogEvent';
 
 const KINDS = ['fall', 'damage', 'repair', 'inspection_passed', 'inspection_failed'] as const;
@@ -31,18 +30,13 @@ const eventSchema = z.object({
   note: createTextSchema(GEAR_LIMITS.eventNoteLength),
 });
 
-interface EventSheetProps {
-  item: GearItem;
-  isOpen: boolean;
-  onClose: () => void;
-}
-
 /** Adds an event to an item's history. */
-export function EventSheet(props: EventSheetProps): ReactElement {
+export function EventSheet(props: ItemSheetProps): ReactElement {
   return <EventSheetContent key={useOpenCount(props.isOpen)} {...props} />;
 }
 
-function EventSheetContent({ item, ...sheetProps }: EventSheetProps): ReactElement {
+function EventSheetContent(props: ItemSheetProps): ReactElement {
+  const { item } = props;
   const today = useToday();
   const logEvent = useLogEvent();
   const form = useForm<z.infer<typeof eventSchema>>({
@@ -50,27 +44,16 @@ function EventSheetContent({ item, ...sheetProps }: EventSheetProps): ReactEleme
     defaultValues: { occurredOn: today, note: '' },
   });
   const { kind, occurredOn = today } = useWatch({ control: form.control });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors } = form.formState;
   const kinds = KINDS.filter((value) => value !== 'fall' || isLoadBearing(item));
 
-  const submitForm = form.handleSubmit(async (fields) => {
-    try {
-      await logEvent(item, fields);
-      sheetProps.onClose();
-    } catch (error) {
-      setSubmitError(form, error);
-    }
-  });
-
   return (
-    <Sheet
-      {...sheetProps}
+    <ItemFormSheet
+      {...props}
       title="Log an event"
-      subtitle={item.name}
-      isDirty={isDirty}
-      footer={<Button label="Save" isLoading={isSubmitting} onPress={() => submitForm()} />}
+      form={form}
+      saveValues={(fields) => logEvent(item, fields)}
     >
-      <SubmitErrorNotice control={form.control} />
       <ChipGroup
         label="What happened?"
         options={kinds.map((value) => ({ value, label: GEAR_EVENT_LABELS[value] }))}
@@ -95,6 +78,6 @@ function EventSheetContent({ item, ...sheetProps }: EventSheetProps): ReactEleme
         multiline
         characterLimit={GEAR_LIMITS.eventNoteLength}
       />
-    </Sheet>
+    </ItemFormSheet>
   );
 }

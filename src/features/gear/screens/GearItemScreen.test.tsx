@@ -126,6 +126,45 @@ test('a loan sends the borrower and the date', async () => {
   });
 });
 
+describe('a change of a loan', () => {
+  async function openLoan() {
+    const services = { datePicker: { pickDate: async () => '2098-01-20' } };
+    const lentRope = { ...rope, lentTo: 'Jonas', lentUntil: '2099-01-20' };
+    const { fakeApi } = await renderItem(lentRope, { services });
+    await pressControl('More options');
+    await pressControl('Change the loan');
+    return fakeApi;
+  }
+
+  test('sends a new date alone', async () => {
+    const fakeApi = await openLoan();
+    await pressControl(/^Until/);
+    await screen.findByRole('button', { name: /^Until, .*2098/ });
+    await pressControl('Save');
+
+    expect(await waitForBody(fakeApi, patchRoute)).toEqual({ lentUntil: '2098-01-20' });
+  });
+
+  test('sends a new borrower with the date', async () => {
+    const fakeApi = await openLoan();
+    await fillField('Lent to', 'Aiko');
+    await pressControl('Save');
+
+    expect(await waitForBody(fakeApi, patchRoute)).toEqual({
+      lentTo: 'Aiko',
+      lentUntil: '2099-01-20',
+    });
+  });
+
+  test('queues nothing without a change', async () => {
+    const fakeApi = await openLoan();
+    await pressControl('Save');
+    await pressControl('Mark returned');
+
+    expect(await waitForBody(fakeApi, patchRoute)).toEqual({ lentTo: null, lentUntil: null });
+  });
+});
+
 test('a returned item loses its loan', async () => {
   const { fakeApi } = await renderItem({ ...rope, lentTo: 'Jonas', lentUntil: '2099-01-20' });
   await pressControl('Mark returned');

@@ -15,7 +15,7 @@ import {
   Text,
   useDiscardGuard,
 } from '@/components/ui';
-import { setSubmitError } from '@/lib/forms';
+import { hasChanges, setSubmitError } from '@/lib/forms';
 import { useFreshRecord } from '@/lib/useFreshRecord';
 
 import { refreshGuides, updateProfile, useOwnGuideApplication } from '../api';
@@ -50,8 +50,9 @@ function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): React
   const shownProfile = useFreshRecord(form, profile, getProfileValues);
 
   const submitForm = form.handleSubmit(async (editedProfile) => {
+    const changes = getProfilePatch(shownProfile, editedProfile);
     try {
-      refreshGuides(queryClient, await updateProfile(getProfilePatch(shownProfile, editedProfile)));
+      if (hasChanges(changes)) refreshGuides(queryClient, await updateProfile(changes));
       showToast({ message: 'Profile saved' });
       allowRemoval();
       navigation.goBack();

@@ -21,16 +21,16 @@ import {
 import { useCurrentUser, VerifyEmailNotice } from '@/features/account';
 import { formatStart, useOuting, type Outing } from '@/features/outings';
 import { useReminderSettings } from '@/features/reminders';
-import { setSubmitError } from '@/lib/forms';
+import { hasChanges, setSubmitError } from '@/lib/forms';
 import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/sync';
 
-import { cachePlan, safetyOverviewQuery, savePlan } from '../api';
+import { cachePlan, safetyOverviewQuery, savePlan, updatePlan } from '../api';
 import { AlarmTimeFields } from '../components/AlarmTimeFields';
 import { PagePreviewSheet } from '../components/PagePreviewSheet';
 import { ALARM_LIMITS_TEXT, isAwaitingCheckIn } from '../formatters';
-import { getInitialValues, planSchema } from '../planForm';
+import { getInitialValues, getPlanChanges, planSchema, type PlanValues } from '../planForm';
 import type { SafetyOverview } from '../types';
 import { useAlarm } from '../useAlarm';
 
@@ -67,7 +67,7 @@ function PlanForm({
   const [openedAt] = useState(() => new Date());
   const defaultValues = getInitialValues(outing, overview, openedAt);
   const form = useForm({ resolver: standardSchemaResolver(planSchema), defaultValues });
-  useFreshRecord(form, defaultValues, (values) => values);
+  const shownValues = useFreshRecord(form, defaultValues, (values) => values);
   const { control, formState } = form;
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -79,11 +79,23 @@ function PlanForm({
     setIsPreviewOpen(true);
   });
 
+  async function saveValues(values: PlanValues): Promise<void> {
+    if (!isAwaitingCheckIn(plan)) {
+      cachePlan(queryClient, outing.id, await savePlan(outing.id, values));
+      return;
+    }
+    const changes = getPlanChanges(shownValues, values);
+    // An empty update still shares the outing's current route, meeting point and party.
+    if (hasChanges(changes) || plan?.isPageOutdated) {
+      cachePlan(queryClient, outing.id, await updatePlan(outing.id, changes));
+    }
+  }
+
   const submitForm = form.handleSubmit(async (values) => {
     setIsPreviewOpen(false);
     setSaveErrorMessage(undefined);
     try {
-      cachePlan(queryClient, outing.id, await savePlan(outing.id, values));
+      await saveValues(values);
     } catch (error) {
       setSubmitError(form, error);
       setSaveErrorMessage(getErrorMessage(error));

@@ -8,6 +8,7 @@ import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormTextField, Sheet, Text } from '@/components/ui';
 import { setSubmitError } from '@/lib/forms';
 import { createId } from '@/lib/id';
+import { useFreshRecord } from '@/lib/useFreshRecord';
 import { useOpenCount } from '@/lib/useOpenCount';
 import { useWriteQueue } from '@/sync';
 
@@ -45,9 +46,12 @@ function GuestSheetContent({ outing, guest, isOpen, onClose }: GuestSheetProps):
     resolver: standardSchemaResolver(guestSchema),
     defaultValues: { name: guest?.name ?? '' },
   });
+  const shownName = useFreshRecord(form, guest?.name, (name) => ({ name }));
   const submitForm = form.handleSubmit(async ({ name }) => {
     try {
-      await queue.submit(putGuestWrite, { id: outing.id, guest: { id, name }, isNew });
+      if (name !== shownName) {
+        await queue.submit(putGuestWrite, { id: outing.id, guest: { id, name }, isNew });
+      }
       onClose();
     } catch (error) {
       setSubmitError(form, error);

@@ -99,7 +99,7 @@ export function ParticipantList({ outing, phase, actions }: ParticipantListProps
       </ListGroup>
       <GuestSheet
         outing={outing}
-        guest={guestSheet?.guest}
+        guest={outing.guests?.find(({ id }) => id === guestSheet?.guest?.id) ?? guestSheet?.guest}
         isOpen={guestSheet !== null}
         onClose={() => setGuestSheet(null)}
       />

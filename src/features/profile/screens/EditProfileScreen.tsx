@@ -19,7 +19,7 @@ import {
   updateCurrentUserWrite,
   useCurrentUser,
 } from '@/features/account';
-import { getChangedFields, setSubmitError } from '@/lib/forms';
+import { getChangedFields, hasChanges, setSubmitError } from '@/lib/forms';
 import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useWriteQueue } from '@/sync';
@@ -43,7 +43,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   const submitForm = form.handleSubmit(async (values) => {
     const changes = getChangedFields(shownProfile, values);
     try {
-      if (Object.keys(changes).length > 0) await writeQueue.submit(updateCurrentUserWrite, changes);
+      if (hasChanges(changes)) await writeQueue.submit(updateCurrentUserWrite, changes);
       allowRemoval();
       navigation.goBack();
     } catch (error) {

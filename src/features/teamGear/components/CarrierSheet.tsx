@@ -4,7 +4,7 @@ import { UserAvatar } from '@/components/shared';
 import { Button, Icon, ListGroup, ListRow, Sheet } from '@/components/ui';
 import { useWeightFormatter } from '@/lib/weight';
 
-import type { TeamEntry, TeamMember } from '../team';
+import type { Carrier, TeamEntry, TeamMember } from '../team';
 
 export interface MemberLoad {
   member: TeamMember;
@@ -17,6 +17,8 @@ export interface MemberLoad {
 interface CarrierSheetProps {
   /** The sheet is closed while this is undefined. */
   entry: TeamEntry | undefined;
+  carriers: readonly Carrier[];
+  /** It lacks a carrier whose team gear has not loaded. */
   loads: readonly MemberLoad[];
   onSelect: (entry: TeamEntry, carrierId: string) => void;
   onEdit: (entry: TeamEntry) => void;
@@ -26,6 +28,7 @@ interface CarrierSheetProps {
 /** Hands an entry to a member in one tap, beside what each carries now. */
 export function CarrierSheet({
   entry,
+  carriers,
   loads,
   onSelect,
   onEdit,
@@ -52,18 +55,25 @@ export function CarrierSheet({
       footer={<Button label="Edit or remove" variant="neutral" onPress={editEntry} />}
     >
       <ListGroup>
-        {loads.map(({ member: { user }, name, loadG, isEstimated }) => (
-          <ListRow
-            key={user.id}
-            title={name}
-            subtitle={`Carries ${formatWeight(loadG, isEstimated)}`}
-            leading={<UserAvatar user={user} />}
-            trailing={user.id === entry?.carrierId && <Icon name="checkmark" color="accent" />}
-            role="radio"
-            isChecked={user.id === entry?.carrierId}
-            onPress={() => selectCarrier(user.id)}
-          />
-        ))}
+        {carriers.map((user) => {
+          const load = loads.find(({ member }) => member.user.id === user.id);
+          return (
+            <ListRow
+              key={user.id}
+              title={load?.name ?? user.displayName}
+              subtitle={
+                load
+                  ? `Carries ${formatWeight(load.loadG, load.isEstimated)}`
+                  : 'Load not known yet'
+              }
+              leading={<UserAvatar user={user} />}
+              trailing={user.id === entry?.carrierId && <Icon name="checkmark" color="accent" />}
+              role="radio"
+              isChecked={user.id === entry?.carrierId}
+              onPress={() => selectCarrier(user.id)}
+            />
+          );
+        })}
       </ListGroup>
     </Sheet>
   );

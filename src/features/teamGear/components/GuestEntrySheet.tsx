@@ -18,12 +18,13 @@ import {
   useGearItemForm,
   type GearItemFields,
 } from '@/features/gear';
+import { getChangedFields, hasChanges } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { useOpenCount } from '@/lib/useOpenCount';
 import { useWriteQueue } from '@/sync';
 
 import type { TeamEntry } from '../team';
-import { putGuestEntryWrite, removeGuestEntryWrite } from '../writes';
+import { putGuestEntryWrite, removeGuestEntryWrite, updateGuestEntryWrite } from '../writes';
 
 interface GuestEntrySheetProps {
   outing: Schemas['Outing'];
@@ -45,39 +46,37 @@ function GuestEntrySheetContent({
   onClose,
 }: GuestEntrySheetProps): ReactElement {
   const queue = useWriteQueue();
-  const [initial] = useState(() => ({
-    gearItemId: entry?.gearItemId ?? createId(),
-    ownerId: entry?.ownerId ?? guests[0]?.id ?? '',
-    packed: entry?.packed ?? false,
-  }));
-  const [ownerId, setOwnerId] = useState(initial.ownerId);
-  const [packed, setPacked] = useState(initial.packed);
-  const { form, submitForm } = useGearItemForm(
+  const [newId] = useState(createId);
+  const stored = { guestId: entry?.ownerId ?? guests[0]?.id ?? '', packed: entry?.packed ?? false };
+  const [edits, setEdits] = useState<Partial<typeof stored>>({});
+  const { guestId, packed } = { ...stored, ...edits };
+  const editedFields = getChangedFields(stored, edits);
+  const { form, shownFields, submitForm } = useGearItemForm(
     { ...BLANK_ITEM_FIELDS, ...(entry && { ...entry.item, quantity: entry.quantity }) },
     saveFields,
   );
 
   async function saveFields(fields: GearItemFields): Promise<void> {
     const { name, category, weightG, gearType, isWeightEstimated, quantity } = fields;
-    const isHandedOver = entry !== undefined && entry.carrierId !== entry.ownerId;
-    const savedEntry: TeamEntry = {
-      gearItemId: initial.gearItemId,
-      ownerId,
-      carrierId: isHandedOver ? entry.carrierId : ownerId,
-      quantity,
-      packed,
-      item: {
-        name,
-        category,
-        weightG,
-        gearType,
-        isWeightEstimated,
-        isConsumable: false,
-        condition: 'good',
-        expiresOn: null,
-      },
-    };
-    await queue.submit(putGuestEntryWrite, { outingId, entry: savedEntry });
+    const itemFields = { name, category, weightG, gearType, isWeightEstimated };
+    if (entry) {
+      const changes = {
+        ...getChangedFields(shownFields, { ...itemFields, quantity }),
+        ...editedFields,
+      };
+      const payload = { outingId, gearItemId: entry.gearItemId, name, changes };
+      if (hasChanges(changes)) await queue.submit(updateGuestEntryWrite, payload);
+    } else {
+      const newEntry: TeamEntry = {
+        gearItemId: newId,
+        ownerId: guestId,
+        carrierId: guestId,
+        quantity,
+        packed,
+        item: { ...itemFields, isConsumable: false, condition: 'good', expiresOn: null },
+      };
+      await queue.submit(putGuestEntryWrite, { outingId, entry: newEntry });
+    }
     onClose();
   }
 
@@ -99,7 +98,7 @@ function GuestEntrySheetContent({
       size="large"
       title="A guest’s gear"
       subtitle="Firnline can’t check its age or condition. Ask them."
-      isDirty={form.formState.isDirty || ownerId !== initial.ownerId || packed !== initial.packed}
+      isDirty={form.formState.isDirty || hasChanges(editedFields)}
       footer={
         <ButtonRow>
           {entry && (
@@ -118,12 +117,16 @@ function GuestEntrySheetContent({
       <ChipGroup
         label="Brought by"
         options={guests.map((guest) => ({ value: guest.id, label: guest.name }))}
-        value={ownerId}
-        onChange={setOwnerId}
+        value={guestId}
+        onChange={(value) => setEdits({ ...edits, guestId: value })}
       />
       <BriefItemFields form={form} />
       <ListGroup>
-        <SwitchRow title="They have packed it" value={packed} onChange={setPacked} />
+        <SwitchRow
+          title="They have packed it"
+          value={packed}
+          onChange={(value) => setEdits({ ...edits, packed: value })}
+        />
       </ListGroup>
     </Sheet>
   );
