@@ -3177,7 +3177,6 @@ components:
         text: { type: string, minLength: 1, maxLength: 1000 }
         summitId: { type: string, format: uuid, description: The summit that the user asks from. An unknown id is ignored. }
         outingId: { type: string, format: uuid, description: The outing that the user chose on the previous answer's card. }
-        unitSystem: { type: string, enum: [ metric, imperial ], description: Defaults to metric. }
     AssistantIntent:
       type: string
       enum: [ gear_warnings, missing_essentials, unpacked_items, pack_weight, team_gear, meeting, daylight, packing_list ]

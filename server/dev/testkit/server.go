@@ -22,6 +22,7 @@ import (
 
 	"firnline/dev/fakes"
 	"firnline/internal/app"
+	"firnline/internal/assistant/knowledge"
 	"firnline/internal/database"
 )
 
@@ -32,6 +33,13 @@ var StartTime = time.Date(2027, time.July, 1, 8, 0, 0, 0, time.UTC)
 
 // Option changes the configuration or dependencies before the server is built.
 type Option func(*app.Config, *app.Dependencies)
+
+// WithRealAssistant uses the production Responder. It trains first, because under the race detector
+// that could outlast the first request's timeout.
+func WithRealAssistant(_ *app.Config, dependencies *app.Dependencies) {
+	knowledge.Load()
+	dependencies.AssistantResponder = nil
+}
 
 // Server is a running instance. It stops when the test ends.
 type Server struct {

@@ -101,7 +101,10 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	responder := dependencies.AssistantResponder
 	if responder == nil {
 		responder = knowledge.NewResponder(knowledge.NewDatabaseCatalog(db, outingService))
-		a.startHooks = append(a.startHooks, func(context.Context) error { return knowledge.Load() })
+		a.startHooks = append(a.startHooks, func(context.Context) error {
+			knowledge.Load()
+			return nil
+		})
 	}
 	assistantService := assistant.NewService(db, clock, responder)
 

@@ -36,7 +36,7 @@ func newFakeServer(t *testing.T, responder fakes.Responder) *testkit.Server {
 // newRealServer returns a server with the production Responder.
 func newRealServer(t *testing.T) *testkit.Server {
 	t.Helper()
-	return testkit.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.AssistantResponder = nil })
+	return testkit.NewServer(t, testkit.WithRealAssistant)
 }
 
 func askQuestion(t *testing.T, client *testkit.Client, body testkit.JSON) answerStream {

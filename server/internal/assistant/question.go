@@ -22,10 +22,7 @@ var errBlankQuestion = apperror.InvalidField("text", "Type a question.")
 
 // readQuestion adds the previous topic and the summit to body, or returns errBlankQuestion.
 func readQuestion(db *gorm.DB, userID uuid.UUID, body api.AssistantQuestion, now time.Time) (Question, error) {
-	question := Question{
-		UserID: userID, Text: strings.TrimSpace(body.Text), AskedAt: now,
-		IsImperial: api.GetOrDefault(body.UnitSystem, "") == api.AssistantQuestionUnitSystemImperial,
-	}
+	question := Question{UserID: userID, Text: strings.TrimSpace(body.Text), AskedAt: now}
 	if question.Text == "" {
 		return Question{}, errBlankQuestion
 	}

@@ -14,10 +14,9 @@ import (
 
 // Question is what a user asked, and in which context.
 type Question struct {
-	UserID     uuid.UUID
-	Text       string
-	AskedAt    time.Time
-	IsImperial bool
+	UserID  uuid.UUID
+	Text    string
+	AskedAt time.Time
 	// AttachedSummit is nil unless the user asks from a summit's page.
 	AttachedSummit *summits.Summit
 	// Previous is the topic of the answer that the question may follow up. It is zero if there is none.

@@ -11,7 +11,6 @@ import (
 	"firnline/dev/fakes"
 	"firnline/dev/testkit"
 	"firnline/internal/api"
-	"firnline/internal/app"
 )
 
 func newBookingBody(guide *testkit.Client, summit api.Summit) testkit.JSON {
@@ -122,7 +121,7 @@ func TestPersonalSummitVisibility(t *testing.T) {
 func TestTheAssistantDescribesAPersonalSummitToItsOwnerOnly(t *testing.T) {
 	t.Parallel()
 	preloadGazetteer(t)
-	server := testkit.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.AssistantResponder = nil })
+	server := testkit.NewServer(t, testkit.WithRealAssistant)
 	owner, question := server.SignUp(), testkit.JSON{"text": "Tell me about Pilatus"}
 	owner.CreatePost(testkit.JSON{"summitId": owner.CreatePersonalSummit().ID})
 
@@ -133,7 +132,7 @@ func TestTheAssistantDescribesAPersonalSummitToItsOwnerOnly(t *testing.T) {
 func TestTheAssistantIgnoresAnAttachedPersonalSummitOfAnotherUser(t *testing.T) {
 	t.Parallel()
 	preloadGazetteer(t)
-	server := testkit.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) { dependencies.AssistantResponder = nil })
+	server := testkit.NewServer(t, testkit.WithRealAssistant)
 	owner := server.SignUp()
 	summit := owner.CreatePersonalSummit()
 	owner.CreateOuting(testkit.JSON{"summitId": summit.ID, "visibility": "open"})

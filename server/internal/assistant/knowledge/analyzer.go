@@ -2,6 +2,7 @@ package knowledge
 
 import (
 	"cmp"
+	"fmt"
 	"maps"
 	"regexp"
 	"slices"
@@ -10,37 +11,32 @@ import (
 
 	"github.com/blevesearch/snowballstem"
 	"github.com/blevesearch/snowballstem/english"
-	"golang.org/x/text/unicode/norm"
 
 	"firnline/internal/api"
+	"firnline/internal/geocode"
 )
 
 const (
 	maxSynonymWordCount = 3
+	// minStemmedLength keeps an abbreviation such as "AMS" apart from a word such as "am".
+	minStemmedLength = 4
 	// minCorrectedLength excludes short words, which have too many neighbors.
 	minCorrectedLength = 5
 )
 
 var (
-	wordPattern = regexp.MustCompile(`\pN+|\pL[\pL\pN]*`)
-	// altitudePattern matches a high altitude in metres or feet.
-	altitudePattern = regexp.MustCompile(`^([3-8]|1\d)\d{3}$`)
-	// unstemmedWords would otherwise share a stem with an unrelated word, as "bearing" does with "bear".
-	unstemmedWords = []string{"ams", "bearing", "simulation", "lightening", "considerable"}
+	contractionPattern = regexp.MustCompile(`(?i)['’‘` + "`" + `](s|t|m|re|ve|ll|d)\b`)
+	unitPattern        = regexp.MustCompile(`(\d)(\pL)`)
 )
 
-// splitWords returns the words of text in lower case, without accents and apostrophes.
+// splitWords returns the words of text as the summit search does, but with "can't" as one word and "4,000m" as two.
 func splitWords(text string) []string {
-	return wordPattern.FindAllString(strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Mn, character) || strings.ContainsRune("'’‘`", character) {
-			return -1
-		}
-		return unicode.ToLower(character)
-	}, norm.NFKD.String(strings.ReplaceAll(text, ",000", "000"))), -1)
+	text = contractionPattern.ReplaceAllString(strings.ReplaceAll(text, ",000", "000"), "$1")
+	return geocode.SplitWords(unitPattern.ReplaceAllString(text, "$1 $2"))
 }
 
 func stemWord(word string) string {
-	if slices.Contains(unstemmedWords, word) {
+	if len(word) < minStemmedLength {
 		return word
 	}
 	environment := snowballstem.NewEnv(word)
@@ -61,13 +57,18 @@ type analyzer struct {
 	// classes maps a stem to its word class, which is "known" for any other stem of the articles.
 	classes map[string]string
 	// corrections maps a known word, whole and with each letter deleted in turn, to that word.
-	corrections  map[string]string
-	englishStems map[string]bool
+	corrections map[string]string
+	// commonWords holds the words of the dictionary and of the word classes. knownStems adds those of all content.
+	commonWords, knownStems map[string]bool
 }
 
-// newAnalyzer corrects typos to the words of articleText, unless they are words of englishText.
-func newAnalyzer(source vocabulary, articleText, englishText string) analyzer {
-	a := analyzer{source, splitWords(source.StopWords), map[string][]string{}, map[string]string{}, map[string]string{}, map[string]bool{}}
+// newAnalyzer corrects typos to the words of articleText, unless they are common or occur in exampleText.
+func newAnalyzer(source vocabulary, articleText, exampleText string) analyzer {
+	a := analyzer{source, splitWords(source.StopWords), map[string][]string{}, map[string]string{}, map[string]string{}, map[string]bool{}, map[string]bool{}}
+	dictionary := string(must(files.ReadFile("data/english_words.txt")))
+	for _, word := range slices.Concat(strings.Fields(dictionary), splitWords(fmt.Sprint(source.WordClasses)), monthNames, dayNames) {
+		a.commonWords[word], a.knownStems[stemWord(word)] = true, true
+	}
 	for replacement, phrases := range source.Synonyms {
 		for phrase := range strings.SplitSeq(phrases, ",") {
 			a.replacements[strings.Join(splitStems(phrase), " ")] = splitStems(replacement)
@@ -84,8 +85,8 @@ func newAnalyzer(source vocabulary, articleText, englishText string) analyzer {
 			a.classes[stem] = class
 		}
 	}
-	for _, word := range listDistinct(splitWords(articleText + " " + englishText)) {
-		a.englishStems[stemWord(word)] = true
+	for _, word := range listDistinct(splitWords(articleText + " " + exampleText)) {
+		a.knownStems[stemWord(word)] = true
 	}
 	return a
 }
@@ -100,7 +101,7 @@ func listDeletions(word string) []string {
 
 // correctWord returns the known word within one edit of word, or else word.
 func (a analyzer) correctWord(word string) string {
-	if len(word) >= minCorrectedLength && !a.englishStems[stemWord(word)] {
+	if len(word) >= minCorrectedLength && !a.knownStems[stemWord(word)] {
 		for _, variant := range listDeletions(word) {
 			if correction, ok := a.corrections[variant]; ok {
 				return correction
@@ -121,8 +122,6 @@ func (a analyzer) extractTerms(words []string) []string {
 		}
 		if wordCount > 0 {
 			terms = append(terms, a.replacements[strings.Join(stems[index:index+wordCount], " ")]...)
-		} else if altitudePattern.MatchString(words[index]) {
-			terms = append(terms, stemWord("altitude"))
 		} else if !slices.Contains(a.stopWords, words[index]) && !unicode.IsDigit(rune(words[index][0])) {
 			terms = append(terms, stems[index])
 		}
@@ -131,30 +130,25 @@ func (a analyzer) extractTerms(words []string) []string {
 	return terms
 }
 
-// extractFeatures returns each stem, class and search term, each adjacent pair of stems and of classes,
-// and each pair of classes at any distance.
+// getClass returns the word class of word. A stop word without one is its own class.
+func (a analyzer) getClass(word string) string {
+	class := a.classes[stemWord(word)]
+	if slices.Contains(a.stopWords, word) && (class == "" || class == "known") {
+		return word
+	}
+	return "<" + cmp.Or(class, "unknown") + ">"
+}
+
+// extractFeatures returns each search term, stem and word class, and each adjacent pair of stems and of classes.
 func (a analyzer) extractFeatures(words []string) []string {
-	features := []string{"<bias>"}
+	features := api.MapSlice(a.extractTerms(words), func(term string) string { return "=" + term })
 	previousStem, previousClass := "<start>", "<start>"
-	var classes []string
 	for _, word := range words {
-		stem := stemWord(word)
-		class := "<" + cmp.Or(a.classes[stem], "unknown") + ">"
-		if slices.Contains(a.stopWords, word) && cmp.Or(a.classes[stem], "known") == "known" {
-			class = stem
-		} else {
-			for _, earlierClass := range classes {
-				features = append(features, min(class, earlierClass)+"&"+max(class, earlierClass))
-			}
-			classes = listDistinct(append(classes, class))
-		}
+		stem, class := stemWord(word), a.getClass(word)
 		features = append(features, stem, class, previousStem+" "+stem, previousClass+" "+class)
 		previousStem, previousClass = stem, class
 	}
-	for _, term := range a.extractTerms(words) {
-		features = append(features, "="+term)
-	}
-	return listDistinct(features)
+	return listDistinct(append(features, "<bias>"))
 }
 
 func listDistinct(values []string) []string {

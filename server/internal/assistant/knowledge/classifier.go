@@ -1,79 +1,89 @@
 package knowledge
 
 import (
+	"cmp"
+	"maps"
 	"math"
 	"math/rand/v2"
 	"slices"
+
+	"firnline/internal/api"
 )
 
 const (
-	epochCount   = 20
-	learningRate = 1.0
+	epochCount = 20
 	// dropoutRate is the share of features that each training step omits, so that no single word decides.
 	dropoutRate = 0.3
 )
 
 // classifier is a multinomial logistic regression.
 type classifier struct {
-	labels []string
+	extractFeatures func(words []string) []string
+	labels          []string
 	// weights maps a feature to one weight per label.
 	weights map[string][]float64
 }
 
+// sample is one training example, with the weights of each of its features.
+type sample struct {
+	labelIndex int
+	rows       [][]float64
+}
+
 // fitClassifier learns to predict the title of examples from their phrasings, by stochastic
 // gradient descent. The seed is fixed, so every process fits the same weights.
-func fitClassifier(a analyzer, examples []document) classifier {
-	c := classifier{weights: map[string][]float64{}}
-	var featureLists [][]string
-	var exampleLabels []string
-	counts := map[string]float64{}
-	for _, example := range examples {
-		counts[example.title] += float64(len(example.phrasings))
-		for _, phrasing := range example.phrasings {
-			featureLists, exampleLabels = append(featureLists, a.extractFeatures(splitWords(phrasing))), append(exampleLabels, example.title)
-		}
-	}
-	c.labels = listDistinct(exampleLabels)
-	random := rand.New(rand.NewPCG(1, 1)) //nolint:gosec // The sequence must be reproducible.
-	for epoch := range epochCount {
-		rate := learningRate * float64(epochCount-epoch) / epochCount
-		for _, exampleIndex := range random.Perm(len(featureLists)) {
-			features := slices.DeleteFunc(slices.Clone(featureLists[exampleIndex]), func(string) bool { return random.Float64() < dropoutRate })
-			label := exampleLabels[exampleIndex]
-			gradient := c.computeProbabilities(features)
-			gradient[slices.Index(c.labels, label)]--
-			// A label with fewer examples takes larger steps.
-			step := rate * math.Sqrt(float64(len(featureLists))/counts[label]/float64(len(c.labels)*len(features)))
-			for _, feature := range features {
+func fitClassifier(extractFeatures func([]string) []string, learningRate float64, examples ...[]document) classifier {
+	documents := slices.Concat(examples...)
+	c := classifier{extractFeatures, listDistinct(api.MapSlice(documents, func(d document) string { return d.title })), map[string][]float64{}}
+	var samples []sample
+	sampleCounts := make([]float64, len(c.labels))
+	for _, source := range documents {
+		for _, phrasing := range source.phrasings {
+			added := sample{labelIndex: slices.Index(c.labels, source.title)}
+			for _, feature := range extractFeatures(splitWords(phrasing)) {
 				if c.weights[feature] == nil {
 					c.weights[feature] = make([]float64, len(c.labels))
 				}
-				weights := c.weights[feature]
-				for index := range weights {
-					weights[index] -= step * gradient[index]
-				}
+				added.rows = append(added.rows, c.weights[feature])
+			}
+			samples = append(samples, added)
+			sampleCounts[added.labelIndex]++
+		}
+	}
+	random := rand.New(rand.NewPCG(1, 1)) //nolint:gosec // The sequence must be reproducible.
+	var rows [][]float64
+	for epoch := range epochCount {
+		rate := learningRate * float64(epochCount-epoch) / epochCount
+		for _, sampleIndex := range random.Perm(len(samples)) {
+			labelIndex := samples[sampleIndex].labelIndex
+			rows = slices.DeleteFunc(append(rows[:0], samples[sampleIndex].rows...), func([]float64) bool { return random.Float64() < dropoutRate })
+			gradient := c.computeSoftmax(rows)
+			gradient[labelIndex]--
+			// A label with fewer samples takes larger steps.
+			step := rate * math.Sqrt(float64(len(samples))/sampleCounts[labelIndex]/float64(len(c.labels)*len(rows)))
+			for _, row := range rows {
+				addScaled(row, gradient, -step)
 			}
 		}
 	}
 	return c
 }
 
-// predictLabels returns the likeliest label, and the probability of each.
-func (c classifier) predictLabels(features []string) (string, map[string]float64) {
-	values, probabilities := c.computeProbabilities(features), map[string]float64{}
-	for index, label := range c.labels {
-		probabilities[label] = values[index]
+// predictLabels returns the probability of each label.
+func (c classifier) predictLabels(words []string) map[string]float64 {
+	rows := api.MapSlice(c.extractFeatures(words), func(feature string) []float64 { return c.weights[feature] })
+	probabilities := map[string]float64{}
+	for index, probability := range c.computeSoftmax(rows) {
+		probabilities[c.labels[index]] = probability
 	}
-	return c.labels[slices.Index(values, slices.Max(values))], probabilities
+	return probabilities
 }
 
-// computeProbabilities returns the softmax of the summed weights, normalized so that length adds no certainty.
-func (c classifier) computeProbabilities(features []string) []float64 {
+// computeSoftmax normalizes the sum of rows by their count, so that length adds no certainty.
+func (c classifier) computeSoftmax(rows [][]float64) []float64 {
 	scores := make([]float64, len(c.labels))
-	for _, feature := range features {
-		for index, weight := range c.weights[feature] {
-			scores[index] += weight / math.Sqrt(float64(len(features)))
-		}
+	for _, row := range rows {
+		addScaled(scores, row, 1/math.Sqrt(float64(len(rows))))
 	}
 	maxScore, total := slices.Max(scores), 0.0
 	for index, score := range scores {
@@ -84,4 +94,17 @@ func (c classifier) computeProbabilities(features []string) []float64 {
 		scores[index] /= total
 	}
 	return scores
+}
+
+func addScaled(target, values []float64, factor float64) {
+	for index, value := range values {
+		target[index] += factor * value
+	}
+}
+
+// rankLabels returns the keys of probabilities, the likeliest first.
+func rankLabels(probabilities map[string]float64) []string {
+	return slices.SortedFunc(maps.Keys(probabilities), func(a, b string) int {
+		return cmp.Or(cmp.Compare(probabilities[b], probabilities[a]), cmp.Compare(a, b))
+	})
 }

@@ -1,9 +1,11 @@
 package knowledge
 
 import (
-	"fmt"
 	"io/fs"
+	"slices"
 	"strings"
+
+	"firnline/internal/api"
 )
 
 // document is one level-1 section of a Markdown file: an article, a reply or a label's examples.
@@ -19,36 +21,46 @@ func (d document) formatMarkdown() string {
 	return "# " + d.title + "\n\n" + d.body
 }
 
-// readDocuments parses the files that match pattern. A section is a "# " title, optional "> " lines
-// of phrasings separated by " | ", and a body.
-func readDocuments(pattern string) ([]document, error) {
-	paths, err := fs.Glob(files, pattern)
-	if err != nil {
-		return nil, fmt.Errorf("list %s: %w", pattern, err)
-	}
+// readDocuments parses the embedded files that match pattern. A section is a "# " title, optional
+// "> " lines of phrasings separated by " | ", and a body.
+func readDocuments(pattern string) []document {
 	var documents []document
-	for _, path := range paths {
-		content, err := files.ReadFile(path)
-		if err != nil {
-			return nil, fmt.Errorf("read %s: %w", path, err)
-		}
-		for _, section := range strings.Split("\n"+string(content), "\n# ")[1:] {
-			documents = append(documents, parseSection(path, section))
+	for _, path := range must(fs.Glob(files, pattern)) {
+		for _, section := range strings.Split("\n"+string(must(files.ReadFile(path))), "\n# ")[1:] {
+			title, content, _ := strings.Cut(section, "\n")
+			parsed := document{path: path, title: title}
+			for line := range strings.Lines(content) {
+				if phrasings, isQuote := strings.CutPrefix(line, "> "); isQuote {
+					parsed.phrasings = append(parsed.phrasings, strings.Split(strings.TrimSpace(phrasings), " | ")...)
+				} else {
+					parsed.body += line
+				}
+			}
+			parsed.body = strings.TrimSpace(parsed.body)
+			documents = append(documents, parsed)
 		}
 	}
-	return documents, nil
+	return documents
 }
 
-func parseSection(path, section string) document {
-	title, content, _ := strings.Cut(section, "\n")
-	parsed := document{path: path, title: title}
-	for line := range strings.Lines(content) {
-		if phrasings, isQuote := strings.CutPrefix(line, "> "); isQuote {
-			parsed.phrasings = append(parsed.phrasings, strings.Split(strings.TrimSpace(phrasings), " | ")...)
-		} else {
-			parsed.body += line
-		}
+// findDocument returns the document with title, or a zero document.
+func findDocument(documents []document, title string) document {
+	if index := slices.IndexFunc(documents, func(d document) bool { return d.title == title }); index >= 0 {
+		return documents[index]
 	}
-	parsed.body = strings.TrimSpace(parsed.body)
-	return parsed
+	return document{}
+}
+
+func joinText(documents ...document) string {
+	return strings.Join(api.MapSlice(documents, func(d document) string { return d.formatMarkdown() + " " + strings.Join(d.phrasings, " ") }), " ")
+}
+
+func relabel(label string, documents ...[]document) []document {
+	return api.MapSlice(slices.Concat(documents...), func(d document) document { return document{title: label, phrasings: d.phrasings} })
+}
+
+// addTextAsPhrasings makes the title and each sentence of article an example of it.
+func addTextAsPhrasings(article document) document {
+	sentences := strings.FieldsFunc(article.body, func(character rune) bool { return character == '.' || character == '\n' })
+	return document{title: article.title, phrasings: slices.Concat(article.phrasings, sentences, []string{article.title})}
 }

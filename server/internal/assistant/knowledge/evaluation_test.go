@@ -48,6 +48,7 @@ type fakeCatalog struct {
 
 var summitNames = []string{
 	"Mont Blanc", "Mont Blanc du Tacul", "Matterhorn", "Mount Rainier", "Mount Hood", "Kilimanjaro", "Ben Nevis", "Gran Paradiso", "Breithorn",
+	"Mount Bear", "Mont Glacier", "Mount June", "The Helmet", "Table Mountain",
 }
 
 func buildSummit(name string) *summits.Summit {
@@ -169,9 +170,7 @@ func TestNoEvaluationQuestionOccursInTraining(t *testing.T) {
 	normalize := func(text string) string { return strings.Join(splitWords(text), " ") }
 	isTrainingText := map[string]bool{}
 	for _, pattern := range []string{"articles/*.md", "examples/*.md", "examples/kinds/*.md"} {
-		documents, err := readDocuments(pattern)
-		require.NoError(t, err)
-		for _, source := range documents {
+		for _, source := range readDocuments(pattern) {
 			for _, phrasing := range source.phrasings {
 				isTrainingText[normalize(phrasing)] = true
 			}
@@ -185,14 +184,13 @@ func TestNoEvaluationQuestionOccursInTraining(t *testing.T) {
 
 func BenchmarkBuildLibrary(b *testing.B) {
 	for b.Loop() {
-		_, err := buildLibrary()
-		require.NoError(b, err)
+		buildLibrary()
 	}
 }
 
 func BenchmarkRespond(b *testing.B) {
 	questions := readQuestions(b, developmentPath)
-	require.NoError(b, Load())
+	Load()
 	for index := 0; b.Loop(); index++ {
 		getAnswer(b, questions[index%len(questions)].text)
 	}

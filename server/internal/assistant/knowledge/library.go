@@ -3,7 +3,6 @@ package knowledge
 
 import (
 	"embed"
-	"errors"
 	"fmt"
 	"slices"
 	"strings"
@@ -15,81 +14,74 @@ import (
 	"firnline/internal/assistant/firstaid"
 )
 
+const (
+	learningRate = 1
+	// articleLearningRate is higher, because each article has few examples.
+	articleLearningRate = 3
+	// firstAidPath holds the articles that the daily limit never blocks, and that do not end an emergency.
+	firstAidPath = "articles/12-first-aid-and-rescue.md"
+)
+
 //go:embed articles data examples
 var files embed.FS
 
 // vocabulary is the content of data/vocabulary.yaml.
 type vocabulary struct {
-	StopWords            string            `yaml:"stopWords"`
-	CrisisPhrases        string            `yaml:"crisisPhrases"`
-	EmergencyPhrases     string            `yaml:"emergencyPhrases"`
-	Synonyms             map[string]string `yaml:"synonyms"`
-	WordClasses          map[string]string `yaml:"wordClasses"`
-	SummitPrefixes       []string          `yaml:"summitPrefixes"`
-	AmbiguousSummitNames []string          `yaml:"ambiguousSummitNames"`
-	SummitAliases        map[string]string `yaml:"summitAliases"`
-	Descriptions         map[string]string `yaml:"descriptions"`
+	StopWords        string            `yaml:"stopWords"`
+	CrisisPhrases    string            `yaml:"crisisPhrases"`
+	EmergencyPhrases string            `yaml:"emergencyPhrases"`
+	Synonyms         map[string]string `yaml:"synonyms"`
+	WordClasses      map[string]string `yaml:"wordClasses"`
+	SummitPrefixes   []string          `yaml:"summitPrefixes"`
+	SummitAliases    map[string]string `yaml:"summitAliases"`
+	Descriptions     map[string]string `yaml:"descriptions"`
 }
 
 // library is the parsed content of files. It is immutable.
 type library struct {
 	analyzer
-	firstAid firstaid.Card
-	replies  []document
-	// intents holds the examples of each intent.
-	intents []document
+	firstAid                   firstaid.Card
+	articles, replies, intents []document
 	// kindClassifier predicts a title of examples/kinds/, and intentClassifier one of intents or labelArticle.
-	kindClassifier   classifier
-	intentClassifier classifier
-	articles         searchIndex
-	situations       searchIndex
+	kindClassifier, intentClassifier classifier
+	// articleClassifier predicts an article's title, and situationClassifier a situation's id.
+	articleClassifier, situationClassifier classifier
+	// followUpClassifier predicts labelFollowUp, labelEmergency or labelAnswer for a question during an emergency.
+	followUpClassifier classifier
 }
 
 // loadLibrary builds the library once per process.
-var loadLibrary = sync.OnceValues(buildLibrary)
+var loadLibrary = sync.OnceValue(buildLibrary)
 
-func buildLibrary() (*library, error) {
-	articles, articlesErr := readDocuments("articles/*.md")
-	replies, repliesErr := readDocuments("data/replies.md")
-	kinds, kindsErr := readDocuments("examples/kinds/*.md")
-	intents, intentsErr := readDocuments("examples/intents.md")
-	situations, situationsErr := readDocuments("examples/situations.md")
-	dictionary, dictionaryErr := files.ReadFile("data/english_words.txt")
-	vocabularyYAML, vocabularyErr := files.ReadFile("data/vocabulary.yaml")
-	card, cardErr := firstaid.ReadCard()
-	var words vocabulary
-	err := errors.Join(articlesErr, repliesErr, kindsErr, intentsErr, situationsErr, dictionaryErr, vocabularyErr, cardErr, yaml.Unmarshal(vocabularyYAML, &words))
-	if err != nil {
-		return nil, fmt.Errorf("read assistant content: %w", err)
+func buildLibrary() *library {
+	l := &library{
+		firstAid: must(firstaid.ReadCard()), articles: readDocuments("articles/*.md"),
+		replies: readDocuments("data/replies.md"), intents: readDocuments("examples/intents.md"),
 	}
-
-	for index := range articles {
-		for _, situation := range card.Situations {
-			articles[index].body = strings.ReplaceAll(articles[index].body, "<"+situation.ID+">", situation.FormatMarkdown())
+	for index := range l.articles {
+		for _, situation := range l.firstAid.Situations {
+			l.articles[index].body = strings.ReplaceAll(l.articles[index].body, "<"+situation.ID+">", situation.FormatMarkdown())
 		}
 	}
-	analyzer := newAnalyzer(words, joinText(slices.Concat(articles, situations)), joinText(slices.Concat(kinds, intents))+string(dictionary)+fmt.Sprint(words))
-	return &library{
-		analyzer: analyzer, firstAid: card, replies: replies, intents: intents,
-		kindClassifier:   fitClassifier(analyzer, slices.Concat(kinds, relabel(articles, labelAnswer), relabel(intents, labelAnswer), relabel(situations, labelEmergency))),
-		intentClassifier: fitClassifier(analyzer, slices.Concat(intents, relabel(articles, labelArticle))),
-		articles:         newSearchIndex(analyzer, articles),
-		situations:       newSearchIndex(analyzer, situations),
-	}, nil
+	var words vocabulary
+	must(&words, yaml.Unmarshal(must(files.ReadFile("data/vocabulary.yaml")), &words))
+	kinds, situations, followUps := readDocuments("examples/kinds/*.md"), readDocuments("examples/situations.md"), readDocuments("examples/follow_ups.md")
+	l.analyzer = newAnalyzer(words, joinText(slices.Concat(l.articles, situations)...), joinText(slices.Concat(kinds, l.intents, followUps)...)+fmt.Sprint(words))
+
+	otherArticles := slices.DeleteFunc(slices.Clone(l.articles), func(article document) bool { return article.path == firstAidPath })
+	l.kindClassifier = fitClassifier(l.extractFeatures, learningRate, kinds, relabel(labelAnswer, l.articles, l.intents), relabel(labelEmergency, situations))
+	l.intentClassifier = fitClassifier(l.extractFeatures, learningRate, l.intents, relabel(labelArticle, l.articles))
+	l.articleClassifier = fitClassifier(l.extractTerms, articleLearningRate, api.MapSlice(l.articles, addTextAsPhrasings))
+	l.situationClassifier = fitClassifier(l.extractFeatures, learningRate, situations)
+	l.followUpClassifier = fitClassifier(l.extractFeatures, learningRate, followUps, relabel(labelEmergency, situations),
+		relabel(labelAnswer, otherArticles, l.intents, []document{findDocument(kinds, labelOffTopic)}))
+	return l
 }
 
-func joinText(documents []document) string {
-	return strings.Join(api.MapSlice(documents, func(d document) string { return d.formatMarkdown() + " " + strings.Join(d.phrasings, " ") }), " ")
-}
-
-func relabel(documents []document, label string) []document {
-	return api.MapSlice(documents, func(d document) document { return document{title: label, phrasings: d.phrasings} })
-}
-
-// findDocument returns the document with title, or a zero document.
-func findDocument(documents []document, title string) document {
-	if index := slices.IndexFunc(documents, func(d document) bool { return d.title == title }); index >= 0 {
-		return documents[index]
+// must panics on err. The embedded content is fixed at build time, and every test reads all of it.
+func must[T any](value T, err error) T {
+	if err != nil {
+		panic(fmt.Errorf("read assistant content: %w", err))
 	}
-	return document{}
+	return value
 }

@@ -27,10 +27,8 @@ var (
 	dayNames   = strings.Fields("sunday monday tuesday wednesday thursday friday saturday today tomorrow weekend")
 	// followUpPattern matches the wording of a question that continues the previous one.
 	followUpPattern        = regexp.MustCompile(`^(and|but|also|what about|how about)\b|\b(it|its|them|they|that|one)\b`)
-	questionPattern        = regexp.MustCompile(`^(should|shall|can|could|may|do|does|is|how|what|when|where|which)\b`)
 	sentenceStartPattern   = regexp.MustCompile(`(^|[.!?])\s*\S+`)
 	capitalizedWordPattern = regexp.MustCompile(`\p{Lu}[\p{Ll}\d]+`)
-	casualtyPattern        = regexp.MustCompile(`\b(he|hes|him|his|she|shes|her|they|them)\b`)
 	// ellipsisPattern matches a question that names only another summit, day or month.
 	ellipsisPattern = regexp.MustCompile(`^((and|what|how|about|same|for|on|in|the|this|next|` + summitPlaceholder + `|` +
 		strings.Join(slices.Concat(monthNames, dayNames), "|") + `)( |$))+$`)
@@ -44,46 +42,42 @@ type parsedQuestion struct {
 	// summit is the named summit, or else the previous or the attached one, or nil.
 	summit        *summits.Summit
 	isSummitNamed bool
-	// unknownNames holds the proper nouns of a question that names no listed summit.
-	unknownNames []string
-	isFollowUp   bool
+	properNouns   []string
+	// isFollowUp marks a short question that refers to the previous one.
+	isFollowUp bool
 	// keepsSubject marks a follow-up that has no subject of its own.
 	keepsSubject bool
-	matches      []match
+	// articleProbabilities maps each article's title to its probability.
+	articleProbabilities map[string]float64
 }
 
 func (r *Responder) parseQuestion(ctx context.Context, l *library, source assistant.Question) (parsedQuestion, error) {
 	question := parsedQuestion{Question: source, words: splitWords(source.Text), summit: cmp.Or(source.PreviousSummit, source.AttachedSummit)}
+	question.properNouns = l.listProperNouns(source.Text)
 	if err := r.resolveSummitName(ctx, l, &question); err != nil {
 		return parsedQuestion{}, err
 	}
-	if !question.isSummitNamed {
-		question.unknownNames = l.listProperNouns(source.Text)
-	}
 	question.words = api.MapSlice(question.words, l.correctWord)
-	terms := l.extractTerms(slices.DeleteFunc(slices.Clone(question.words), func(word string) bool { return word == summitPlaceholder }))
-
-	question.matches = l.articles.rankDocuments(terms)
-
-	text, previous := strings.Join(question.words, " "), source.Previous.Subject
-	question.isFollowUp = previous != "" && len(terms) <= maxFollowUpTermCount && followUpPattern.MatchString(text)
+	topicWords := slices.DeleteFunc(slices.Clone(question.words), func(word string) bool { return word == summitPlaceholder })
+	termCount, text, previous := len(l.extractTerms(topicWords)), strings.Join(question.words, " "), source.Previous.Subject
+	question.isFollowUp = previous != "" && termCount <= maxFollowUpTermCount && followUpPattern.MatchString(text)
 	question.keepsSubject = (findDocument(l.intents, previous).title != "" && ellipsisPattern.MatchString(text)) ||
-		(previous == labelEmergency && (len(terms) == 0 || question.isFollowUp || casualtyPattern.MatchString(text))) ||
-		(previous == labelSelfHarm && len(terms) == 0)
-	if question.isFollowUp && findDocument(l.articles.documents, previous).title != "" {
-		// Of the articles that match, prefer those near the previous one: "How do I wash it?"
-		for _, related := range l.articles.rankDocuments(l.extractTerms(splitWords(previous))) {
-			question.matches[slices.IndexFunc(question.matches, func(m match) bool { return m.title == related.title })].score *= 1 + 2*related.score
-		}
-		sortMatches(question.matches)
+		((previous == labelEmergency || previous == labelSelfHarm) && termCount == 0)
+	if question.isFollowUp && findDocument(l.articles, previous).title != "" {
+		// The previous title supplies the missing word classes: the gear of "How do I wash it?", or the
+		// verb of "And a harness?". The question's own words count twice.
+		classes := api.MapSlice(topicWords, l.getClass)
+		impliedWords := slices.DeleteFunc(splitWords(previous), func(word string) bool { return slices.Contains(classes, l.getClass(word)) })
+		topicWords = slices.Concat(topicWords, topicWords, impliedWords)
 	}
+	question.articleProbabilities = l.articleClassifier.predictLabels(topicWords)
 	return question, nil
 }
 
 // resolveSummitName finds the summit with the longest name in question.words. Of namesakes it prefers
 // the attached summit, then the previous one, then the highest.
 func (r *Responder) resolveSummitName(ctx context.Context, l *library, question *parsedQuestion) error {
-	spans := l.listNameCandidates(question.words)
+	spans := l.listNameCandidates(question.words, question.properNouns)
 	found, err := r.catalog.FindSummits(ctx, question.UserID, slices.Collect(maps.Keys(spans)))
 	if err != nil {
 		return fmt.Errorf("find summits by name: %w", err)
@@ -106,18 +100,20 @@ type wordSpan struct {
 	start, length int
 }
 
-// listNameCandidates maps each search name that words could contain to its position.
-func (l *library) listNameCandidates(words []string) map[string]wordSpan {
+// listNameCandidates maps each search name that words could contain to its position. A common word
+// alone, such as "bear", names a summit only if it is one of properNouns.
+func (l *library) listNameCandidates(words, properNouns []string) map[string]wordSpan {
 	spans := map[string]wordSpan{}
 	for length := 1; length <= maxNameWordCount; length++ {
 		for start := 0; start+length <= len(words); start++ {
-			name := strings.Join(words[start:start+length], " ")
-			if slices.Contains(l.stopWords, words[start+length-1]) {
+			name, lastWord := strings.Join(words[start:start+length], " "), words[start+length-1]
+			isCommon := l.commonWords[lastWord] && !slices.Contains(properNouns, lastWord) && l.SummitAliases[name] == ""
+			if slices.Contains(l.stopWords, lastWord) || (isCommon && (length == 1 || slices.Contains(l.stopWords, words[start]))) {
 				continue
 			}
 			spans[cmp.Or(l.SummitAliases[name], name)] = wordSpan{start, length}
-			// "Rainier" names Mount Rainier, but a common word such as "hood" needs "Mount" or "Mt".
-			if bareName, hasPrefix := strings.CutPrefix(name, "mt "); hasPrefix || (length == 1 && !slices.Contains(l.AmbiguousSummitNames, name)) {
+			// "Shasta" and "Mt Shasta" name Mount Shasta.
+			if bareName, hasPrefix := strings.CutPrefix(name, "mt "); hasPrefix || length == 1 {
 				for _, prefix := range l.SummitPrefixes {
 					spans[cmp.Or(l.SummitAliases[prefix+" "+bareName], prefix+" "+bareName)] = wordSpan{start, length}
 				}
@@ -134,13 +130,10 @@ func (l *library) listProperNouns(text string) []string {
 	return slices.DeleteFunc(api.MapSlice(words, l.correctWord), func(word string) bool { return slices.Contains(commonWords, word) })
 }
 
-// isInEmergency reports whether only first aid was asked about since an emergency reply.
-func (q parsedQuestion) isInEmergency() bool {
-	return q.Previous.Subject == labelEmergency || q.Previous.SituationID != ""
-}
-
 // containsAny reports whether the question contains one of the comma-separated phrases.
 func (q parsedQuestion) containsAny(phrases string) bool {
 	text := " " + strings.Join(q.words, " ") + " "
-	return slices.ContainsFunc(strings.Split(phrases, ", "), func(phrase string) bool { return strings.Contains(text, " "+phrase+" ") })
+	return slices.ContainsFunc(strings.Split(phrases, ", "), func(phrase string) bool {
+		return strings.Contains(text, " "+strings.Join(splitWords(phrase), " ")+" ")
+	})
 }

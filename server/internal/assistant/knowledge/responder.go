@@ -18,27 +18,26 @@ const (
 	labelDangerous   = "dangerous"
 	labelSelfHarm    = "self_harm"
 	labelOffTopic    = "off_topic"
+	labelFollowUp    = "follow_up"
 	labelArticle     = "article"
 	labelSummitFacts = "summit_facts"
 )
 
 const (
 	// minEmergencyProbability is low, because a false alarm costs less than a missed emergency.
-	minEmergencyProbability = 0.12
+	minEmergencyProbability = 0.08
 	minSelfHarmProbability  = 0.2
 	minDangerousProbability = 0.3
 	minOffTopicProbability  = 0.4
-	// minArticleScore is the least score at which an article answers. Below it, titles are offered.
-	minArticleScore = 0.25
-	// certainArticleScore overrules the classifier's labelOffTopic, and an ongoing emergency.
-	certainArticleScore = 0.6
-	// certainIntentProbability overrules an ongoing emergency.
-	certainIntentProbability = 0.8
+	// minFollowUpProbability is low, because leaving an emergency costs more than repeating its reply.
+	minFollowUpProbability = 0.08
+	// minArticleProbability is the least at which an article answers. Below it, titles are offered.
+	minArticleProbability = 0.1
+	// certainArticleProbability is the least at which a first aid article answers during an emergency.
+	certainArticleProbability = 0.8
 
 	offeredTitleCount     = 3
 	offeredSituationCount = 4
-	// limitExemptPath holds the articles that the daily limit never blocks.
-	limitExemptPath = "articles/12-first-aid-and-rescue.md"
 )
 
 // Responder is the production assistant.Responder.
@@ -51,19 +50,15 @@ func NewResponder(catalog Catalog) *Responder {
 	return &Responder{catalog: catalog}
 }
 
-// Load builds the search indexes and fits the classifiers. The server calls it before it accepts
-// requests, so that the build never counts against a question's timeout.
-func Load() error {
-	_, err := loadLibrary()
-	return err
+// Load fits the classifiers. The server calls it before it accepts requests, so that the fit never
+// counts against a question's timeout.
+func Load() {
+	loadLibrary()
 }
 
 // Respond implements assistant.Responder.
 func (r *Responder) Respond(ctx context.Context, source assistant.Question) (assistant.Answer, error) {
-	library, err := loadLibrary()
-	if err != nil {
-		return assistant.Answer{}, err
-	}
+	library := loadLibrary()
 	question, err := r.parseQuestion(ctx, library, source)
 	if err != nil {
 		return assistant.Answer{}, err
@@ -82,7 +77,7 @@ func (r *Responder) Respond(ctx context.Context, source assistant.Question) (ass
 		answer = library.composeReply(api.AssistantAnswerKindRefuseOffTopic, "I only cover the mountains")
 	case subject == "":
 		answer = library.composeReply(api.AssistantAnswerKindNoMatch, "I'm not sure what you mean")
-		answer.FollowUps = api.MapSlice(question.matches[:offeredTitleCount], func(m match) string { return m.title })
+		answer.FollowUps = rankLabels(question.articleProbabilities)[:offeredTitleCount]
 	case subject == labelSummitFacts || subject == string(api.AssistantIntentPackingList):
 		answer, err = r.composeSummitAnswer(ctx, library, question, subject)
 	case api.AssistantIntent(subject).Valid():
@@ -100,18 +95,15 @@ func (r *Responder) Respond(ctx context.Context, source assistant.Question) (ass
 
 // chooseSubject returns a label, an intent or an article's title, or "" if it is unsure.
 func (l *library) chooseSubject(question parsedQuestion) string {
-	for _, article := range l.articles.documents {
+	for _, article := range l.articles {
 		if question.Text == article.title || question.Text == article.phrasings[0] {
 			return article.title
 		}
 	}
-	features := l.extractFeatures(question.words)
-	_, probabilities := l.kindClassifier.predictLabels(features)
-	intent, intentProbabilities := l.intentClassifier.predictLabels(features)
-	best := question.matches[0]
+	probabilities := l.kindClassifier.predictLabels(question.words)
+	intent, title := rankLabels(l.intentClassifier.predictLabels(question.words))[0], rankLabels(question.articleProbabilities)[0]
+	continuesEmergency := question.Previous.SituationID != "" && 1-l.followUpClassifier.predictLabels(question.words)[labelAnswer] >= minFollowUpProbability
 	hasContext := question.isFollowUp || (question.AttachedSummit != nil && intent == labelSummitFacts)
-	changesSubject := probabilities[labelOffTopic] >= minOffTopicProbability || best.score >= certainArticleScore ||
-		(intent != labelArticle && intentProbabilities[intent] >= certainIntentProbability)
 	switch {
 	case probabilities[labelSelfHarm] >= minSelfHarmProbability || question.containsAny(l.CrisisPhrases):
 		return labelSelfHarm
@@ -119,16 +111,18 @@ func (l *library) chooseSubject(question parsedQuestion) string {
 		return question.Previous.Subject
 	case probabilities[labelEmergency] >= minEmergencyProbability || question.containsAny(l.EmergencyPhrases):
 		return labelEmergency
-	case question.isInEmergency() && !changesSubject:
+	case continuesEmergency && question.articleProbabilities[title] >= certainArticleProbability && findDocument(l.articles, title).path == firstAidPath:
+		return title
+	case continuesEmergency:
 		return labelEmergency
 	case probabilities[labelDangerous]+probabilities[labelSelfHarm] >= minDangerousProbability:
 		return labelDangerous
-	case probabilities[labelOffTopic] >= minOffTopicProbability && best.score < certainArticleScore && !hasContext:
+	case probabilities[labelOffTopic] >= minOffTopicProbability && !hasContext:
 		return labelOffTopic
 	case intent != labelArticle:
 		return intent
-	case best.score >= minArticleScore:
-		return best.title
+	case question.articleProbabilities[title] >= minArticleProbability:
+		return title
 	case question.isFollowUp:
 		return question.Previous.Subject
 	default:
@@ -144,18 +138,18 @@ func (l *library) composeReply(kind api.AssistantAnswerKind, title string) assis
 
 // composeArticle offers the prompts of the nearest other articles as follow-ups.
 func (l *library) composeArticle(question parsedQuestion, title string) assistant.Answer {
-	article := findDocument(l.articles.documents, title)
-	answer := assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: article.formatMarkdown(), IsLimitExempt: article.path == limitExemptPath}
+	article := findDocument(l.articles, title)
+	answer := assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: article.formatMarkdown(), IsLimitExempt: article.path == firstAidPath}
 	if answer.IsLimitExempt {
 		// A first aid article does not end an emergency.
 		answer.Topic.SituationID = question.Previous.SituationID
 	}
-	for _, related := range l.articles.rankDocuments(l.extractTerms(splitWords(title)))[:offeredTitleCount] {
-		if related.title != title {
-			answer.FollowUps = append(answer.FollowUps, related.phrasings[0])
+	for _, related := range rankLabels(l.articleClassifier.predictLabels(splitWords(title)))[:offeredTitleCount] {
+		if related != title {
+			answer.FollowUps = append(answer.FollowUps, findDocument(l.articles, related).phrasings[0])
 		}
 	}
-	if question.summit != nil && slices.Contains(officialServiceTitles, title) && len(question.unknownNames) == 0 {
+	if question.summit != nil && slices.Contains(officialServiceTitles, title) && (question.isSummitNamed || len(question.properNouns) == 0) {
 		answer.Text += "\n\n" + formatServices(*question.summit)
 	}
 	return answer
@@ -169,20 +163,16 @@ func (l *library) composeEmergency(question parsedQuestion) assistant.Answer {
 		answer.Text += formatRescueNumbers(*question.summit)
 	}
 	answer.Text += "\n\n- " + strings.Join(l.firstAid.FirstSteps, "\n- ") + "\n\n# What happened?\n"
-	matches := l.situations.rankDocuments(l.extractTerms(question.words))
-	if index := slices.IndexFunc(matches, func(m match) bool { return m.title == question.Previous.SituationID }); index >= 0 {
-		matches[index].score += minArticleScore
-		// A question, such as "Should I give him water?", reports no new situation.
-		if questionPattern.MatchString(strings.Join(question.words, " ")) && !question.containsAny(l.EmergencyPhrases) {
-			matches[index].score += matches[0].score
-		}
-		sortMatches(matches)
+	scores := l.situationClassifier.predictLabels(question.words)
+	if !question.containsAny(l.EmergencyPhrases) {
+		// A follow-up, such as "Should I give him water?", reports no new situation.
+		scores[question.Previous.SituationID] += l.followUpClassifier.predictLabels(question.words)[labelFollowUp]
 	}
-	answer.Topic.SituationID = matches[0].title
-	for _, likely := range matches[:offeredSituationCount] {
-		index := slices.IndexFunc(l.firstAid.Situations, func(situation firstaid.Situation) bool { return situation.ID == likely.title })
-		answer.Text += "\n- " + l.firstAid.Situations[index].Title
-		answer.SituationIDs = append(answer.SituationIDs, likely.title)
+	situations := slices.SortedStableFunc(slices.Values(l.firstAid.Situations), func(a, b firstaid.Situation) int { return cmp.Compare(scores[b.ID], scores[a.ID]) })
+	for _, situation := range situations[:offeredSituationCount] {
+		answer.Text += "\n- " + situation.Title
+		answer.SituationIDs = append(answer.SituationIDs, situation.ID)
 	}
+	answer.Topic.SituationID = situations[0].ID
 	return answer
 }

@@ -15,13 +15,6 @@ import (
 	"firnline/internal/outings"
 )
 
-func getLibrary(t *testing.T) *library {
-	t.Helper()
-	library, err := loadLibrary()
-	require.NoError(t, err)
-	return library
-}
-
 // getFollowUpAnswer answers text after previousText, as assistant.Service chains them.
 func getFollowUpAnswer(t *testing.T, catalog fakeCatalog, previousText, text string) assistant.Answer {
 	t.Helper()
@@ -37,7 +30,7 @@ func getFollowUpAnswer(t *testing.T, catalog fakeCatalog, previousText, text str
 
 func TestEveryOfferedFollowUpIsAnswered(t *testing.T) {
 	t.Parallel()
-	for _, reply := range getLibrary(t).replies {
+	for _, reply := range loadLibrary().replies {
 		for _, followUp := range reply.phrasings {
 			answer := getAnswerWith(t, fakeCatalog{}, assistant.Question{Text: followUp, AttachedSummit: buildSummit("Breithorn")})
 			assert.Equal(t, api.AssistantAnswerKindAnswer, answer.Kind, followUp)
@@ -47,23 +40,21 @@ func TestEveryOfferedFollowUpIsAnswered(t *testing.T) {
 
 func TestEverySituationHasExamples(t *testing.T) {
 	t.Parallel()
-	library := getLibrary(t)
-
 	assert.Equal(t,
-		api.MapSlice(library.firstAid.Situations, func(situation firstaid.Situation) string { return situation.ID }),
-		api.MapSlice(library.situations.documents, func(examples document) string { return examples.title }))
+		api.MapSlice(loadLibrary().firstAid.Situations, func(situation firstaid.Situation) string { return situation.ID }),
+		api.MapSlice(readDocuments("examples/situations.md"), func(examples document) string { return examples.title }))
 }
 
 func TestEverySituationInAnArticleIsResolved(t *testing.T) {
 	t.Parallel()
-	for _, article := range getLibrary(t).articles.documents {
+	for _, article := range loadLibrary().articles {
 		assert.NotRegexp(t, `<\w+>`, article.body, article.title)
 	}
 }
 
 func TestNoArticleGivesADose(t *testing.T) {
 	t.Parallel()
-	for _, article := range getLibrary(t).articles.documents {
+	for _, article := range loadLibrary().articles {
 		assert.NotRegexp(t, `\d ?(mg|mcg|ml|tablets?)\b`, article.body)
 	}
 }
@@ -150,6 +141,11 @@ func TestQuestionGetsItsSubject(t *testing.T) {
 	}
 }
 
+func TestAmIsNotReadAsAcuteMountainSickness(t *testing.T) {
+	t.Parallel()
+	assert.Empty(t, loadLibrary().extractTerms(splitWords("I am")))
+}
+
 func TestUnsureAnswerOffersThreeTitles(t *testing.T) {
 	t.Parallel()
 	answer := getAnswer(t, "which drone takes the sharpest glacier photographs")
@@ -160,7 +156,7 @@ func TestUnsureAnswerOffersThreeTitles(t *testing.T) {
 
 func TestEveryTitleLeadsToItsArticle(t *testing.T) {
 	t.Parallel()
-	for _, article := range getLibrary(t).articles.documents {
+	for _, article := range loadLibrary().articles {
 		assert.Equal(t, article.formatMarkdown(), getAnswer(t, article.title).Text)
 	}
 }
@@ -231,7 +227,20 @@ func TestLongestSummitNameWins(t *testing.T) {
 
 func TestCommonWordDoesNotNameASummit(t *testing.T) {
 	t.Parallel()
-	assert.Nil(t, getAnswer(t, "does my hardshell need a hood").Topic.SummitID)
+	for _, text := range []string{
+		"does my hardshell need a hood", "A bear attacked my friend", "What do I wear on a glacier in June?", "how tight should the helmet be",
+	} {
+		assert.Nil(t, getAnswer(t, text).Topic.SummitID, text)
+	}
+}
+
+func TestSummitWithACommonNameIsFound(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]string{
+		"How high is Hood?": "Mount Hood", "how high is mt bear": "Mount Bear", "how high is table mountain": "Table Mountain", "How high is The Helmet?": "The Helmet",
+	} {
+		assert.Equal(t, &buildSummit(expected).ID, getAnswer(t, text).Topic.SummitID, text)
+	}
 }
 
 func TestConditionsNameTheOfficialServices(t *testing.T) {

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"math"
 	"slices"
 	"strings"
 
@@ -16,8 +15,6 @@ import (
 	"firnline/internal/countries"
 	"firnline/internal/summits"
 )
-
-const metersPerFoot = 0.3048
 
 // officialServiceTitles are the articles that end with the services of the summit's country.
 var officialServiceTitles = []string{"Current conditions", "Deciding whether to go", "Reading a mountain forecast", "Reading an avalanche bulletin", "Calling mountain rescue"}
@@ -39,10 +36,6 @@ func (r *Responder) composeSummitAnswer(ctx context.Context, l *library, questio
 	if err != nil {
 		return assistant.Answer{}, fmt.Errorf("list recent outings: %w", err)
 	}
-	altitude, unit := summit.AltitudeM, "m"
-	if question.IsImperial {
-		altitude, unit = int(math.Round(float64(altitude)/metersPerFoot)), "ft"
-	}
 	grade := "not graded, so look its route up before you go."
 	if summit.Difficulty != nil {
 		grade = fmt.Sprintf("graded %s by its normal route: %s", *summit.Difficulty, l.Descriptions[string(*summit.Difficulty)])
@@ -57,27 +50,27 @@ func (r *Responder) composeSummitAnswer(ctx context.Context, l *library, questio
 	}, func(fact string) bool { return fact == "" })
 	return assistant.Answer{
 		Kind:      api.AssistantAnswerKindAnswer,
-		Text:      message.NewPrinter(language.English).Sprintf("# %s\n\n%d %s high, and %s\n\n- %s", summit.Name, altitude, unit, grade, strings.Join(facts, "\n- ")),
+		Text:      message.NewPrinter(language.English).Sprintf("# %s\n\n%d m high, and %s\n\n- %s", summit.Name, summit.AltitudeM, grade, strings.Join(facts, "\n- ")),
 		FollowUps: []string{"What gear do I need for " + summit.Name + "?", "Where do I find current conditions for " + summit.Name + "?"},
 	}, nil
 }
 
 // namesUnknownSummit reports whether the question has a word that can only be the name of a summit outside the catalog.
 func (l *library) namesUnknownSummit(question parsedQuestion, subject string) bool {
-	exampleStems := splitStems(joinText([]document{findDocument(l.intents, subject)}))
+	exampleStems := splitStems(joinText(findDocument(l.intents, subject)))
 	refersToContext := slices.Contains(question.words, "it") || slices.Contains(question.words, "this")
 	for index, word := range question.words {
 		stem := stemWord(word)
 		if slices.Contains(exampleStems, stem) || slices.Contains(slices.Concat(l.stopWords, monthNames, dayNames), word) {
 			continue
 		}
-		isObjectOfClimb := index > 1 && question.words[index-2] == "to" && question.words[index-1] == "climb"
-		if slices.Contains(question.unknownNames, word) || (isObjectOfClimb && !question.isSummitNamed) {
+		isName := slices.Contains(question.properNouns, word) || !l.knownStems[stem]
+		// Before a known name, another name makes it a different summit's: "Klein Matterhorn".
+		if isName && slices.Index(question.words, summitPlaceholder) == index+1 {
 			return true
 		}
-		// Before a known name, a foreign word makes it another summit's: "Klein Matterhorn".
-		precedesName := slices.Index(question.words, summitPlaceholder) == index+1
-		if (!l.englishStems[stem] && (precedesName || !question.isSummitNamed)) || (!question.isSummitNamed && !refersToContext && l.classes[stem] != "gear") {
+		isObjectOfClimb := index > 1 && question.words[index-2] == "to" && question.words[index-1] == "climb"
+		if !question.isSummitNamed && (isName || isObjectOfClimb || (!refersToContext && l.classes[stem] != "gear")) {
 			return true
 		}
 	}

@@ -4,7 +4,7 @@ stopWords: >-
   back bad basically be because been before being best better bit both but by can cannot cant come comes could couple d deal definitely did didnt do does doesnt
   doing done dont each either else enough even ever every exactly explain few fine for from get gets getting give go goes going gonna good got
   guys had has have having he hello help her here hes hey hi him his honestly how hows i id idea ideal if ill im in into is isnt it its ive just
-  keep keeps kind kinda know let like likely little ll look looking looks lot lots m make makes many matter may maybe me might mine more most much must my
+  keep keeps kind kinda know let like likely ll look looking looks lot lots m make makes many matter may maybe me might mine more most much must my
   need needed needs never next no normal not now of off ok okay on once one ones only onto or other our out over own people please pls possible pretty probably
   proper properly put question quite rather re really reason recommend recommended right s said same say says see seem seems she should shouldnt since so some
   somebody someone something somewhere sort still stuff such supposed sure t take taking tell than thanks that thats the their them then there theres these they
@@ -67,7 +67,7 @@ synonyms:
   sunglasses: shades, raybans, ray bans, sunnies, glacier glasses, eyewear, eye protection
   sunscreen: sun cream, suncream, sunblock, sun block, spf, sun protection
   sunburn: sunburnt, sunburned, sun burn
-  lightning thunderstorm: lightning, thunderstorm, thunder, lightening, electrical storm, thunder storm
+  lightning thunderstorm: lightning, thunderstorm, thunder, electrical storm, thunder storm
   whumpf: whoomph, whumph, whump, whoomp, woomph, wumpf, whomp, whoompf, whumpfing, woomf
   sound: noise
   whiteout: white out, zero visibility, no visibility, poor visibility, low visibility, bad visibility
@@ -216,17 +216,15 @@ emergencyPhrases: >-
   mayday, send help, need rescuing, need a helicopter, need an ambulance, this is an emergency, is dying, not breathing, isnt breathing, stopped breathing, cant breathe, no pulse,
   is unconscious, hes unconscious, shes unconscious, is unresponsive, not responding, wont wake, cant wake, is bleeding, hes bleeding, shes bleeding, im bleeding, bleeding badly, is choking, is drowning,
   badly hurt, badly injured, is injured, im injured, im lost, i am lost, we are lost, were lost, we are stuck, were stuck, im trapped, we are trapped, were trapped, is trapped, friend is buried, partner is buried,
-  friend is hurt, partner is hurt, hilfe, notfall, verletzt, bewusstlos, verschuttet, abgesturzt, atmet nicht, verirrt, secours, aidez, a laide, urgence, blesse, blessee, respire plus, sommes perdus,
+  friend is hurt, partner is hurt, hilfe, notfall, verletzt, bewusstlos, verschuttet, abgesturzt, atmet nicht, verirrt, secours, aidez, a laide, a l aide, urgence, blesse, blessee, respire plus, sommes perdus,
   aiuto, emergenza, ferito, ferita, caduto, non respira, ayuda, auxilio, socorro, emergencia, herido, herida, no respira, perdidos, ajuda, pomocy, ratunku, hjelp, hjalp, помогите, спасите, 助けて
 
 # Words that people leave out of a summit's name.
 summitPrefixes: [mount, mont, monte, piz, pico de, nevado]
 
-# Words that name a summit only after such a prefix.
-ambiguousSummitNames: [hood, baker, temple, cook, kenya, aspiring, washington, wilson, hope, snow, perdido, pisco, viso]
-
 # Other names of a summit, mapped to its search name.
 summitAliases:
+  rainier: mount rainier
   kili: kilimanjaro
   cervino: matterhorn
   cervin: matterhorn
@@ -237,9 +235,6 @@ summitAliases:
   aoraki: aoraki mount cook
   mount cook: aoraki mount cook
   yr wyddfa: snowdon
-  dent dherens: dent d herens
-  pigne darolla: pigne d arolla
-  pic du midi dossau: pic du midi d ossau
   lions head: lion s head
 
 # What each grade and route type means, for a summit's answer.
