@@ -4,7 +4,7 @@ import { formatNumber } from './numbers';
 import { useUnitSystem, type UnitSystem } from './preferences';
 
 export const METERS_PER_ALTITUDE_UNIT: Record<UnitSystem, number> = { metric: 1, imperial: 0.3048 };
-const KILOMETERS_PER_MILE = 1.609344;
+export const KILOMETERS_PER_MILE = 1.609344;
 
 /** Returns "4,478 m" or "14,692 ft". */
 export function formatAltitude(altitudeM: number, unitSystem: UnitSystem = 'metric'): string {

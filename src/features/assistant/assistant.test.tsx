@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { fetch } from 'expo/fetch';
 
+import { usePreferences } from '@/lib/preferences';
 import { createPage } from '@/testing/fakeApi';
 import { renderApp } from '@/testing/renderApp';
 
@@ -9,6 +10,10 @@ import { createAnswerStream, createTurnPair, QUOTA } from '@/testing/assistantFi
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
 const routes = { 'GET /assistant/turns': createPage([]), 'GET /assistant/quota': QUOTA };
+
+beforeEach(() => {
+  usePreferences.getState().setUnitSystem('metric');
+});
 
 async function askQuestion(text: string) {
   await screen.findByText('Ask before you go');
@@ -25,6 +30,20 @@ test('shows the stored conversation with its follow-ups', async () => {
 
   expect(await screen.findByText('Start early.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'When should we turn back?' })).toBeOnTheScreen();
+});
+
+test('shows a stored answer in the preferred units', async () => {
+  const { question, answer } = createTurnPair('first');
+  const turns = [{ ...answer, text: 'Check the forecast.\n\n- Sleep below 2,500 m.' }, question];
+  await renderApp({
+    path: 'assistant',
+    routes: { ...routes, 'GET /assistant/turns': createPage(turns) },
+  });
+  await screen.findByText('Sleep below 2,500 m.');
+
+  await act(() => usePreferences.getState().setUnitSystem('imperial'));
+
+  expect(screen.getByText('Sleep below 8,202 ft (2,500 m).')).toBeOnTheScreen();
 });
 
 test('keeps the partial answer after Stop', async () => {

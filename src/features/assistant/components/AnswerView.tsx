@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Skeleton, Text } from '@/components/ui';
 import { EmergencyReply } from '@/features/emergency';
+import { useUnitSystem } from '@/lib/preferences';
 import { spacing } from '@/theme';
 
 import { parseAnswerBlocks, type AnswerBlock } from '../answerBlocks';
 import { DataCard } from '../cards/DataCard';
+import { addImperialUnits } from '../imperialUnits';
 import type { Exchange } from '../types';
 import { BulletItem } from './BulletItem';
 
@@ -55,6 +57,7 @@ export function AnswerView({ exchange, summitId, onChooseOuting }: AnswerViewPro
 }
 
 function Block({ block }: { block: AnswerBlock }): ReactElement {
+  const text = useUnitSystem() === 'imperial' ? addImperialUnits(block.text) : block.text;
   switch (block.type) {
     case 'advice':
       return <Text variant="secondary">{block.text}</Text>;
@@ -65,9 +68,9 @@ function Block({ block }: { block: AnswerBlock }): ReactElement {
         </Text>
       );
     case 'listItem':
-      return <BulletItem text={block.text} />;
+      return <BulletItem text={text} />;
     case 'paragraph':
-      return <Text selectable>{block.text}</Text>;
+      return <Text selectable>{text}</Text>;
   }
 }
 

@@ -7,7 +7,6 @@ import { QueryBoundary } from '@/components/query';
 import { Screen, Skeleton } from '@/components/ui';
 import { useSummit } from '@/features/summits';
 import { createId } from '@/lib/id';
-import { useUnitSystem } from '@/lib/preferences';
 import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/sync';
 import { radius, spacing } from '@/theme';
@@ -27,13 +26,12 @@ export function AssistantScreen({ navigation, route }: RootScreenProps<'Assistan
   const conversation = useConversation();
   const quota = useQuota();
   const isOnline = useIsOnline();
-  const unitSystem = useUnitSystem();
   const insets = useSafeAreaInsets();
   const [draft, setDraft] = useState('');
 
   function askQuestion(text: string): void {
     const outingId = conversation.chosenOutingId;
-    void conversation.askQuestion({ id: createId(), text, summitId, outingId, unitSystem });
+    void conversation.askQuestion({ id: createId(), text, summitId, outingId });
   }
 
   function sendDraft(): void {
