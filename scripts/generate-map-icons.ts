@@ -1,13 +1,35 @@
 // Renders the PNG files in assets/map/. Run: npm run icons
 import { chromium } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 import { findChromium } from '../e2e/support/chromium';
 import { lightPalette } from '../src/theme/palettes';
 
 const PIXELS_PER_POINT = 3;
-const { accent, surface } = lightPalette;
+const { accent, mapCluster, onImage, surface } = lightPalette;
+const FIGURE_FONT = readFileSync(
+  require.resolve('@expo-google-fonts/dm-mono/500Medium/DMMono_500Medium.ttf'),
+  'base64',
+);
 
-const ICONS = [
+interface MapIcon {
+  name: string;
+  size: number;
+  content: string;
+}
+
+function createCountIcon(name: string, text: string): MapIcon {
+  return {
+    name,
+    size: 22,
+    content: `
+      <style>@font-face { font-family: Figure; src: url(data:font/ttf;base64,${FIGURE_FONT}) }</style>
+      <circle cx="11" cy="11" r="10" fill="${mapCluster}" stroke="${onImage}" stroke-width="2"/>
+      <text x="11" y="14.9" text-anchor="middle" font-family="Figure" font-size="11" fill="${onImage}">${text}</text>`,
+  };
+}
+
+const ICONS: MapIcon[] = [
   {
     name: 'summit',
     size: 26,
@@ -25,6 +47,10 @@ const ICONS = [
         <path d="M20.6 12V23.4" stroke-width="1.1"/>
       </g>`,
   },
+  ...['2', '3', '4', '5', '6', '7', '8', '9'].map((digit) =>
+    createCountIcon(`count-${digit}`, digit),
+  ),
+  createCountIcon('count-many', '9+'),
 ];
 
 async function generateMapIcons(): Promise<void> {
@@ -35,6 +61,7 @@ async function generateMapIcons(): Promise<void> {
     await page.setContent(
       `<body style="margin:0"><svg style="display:block" viewBox="0 0 ${size} ${size}">${content}</svg>`,
     );
+    await page.evaluate('document.fonts.ready');
     await page.screenshot({ path: `assets/map/${name}.png`, omitBackground: true });
   }
   await browser.close();

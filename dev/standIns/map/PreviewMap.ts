@@ -2,7 +2,8 @@ import { Asset } from 'expo-asset';
 import type { Point } from 'geojson';
 import { Map as MapLibreMap, type GeoJSONSource, type MapMouseEvent } from 'maplibre-gl';
 
-import { CAMERA_DURATION_MS, MAP_IMAGES, createShapes } from '@/adapters/map/sources';
+import { MAP_IMAGES } from '@/adapters/map/mapImages';
+import { CAMERA_DURATION_MS, createShapes } from '@/adapters/map/sources';
 import { normalizeBounds } from '@/lib/geo';
 import type { MapViewProps } from '@/services';
 import type { Theme } from '@/theme';
@@ -167,8 +168,8 @@ export class PreviewMap {
     }
     const { id, cluster_id: clusterId } = feature.properties as { id: string; cluster_id?: number };
     if (clusterId === undefined) {
-      if (feature.source === 'guides') this.props?.onGuidePress?.(id);
-      else this.props?.onSummitPress?.(id);
+      if (feature.source === 'summits') this.props?.onSummitPress?.(id);
+      else this.props?.onGuidePress?.(id);
       return;
     }
     const zoom = await map

@@ -34,7 +34,7 @@ const BASEMAP_SOURCES: Record<string, SourceSpecification> = {
   },
 };
 
-const PAINT_PROPERTY = /^(circle|fill)-|^text-(color|halo|translate)/;
+const PAINT_PROPERTY = /^(circle|fill)-|^text-(color|halo)/;
 
 /** Converts the camel-case style of @rnmapbox/maps to the style specification's paint and layout. */
 function convertLayer({ style, ...layer }: Layer, source: string): LayerSpecification {

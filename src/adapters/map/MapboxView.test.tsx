@@ -181,6 +181,12 @@ test('draws pins that need no glyphs over a blank style when there is no token',
   expect(onBasemapChange).toHaveBeenLastCalledWith(false);
 });
 
+test('keeps the number on a guide pin when there is no token', () => {
+  const { View } = createMap(undefined);
+  render(<View {...BASE_PROPS} />);
+  expect(getProps('guide-count').style).toHaveProperty('iconImage');
+});
+
 test('replaces a style that fails to load with the blank one', () => {
   render(<MapView {...BASE_PROPS} />);
   emitMapEvent('mapLoadingError');

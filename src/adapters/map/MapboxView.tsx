@@ -18,12 +18,12 @@ import { normalizeBounds, wrapLongitude } from '@/lib/geo';
 import type { MapViewProps } from '@/services';
 import { useTheme } from '@/theme';
 
+import { MAP_IMAGES } from './mapImages';
 import {
   CAMERA_DURATION_MS,
   CLUSTER_MAX_ZOOM,
   createShapes,
   createSources,
-  MAP_IMAGES,
   removeText,
   type LabelFonts,
   type Layer,
@@ -97,6 +97,7 @@ export function MapboxView({
   const pinHandlers: Partial<Record<Source['id'], (id: string) => void>> = {
     summits: onSummitPress,
     guides: onGuidePress,
+    guideLabels: onGuidePress,
   };
   const ornamentBottom = paddingBottom + ORNAMENT_MARGIN;
   return (

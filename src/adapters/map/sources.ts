@@ -5,8 +5,7 @@ import { createCircleRing, type Coordinates } from '@/lib/geo';
 import type { MapContent } from '@/services';
 import { gradeColors, ungradedColor, type Palette } from '@/theme';
 
-import guideIcon from '../../../assets/map/guide.png';
-import summitIcon from '../../../assets/map/summit.png';
+import { MAX_IMAGE_COUNT } from './mapImages';
 
 type Filter = ['has', string] | ['>', ['get', string], number] | ['!', ['has', string]];
 
@@ -16,7 +15,7 @@ export type Layer = { id: string; filter?: Filter } & (
   | { type: 'symbol'; style: SymbolLayerStyle }
 );
 
-export type SourceId = 'area' | 'place' | 'position' | 'guides' | 'summits';
+export type SourceId = 'area' | 'place' | 'position' | 'guideLabels' | 'guides' | 'summits';
 
 export interface Source {
   id: SourceId;
@@ -33,13 +32,23 @@ export interface LabelFonts {
   figure: string[];
 }
 
-export const MAP_IMAGES = { guide: guideIcon, summit: summitIcon };
 export const CLUSTER_MAX_ZOOM = 12;
 export const CAMERA_DURATION_MS = 700;
 
 /** The images have three pixels a point. */
 const ICON_SCALE = 1 / 3;
 const GUIDE_LABEL_MIN_ZOOM = 9;
+/** In the image's pixels, before ICON_SCALE applies. */
+const GUIDE_COUNT_OFFSET_PX = 39;
+const GUIDE_CLUSTERING = {
+  clusterRadius: 32,
+  clusterProperties: {
+    guideCount: [
+      ['+', ['accumulated'], ['get', 'guideCount']],
+      ['get', 'guideCount'],
+    ],
+  },
+};
 const IS_CLUSTER: Filter = ['has', 'point_count'];
 const HAS_SEVERAL_GUIDES: Filter = ['>', ['get', 'guideCount'], 1];
 const IS_PIN: Filter = ['!', ['has', 'point_count']];
@@ -67,6 +76,7 @@ export function createShapes(content: MapContent): Record<SourceId, FeatureColle
     area: createArea(content.place),
     place: createPoints(content.place && [content.place]),
     position: createPoints(content.userPosition && [content.userPosition]),
+    guideLabels: createPoints(content.guides),
     guides: createPoints(content.guides),
     summits: createPoints(content.summits),
   };
@@ -80,7 +90,7 @@ function createDotStyle(
   return { circleColor, circleRadius, circleStrokeColor: colors.onImage, circleStrokeWidth: 2 };
 }
 
-function createIconStyle(iconImage: keyof typeof MAP_IMAGES): SymbolLayerStyle {
+function createIconStyle(iconImage: SymbolLayerStyle['iconImage']): SymbolLayerStyle {
   return { iconImage, iconSize: ICON_SCALE, iconAllowOverlap: true };
 }
 
@@ -99,31 +109,28 @@ function createLabelStyle(colors: Palette, fonts: LabelFonts, offset: number): S
   };
 }
 
-function createGuideLayers(colors: Palette, fonts: LabelFonts): Layer[] {
-  const labelStyle: SymbolLayerStyle = {
+function createGuideLabelLayer(colors: Palette, fonts: LabelFonts): Layer {
+  const style: SymbolLayerStyle = {
     ...createLabelStyle(colors, fonts, 2.1),
-    // Below GUIDE_LABEL_MIN_ZOOM names would cover summits. A cluster has only its badge.
+    // Below GUIDE_LABEL_MIN_ZOOM names would crowd the map. A cluster has only its count.
     textField: ['step', ['zoom'], '', GUIDE_LABEL_MIN_ZOOM, ['coalesce', ['get', 'label'], '']],
   };
-  // The badge is drawn even where a collision drops the label.
-  const badgeOffset: ['literal', number[]] = ['literal', [13, -13]];
+  return { id: 'guide-label', type: 'symbol', style };
+}
+
+function createGuidePinLayers(): Layer[] {
+  // The count is an image, so that it also shows on a map that cannot load glyphs.
   const countStyle: SymbolLayerStyle = {
-    textField: ['to-string', ['get', 'guideCount']],
-    textFont: fonts.figure,
-    textSize: 11,
-    textColor: colors.onImage,
-    textTranslate: badgeOffset,
-    textAllowOverlap: true,
-    textIgnorePlacement: true,
-  };
-  const badgeStyle = {
-    ...createDotStyle(colors, colors.mapCluster, 9),
-    circleTranslate: badgeOffset,
+    ...createIconStyle([
+      'case',
+      ['>', ['get', 'guideCount'], MAX_IMAGE_COUNT],
+      'count-many',
+      ['concat', 'count-', ['to-string', ['get', 'guideCount']]],
+    ]),
+    iconOffset: ['literal', [GUIDE_COUNT_OFFSET_PX, -GUIDE_COUNT_OFFSET_PX]],
   };
   return [
-    { id: 'guide-label', type: 'symbol', style: labelStyle },
     { id: 'guide-icon', type: 'symbol', style: createIconStyle('guide') },
-    { id: 'guide-badge', type: 'circle', filter: HAS_SEVERAL_GUIDES, style: badgeStyle },
     { id: 'guide-count', type: 'symbol', filter: HAS_SEVERAL_GUIDES, style: countStyle },
   ];
 }
@@ -225,19 +232,11 @@ export function createSources(colors: Palette, fonts: LabelFonts): Source[] {
         },
       ],
     },
+    // An upper source is placed first, so a guide's label yields to summit pins and clusters.
+    { id: 'guideLabels', ...GUIDE_CLUSTERING, layers: [createGuideLabelLayer(colors, fonts)] },
     { id: 'summits', clusterRadius: 30, layers: createSummitLayers(colors, fonts) },
     // The top source wins a tap, and a town's pin often lies under a summit's label.
-    {
-      id: 'guides',
-      clusterRadius: 32,
-      clusterProperties: {
-        guideCount: [
-          ['+', ['accumulated'], ['get', 'guideCount']],
-          ['get', 'guideCount'],
-        ],
-      },
-      layers: createGuideLayers(colors, fonts),
-    },
+    { id: 'guides', ...GUIDE_CLUSTERING, layers: createGuidePinLayers() },
   ];
 }
 
