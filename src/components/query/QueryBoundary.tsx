@@ -12,6 +12,8 @@ interface QueryBoundaryProps<Data> {
   query: QueryView<Data>;
   /** The loading state, in the shape of the content. Defaults to a list. */
   skeleton?: ReactNode;
+  /** The leading shape in the rows of the default skeleton. */
+  skeletonLeading?: 'tile' | 'avatar';
   /** Set inside a list, sheet or form, which has its own margins and scrolling. */
   isInline?: boolean;
   children: (data: Data) => ReactNode;
@@ -21,7 +23,8 @@ interface QueryBoundaryProps<Data> {
 export function QueryBoundary<Data>({
   query,
   isInline = false,
-  skeleton = <SkeletonList style={!isInline && styles.skeleton} />,
+  skeletonLeading,
+  skeleton = <SkeletonList leading={skeletonLeading} style={!isInline && styles.skeleton} />,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   useStaleDataReport(isInline ? undefined : query);

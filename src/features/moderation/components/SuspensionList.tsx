@@ -4,14 +4,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { NextPageButton, QueryBoundary, usePullToRefresh } from '@/components/query';
 import { UserAvatar } from '@/components/shared';
-import {
-  Button,
-  EmptyState,
-  getRowPosition,
-  ListRow,
-  SkeletonList,
-  VirtualList,
-} from '@/components/ui';
+import { Button, EmptyState, getRowPosition, ListRow, VirtualList } from '@/components/ui';
 import { useNow } from '@/lib/clock';
 import { formatRelativeTime } from '@/lib/relativeTime';
 import { usePagedView } from '@/sync';
@@ -39,7 +32,7 @@ export function SuspensionList(): ReactElement {
   }
 
   return (
-    <QueryBoundary query={list} skeleton={<SkeletonList leading="avatar" rowCount={3} />}>
+    <QueryBoundary query={list} skeletonLeading="avatar">
       {(suspensions) => (
         <VirtualList
           {...refreshProps}

@@ -8,7 +8,6 @@ import {
   getRowPosition,
   ListRow,
   Screen,
-  SkeletonList,
   StackHeader,
   Text,
   VirtualList,
@@ -24,7 +23,7 @@ export function BlockedUsersScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Blocked users" />}>
       <SyncNotice />
-      <QueryBoundary query={blockedUsers} skeleton={<SkeletonList leading="avatar" rowCount={3} />}>
+      <QueryBoundary query={blockedUsers} skeletonLeading="avatar">
         {(users) =>
           users.length === 0 ? (
             <EmptyState

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { QueryBoundary, showErrorToast, SyncNotice } from '@/components/query';
-import { Button, EmptyState, IconButton, Screen, SkeletonList, StackHeader } from '@/components/ui';
+import { Button, EmptyState, IconButton, Screen, StackHeader } from '@/components/ui';
 import { useWriteQueue } from '@/sync';
 
 import { ActivityList } from '../components/ActivityList';
@@ -44,7 +44,7 @@ export function NotificationListScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Activity" actions={settingsButton} />}>
       <SyncNotice />
-      <QueryBoundary query={activity} skeleton={<SkeletonList leading="avatar" />}>
+      <QueryBoundary query={activity} skeletonLeading="avatar">
         {(notifications) =>
           notifications.length === 0 ? (
             <EmptyState
