@@ -53,6 +53,18 @@ function resetTextScale(): void {
   }
 }
 
+/**
+ * A click during a sheet's entry makes Playwright scroll the sheet's clipping container, which no
+ * finger can do. Runs in the page.
+ */
+function resetClippedScroll(): void {
+  for (const element of document.querySelectorAll('*')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') {
+      element.scrollTop = 0;
+    }
+  }
+}
+
 async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   // A map redraws its tiles and pins after a change of color scheme or size.
@@ -88,6 +100,7 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
 
 /** Writes screenshots/<name>-<variant>.png. An accessibility violation fails the test at its end. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.evaluate(resetClippedScroll);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     const fileName = `${name}-${variant.name}.png`;
