@@ -1,4 +1,10 @@
-import { countCodePoints, formatCount, getInitials, normalizeSearchText } from './text';
+import {
+  attachUnits,
+  countCodePoints,
+  formatCount,
+  getInitials,
+  normalizeSearchText,
+} from './text';
 
 test.each([
   [' Mönch ', 'monch'],
@@ -7,6 +13,14 @@ test.each([
   ['Dent  d’Hérens', "dent d'herens"],
 ])('normalizes "%s" for search', (text, expected) => {
   expect(normalizeSearchText(text)).toBe(expected);
+});
+
+test('attaches each unit to its number', () => {
+  expect(attachUnits('Rope 8 mm, 30 m')).toBe('Rope 8\u00a0mm, 30\u00a0m');
+});
+
+test('does not attach a word that only starts like a unit', () => {
+  expect(attachUnits('2 guides')).toBe('2 guides');
 });
 
 test('counts an emoji as one code point', () => {

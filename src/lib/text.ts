@@ -19,6 +19,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Joins each number to its unit with a no-break space, so that "60 m" stays on one line. */
+export function attachUnits(text: string): string {
+  return text.replace(/(\d) (?=(?:mm|cm|m|km|ft|mi|g|kg|oz|lb|ml|l)(?:$|[\s,.)]))/gi, '$1\u00a0');
+}
+
 /** Folds case, accents and spacing, so that "monch" matches "Mönch". */
 export function normalizeSearchText(text: string): string {
   return text

@@ -19,6 +19,8 @@ const VARIANT_COLORS = {
 
 interface ButtonProps {
   label: string;
+  /** A part of `label` that is shown in a compact layout. The accessible name stays `label`. */
+  compactLabel?: string;
   /** May be asynchronous, and then handles its own errors. */
   onPress: () => unknown;
   variant?: keyof typeof VARIANT_COLORS;
@@ -35,6 +37,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  compactLabel = label,
   onPress,
   variant = 'primary',
   size = 'large',
@@ -80,7 +83,7 @@ export function Button({
           align="center"
           style={styles.label}
         >
-          {label}
+          {isCompact ? compactLabel : label}
         </Text>
       </View>
     </Touchable>

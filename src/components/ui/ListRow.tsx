@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { attachUnits } from '@/lib/text';
 import { sizes, spacing, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
@@ -63,7 +64,7 @@ export function ListRow({
       {leading}
       <View style={styles.texts}>
         <Text variant="bodyMedium" color={titleColor} numberOfLines={3}>
-          {title}
+          {attachUnits(title)}
           {titleSuffix ? <Text variant="secondary"> {titleSuffix}</Text> : null}
         </Text>
         {subtitle ? (

@@ -17,6 +17,9 @@ const DETENTS: Record<'auto' | 'large', TrueSheetProps['detents']> = {
   large: [0.9],
 };
 
+/** At the light opacity, a dimmed dark card has the color of the sheet above it. */
+const DIM_OPACITY = { light: 0.4, dark: 0.7 };
+
 export interface SheetFrameProps extends BaseSheetProps {
   scrollableRef: TrueSheetProps['scrollableRef'];
   children: ReactNode;
@@ -41,7 +44,7 @@ export function PresentedSheet({
   scrollableRef,
   children,
 }: PresentedSheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -70,7 +73,7 @@ export function PresentedSheet({
       cornerRadius={radius.sheet}
       backgroundColor={colors.background}
       backgroundStyle={styles.background}
-      dimOpacity={0.4}
+      dimOpacity={isDark ? DIM_OPACITY.dark : DIM_OPACITY.light}
       grabberOptions={{ width: 36, height: 5, topMargin: spacing.sm }}
       accessibilityOptions={{ paneTitle: title }}
       dismissible={!isDirty && !isOpening}

@@ -7,11 +7,14 @@ import { createStyles, radius, sizes, spacing } from '@/theme';
 import type { SelectOption } from './selectOption';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. For a visible label, wrap the control in a `Field`. */
   label: string;
   options: readonly SelectOption<Value>[];
+  /** Parts of the options' labels that are shown in a compact layout. */
+  compactLabels?: Partial<Record<Value, string>>;
   value: Value;
   onChange: (value: Value) => void;
   /** `tab` switches between views; `radio` sets a value in a form. */
@@ -22,12 +25,14 @@ interface SegmentedControlProps<Value extends string> {
 export function SegmentedControl<Value extends string>({
   label,
   options,
+  compactLabels,
   value,
   onChange,
   role = 'tab',
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const isTabList = role === 'tab';
   return (
     <View
@@ -38,6 +43,7 @@ export function SegmentedControl<Value extends string>({
       <View style={styles.track} />
       {options.map((option) => {
         const isSelected = option.value === value;
+        const text = (isCompact ? compactLabels?.[option.value] : undefined) ?? option.label;
         return (
           <Touchable
             key={option.value}
@@ -53,7 +59,7 @@ export function SegmentedControl<Value extends string>({
             style={[
               styles.target,
               options.length === 2 && styles.half,
-              option.label.includes(' ') && styles.wrapping,
+              text.includes(' ') && styles.wrapping,
             ]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
@@ -63,7 +69,7 @@ export function SegmentedControl<Value extends string>({
                 align="center"
                 numberOfLines={2}
               >
-                {option.label}
+                {text}
               </Text>
             </View>
           </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { attachUnits } from '@/lib/text';
 import { spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -24,7 +25,7 @@ export function SheetHeader({
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           <Text variant="section" role="heading" numberOfLines={2}>
-            {title}
+            {attachUnits(title)}
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>
@@ -40,7 +41,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.margin,
     paddingTop: 22,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -2 },
   titles: { flex: 1, paddingLeft: spacing.xs },

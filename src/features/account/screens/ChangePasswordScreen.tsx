@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { ConnectionRequiredNotice, SubmitErrorNotice } from '@/components/query';
-import { Button, FormScreen, FormTextField, showToast, StackHeader, Text } from '@/components/ui';
+import { Button, FormScreen, FormTextField, Notice, showToast, StackHeader } from '@/components/ui';
 import { setSubmitError } from '@/lib/forms';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -68,9 +68,7 @@ export function ChangePasswordScreen({
         hint={NEW_PASSWORD_HINT}
         {...NEW_PASSWORD_INPUT_PROPS}
       />
-      <Text variant="secondary" align="center">
-        You stay signed in here. Your other phones are signed out.
-      </Text>
+      <Notice tone="neutral" message="You stay signed in here. Your other phones are signed out." />
     </FormScreen>
   );
 }

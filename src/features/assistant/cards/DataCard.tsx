@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { QueryBoundary } from '@/components/query';
 import { Button, Text } from '@/components/ui';
 import { formatOutingTitle, useChecklist, type ChecklistPlan } from '@/features/checklist';
 import { DaylightCard, OutingRow, useUpcomingOutings, type Outing } from '@/features/outings';
+import { spacing } from '@/theme';
 
 import type { AssistantCard } from '../types';
 import { CardFrame } from './CardFrame';
@@ -45,7 +47,9 @@ export function DataCard({ card, onChooseOuting }: DataCardProps): ReactElement 
         if (intent !== 'daylight') return <ChecklistCard outing={outing} intent={intent} />;
         return (
           <>
-            <Text variant="bodyStrong">{formatOutingTitle(outing)}</Text>
+            <Text variant="bodyStrong" style={styles.title}>
+              {formatOutingTitle(outing)}
+            </Text>
             <DaylightCard outing={outing} canEdit={false} />
           </>
         );
@@ -98,3 +102,5 @@ function OutingChoice({ outings, onChoose }: OutingChoiceProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ title: { paddingHorizontal: spacing.lg } });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { GroupLabel, ListRow } from '@/components/ui';
+import { GroupLabel, ListRow, useIsCompact } from '@/components/ui';
 import {
   countPacked,
   formatOutingTitle,
@@ -45,6 +45,7 @@ export function UnpackedItemsCard({ plan }: { plan: ChecklistPlan }): ReactEleme
 export function PackWeightCard({ plan }: { plan: ChecklistPlan }): ReactElement {
   const navigation = useNavigation();
   const { packedIds } = usePacking(plan.outing);
+  const isCompact = useIsCompact();
   const outingId = plan.outing.id;
   const heaviest = getHeaviestEntries(plan.entries, HEAVIEST_ENTRY_COUNT);
   const total = (
@@ -52,6 +53,7 @@ export function PackWeightCard({ plan }: { plan: ChecklistPlan }): ReactElement 
       <WeightCard
         plan={plan}
         packedCount={countPacked(plan.entries, packedIds)}
+        isStacked={isCompact}
         onPress={() => navigation.navigate('Checklist', { outingId })}
       />
       {heaviest.length > 0 && <GroupLabel label="Heaviest items" style={styles.label} />}

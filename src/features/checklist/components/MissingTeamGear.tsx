@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, GroupLabel, ListGroup, ListRow, showToast } from '@/components/ui';
+import { Button, GroupLabel, ListGroup, ListRow, showToast, useIsCompact } from '@/components/ui';
 import { GearIcon, getGearType, useInventory } from '@/features/gear';
 
 import { useChecklistActions } from '../ChecklistActions';
@@ -16,6 +16,7 @@ export function MissingTeamGear({ plan }: { plan: ChecklistPlan }): ReactElement
   const [unownedGap, setUnownedGap] = useState<Suggestion>();
   const actions = useChecklistActions(plan);
   const inventory = useInventory().data;
+  const isCompact = useIsCompact();
   const gaps = useMemo(
     () => (inventory ? listMissingTeamGear(plan, inventory.items) : []),
     [plan, inventory],
@@ -42,7 +43,7 @@ export function MissingTeamGear({ plan }: { plan: ChecklistPlan }): ReactElement
               subtitle={
                 gap.coveredQuantity > 0 ? `${reason}, ${gap.coveredQuantity} so far` : reason
               }
-              leading={<GearIcon gearType={id} category={category} />}
+              leading={!isCompact && <GearIcon gearType={id} category={category} />}
               action={
                 <Button
                   label="I’ll bring it"

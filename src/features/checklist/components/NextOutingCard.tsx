@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Text } from '@/components/ui';
+import { Card, Icon, Text, useIsCompact } from '@/components/ui';
 import { getFirstDay, OutingArtwork, useUpcomingOutings, type Outing } from '@/features/outings';
 import { formatWeekdayDate } from '@/lib/calendarDate';
 import { formatCount } from '@/lib/text';
@@ -20,6 +20,7 @@ export function NextOutingCard(): ReactElement | null {
 function PackingCard({ outing }: { outing: Outing }): ReactElement {
   const navigation = useNavigation();
   const { data: summary } = useChecklistSummary(outing);
+  const isCompact = useIsCompact();
   const { summit } = outing;
   const heading = `Packing for ${formatWeekdayDate(getFirstDay(outing))}`;
   const progress = summary && `${summary.packedCount} of ${summary.entryCount} packed`;
@@ -33,7 +34,7 @@ function PackingCard({ outing }: { outing: Outing }): ReactElement {
       }}
       style={styles.card}
     >
-      <OutingArtwork outing={outing} size={56} radius={radius.field} />
+      {!isCompact && <OutingArtwork outing={outing} size={56} radius={radius.field} />}
       <View style={styles.texts}>
         <Text variant="label">{heading}</Text>
         <Text variant="button" numberOfLines={2}>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, IconTile, ListGroup, ListRow, Text } from '@/components/ui';
+import { Button, IconTile, ListGroup, ListRow, Text, useIsCompact } from '@/components/ui';
 import { formatItemSuffix, isAgeUnknown, useInventory } from '@/features/gear';
 import { GEAR_CONDITION_LABELS } from '@/lib/labels';
 import { markEstimate, useWeightFormatter } from '@/lib/weight';
@@ -27,6 +27,7 @@ export function ReplacementCard({
   onReplace,
 }: ReplacementCardProps): ReactElement {
   const { formatWeight } = useWeightFormatter();
+  const isCompact = useIsCompact();
   const actions = useChecklistActions(plan);
   const { items: replacements, emptyMessage } = findReplacements(
     entry.item,
@@ -48,7 +49,7 @@ export function ReplacementCard({
           ]
             .filter(Boolean)
             .join(' · ')}
-          leading={<IconTile icon="swap-horizontal" tone="success" />}
+          leading={!isCompact && <IconTile icon="swap-horizontal" tone="success" />}
           action={
             <Button
               label="Replace"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button, ListGroup, ListRow, Notice, Sheet } from '@/components/ui';
+import { Button, ListGroup, ListRow, Notice, Sheet, useIsCompact } from '@/components/ui';
 import { GearIcon, GearWarningBadge } from '@/features/gear';
 import { TeamEntryRow } from '@/features/teamGear';
 
@@ -19,6 +19,7 @@ interface WarningsSheetProps {
 export function WarningsSheet({ plan, isOpen, onClose }: WarningsSheetProps): ReactElement {
   const navigation = useNavigation();
   const actions = useChecklistActions(plan);
+  const isCompact = useIsCompact();
   const partnerEntries = plan.partnerEntries.filter((entry) => entry.warning);
 
   function closeIfLast(): void {
@@ -44,7 +45,11 @@ export function WarningsSheet({ plan, isOpen, onClose }: WarningsSheetProps): Re
               <ListRow
                 title={entry.item.name}
                 subtitle={<GearWarningBadge warning={entry.warning} />}
-                leading={<GearIcon gearType={entry.item.gearType} category={entry.item.category} />}
+                leading={
+                  !isCompact && (
+                    <GearIcon gearType={entry.item.gearType} category={entry.item.category} />
+                  )
+                }
                 label={`${entry.item.name}, ${entry.warning.label}`}
                 onPress={() => {
                   onClose();

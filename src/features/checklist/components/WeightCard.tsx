@@ -11,11 +11,18 @@ import { getOwnLoad, isOwnLoadEstimated, type ChecklistPlan } from '../plan';
 interface WeightCardProps {
   plan: ChecklistPlan;
   packedCount: number;
+  /** Moves the packed count and the load under the bar, for a narrow card. */
+  isStacked?: boolean;
   onPress: () => void;
 }
 
 /** The total and the packing progress. It stays short, so that the list starts on screen. */
-export function WeightCard({ plan, packedCount, onPress }: WeightCardProps): ReactElement {
+export function WeightCard({
+  plan,
+  packedCount,
+  isStacked = false,
+  onPress,
+}: WeightCardProps): ReactElement {
   const { formatWeight, formatWeightParts } = useWeightFormatter();
   const { totalG, unweighedCount, isEstimated } = plan.weights;
   const entryCount = plan.entries.length;
@@ -30,6 +37,21 @@ export function WeightCard({ plan, packedCount, onPress }: WeightCardProps): Rea
     unweighedCount > 0 && formatUnweighedCount(unweighedCount),
     'show breakdown',
   ];
+  const progressTexts = (
+    <>
+      <Text variant="secondary" color="onSummarySecondary" align="right">
+        <Text variant="secondaryStrong" color="onSummary">
+          {packedCount}/{entryCount}
+        </Text>
+        {' packed'}
+      </Text>
+      {loadG !== totalG && (
+        <Text variant="secondary" color="onSummarySecondary" align="right">
+          My load {formatWeight(loadG, isOwnLoadEstimated(plan))}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Card
       variant="summary"
@@ -49,22 +71,11 @@ export function WeightCard({ plan, packedCount, onPress }: WeightCardProps): Rea
             </Text>
           </Text>
         </View>
-        <View style={styles.progress}>
-          <Text variant="secondary" color="onSummarySecondary" align="right">
-            <Text variant="secondaryStrong" color="onSummary">
-              {packedCount}/{entryCount}
-            </Text>
-            {' packed'}
-          </Text>
-          {loadG !== totalG && (
-            <Text variant="secondary" color="onSummarySecondary" align="right">
-              My load {formatWeight(loadG, isOwnLoadEstimated(plan))}
-            </Text>
-          )}
-        </View>
+        {!isStacked && <View style={styles.progress}>{progressTexts}</View>}
         <Icon name="chevron-forward" size={17} color="onSummarySecondary" />
       </View>
       <ProgressBar isOnSummary progress={packedCount / entryCount} label={progressLabel} />
+      {isStacked && <View style={styles.stackedProgress}>{progressTexts}</View>}
       {unweighedCount > 0 && (
         <Text variant="secondary" color="summaryWarning">
           {formatUnweighedCount(unweighedCount)}
@@ -79,4 +90,10 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   total: { flexGrow: 1 },
   progress: { flexShrink: 1 },
+  stackedProgress: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

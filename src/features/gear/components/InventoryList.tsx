@@ -117,6 +117,7 @@ export function InventoryList({
           title="No match"
           message="Search looks in names, types, notes and serial numbers."
           actions={<Button label="Show all gear" variant="secondary" onPress={showAllItems} />}
+          style={styles.empty}
         />
       }
       ListFooterComponent={
@@ -137,6 +138,7 @@ export function InventoryList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.xl },
   header: { gap: 6, marginBottom: -6 },
+  empty: { marginTop: spacing.xl },
   hidden: { display: 'none' },
   footer: { gap: spacing.lg, paddingTop: spacing.lg },
 });

@@ -87,6 +87,7 @@ function GearItemSheetContent({
           {!item && (
             <Button
               label="Save and add another"
+              compactLabel="Add another"
               variant="secondary"
               disabled={isSubmitting}
               onPress={() => submitForm(startNextItem)}

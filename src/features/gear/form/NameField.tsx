@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Chip, ChipScroller, FormTextField, Touchable } from '@/components/ui';
+import { Badge, Chip, ChipScroller, FormTextField, Touchable, useIsCompact } from '@/components/ui';
 import { sizes, spacing } from '@/theme';
 
 import { findGearType, type GearType } from '../catalog/gearTypes';
@@ -33,7 +33,9 @@ export function NameField({ form, isFocused }: NameFieldProps): ReactElement {
   const isBlankItem = form.formState.defaultValues?.name === '';
   const [isTypeChosen, setIsTypeChosen] = useState(!isBlankItem);
   const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
+  const isCompact = useIsCompact();
   const typeName = findGearType(gearTypeId)?.name;
+  const typeLabel = typeName ? `Type: ${typeName}` : 'Set type';
   const completions =
     isTypeChosen || name.trim() === '' ? [] : searchGearTypes(name).slice(0, MAX_COMPLETION_COUNT);
 
@@ -82,14 +84,14 @@ export function NameField({ form, isFocused }: NameFieldProps): ReactElement {
         onChangeText={handleChangeText}
         trailing={
           <Touchable
-            label={typeName ? `Type: ${typeName}` : 'Set type'}
+            label={typeLabel}
             onPress={() => {
               setIsTypeSheetOpen(true);
             }}
             style={styles.typeButton}
           >
             <Badge
-              label={typeName ? `Type: ${typeName}` : 'Set type'}
+              label={isCompact ? (typeName ?? typeLabel) : typeLabel}
               tone={typeName ? 'accent' : 'neutral'}
               numberOfLines={1}
             />

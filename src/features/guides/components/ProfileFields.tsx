@@ -81,6 +81,7 @@ export function ProfileFields({ control }: FieldsProps): ReactElement {
           <ChipGroup
             isMultiple
             label="Specialties"
+            columnCount={3}
             options={createOptions(ACTIVITY_TYPE_LABELS)}
             value={field.value}
             onChange={field.onChange}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, IconButton, ListRow, type RowPosition } from '@/components/ui';
+import { Badge, IconButton, ListRow, useIsCompact, type RowPosition } from '@/components/ui';
 import {
   formatItemWeight,
   formatItemSuffix,
@@ -32,6 +32,7 @@ export function KitItemRow({
   onRemove,
 }: KitItemRowProps): ReactElement {
   const unitSystem = useUnitSystem();
+  const isCompact = useIsCompact();
   const warning = getGearWarning(item, { today });
   const wornLabel =
     item.wornQuantity > 0 && (item.quantity > 1 ? `Wearing ${item.wornQuantity}` : 'Wearing');
@@ -47,7 +48,7 @@ export function KitItemRow({
           </>
         )
       }
-      leading={<GearIcon gearType={item.gearType} category={item.category} />}
+      leading={!isCompact && <GearIcon gearType={item.gearType} category={item.category} />}
       trailing={formatItemWeight(item, unitSystem)}
       label={getItemRowLabel(item, unitSystem, [warning?.label, wornLabel])}
       position={position}

@@ -3,7 +3,7 @@ import { BackHandler, Platform, View, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, EmptyState, IconButton, SearchField } from '@/components/ui';
+import { Button, EmptyState, IconButton, SearchField, useIsCompact } from '@/components/ui';
 import { AccountButton } from '@/features/notifications';
 import type { Summit } from '@/features/summits';
 import type { Coordinates } from '@/lib/geo';
@@ -15,6 +15,8 @@ import { isSearchable } from '../usePlaceSearch';
 import { SearchResults } from './SearchResults';
 
 export const SEARCH_BAR_HEIGHT = 60;
+
+const SEARCH_LABEL = 'Search a summit or place';
 
 interface MapSearchProps {
   /** The position that results should be near. */
@@ -41,6 +43,7 @@ export function MapSearch({
 }: MapSearchProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   /** The text whose answers the Search key waits for. Typing, choosing or closing resets it. */
@@ -101,7 +104,8 @@ export function MapSearch({
         <SearchField
           ref={inputRef}
           isFloating
-          placeholder="Search a summit or place"
+          label={SEARCH_LABEL}
+          placeholder={isCompact ? 'Search' : SEARCH_LABEL}
           value={text}
           onChangeText={changeText}
           onFocus={() => {

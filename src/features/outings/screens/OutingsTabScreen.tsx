@@ -37,6 +37,7 @@ const SEGMENTS = createOptions({
   open: 'Open to join',
   past: 'Past',
 });
+const COMPACT_SEGMENT_LABELS = { organized: 'Upcoming', open: 'Open' };
 
 export function OutingsTabScreen(): ReactElement {
   const navigation = useNavigation();
@@ -58,6 +59,7 @@ export function OutingsTabScreen(): ReactElement {
       <SegmentedControl
         label="Outing lists"
         options={SEGMENTS}
+        compactLabels={COMPACT_SEGMENT_LABELS}
         value={segment}
         onChange={setSegment}
         style={styles.segments}

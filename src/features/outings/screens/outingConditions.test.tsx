@@ -1,5 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import { createPage } from '@/testing/fakeApi';
 import { createFakeServices } from '@/testing/fakeServices';
@@ -95,6 +95,21 @@ describe('the suggestions', () => {
 
     expect(await screen.findByText(/The organizer can change/)).toBeOnTheScreen();
     expect(screen.queryByRole('checkbox', { name: 'Snow and ice' })).toBeNull();
+  });
+
+  describe('on a narrow screen', () => {
+    const window = Dimensions.get('window');
+    beforeEach(() => Dimensions.set({ window: { ...window, width: 360, fontScale: 1 } }));
+    afterEach(() => act(() => Dimensions.set({ window })));
+
+    test('open the conditions from a row that says they are assumed', async () => {
+      await renderOuting(CHECKLIST_PATH, winterHike);
+      await pressButton(/suggestions$/);
+
+      await pressButton('Assumed conditions, Snow and ice, avalanche terrain, day trip');
+
+      expect(await findCheckbox('Snow and ice')).toBeChecked();
+    });
   });
 });
 

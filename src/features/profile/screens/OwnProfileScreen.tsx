@@ -38,7 +38,7 @@ export function OwnProfileScreen(): ReactElement {
     >
       <VerifyEmailNotice />
       <ListGroup>
-        <EmergencyCardRow />
+        <EmergencyCardRow iconSize={34} />
         <RouteRow
           route="Activity"
           icon="notifications-outline"

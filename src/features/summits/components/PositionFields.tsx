@@ -55,7 +55,7 @@ export function PositionFields({ control, summit }: PositionFieldsProps): ReactE
           control={control}
           name="lat"
           label="Latitude"
-          placeholder="e.g. 45.976"
+          placeholder="e.g. 45.98"
           keyboardType={DEGREES_KEYBOARD}
           isFigure
           style={styles.column}
@@ -64,7 +64,7 @@ export function PositionFields({ control, summit }: PositionFieldsProps): ReactE
           control={control}
           name="lng"
           label="Longitude"
-          placeholder="e.g. 7.659"
+          placeholder="e.g. 7.66"
           keyboardType={DEGREES_KEYBOARD}
           isFigure
           style={styles.column}

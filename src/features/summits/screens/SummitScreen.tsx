@@ -126,6 +126,7 @@ export function SummitScreen({ route, navigation }: RootScreenProps<'Summit'>): 
           {!isUnsent && !isOwnedByOther && (
             <Button
               label="Ask assistant about this summit"
+              compactLabel="Ask assistant"
               variant="secondary"
               size="medium"
               icon="sparkles-outline"

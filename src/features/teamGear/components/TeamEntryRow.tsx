@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Badge, ListRow, Text, type RowPosition } from '@/components/ui';
+import { Badge, ListRow, Text, useIsCompact, type RowPosition } from '@/components/ui';
 import {
   formatItemSuffix,
   GearIcon,
@@ -29,6 +29,7 @@ export function TeamEntryRow({
   position,
   onPress,
 }: TeamEntryRowProps): ReactElement {
+  const isCompact = useIsCompact();
   const weight = useWeightFormatter().formatWeight(item.weightG * quantity, item.isWeightEstimated);
   const ageNote = describeUnknownAge(item, warning);
   const acquisition = describeAcquisition(item, packed);
@@ -45,7 +46,7 @@ export function TeamEntryRow({
     <ListRow
       title={item.name}
       titleSuffix={formatItemSuffix(item, quantity)}
-      leading={<GearIcon gearType={item.gearType} category={item.category} />}
+      leading={!isCompact && <GearIcon gearType={item.gearType} category={item.category} />}
       subtitle={
         <>
           <Text variant="secondary">{description}</Text>
