@@ -12,19 +12,25 @@ import type { Outing } from '../types';
 import { ConditionBadges } from './ConditionBadges';
 import { PhaseBadge } from './PhaseBadge';
 
+/** A longer name fills its line, so it is set smaller and its grade joins the other badges. */
+const LONG_NAME_LENGTH = 24;
+
 export function OutingHeading({ outing, now }: { outing: Outing; now: Date }): ReactElement {
   // The dates of several days fill a line of their own.
   const routeSeparator = outing.endsOn ? '\n' : ' · ';
+  const isNameLong = outing.summit.name.length > LONG_NAME_LENGTH;
+  const gradeBadge = <GradeBadge difficulty={getOutingDifficulty(outing)} />;
   return (
     <View style={styles.heading}>
       <View style={styles.titleLine}>
         <View style={styles.group}>
-          <Text variant="heading" role="heading" style={styles.name}>
+          <Text variant={isNameLong ? 'subheading' : 'heading'} role="heading" style={styles.name}>
             {outing.summit.name}
           </Text>
-          <GradeBadge difficulty={getOutingDifficulty(outing)} />
+          {!isNameLong && gradeBadge}
         </View>
         <View style={styles.group}>
+          {isNameLong && gradeBadge}
           {outing.pendingWrite && <PendingBadge />}
           <PhaseBadge outing={outing} now={now} />
         </View>
