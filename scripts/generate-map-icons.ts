@@ -6,7 +6,7 @@ import { findChromium } from '../e2e/support/chromium';
 import { lightPalette } from '../src/theme/palettes';
 
 const PIXELS_PER_POINT = 3;
-const { accent, mapCluster, onImage, surface } = lightPalette;
+const { accent, onImage, surface } = lightPalette;
 const FIGURE_FONT = readFileSync(
   require.resolve('@expo-google-fonts/dm-mono/500Medium/DMMono_500Medium.ttf'),
   'base64',
@@ -24,7 +24,7 @@ function createCountIcon(name: string, text: string): MapIcon {
     size: 22,
     content: `
       <style>@font-face { font-family: Figure; src: url(data:font/ttf;base64,${FIGURE_FONT}) }</style>
-      <circle cx="11" cy="11" r="10" fill="${mapCluster}" stroke="${onImage}" stroke-width="2"/>
+      <circle cx="11" cy="11" r="10" fill="${accent}" stroke="${onImage}" stroke-width="2"/>
       <text x="11" y="14.9" text-anchor="middle" font-family="Figure" font-size="11" fill="${onImage}">${text}</text>`,
   };
 }
