@@ -15,6 +15,8 @@ type document struct {
 	// phrasings are the ways in which people ask for the document. The first is shown as a prompt.
 	phrasings []string
 	body      string
+	// relatedTitles are the articles whose prompts are offered as follow-ups.
+	relatedTitles []string
 }
 
 func (d document) formatMarkdown() string {
@@ -22,7 +24,7 @@ func (d document) formatMarkdown() string {
 }
 
 // readDocuments parses the embedded files that match pattern. A section is a "# " title, optional
-// "> " lines of phrasings separated by " | ", and a body.
+// "> " lines of phrasings separated by " | ", a body, and an optional "Related: " line of titles.
 func readDocuments(pattern string) []document {
 	var documents []document
 	for _, path := range must(fs.Glob(files, pattern)) {
@@ -32,6 +34,8 @@ func readDocuments(pattern string) []document {
 			for line := range strings.Lines(content) {
 				if phrasings, isQuote := strings.CutPrefix(line, "> "); isQuote {
 					parsed.phrasings = append(parsed.phrasings, strings.Split(strings.TrimSpace(phrasings), " | ")...)
+				} else if titles, isRelated := strings.CutPrefix(line, "Related: "); isRelated {
+					parsed.relatedTitles = strings.Split(strings.TrimSpace(titles), " | ")
 				} else {
 					parsed.body += line
 				}

@@ -136,7 +136,6 @@ func (l *library) composeReply(kind api.AssistantAnswerKind, title string) assis
 	return assistant.Answer{Kind: kind, Text: reply.formatMarkdown(), FollowUps: reply.phrasings}
 }
 
-// composeArticle offers the prompts of the nearest other articles as follow-ups.
 func (l *library) composeArticle(question parsedQuestion, title string) assistant.Answer {
 	article := findDocument(l.articles, title)
 	answer := assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: article.formatMarkdown(), IsLimitExempt: article.path == firstAidPath}
@@ -144,11 +143,7 @@ func (l *library) composeArticle(question parsedQuestion, title string) assistan
 		// A first aid article does not end an emergency.
 		answer.Topic.SituationID = question.Previous.SituationID
 	}
-	for _, related := range rankLabels(l.articleClassifier.predictLabels(splitWords(title)))[:offeredTitleCount] {
-		if related != title {
-			answer.FollowUps = append(answer.FollowUps, findDocument(l.articles, related).phrasings[0])
-		}
-	}
+	answer.FollowUps = api.MapSlice(article.relatedTitles, func(related string) string { return findDocument(l.articles, related).phrasings[0] })
 	if question.summit != nil && slices.Contains(officialServiceTitles, title) && (question.isSummitNamed || len(question.properNouns) == 0) {
 		answer.Text += "\n\n" + formatServices(*question.summit)
 	}

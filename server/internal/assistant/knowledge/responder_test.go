@@ -38,6 +38,26 @@ func TestEveryOfferedFollowUpIsAnswered(t *testing.T) {
 	}
 }
 
+func TestEveryArticleOffersTwoOtherArticles(t *testing.T) {
+	t.Parallel()
+	for _, article := range loadLibrary().articles {
+		offeredTitles := api.MapSlice(getAnswer(t, article.title).FollowUps, func(prompt string) string { return getLabel(getAnswer(t, prompt)) })
+
+		assert.Len(t, offeredTitles, 2, article.title)
+		assert.Equal(t, article.relatedTitles, offeredTitles)
+		assert.NotContains(t, offeredTitles, article.title)
+	}
+}
+
+func TestFollowUpsOfAFirstAidArticleAreExemptFromTheLimit(t *testing.T) {
+	t.Parallel()
+	for _, article := range readDocuments(firstAidPath) {
+		for _, prompt := range getAnswer(t, article.title).FollowUps {
+			assert.True(t, getAnswer(t, prompt).IsLimitExempt, prompt)
+		}
+	}
+}
+
 func TestEverySituationHasExamples(t *testing.T) {
 	t.Parallel()
 	assert.Equal(t,
