@@ -47,6 +47,10 @@ func chooseOuting(question parsedQuestion, upcoming []outings.Detail, intent api
 	if !isSpecified && intent == api.AssistantIntentGearWarnings {
 		return nil
 	}
+	// A summit or outing of an earlier question does not hide the only outing.
+	if len(upcoming) == 1 && !isSpecified && question.AttachedSummit == nil {
+		return &upcoming[0]
+	}
 	candidates := slices.DeleteFunc(slices.Clone(upcoming), func(outing outings.Detail) bool {
 		switch {
 		case isSpecified:

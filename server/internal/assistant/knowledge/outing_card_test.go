@@ -57,6 +57,13 @@ func TestCardNamesTheOnlyOuting(t *testing.T) {
 	assert.Equal(t, &distantOuting.ID, getAnswerWith(t, catalog, assistant.Question{Text: "Who brings what?", AskedAt: monday}).Card.OutingID)
 }
 
+func TestCardNamesTheOnlyOutingAfterAQuestionAboutAnotherSummit(t *testing.T) {
+	t.Parallel()
+	catalog := fakeCatalog{upcoming: []outings.Detail{distantOuting}}
+
+	assert.Equal(t, &distantOuting.ID, getFollowUpAnswer(t, catalog, "How high is the Matterhorn?", "Who brings what?").Card.OutingID)
+}
+
 func TestUnclearOutingIsAskedFor(t *testing.T) {
 	t.Parallel()
 	answer := getAnswerWith(t, upcomingCatalog, assistant.Question{Text: "Who brings what?", AskedAt: monday})
