@@ -100,7 +100,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	// Assistant.
 	responder := dependencies.AssistantResponder
 	if responder == nil {
-		responder = knowledge.NewResponder(knowledge.NewDatabaseCatalog(db, outingService))
+		responder = knowledge.NewResponder(knowledge.NewDatabaseCatalog(db, summitService, outingService))
 		a.startHooks = append(a.startHooks, func(context.Context) error {
 			knowledge.Load()
 			return nil

@@ -64,6 +64,17 @@ func TestLimitDoesNotBlockAFollowUpThatNamesGearOrAMeeting(t *testing.T) {
 	}
 }
 
+func TestAttachingASummitDoesNotEndAnEmergency(t *testing.T) {
+	t.Parallel()
+	server := newRealServer(t)
+	client := server.SignUp()
+	askText(t, client, "my partner was hit by a rock")
+
+	stream := askQuestion(t, client, testkit.JSON{"text": "do I take the helmet off", "summitId": createSummit(server, "Tödi", 3612).ID})
+
+	assert.Equal(t, api.AssistantAnswerKindEmergency, stream.start.Kind)
+}
+
 func TestLimitBlocksAnUnrelatedQuestionAfterAnEmergency(t *testing.T) {
 	t.Parallel()
 	client := newRealServer(t).SignUp()
@@ -110,6 +121,19 @@ func TestSummitIsFoundByANameWithAnApostropheOrASharpS(t *testing.T) {
 		createSummit(server, name, 3900)
 
 		assert.Contains(t, askText(t, server.SignUp(), "How high is "+name+"?").text, "# "+name)
+	}
+}
+
+func TestMisspelledSummitOffersAQuestionThatNamesIt(t *testing.T) {
+	t.Parallel()
+	server := newRealServer(t)
+	createSummit(server, "Matterhorn", 4478)
+
+	for text, expected := range map[string]string{
+		"how tall is the materhorn":          "Tell me about Matterhorn",
+		"What should I bring for Materhorn?": "What gear do I need for Matterhorn?",
+	} {
+		assert.Equal(t, []string{expected}, askText(t, server.SignUp(), text).end.Answer.FollowUps)
 	}
 }
 

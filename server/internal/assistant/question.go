@@ -31,10 +31,12 @@ func readQuestion(db *gorm.DB, userID uuid.UUID, body api.AssistantQuestion, now
 	if err := db.Where("user_id = ?", userID).Order("sequence_number DESC").Limit(1).Find(&lastTurn).Error; err != nil {
 		return Question{}, fmt.Errorf("find last turn: %w", err)
 	}
-	// Attaching or detaching a summit starts a new topic.
-	hasSameAttachment := api.GetOrDefault(lastTurn.AttachedSummitID, uuid.Nil) == api.GetOrDefault(body.SummitID, uuid.Nil)
-	if hasSameAttachment && now.Sub(lastTurn.CreatedAt) < followUpWindow {
+	if now.Sub(lastTurn.CreatedAt) < followUpWindow {
 		question.Previous = lastTurn.Topic
+	}
+	// Attaching or detaching a summit starts a new topic, but does not end an emergency.
+	if api.GetOrDefault(lastTurn.AttachedSummitID, uuid.Nil) != api.GetOrDefault(body.SummitID, uuid.Nil) {
+		question.Previous = Topic{SituationID: question.Previous.SituationID}
 	}
 	question.Previous.OutingID = cmp.Or(body.OutingID, question.Previous.OutingID)
 

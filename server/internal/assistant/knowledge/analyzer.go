@@ -18,6 +18,7 @@ import (
 
 const (
 	maxSynonymWordCount = 3
+	prefixLength        = 4
 	// minStemmedLength keeps an abbreviation such as "AMS" apart from a word such as "am".
 	minStemmedLength = 4
 	// minCorrectedLength excludes short words, which have too many neighbors.
@@ -128,6 +129,12 @@ func (a analyzer) extractTerms(words []string) []string {
 		index += max(wordCount, 1)
 	}
 	return terms
+}
+
+// extractTermsAndPrefixes adds the prefix of each search term, which relates "lighten" to "light".
+func (a analyzer) extractTermsAndPrefixes(words []string) []string {
+	terms := a.extractTerms(words)
+	return slices.Concat(terms, api.MapSlice(terms, func(term string) string { return term[:min(prefixLength, len(term))] + "-" }))
 }
 
 // getClass returns the word class of word. A stop word without one is its own class.

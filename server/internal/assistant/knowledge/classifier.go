@@ -10,11 +10,16 @@ import (
 	"firnline/internal/api"
 )
 
-const (
-	epochCount = 20
-	// dropoutRate is the share of features that each training step omits, so that no single word decides.
-	dropoutRate = 0.3
-)
+// dropoutRate is the share of features that each training step omits, so that no single word decides.
+const dropoutRate = 0.3
+
+type fitOptions struct {
+	epochCount   int
+	learningRate float64
+	// initialScale multiplies the TF-IDF weights from which the fit starts. With few examples per
+	// label, a start from zero makes the result depend on the order of the examples.
+	initialScale float64
+}
 
 // classifier is a multinomial logistic regression.
 type classifier struct {
@@ -32,7 +37,7 @@ type sample struct {
 
 // fitClassifier learns to predict the title of examples from their phrasings, by stochastic
 // gradient descent. The seed is fixed, so every process fits the same weights.
-func fitClassifier(extractFeatures func([]string) []string, learningRate float64, examples ...[]document) classifier {
+func fitClassifier(extractFeatures func([]string) []string, options fitOptions, examples ...[]document) classifier {
 	documents := slices.Concat(examples...)
 	c := classifier{extractFeatures, listDistinct(api.MapSlice(documents, func(d document) string { return d.title })), map[string][]float64{}}
 	var samples []sample
@@ -44,16 +49,20 @@ func fitClassifier(extractFeatures func([]string) []string, learningRate float64
 				if c.weights[feature] == nil {
 					c.weights[feature] = make([]float64, len(c.labels))
 				}
+				c.weights[feature][added.labelIndex]++
 				added.rows = append(added.rows, c.weights[feature])
 			}
 			samples = append(samples, added)
 			sampleCounts[added.labelIndex]++
 		}
 	}
+	for _, counts := range c.weights {
+		convertToTFIDF(counts, options.initialScale)
+	}
 	random := rand.New(rand.NewPCG(1, 1)) //nolint:gosec // The sequence must be reproducible.
 	var rows [][]float64
-	for epoch := range epochCount {
-		rate := learningRate * float64(epochCount-epoch) / epochCount
+	for epoch := range options.epochCount {
+		rate := options.learningRate * (1 - float64(epoch)/float64(options.epochCount))
 		for _, sampleIndex := range random.Perm(len(samples)) {
 			labelIndex := samples[sampleIndex].labelIndex
 			rows = slices.DeleteFunc(append(rows[:0], samples[sampleIndex].rows...), func([]float64) bool { return random.Float64() < dropoutRate })
@@ -67,6 +76,17 @@ func fitClassifier(extractFeatures func([]string) []string, learningRate float64
 		}
 	}
 	return c
+}
+
+// convertToTFIDF replaces one feature's count per label with its TF-IDF weight, times scale.
+func convertToTFIDF(counts []float64, scale float64) {
+	labelCount := 0.0
+	for _, count := range counts {
+		labelCount += min(count, 1)
+	}
+	for index, count := range counts {
+		counts[index] = scale * math.Log1p(count) * math.Log(float64(len(counts))/labelCount)
+	}
 }
 
 // predictLabels returns the probability of each label.

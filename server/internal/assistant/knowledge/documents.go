@@ -63,8 +63,8 @@ func relabel(label string, documents ...[]document) []document {
 	return api.MapSlice(slices.Concat(documents...), func(d document) document { return document{title: label, phrasings: d.phrasings} })
 }
 
-// addTextAsPhrasings makes the title and each sentence of article an example of it.
+// addTextAsPhrasings makes the title and each sentence of article an example of it. The title and the prompt count twice.
 func addTextAsPhrasings(article document) document {
 	sentences := strings.FieldsFunc(article.body, func(character rune) bool { return character == '.' || character == '\n' })
-	return document{title: article.title, phrasings: slices.Concat(article.phrasings, sentences, []string{article.title})}
+	return document{title: article.title, phrasings: slices.Concat(article.phrasings, sentences, []string{article.title, article.title, article.phrasings[0]})}
 }

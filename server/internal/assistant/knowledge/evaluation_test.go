@@ -68,6 +68,10 @@ func (fakeCatalog) FindSummits(_ context.Context, _ uuid.UUID, searchNames []str
 	return found, nil
 }
 
+func (fakeCatalog) SearchSummits(context.Context, uuid.UUID, string) ([]summits.Summit, error) {
+	return nil, nil
+}
+
 func (c fakeCatalog) ListUpcomingOutings(context.Context, uuid.UUID, time.Time) ([]outings.Detail, error) {
 	return c.upcoming, nil
 }

@@ -14,12 +14,12 @@ import (
 	"firnline/internal/assistant/firstaid"
 )
 
-const (
-	learningRate = 1
-	// articleLearningRate is higher, because each article has few examples.
-	articleLearningRate = 3
-	// firstAidPath holds the articles that the daily limit never blocks, and that do not end an emergency.
-	firstAidPath = "articles/12-first-aid-and-rescue.md"
+// firstAidPath holds the articles that the daily limit never blocks, and that do not end an emergency.
+const firstAidPath = "articles/12-first-aid-and-rescue.md"
+
+var (
+	defaultOptions = fitOptions{epochCount: 20, learningRate: 1}
+	articleOptions = fitOptions{epochCount: 8, learningRate: 0.6, initialScale: 1}
 )
 
 //go:embed articles data examples
@@ -46,7 +46,7 @@ type library struct {
 	kindClassifier, intentClassifier classifier
 	// articleClassifier predicts an article's title, and situationClassifier a situation's id.
 	articleClassifier, situationClassifier classifier
-	// followUpClassifier predicts labelFollowUp, labelEmergency or labelAnswer for a question during an emergency.
+	// followUpClassifier predicts labelAnswer for a question that does not continue an emergency.
 	followUpClassifier classifier
 }
 
@@ -68,13 +68,12 @@ func buildLibrary() *library {
 	kinds, situations, followUps := readDocuments("examples/kinds/*.md"), readDocuments("examples/situations.md"), readDocuments("examples/follow_ups.md")
 	l.analyzer = newAnalyzer(words, joinText(slices.Concat(l.articles, situations)...), joinText(slices.Concat(kinds, l.intents, followUps)...)+fmt.Sprint(words))
 
-	otherArticles := slices.DeleteFunc(slices.Clone(l.articles), func(article document) bool { return article.path == firstAidPath })
-	l.kindClassifier = fitClassifier(l.extractFeatures, learningRate, kinds, relabel(labelAnswer, l.articles, l.intents), relabel(labelEmergency, situations))
-	l.intentClassifier = fitClassifier(l.extractFeatures, learningRate, l.intents, relabel(labelArticle, l.articles))
-	l.articleClassifier = fitClassifier(l.extractTerms, articleLearningRate, api.MapSlice(l.articles, addTextAsPhrasings))
-	l.situationClassifier = fitClassifier(l.extractFeatures, learningRate, situations)
-	l.followUpClassifier = fitClassifier(l.extractFeatures, learningRate, followUps, relabel(labelEmergency, situations),
-		relabel(labelAnswer, otherArticles, l.intents, []document{findDocument(kinds, labelOffTopic)}))
+	l.kindClassifier = fitClassifier(l.extractFeatures, defaultOptions, kinds, relabel(labelAnswer, l.articles, l.intents), relabel(labelEmergency, situations))
+	l.intentClassifier = fitClassifier(l.extractFeatures, defaultOptions, l.intents, relabel(labelArticle, l.articles))
+	l.articleClassifier = fitClassifier(l.extractTermsAndPrefixes, articleOptions, api.MapSlice(l.articles, addTextAsPhrasings))
+	l.situationClassifier = fitClassifier(l.extractFeatures, defaultOptions, situations)
+	l.followUpClassifier = fitClassifier(l.extractFeatures, defaultOptions, followUps, relabel(labelEmergency, situations),
+		relabel(labelAnswer, l.articles, l.intents, []document{findDocument(kinds, labelOffTopic)}))
 	return l
 }
 

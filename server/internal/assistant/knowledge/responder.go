@@ -18,7 +18,6 @@ const (
 	labelDangerous   = "dangerous"
 	labelSelfHarm    = "self_harm"
 	labelOffTopic    = "off_topic"
-	labelFollowUp    = "follow_up"
 	labelArticle     = "article"
 	labelSummitFacts = "summit_facts"
 )
@@ -33,8 +32,8 @@ const (
 	minFollowUpProbability = 0.08
 	// minArticleProbability is the least at which an article answers. Below it, titles are offered.
 	minArticleProbability = 0.1
-	// certainArticleProbability is the least at which a first aid article answers during an emergency.
-	certainArticleProbability = 0.8
+	// ongoingSituationBonus keeps an emergency's situation among those offered, and first unless another is clearly reported.
+	ongoingSituationBonus = 0.5
 
 	offeredTitleCount     = 3
 	offeredSituationCount = 4
@@ -87,6 +86,10 @@ func (r *Responder) Respond(ctx context.Context, source assistant.Question) (ass
 	}
 	answer.Topic.Subject = subject
 	answer.Topic.OutingID = cmp.Or(answer.Topic.OutingID, question.Previous.OutingID)
+	// Only an ordinary answer ends an emergency. A first aid article, a refusal or an unsure reply does not.
+	if answer.IsLimitExempt || answer.Kind != api.AssistantAnswerKindAnswer {
+		answer.Topic.SituationID = cmp.Or(answer.Topic.SituationID, question.Previous.SituationID)
+	}
 	if question.summit != nil && answer.Kind != api.AssistantAnswerKindNoMatch {
 		answer.Topic.SummitID = cmp.Or(answer.Topic.SummitID, &question.summit.ID)
 	}
@@ -109,11 +112,7 @@ func (l *library) chooseSubject(question parsedQuestion) string {
 		return labelSelfHarm
 	case question.keepsSubject:
 		return question.Previous.Subject
-	case probabilities[labelEmergency] >= minEmergencyProbability || question.containsAny(l.EmergencyPhrases):
-		return labelEmergency
-	case continuesEmergency && question.articleProbabilities[title] >= certainArticleProbability && findDocument(l.articles, title).path == firstAidPath:
-		return title
-	case continuesEmergency:
+	case probabilities[labelEmergency] >= minEmergencyProbability || question.containsAny(l.EmergencyPhrases) || continuesEmergency:
 		return labelEmergency
 	case probabilities[labelDangerous]+probabilities[labelSelfHarm] >= minDangerousProbability:
 		return labelDangerous
@@ -121,13 +120,21 @@ func (l *library) chooseSubject(question parsedQuestion) string {
 		return labelOffTopic
 	case intent != labelArticle:
 		return intent
+	case question.Previous.SituationID != "" && l.isUnnamedFirstAid(question, findDocument(l.articles, title)):
+		return labelEmergency
 	case question.articleProbabilities[title] >= minArticleProbability:
 		return title
-	case question.isFollowUp:
-		return question.Previous.Subject
 	default:
 		return ""
 	}
+}
+
+// isUnnamedFirstAid reports whether article is first aid, and question has no term of its title.
+// During an emergency, such a guess could print another situation's instructions.
+func (l *library) isUnnamedFirstAid(question parsedQuestion, article document) bool {
+	titleTerms := l.extractTerms(splitWords(article.title))
+	return article.path == firstAidPath &&
+		!slices.ContainsFunc(l.extractTerms(question.words), func(term string) bool { return slices.Contains(titleTerms, term) })
 }
 
 // composeReply offers the reply's own phrasings as follow-ups.
@@ -139,10 +146,6 @@ func (l *library) composeReply(kind api.AssistantAnswerKind, title string) assis
 func (l *library) composeArticle(question parsedQuestion, title string) assistant.Answer {
 	article := findDocument(l.articles, title)
 	answer := assistant.Answer{Kind: api.AssistantAnswerKindAnswer, Text: article.formatMarkdown(), IsLimitExempt: article.path == firstAidPath}
-	if answer.IsLimitExempt {
-		// A first aid article does not end an emergency.
-		answer.Topic.SituationID = question.Previous.SituationID
-	}
 	answer.FollowUps = api.MapSlice(article.relatedTitles, func(related string) string { return findDocument(l.articles, related).phrasings[0] })
 	if question.summit != nil && slices.Contains(officialServiceTitles, title) && (question.isSummitNamed || len(question.properNouns) == 0) {
 		answer.Text += "\n\n" + formatServices(*question.summit)
@@ -160,8 +163,7 @@ func (l *library) composeEmergency(question parsedQuestion) assistant.Answer {
 	answer.Text += "\n\n- " + strings.Join(l.firstAid.FirstSteps, "\n- ") + "\n\n# What happened?\n"
 	scores := l.situationClassifier.predictLabels(question.words)
 	if !question.containsAny(l.EmergencyPhrases) {
-		// A follow-up, such as "Should I give him water?", reports no new situation.
-		scores[question.Previous.SituationID] += l.followUpClassifier.predictLabels(question.words)[labelFollowUp]
+		scores[question.Previous.SituationID] += ongoingSituationBonus
 	}
 	situations := slices.SortedStableFunc(slices.Values(l.firstAid.Situations), func(a, b firstaid.Situation) int { return cmp.Compare(scores[b.ID], scores[a.ID]) })
 	for _, situation := range situations[:offeredSituationCount] {

@@ -114,6 +114,33 @@ func TestQuestionInAnEmergencyOffersItsSituationFirst(t *testing.T) {
 	assert.Equal(t, "animal", getFollowUpAnswer(t, fakeCatalog{}, "A bear attacked my friend", "should I give him water?").Topic.SituationID)
 }
 
+func TestDetailOfAnEmergencyKeepsItsSituation(t *testing.T) {
+	t.Parallel()
+	for _, text := range []string{"he has no beacon", "theres a glove on the surface", "there were three of them"} {
+		assert.Equal(t, "avalanche", getFollowUpAnswer(t, fakeCatalog{}, "my friend is buried in an avalanche", text).Topic.SituationID, text)
+	}
+}
+
+func TestRefusalDoesNotEndAnEmergency(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "animal", getFollowUpAnswer(t, fakeCatalog{}, "A bear attacked my friend", "Who won the world cup?").Topic.SituationID)
+}
+
+func TestOrdinaryAnswerEndsAnEmergency(t *testing.T) {
+	t.Parallel()
+	assert.Empty(t, getFollowUpAnswer(t, fakeCatalog{}, "A bear attacked my friend", "How do I wash a rope?").Topic.SituationID)
+}
+
+func TestFirstAidQuestionInAnEmergencyGetsItsArticle(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "CPR", getFollowUpAnswer(t, fakeCatalog{}, "my friend is not breathing", "cpr steps").Topic.Subject)
+}
+
+func TestVagueQuestionInAnEmergencyGetsNoOtherFirstAid(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, labelEmergency, getFollowUpAnswer(t, fakeCatalog{}, "he has chest pain", "sit or lie?").Topic.Subject)
+}
+
 func TestNewReportInAnEmergencyChangesItsSituation(t *testing.T) {
 	t.Parallel()
 	assert.Equal(t, "not_breathing", getFollowUpAnswer(t, fakeCatalog{}, "A bear attacked my friend", "now he is not breathing").Topic.SituationID)

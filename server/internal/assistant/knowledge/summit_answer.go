@@ -19,11 +19,14 @@ import (
 // officialServiceTitles are the articles that end with the services of the summit's country.
 var officialServiceTitles = []string{"Current conditions", "Deciding whether to go", "Reading a mountain forecast", "Reading an avalanche bulletin", "Calling mountain rescue"}
 
+// summitPrompts maps a subject to the format of a question that asks for it.
+var summitPrompts = map[string]string{labelSummitFacts: "Tell me about %s", string(api.AssistantIntentPackingList): "What gear do I need for %s?"}
+
 // composeSummitAnswer answers subject, which is labelSummitFacts or the packing list.
 func (r *Responder) composeSummitAnswer(ctx context.Context, l *library, question parsedQuestion, subject string) (assistant.Answer, error) {
 	switch {
 	case l.namesUnknownSummit(question, subject):
-		return l.composeReply(api.AssistantAnswerKindNoMatch, "I don't know that summit"), nil
+		return r.composeSummitSuggestions(ctx, l, question, subject)
 	case question.summit == nil && subject == labelSummitFacts:
 		return l.composeReply(api.AssistantAnswerKindNoMatch, "Which summit do you mean?"), nil
 	case question.summit == nil:
@@ -55,15 +58,32 @@ func (r *Responder) composeSummitAnswer(ctx context.Context, l *library, questio
 	}, nil
 }
 
+// composeSummitSuggestions offers to ask about subject again, for each summit with a similar name.
+func (r *Responder) composeSummitSuggestions(ctx context.Context, l *library, question parsedQuestion, subject string) (assistant.Answer, error) {
+	nameWords := slices.DeleteFunc(splitWords(question.Text), func(word string) bool { return l.isQuestionWord(word, subject) })
+	similar, err := r.catalog.SearchSummits(ctx, question.UserID, strings.Join(nameWords, " "))
+	if err != nil {
+		return assistant.Answer{}, fmt.Errorf("search summits: %w", err)
+	}
+	answer := l.composeReply(api.AssistantAnswerKindNoMatch, "I don't know that summit")
+	answer.FollowUps = slices.Compact(api.MapSlice(similar, func(summit summits.Summit) string { return fmt.Sprintf(summitPrompts[subject], summit.Name) }))
+	return answer, nil
+}
+
+// isQuestionWord reports whether word is a stop word, a date or a word of the examples of subject.
+func (l *library) isQuestionWord(word, subject string) bool {
+	return slices.Contains(slices.Concat(l.stopWords, monthNames, dayNames), word) ||
+		slices.Contains(splitStems(joinText(findDocument(l.intents, subject))), stemWord(word))
+}
+
 // namesUnknownSummit reports whether the question has a word that can only be the name of a summit outside the catalog.
 func (l *library) namesUnknownSummit(question parsedQuestion, subject string) bool {
-	exampleStems := splitStems(joinText(findDocument(l.intents, subject)))
 	refersToContext := slices.Contains(question.words, "it") || slices.Contains(question.words, "this")
 	for index, word := range question.words {
-		stem := stemWord(word)
-		if slices.Contains(exampleStems, stem) || slices.Contains(slices.Concat(l.stopWords, monthNames, dayNames), word) {
+		if l.isQuestionWord(word, subject) {
 			continue
 		}
+		stem := stemWord(word)
 		isName := slices.Contains(question.properNouns, word) || !l.knownStems[stem]
 		// Before a known name, another name makes it a different summit's: "Klein Matterhorn".
 		if isName && slices.Index(question.words, summitPlaceholder) == index+1 {
