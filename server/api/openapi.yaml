@@ -608,19 +608,11 @@ paths:
         '200': { description: Both lists., content: { application/json: { schema: { $ref: '#/components/schemas/SummitOutings' } } } }
         default: { $ref: '#/components/responses/Error' }
   /outings/{id}/result:
-    put:
-      operationId: putOutingResult
-      summary: Completes the outing as completeOuting does, and sets how it went. A later request corrects that.
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
-      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/OutingResult' } } } }
-      responses:
-        '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
-        default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateOutingResult
       summary: Completes the outing as completeOuting does, and sets the fields that are sent.
       parameters: [ { $ref: '#/components/parameters/Id' } ]
-      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/OutingResultPatch' } } } }
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/OutingResult' } } } }
       responses:
         '200': { description: The outing., content: { application/json: { schema: { $ref: '#/components/schemas/Outing' } } } }
         default: { $ref: '#/components/responses/Error' }
@@ -840,14 +832,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /outings/{id}/required-gear:
-    put:
-      operationId: putRequiredGear
-      summary: Organizer only. Replaces the outing's requiredGear. Safe to repeat.
-      parameters: [ { $ref: '#/components/parameters/Id' } ]
-      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/RequiredGearPut' } } } }
-      responses:
-        '204': { description: Saved. }
-        default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateRequiredGear
       summary: Organizer or booked guide only. Changes the named types and keeps the others. Safe to repeat.
@@ -2011,12 +1995,6 @@ components:
           { type: array, maxItems: 10, description: Other types that count., items: { type: string, minLength: 1, maxLength: 60 } }
         quantity: { type: integer, minimum: 1, maximum: 999 }
         isTeam: { type: boolean, description: 'True if quantity is for the whole party, and not for each participant.' }
-    RequiredGearPut:
-      type: object
-      additionalProperties: false
-      required: [ items ]
-      properties:
-        items: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/RequiredGear' } }
     RequiredGearPatch:
       type: object
       additionalProperties: false
@@ -2345,13 +2323,6 @@ components:
         nextCursor: { type: string, nullable: true }
     OutingOutcome: { type: string, enum: [ summited, turned_back ] }
     OutingResult:
-      type: object
-      additionalProperties: false
-      required: [ outcome ]
-      properties:
-        outcome: { $ref: '#/components/schemas/OutingOutcome' }
-        conditionsNote: { type: string, maxLength: 500 }
-    OutingResultPatch:
       type: object
       additionalProperties: false
       properties:

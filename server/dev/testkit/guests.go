@@ -21,3 +21,8 @@ func NewGuestEntryBody(guestID uuid.UUID, overrides ...JSON) JSON {
 		"isWeightEstimated": false, "quantity": 1, "packed": false,
 	}, overrides)
 }
+
+// NewRequiredGearBody returns a PATCH /outings/{id}/required-gear body that adds or replaces items.
+func NewRequiredGearBody(items ...JSON) JSON {
+	return JSON{"changedItems": items, "removedGearTypes": []string{}}
+}

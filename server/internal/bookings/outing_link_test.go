@@ -93,7 +93,7 @@ func TestLateOutingCancellationThatExpectsARefundIsRefused(t *testing.T) {
 }
 
 func (f *fixture) setRequiredGear(outingID uuid.UUID) *testkit.Response {
-	return f.guide.Put("/outings/"+outingID.String()+"/required-gear", testkit.JSON{"items": []testkit.JSON{{"gearType": "helmet", "quantity": 1}}})
+	return f.guide.Patch("/outings/"+outingID.String()+"/required-gear", testkit.NewRequiredGearBody(testkit.JSON{"gearType": "helmet", "quantity": 1}))
 }
 
 func TestBookedGuideSetsTheRequiredGear(t *testing.T) {

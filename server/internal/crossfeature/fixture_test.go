@@ -152,8 +152,8 @@ func (f *fixture) addGuestRows() {
 	f.owner.Put(path+"/guests/"+guestID.String(), testkit.JSON{"name": privateText}).RequireStatus(http.StatusOK)
 	entry := testkit.NewGuestEntryBody(guestID, testkit.JSON{"name": privateText, "carrierId": f.owner.ID})
 	f.owner.Put(path+"/guest-gear/"+uuid.NewString(), entry).RequireStatus(http.StatusNoContent)
-	requiredGear := testkit.JSON{"items": []testkit.JSON{{"gearType": "helmet", "quantity": 1}}}
-	f.owner.Put(path+"/required-gear", requiredGear).RequireStatus(http.StatusNoContent)
+	requiredGear := testkit.NewRequiredGearBody(testkit.JSON{"gearType": "helmet", "quantity": 1})
+	f.owner.Patch(path+"/required-gear", requiredGear).RequireStatus(http.StatusNoContent)
 }
 
 func (f *fixture) addCompletedOuting() {

@@ -65,16 +65,6 @@ func (h Handler) CompleteOuting(ctx context.Context, request api.CompleteOutingR
 	return api.CompleteOuting200JSONResponse(outing.ToAPI()), nil
 }
 
-// PutOutingResult serves PUT /outings/{id}/result.
-func (h Handler) PutOutingResult(ctx context.Context, request api.PutOutingResultRequestObject) (api.PutOutingResultResponseObject, error) {
-	patch := api.OutingResultPatch{Outcome: &request.Body.Outcome, ConditionsNote: new(api.GetOrDefault(request.Body.ConditionsNote, ""))}
-	outing, err := h.service.SetResult(ctx, auth.GetUserID(ctx), request.ID, patch)
-	if err != nil {
-		return nil, err
-	}
-	return api.PutOutingResult200JSONResponse(outing.ToAPI()), nil
-}
-
 // UpdateOutingResult serves PATCH /outings/{id}/result.
 func (h Handler) UpdateOutingResult(ctx context.Context, request api.UpdateOutingResultRequestObject) (api.UpdateOutingResultResponseObject, error) {
 	outing, err := h.service.SetResult(ctx, auth.GetUserID(ctx), request.ID, *request.Body)

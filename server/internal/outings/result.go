@@ -16,7 +16,7 @@ import (
 const NotTurnedBackCondition = "outcome IS DISTINCT FROM 'turned_back'"
 
 // SetResult completes an outing as Close does, and stores the fields of patch.
-func (s *Service) SetResult(ctx context.Context, organizerID, outingID uuid.UUID, patch api.OutingResultPatch) (View, error) {
+func (s *Service) SetResult(ctx context.Context, organizerID, outingID uuid.UUID, patch api.OutingResult) (View, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		detail, err := LockAsOrganizer(tx, organizerID, outingID)
 		if err != nil {

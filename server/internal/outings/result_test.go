@@ -12,24 +12,15 @@ import (
 
 const conditionsNote = "Bare ice above the hut"
 
-func putResult(organizer *testkit.Client, outing api.Outing, outcome api.OutingOutcome) *testkit.Response {
-	return organizer.Put("/outings/"+outing.ID.String()+"/result", testkit.JSON{"outcome": outcome, "conditionsNote": conditionsNote})
+func setResult(organizer *testkit.Client, outing api.Outing, outcome api.OutingOutcome) *testkit.Response {
+	return organizer.Patch("/outings/"+outing.ID.String()+"/result", testkit.JSON{"outcome": outcome, "conditionsNote": conditionsNote})
 }
 
 func TestResultCompletesTheOuting(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
 	lena := server.SignUp()
-	response := putResult(lena, createStartedOuting(server, lena), api.OutingOutcomeSummited)
-
-	assert.Equal(t, api.OutingStatusCompleted, testkit.Decode[api.Outing](response, http.StatusOK).Status)
-}
-
-func TestResultPatchCompletesTheOuting(t *testing.T) {
-	t.Parallel()
-	server := testkit.NewServer(t)
-	lena := server.SignUp()
-	response := lena.Patch("/outings/"+createStartedOuting(server, lena).ID.String()+"/result", testkit.JSON{"outcome": "summited"})
+	response := setResult(lena, createStartedOuting(server, lena), api.OutingOutcomeSummited)
 
 	assert.Equal(t, api.OutingStatusCompleted, testkit.Decode[api.Outing](response, http.StatusOK).Status)
 }
@@ -50,7 +41,7 @@ func TestResultPatchKeepsTheOmittedField(t *testing.T) {
 			server := testkit.NewServer(t)
 			lena := server.SignUp()
 			outing := createStartedOuting(server, lena)
-			putResult(lena, outing, api.OutingOutcomeSummited).RequireStatus(http.StatusOK)
+			setResult(lena, outing, api.OutingOutcomeSummited).RequireStatus(http.StatusOK)
 
 			updated := testkit.Decode[api.Outing](lena.Patch("/outings/"+outing.ID.String()+"/result", scenario.patch), http.StatusOK)
 
@@ -64,7 +55,7 @@ func TestResultIsRefusedBeforeTheStart(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
 	lena := server.SignUp()
-	putResult(lena, lena.CreateOuting(), api.OutingOutcomeSummited).RequireStatus(http.StatusConflict)
+	setResult(lena, lena.CreateOuting(), api.OutingOutcomeSummited).RequireStatus(http.StatusConflict)
 }
 
 func TestRecentOpenOutingShowsItsResult(t *testing.T) {
@@ -72,7 +63,7 @@ func TestRecentOpenOutingShowsItsResult(t *testing.T) {
 	server := testkit.NewServer(t)
 	lena := server.SignUp()
 	outing := createStartedOuting(server, lena, testkit.JSON{"visibility": "open"})
-	putResult(lena, outing, api.OutingOutcomeTurnedBack).RequireStatus(http.StatusOK)
+	setResult(lena, outing, api.OutingOutcomeTurnedBack).RequireStatus(http.StatusOK)
 
 	row := getSummitOutings(server.SignUp(), outing.SummitID).Recent[0]
 
@@ -85,7 +76,7 @@ func TestSharedPrivateOutingHidesItsResult(t *testing.T) {
 	server := testkit.NewServer(t)
 	lena := server.SignUp()
 	outing := createStartedOuting(server, lena)
-	putResult(lena, outing, api.OutingOutcomeTurnedBack).RequireStatus(http.StatusOK)
+	setResult(lena, outing, api.OutingOutcomeTurnedBack).RequireStatus(http.StatusOK)
 	insertPost(t, server, lena, outing)
 
 	row := getSummitOutings(server.SignUp(), outing.SummitID).Recent[0]
@@ -98,7 +89,7 @@ func TestProfileCountsOnlySummitsReached(t *testing.T) {
 	t.Parallel()
 	server := testkit.NewServer(t)
 	lena := server.SignUp()
-	putResult(lena, createStartedOuting(server, lena), api.OutingOutcomeTurnedBack).RequireStatus(http.StatusOK)
+	setResult(lena, createStartedOuting(server, lena), api.OutingOutcomeTurnedBack).RequireStatus(http.StatusOK)
 
 	profile := testkit.Decode[api.ClimberProfile](lena.Get("/users/"+lena.ID.String()), http.StatusOK)
 

@@ -50,14 +50,6 @@ func (h Handler) DeleteGuestEntry(ctx context.Context, request api.DeleteGuestEn
 	return api.DeleteGuestEntry204Response{}, nil
 }
 
-// PutRequiredGear serves PUT /outings/{id}/required-gear.
-func (h Handler) PutRequiredGear(ctx context.Context, request api.PutRequiredGearRequestObject) (api.PutRequiredGearResponseObject, error) {
-	if err := h.service.SetRequiredGear(ctx, auth.GetUserID(ctx), request.ID, request.Body.Items); err != nil {
-		return nil, err
-	}
-	return api.PutRequiredGear204Response{}, nil
-}
-
 // UpdateRequiredGear serves PATCH /outings/{id}/required-gear.
 func (h Handler) UpdateRequiredGear(ctx context.Context, request api.UpdateRequiredGearRequestObject) (api.UpdateRequiredGearResponseObject, error) {
 	if err := h.service.UpdateRequiredGear(ctx, auth.GetUserID(ctx), request.ID, *request.Body); err != nil {

@@ -21,8 +21,7 @@ import (
 )
 
 var (
-	errDuplicateGearType = apperror.InvalidField("items", "List each type of gear once.")
-	errTooManyGearTypes  = apperror.Conflict("too_many_required_types", fmt.Sprintf("The list can hold up to %d types.", api.MaxRequiredGearCount))
+	errTooManyGearTypes = apperror.Conflict("too_many_required_types", fmt.Sprintf("The list can hold up to %d types.", api.MaxRequiredGearCount))
 
 	reminderRule = ratelimit.Rule{Name: "required-gear-reminder", MaxAttempts: 1, Window: time.Hour}
 
@@ -46,27 +45,21 @@ func authorizeListEditor(db *gorm.DB, userID, outingID uuid.UUID) (outings.Outin
 	}
 }
 
-// SetRequiredGear replaces an outing's required gear, and notifies its participants. A repeat changes nothing.
-func (s *Service) SetRequiredGear(ctx context.Context, userID, outingID uuid.UUID, items []api.RequiredGear) error {
-	return s.editRequiredGear(ctx, userID, outingID, func([]api.RequiredGear) []api.RequiredGear { return items })
-}
-
-// UpdateRequiredGear is SetRequiredGear for the types that patch names. A changed type keeps its index, and a new one goes last.
-func (s *Service) UpdateRequiredGear(ctx context.Context, userID, outingID uuid.UUID, patch api.RequiredGearPatch) error {
-	return s.editRequiredGear(ctx, userID, outingID, func(stored []api.RequiredGear) []api.RequiredGear {
-		items := slices.Clone(stored)
-		for _, changed := range patch.ChangedItems {
-			if index := slices.IndexFunc(items, func(item api.RequiredGear) bool { return item.GearType == changed.GearType }); index >= 0 {
-				items[index] = changed
-			} else {
-				items = append(items, changed)
-			}
+// applyRequiredGearPatch returns stored after patch. A changed type keeps its index, and a new one goes last.
+func applyRequiredGearPatch(stored []api.RequiredGear, patch api.RequiredGearPatch) []api.RequiredGear {
+	items := slices.Clone(stored)
+	for _, changed := range patch.ChangedItems {
+		if index := slices.IndexFunc(items, func(item api.RequiredGear) bool { return item.GearType == changed.GearType }); index >= 0 {
+			items[index] = changed
+		} else {
+			items = append(items, changed)
 		}
-		return slices.DeleteFunc(items, func(item api.RequiredGear) bool { return slices.Contains(patch.RemovedGearTypes, item.GearType) })
-	})
+	}
+	return slices.DeleteFunc(items, func(item api.RequiredGear) bool { return slices.Contains(patch.RemovedGearTypes, item.GearType) })
 }
 
-func (s *Service) editRequiredGear(ctx context.Context, userID, outingID uuid.UUID, edit func(stored []api.RequiredGear) []api.RequiredGear) error {
+// UpdateRequiredGear changes the types that patch names, and notifies the outing's participants. A repeat changes nothing.
+func (s *Service) UpdateRequiredGear(ctx context.Context, userID, outingID uuid.UUID, patch api.RequiredGearPatch) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if _, err := outings.Lock(tx, outingID); err != nil {
 			return err
@@ -75,17 +68,12 @@ func (s *Service) editRequiredGear(ctx context.Context, userID, outingID uuid.UU
 		if err != nil {
 			return err
 		}
-		items := edit(outing.RequiredGear)
+		items := applyRequiredGearPatch(outing.RequiredGear, patch)
 		if slices.EqualFunc(outing.RequiredGear, items, func(a, b api.RequiredGear) bool { return reflect.DeepEqual(a, b) }) {
 			return nil
 		}
 		if len(items) > api.MaxRequiredGearCount {
 			return errTooManyGearTypes
-		}
-		gearTypes := api.MapSlice(items, func(item api.RequiredGear) string { return item.GearType })
-		slices.Sort(gearTypes)
-		if len(slices.Compact(gearTypes)) < len(items) {
-			return errDuplicateGearType
 		}
 		outing.RequiredGear = items
 		if err := tx.Model(&outing).Select("required_gear").Updates(&outing).Error; err != nil {

@@ -5,7 +5,6 @@ import {
   applyRequiredGearChanges,
   putGuestWrite,
   removeGuestWrite,
-  setRequiredGearWrite,
   updateRequiredGearWrite,
 } from './partyWrites';
 import type { Guest, Outing, PublicUser } from './types';
@@ -105,9 +104,6 @@ export function applyOutingWrites(
       changeOuting(id, (outing) =>
         getGuestChanges(outing, outing.guests?.filter((other) => other.id !== guest.id) ?? []),
       );
-    } else if (isWriteOf(write, setRequiredGearWrite)) {
-      const { id, items } = write.payload;
-      changeOuting(id, () => ({ requiredGear: items }));
     } else if (isWriteOf(write, updateRequiredGearWrite)) {
       const { id, changes } = write.payload;
       changeOuting(id, (outing) => ({

@@ -39,24 +39,6 @@ export const removeGuestWrite = defineWrite<GuestPayload, Outing>({
   acknowledge: (queryClient, _payload, outing) => cacheOuting(queryClient, outing),
 });
 
-interface RequiredGearPayload {
-  id: string;
-  summitName: string;
-  items: RequiredGear[];
-}
-
-/** Replaces the whole list. No screen queues it, but a stored queue can hold it. */
-export const setRequiredGearWrite = defineWrite({
-  type: 'outing.setRequiredGear',
-  describe: ({ summitName }: RequiredGearPayload) => `Set the required gear for ${summitName}`,
-  requires: ({ id }) => [getResourceKey('outing', id)],
-  sets: ({ id }) => [`outing/${id}/requiredGear`],
-  send: (client, { id, items }) =>
-    client.put('/outings/{id}/required-gear', { path: { id }, body: { items } }),
-  acknowledge: (queryClient, { id, items }) =>
-    updateCachedOuting(queryClient, id, (outing) => ({ ...outing, requiredGear: items })),
-});
-
 interface RequiredGearUpdatePayload {
   id: string;
   summitName: string;

@@ -6,12 +6,7 @@ import { formatInstant } from '@/lib/zonedTime';
 import { defineWrite, getResourceKey, omitFields, trackChangedFields } from '@/sync';
 
 import { cacheOuting, evictOuting, reloadGearUsage } from './cache';
-import {
-  putGuestWrite,
-  removeGuestWrite,
-  setRequiredGearWrite,
-  updateRequiredGearWrite,
-} from './partyWrites';
+import { putGuestWrite, removeGuestWrite, updateRequiredGearWrite } from './partyWrites';
 import type { Outing, OutingFields, PublicUser, Summit } from './types';
 
 interface OutingPayload {
@@ -70,7 +65,7 @@ export const updateOutingWrite = defineWrite<UpdatePayload, Outing>({
 
 /** It sets the fields of `result`, also on an outing that is completed already. */
 export const completeOutingWrite = defineWrite<
-  OutingPayload & { result?: Schemas['OutingResultPatch'] },
+  OutingPayload & { result?: Schemas['OutingResult'] },
   Outing
 >({
   type: 'outing.complete',
@@ -136,6 +131,5 @@ export const outingWrites = [
   setParticipationWrite,
   putGuestWrite,
   removeGuestWrite,
-  setRequiredGearWrite,
   updateRequiredGearWrite,
 ];
