@@ -108,6 +108,25 @@ describe('an edit of an armed plan', () => {
     expect(fakeApi.requests.filter(({ route }) => /^(PUT|PATCH)/.test(route))).toEqual([]);
   });
 
+  test('sends a field that was changed back after a lost response', async () => {
+    const plan = buildSafetyPlan();
+    const fakeApi = await openEditor(plan);
+    const update = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('connection reset'))
+      .mockReturnValue(plan);
+    fakeApi.routes[updateRoute] = update;
+    await fillField('Note', 'Blue tent');
+    await saveForm();
+    await screen.findAllByText(/may have/);
+
+    await fillField('Note', plan.note);
+    await saveForm();
+
+    await waitFor(() => expect(update).toHaveBeenCalledTimes(2));
+    expect(update.mock.calls[1][0].body).toEqual({ note: plan.note });
+  });
+
   test('updates an outdated page without a change', async () => {
     const fakeApi = await openEditor(buildSafetyPlan({ isPageOutdated: true }));
 

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, UnknownOutcomeError } from '@/api/errors';
 import { ConnectionRequiredNotice, QueryBoundary } from '@/components/query';
 import {
   Button,
@@ -73,18 +73,18 @@ function PlanForm({
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   // Kept outside the form, whose errors can be scrolled out of view or cleared by fresh values.
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
+  const [unconfirmedChanges, setUnconfirmedChanges] = useState<Partial<PlanValues>>();
 
   const openPreview = form.handleSubmit(() => {
     Keyboard.dismiss();
     setIsPreviewOpen(true);
   });
 
-  async function saveValues(values: PlanValues): Promise<void> {
+  async function saveValues(values: PlanValues, changes: Partial<PlanValues>): Promise<void> {
     if (!isAwaitingCheckIn(plan)) {
       cachePlan(queryClient, outing.id, await savePlan(outing.id, values));
       return;
     }
-    const changes = getPlanChanges(shownValues, values);
     // An empty update still shares the outing's current route, meeting point and party.
     if (hasChanges(changes) || plan?.isPageOutdated) {
       cachePlan(queryClient, outing.id, await updatePlan(outing.id, changes));
@@ -94,9 +94,11 @@ function PlanForm({
   const submitForm = form.handleSubmit(async (values) => {
     setIsPreviewOpen(false);
     setSaveErrorMessage(undefined);
+    const changes = getPlanChanges(shownValues, values, unconfirmedChanges);
     try {
-      await saveValues(values);
+      await saveValues(values, changes);
     } catch (error) {
+      if (error instanceof UnknownOutcomeError) setUnconfirmedChanges(changes);
       setSubmitError(form, error);
       setSaveErrorMessage(getErrorMessage(error));
       // A lost response may have armed the alarm.
