@@ -161,7 +161,7 @@ export class ItemReader {
 
     const exportedType = this.getCell(cells, 'exportedType');
     const serialCell = this.getCell(cells, 'serialNumber');
-    if (exportedType === '' && EXPONENT_PATTERN.test(serialCell)) {
+    if (EXPONENT_PATTERN.test(serialCell)) {
       return {
         problem: `Your spreadsheet shortened the serial number to ${serialCell}. Make that column show all digits, or ignore it under Columns.`,
       };

@@ -1,4 +1,7 @@
+import { createGearItem } from '@/testing/gearFixtures';
 import { parseText } from '@/testing/spreadsheets';
+
+import { formatGearCsv } from '../formatGearCsv';
 
 const readItem = (title, cell, answers?) =>
   parseText(`Item\t${title}\nRope\t${cell}`, answers).items[0];
@@ -249,4 +252,11 @@ test('a serial number in exponent notation refuses its row', () => {
     items: [{ serialNumber: '12E5' }],
     invalidRows: [{ name: 'Rope', reason: expect.stringContaining('shortened the serial number') }],
   });
+});
+
+test('a shortened serial number also refuses the row of an export', () => {
+  const rope = createGearItem({ name: 'Rope', gearType: 'rope', serialNumber: '123456789012' });
+  const savedExport = formatGearCsv([rope]).replace('123456789012', '1.23457E+11');
+
+  expect(parseText(savedExport)).toMatchObject({ items: [], invalidRows: [{ name: 'Rope' }] });
 });
