@@ -134,6 +134,19 @@ test('the editor does not send a day rate that was not edited', async () => {
   expect(update.mock.calls[0][0].body).toEqual({ bio: 'Ice only.' });
 });
 
+test('the editor sends nothing without a change', async () => {
+  const update = jest.fn().mockReturnValue(verifiedApplication);
+  await renderApp({
+    path: 'guide-dashboard/profile',
+    routes: { ...verifiedRoute, 'PATCH /me/guide-profile': update },
+  });
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(update).not.toHaveBeenCalled();
+});
+
 test('the calendar keeps a completed day', async () => {
   const completed = buildBooking({ side: 'guide', status: 'completed', date: getToday() });
   await renderApp({

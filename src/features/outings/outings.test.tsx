@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { fillField, waitForBody } from '@/testing/gearScreens';
 import { buildOuting, TEST_PARTNER, TEST_SUMMIT } from '@/testing/outingFixtures';
 import { renderApp } from '@/testing/renderApp';
 
@@ -91,4 +92,33 @@ test('an invitation link fills in the code', async () => {
   await renderApp({ path: 'invitation/ABCDE23456' });
 
   expect(await screen.findByDisplayValue('ABCDE-23456')).toBeOnTheScreen();
+});
+
+describe('renaming a guest', () => {
+  const outing = buildOuting({
+    participantCount: 2,
+    guests: [{ id: 'sam', name: 'Sam' }],
+    guestCount: 1,
+  });
+  const guestRoute = `PUT /outings/${outing.id}/guests/sam`;
+
+  test('sends the new name', async () => {
+    const { fakeApi } = await renderDetail(outing, { [guestRoute]: outing });
+    await pressButton(/^Sam, Guest/);
+
+    await fillField('Name', 'Samira');
+    await pressButton('Save');
+
+    expect(await waitForBody(fakeApi, guestRoute)).toEqual({ name: 'Samira' });
+  });
+
+  test('sends nothing without a change', async () => {
+    const { fakeApi } = await renderDetail(outing, { [guestRoute]: outing });
+    await pressButton(/^Sam, Guest/);
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(screen.queryByText('Rename guest')).toBeNull());
+    expect(fakeApi.requests.map(({ route }) => route)).not.toContain(guestRoute);
+  });
 });
