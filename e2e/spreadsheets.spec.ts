@@ -142,7 +142,7 @@ test('Undo of a list pasted onto a checklist also takes back its gear', async ({
   await expect(page.getByText('Undone.')).toBeVisible();
   const lastResponse = page.waitForResponse(
     (response) =>
-      response.request().method() === 'POST' && response.url().endsWith('/batch-revert'),
+      response.request().method() === 'POST' && response.url().endsWith('/batch-delete'),
   );
   await device.goOnline();
   await lastResponse;

@@ -1956,6 +1956,11 @@ components:
             items: { $ref: '#/components/schemas/KitEntryInput' }
           }
         removedItemIds: { type: array, maxItems: 1000, items: { type: string, format: uuid } }
+        expectedEntries:
+          type: array
+          maxItems: 1000
+          description: If sent, an item is changed or removed only while the kit and this list have the same entry for it, or none.
+          items: { $ref: '#/components/schemas/KitEntryInput' }
     KitPage:
       type: object
       required: [ items, nextCursor ]

@@ -26,6 +26,7 @@ const storedWriteSchema = z.object({
 export class WriteLog {
   readonly state = createStore<{ writes: QueuedWrite[] }>(() => ({ writes: [] }));
   private readonly unstoredIds = new Set<string>();
+  private readonly unattemptedIds = new Set<string>();
   private nextSequence = 0;
 
   constructor(private readonly store: RecordStore) {}
@@ -50,10 +51,20 @@ export class WriteLog {
     return !this.unstoredIds.has(id);
   }
 
+  /** Reports whether the write has had no request. That is unknown, and false, for a loaded write. */
+  isUnattempted(id: string): boolean {
+    return this.unattemptedIds.has(id);
+  }
+
+  markAttempted(id: string): void {
+    this.unattemptedIds.delete(id);
+  }
+
   /** Rejects with StorageError, after taking the entry back out. */
   async append(entry: Omit<QueuedWrite, 'sequence'>): Promise<void> {
     const write = { ...entry, sequence: this.nextSequence++ };
     this.unstoredIds.add(write.id);
+    this.unattemptedIds.add(write.id);
     this.state.setState({ writes: [...this.writes, write] });
     try {
       await this.store.write(write.id, write);

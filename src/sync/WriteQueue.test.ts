@@ -284,3 +284,31 @@ describe('accounts', () => {
     expect([device.writes, fakeApi.requests]).toEqual([[], []]);
   });
 });
+
+describe('discardUnattempted', () => {
+  test('drops a write that was queued offline', async () => {
+    device.isOnline = false;
+    const writeId = await enqueueItem('Rope');
+
+    await expect(getQueue().discardUnattempted(writeId)).resolves.toBe(true);
+    expect(device.writes).toEqual([]);
+  });
+
+  test('keeps a write whose request got no response', async () => {
+    delete fakeApi.routes['POST /gear'];
+    const writeId = await enqueueItem('Rope');
+    await advanceTime();
+
+    await expect(getQueue().discardUnattempted(writeId)).resolves.toBe(false);
+    expect(device.writes).toHaveLength(1);
+  });
+
+  test('keeps a write from before a restart', async () => {
+    device.isOnline = false;
+    const writeId = await enqueueItem('Rope');
+    await device.stop();
+    await device.start();
+
+    await expect(getQueue().discardUnattempted(writeId)).resolves.toBe(false);
+  });
+});

@@ -4,6 +4,7 @@ import type { ApiClient } from '@/api/client';
 import { StorageError } from '@/api/errors';
 import type { Files } from '@/services';
 
+import { findPrerequisite } from './findPrerequisite';
 import { LaneRunner, type StepResult } from './LaneRunner';
 import { classifyFailure, createFailure, MAX_SERVER_ERROR_COUNT } from './retryPolicy';
 import { trimSupersededWrites } from './supersededWrites';
@@ -143,6 +144,11 @@ export class WriteQueue {
     return true;
   }
 
+  /** Is `discard` for writes that cannot have reached the server. Resolves false if one of `ids` may have. */
+  async discardUnattempted(...ids: string[]): Promise<boolean> {
+    return ids.every((id) => this.log.isUnattempted(id)) && this.discard(...ids);
+  }
+
   /** Interrupts the write's upload, then discards it. Resolves false when it was saved first. */
   async cancel(id: string): Promise<boolean> {
     const attempt = this.attempts.get(id);
@@ -212,7 +218,9 @@ export class WriteQueue {
     const [write] = laneWrites;
     if (!write || this.isStopped || !this.log.isStored(write.id)) return 'idle';
     try {
-      const prerequisite = this.findPrerequisite(write);
+      const prerequisite = findPrerequisite(write, this.log.writes, (entry) =>
+        this.getDefinition(entry),
+      );
       if (prerequisite?.failure) return await this.blockWrite(write, prerequisite);
       if (prerequisite || !this.dependencies.isOnline()) return 'idle';
       return await this.startAttempt([write, ...this.findBatchFollowers(write, laneWrites)]);
@@ -234,17 +242,6 @@ export class WriteQueue {
     return findBatchWrites(laneWrites, definition.batch, canBatch).slice(1);
   }
 
-  private findPrerequisite(write: QueuedWrite): QueuedWrite | undefined {
-    const requiredKeys = new Set(this.getDefinition(write).requires?.(write.payload));
-    return this.log.writes.find(
-      (entry) =>
-        entry.sequence < write.sequence &&
-        this.getDefinition(entry)
-          .creates?.(entry.payload)
-          .some((key) => requiredKeys.has(key)),
-    );
-  }
-
   private async blockWrite(write: QueuedWrite, prerequisite: QueuedWrite): Promise<StepResult> {
     const description = this.getDefinition(prerequisite).describe(prerequisite.payload);
     const message = `Depends on “${description}”, which was not saved.`;
@@ -253,6 +250,7 @@ export class WriteQueue {
   }
 
   private startAttempt(writes: WriteGroup): Promise<StepResult> {
+    for (const { id } of writes) this.log.markAttempted(id);
     const controller = new AbortController();
     const result = this.sendWrites(writes, controller.signal).finally(() => {
       for (const { id } of writes) this.attempts.delete(id);

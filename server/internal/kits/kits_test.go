@@ -62,6 +62,41 @@ func TestWornQuantityIsCappedAtQuantity(t *testing.T) {
 	assert.Equal(t, 2, kit.Entries[0].WornQuantity)
 }
 
+func TestPatchWithExpectedEntries(t *testing.T) {
+	t.Parallel()
+	// A quantity of 0 stands for no entry.
+	for name, scenario := range map[string]struct{ stored, expected, patched, result int }{
+		"changes an equal entry":    {stored: 2, expected: 2, patched: 5, result: 5},
+		"removes an equal entry":    {stored: 2, expected: 2, patched: 0, result: 0},
+		"adds an absent entry":      {stored: 0, expected: 0, patched: 5, result: 5},
+		"keeps an edited entry":     {stored: 3, expected: 2, patched: 5, result: 3},
+		"removes no edited entry":   {stored: 3, expected: 2, patched: 0, result: 3},
+		"keeps an added entry":      {stored: 3, expected: 0, patched: 5, result: 3},
+		"restores no removed entry": {stored: 0, expected: 2, patched: 5, result: 0},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			lena := testkit.NewServer(t).SignUp()
+			item := lena.CreateGearItem()
+			listEntries := func(quantity int) []api.KitEntry {
+				if quantity == 0 {
+					return []api.KitEntry{}
+				}
+				return []api.KitEntry{newEntry(item, quantity)}
+			}
+			kit := createKit(lena, listEntries(scenario.stored)...)
+			patch := testkit.JSON{"expectedEntries": listEntries(scenario.expected), "changedEntries": listEntries(scenario.patched)}
+			if scenario.patched == 0 {
+				patch["removedItemIds"] = []uuid.UUID{item.ID}
+			}
+
+			lena.Patch(getKitPath(kit), patch).RequireStatus(http.StatusNoContent)
+
+			assert.Equal(t, listEntries(scenario.result), listKits(lena)[0].Entries)
+		})
+	}
+}
+
 func TestEditsOfDifferentEntriesAllSurvive(t *testing.T) {
 	t.Parallel()
 	lena := testkit.NewServer(t).SignUp()

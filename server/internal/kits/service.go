@@ -101,11 +101,20 @@ func (s *Service) Update(ctx context.Context, ownerID, kitID uuid.UUID, patch ap
 				return fmt.Errorf("rename kit: %w", err)
 			}
 		}
-		if err := upsertEntries(tx, kit, api.GetOrDefault(patch.ChangedEntries, nil)); err != nil {
+		changedEntries, removedItemIDs := api.GetOrDefault(patch.ChangedEntries, nil), api.GetOrDefault(patch.RemovedItemIds, nil)
+		if patch.ExpectedEntries != nil {
+			isUnexpected, err := loadEntryCheck(tx, kitID, *patch.ExpectedEntries)
+			if err != nil {
+				return err
+			}
+			changedEntries = slices.DeleteFunc(changedEntries, func(input api.KitEntryInput) bool { return isUnexpected(input.GearItemID) })
+			removedItemIDs = slices.DeleteFunc(removedItemIDs, isUnexpected)
+		}
+		if err := upsertEntries(tx, kit, changedEntries); err != nil {
 			return err
 		}
-		if patch.RemovedItemIds != nil {
-			if err := tx.Delete(&Entry{}, "kit_id = ? AND gear_item_id IN ?", kitID, *patch.RemovedItemIds).Error; err != nil {
+		if len(removedItemIDs) > 0 {
+			if err := tx.Delete(&Entry{}, "kit_id = ? AND gear_item_id IN ?", kitID, removedItemIDs).Error; err != nil {
 				return fmt.Errorf("remove entries: %w", err)
 			}
 		}
@@ -154,6 +163,31 @@ func lockKit(tx *gorm.DB, ownerID, kitID uuid.UUID) (Kit, error) {
 	return kit, database.MapNotFound(err, errNotFound)
 }
 
+func newEntry(kitID uuid.UUID, input api.KitEntryInput) Entry {
+	return Entry{
+		KitID:        kitID,
+		GearItemID:   input.GearItemID,
+		Quantity:     input.Quantity,
+		WornQuantity: min(api.GetOrDefault(input.WornQuantity, 0), input.Quantity),
+	}
+}
+
+// loadEntryCheck returns a function that reports whether an item's stored entry differs from its entry in expectedInputs.
+func loadEntryCheck(tx *gorm.DB, kitID uuid.UUID, expectedInputs []api.KitEntryInput) (func(itemID uuid.UUID) bool, error) {
+	var storedEntries []Entry
+	if err := tx.Find(&storedEntries, "kit_id = ?", kitID).Error; err != nil {
+		return nil, fmt.Errorf("list entries: %w", err)
+	}
+	storedByItemID, expectedByItemID := map[uuid.UUID]Entry{}, map[uuid.UUID]Entry{}
+	for _, entry := range storedEntries {
+		storedByItemID[entry.GearItemID] = entry
+	}
+	for _, input := range expectedInputs {
+		expectedByItemID[input.GearItemID] = newEntry(kitID, input)
+	}
+	return func(itemID uuid.UUID) bool { return storedByItemID[itemID] != expectedByItemID[itemID] }, nil
+}
+
 // upsertEntries skips the inputs whose item is deleted, which another device may have done meanwhile.
 func upsertEntries(tx *gorm.DB, kit Kit, inputs []api.KitEntryInput) error {
 	itemIDs := api.MapSlice(inputs, func(input api.KitEntryInput) uuid.UUID { return input.GearItemID })
@@ -164,12 +198,7 @@ func upsertEntries(tx *gorm.DB, kit Kit, inputs []api.KitEntryInput) error {
 	entriesByItemID := map[uuid.UUID]Entry{}
 	for _, input := range inputs {
 		if isOwned[input.GearItemID] {
-			entriesByItemID[input.GearItemID] = Entry{
-				KitID:        kit.ID,
-				GearItemID:   input.GearItemID,
-				Quantity:     input.Quantity,
-				WornQuantity: min(api.GetOrDefault(input.WornQuantity, 0), input.Quantity),
-			}
+			entriesByItemID[input.GearItemID] = newEntry(kit.ID, input)
 		}
 	}
 	if len(entriesByItemID) == 0 {

@@ -70,9 +70,9 @@ export class ChecklistActions {
     if (newEntries.length === 0) {
       showToast({ message: 'Nothing new to add to your list' });
     } else if (this.checkCapacity(newEntries.length)) {
-      this.enqueue(addEntriesWrite, { outingId: this.plan.outing.id, entries: newEntries });
+      const undoAddition = this.queueAddition(newEntries);
       this.offerUndo(newEntries.length, () => {
-        this.removeEntries(newEntries);
+        undoAddition();
         onUndo?.();
       });
     }
@@ -168,19 +168,17 @@ export class ChecklistActions {
 
     const items = choices.flatMap(({ newItem }) => newItem ?? []);
     if (items.length > 0) this.enqueue(createGearItemsWrite, { items });
-    if (newEntries.length > 0) {
-      this.enqueue(addEntriesWrite, { outingId: this.plan.outing.id, entries: newEntries });
-    }
     for (const entry of entries.filter((candidate) => !newEntries.includes(candidate))) {
       this.updateEntry(entry, { quantity: entry.quantity, ...(entry.isTeam && { isTeam: true }) });
     }
+    const undoAddition = newEntries.length > 0 ? this.queueAddition(newEntries) : undefined;
     playHaptic('selection');
 
     const raisedEntries = this.plan.entries.filter((listed) =>
       entries.some((entry) => entry.gearItemId === listed.gearItemId),
     );
     return () => {
-      this.removeEntries(newEntries);
+      undoAddition?.();
       if (items.length > 0) this.enqueue(deleteGearItemsWrite, { items });
       for (const entry of raisedEntries) {
         this.updateEntry(entry, { quantity: entry.quantity, isTeam: entry.isTeam });
@@ -188,12 +186,27 @@ export class ChecklistActions {
     };
   }
 
-  private removeEntries(entries: readonly Entry[]): void {
-    if (entries.length === 0) return;
-    this.enqueue(removeEntriesWrite, {
-      outingId: this.plan.outing.id,
-      entries: entries.map((entry) => this.getEntryPayload(entry)),
-    });
+  /**
+   * Adds `entries`, and returns the function that takes that back. It discards an unsent addition,
+   * because a removal would also take an entry that another phone has listed.
+   */
+  private queueAddition(entries: Entry[]): () => void {
+    const outingId = this.plan.outing.id;
+    const payload = { outingId, entries };
+    this.enqueue(addEntriesWrite, payload);
+    const undoAddition = async (): Promise<void> => {
+      // A later write, such as a tick, would be refused without the addition.
+      const lastWrite = filterByOuting(this.queue.state.getState().writes, outingId).at(-1);
+      if (lastWrite?.payload === payload && (await this.queue.discardUnattempted(lastWrite.id)))
+        return;
+      await this.queue.enqueue(removeEntriesWrite, {
+        outingId,
+        entries: entries.map((entry) => this.getEntryPayload(entry)),
+      });
+    };
+    return () => {
+      undoAddition().catch(showErrorToast);
+    };
   }
 
   private offerUndo(addedCount: number, undo: () => void): void {

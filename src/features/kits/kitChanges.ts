@@ -6,16 +6,25 @@ function getEntryKey(entry: KitEntry): string {
   return entry.gearItemId;
 }
 
+/** Returns the ids of the items whose entry in `kit` is not the one that `patch` expects. */
+function listUnexpectedIds(kit: Kit, { expectedEntries }: KitPatch): string[] {
+  if (!expectedEntries) return [];
+  const expectedKit = createKit({ ...kit, entries: expectedEntries });
+  const { changedEntries = [], removedItemIds = [] } = getKitPatch(expectedKit, kit);
+  return [...changedEntries.map(({ gearItemId }) => gearItemId), ...removedItemIds];
+}
+
 /** Returns `kit` as the server stores it after `patch`. */
 export function applyKitPatch(kit: Kit, patch: KitPatch): Kit {
-  const changedEntries = (patch.changedEntries ?? []).map(
-    ({ gearItemId, quantity, wornQuantity = 0 }) => ({
+  const keptIds = new Set(listUnexpectedIds(kit, patch));
+  const changedEntries = (patch.changedEntries ?? [])
+    .filter(({ gearItemId }) => !keptIds.has(gearItemId))
+    .map(({ gearItemId, quantity, wornQuantity = 0 }) => ({
       gearItemId,
       quantity,
       wornQuantity: Math.min(wornQuantity, quantity),
-    }),
-  );
-  const removedIds = new Set(patch.removedItemIds);
+    }));
+  const removedIds = new Set(patch.removedItemIds?.filter((id) => !keptIds.has(id)));
   const entries = upsertRows(kit.entries, changedEntries, getEntryKey).filter(
     (entry) => !removedIds.has(entry.gearItemId),
   );

@@ -53,6 +53,7 @@ export const updateKitWrite = defineWrite({
     const { name, changedEntries, removedItemIds } = payload.changes;
     const isKept = (key: string): boolean => !isOmitted(`kit/${payload.id}/${key}`);
     const changes = {
+      ...payload.changes,
       name: isKept('name') ? name : undefined,
       changedEntries: changedEntries?.filter((entry) => isKept(entry.gearItemId)),
       removedItemIds: removedItemIds?.filter(isKept),

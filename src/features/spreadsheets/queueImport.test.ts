@@ -138,10 +138,10 @@ describe('matched items', () => {
     expect(getRope().firstUsedOn).toBe('2021-01-01');
   });
 
-  test('Undo never sends an unsent change', async () => {
+  test('Undo of an unsent change sends nothing', async () => {
     await queueUndo(getQueue(), await importText('Item,Status\nRope,worn'));
 
-    expect(device.writes.map(({ type }) => type)).toEqual(['gear.revertMany']);
+    expect(device.writes).toEqual([]);
   });
 
   test('Undo reverts a change whose response was lost', async () => {
@@ -229,12 +229,53 @@ describe('kits', () => {
     expect(listKits([])).toEqual([]);
   });
 
-  test('Undo gives a kit of the same name its entries back', async () => {
-    const kit = { id: 'rack', name: 'Rack', entries: createEntries(2) };
-    const undoKit = await queueKit(getQueue(), 'Rack', [], listKits([kit])[0]);
+  describe('a kit of the same name', () => {
+    const createKit = (entries) => ({ id: 'rack', name: 'Rack', entries });
 
-    await undoKit();
+    /** Sends the import's change of the kit, and returns its Undo. */
+    async function saveKit(previousEntries, importedEntries) {
+      installFakeApi({ 'PATCH /kits/*': undefined });
+      const [kit] = listKits([createKit(previousEntries)]);
+      const undoKit = await queueKit(getQueue(), 'Rack', importedEntries, kit);
+      await device.reconnect();
+      device.isOnline = false;
+      return undoKit;
+    }
 
-    expect(listKits([kit])).toMatchObject([kit]);
+    test.each([
+      ['changed', createEntries(2), createEntries(1)],
+      ['removed', createEntries(2), []],
+      ['added', [], createEntries(1)],
+    ])('Undo reverts an entry that the import %s', async (_change, previous, imported) => {
+      const undoKit = await saveKit(previous, imported);
+
+      await undoKit();
+
+      expect(listKits([createKit(imported)])[0].entries).toEqual(previous);
+    });
+
+    test.each([
+      ['changed', createEntries(2), createEntries(1)],
+      ['removed', createEntries(2), []],
+      ['added', [], createEntries(1)],
+    ])(
+      'Undo keeps a later edit of an entry that the import %s',
+      async (_change, previous, imported) => {
+        const undoKit = await saveKit(previous, imported);
+
+        await undoKit();
+
+        expect(listKits([createKit(createEntries(4))])[0].entries).toEqual(createEntries(4));
+      },
+    );
+
+    test('Undo of an unsent change sends nothing', async () => {
+      const [kit] = listKits([createKit(createEntries(2))]);
+      const undoKit = await queueKit(getQueue(), 'Rack', [], kit);
+
+      await undoKit();
+
+      expect(device.writes).toEqual([]);
+    });
   });
 });

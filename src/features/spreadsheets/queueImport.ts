@@ -92,12 +92,18 @@ export async function queueKit(
   const importedKit = { ...target, entries };
   const changes = getKitPatch(existingKit, importedKit);
   if (Object.keys(changes).length === 0) return undefined;
-  await writeQueue.enqueue(updateKitWrite, { ...target, changes });
-  return () =>
-    writeQueue.enqueue(updateKitWrite, {
+  const writeId = await writeQueue.enqueue(updateKitWrite, { ...target, changes });
+  return async () => {
+    if (await writeQueue.discardUnattempted(writeId)) return;
+    await writeQueue.enqueue(updateKitWrite, {
       ...target,
-      changes: getKitPatch(importedKit, existingKit),
+      changes: {
+        ...getKitPatch(importedKit, existingKit),
+        expectedEntries: changes.changedEntries ?? [],
+      },
     });
+    await writeQueue.discard(writeId);
+  };
 }
 
 /** Takes back an import, except for its `warnings`. */
@@ -114,13 +120,14 @@ export async function queueUndo(
 }
 
 /**
- * Discards the unsent updates, which could still overwrite another phone's edit. Their reverts are
- * queued too, because a lost response can hide that an update was saved.
+ * Discards the unsent updates, which could still overwrite another phone's edit. Once one has had a
+ * request, the reverts are queued too, because a lost response can hide that it was saved.
  */
 export async function queueReverts(
   writeQueue: WriteQueue,
   { updates, writeIds }: QueuedUpdates,
 ): Promise<void> {
+  if (await writeQueue.discardUnattempted(...writeIds)) return;
   for (const batch of splitIntoBatches(updates, API_LIMITS.GearItemBatchRevert.reverts.maxItems)) {
     await writeQueue.enqueue(revertGearItemsWrite, { reverts: batch.map(({ revert }) => revert) });
   }
