@@ -16,6 +16,7 @@ import { createNewGearItem } from '@/testing/gearFixtures';
 import { TestDevice } from '@/testing/TestDevice';
 
 import { FaultyNetwork, SECOND_DEVICE_ID } from './FaultyNetwork';
+import { EVENT_DATES, EVENT_KINDS, FIELD_EDITS } from './gearEdits';
 import { getRandom, pickInteger, pickOne } from './random';
 import { beginTransaction, createBackup, restoreBackup } from './serverDatabase';
 
@@ -23,37 +24,6 @@ const EDIT_COUNT = 250;
 /** After a restore, each of the server's 16 ended connections fails one request with a 503. */
 const RETRY_OPTIONS = { retry: 16, retryDelay: 0 };
 const DEVICE_IDS = ['first', SECOND_DEVICE_ID];
-
-/**
- * Both devices edit every item, but different fields of it, and only an item's creator lists or
- * deletes it. The expected result then does not depend on which device's write arrives first.
- */
-const FIELD_EDITS = [
-  () => [
-    { name: `Item ${pickInteger(1_000)}` },
-    { condition: pickOne(['good', 'retire']) },
-    { manufacturedOn: pickOne([null, '2021-03-01']) },
-  ],
-  () => [
-    { weightG: pickInteger(3) * 100 },
-    { expiresOn: pickOne([null, '2031-05-31']) },
-    pickOne([
-      { lentTo: 'Jonas', lentUntil: '2031-01-20' },
-      { lentTo: null, lentUntil: null },
-    ]),
-  ],
-];
-
-const EVENT_KINDS = [
-  'fall',
-  'damage',
-  'repair',
-  'inspection_passed',
-  'inspection_passed',
-  'inspection_failed',
-];
-/** Few days, so that falls and inspections from both devices share one. */
-const EVENT_DATES = ['2024-06-14', '2024-06-15'];
 
 const outingId = randomUUID();
 let expectedItems = new Map();
@@ -131,6 +101,7 @@ function generateEdit(device) {
   const { id, name } = item;
   if (getRandom() < 0.3) return generateHistoryEdit(item);
   if (creatorById.get(id) !== device || getRandom() < 0.2) {
+    if (getRandom() < 0.2) return generateRevert(item, device);
     const changes = pickOne(FIELD_EDITS[devices.indexOf(device)]());
     Object.assign(expectedItems.get(id) ?? {}, changes);
     return getRandom() < 0.3
@@ -140,9 +111,24 @@ function generateEdit(device) {
   if (getRandom() < 0.1) {
     expectedItems.delete(id);
     expectedEntries.delete(id);
-    return [gear.deleteGearItemWrite, { id, name }];
+    return getRandom() < 0.5
+      ? [gear.deleteGearItemsWrite, { items: [{ id, name }] }]
+      : [gear.deleteGearItemWrite, { id, name }];
   }
   return generateChecklistEdit(item);
+}
+
+/** The revert's expected values are random, so that some reverts apply and others are skipped. */
+function generateRevert({ id, name }, device) {
+  const generateEdits = FIELD_EDITS[devices.indexOf(device)];
+  const editIndex = pickInteger(generateEdits().length);
+  const [expected, changes] = [generateEdits()[editIndex], generateEdits()[editIndex]];
+  const expectedItem = expectedItems.get(id) ?? {};
+  if (Object.entries(expected).every(([field, value]) => (expectedItem[field] ?? null) === value)) {
+    Object.assign(expectedItem, changes);
+  }
+  const revert = { id, name, patches: [{ expected, changes }], deletedEventIds: [] };
+  return [gear.revertGearItemsWrite, { reverts: [revert] }];
 }
 
 /** Either device logs events on any item, and deletes those that it sees. */
@@ -169,7 +155,9 @@ function generateChecklistEdit(item) {
   const choice = getRandom();
   if (choice < 0.15) {
     expectedEntries.delete(item.id);
-    return [checklist.removeEntryWrite, target];
+    return getRandom() < 0.5
+      ? [checklist.removeEntriesWrite, { outingId, entries: [target] }]
+      : [checklist.removeEntryWrite, target];
   }
   if (choice < 0.4) {
     entry.quantity = 1 + pickInteger(9);
