@@ -147,6 +147,27 @@ test('the editor sends nothing without a change', async () => {
   expect(update).not.toHaveBeenCalled();
 });
 
+test('the editor sends a field that was changed back after a lost response', async () => {
+  const update = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('connection reset'))
+    .mockReturnValue(verifiedApplication);
+  await renderApp({
+    path: 'guide-dashboard/profile',
+    routes: { ...verifiedRoute, 'PATCH /me/guide-profile': update },
+  });
+  const { bio } = verifiedApplication.profile;
+  fireEvent.changeText(await screen.findByLabelText('About you'), 'Ice only.');
+  await pressButton('Save');
+  await screen.findByText(/may have/);
+
+  fireEvent.changeText(screen.getByLabelText('About you'), bio);
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(update.mock.calls[1][0].body).toEqual({ bio });
+});
+
 test('the calendar keeps a completed day', async () => {
   const completed = buildBooking({ side: 'guide', status: 'completed', date: getToday() });
   await renderApp({

@@ -4,7 +4,6 @@ import { API_LIMITS } from '@/api/limits.gen';
 import { getExpectedReturnAt, getLastDay, type Outing } from '@/features/outings';
 import { createTextSchema, getChangedFields } from '@/lib/forms';
 import { composeInstant } from '@/lib/zonedTime';
-import { omitFields } from '@/sync';
 
 import { isAwaitingCheckIn } from './formatters';
 import type { SafetyOverview } from './types';
@@ -71,19 +70,11 @@ export function getInitialValues(
   };
 }
 
-/**
- * Another address is another person, so it goes with their name and phone number. The fields of
- * `unconfirmedChanges` always count as changed, because the server may have those values.
- */
-export function getPlanChanges(
-  shown: PlanValues,
-  edited: PlanValues,
-  unconfirmedChanges: Partial<PlanValues> = {},
-): Partial<PlanValues> {
+/** Another address is another person, so it goes with their name and phone number. */
+export function getPlanChanges(shown: PlanValues, edited: PlanValues): Partial<PlanValues> {
   const { contactName, contactEmail, contactPhone } = edited;
   const { alarmAt, ...changes } = getChangedFields(shown, edited);
   return {
-    ...omitFields(edited, (name) => !(name in unconfirmedChanges)),
     ...changes,
     ...(contactEmail !== shown.contactEmail && { contactName, contactPhone }),
     // The server and the picker format the same instant differently.

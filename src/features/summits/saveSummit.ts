@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { getChangedFields } from '@/lib/forms';
+import type { ChangeSender } from '@/lib/useChangeSender';
 
 import { createNearbyPlaceAndSummitsQuery, updateSummit } from './api';
 import { isSamePosition, type SummitFormOutput } from './summitForm';
@@ -24,10 +25,11 @@ export async function saveSummitChanges(
   queryClient: QueryClient,
   summit: Summit,
   values: SummitFormOutput,
+  sendChanges: ChangeSender,
 ): Promise<Summit> {
   const timeZone = await resolveTimeZone(queryClient, summit, values);
-  return updateSummit(summit.id, {
-    ...getChangedFields(summit, { ...values, region: values.region || summit.region, timeZone }),
-    ...(summit.isArchived && { isArchived: false }),
-  });
+  const fields = { ...values, region: values.region || summit.region, timeZone };
+  return sendChanges(fields, getChangedFields(summit, fields), (changes) =>
+    updateSummit(summit.id, { ...changes, ...(summit.isArchived && { isArchived: false }) }),
+  );
 }

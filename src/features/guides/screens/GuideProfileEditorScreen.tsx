@@ -16,6 +16,7 @@ import {
   useDiscardGuard,
 } from '@/components/ui';
 import { hasChanges, setSubmitError } from '@/lib/forms';
+import { useChangeSender } from '@/lib/useChangeSender';
 import { useFreshRecord } from '@/lib/useFreshRecord';
 
 import { refreshGuides, updateProfile, useOwnGuideApplication } from '../api';
@@ -48,11 +49,13 @@ function ProfileEditor({ profile }: { profile: Schemas['GuideProfile'] }): React
   });
   const { allowRemoval } = useDiscardGuard(form.formState.isDirty);
   const shownProfile = useFreshRecord(form, profile, getProfileValues);
+  const sendChanges = useChangeSender();
 
-  const submitForm = form.handleSubmit(async (editedProfile) => {
-    const changes = getProfilePatch(shownProfile, editedProfile);
+  const submitForm = form.handleSubmit(async (values) => {
     try {
-      if (hasChanges(changes)) refreshGuides(queryClient, await updateProfile(changes));
+      await sendChanges(values, getProfilePatch(shownProfile, values), async (changes) => {
+        if (hasChanges(changes)) refreshGuides(queryClient, await updateProfile(changes));
+      });
       showToast({ message: 'Profile saved' });
       allowRemoval();
       navigation.goBack();

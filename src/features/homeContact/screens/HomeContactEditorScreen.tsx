@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage, UnknownOutcomeError } from '@/api/errors';
+import { getErrorMessage } from '@/api/errors';
 import { ConnectionRequiredNotice, QueryBoundary } from '@/components/query';
 import {
   Button,
@@ -22,6 +22,7 @@ import { useCurrentUser, VerifyEmailNotice } from '@/features/account';
 import { formatStart, useOuting, type Outing } from '@/features/outings';
 import { useReminderSettings } from '@/features/reminders';
 import { hasChanges, setSubmitError } from '@/lib/forms';
+import { useChangeSender } from '@/lib/useChangeSender';
 import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/sync';
@@ -73,7 +74,7 @@ function PlanForm({
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   // Kept outside the form, whose errors can be scrolled out of view or cleared by fresh values.
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
-  const [unconfirmedChanges, setUnconfirmedChanges] = useState<Partial<PlanValues>>();
+  const sendChanges = useChangeSender();
 
   const openPreview = form.handleSubmit(() => {
     Keyboard.dismiss();
@@ -94,11 +95,11 @@ function PlanForm({
   const submitForm = form.handleSubmit(async (values) => {
     setIsPreviewOpen(false);
     setSaveErrorMessage(undefined);
-    const changes = getPlanChanges(shownValues, values, unconfirmedChanges);
     try {
-      await saveValues(values, changes);
+      await sendChanges(values, getPlanChanges(shownValues, values), (changes) =>
+        saveValues(values, changes),
+      );
     } catch (error) {
-      if (error instanceof UnknownOutcomeError) setUnconfirmedChanges(changes);
       setSubmitError(form, error);
       setSaveErrorMessage(getErrorMessage(error));
       // A lost response may have armed the alarm.

@@ -21,6 +21,7 @@ import {
 import { setSubmitError } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { createOptions } from '@/lib/labels';
+import { useChangeSender } from '@/lib/useChangeSender';
 import { useFreshRecord } from '@/lib/useFreshRecord';
 import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/sync';
@@ -73,6 +74,7 @@ function SummitForm({ summit }: { summit: Summit | undefined }): ReactElement {
     defaultValues: createFormValues(summit),
   });
   useFreshRecord(form, summit, createFormValues);
+  const sendChanges = useChangeSender();
   const { control, formState } = form;
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
 
@@ -85,7 +87,7 @@ function SummitForm({ summit }: { summit: Summit | undefined }): ReactElement {
   const saveSummit = form.handleSubmit(async (values) => {
     try {
       const saved = await (summit
-        ? saveSummitChanges(queryClient, summit, values)
+        ? saveSummitChanges(queryClient, summit, values, sendChanges)
         : createSummit({ id: newSummitId, ...values }));
       cacheSummit(queryClient, saved);
       closeEditor(
