@@ -37,9 +37,16 @@ export interface QueuedImport {
   undoKit?: () => Promise<unknown>;
 }
 
-function splitIntoBatches<Row>(rows: Row[], batchSize: number): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, index) =>
-    rows.slice(index * batchSize, (index + 1) * batchSize),
+/** Queues all batches in one turn, so that the screens render once. Resolves with the write ids. */
+function enqueueBatches<Row>(
+  rows: Row[],
+  batchSize: number,
+  enqueueBatch: (batch: Row[]) => Promise<string>,
+): Promise<string[]> {
+  return Promise.all(
+    Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, index) =>
+      enqueueBatch(rows.slice(index * batchSize, (index + 1) * batchSize)),
+    ),
   );
 }
 
@@ -49,9 +56,9 @@ export async function queueItems(
   { items, updates }: Pick<ImportPlan, 'items' | 'updates'>,
   inventory: readonly GearItem[],
 ): Promise<QueuedImport> {
-  for (const batch of splitIntoBatches(items, API_LIMITS.GearItemBatchCreate.items.maxItems)) {
-    await writeQueue.enqueue(createGearItemsWrite, { items: batch });
-  }
+  await enqueueBatches(items, API_LIMITS.GearItemBatchCreate.items.maxItems, (batch) =>
+    writeQueue.enqueue(createGearItemsWrite, { items: batch }),
+  );
   // Warnings have writes of their own, so that Undo can discard the others and keep them.
   const { warnings, edits } = splitUpdates(updates, inventory);
   return {
@@ -65,11 +72,12 @@ async function queueUpdates(
   writeQueue: WriteQueue,
   updates: ReversibleUpdate[],
 ): Promise<QueuedUpdates> {
-  const writeIds: string[] = [];
-  for (const batch of splitIntoBatches(updates, API_LIMITS.GearItemBatchUpdate.updates.maxItems)) {
-    const payload = { updates: batch.map(({ update }) => update) };
-    writeIds.push(await writeQueue.enqueue(updateGearItemsWrite, payload));
-  }
+  const writeIds = await enqueueBatches(
+    updates,
+    API_LIMITS.GearItemBatchUpdate.updates.maxItems,
+    (batch) =>
+      writeQueue.enqueue(updateGearItemsWrite, { updates: batch.map(({ update }) => update) }),
+  );
   return { updates, writeIds };
 }
 
@@ -113,10 +121,11 @@ export async function queueUndo(
 ): Promise<void> {
   await queueReverts(writeQueue, edits);
   await undoKit?.();
-  for (const batch of splitIntoBatches(addedItems, API_LIMITS.GearItemIdList.ids.maxItems)) {
-    const items = batch.map(({ id, name }) => ({ id, name }));
-    await writeQueue.enqueue(deleteGearItemsWrite, { items });
-  }
+  await enqueueBatches(addedItems, API_LIMITS.GearItemIdList.ids.maxItems, (batch) =>
+    writeQueue.enqueue(deleteGearItemsWrite, {
+      items: batch.map(({ id, name }) => ({ id, name })),
+    }),
+  );
 }
 
 /**
@@ -128,9 +137,9 @@ export async function queueReverts(
   { updates, writeIds }: QueuedUpdates,
 ): Promise<void> {
   if (await writeQueue.discardUnattempted(...writeIds)) return;
-  for (const batch of splitIntoBatches(updates, API_LIMITS.GearItemBatchRevert.reverts.maxItems)) {
-    await writeQueue.enqueue(revertGearItemsWrite, { reverts: batch.map(({ revert }) => revert) });
-  }
+  await enqueueBatches(updates, API_LIMITS.GearItemBatchRevert.reverts.maxItems, (batch) =>
+    writeQueue.enqueue(revertGearItemsWrite, { reverts: batch.map(({ revert }) => revert) }),
+  );
   for (const writeId of writeIds) await writeQueue.discard(writeId);
 }
 
