@@ -9,7 +9,10 @@ isolatedTest(
   'on an empty catalog and offline, a new user packs for a winter outing on their own peak',
   async ({ device, page, user, signUp, signInSeeded, createDevice }) => {
     await emptyCatalog(await signInSeeded('moderator@example.com'));
-    await device.open('/gear', user);
+    // The phone knows that both lists are empty only once they have loaded.
+    await device.open('/outings', user);
+    await page.getByRole('button', { name: 'Plan an outing' }).waitFor();
+    await page.getByRole('tab', { name: 'Gear' }).click();
     await page.getByRole('heading', { name: 'Know what you carry' }).waitFor();
     await device.goOffline();
 

@@ -8,8 +8,20 @@ const SESSION_KEY = 'firnline.session';
 const BLANK_PATH = '/blank';
 const NETWORK_ERROR = /^Failed to load resource|^WebSocket connection to .* failed/;
 
+/** Fulfills `route`, unless a concurrent `unroute` has already passed its request to the network. */
+async function fulfillRoute(
+  route: Route,
+  response: Parameters<Route['fulfill']>[0],
+): Promise<void> {
+  try {
+    await route.fulfill(response);
+  } catch (error) {
+    if (!String(error).includes('Route is already handled')) throw error;
+  }
+}
+
 function fulfillFromDisk(route: Route): Promise<void> {
-  return route.fulfill({ path: resolvePreviewFile(route.request().url()) });
+  return fulfillRoute(route, { path: resolvePreviewFile(route.request().url()) });
 }
 
 /** One phone: a browser context with its own storage and connectivity. */
@@ -88,7 +100,7 @@ export class Device {
   ): Promise<() => Promise<void>> {
     const matcher = this.matchApiPath(pathPattern);
     await this.context.route(matcher, (route) =>
-      route.fulfill({ status, json: { code, message } }),
+      fulfillRoute(route, { status, json: { code, message } }),
     );
     return () => this.context.unroute(matcher);
   }
