@@ -10,6 +10,7 @@ const SAMPLE_PATH = `${SAMPLE_DIRECTORY}/lighterpack-export.csv`;
 test('an offline import reaches the server as items and a kit', async ({ device, page, user }) => {
   await device.open('/gear', user);
   await page.getByRole('button', { name: 'Import a spreadsheet' }).click();
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('"kits"')));
   await device.goOffline();
   await chooseSpreadsheet(page, SAMPLE_PATH);
   await page.getByRole('switch', { name: 'Also save as a kit' }).click();
