@@ -42,6 +42,8 @@ type library struct {
 	analyzer
 	firstAid                   firstaid.Card
 	articles, replies, intents []document
+	// intentStems maps an intent to the stems of its first section of examples.
+	intentStems map[string][]string
 	// kindClassifier predicts a title of examples/kinds/, and intentClassifier one of intents or labelArticle.
 	kindClassifier, intentClassifier classifier
 	// articleClassifier predicts an article's title, and situationClassifier a situation's id.
@@ -62,6 +64,10 @@ func buildLibrary() *library {
 		for _, situation := range l.firstAid.Situations {
 			l.articles[index].body = strings.ReplaceAll(l.articles[index].body, "<"+situation.ID+">", situation.FormatMarkdown())
 		}
+	}
+	l.intentStems = map[string][]string{}
+	for _, intent := range l.intents {
+		l.intentStems[intent.title] = listDistinct(splitStems(joinText(findDocument(l.intents, intent.title))))
 	}
 	var words vocabulary
 	must(&words, yaml.Unmarshal(must(files.ReadFile("data/vocabulary.yaml")), &words))

@@ -126,8 +126,11 @@ func (l *library) listNameCandidates(words, properNouns []string) map[string]wor
 // listProperNouns returns the capitalized words inside the sentences of text, except dates and stop words.
 func (l *library) listProperNouns(text string) []string {
 	words := splitWords(strings.Join(capitalizedWordPattern.FindAllString(sentenceStartPattern.ReplaceAllString(text, " "), -1), " "))
-	commonWords := slices.Concat(l.stopWords, monthNames, dayNames)
-	return slices.DeleteFunc(api.MapSlice(words, l.correctWord), func(word string) bool { return slices.Contains(commonWords, word) })
+	return slices.DeleteFunc(api.MapSlice(words, l.correctWord), l.isStopOrDateWord)
+}
+
+func (l *library) isStopOrDateWord(word string) bool {
+	return slices.Contains(l.stopWords, word) || slices.Contains(monthNames, word) || slices.Contains(dayNames, word)
 }
 
 // containsAny reports whether the question contains one of the comma-separated phrases.

@@ -72,8 +72,7 @@ func (r *Responder) composeSummitSuggestions(ctx context.Context, l *library, qu
 
 // isQuestionWord reports whether word is a stop word, a date or a word of the examples of subject.
 func (l *library) isQuestionWord(word, subject string) bool {
-	return slices.Contains(slices.Concat(l.stopWords, monthNames, dayNames), word) ||
-		slices.Contains(splitStems(joinText(findDocument(l.intents, subject))), stemWord(word))
+	return l.isStopOrDateWord(word) || slices.Contains(l.intentStems[subject], stemWord(word))
 }
 
 // namesUnknownSummit reports whether the question has a word that can only be the name of a summit outside the catalog.
