@@ -15,6 +15,7 @@ import {
   updateKitWrite,
   type KitSummary,
 } from '@/features/kits';
+import { hasChanges } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import { formatCount } from '@/lib/text';
 import type { WriteQueue } from '@/sync';
@@ -99,7 +100,7 @@ export async function queueKit(
   const target = { id: existingKit.id, name: existingKit.name };
   const importedKit = { ...target, entries };
   const changes = getKitPatch(existingKit, importedKit);
-  if (Object.keys(changes).length === 0) return undefined;
+  if (!hasChanges(changes)) return undefined;
   const writeId = await writeQueue.enqueue(updateKitWrite, { ...target, changes });
   return async () => {
     if (await writeQueue.discardUnattempted(writeId)) return;

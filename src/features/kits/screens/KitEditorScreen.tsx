@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useDeleteWithUndo } from '@/components/query';
 import { Button, EmptyState, Screen, StackHeader } from '@/components/ui';
+import { hasChanges } from '@/lib/forms';
 import { createId } from '@/lib/id';
 import type { RootScreenProps } from '@/navigation/types';
 import { isWriteOf, useQueuedWrites, useWriteQueue, type QueuedWrite } from '@/sync';
@@ -42,7 +43,7 @@ export function KitEditorScreen({ route, navigation }: RootScreenProps<'KitEdito
       deleteKit: () => deleteWithUndo({ id, name: initialKit.name }),
       async saveKit(kit): Promise<void> {
         const changes = getKitPatch(initialKit, kit);
-        if (Object.keys(changes).length === 0) return;
+        if (!hasChanges(changes)) return;
         await queue.enqueue(updateKitWrite, { id, name: kit.name, changes });
       },
     };

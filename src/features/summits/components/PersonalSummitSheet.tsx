@@ -7,7 +7,7 @@ import { API_LIMITS } from '@/api/limits.gen';
 import { SubmitErrorNotice } from '@/components/query';
 import { Button, FormTextField, Notice, Sheet } from '@/components/ui';
 import { parseCoordinates } from '@/lib/coordinates';
-import { setSubmitError } from '@/lib/forms';
+import { hasChanges, setSubmitError } from '@/lib/forms';
 import type { Coordinates } from '@/lib/geo';
 import { createId } from '@/lib/id';
 import { useUnitSystem } from '@/lib/preferences';
@@ -96,7 +96,7 @@ function SheetContent({
 
   async function editSummit(stored: Summit, fields: PersonalSummitFields): Promise<void> {
     const changes = getPersonalSummitChanges(stored, fields, findTimeZone(queryClient, fields));
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await queue.submit(updateSummitWrite, { id: stored.id, name: fields.name, changes });
     }
     onClose();
